@@ -1,0 +1,96 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+const typescriptEslint = require('typescript-eslint');
+
+const DEVELOPMENT_IMPORTS = {
+  regex: '^(\\.\\.?/)+(dev|test|e2e|bench|scripts)/',
+  message: 'Product code imports no development code.',
+};
+const ROUTE_IMPORTS = { regex: '^(@|\\.\\.)(/\\.\\.)*/app/', message: 'Only expo-router imports routes.' };
+const FEATURE_IMPORTS = { regex: '^(@|\\.\\.)(/\\.\\.)*/features/', message: 'Shared code imports no feature.' };
+const PLATFORM_IMPORTS = {
+  regex:
+    '^(react|expo|@expo|@react-native|@shopify|tamagui|@tamagui|zustand|node:)|^(@|\\.\\.)(/\\.\\.)*/(components|constants|hooks|services)/',
+  message: 'src/lib is pure TypeScript.',
+};
+
+function restrictImports(files, ...patterns) {
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS, ROUTE_IMPORTS, ...patterns] }] },
+  };
+}
+
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const ITERATOR_HELPERS = '/^(map|filter|reduce|forEach|some|every|find|flatMap|take|drop|toArray)$/';
+
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['WebAssembly', 'DOMParser', 'Buffer', 'crypto', 'Worker', 'Iterator', 'window', 'document'].map((name) => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+    { name: '__DEV__', message: 'Entry points inject development behaviour.' },
+  ],
+  'no-restricted-properties': [
+    'error',
+    { property: 'toSorted', message: HERMES_MESSAGE },
+    { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
+    { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+      message: HERMES_MESSAGE,
+    },
+    {
+      selector: `MemberExpression[property.name=${ITERATOR_HELPERS}][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]`,
+      message: 'Hermes has no iterator helpers; spread the iterator into an array first.',
+    },
+  ],
+};
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'dev/public/', 'ios/', 'android/', 'expo-env.d.ts']),
+  expoConfig,
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    rules: {
+      eqeqeq: 'error',
+      // TypeScript resolves and checks imports.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+        },
+      ],
+    },
+    settings: { 'import/internal-regex': '^@(assets)?/' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules)),
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    },
+  },
+  {
+    files: ['index.tsx', '{src,dev,modules,scripts,bench}/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  { files: ['test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['index.tsx', 'src/**'], rules: { ...hermesRules, 'no-console': 'error' } },
+  restrictImports(['index.tsx', 'src/**']),
+  restrictImports(['src/{components,constants,hooks,services}/**'], FEATURE_IMPORTS),
+  restrictImports(['src/lib/**'], FEATURE_IMPORTS, PLATFORM_IMPORTS),
+]);

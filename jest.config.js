@@ -1,0 +1,60 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify',
+  'tamagui',
+  '@tamagui',
+  '@vexflow-fonts',
+  '@exodus',
+  '@noble',
+  'nanoevents',
+  'nanotar',
+  'pako',
+  'txml',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/dist', '<rootDir>/bench/node_modules'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const nodeConfig = {
+  ...sharedConfig,
+  testEnvironment: 'node',
+  transform: {
+    '\\.[cm]?[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+        caller: { name: 'metro', platform: 'ios', engine: 'hermes' },
+      },
+    ],
+  },
+};
+
+module.exports = {
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    { ...nodeConfig, displayName: 'unit', testMatch: ['<rootDir>/test/**/*.test.ts'] },
+    { ...nodeConfig, displayName: 'corpus', testMatch: ['<rootDir>/test/corpus/*.corpus.ts'] },
+    {
+      ...sharedConfig,
+      displayName: 'screen',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      testEnvironment: '<rootDir>/test/support/screen-environment.js',
+      testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/support/setup-screen-tests.ts'],
+    },
+  ],
+};

@@ -1,0 +1,43 @@
+/** Renders the app icon, the Android adaptive icon and the splash image from one vector mark. */
+import { chromium } from '@playwright/test';
+
+import { findChromium } from '../e2e/support/find-chromium';
+
+const SIZE = 1024;
+
+const STICK = `
+  <path d="M -27 330 Q -27 356 0 356 Q 27 356 27 330 L 25 -90 L 11 -290 L -11 -290 L -25 -90 Z" />
+  <ellipse cy="-316" rx="25" ry="38" />`;
+
+const MARK = `
+  <circle r="292" fill="#38A5FF" fill-opacity="0.16" stroke="#38A5FF" stroke-width="34" />
+  <g transform="rotate(38) scale(1.16)" fill="#F3DDB4">${STICK}</g>
+  <g transform="rotate(-38) scale(1.16)" fill="#FFFFFF" filter="drop-shadow(0 0 16px #040D14)">${STICK}</g>`;
+
+const BACKGROUND = `
+  <radialGradient id="glow" cx="0.8" cy="0.1" r="1.1">
+    <stop stop-color="#1A5CA8" /><stop offset="1" stop-color="#040D14" />
+  </radialGradient>
+  <rect width="100%" height="100%" fill="url(#glow)" />`;
+
+const IMAGES = [
+  { fileName: 'icon.png', background: BACKGROUND, scale: 1 },
+  // Android masks everything outside the central 61 % of an adaptive icon.
+  { fileName: 'adaptive-icon.png', background: '', scale: 0.7 },
+  { fileName: 'splash-icon.png', background: '', scale: 1.15 },
+];
+
+async function buildIcons(): Promise<void> {
+  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-background-networking'] });
+  const page = await browser.newPage({ viewport: { width: SIZE, height: SIZE } });
+  for (const { fileName, background, scale } of IMAGES) {
+    const mark = `<g transform="translate(${SIZE / 2} ${SIZE / 2}) scale(${scale})">${MARK}</g>`;
+    await page.setContent(
+      `<svg width="${SIZE}" height="${SIZE}" style="position: fixed; inset: 0">${background}${mark}</svg>`,
+    );
+    await page.screenshot({ path: `assets/images/${fileName}`, omitBackground: background === '' });
+  }
+  await browser.close();
+}
+
+void buildIcons();
