@@ -1,0 +1,39 @@
+const BUCKET_DURATION_MS = 1000;
+
+/** A larger drop than any hardware buffer explains means that the audio clock was suspended. */
+const DISCONTINUITY_MS = 120;
+
+/**
+ * Maps `performance.now()` timestamps to the audio clock. The audio clock advances in bursts, so the
+ * offset is the maximum of `audioTimeMs - systemTimeMs` over the current and previous one-second buckets.
+ */
+export class AudioClock {
+  private bucketStartMs = -Infinity;
+  private currentMaximumMs = -Infinity;
+  private previousMaximumMs = -Infinity;
+
+  get offsetMs(): number {
+    return Math.max(this.currentMaximumMs, this.previousMaximumMs);
+  }
+
+  /** Read `audioTimeMs` before `systemTimeMs`, so that a delay between the reads cannot raise the offset. */
+  addSample(audioTimeMs: number, systemTimeMs: number): void {
+    const sampleMs = audioTimeMs - systemTimeMs;
+    if (sampleMs < this.offsetMs - DISCONTINUITY_MS) this.resetEstimate();
+    if (systemTimeMs - this.bucketStartMs >= BUCKET_DURATION_MS) {
+      this.previousMaximumMs = this.currentMaximumMs;
+      this.currentMaximumMs = -Infinity;
+      this.bucketStartMs = systemTimeMs;
+    }
+    this.currentMaximumMs = Math.max(this.currentMaximumMs, sampleMs);
+  }
+
+  resetEstimate(): void {
+    this.currentMaximumMs = -Infinity;
+    this.previousMaximumMs = -Infinity;
+  }
+
+  convertToAudioTimeMs(systemTimeMs: number): number {
+    return systemTimeMs + this.offsetMs;
+  }
+}

@@ -1,0 +1,38 @@
+import type { LaneSubstitutions } from '../score/lanes';
+
+/** Options that can change during playback without moving the playhead. */
+export type EngineSettings = {
+  isMetronomeEnabled: boolean;
+  /** Clicks per beat. */
+  metronomeSubdivision: number;
+  /** Alternates audible and silent metronome bars; null clicks in every bar. */
+  silentBars: { audibleCount: number; silentCount: number } | null;
+  /** Mutes the written drums outside a demo. They are still judged. */
+  isDrumless: boolean;
+  /** Plays no drum voice at all; a demo uses one click pitch per lane. */
+  useKitSounds: boolean;
+  /** Length of the recording loaded in the output, or 0. At rate 1 it replaces the written drums. */
+  recordingDurationMs: number;
+  /** The player's correction, added to `Score.offsetMs`. */
+  recordingOffsetMs: number;
+  /** Offset of the active input. It delays miss detection and the displayed position. */
+  latencyMs: number;
+  acceptsAnyCymbal: boolean;
+  laneSubstitutions: LaneSubstitutions;
+  /** Notes that pass before the first hit after a start are not judged. */
+  startsJudgingAtFirstHit: boolean;
+};
+
+export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
+  isMetronomeEnabled: true,
+  metronomeSubdivision: 1,
+  silentBars: null,
+  isDrumless: false,
+  useKitSounds: false,
+  recordingDurationMs: 0,
+  recordingOffsetMs: 0,
+  latencyMs: 0,
+  acceptsAnyCymbal: false,
+  laneSubstitutions: {},
+  startsJudgingAtFirstHit: false,
+};

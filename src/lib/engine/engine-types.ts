@@ -1,0 +1,52 @@
+import type { EngineSettings } from './engine-settings';
+import type { Feedback } from './playback';
+import type { PlaybackOutput } from './playback-output';
+import type { PassResult, RunResult } from './run-result';
+import type { BarRange, NoteEvent, Score } from '../score/score';
+
+export type EngineOptions = {
+  score: Score;
+  /** The drum part to play and judge, sorted by `timeMs`. */
+  notes: readonly NoteEvent[];
+  output: PlaybackOutput;
+  /** Reads the clock of `LaneHit.timestampMs`. */
+  getSystemTimeMs: () => number;
+  settings?: Partial<EngineSettings>;
+};
+
+export type PlayOptions = {
+  /** Defaults to one bar. Step mode has no count-in. */
+  countInBeatCount?: number;
+  /** Bars that the app plays once, unjudged, before the count-in. */
+  demo?: BarRange;
+};
+
+/** `ready` has no run in progress; `paused` has one. */
+export type EngineStatus = 'ready' | 'demo' | 'countIn' | 'playing' | 'paused' | 'finished';
+
+/** The state that changes at most a few times per beat. */
+export type EngineState = {
+  status: EngineStatus;
+  /** One-based beat while `status` is `countIn`; otherwise 0. */
+  countInBeat: number;
+  barIndex: number;
+  rate: number;
+  loop: BarRange | null;
+  isStepMode: boolean;
+};
+
+export type EngineEvents = {
+  /** State, timeline or clock offset may have changed. */
+  update: () => void;
+  feedback: (feedback: Feedback) => void;
+  /** Every note of a loop pass has been judged. */
+  pass: (result: PassResult) => void;
+  /** Playback reached the end of the piece. */
+  finish: (result: RunResult) => void;
+  /** A seek, restart, loop or mode change cleared the statistics. Carries the unfinished run, if any. */
+  reset: (abandonedResult: RunResult | null) => void;
+};
+
+export function isRunningStatus(status: EngineStatus): boolean {
+  return status === 'demo' || status === 'countIn' || status === 'playing';
+}

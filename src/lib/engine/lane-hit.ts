@@ -1,0 +1,19 @@
+import type { LaneId } from '../score/lanes';
+import type { Hand } from '../score/score';
+import type { DrumVoice } from '../score/voices';
+
+/** One stroke from a touch pad or a kit, after mapping and trigger filtering. */
+export type LaneHit = {
+  lane: LaneId;
+  voice: DrumVoice;
+  velocity: number;
+  /** Native event time on the `performance.now()` clock. */
+  timestampMs: number;
+  /** Calibrated offset of the input that produced the hit. */
+  latencyMs: number;
+  source: 'touch' | 'kit';
+  /** Set only by left/right touch input; a note with the other hand is then a Miss. */
+  hand?: Hand;
+  /** The hit can match a note but is not a Miss when it matches none. */
+  isPenaltyExempt?: boolean;
+};

@@ -1,0 +1,299 @@
+import { createNanoEvents } from 'nanoevents';
+
+import { clamp } from '../math';
+import { AudioClock } from './audio-clock';
+import { type Chord, findAdjacentChord, findChordIndex, groupChords } from './chords';
+import { DEFAULT_ENGINE_SETTINGS, type EngineSettings } from './engine-settings';
+import type { EngineEvents, EngineOptions, EngineState, PlayOptions } from './engine-types';
+import type { NoteGrades } from './grades';
+import { InputWatermark } from './input-watermark';
+import type { LaneHit } from './lane-hit';
+import type { Playback, PlaybackHost } from './playback';
+import { getAccuracy, type RunResult, type RunStats } from './run-result';
+import { Scorer } from './scorer';
+import { StepPlayback } from './step-playback';
+import { TimedPlayback } from './timed-playback';
+import { getPlaybackPosition, type PlaybackPosition, type Timeline } from './timeline';
+import { Transport, type TransportPlan } from './transport';
+import { getBarIndexAtMs, getBeatCount, getScoreDurationMs, isValidBarRange } from '../score/bars';
+import type { BarRange } from '../score/score';
+
+/** Time from `startPlayback` to the first sound. */
+export const START_DELAY_MS = 100;
+/** A beat that is nearer than this is already committed to the audio thread. */
+const RATE_CHANGE_DELAY_MS = 10;
+const SEGMENT_RETENTION_MS = 1500;
+/** In step mode, waiting longer than this at one chord is not practice time. */
+const MAX_COUNTED_WAIT_MS = 10_000;
+/** A shorter loop, possible only with a corrupt tempo, would need unbounded work per update. */
+const MIN_LOOP_DURATION_MS = 20;
+
+type Run = { scorer: Scorer; startMs: number; durationMs: number; minRate: number };
+type ActivePlayback = { playback: Playback; watermark: InputWatermark; updateTimeMs: number };
+
+/** The one transport and judge behind every player. Call `updatePlayback` at least ten times a second. */
+export class PracticeEngine {
+  readonly events = createNanoEvents<EngineEvents>();
+
+  private readonly options: EngineOptions;
+  private readonly clock = new AudioClock();
+  private readonly transport: Transport;
+  private readonly chords: Chord[];
+  private settings: EngineSettings;
+  private run: Run;
+  private active: ActivePlayback | null = null;
+  private stoppedStatus: 'ready' | 'paused' | 'finished' = 'ready';
+  private stoppedPosition: PlaybackPosition = { timeMs: 0, scrollTimeMs: 0, passIndex: 0 };
+  private rate = 1;
+  private loop: BarRange | null = null;
+  private isStepMode = false;
+  private lastHitLatencyMs = -Infinity;
+
+  constructor(options: EngineOptions) {
+    this.options = options;
+    this.settings = { ...DEFAULT_ENGINE_SETTINGS, ...options.settings };
+    this.transport = new Transport(options.score);
+    this.chords = groupChords(options.notes);
+    this.run = this.createRun(0);
+    this.readAudioTimeMs();
+  }
+
+  /** Starts or resumes. Timed playback counts in to the start of the current bar. */
+  startPlayback(playOptions: PlayOptions = {}): void {
+    if (this.active) return;
+    if (this.stoppedStatus === 'finished') this.resetRun(0);
+    this.clock.resetEstimate();
+    const nowMs = this.readAudioTimeMs();
+    const plan = this.createPlan(nowMs + START_DELAY_MS, playOptions);
+    const host = this.createHost();
+    const playback = this.isStepMode ? new StepPlayback(host, plan, this.chords) : new TimedPlayback(host, plan);
+    this.active = { playback, watermark: new InputWatermark(nowMs), updateTimeMs: nowMs };
+    this.updatePlayback();
+  }
+
+  pausePlayback(): void {
+    if (!this.active) return;
+    this.stopPlayback('paused');
+    this.options.output.stopScheduledSounds();
+    this.events.emit('update');
+  }
+
+  /** Starts a new run at score time `timeMs`, limited to the loop. Running playback counts in again. */
+  seekToTime(timeMs: number): void {
+    this.restartRun(() => this.resetRun(timeMs));
+  }
+
+  seekToBar(barIndex: number): void {
+    const { bars } = this.options.score;
+    this.seekToTime(bars[clamp(barIndex, 0, bars.length - 1)].startMs);
+  }
+
+  /** Moves the playhead to the next or previous chord. Timed playback pauses first. */
+  stepToNote(direction: 1 | -1): void {
+    if (!this.isStepMode) this.pausePlayback();
+    this.restartRun(() => {
+      const { timeMs } = this.stoppedPosition;
+      this.resetRun(findAdjacentChord(this.chords, timeMs, direction)?.timeMs ?? timeMs);
+    });
+  }
+
+  /** Sets or clears the loop and starts a new run. An invalid range clears it. */
+  setLoop(loop: BarRange | null): void {
+    this.restartRun(() => {
+      this.loop = loop && this.isPlayableLoop(loop) ? loop : null;
+      this.resetRun(this.loop ? 0 : this.stoppedPosition.timeMs);
+    });
+  }
+
+  setStepMode(isStepMode: boolean): void {
+    if (isStepMode === this.isStepMode) return;
+    this.restartRun(() => {
+      this.resetRun(this.stoppedPosition.timeMs);
+      this.isStepMode = isStepMode;
+    });
+  }
+
+  /** Applies `rate` from the next beat, or from the start of `fromPassIndex` when that is later. */
+  setRate(rate: number, fromPassIndex = 0): void {
+    this.rate = rate;
+    const passStartMs = this.transport.segments.find((segment) => segment.passIndex === fromPassIndex)?.audioStartMs;
+    const earliestMs = this.readAudioTimeMs() + RATE_CHANGE_DELAY_MS;
+    this.active?.playback.changeRate(rate, Math.max(earliestMs, (passStartMs ?? -Infinity) - 1));
+    this.updatePlayback();
+  }
+
+  updateSettings(changes: Partial<EngineSettings>): void {
+    const keys = Object.keys(changes) as (keyof EngineSettings)[];
+    if (keys.every((key) => changes[key] === this.settings[key])) return;
+    this.settings = { ...this.settings, ...changes };
+    this.active?.playback.applySettings(this.readAudioTimeMs());
+    this.updatePlayback();
+  }
+
+  handleHit({ lane, hand, isPenaltyExempt, timestampMs, latencyMs }: LaneHit): void {
+    if (!this.active) return;
+    const nowMs = this.readAudioTimeMs();
+    const timeMs = this.clock.convertToAudioTimeMs(timestampMs) - latencyMs;
+    this.lastHitLatencyMs = latencyMs;
+    this.active.playback.handleHit({ lane, hand, isPenaltyExempt, timeMs }, nowMs);
+    if (this.isStepMode) this.updatePlayback();
+  }
+
+  /** Samples the clock, schedules sounds, finalises misses and detects the end of the piece. */
+  updatePlayback(): void {
+    const nowMs = this.readAudioTimeMs();
+    const { active } = this;
+    if (active) {
+      this.countPlayingTime(nowMs, nowMs - active.updateTimeMs);
+      active.updateTimeMs = nowMs;
+      const latencyMs = Math.max(this.settings.latencyMs, this.lastHitLatencyMs);
+      const settledMs = active.watermark.advanceWatermark(nowMs) - latencyMs;
+      active.playback.advanceTime(nowMs, settledMs);
+      this.transport.discardSegmentsBefore(settledMs - SEGMENT_RETENTION_MS);
+      // A listener may have paused or restarted playback during `advanceTime`.
+      if (this.active === active && active.playback.isFinished(settledMs)) {
+        this.stopPlayback('finished');
+        this.events.emit('finish', this.getResult());
+      }
+    }
+    this.events.emit('update');
+  }
+
+  getState(): EngineState {
+    const segment = this.active ? this.transport.getSegment(this.getDisplayTimeMs()) : null;
+    const segmentStatus = segment?.kind === 'play' ? 'playing' : segment?.kind;
+    return {
+      status: segmentStatus ?? this.stoppedStatus,
+      countInBeat: segment?.countIn?.beat ?? 0,
+      barIndex: getBarIndexAtMs(this.options.score.bars, this.getPosition().timeMs),
+      rate: this.rate,
+      loop: this.loop,
+      isStepMode: this.isStepMode,
+    };
+  }
+
+  getTimeline(): Timeline {
+    return { segments: this.transport.segments, stoppedPosition: this.stoppedPosition };
+  }
+
+  /** Returns what to add to a `performance.now()` time to get the timeline time that is heard and shown. */
+  getDisplayOffsetMs(): number {
+    return this.clock.offsetMs - (this.isStepMode ? 0 : this.settings.latencyMs);
+  }
+
+  getPosition(): PlaybackPosition {
+    return getPlaybackPosition(this.getTimeline(), this.getDisplayTimeMs());
+  }
+
+  getNoteGrades(): NoteGrades {
+    return this.run.scorer.noteGrades;
+  }
+
+  getStats(): RunStats {
+    return this.run.scorer.getStats();
+  }
+
+  /** Returns a snapshot of the current run, finished or not. */
+  getResult(): RunResult {
+    const { scorer, startMs, durationMs, minRate } = this.run;
+    const stats = scorer.getStats();
+    return {
+      ...stats,
+      accuracy: getAccuracy(stats.counts),
+      hitErrors: [...scorer.hitErrors],
+      barCounts: new Map([...scorer.barCounts].map(([bar, counts]) => [bar, { ...counts }])),
+      durationMs,
+      minRate: Number.isFinite(minRate) ? minRate : this.rate,
+      isStepMode: this.isStepMode,
+      isComplete: this.stoppedStatus === 'finished' && findChordIndex(this.chords, startMs) === 0,
+    };
+  }
+
+  private readAudioTimeMs(): number {
+    const audioTimeMs = this.options.output.getCurrentTimeMs();
+    const systemTimeMs = this.options.getSystemTimeMs();
+    this.clock.addSample(audioTimeMs, systemTimeMs);
+    return this.clock.convertToAudioTimeMs(systemTimeMs);
+  }
+
+  private getDisplayTimeMs(): number {
+    return this.options.getSystemTimeMs() + this.getDisplayOffsetMs();
+  }
+
+  private isPlayableLoop(loop: BarRange): boolean {
+    const { bars } = this.options.score;
+    if (!isValidBarRange(loop, bars.length)) return false;
+    return bars[loop.endBar - 1].endMs - bars[loop.startBar].startMs >= MIN_LOOP_DURATION_MS;
+  }
+
+  /** Returns the playable span of score time: the loop, or the piece with the tail of its recording. */
+  private getPlayableSpan(): { startMs: number; endMs: number } {
+    const { score } = this.options;
+    if (this.loop) {
+      return { startMs: score.bars[this.loop.startBar].startMs, endMs: score.bars[this.loop.endBar - 1].endMs };
+    }
+    const recordingEndMs =
+      this.rate === 1 && this.settings.recordingDurationMs > 0 ? this.settings.recordingDurationMs - score.offsetMs : 0;
+    return { startMs: 0, endMs: Math.max(getScoreDurationMs(score), recordingEndMs) };
+  }
+
+  private createPlan(audioStartMs: number, { countInBeatCount, demo }: PlayOptions): TransportPlan {
+    const { bars } = this.options.score;
+    const { timeMs, passIndex } = this.stoppedPosition;
+    const bar = bars[getBarIndexAtMs(bars, timeMs)];
+    const startMs = this.isStepMode ? timeMs : bar.startMs;
+    this.run.startMs = Math.min(this.run.startMs, startMs);
+    const { endMs } = this.getPlayableSpan();
+    const plan = { audioStartMs, startMs, endMs, passIndex, rate: this.rate, loop: this.loop };
+    return { ...plan, demo, countInBeatCount: countInBeatCount ?? getBeatCount(bar) };
+  }
+
+  private createHost(): PlaybackHost {
+    const { score, notes, output } = this.options;
+    return {
+      transport: this.transport,
+      scorer: this.run.scorer,
+      getContext: () => ({ score, notes, output, settings: this.settings, loop: this.loop }),
+      reportFeedback: (feedback) => this.events.emit('feedback', feedback),
+      reportPass: (result) => this.events.emit('pass', result),
+    };
+  }
+
+  private createRun(startMs: number): Run {
+    return { scorer: new Scorer(this.options.notes.length), startMs, durationMs: 0, minRate: Infinity };
+  }
+
+  private countPlayingTime(nowMs: number, elapsedMs: number): void {
+    const segment = this.transport.getSegment(nowMs);
+    if (segment.kind !== 'play' || nowMs > segment.audioEndMs + MAX_COUNTED_WAIT_MS) return;
+    this.run.durationMs += Math.max(0, elapsedMs);
+    this.run.minRate = Math.min(this.run.minRate, segment.rate);
+  }
+
+  private stopPlayback(status: 'paused' | 'finished'): void {
+    const playback = this.active?.playback;
+    this.active = null;
+    if (playback) this.stoppedPosition = playback.stopPlayback(this.readAudioTimeMs() - this.settings.latencyMs);
+    this.transport.clearPlan();
+    this.stoppedStatus = status;
+  }
+
+  /** Runs `applyChange` while paused, then continues when playback was running. */
+  private restartRun(applyChange: () => void): void {
+    const wasRunning = this.active !== null;
+    this.pausePlayback();
+    applyChange();
+    if (wasRunning) this.startPlayback();
+    else this.events.emit('update');
+  }
+
+  private resetRun(requestedMs: number): void {
+    const { startMs, endMs } = this.getPlayableSpan();
+    const timeMs = requestedMs >= startMs && requestedMs < endMs ? requestedMs : startMs;
+    const abandonedResult = this.stoppedStatus === 'paused' ? this.getResult() : null;
+    this.run = this.createRun(timeMs);
+    this.stoppedPosition = { timeMs, scrollTimeMs: timeMs, passIndex: 0 };
+    this.stoppedStatus = 'ready';
+    this.events.emit('reset', abandonedResult);
+  }
+}

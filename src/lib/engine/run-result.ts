@@ -1,0 +1,59 @@
+import type { HitGrade } from './grades';
+import type { LaneId } from '../score/lanes';
+import type { Hand } from '../score/score';
+
+/** Number of notes per grade. Stray hits are not notes. */
+export type GradeCounts = Record<HitGrade, number>;
+
+export type RunStats = {
+  counts: GradeCounts;
+  /** Hits that matched no note. */
+  strayCount: number;
+  score: number;
+  combo: number;
+  maxCombo: number;
+};
+
+/** `errorMs` is negative for an early hit. `hand` is the written sticking. */
+export type HitError = { lane: LaneId; hand?: Hand; errorMs: number };
+
+export type RunResult = RunStats & {
+  /** 0 to 1, over the judged notes. */
+  accuracy: number;
+  /** One entry per hit note. A looping run keeps the most recent ones. */
+  hitErrors: readonly HitError[];
+  /** Keyed by bar index; bars without a judged note are absent. */
+  barCounts: ReadonlyMap<number, GradeCounts>;
+  /** Real playing time, without pauses, demos and count-ins. */
+  durationMs: number;
+  /** The slowest playback rate of the run. */
+  minRate: number;
+  /** Step mode keeps no score; only `isComplete` and `durationMs` are meaningful. */
+  isStepMode: boolean;
+  /** The run went from the first note to the end of the piece. */
+  isComplete: boolean;
+};
+
+/** The outcome of one pass through a loop. */
+export type PassResult = { passIndex: number; counts: GradeCounts; strayCount: number; accuracy: number };
+
+export function createGradeCounts(): GradeCounts {
+  return { perfect: 0, good: 0, miss: 0 };
+}
+
+export function getNoteCount({ perfect, good, miss }: GradeCounts): number {
+  return perfect + good + miss;
+}
+
+/** Returns (Perfect + 0.5 × Good) / total notes, or 0 without notes. */
+export function getAccuracy(counts: GradeCounts): number {
+  const noteCount = getNoteCount(counts);
+  return noteCount === 0 ? 0 : (counts.perfect + 0.5 * counts.good) / noteCount;
+}
+
+export const COMBO_PER_MULTIPLIER = 10;
+export const MAX_MULTIPLIER = 4;
+
+export function getMultiplier(combo: number): number {
+  return Math.min(MAX_MULTIPLIER, 1 + Math.floor(combo / COMBO_PER_MULTIPLIER));
+}

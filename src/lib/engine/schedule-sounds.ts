@@ -1,0 +1,129 @@
+import { findLowerBound } from '../binary-search';
+import type { EngineSettings } from './engine-settings';
+import type { ClickKind, PlaybackOutput } from './playback-output';
+import { getStrokes } from './strokes';
+import { convertToAudioTimeMs, convertToScoreTimeMs, type Segment } from './timeline';
+import { getBarIndexAtMs, getPulseTimesMs } from '../score/bars';
+import type { BarRange, NoteEvent, Score } from '../score/score';
+
+/** Keeps a note that floating-point error puts just before a bar line inside the bar that it starts. */
+const BOUNDARY_EPSILON_MS = 1e-6;
+
+/** The half-open span `[fromMs, toMs)` of score time within one segment. */
+export type ScheduleWindow = { segment: Segment; fromMs: number; toMs: number };
+
+export type ScheduleContext = {
+  score: Score;
+  notes: readonly NoteEvent[];
+  settings: EngineSettings;
+  loop: BarRange | null;
+  output: PlaybackOutput;
+};
+
+/** Splits the audio span `[fromAudioMs, toAudioMs)` at segment boundaries. */
+export function getScheduleWindows(
+  segments: readonly Segment[],
+  fromAudioMs: number,
+  toAudioMs: number,
+): ScheduleWindow[] {
+  return segments
+    .filter((segment) => segment.audioEndMs > fromAudioMs && segment.audioStartMs < toAudioMs)
+    .map((segment) => ({
+      segment,
+      fromMs: convertToScoreTimeMs(segment, fromAudioMs) - BOUNDARY_EPSILON_MS,
+      toMs: convertToScoreTimeMs(segment, toAudioMs) - BOUNDARY_EPSILON_MS,
+    }));
+}
+
+/** Calls `visit` for each of the time-sorted `events` inside `window`. */
+export function visitEvents<Event extends { timeMs: number }>(
+  events: readonly Event[],
+  { segment, fromMs, toMs }: ScheduleWindow,
+  visit: (event: Event, audioTimeMs: number, index: number) => void,
+): void {
+  const firstIndex = findLowerBound(events, fromMs, (event) => event.timeMs);
+  for (let index = firstIndex; index < events.length && events[index].timeMs < toMs; index++) {
+    visit(events[index], convertToAudioTimeMs(segment, events[index].timeMs), index);
+  }
+}
+
+export function scheduleSounds(context: ScheduleContext, window: ScheduleWindow): void {
+  const { segment, fromMs, toMs } = window;
+  if (segment.kind === 'countIn') {
+    if (fromMs <= segment.scoreStartMs && segment.scoreStartMs < toMs) {
+      context.output.scheduleClick(segment.countIn?.beat === 1 ? 'accent' : 'beat', segment.audioStartMs);
+    }
+    return;
+  }
+  if (context.settings.isMetronomeEnabled) scheduleMetronome(context, window);
+  scheduleDrums(context, window);
+  scheduleBacking(context, window);
+}
+
+/** Schedules the recording from `fromAudioMs` to the end of `segment`, when it is audible there. */
+export function scheduleRecording(
+  { score, settings, output }: ScheduleContext,
+  segment: Segment,
+  fromAudioMs: number,
+): void {
+  if (segment.kind !== 'play' || !isRecordingAudible(settings, segment.rate)) return;
+  const timeMs = Math.max(fromAudioMs, segment.audioStartMs);
+  output.scheduleRecording({
+    timeMs,
+    positionMs: convertToScoreTimeMs(segment, timeMs) + score.offsetMs + settings.recordingOffsetMs,
+    durationMs: segment.audioEndMs - timeMs,
+  });
+}
+
+function isRecordingAudible(settings: EngineSettings, rate: number): boolean {
+  return settings.recordingDurationMs > 0 && rate === 1;
+}
+
+function scheduleDrums({ notes, settings, output }: ScheduleContext, window: ScheduleWindow): void {
+  const { kind, rate } = window.segment;
+  const isMuted = settings.isDrumless || settings.useKitSounds || isRecordingAudible(settings, rate);
+  if (kind === 'play' && isMuted) return;
+  visitEvents(notes, window, (note, timeMs) => {
+    if (settings.useKitSounds) {
+      output.scheduleClick(note.lane, timeMs);
+      return;
+    }
+    for (const stroke of getStrokes(note, rate)) {
+      output.scheduleDrum(stroke.voice, stroke.velocity, timeMs + stroke.offsetMs);
+    }
+  });
+}
+
+function scheduleBacking({ score, output }: ScheduleContext, window: ScheduleWindow): void {
+  score.backingTracks.forEach(({ notes, program }, trackIndex) => {
+    visitEvents(notes, window, ({ pitch, velocity, durationMs }, timeMs) => {
+      const scaledDurationMs = durationMs / window.segment.rate;
+      output.scheduleBackingNote({ trackIndex, program, pitch, velocity, timeMs, durationMs: scaledDurationMs });
+    });
+  });
+}
+
+function scheduleMetronome(context: ScheduleContext, { segment, fromMs, toMs }: ScheduleWindow): void {
+  const { score, settings, output } = context;
+  const { bars } = score;
+  for (let index = getBarIndexAtMs(bars, fromMs); index < bars.length && bars[index].startMs < toMs; index++) {
+    if (isSilentBar(context, index, segment.passIndex)) continue;
+    getPulseTimesMs(score, bars[index], settings.metronomeSubdivision).forEach((timeMs, pulseIndex) => {
+      if (timeMs < fromMs || timeMs >= toMs) return;
+      const kind = getClickKind(pulseIndex, settings.metronomeSubdivision);
+      output.scheduleClick(kind, convertToAudioTimeMs(segment, timeMs));
+    });
+  }
+}
+
+function getClickKind(pulseIndex: number, subdivision: number): ClickKind {
+  if (pulseIndex === 0) return 'accent';
+  return pulseIndex % subdivision === 0 ? 'beat' : 'subdivision';
+}
+
+function isSilentBar({ settings, loop }: ScheduleContext, barIndex: number, passIndex: number): boolean {
+  if (!settings.silentBars) return false;
+  const { audibleCount, silentCount } = settings.silentBars;
+  const elapsedBarCount = loop ? passIndex * (loop.endBar - loop.startBar) + barIndex - loop.startBar : barIndex;
+  return elapsedBarCount % (audibleCount + silentCount) >= audibleCount;
+}

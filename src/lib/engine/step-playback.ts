@@ -1,0 +1,116 @@
+import { getAcceptedLanes } from './accepted-lanes';
+import { type Chord, findChordIndex } from './chords';
+import { encodeNoteGrade } from './grades';
+import type { TimedHit } from './judge';
+import type { Playback, PlaybackHost } from './playback';
+import { Scheduler } from './scheduler';
+import { getGraceCount } from './strokes';
+import type { PlaybackPosition } from './timeline';
+import type { TransportPlan } from './transport';
+
+/** Further strokes of a flam or drag within this time belong to the note that was just played. */
+const ORNAMENT_SPAN_MS = 100;
+/** Leaves the audio thread time to start the sounds that follow a hit. */
+const RESTART_DELAY_MS = 10;
+
+/** Plays up to each chord and holds there until all of its lanes are hit. It keeps no score. */
+export class StepPlayback implements Playback {
+  private readonly host: PlaybackHost;
+  private readonly chords: readonly Chord[];
+  private readonly plan: TransportPlan;
+  private readonly scheduler: Scheduler;
+  private rate: number;
+  private passIndex: number;
+  private chordIndex = 0;
+  private pendingNoteIndices: number[] = [];
+  private ornamentHit: TimedHit | null = null;
+
+  constructor(host: PlaybackHost, plan: TransportPlan, chords: readonly Chord[]) {
+    this.host = host;
+    this.chords = chords;
+    this.plan = plan;
+    this.rate = plan.rate;
+    this.passIndex = plan.passIndex;
+    // The player's own hits sound the drums, and there is no pulse to click.
+    this.scheduler = new Scheduler({
+      ...host,
+      getContext: () => {
+        const context = host.getContext();
+        return { ...context, settings: { ...context.settings, isDrumless: true, isMetronomeEnabled: false } };
+      },
+    });
+    this.approachChord(findChordIndex(chords, plan.startMs), plan.startMs, plan.audioStartMs);
+  }
+
+  advanceTime(nowMs: number): void {
+    this.scheduler.scheduleAhead(nowMs);
+  }
+
+  handleHit(hit: TimedHit, nowMs: number): void {
+    if (this.pendingNoteIndices.length === 0) return;
+    if (hit.lane === this.ornamentHit?.lane && hit.timeMs - this.ornamentHit.timeMs < ORNAMENT_SPAN_MS) return;
+    const noteIndices = this.findPlayedNotes(hit);
+    if (noteIndices.length === 0) {
+      if (!hit.isPenaltyExempt)
+        this.host.reportFeedback({ lane: hit.lane, grade: 'wrongLane', errorMs: null, noteIndices });
+      return;
+    }
+    const { notes } = this.host.getContext();
+    if (noteIndices.some((index) => getGraceCount(notes[index]) > 0)) this.ornamentHit = hit;
+    for (const index of noteIndices) this.host.scorer.noteGrades[index] = encodeNoteGrade('perfect', this.passIndex);
+    this.pendingNoteIndices = this.pendingNoteIndices.filter((index) => !noteIndices.includes(index));
+    if (this.pendingNoteIndices.length === 0) {
+      const audioStartMs = nowMs + RESTART_DELAY_MS;
+      this.scheduler.cancelFrom(audioStartMs);
+      this.approachChord(this.chordIndex + 1, this.chords[this.chordIndex].timeMs, audioStartMs);
+      this.scheduler.scheduleAhead(nowMs);
+    }
+    this.host.reportFeedback({ lane: hit.lane, grade: 'perfect', errorMs: null, noteIndices });
+  }
+
+  /** The new rate applies from the next chord. */
+  changeRate(rate: number): void {
+    this.rate = rate;
+  }
+
+  applySettings(nowMs: number): void {
+    this.scheduler.cancelFrom(nowMs + RESTART_DELAY_MS);
+  }
+
+  isFinished(): boolean {
+    return this.pendingNoteIndices.length === 0;
+  }
+
+  stopPlayback(): PlaybackPosition {
+    const timeMs = this.isFinished() ? this.plan.endMs : this.chords[this.chordIndex].timeMs;
+    return { timeMs, scrollTimeMs: timeMs, passIndex: this.passIndex };
+  }
+
+  /** Returns the pending notes of the one lane that `hit` satisfies, preferring the hit's own lane. */
+  private findPlayedNotes(hit: TimedHit): number[] {
+    const { notes, settings } = this.host.getContext();
+    const candidates = this.pendingNoteIndices
+      .map((index) => ({ index, lanes: getAcceptedLanes(notes[index], settings) }))
+      .filter(({ lanes }) => lanes.includes(hit.lane));
+    const match = candidates.find(({ lanes }) => lanes[0] === hit.lane) ?? candidates[0];
+    return candidates.filter(({ lanes }) => lanes[0] === match.lanes[0]).map(({ index }) => index);
+  }
+
+  private isPlayableChord(chordIndex: number): boolean {
+    return chordIndex < findChordIndex(this.chords, this.plan.endMs);
+  }
+
+  private approachChord(chordIndex: number, fromMs: number, audioStartMs: number): void {
+    let startMs = fromMs;
+    this.chordIndex = chordIndex;
+    if (this.plan.loop && !this.isPlayableChord(chordIndex)) {
+      startMs = this.host.getContext().score.bars[this.plan.loop.startBar].startMs;
+      this.chordIndex = findChordIndex(this.chords, startMs);
+      this.passIndex++;
+    }
+    const chord = this.isPlayableChord(this.chordIndex) ? this.chords[this.chordIndex] : null;
+    this.pendingNoteIndices = chord?.noteIndices ?? [];
+    const { rate, passIndex } = this;
+    this.host.transport.startPlan({ audioStartMs, startMs, endMs: chord?.timeMs ?? startMs, rate, passIndex });
+  }
+}

@@ -1,0 +1,142 @@
+import { convertToAudioTimeMs, convertToScoreTimeMs, findSegment, type Segment, type SegmentKind } from './timeline';
+import { getBarIndexAtMs, getBeatCount, getMeterTicks, getPulseTimesMs } from '../score/bars';
+import type { BarRange, Score } from '../score/score';
+import { getTempoAtTick } from '../score/tempo-map';
+
+/** A span of score time that waits for its audio time and rate. */
+type Span = Pick<Segment, 'kind' | 'countIn'> & { startMs: number; endMs: number };
+
+export type TransportPlan = {
+  audioStartMs: number;
+  startMs: number;
+  endMs: number;
+  rate: number;
+  passIndex: number;
+  /** After `endMs`, repeats these bars indefinitely. */
+  loop?: BarRange | null;
+  countInBeatCount?: number;
+  /** Played once before the count-in. */
+  demo?: BarRange;
+};
+
+/** Lays score time out on the audio clock as contiguous segments, generated on demand. */
+export class Transport {
+  /** Replaced, never mutated, so reference equality detects a change. */
+  segments: readonly Segment[] = [];
+
+  private readonly score: Score;
+  private queuedSpans: Span[] = [];
+  private loopSpan: Span | null = null;
+  private rate = 1;
+
+  constructor(score: Score) {
+    this.score = score;
+  }
+
+  startPlan(plan: TransportPlan): void {
+    const [first, ...rest] = [
+      ...(plan.demo ? [this.createBarSpan('demo', plan.demo)] : []),
+      ...this.createCountInSpans(plan.startMs, plan.countInBeatCount ?? 0),
+      { kind: 'play' as const, startMs: plan.startMs, endMs: plan.endMs },
+    ];
+    this.rate = plan.rate;
+    this.queuedSpans = rest;
+    this.loopSpan = plan.loop ? this.createBarSpan('play', plan.loop) : null;
+    this.segments = [this.createSegment(first, plan.audioStartMs, plan.passIndex)];
+  }
+
+  clearPlan(): void {
+    this.segments = [];
+  }
+
+  /** Returns the audio time at which playback ends; Infinity while it loops or has queued spans. */
+  getEndTimeMs(): number {
+    return this.loopSpan || this.queuedSpans.length > 0 ? Infinity : this.getLastSegment().audioEndMs;
+  }
+
+  extendSegments(audioTimeMs: number): void {
+    while (this.getLastSegment().audioEndMs <= audioTimeMs) {
+      const { audioEndMs, passIndex } = this.getLastSegment();
+      const queuedSpan = this.queuedSpans.shift();
+      const span = queuedSpan ?? this.loopSpan;
+      if (!span) return;
+      const segment = this.createSegment(span, audioEndMs, queuedSpan ? passIndex : passIndex + 1);
+      this.segments = [...this.segments, segment];
+    }
+  }
+
+  discardSegmentsBefore(audioTimeMs: number): void {
+    while (this.segments.length > 1 && this.segments[0].audioEndMs < audioTimeMs) {
+      this.segments = this.segments.slice(1);
+    }
+  }
+
+  getSegment(audioTimeMs: number): Segment {
+    this.extendSegments(audioTimeMs);
+    return findSegment(this.segments, audioTimeMs);
+  }
+
+  /** Applies `rate` from the first beat after `audioTimeMs` and returns that beat's audio time. */
+  changeRate(rate: number, audioTimeMs: number): number {
+    const segment = this.getSegment(audioTimeMs);
+    const segmentIndex = this.segments.indexOf(segment);
+    const beatMs = this.getNextBeatMs(segment, convertToScoreTimeMs(segment, audioTimeMs));
+    const beatAudioMs = convertToAudioTimeMs(segment, beatMs);
+    // Later passes are not requeued, because the loop generates them again.
+    const remainingSpans = [{ ...segment, scoreStartMs: beatMs }, ...this.segments.slice(segmentIndex + 1)]
+      .filter((later) => later.passIndex === segment.passIndex && later.scoreStartMs < later.scoreEndMs)
+      .map(({ kind, scoreStartMs, scoreEndMs, countIn }) => ({
+        kind,
+        countIn,
+        startMs: scoreStartMs,
+        endMs: scoreEndMs,
+      }));
+    this.queuedSpans = [...remainingSpans, ...this.queuedSpans];
+    this.segments = [
+      ...this.segments.slice(0, segmentIndex),
+      { ...segment, scoreEndMs: beatMs, audioEndMs: beatAudioMs },
+    ];
+    this.rate = rate;
+    return beatAudioMs;
+  }
+
+  private getNextBeatMs(segment: Segment, scoreTimeMs: number): number {
+    if (segment.kind === 'countIn') return segment.scoreEndMs;
+    const bar = this.score.bars[getBarIndexAtMs(this.score.bars, scoreTimeMs)];
+    const beatMs = [...getPulseTimesMs(this.score, bar), bar.endMs].find((timeMs) => timeMs > scoreTimeMs);
+    return Math.min(beatMs ?? Infinity, segment.scoreEndMs);
+  }
+
+  private getLastSegment(): Segment {
+    return this.segments[this.segments.length - 1];
+  }
+
+  private createBarSpan(kind: SegmentKind, { startBar, endBar }: BarRange): Span {
+    return { kind, startMs: this.score.bars[startBar].startMs, endMs: this.score.bars[endBar - 1].endMs };
+  }
+
+  private createCountInSpans(entryMs: number, beatCount: number): Span[] {
+    const bar = this.score.bars[getBarIndexAtMs(this.score.bars, entryMs)];
+    const quartersPerBeat = getMeterTicks(bar, 1) / getBeatCount(bar);
+    const beatMs = (quartersPerBeat * 60000) / getTempoAtTick(this.score, bar.startTick).bpm;
+    return Array.from({ length: beatCount }, (_, index) => ({
+      kind: 'countIn',
+      countIn: { beat: index + 1, entryMs },
+      startMs: entryMs - (beatCount - index) * beatMs,
+      endMs: entryMs - (beatCount - index - 1) * beatMs,
+    }));
+  }
+
+  private createSegment(span: Span, audioStartMs: number, passIndex: number): Segment {
+    return {
+      kind: span.kind,
+      countIn: span.countIn,
+      audioStartMs,
+      audioEndMs: audioStartMs + (span.endMs - span.startMs) / this.rate,
+      scoreStartMs: span.startMs,
+      scoreEndMs: span.endMs,
+      rate: this.rate,
+      passIndex,
+    };
+  }
+}

@@ -1,0 +1,26 @@
+const integerFormat = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 0 });
+
+/** Formats a 0..1 ratio, rounding down so that the text never crosses a threshold that `ratio` misses. */
+export function formatPercent(ratio: number): string {
+  // The epsilon keeps exact ratios such as 0.58 from flooring to 57.
+  return `${Math.floor(ratio * 100 + 1e-9)} %`;
+}
+
+export function formatInteger(value: number): string {
+  return integerFormat.format(value);
+}
+
+/** Formats `durationMs` as minutes and seconds: "3:07". */
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.max(0, Math.round(durationMs / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** Formats `count` with a regular English noun: "1 song", "1,200 songs". */
+export function formatCount(count: number, noun: string): string {
+  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -1,0 +1,45 @@
+export const PARSE_ERROR_CODES = [
+  'empty',
+  'unsupported',
+  'truncated',
+  'corrupt',
+  'passwordProtected',
+  'noDrums',
+  'overLimit',
+] as const;
+
+export type ParseErrorCode = (typeof PARSE_ERROR_CODES)[number];
+
+const MEGABYTE = 1024 * 1024;
+
+export const INPUT_LIMITS = {
+  guitarProBytes: 100 * MEGABYTE,
+  inflatedScoreBytes: 64 * MEGABYTE,
+  midiBytes: 16 * MEGABYTE,
+  chartBytes: 16 * MEGABYTE,
+  barCount: 10_000,
+  noteCount: 500_000,
+} as const;
+
+export type InputLimit = keyof typeof INPUT_LIMITS;
+
+/** `message` is technical. Screens map `code` and `limit` to the user's words. */
+export class ParseError extends Error {
+  readonly code: ParseErrorCode;
+  /** Set when `code` is `overLimit`. */
+  readonly limit?: InputLimit;
+
+  constructor(code: ParseErrorCode, message: string, limit?: InputLimit) {
+    super(message);
+    this.name = 'ParseError';
+    this.code = code;
+    this.limit = limit;
+  }
+}
+
+/** Throws an `overLimit` ParseError when `value` exceeds `INPUT_LIMITS[limit]`. */
+export function assertWithinLimit(limit: InputLimit, value: number): void {
+  if (value > INPUT_LIMITS[limit]) {
+    throw new ParseError('overLimit', `${limit} ${value} exceeds limit ${INPUT_LIMITS[limit]}`, limit);
+  }
+}

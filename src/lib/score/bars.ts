@@ -1,0 +1,76 @@
+import { findFloorIndex } from '../binary-search';
+import type { Bar, BarRange, Meter, Score, TempoMap } from './score';
+import { convertTickToMs } from './tempo-map';
+import { assertWithinLimit } from '../formats/parse-error';
+
+export type MeterEvent = Meter & { tick: number };
+
+/**
+ * Builds contiguous bars from tick 0 through the bar that contains `lastTick`. The default meter is 4/4.
+ * A meter change inside a bar ends that bar early.
+ */
+export function buildBars(tempoMap: TempoMap, meterEvents: readonly MeterEvent[], lastTick: number): Bar[] {
+  const events = meterEvents
+    .filter(({ numerator, denominator }) => numerator > 0 && denominator > 0)
+    .sort((first, second) => first.tick - second.tick);
+  const bars: Bar[] = [];
+  let meter: Meter = { numerator: 4, denominator: 4 };
+  let eventIndex = 0;
+  let startTick = 0;
+  let startMs = 0;
+  while (startTick <= lastTick) {
+    while (eventIndex < events.length && events[eventIndex].tick <= startTick) meter = events[eventIndex++];
+    const fullEndTick = startTick + Math.max(1, Math.round(getMeterTicks(meter, tempoMap.ticksPerQuarter)));
+    const endTick = Math.min(fullEndTick, events[eventIndex]?.tick ?? Infinity);
+    const endMs = convertTickToMs(tempoMap, endTick);
+    bars.push({ numerator: meter.numerator, denominator: meter.denominator, startTick, endTick, startMs, endMs });
+    assertWithinLimit('barCount', bars.length);
+    startTick = endTick;
+    startMs = endMs;
+  }
+  return bars;
+}
+
+export function getMeterTicks({ numerator, denominator }: Meter, ticksPerQuarter: number): number {
+  return (numerator * 4 * ticksPerQuarter) / denominator;
+}
+
+/** Returns true for 6/8, 9/8, 12/8 and their sixteenth-note equivalents. */
+export function isCompoundMeter({ numerator, denominator }: Meter): boolean {
+  return denominator >= 8 && numerator > 3 && numerator % 3 === 0;
+}
+
+/** Returns the metronome beats per bar. Compound meters count dotted beats. */
+export function getBeatCount(meter: Meter): number {
+  return isCompoundMeter(meter) ? meter.numerator / 3 : meter.numerator;
+}
+
+/** Returns the score time of each beat of `bar`, with every beat divided into `subdivision` pulses. */
+export function getPulseTimesMs(tempoMap: TempoMap, bar: Bar, subdivision = 1): number[] {
+  const pulseTicks = getMeterTicks(bar, tempoMap.ticksPerQuarter) / (getBeatCount(bar) * subdivision);
+  const pulseCount = Math.min(getBeatCount(bar) * subdivision, Math.ceil((bar.endTick - bar.startTick) / pulseTicks));
+  return Array.from({ length: pulseCount }, (_, index) =>
+    convertTickToMs(tempoMap, bar.startTick + index * pulseTicks),
+  );
+}
+
+export function getBarIndexAtTick(bars: readonly Bar[], tick: number): number {
+  return findFloorIndex(bars, tick, (bar) => bar.startTick);
+}
+
+export function getBarIndexAtMs(bars: readonly Bar[], timeMs: number): number {
+  return findFloorIndex(bars, timeMs, (bar) => bar.startMs);
+}
+
+export function getScoreDurationMs({ bars }: Score): number {
+  return bars[bars.length - 1].endMs;
+}
+
+export function isValidBarRange({ startBar, endBar }: BarRange, barCount: number): boolean {
+  return startBar >= 0 && startBar < endBar && endBar <= barCount;
+}
+
+/** Formats a range with one-based numbers: "Bar 3", "Bars 3–4". */
+export function formatBarRange({ startBar, endBar }: BarRange): string {
+  return endBar - startBar === 1 ? `Bar ${endBar}` : `Bars ${startBar + 1}–${endBar}`;
+}

@@ -1,0 +1,30 @@
+import type { NoteEvent } from './score';
+
+export type KitNote = Pick<NoteEvent, 'lane' | 'articulation'>;
+
+/** The kit notes of files, by General MIDI note number. 22 and 26 are the hi-hat edge in Roland recordings. */
+export const GENERAL_MIDI_KIT: Partial<Record<number, KitNote>> = {
+  22: { lane: 'hihat' },
+  26: { lane: 'hihat', articulation: 'open' },
+  35: { lane: 'kick' },
+  36: { lane: 'kick' },
+  37: { lane: 'snare', articulation: 'sideStick' },
+  38: { lane: 'snare' },
+  40: { lane: 'snare' },
+  41: { lane: 'tom3' },
+  42: { lane: 'hihat' },
+  43: { lane: 'tom3' },
+  44: { lane: 'hihat', articulation: 'pedal' },
+  45: { lane: 'tom2' },
+  46: { lane: 'hihat', articulation: 'open' },
+  47: { lane: 'tom2' },
+  48: { lane: 'tom1' },
+  49: { lane: 'crash' },
+  50: { lane: 'tom1' },
+  51: { lane: 'ride' },
+  52: { lane: 'crash' },
+  53: { lane: 'ride', articulation: 'bell' },
+  55: { lane: 'crash' },
+  57: { lane: 'crash' },
+  59: { lane: 'ride' },
+};

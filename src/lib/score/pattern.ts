@@ -1,0 +1,66 @@
+import { buildBars, getMeterTicks } from './bars';
+import { LANE_IDS, type LaneId } from './lanes';
+import type { Meter, NoteEvent, Score } from './score';
+import { buildTempoMap, convertTickToMs } from './tempo-map';
+
+const TICKS_PER_QUARTER = 480;
+
+type Stroke = Pick<NoteEvent, 'velocity' | 'articulation' | 'dynamic' | 'ornament'>;
+
+const STROKES: Record<string, Stroke | undefined> = {
+  x: { velocity: 92 },
+  X: { velocity: 122, dynamic: 'accent' },
+  g: { velocity: 40, dynamic: 'ghost' },
+  o: { velocity: 96, articulation: 'open' },
+  p: { velocity: 80, articulation: 'pedal' },
+  s: { velocity: 92, articulation: 'sideStick' },
+  b: { velocity: 100, articulation: 'bell' },
+  f: { velocity: 104, ornament: 'flam' },
+  d: { velocity: 104, ornament: 'drag' },
+};
+
+/**
+ * Drum tablature with one row per lane. `|` separates bars, spaces are ignored, and a bar's characters
+ * divide it equally: `-` rest, `x` stroke, `X` accent, `g` ghost, `o` open, `p` pedal, `s` side stick,
+ * `b` bell, `f` flam, `d` drag. A row with fewer bars than the pattern repeats.
+ */
+export type PatternRows = Partial<Record<LaneId, string>>;
+
+export type Pattern = {
+  rows: PatternRows;
+  bpm: number;
+  title?: string;
+  /** Defaults to 4/4. */
+  meter?: Meter;
+  /** Defaults to the bar count of the longest row. */
+  barCount?: number;
+};
+
+export function buildPatternScore(pattern: Pattern): Score {
+  const { rows, bpm, title = '', meter = { numerator: 4, denominator: 4 } } = pattern;
+  const laneRows = LANE_IDS.map((lane) => ({ lane, bars: (rows[lane] ?? '').replace(/\s/g, '').split('|') }));
+  const barCount = pattern.barCount ?? Math.max(...laneRows.map((row) => row.bars.length));
+  const barTicks = getMeterTicks(meter, TICKS_PER_QUARTER);
+  const tempoMap = buildTempoMap([{ tick: 0, bpm }], TICKS_PER_QUARTER);
+  const notes: NoteEvent[] = [];
+  for (let bar = 0; bar < barCount; bar++) {
+    for (const { lane, bars } of laneRows) {
+      [...bars[bar % bars.length]].forEach((symbol, index, symbols) => {
+        if (symbol === '-') return;
+        const stroke = STROKES[symbol];
+        if (!stroke) throw new Error(`Unknown pattern symbol "${symbol}" in lane ${lane}, bar ${bar + 1}`);
+        const tick = Math.round((bar + index / symbols.length) * barTicks);
+        notes.push({ ...stroke, lane, bar, tick, timeMs: convertTickToMs(tempoMap, tick) });
+      });
+    }
+  }
+  notes.sort((first, second) => first.tick - second.tick);
+  return {
+    ...tempoMap,
+    title,
+    offsetMs: 0,
+    bars: buildBars(tempoMap, [{ tick: 0, ...meter }], barCount * barTicks - 1),
+    drumParts: [{ name: 'Drums', notes }],
+    backingTracks: [],
+  };
+}
