@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
+
+import { applyOpacity, type HexColor } from '@/constants/colors';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+type BadgeProps = { label: string; icon?: IconName; color?: HexColor };
+
+/** A small, non-interactive status label. */
+export function Badge({ label, icon, color }: BadgeProps): ReactElement {
+  const colors = useColors();
+  const textColor = color ?? colors.labelMuted;
+  const backgroundColor = applyOpacity(textColor, colors.themeName === 'dark' ? 0.14 : 0.08);
+  return (
+    <XStack
+      alignItems="center"
+      gap={SPACING.xs}
+      paddingHorizontal={10}
+      paddingVertical={SPACING.xs}
+      borderRadius={RADIUS.pill}
+      backgroundColor={backgroundColor}
+    >
+      {icon && <Icon name={icon} size={13} color={textColor} />}
+      <Text variant="label" color={textColor} numberOfLines={1}>
+        {label}
+      </Text>
+    </XStack>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { YStack } from 'tamagui';
+
+import { SPACING } from '@/constants/layout';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+import { PageHeader, type PageHeaderProps } from './page-header';
+
+type PageProps = PageHeaderProps & {
+  /** Centres the header and content in a column of at most this width. */
+  maxWidth?: number;
+  /** False for a page whose content is a list; that list pads its end with `useBottomInset`. */
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+/** The frame of every screen that is not a player: safe areas, a large title and scrolling content. */
+export function Page({ maxWidth = Infinity, isScrollable = true, children, ...headerProps }: PageProps): ReactElement {
+  const colors = useColors();
+  const { width, gutter, insets, isTablet, isShort } = useWindowLayout();
+  const paddingBottom = useBottomInset();
+  const paddingHorizontal = Math.max(gutter, (width - maxWidth) / 2);
+  const paddingTop = Math.max(insets.top + SPACING.md, isTablet ? SPACING.xxl : SPACING.md);
+  return (
+    <YStack flex={1} paddingTop={paddingTop} backgroundColor={colors.background}>
+      <YStack paddingHorizontal={paddingHorizontal} paddingBottom={isShort ? SPACING.sm : SPACING.lg}>
+        <PageHeader {...headerProps} />
+      </YStack>
+      {isScrollable ? (
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ gap: isTablet ? SPACING.xl : SPACING.lg, paddingHorizontal, paddingBottom }}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <YStack flex={1} gap={isShort ? SPACING.sm : SPACING.md} paddingHorizontal={paddingHorizontal}>
+          {children}
+        </YStack>
+      )}
+    </YStack>
+  );
+}

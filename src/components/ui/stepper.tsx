@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
+
+import { SPACING } from '@/constants/layout';
+import { clamp } from '@/lib/math';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+type StepperProps = {
+  /** Names the buttons "Decrease <label>" and "Increase <label>". */
+  label: string;
+  value: number;
+  valueText: string;
+  minimum: number;
+  maximum: number;
+  step?: number;
+  onChange: (value: number) => void;
+};
+
+export function Stepper({ label, value, valueText, minimum, maximum, step = 1, onChange }: StepperProps): ReactElement {
+  const addToValue = (difference: number): void => onChange(clamp(value + difference, minimum, maximum));
+  return (
+    <XStack alignItems="center" gap={SPACING.xs}>
+      <IconButton
+        icon="remove"
+        label={`Decrease ${label}`}
+        isDisabled={value <= minimum}
+        onPress={() => addToValue(-step)}
+      />
+      <Text variant="card" isNumeric align="center" style={{ minWidth: 80 }}>
+        {valueText}
+      </Text>
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        isDisabled={value >= maximum}
+        onPress={() => addToValue(step)}
+      />
+    </XStack>
+  );
+}

@@ -1,0 +1,111 @@
+import type { LaneId } from '@/lib/score/lanes';
+
+export const THEME_NAMES = ['dark', 'paper'] as const;
+export type ThemeName = (typeof THEME_NAMES)[number];
+
+export const ACCENT_NAMES = ['blue', 'violet', 'pink', 'orange', 'green', 'teal'] as const;
+export type AccentName = (typeof ACCENT_NAMES)[number];
+
+export const ACCENT_COLORS: Record<AccentName, Record<ThemeName, HexColor>> = {
+  blue: { dark: '#38A5FF', paper: '#0A68CC' },
+  violet: { dark: '#B78CFF', paper: '#6D3BD1' },
+  pink: { dark: '#FF7EB6', paper: '#B8215F' },
+  orange: { dark: '#FF9F43', paper: '#A34A00' },
+  green: { dark: '#5BD66F', paper: '#1B722D' },
+  teal: { dark: '#3FD9C8', paper: '#067065' },
+};
+
+export type HexColor = `#${string}`;
+
+export type ThemeColors = {
+  themeName: ThemeName;
+  background: HexColor;
+  surface: HexColor;
+  surfaceRaised: HexColor;
+  border: HexColor;
+  label: HexColor;
+  labelMuted: HexColor;
+  primary: HexColor;
+  /** Translucent fill behind `primary` text. */
+  primaryTint: HexColor;
+  /** Text and icons on a `primary` fill. */
+  onPrimary: HexColor;
+  perfect: HexColor;
+  good: HexColor;
+  miss: HexColor;
+  lanes: Record<LaneId, HexColor>;
+};
+
+const BASE_COLORS: Record<ThemeName, Omit<ThemeColors, 'themeName' | 'primary' | 'primaryTint'>> = {
+  dark: {
+    background: '#040D14',
+    surface: '#16202A',
+    surfaceRaised: '#243140',
+    border: '#2B3644',
+    label: '#FFFFFF',
+    labelMuted: '#A3AFBC',
+    onPrimary: '#04121F',
+    perfect: '#34D399',
+    good: '#FFC53D',
+    miss: '#FF6B6B',
+    lanes: {
+      crash: '#B78CFF',
+      hihat: '#FFD60A',
+      snare: '#FF5A5F',
+      kick: '#FF9F43',
+      tom1: '#3FD9C8',
+      tom2: '#4DA8FF',
+      tom3: '#5BD66F',
+      ride: '#FF7EB6',
+    },
+  },
+  paper: {
+    background: '#F3EEE3',
+    surface: '#FFFCF5',
+    surfaceRaised: '#E7E0D0',
+    border: '#DFD7C5',
+    label: '#1D1A16',
+    labelMuted: '#665F54',
+    onPrimary: '#FFFFFF',
+    perfect: '#0B7A4B',
+    good: '#8F5F00',
+    miss: '#C62828',
+    lanes: {
+      crash: '#7442D6',
+      hihat: '#806600',
+      snare: '#C8282E',
+      kick: '#AB4F00',
+      tom1: '#08756A',
+      tom2: '#1266BF',
+      tom3: '#1E7730',
+      ride: '#BC2A6B',
+    },
+  },
+};
+
+/** Returns the six-digit `color` with `opacity` (0 to 1) as its alpha channel. */
+export function applyOpacity(color: HexColor, opacity: number): HexColor {
+  'worklet';
+  const alpha = Math.round(opacity * 255).toString(16);
+  return `#${color.slice(1, 7)}${alpha.padStart(2, '0')}`;
+}
+
+export function createThemeColors(themeName: ThemeName, accentName: AccentName): ThemeColors {
+  const primary = ACCENT_COLORS[accentName][themeName];
+  const primaryTint = applyOpacity(primary, themeName === 'dark' ? 0.14 : 0.1);
+  return { ...BASE_COLORS[themeName], themeName, primary, primaryTint };
+}
+
+/** Two-stop gradients for tiles and generated artwork. White text is readable on the second stop. */
+export const GRADIENTS = {
+  blue: ['#2F9BFF', '#1446B8'],
+  red: ['#FF6B5E', '#B0203A'],
+  teal: ['#1FB5A5', '#0A636E'],
+  violet: ['#9D6BFF', '#4F2BC0'],
+  orange: ['#F5992E', '#A8420C'],
+  slate: ['#5C6B7C', '#2B3745'],
+  pink: ['#FF7EB6', '#7A4BFF'],
+  green: ['#4CC46A', '#0F6B45'],
+} as const;
+
+export type GradientName = keyof typeof GRADIENTS;
