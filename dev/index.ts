@@ -1,0 +1,3 @@
+import { registerDevApp } from './register-dev-app';
+
+registerDevApp();

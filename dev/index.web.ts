@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+import 'expo';
+
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+
+import { emulateNativeTouches } from './emulate-native-touches';
+
+async function startPreview(): Promise<void> {
+  // Skia binds to CanvasKit when it is imported, so the app is imported afterwards.
+  await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+  const { registerDevApp } = await import('./register-dev-app');
+  emulateNativeTouches();
+  registerDevApp();
+}
+
+void startPreview();

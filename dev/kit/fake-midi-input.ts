@@ -1,0 +1,5 @@
+import type { MidiInput } from '@/services/midi/midi-input';
+
+export function createFakeMidiInput(): MidiInput {
+  return {};
+}

@@ -1,0 +1,67 @@
+import type { KeyValueStore } from '@/services/key-value-store';
+
+import {
+  appendStoredEntries,
+  clearStoredEntries,
+  type LogEntry,
+  type LogLevel,
+  MAX_LOG_ENTRY_COUNT,
+  readStoredEntries,
+} from './log-buffer';
+
+/** Keeps a full log near 1.4 MB of Android's 6 MB key-value storage. */
+const MAX_MESSAGE_LENGTH = 200;
+const FLUSH_DELAY_MS = 1000;
+
+type LogDestination = { keyValueStore: KeyValueStore; isEnabled: () => boolean };
+
+let destination: LogDestination | null = null;
+let unsavedEntries: LogEntry[] = [];
+let flushTimeout: ReturnType<typeof setTimeout> | undefined;
+/** Serialises the operations on the stored rows. It never rejects. */
+let storageQueue: Promise<unknown> = Promise.resolve();
+
+/** Directs the log to `keyValueStore`. Returns the function that flushes and stops it. */
+export function startLogger(keyValueStore: KeyValueStore, isEnabled: () => boolean): () => void {
+  destination = { keyValueStore, isEnabled };
+  return () => {
+    flushLog();
+    destination = null;
+  };
+}
+
+/** Records a technical message while logging is enabled. Storage is written later, in a batch. */
+export function writeLog(level: LogLevel, source: string, message: string): void {
+  if (!destination?.isEnabled()) return;
+  unsavedEntries.push({ ts: new Date().toISOString(), level, source, message: message.slice(0, MAX_MESSAGE_LENGTH) });
+  flushTimeout ??= setTimeout(flushLog, FLUSH_DELAY_MS);
+}
+
+/** Returns the log, oldest entry first. */
+export async function readLog(): Promise<LogEntry[]> {
+  flushLog();
+  return (await queueOperation(readStoredEntries)) ?? [];
+}
+
+export async function clearLog(): Promise<void> {
+  unsavedEntries = [];
+  await queueOperation(clearStoredEntries);
+}
+
+function flushLog(): void {
+  clearTimeout(flushTimeout);
+  flushTimeout = undefined;
+  if (unsavedEntries.length === 0) return;
+  const entries = unsavedEntries.slice(-MAX_LOG_ENTRY_COUNT);
+  unsavedEntries = [];
+  // A failed write drops this batch; reporting it would need the log itself.
+  void queueOperation((keyValueStore) => appendStoredEntries(keyValueStore, entries));
+}
+
+function queueOperation<Result>(operation: (keyValueStore: KeyValueStore) => Promise<Result>): Promise<Result> | null {
+  if (!destination) return null;
+  const { keyValueStore } = destination;
+  const result = storageQueue.then(() => operation(keyValueStore));
+  storageQueue = result.catch(() => undefined);
+  return result;
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { useActiveKitStore } from '@/features/player/input/active-kit-store';
+import { useColors } from '@/hooks/use-colors';
+
+export function InputStatusChip(): ReactElement {
+  const colors = useColors();
+  const kitName = useActiveKitStore((kit) => kit.kitName);
+  const openKitSetup = (): void => router.navigate('/kit');
+  if (kitName === null) return <Chip label="Touch pads" icon="hand-left-outline" onPress={openKitSetup} />;
+  return (
+    <Chip
+      label={`Kit connected: ${kitName}`}
+      icon="radio-button-on"
+      iconColor={colors.perfect}
+      onPress={openKitSetup}
+    />
+  );
+}

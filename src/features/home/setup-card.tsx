@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Artwork } from '@/components/ui/artwork';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+export function SetupCard(): ReactElement | null {
+  const { isWide } = useWindowLayout();
+  const isDismissed = useSettingsStore((settings) => settings.setupDismissed);
+  if (isDismissed) return null;
+  const setupButton = <Button label="Set up my kit" variant="secondary" onPress={() => router.navigate('/kit')} />;
+  return (
+    <Card gap={SPACING.md} padding={SPACING.md} paddingLeft={SPACING.lg}>
+      <XStack alignItems="center" gap={SPACING.md}>
+        <Artwork seed="kit" icon="hardware-chip" />
+        <YStack flex={1}>
+          <Text variant="card">Have an electronic kit?</Text>
+          <Text variant="caption" isMuted>
+            Connect it by USB or Bluetooth, or just play on the touch pads.
+          </Text>
+        </YStack>
+        {isWide && setupButton}
+        <IconButton
+          icon="close"
+          label="Dismiss kit setup"
+          variant="plain"
+          onPress={() => updateSettings({ setupDismissed: true })}
+        />
+      </XStack>
+      {!isWide && setupButton}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { findLowerBound } from '@/lib/binary-search';
+import { isJudgedNote } from '@/lib/engine/accepted-lanes';
+import type { LaneId } from '@/lib/score/lanes';
+import type { NoteEvent } from '@/lib/score/score';
+import { type DrumVoice, getDrumVoice } from '@/lib/score/voices';
+
+import type { PracticeSession } from './practice-session';
+
+const SEARCH_RADIUS_MS = 150;
+
+/** A touch pad has one zone, so it takes the voice of the nearest written note: an open hi-hat sounds open. */
+export function getTouchVoice({ engine, notes }: PracticeSession, lane: LaneId): DrumVoice {
+  const { timeMs } = engine.getPosition();
+  const findNoteIndex = (searchMs: number): number => findLowerBound(notes, searchMs, (note) => note.timeMs);
+  const nearest: NoteEvent | undefined = notes
+    .slice(findNoteIndex(timeMs - SEARCH_RADIUS_MS), findNoteIndex(timeMs + SEARCH_RADIUS_MS))
+    .filter((note) => note.lane === lane && isJudgedNote(note))
+    .sort((first, second) => Math.abs(first.timeMs - timeMs) - Math.abs(second.timeMs - timeMs))[0];
+  return getDrumVoice(lane, nearest?.articulation);
+}

@@ -1,0 +1,111 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { type FrameInfo, useFrameCallback } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { useSettingsStore } from '@/features/settings/settings-store';
+import { useServices } from '@/hooks/use-services';
+import type { EngineSettings } from '@/lib/engine/engine-settings';
+import type { RunResult } from '@/lib/engine/run-result';
+import { getPlaybackPosition } from '@/lib/engine/timeline';
+import type { NoteEvent, Score } from '@/lib/score/score';
+
+import { useActiveKitStore } from '../input/active-kit-store';
+import { useLiveVoices } from '../input/use-live-voices';
+import { usePlayerOptionsStore } from '../player-options-store';
+import { useActiveSessionStore } from './active-session';
+import { PracticeSession, type SessionState } from './practice-session';
+import { prepareAudio } from './prepare-audio';
+
+const UPDATE_INTERVAL_MS = 25;
+
+type PracticeSessionOptions = {
+  /** A new `score` or `notes` identity creates a new session, so memoise both. */
+  score: Score;
+  notes: readonly NoteEvent[];
+  /** Added to the app-wide latency, kit and cymbal settings. Object values need a stable identity. */
+  settings?: Partial<EngineSettings>;
+  /** Called once per run: when the piece ends, or when a seek, restart or closing the screen abandons the run. */
+  onRunEnd?: (result: RunResult) => void;
+};
+
+/** Creates the session of a player screen. While the screen is focused, it sounds and judges every hit. */
+export function usePracticeSession({ score, notes, settings, onRunEnd }: PracticeSessionOptions): PracticeSession {
+  const { audioOutput } = useServices();
+  const session = useMemo(() => new PracticeSession(score, notes, audioOutput), [score, notes, audioOutput]);
+  useLiveVoices();
+  useEngineSettings(session, settings);
+  useActivation(session);
+  usePositionUpdates(session);
+  useEffect(() => void prepareAudio(audioOutput, score.backingTracks), [audioOutput, score]);
+
+  const handleRunEnd = useEffectEvent((result: RunResult | null) => result && onRunEnd?.(result));
+  useEffect(() => {
+    const unsubscribeFinish = session.engine.events.on('finish', (result) => handleRunEnd(result));
+    const unsubscribeReset = session.engine.events.on('reset', (result) => handleRunEnd(result));
+    return () => {
+      unsubscribeFinish();
+      unsubscribeReset();
+      session.pausePlayback();
+      if (session.engine.getState().status === 'paused') handleRunEnd(session.engine.getResult());
+    };
+  }, [session]);
+
+  return session;
+}
+
+/** Subscribes to part of the session state. `stats` and `feedback` change on every hit, so select them in leaves. */
+export function useSessionState<Selection>(
+  session: PracticeSession,
+  select: (state: SessionState) => Selection,
+): Selection {
+  return useStore(session.store, select);
+}
+
+function useEngineSettings({ engine }: PracticeSession, overrides: Partial<EngineSettings> | undefined): void {
+  const latencyMs = useSettingsStore((settings) => settings.latencyMs);
+  const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
+  const acceptsAnyCymbal = usePlayerOptionsStore((options) => options.acceptsAnyCymbal);
+  const laneSubstitutions = useActiveKitStore((kit) => kit.laneSubstitutions);
+  useEffect(() => {
+    engine.updateSettings({
+      latencyMs,
+      useKitSounds: hasOwnKitSounds,
+      acceptsAnyCymbal,
+      laneSubstitutions,
+      ...overrides,
+    });
+  }, [engine, latencyMs, hasOwnKitSounds, acceptsAnyCymbal, laneSubstitutions, overrides]);
+}
+
+function useActivation(session: PracticeSession): void {
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? activateSession(session) : undefined), [isFocused, session]);
+}
+
+/** Makes `session` the active one and drives its engine. Returns the function that pauses and releases it. */
+function activateSession(session: PracticeSession): () => void {
+  useActiveSessionStore.setState({ session });
+  const interval = setInterval(() => session.engine.updatePlayback(), UPDATE_INTERVAL_MS);
+  return () => {
+    clearInterval(interval);
+    session.pausePlayback();
+    if (useActiveSessionStore.getState().session === session) useActiveSessionStore.setState({ session: null });
+  };
+}
+
+function usePositionUpdates({ timeline, position }: PracticeSession): void {
+  useFrameCallback(
+    useCallback(
+      // Frame timestamps share their time base with `performance.now()` on iOS and Android.
+      ({ timestamp }: FrameInfo) => {
+        'worklet';
+        const previous = position.get();
+        const next = getPlaybackPosition(timeline.get(), timestamp + timeline.get().offsetMs);
+        const hasMoved = next.scrollTimeMs !== previous.scrollTimeMs || next.timeMs !== previous.timeMs;
+        if (hasMoved || next.passIndex !== previous.passIndex) position.set(next);
+      },
+      [timeline, position],
+    ),
+  );
+}

@@ -1,0 +1,40 @@
+import { useCallback } from 'react';
+import { type FrameInfo, type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+
+const DEFAULT_DECAY_MS = 280;
+
+/** Brightness from 0 to 1 by key. A key that is not lit is absent. */
+export type FlashLevels = Partial<Record<string, number>>;
+
+type Flashes = { levels: SharedValue<FlashLevels>; startFlash: (key: string, level?: number) => void };
+
+/** Keeps brightness values that fade out on the UI thread. They do not change, or redraw, while none is lit. */
+export function useFlashLevels(decayMs = DEFAULT_DECAY_MS): Flashes {
+  const levels = useSharedValue<FlashLevels>({});
+  useFrameCallback(
+    useCallback(
+      ({ timeSincePreviousFrame }: FrameInfo) => {
+        'worklet';
+        const entries = Object.entries(levels.get());
+        if (entries.length === 0) return;
+        const decay = (timeSincePreviousFrame ?? 0) / decayMs;
+        const next: FlashLevels = {};
+        for (const [key, level = 0] of entries) {
+          if (level > decay) next[key] = level - decay;
+        }
+        levels.set(next);
+      },
+      [levels, decayMs],
+    ),
+  );
+  const startFlash = useCallback(
+    (key: string, level = 1) => {
+      levels.modify((current) => {
+        'worklet';
+        return { ...current, [key]: level };
+      });
+    },
+    [levels],
+  );
+  return { levels, startFlash };
+}

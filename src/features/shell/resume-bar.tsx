@@ -1,0 +1,58 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement, RefObject } from 'react';
+import { StyleSheet, type View } from 'react-native';
+import { YStack } from 'tamagui';
+
+import { Artwork } from '@/components/ui/artwork';
+import { FrostedPanel } from '@/components/ui/frosted-panel';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, RESUME_BAR, SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+
+import type { ResumeActivity } from './resume-store';
+
+type ResumeBarProps = { activity: ResumeActivity; blurTarget: RefObject<View | null> };
+
+export function ResumeBar({ activity, blurTarget }: ResumeBarProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={`Resume ${activity.title}`}
+      accessibilityHint={activity.subtitle}
+      onPress={() => router.navigate(activity.path as Href)}
+      style={styles.bar}
+    >
+      <FrostedPanel
+        blurTarget={blurTarget}
+        height={RESUME_BAR.height}
+        gap={SPACING.md}
+        paddingHorizontal={9}
+        borderRadius={RESUME_BAR.height / 2}
+      >
+        <Artwork seed={activity.title} size={40} radius={20} />
+        <YStack flex={1}>
+          <Text weight="semibold" numberOfLines={1}>
+            {activity.title}
+          </Text>
+          <Text variant="label" weight="medium" isMuted numberOfLines={1}>
+            {activity.subtitle}
+          </Text>
+        </YStack>
+        <YStack
+          width={40}
+          height={40}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius={RADIUS.pill}
+          backgroundColor={colors.primaryTint}
+        >
+          <Icon name="play" size={18} color={colors.primary} />
+        </YStack>
+      </FrostedPanel>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { width: '100%', maxWidth: RESUME_BAR.maxWidth, flexShrink: 1 } });

@@ -1,0 +1,3 @@
+import type { StartFeature } from '@/features/shell/start-feature';
+
+export const startSound: StartFeature = async () => () => undefined;

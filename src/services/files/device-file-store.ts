@@ -1,0 +1,5 @@
+import type { FileStore } from './file-store';
+
+export function createDeviceFileStore(): FileStore {
+  return {};
+}

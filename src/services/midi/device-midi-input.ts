@@ -1,0 +1,5 @@
+import type { MidiInput } from './midi-input';
+
+export function createDeviceMidiInput(): MidiInput {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type MidiInput = Record<string, never>;

@@ -1,0 +1,13 @@
+import { createFakeAudioOutput } from './fake-audio-output';
+import { createMemoryKeyValueStore } from './memory-key-value-store';
+import { createMemoryFileStore } from '../../dev/files/memory-file-store';
+import { createFakeMidiInput } from '../../dev/kit/fake-midi-input';
+
+export function createTestServices() {
+  return {
+    audioOutput: createFakeAudioOutput(),
+    fileStore: createMemoryFileStore(),
+    keyValueStore: createMemoryKeyValueStore(),
+    midiInput: createFakeMidiInput(),
+  };
+}

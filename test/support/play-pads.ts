@@ -1,0 +1,62 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import { useActiveSessionStore } from '@/features/player/session/active-session';
+import { isJudgedNote } from '@/lib/engine/accepted-lanes';
+import { convertToAudioTimeMs } from '@/lib/engine/timeline';
+import { LANE_LABELS } from '@/lib/score/lanes';
+
+import { advanceTime } from './render-app';
+
+export function getActiveSession() {
+  return useActiveSessionStore.getState().session;
+}
+
+function getPadCenter(name) {
+  const { left, top, width, height } = StyleSheet.flatten(screen.getByLabelText(`${name} pad`).props.style);
+  return { locationX: left + width / 2, locationY: top + height / 2 };
+}
+
+/** Touches the centres of the named pads at the same instant. */
+export function tapPads(...names) {
+  const changedTouches = names.map((name) => ({ ...getPadCenter(name), target: 1, timestamp: performance.now() }));
+  fireEvent(screen.getByLabelText('Playing surface'), 'touchStart', { nativeEvent: { target: 1, changedTouches } });
+}
+
+function advanceToTime(timeMs) {
+  return act(() => jest.advanceTimersByTimeAsync(Math.max(0, Math.round(timeMs - performance.now()))));
+}
+
+/** Waits out the demo and the count-in of running playback, and returns the segment that follows them. */
+export async function waitForPlaySegment() {
+  const { engine } = getActiveSession();
+  for (;;) {
+    const { segments } = engine.getTimeline();
+    if (segments.length === 0) throw new Error('Playback is not running');
+    const segment = segments.find(({ kind }) => kind === 'play');
+    if (segment) return segment;
+    await advanceToTime(performance.now() + 100);
+  }
+}
+
+/**
+ * Taps every note of running playback on the pads, then waits for the end of the piece or the loop pass.
+ * `getErrorMs` returns each hit's timing error, or null to leave the note out.
+ */
+export async function playAllNotes(getErrorMs: (note, index) => number | null = () => 0) {
+  const segment = await waitForPlaySegment();
+  const hits = getActiveSession()
+    .notes.filter(
+      (note) => isJudgedNote(note) && note.timeMs >= segment.scoreStartMs && note.timeMs < segment.scoreEndMs,
+    )
+    .map((note, index) => ({ note, errorMs: getErrorMs(note, index) }))
+    .filter(({ errorMs }) => errorMs !== null)
+    .map(({ note, errorMs }) => ({ lane: note.lane, timeMs: convertToAudioTimeMs(segment, note.timeMs) + errorMs }))
+    .sort((first, second) => first.timeMs - second.timeMs);
+  for (const { lane, timeMs } of hits) {
+    await advanceToTime(timeMs);
+    tapPads(LANE_LABELS[lane]);
+  }
+  await advanceToTime(segment.audioEndMs);
+  await advanceTime(500);
+}

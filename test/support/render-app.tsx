@@ -1,0 +1,87 @@
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+
+import { useToastStore } from '@/components/ui/toast-store';
+import { AppProviders } from '@/features/shell/app-providers';
+
+import { createTestServices } from './create-test-services';
+
+const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
+export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+/** Jest has no layout engine, so every measured view gets this frame. */
+const VIEW_LAYOUT = { x: 0, y: 0, width: 1000, height: 400 };
+const FRAME_INTERVAL_MS = 50;
+
+const measuredViews = new WeakSet();
+
+/**
+ * Starts the app at `url` with fake services and fake timers, and returns the services.
+ * `routes` adds or replaces routes, to host a component inside the real providers.
+ */
+export async function renderApp(
+  url = '/',
+  { services = createTestServices(), window = TABLET_WINDOW, routes = {} } = {},
+) {
+  Dimensions.set({ window, screen: window });
+  useToastStore.setState({ message: null });
+  renderRouter(
+    { appDir: 'src/app', overrides: routes },
+    { initialUrl: url, wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
+  );
+  // React Native's mock runs frames with no delay and stamps them with the date.
+  global.requestAnimationFrame = (callback) => setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
+  global.cancelAnimationFrame = (timeout) => clearTimeout(timeout);
+  await advanceTime(0);
+  return services;
+}
+
+/** Unmounts and runs the pending frames, which Reanimated needs to leave its frame loop restartable. */
+async function stopApp() {
+  cleanup();
+  await jest.advanceTimersByTimeAsync(2 * FRAME_INTERVAL_MS);
+}
+
+afterEach(() => ('clock' in setTimeout ? stopApp() : undefined));
+
+/** Stops the app and starts it again on the same storage. */
+export async function restartApp(services, url = '/') {
+  await advanceTime(0);
+  await stopApp();
+  return renderApp(url, { services });
+}
+
+/** Advances the fake clock, settles promises and reports a layout to each new view that measures itself. */
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  const views = screen.UNSAFE_root.findAll(
+    (node) => node.type === 'View' && node.props.onLayout && !measuredViews.has(node),
+  );
+  if (views.length === 0) return;
+  act(() => {
+    for (const view of views) {
+      measuredViews.add(view);
+      view.props.onLayout({ nativeEvent: { layout: VIEW_LAYOUT }, persist: () => undefined });
+    }
+  });
+  await advanceTime(0);
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Moves a slider by `stepCount` steps, as a screen reader does. */
+export async function adjustSlider(name, stepCount) {
+  const nativeEvent = { actionName: stepCount > 0 ? 'increment' : 'decrement' };
+  for (let step = 0; step < Math.abs(stepCount); step++) {
+    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', { nativeEvent });
+  }
+  await advanceTime(0);
+}

@@ -1,0 +1,14 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// expo-router's testing library installs this mock, which lacks `useFrameCallback`.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// Jest has no layout engine, so lists get a fixed viewport and row height.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 1000, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 1000, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 1000, height: 64 }),
+}));
