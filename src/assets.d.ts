@@ -31,11 +31,7 @@ declare module '*.mid' {
   const moduleId: number;
   export default moduleId;
 }
-declare module '*.chart' {
-  const moduleId: number;
-  export default moduleId;
-}
-declare module '*.ini' {
+declare module '*.sng' {
   const moduleId: number;
   export default moduleId;
 }

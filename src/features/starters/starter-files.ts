@@ -1,0 +1,2 @@
+/** `path` is relative to `libraryDirectory`. */
+export const STARTER_FILES: { path: string; moduleId: number }[] = [];
