@@ -1,0 +1,68 @@
+import { findFloorIndex } from '@/lib/binary-search';
+import { DRUM_CHANNEL } from '@/lib/formats/midi/midi-codes';
+import type { BackingTrack, DrumPart, Score } from '@/lib/score/score';
+import { getDrumVoice, type DrumVoice } from '@/lib/score/voices';
+
+import { buildMidiFile, type MidiFileEvent, type MidiFileTrack } from './build-midi-file';
+
+const VOICE_PITCHES: Record<DrumVoice, number> = {
+  kick: 36,
+  snare: 38,
+  sideStick: 37,
+  hihatClosed: 42,
+  hihatOpen: 46,
+  hihatPedal: 44,
+  tom1: 48,
+  tom2: 45,
+  tom3: 43,
+  crash: 49,
+  ride: 51,
+  rideBell: 53,
+};
+
+/** Writes `score`, with at most 15 backing tracks, as a type 1 MIDI file. Ornaments become plain strokes. */
+export function buildScoreMidi(score: Score): Uint8Array {
+  const backingTracks = score.backingTracks.map((track, index) =>
+    buildBackingTrack(score, track, index < DRUM_CHANNEL ? index : index + 1),
+  );
+  const tracks = [buildConductorTrack(score), ...score.drumParts.map(buildDrumTrack), ...backingTracks];
+  return buildMidiFile(tracks, { division: score.ticksPerQuarter });
+}
+
+function buildConductorTrack({ title, tempoChanges, bars }: Score): MidiFileTrack {
+  const events = tempoChanges.map(({ tick, bpm }): MidiFileEvent => ({ type: 'tempo', tick, bpm }));
+  bars.forEach(({ startTick: tick, numerator, denominator, section }, index) => {
+    if (numerator !== bars[index - 1]?.numerator || denominator !== bars[index - 1]?.denominator) {
+      events.push({ type: 'meter', tick, numerator, denominator });
+    }
+    if (section) events.push({ type: 'marker', tick, text: section });
+  });
+  return { name: title, events };
+}
+
+function buildDrumTrack({ name, notes }: DrumPart): MidiFileTrack {
+  const events = notes.map(({ tick, lane, articulation, velocity }): MidiFileEvent => {
+    return { type: 'note', tick, pitch: VOICE_PITCHES[getDrumVoice(lane, articulation)], velocity };
+  });
+  return { name, events };
+}
+
+function buildBackingTrack(score: Score, { name, program, notes }: BackingTrack, channel: number): MidiFileTrack {
+  const events = notes.map(({ timeMs, durationMs, pitch, velocity }): MidiFileEvent => {
+    const tick = convertMsToTick(score, timeMs);
+    return {
+      type: 'note',
+      tick,
+      durationTicks: convertMsToTick(score, timeMs + durationMs) - tick,
+      pitch,
+      velocity,
+      channel,
+    };
+  });
+  return { name, events: [{ type: 'program', tick: 0, channel, program }, ...events] };
+}
+
+function convertMsToTick({ tempoChanges, ticksPerQuarter }: Score, timeMs: number): number {
+  const tempo = tempoChanges[findFloorIndex(tempoChanges, timeMs, (change) => change.timeMs)];
+  return tempo.tick + Math.round(((timeMs - tempo.timeMs) * tempo.bpm * ticksPerQuarter) / 60000);
+}

@@ -1,0 +1,20 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+
+import type { Conductor } from '../conductor';
+import { META_TYPES, MICROSECONDS_PER_MINUTE } from './midi-codes';
+
+const MAXIMUM_TEXT_BYTES = 256;
+
+/** MIDI declares no encoding: sequencers write Windows-1252 and chart editors UTF-8. */
+export function decodeMetaText(payload: Uint8Array, encoding: 'windows-1252' | 'utf-8'): string {
+  return legacyHookDecode(payload.subarray(0, MAXIMUM_TEXT_BYTES), encoding).split('\0', 1)[0].trim();
+}
+
+/** Adds a tempo or meter event to `conductor` and ignores every other meta event. */
+export function addTimingEvent(conductor: Conductor, tick: number, type: number, payload: Uint8Array): void {
+  if (type === META_TYPES.tempo && payload.length >= 3) {
+    conductor.addTempo(tick, MICROSECONDS_PER_MINUTE / ((payload[0] << 16) | (payload[1] << 8) | payload[2]));
+  } else if (type === META_TYPES.meter && payload.length >= 2) {
+    conductor.addMeter(tick, payload[0], payload[1]);
+  }
+}

@@ -1,0 +1,115 @@
+import type { Task } from '../../task';
+import { Conductor } from '../conductor';
+import { assertWithinLimit } from '../parse-error';
+import { mapTasks, scaleProgress } from '../task-steps';
+import {
+  buildChannelStates,
+  parseChannelMessage,
+  parseSysex,
+  type ChannelEvent,
+  type ChannelState,
+} from './channel-states';
+import { mergeByTick } from './merge-by-tick';
+import { addTimingEvent, decodeMetaText } from './meta-events';
+import { META_TYPES } from './midi-codes';
+import { MidiEventReader, type MidiEventHandlers } from './midi-event-reader';
+import type { MidiFile } from './midi-file';
+
+type MidiNote = {
+  tick: number;
+  /** Undefined when the note is never released. */
+  endTick: number | undefined;
+  pitch: number;
+  velocity: number;
+  /** The note-offs that its pitch still awaits. Overlapping notes of one pitch end at the last of them. */
+  holdCount: number;
+};
+
+/** The notes of one track on one channel. */
+export type NoteStream = { trackName: string; channel: number; notes: MidiNote[] };
+
+export type MidiSequence = {
+  /** The name of the first track. */
+  name: string;
+  conductor: Conductor;
+  streams: NoteStream[];
+  /** Indexed by channel. */
+  channelStates: ChannelState[][];
+};
+
+type Track = { name: string; streams: NoteStream[]; channelEvents: ChannelEvent[] };
+
+/** The state that carries from one track to the next. */
+type ReadContext = {
+  conductor: Conductor;
+  isSequential: boolean;
+  startTick: number;
+  noteCount: number;
+  channelEventCount: number;
+};
+
+/** Reads every track. The independent sequences of a type 2 file are placed one after another. */
+export function* readSequence({ tracks: chunks, isSequential }: MidiFile): Task<MidiSequence> {
+  const conductor = new Conductor();
+  const context: ReadContext = { conductor, isSequential, startTick: 0, noteCount: 0, channelEventCount: 0 };
+  const tracks = yield* scaleProgress(
+    mapTasks(chunks, (chunk) => readTrack(chunk, context)),
+    0,
+    0.9,
+  );
+  const eventLists = tracks.map((track) => track.channelEvents).filter((events) => events.length > 0);
+  const channelEvents = yield* scaleProgress(mergeByTick(eventLists), 0.9, 0.95);
+  const channelStates = yield* scaleProgress(buildChannelStates(channelEvents), 0.95, 1);
+  return { name: tracks[0]?.name ?? '', conductor, streams: tracks.flatMap((track) => track.streams), channelStates };
+}
+
+function* readTrack(chunk: Uint8Array, context: ReadContext): Task<Track> {
+  const { conductor, isSequential, startTick } = context;
+  const channels: { notes: MidiNote[]; lastNoteByPitch: (MidiNote | undefined)[] }[] = [];
+  const channelEvents: ChannelEvent[] = [];
+  let name = '';
+
+  const addChannelEvent = (event: ChannelEvent | undefined): void => {
+    if (!event) return;
+    assertWithinLimit('noteCount', ++context.channelEventCount);
+    channelEvents.push(event);
+  };
+  const handlers: MidiEventHandlers = {
+    onNote(tick, pitch, velocity, channel) {
+      const { notes, lastNoteByPitch } = (channels[channel] ??= { notes: [], lastNoteByPitch: [] });
+      const previous = lastNoteByPitch[pitch];
+      if (velocity > 0) {
+        assertWithinLimit('noteCount', ++context.noteCount);
+        if (previous) previous.endTick ??= tick;
+        const note = { tick, endTick: undefined, pitch, velocity, holdCount: previous ? previous.holdCount + 1 : 1 };
+        lastNoteByPitch[pitch] = note;
+        notes.push(note);
+      } else if (previous && previous.holdCount > 0) {
+        previous.holdCount--;
+        previous.endTick = tick;
+      }
+    },
+    onChannelMessage: (tick, command, channel, data1, data2) =>
+      addChannelEvent(parseChannelMessage(tick, command, channel, data1, data2)),
+    onSysex: (tick, payload) => addChannelEvent(parseSysex(tick, payload)),
+    onMeta(tick, type, payload) {
+      if (type === META_TYPES.trackName) name ||= decodeMetaText(payload, 'windows-1252');
+      else if (type === META_TYPES.marker) conductor.addSection(tick, decodeMetaText(payload, 'windows-1252'));
+      else addTimingEvent(conductor, tick, type, payload);
+    },
+  };
+
+  if (isSequential) {
+    // Each sequence starts a new bar at the MIDI defaults of 120 BPM and 4/4.
+    conductor.addTempo(startTick, 120);
+    conductor.addMeter(startTick, 4, 2);
+  }
+  const reader = new MidiEventReader(chunk, handlers, startTick);
+  yield* reader.readAllEvents();
+  if (isSequential) context.startTick = reader.tick;
+
+  const streams = channels.flatMap(({ notes }, channel) =>
+    notes.length > 0 ? { trackName: name, channel, notes } : [],
+  );
+  return { name, streams, channelEvents };
+}

@@ -1,0 +1,8 @@
+import { buildPatternScore, type Pattern } from '@/lib/score/pattern';
+
+import { buildScoreMidi } from '../../scripts/lib/build-score-midi';
+
+/** Returns the bytes of a .mid file that plays `pattern`. */
+export function buildPatternMidi(pattern: Pattern): Uint8Array {
+  return buildScoreMidi(buildPatternScore(pattern));
+}
