@@ -1,1 +1,60 @@
-export type FileStore = Record<string, never>;
+export type EntryInfo = { isDirectory: boolean; size: number; modifiedAtMs: number };
+
+/** Paths are relative to the directory, `/`-separated and not encoded. The empty string is the directory itself. */
+export type ReadableDirectory = {
+  /** Returns the entry names in no particular order. Rejects when `path` is missing or unreadable. */
+  listDirectory(path: string): Promise<string[]>;
+  /** Returns null when `path` is missing or inaccessible. */
+  getEntryInfo(path: string): Promise<EntryInfo | null>;
+  readFile(path: string): Promise<Uint8Array>;
+  /** Returns fewer than `length` bytes at the end of the file. */
+  readFileRange(path: string, offset: number, length: number): Promise<Uint8Array>;
+  /** Returns a URI for native consumers: an image view, a download or the share sheet. */
+  getUri(path: string): string;
+};
+
+/** Storage that file managers do not show. iOS can purge it when the device is nearly full. */
+export type PrivateDirectory = ReadableDirectory & {
+  createDirectory(path: string): Promise<void>;
+  /** Creates or replaces the file, and creates its parent directories. */
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Creates the file and its parent directories when they are missing. */
+  appendFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Deletes `targetPath`, then renames a file or directory to it, so that it is never partly written. */
+  moveEntry(sourcePath: string, targetPath: string): Promise<void>;
+  /** Deletes a file or a whole directory. A missing `path` is not an error. */
+  deleteEntry(path: string): Promise<void>;
+};
+
+/** The user's files. It has no operation that changes or deletes one. */
+export type LibraryDirectory = ReadableDirectory & {
+  /** Creates the file and its parent directories. Rejects when `path` exists. */
+  createFile(path: string, bytes: Uint8Array): Promise<void>;
+};
+
+/** `builtIn` is iOS's Documents directory. The other states are Android's, where the user chooses the directory. */
+export type LibraryLocation =
+  { status: 'builtIn' | 'notChosen' } | { status: 'chosen' | 'inaccessible'; directoryName: string };
+
+/** `unsupported` means that the directory belongs to a provider other than local storage, such as a cloud drive. */
+export type DirectoryChoice = 'chosen' | 'cancelled' | 'unsupported';
+
+/** A file or directory that the user selected in a picker. */
+export type PickedEntry = {
+  name: string;
+  /** Copies the entry to `path` in `libraryDirectory`, at most once. Rejects when `path` exists. */
+  copyToLibrary(path: string): Promise<void>;
+};
+
+export type FileStore = {
+  libraryDirectory: LibraryDirectory;
+  privateDirectory: PrivateDirectory;
+  getLibraryLocation(): Promise<LibraryLocation>;
+  /** Opens the directory picker and makes the selection `libraryDirectory`, also after a restart. */
+  chooseLibraryDirectory(): Promise<DirectoryChoice>;
+  /** Resolves to an empty list when the user cancels. Opening a picker invalidates earlier entries. */
+  pickFiles(): Promise<PickedEntry[]>;
+  pickDirectory(): Promise<PickedEntry | 'cancelled' | 'alreadyInLibrary'>;
+  /** Reads a bundled asset by the module id that importing it yields. */
+  readAsset(moduleId: number): Promise<Uint8Array>;
+};
