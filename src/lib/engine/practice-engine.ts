@@ -176,6 +176,11 @@ export class PracticeEngine {
     return { segments: this.transport.segments, stoppedPosition: this.stoppedPosition };
   }
 
+  /** Returns what to add to a `performance.now()` time to get audio time. */
+  getClockOffsetMs(): number {
+    return this.clock.offsetMs;
+  }
+
   /** Returns what to add to a `performance.now()` time to get the timeline time that is heard and shown. */
   getDisplayOffsetMs(): number {
     return this.clock.offsetMs - (this.isStepMode ? 0 : this.settings.latencyMs);
@@ -205,6 +210,7 @@ export class PracticeEngine {
       durationMs,
       minRate: Number.isFinite(minRate) ? minRate : this.rate,
       isStepMode: this.isStepMode,
+      stepHitCount: scorer.stepHitCount,
       isComplete: this.stoppedStatus === 'finished' && findChordIndex(this.chords, startMs) === 0,
     };
   }

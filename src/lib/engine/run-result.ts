@@ -28,8 +28,10 @@ export type RunResult = RunStats & {
   durationMs: number;
   /** The slowest playback rate of the run. */
   minRate: number;
-  /** Step mode keeps no score; only `isComplete` and `durationMs` are meaningful. */
+  /** Step mode keeps no score, so its statistics stay 0. */
   isStepMode: boolean;
+  /** Correct hits in step mode, which `counts` excludes. */
+  stepHitCount: number;
   /** The run went from the first note to the end of the piece. */
   isComplete: boolean;
 };

@@ -22,6 +22,7 @@ export class Scorer {
   readonly noteGrades: NoteGrades;
   readonly hitErrors: HitError[] = [];
   readonly barCounts = new Map<number, GradeCounts>();
+  stepHitCount = 0;
 
   private readonly stats: RunStats = { counts: createGradeCounts(), strayCount: 0, score: 0, combo: 0, maxCombo: 0 };
   private readonly passTallies = new Map<number, PassTally>();
@@ -56,6 +57,11 @@ export class Scorer {
     this.countGrade(target, grade);
     this.stats.score += (GRADE_POINTS[grade] - GRADE_POINTS[previousGrade]) * scoredHit.multiplier;
     scoredHit.hitError.errorMs = target.errorMs;
+  }
+
+  scoreStepHit(noteIndices: readonly number[], passIndex: number): void {
+    this.stepHitCount++;
+    for (const index of noteIndices) this.noteGrades[index] = encodeNoteGrade('perfect', passIndex);
   }
 
   scoreStray(passIndex: number): void {

@@ -1,6 +1,5 @@
 import { getAcceptedLanes } from './accepted-lanes';
 import { type Chord, findChordIndex } from './chords';
-import { encodeNoteGrade } from './grades';
 import type { TimedHit } from './judge';
 import type { Playback, PlaybackHost } from './playback';
 import { Scheduler } from './scheduler';
@@ -57,7 +56,7 @@ export class StepPlayback implements Playback {
     }
     const { notes } = this.host.getContext();
     if (noteIndices.some((index) => getGraceCount(notes[index]) > 0)) this.ornamentHit = hit;
-    for (const index of noteIndices) this.host.scorer.noteGrades[index] = encodeNoteGrade('perfect', this.passIndex);
+    this.host.scorer.scoreStepHit(noteIndices, this.passIndex);
     this.pendingNoteIndices = this.pendingNoteIndices.filter((index) => !noteIndices.includes(index));
     if (this.pendingNoteIndices.length === 0) {
       const audioStartMs = nowMs + RESTART_DELAY_MS;
