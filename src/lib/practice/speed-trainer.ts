@@ -1,0 +1,38 @@
+import { getAccuracy, getNoteCount, type PassResult } from '../engine/run-result';
+
+export const CLEAN_PASS_ACCURACY = 0.9;
+export const POOR_PASS_ACCURACY = 0.7;
+/** This many consecutive poor passes lower the tempo. */
+export const POOR_PASS_LIMIT = 2;
+
+/** All three values share one unit, percent or BPM. */
+export type TrainerPlan = { startTempo: number; targetTempo: number; tempoStep: number };
+
+export type TrainerState = {
+  plan: TrainerPlan;
+  tempo: number;
+  poorPassCount: number;
+  /** The fastest tempo of a clean pass; null before the first one. */
+  bestCleanTempo: number | null;
+};
+
+export function createTrainerState(plan: TrainerPlan): TrainerState {
+  return { plan, tempo: plan.startTempo, poorPassCount: 0, bestCleanTempo: null };
+}
+
+/** Returns the state after a pass at `state.tempo`. Stray hits count as misses; a pass without notes is ignored. */
+export function applyPass(
+  state: TrainerState,
+  { counts, strayCount }: Pick<PassResult, 'counts' | 'strayCount'>,
+): TrainerState {
+  if (getNoteCount(counts) === 0) return state;
+  const { plan, tempo } = state;
+  const accuracy = getAccuracy({ ...counts, miss: counts.miss + strayCount });
+  if (accuracy >= CLEAN_PASS_ACCURACY) {
+    const bestCleanTempo = Math.max(tempo, state.bestCleanTempo ?? tempo);
+    return { plan, tempo: Math.min(plan.targetTempo, tempo + plan.tempoStep), poorPassCount: 0, bestCleanTempo };
+  }
+  const poorPassCount = accuracy < POOR_PASS_ACCURACY ? state.poorPassCount + 1 : 0;
+  if (poorPassCount < POOR_PASS_LIMIT) return { ...state, poorPassCount };
+  return { ...state, tempo: Math.max(plan.startTempo, tempo - plan.tempoStep), poorPassCount: 0 };
+}

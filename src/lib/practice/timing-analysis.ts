@@ -1,0 +1,100 @@
+import type { HitError } from '../engine/run-result';
+import { getMean, getStandardDeviation } from '../math';
+import { LANE_IDS, type LaneId } from '../score/lanes';
+import type { Hand } from '../score/score';
+
+/** A smaller sample supports no statement. */
+export const MIN_HIT_COUNT = 8;
+/** A smaller group neither confirms nor contradicts a shared bias. */
+const MIN_COMPARED_HIT_COUNT = 3;
+/** Smaller effects are not reported, however certain they are. */
+const MIN_BIAS_MS = 10;
+const MIN_HAND_DIFFERENCE_MS = 5;
+/** Groups whose biases differ by more than this are not described by one figure. */
+const MAX_UNIFORM_RANGE_MS = 20;
+/** 99.7 % confidence, because up to eight lanes are tested at once. */
+const Z_SCORE = 3;
+
+const HANDS: readonly Hand[] = ['L', 'R'];
+
+export type TimingGrouping = 'lane' | 'hand';
+export type TimingGroupId = LaneId | Hand;
+
+/** `biasMs` is the mean error, negative when early; `marginMs` is the half-width of its confidence interval. */
+export type TimingSummary = { errorsMs: number[]; biasMs: number; spreadMs: number; marginMs: number };
+export type TimingGroup = TimingSummary & { id: TimingGroupId };
+
+export type TimingFinding =
+  | { kind: 'groupBias'; groupId: TimingGroupId; biasMs: number }
+  | { kind: 'uniformBias'; biasMs: number }
+  | { kind: 'handDifference'; leftDelayMs: number }
+  | { kind: 'evenHands' }
+  | { kind: 'noBias' };
+
+export type TimingAnalysis = {
+  overall: TimingSummary;
+  /** Only the groups with hits. */
+  groups: TimingGroup[];
+  /** Null when the hits support no statement. */
+  finding: TimingFinding | null;
+  /** Every group is biased in the same direction, which input latency would explain. */
+  hasSharedBias: boolean;
+};
+
+function summarizeErrors(hitErrors: readonly HitError[]): TimingSummary {
+  const errorsMs = hitErrors.map(({ errorMs }) => errorMs);
+  const spreadMs = getStandardDeviation(errorsMs);
+  const degreesOfFreedom = errorsMs.length - 1;
+  // First-order expansion of Student's t quantile, which widens the interval of a small sample.
+  const tScore = Z_SCORE + (Z_SCORE ** 3 + Z_SCORE) / (4 * degreesOfFreedom);
+  const marginMs = errorsMs.length < MIN_HIT_COUNT ? Infinity : (tScore * spreadMs) / Math.sqrt(degreesOfFreedom);
+  return { errorsMs, biasMs: getMean(errorsMs), spreadMs, marginMs };
+}
+
+function groupErrors(hitErrors: readonly HitError[], grouping: TimingGrouping): TimingGroup[] {
+  const ids: readonly TimingGroupId[] = grouping === 'lane' ? LANE_IDS : HANDS;
+  return ids.flatMap((id) => {
+    const members = hitErrors.filter((hitError) => hitError[grouping] === id);
+    return members.length > 0 ? [{ id, ...summarizeErrors(members) }] : [];
+  });
+}
+
+function isBiased({ biasMs, marginMs }: TimingSummary): boolean {
+  return Math.abs(biasMs) >= Math.max(MIN_BIAS_MS, marginMs);
+}
+
+/** Compares the notes written for each hand. Returns null when the hits support no statement. */
+export function compareHands(hitErrors: readonly HitError[]): TimingFinding | null {
+  const groups = groupErrors(hitErrors, 'hand');
+  if (groups.length < HANDS.length) return null;
+  const [left, right] = groups;
+  const leftDelayMs = left.biasMs - right.biasMs;
+  const marginMs = Math.hypot(left.marginMs, right.marginMs);
+  if (Math.abs(leftDelayMs) < MIN_HAND_DIFFERENCE_MS) return marginMs <= MIN_BIAS_MS ? { kind: 'evenHands' } : null;
+  return Math.abs(leftDelayMs) >= marginMs ? { kind: 'handDifference', leftDelayMs } : null;
+}
+
+function findBias(overall: TimingSummary, groups: TimingGroup[], hasSharedBias: boolean): TimingFinding | null {
+  const biasesMs = groups.map(({ biasMs }) => biasMs);
+  if (hasSharedBias && groups.length > 1 && Math.max(...biasesMs) - Math.min(...biasesMs) <= MAX_UNIFORM_RANGE_MS) {
+    return { kind: 'uniformBias', biasMs: overall.biasMs };
+  }
+  const [worst] = groups.filter(isBiased).sort((first, second) => Math.abs(second.biasMs) - Math.abs(first.biasMs));
+  if (worst) return { kind: 'groupBias', groupId: worst.id, biasMs: worst.biasMs };
+  const isCentered = [overall.biasMs, ...biasesMs].every((biasMs) => Math.abs(biasMs) < MIN_BIAS_MS);
+  return isCentered && overall.marginMs <= MIN_BIAS_MS ? { kind: 'noBias' } : null;
+}
+
+/** Returns null for a run without hits. */
+export function analyzeTiming(hitErrors: readonly HitError[], grouping: TimingGrouping): TimingAnalysis | null {
+  if (hitErrors.length === 0) return null;
+  const overall = summarizeErrors(hitErrors);
+  const groups = groupErrors(hitErrors, grouping);
+  const comparedGroups = groups.filter(({ errorsMs }) => errorsMs.length >= MIN_COMPARED_HIT_COUNT);
+  const hasSharedBias =
+    isBiased(overall) && comparedGroups.every(({ biasMs }) => biasMs * Math.sign(overall.biasMs) >= MIN_BIAS_MS);
+  const handFinding = grouping === 'hand' ? compareHands(hitErrors) : null;
+  const finding =
+    handFinding?.kind === 'handDifference' ? handFinding : findBias(overall, comparedGroups, hasSharedBias);
+  return { overall, groups, finding, hasSharedBias };
+}
