@@ -1,0 +1,48 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
+import { getLongestStreak } from './calendar-days';
+import { ACTIVITY_KINDS, getTotalPracticeMs } from './history';
+import { countPassedLessons, countStars } from './profile';
+import type { ProgressState } from './progress-state';
+import { getOverallBestBpm } from './rudiment-progress';
+
+function getMaximum<Item>(record: Record<string, Item>, getValue: (item: Item) => number | null): number {
+  return Object.values(record).reduce((maximum, item) => Math.max(maximum, getValue(item) ?? 0), 0);
+}
+
+/** The values that achievements compare with their targets. None of them ever decreases. */
+export const ACHIEVEMENT_METRICS = {
+  passedLessonCount: ({ profile }) => countPassedLessons(profile),
+  passedHihatLessonCount: ({ profile }) => countPassedLessons(profile, 'hihat'),
+  passedSnareLessonCount: ({ profile }) => countPassedLessons(profile, 'snare'),
+  passedKickLessonCount: ({ profile }) => countPassedLessons(profile, 'kick'),
+  passedGrooveLessonCount: ({ profile }) => countPassedLessons(profile, 'grooves'),
+  bestLessonStars: ({ profile }) => getMaximum(profile.lessons, ({ stars }) => stars),
+  starCount: ({ profile }) => countStars(profile),
+
+  rudimentTempoCount: ({ rudiments }) =>
+    Object.values(rudiments.tempos).filter(({ bestBpm }) => bestBpm !== null).length,
+  bestRudimentBpm: ({ rudiments }) => getOverallBestBpm(rudiments) ?? 0,
+  bestCleanBpm: ({ rudiments }) => getMaximum(rudiments.tempos, ({ bestCleanBpm }) => bestCleanBpm),
+  bestRudimentStreak: ({ rudiments }) => rudiments.bestStreak,
+  rudimentHitCount: ({ rudiments }) => rudiments.totalHitCount,
+
+  completedSheetCount: ({ history }) => history.lifetimeStats.completedSheetCount,
+  bestSheetPercent: ({ history }) => history.lifetimeStats.bestSheetAccuracy * 100,
+  bestSightReadingPercent: ({ history }) => history.lifetimeStats.bestSightReadingAccuracy * 100,
+  sheetMinutes: ({ history }) => history.practiceMsByKind.sheet / millisecondsInMinute,
+
+  completedSongCount: ({ history }) => history.lifetimeStats.completedSongCount,
+  bestSongCombo: ({ history }) => history.lifetimeStats.bestSongCombo,
+  fullComboCount: ({ history }) => history.lifetimeStats.fullComboCount,
+  bestExpertPercent: ({ history }) => history.lifetimeStats.bestExpertAccuracy * 100,
+
+  longestStreak: ({ history }) => getLongestStreak(Object.keys(history.days)),
+  practiceDayCount: ({ history }) => Object.keys(history.days).length,
+  bestDayMinutes: ({ history }) => getMaximum(history.days, ({ practiceMs }) => practiceMs) / millisecondsInMinute,
+  practiceHours: ({ history }) => getTotalPracticeMs(history) / millisecondsInHour,
+  jamMinutes: ({ history }) => history.practiceMsByKind.jam / millisecondsInMinute,
+  activityKindCount: ({ history }) => ACTIVITY_KINDS.filter((kind) => history.practiceMsByKind[kind] > 0).length,
+} satisfies Record<string, (state: ProgressState) => number>;
+
+export type AchievementMetric = keyof typeof ACHIEVEMENT_METRICS;

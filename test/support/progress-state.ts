@@ -1,0 +1,48 @@
+import { getAccuracy, type RunResult } from '@/lib/engine/run-result';
+import { INITIAL_HISTORY } from '@/lib/progress/history';
+import { INITIAL_PROFILE } from '@/lib/progress/profile';
+import type { ProgressState } from '@/lib/progress/progress-state';
+import { INITIAL_RUDIMENT_PROGRESS } from '@/lib/progress/rudiment-progress';
+
+export const INITIAL_PROGRESS: ProgressState = {
+  profile: INITIAL_PROFILE,
+  history: INITIAL_HISTORY,
+  rudiments: INITIAL_RUDIMENT_PROGRESS,
+};
+
+type RunOptions = Partial<RunResult> & { perfect?: number; good?: number; miss?: number; spreadMs?: number };
+
+/** Returns a complete one-minute run at full tempo whose hits are alternately `spreadMs` early and late. */
+export function createRunResult({
+  perfect = 40,
+  good = 0,
+  miss = 0,
+  spreadMs = 10,
+  ...overrides
+}: RunOptions = {}): RunResult {
+  const counts = { perfect, good, miss };
+  const hitCount = perfect + good;
+  return {
+    counts,
+    strayCount: 0,
+    score: 100 * perfect + 50 * good,
+    combo: hitCount,
+    maxCombo: hitCount,
+    accuracy: getAccuracy(counts),
+    hitErrors: Array.from({ length: hitCount }, (_, index) => ({
+      lane: 'snare',
+      errorMs: index % 2 === 0 ? -spreadMs : spreadMs,
+    })),
+    barCounts: new Map(),
+    durationMs: 60_000,
+    minRate: 1,
+    isStepMode: false,
+    isComplete: true,
+    ...overrides,
+  };
+}
+
+/** Returns the parts of `state` by store name. */
+export function getStoreStates(state: ProgressState) {
+  return { profile: state.profile, 'practice-history': state.history, 'rudiment-progress': state.rudiments };
+}
