@@ -1,3 +1,26 @@
-import type { StartFeature } from '@/features/shell/start-feature';
+import type { Services } from '@/services/services';
 
-export const startKit: StartFeature = async () => () => undefined;
+import { publishActiveKit } from './active-kit';
+import { applyBluetoothState, refreshBluetoothState } from './bluetooth-scan';
+import { applyDeviceList, disconnectKit, refreshDevices } from './device-connections';
+import { useMidiDevicesStore } from './midi-devices-store';
+import { routePackets } from './route-packets';
+
+/** The `StartFeature` that connects kits as they appear and sends their hits to the players. */
+export async function startKit({ midiInput }: Pick<Services, 'midiInput'>): Promise<() => void> {
+  useMidiDevicesStore.setState(useMidiDevicesStore.getInitialState());
+  const subscriptions = [
+    publishActiveKit(),
+    routePackets(midiInput),
+    midiInput.subscribeToDevices((sources) => applyDeviceList(midiInput, sources)),
+    midiInput.subscribeToBluetoothState((state) => applyBluetoothState(midiInput, state)),
+  ];
+  void refreshDevices(midiInput);
+  void refreshBluetoothState(midiInput);
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    for (const device of useMidiDevicesStore.getState().devices) {
+      if (device.connected) void disconnectKit(midiInput, device);
+    }
+  };
+}

@@ -1,0 +1,68 @@
+import type { LaneId } from '../score/lanes';
+import type { Articulation } from '../score/score';
+import { type DrumVoice, getDrumVoice } from '../score/voices';
+
+export const PAD_ZONES = [
+  'head',
+  'rim',
+  'crossStick',
+  'bow',
+  'edge',
+  'bell',
+  'closed',
+  'closedEdge',
+  'closedBell',
+  'halfOpen',
+  'open',
+  'openEdge',
+  'openBell',
+  'pedal',
+] as const;
+
+/** The part of a pad, or the hi-hat position, that has its own note number. */
+export type PadZone = (typeof PAD_ZONES)[number];
+
+export type PadTarget = { lane: LaneId; zone: PadZone };
+
+export const ZONE_LABELS: Record<PadZone, string> = {
+  head: 'Head',
+  rim: 'Rim',
+  crossStick: 'Cross-stick',
+  bow: 'Bow',
+  edge: 'Edge',
+  bell: 'Bell',
+  closed: 'Closed',
+  closedEdge: 'Closed edge',
+  closedBell: 'Closed bell',
+  halfOpen: 'Half open',
+  open: 'Open',
+  openEdge: 'Open edge',
+  openBell: 'Open bell',
+  pedal: 'Pedal',
+};
+
+/** The zones to which a user can assign a note. The first is the lane's main zone. */
+export const LANE_ZONES: Record<LaneId, readonly PadZone[]> = {
+  crash: ['bow', 'edge', 'bell'],
+  hihat: ['closed', 'open', 'pedal'],
+  snare: ['head', 'rim', 'crossStick'],
+  kick: ['head'],
+  tom1: ['head', 'rim'],
+  tom2: ['head', 'rim'],
+  tom3: ['head', 'rim'],
+  ride: ['bow', 'edge', 'bell'],
+};
+
+const ZONE_ARTICULATIONS: Partial<Record<PadZone, Articulation>> = {
+  crossStick: 'sideStick',
+  bell: 'bell',
+  halfOpen: 'open',
+  open: 'open',
+  openEdge: 'open',
+  openBell: 'open',
+  pedal: 'pedal',
+};
+
+export function getTargetVoice({ lane, zone }: PadTarget): DrumVoice {
+  return getDrumVoice(lane, ZONE_ARTICULATIONS[zone]);
+}

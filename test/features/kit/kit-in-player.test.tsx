@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+
+import { KIT_DISCONNECT_MESSAGE, KitDisconnectSheet } from '@/features/player/kit-disconnect-sheet';
+import { PlayButton } from '@/features/player/play-button';
+import { usePracticeSession } from '@/features/player/session/use-practice-session';
+import { buildPatternScore } from '@/lib/score/pattern';
+
+import { plugKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
+import { getActiveSession } from '../../support/play-pads';
+import { advanceTime, pressButton, renderApp } from '../../support/render-app';
+
+const score = buildPatternScore({ bpm: 120, rows: { hihat: 'xxxx', snare: '-x-x' } });
+
+function Player() {
+  const session = usePracticeSession({ score, notes: score.drumParts[0].notes });
+  return (
+    <>
+      <PlayButton session={session} />
+      <KitDisconnectSheet session={session} />
+    </>
+  );
+}
+
+async function renderPlayer() {
+  const services = await renderApp('/play/pattern', { routes: { 'play/pattern': Player } });
+  await plugKit(services);
+  return services;
+}
+
+test('the status chip on Home follows the kit', async () => {
+  const services = await renderApp();
+  await plugKit(services);
+  expect(screen.getByRole('button', { name: 'Kit connected: TD-17' })).toBeOnTheScreen();
+  await unplugKit(services);
+  expect(screen.getByRole('button', { name: 'Touch pads' })).toBeOnTheScreen();
+});
+
+test('an on-time kit reaches full accuracy', async () => {
+  await startKitReplay(await renderPlayer());
+  await pressButton('Play');
+  await waitForRunEnd();
+  expect(getActiveSession().engine.getResult().accuracy).toBe(1);
+});
+
+test('unplugging the kit pauses the run', async () => {
+  const services = await renderPlayer();
+  await pressButton('Play');
+  await advanceTime(500);
+  await unplugKit(services);
+  expect(screen.getByText(KIT_DISCONNECT_MESSAGE)).toBeOnTheScreen();
+});
+
+test('aftertouch chokes the cymbal voice', async () => {
+  const services = await renderPlayer();
+  await sendKitBytes(services, '99 31 70 A9 31 7F');
+  expect(services.audioOutput.playDrum.mock.calls).toEqual([['crash', 112]]);
+  expect(services.audioOutput.chokeCymbal.mock.calls).toEqual([['crash']]);
+});
