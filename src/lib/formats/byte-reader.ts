@@ -34,6 +34,14 @@ export class ByteReader {
     return this.bytes[this.skipBytes(1)];
   }
 
+  readInt8(): number {
+    return this.view.getInt8(this.skipBytes(1));
+  }
+
+  readInt16(): number {
+    return this.view.getInt16(this.skipBytes(2), true);
+  }
+
   readInt32(): number {
     return this.view.getInt32(this.skipBytes(4), true);
   }

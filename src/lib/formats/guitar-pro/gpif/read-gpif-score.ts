@@ -1,0 +1,113 @@
+import type { TNode } from 'txml/txml';
+
+import type { Task } from '../../../task';
+import { assertWithinLimit } from '../../parse-error';
+import { scaleProgress } from '../../task-steps';
+import {
+  assertHasPercussion,
+  assertValidBeatCount,
+  type WrittenScore,
+  type WrittenStaff,
+  type WrittenTrack,
+} from '../written-score';
+import { readBeat, readRhythmTicks } from './read-beat';
+import { readMasterBar, readTempos } from './read-master-track';
+import { readNote } from './read-note';
+import { type GpifTrack, readTrack } from './read-track';
+import { type GpifPools, resolveStaff } from './resolve-staff';
+import { scanGpif } from './scan-gpif';
+import { findChild, getChildText, getChildTokens } from './xml-elements';
+
+const SIMILE_DISTANCES = new Map([
+  ['Simple', 1],
+  ['FirstOfDouble', 2],
+  ['SecondOfDouble', 2],
+]);
+
+type GpifDocument = GpifPools & {
+  score: Omit<WrittenScore, 'tracks'>;
+  tracks: GpifTrack[];
+  /** For each master bar, one bar id per staff in track order. */
+  barIdRows: string[][];
+};
+
+/** Reads the XML document of versions 6, 7 and 8. */
+export function* readGpifScore(bytes: Uint8Array): Task<WrittenScore> {
+  const gpif: GpifDocument = {
+    score: { title: '', artist: '', hasPickupBar: false, tempos: [], masterBars: [] },
+    tracks: [],
+    barIdRows: [],
+    bars: new Map(),
+    beatIdsByVoice: new Map(),
+    beats: new Map(),
+    notes: new Map(),
+    ticksByRhythm: new Map(),
+  };
+  const scan = scanGpif(bytes, (record) => addRecord(gpif, record));
+  yield* scaleProgress(scan, 0, 0.9);
+  const tracks = yield* scaleProgress(resolveTracks(gpif), 0.9, 1);
+  return { ...gpif.score, tracks };
+}
+
+function addRecord(gpif: GpifDocument, record: TNode): void {
+  const { score } = gpif;
+  const id = record.attributes.id ?? '';
+  switch (record.tagName) {
+    case 'Score':
+      score.title = getChildText(record, 'Title');
+      score.artist = getChildText(record, 'Artist');
+      break;
+    case 'MasterTrack':
+      score.hasPickupBar = findChild(record, 'Anacrusis') !== undefined;
+      score.tempos = readTempos(record);
+      break;
+    case 'Track':
+      gpif.tracks.push(readTrack(record));
+      break;
+    case 'MasterBar':
+      if (score.masterBars.length === 0 && gpif.tracks.length > 0) assertHasPercussion(gpif.tracks);
+      score.masterBars.push(readMasterBar(record));
+      gpif.barIdRows.push(getChildTokens(record, 'Bars'));
+      assertWithinLimit('barCount', score.masterBars.length);
+      break;
+    case 'Bar':
+      gpif.bars.set(id, {
+        voiceIds: getChildTokens(record, 'Voices'),
+        simileDistance: SIMILE_DISTANCES.get(getChildText(record, 'SimileMark')) ?? 0,
+      });
+      break;
+    case 'Voice': {
+      const beatIds = getChildTokens(record, 'Beats');
+      assertValidBeatCount(beatIds.length);
+      gpif.beatIdsByVoice.set(id, beatIds);
+      break;
+    }
+    case 'Beat':
+      gpif.beats.set(id, readBeat(record));
+      break;
+    case 'Note':
+      gpif.notes.set(id, readNote(record));
+      break;
+    case 'Rhythm':
+      gpif.ticksByRhythm.set(id, readRhythmTicks(record));
+      break;
+  }
+}
+
+function* resolveTracks(gpif: GpifDocument): Task<WrittenTrack[]> {
+  const staffCount = gpif.tracks.reduce((count, track) => count + track.tunings.length, 0);
+  const tracks: WrittenTrack[] = [];
+  let staffIndex = 0;
+  for (const track of gpif.tracks) {
+    const { name, isPercussion, programs, volumes, tunings } = track;
+    const staves: WrittenStaff[] = [];
+    for (const tuning of tunings) {
+      const barIds = gpif.barIdRows.map((row) => row.at(staffIndex));
+      const resolution = resolveStaff(gpif, { track, tuning, barIds });
+      staves.push(yield* scaleProgress(resolution, staffIndex / staffCount, (staffIndex + 1) / staffCount));
+      staffIndex++;
+    }
+    tracks.push({ name, isPercussion, programs, volumes, staves });
+  }
+  return tracks;
+}

@@ -1,0 +1,85 @@
+import { getBarIndexAtTick } from '../../../score/bars';
+import { GENERAL_MIDI_KIT } from '../../../score/general-midi';
+import { CYMBAL_LANES } from '../../../score/lanes';
+import type { NoteEvent } from '../../../score/score';
+import { convertTickToMs } from '../../../score/tempo-map';
+import type { Task } from '../../../task';
+import type { WrittenNote, WrittenTrack } from '../written-score';
+import type { Timeline } from './build-timeline';
+import { getVelocity } from './get-velocity';
+import { type BeatVisitor, getStrokeCount, visitBeats } from './visit-beats';
+
+type NotePosition = Pick<NoteEvent, 'timeMs' | 'tick' | 'bar'>;
+
+/** Returns the kit notes of a percussion track, sorted by time. Other percussion is left out. */
+export function* buildDrumNotes(track: WrittenTrack, timeline: Timeline): Task<NoteEvent[]> {
+  const events: NoteEvent[] = [];
+  yield* visitBeats(track, timeline.playedBars, () => createDrumVisitor(timeline, events));
+  yield 1;
+  return events.sort((first, second) => first.timeMs - second.timeMs);
+}
+
+function createDrumVisitor({ tempoMap, bars }: Timeline, events: NoteEvent[]): BeatVisitor {
+  const scoreEndTick = bars[bars.length - 1].endTick;
+  /** The events of the previous beat by key, which a tie can continue. */
+  let previousEvents = new Map<number, NoteEvent>();
+
+  return ({ beat, graceNotes, writtenTick, startTick, endTick }) => {
+    const tick = Math.round(writtenTick);
+    // An overfull voice runs into the next bar, and the last bar has none.
+    if (tick >= scoreEndTick) return;
+    const position = { timeMs: convertTickToMs(tempoMap, startTick), tick, bar: getBarIndexAtTick(bars, tick) };
+    const chord: NoteEvent[] = [];
+    const currentEvents = new Map<number, NoteEvent>();
+    for (const note of beat.notes) {
+      const event = note.isTied ? previousEvents.get(note.key) : createEvent(note, position);
+      if (!event) continue;
+      if (!note.isTied) chord.push(event);
+      currentEvents.set(note.key, event);
+      if (beat.tremoloSlashCount > 0 || event.ornament === 'roll') {
+        event.ornament = 'roll';
+        event.rollEndMs = Math.max(event.timeMs, convertTickToMs(tempoMap, Math.min(endTick, scoreEndTick)));
+        event.rollStrokeMs ??= (convertTickToMs(tempoMap, endTick) - position.timeMs) / getStrokeCount(beat);
+      }
+    }
+    for (const note of graceNotes) {
+      const graceEvent = note.isTied ? undefined : createEvent(note, position);
+      if (graceEvent) attachGrace(chord, graceEvent);
+    }
+    events.push(...chord);
+    previousEvents = currentEvents;
+  };
+}
+
+function createEvent(note: WrittenNote, { timeMs, tick, bar }: NotePosition): NoteEvent | undefined {
+  const kitNote = GENERAL_MIDI_KIT[note.key];
+  if (!kitNote) return undefined;
+  const event: NoteEvent = { timeMs, tick, lane: kitNote.lane, velocity: getVelocity(note), bar };
+  if (kitNote.articulation) event.articulation = kitNote.articulation;
+  if (note.isGhost) event.dynamic = 'ghost';
+  else if (note.isAccented) event.dynamic = 'accent';
+  return event;
+}
+
+/** Turns a note of `chord` into a flam or drag. A grace stroke that no note can carry joins the chord. */
+function attachGrace(chord: NoteEvent[], grace: NoteEvent): void {
+  const mainNote = findMainNote(chord, grace);
+  if (!mainNote) {
+    chord.push(grace);
+  } else if (!mainNote.ornament) {
+    mainNote.ornament = 'flam';
+    if (mainNote.lane !== grace.lane) mainNote.graceLane = grace.lane;
+  } else if (mainNote.ornament === 'flam') {
+    mainNote.ornament = 'drag';
+  }
+}
+
+/** Prefers the grace stroke's own lane, then a drum played by hand, then any other note. */
+function findMainNote(chord: NoteEvent[], grace: NoteEvent): NoteEvent | undefined {
+  const plainNotes = chord.filter(({ ornament, articulation }) => !ornament && articulation !== 'pedal');
+  return (
+    chord.find(({ lane, graceLane }) => lane === grace.lane || graceLane === grace.lane) ??
+    plainNotes.find(({ lane }) => lane !== 'kick' && !CYMBAL_LANES.includes(lane)) ??
+    plainNotes.at(0)
+  );
+}

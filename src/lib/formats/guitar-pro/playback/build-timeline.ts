@@ -1,0 +1,66 @@
+import { findLowerBound } from '../../../binary-search';
+import { clamp } from '../../../math';
+import { getMeterTicks } from '../../../score/bars';
+import type { Bar, TempoMap } from '../../../score/score';
+import { buildTempoMap, convertTickToMs, type TempoEvent } from '../../../score/tempo-map';
+import { type Automation, sortAutomations, type Swing, TICKS_PER_QUARTER, type WrittenScore } from '../written-score';
+import { cleanText } from './clean-text';
+
+const MIN_BPM = 1;
+const MAX_BPM = 2000;
+
+/** One playing of a written bar. */
+export type PlayedBar = { writtenIndex: number; startTick: number; endTick: number; swing: Swing | undefined };
+
+/** `playedBars` and `bars` have the same indices. */
+export type Timeline = { tempoMap: TempoMap; playedBars: PlayedBar[]; bars: Bar[] };
+
+/** Lays the written bars out in `barOrder` and gives them ticks and times. */
+export function buildTimeline(score: WrittenScore, barOrder: readonly number[]): Timeline {
+  const pickupTicks = score.hasPickupBar ? getFirstBarContentTicks(score) : 0;
+  let endTick = 0;
+  const playedBars = barOrder.map((writtenIndex): PlayedBar => {
+    const masterBar = score.masterBars[writtenIndex];
+    const meterTicks = getMeterTicks(masterBar, TICKS_PER_QUARTER);
+    const startTick = endTick;
+    endTick += writtenIndex === 0 && pickupTicks > 0 ? Math.min(pickupTicks, meterTicks) : meterTicks;
+    return { writtenIndex, startTick, endTick, swing: masterBar.swing };
+  });
+
+  const tempos = sortAutomations(score.tempos.filter(({ value }) => value > 0));
+  const tempoEvents = playedBars.flatMap((playedBar) => getTempoEvents(tempos, playedBar));
+  const tempoMap = buildTempoMap(tempoEvents, TICKS_PER_QUARTER);
+  return { tempoMap, playedBars, bars: buildScoreBars(score, playedBars, tempoMap) };
+}
+
+function getFirstBarContentTicks({ tracks }: WrittenScore): number {
+  return tracks
+    .flatMap((track) => track.staves.flatMap((staff) => staff[0]))
+    .map((voice) => Math.round(voice.reduce((sum, beat) => sum + beat.durationTicks, 0)))
+    .reduce((longest, ticks) => Math.max(longest, ticks), 0);
+}
+
+function getTempoEvents(tempos: Automation[], { writtenIndex, startTick, endTick }: PlayedBar): TempoEvent[] {
+  const findTempoIndex = (barPosition: number): number =>
+    findLowerBound(tempos, barPosition, (tempo) => tempo.barPosition);
+  return tempos.slice(findTempoIndex(writtenIndex), findTempoIndex(writtenIndex + 1)).map(({ barPosition, value }) => ({
+    tick: startTick + Math.round((barPosition - writtenIndex) * (endTick - startTick)),
+    bpm: clamp(value, MIN_BPM, MAX_BPM),
+  }));
+}
+
+function buildScoreBars({ masterBars }: WrittenScore, playedBars: PlayedBar[], tempoMap: TempoMap): Bar[] {
+  let sectionStartIndex = -1;
+  return playedBars.map(({ writtenIndex, startTick, endTick }) => {
+    const { numerator, denominator, section } = masterBars[writtenIndex];
+    const startMs = convertTickToMs(tempoMap, startTick);
+    const bar: Bar = { numerator, denominator, startTick, endTick, startMs, endMs: convertTickToMs(tempoMap, endTick) };
+    const sectionName = cleanText(section);
+    // A repeat inside a section does not start that section again.
+    if (sectionName && writtenIndex !== sectionStartIndex) {
+      bar.section = sectionName;
+      sectionStartIndex = writtenIndex;
+    }
+    return bar;
+  });
+}

@@ -1,0 +1,79 @@
+import type { BackingTrack, DrumPart, Score } from '../../../score/score';
+import type { Task } from '../../../task';
+import { assertWithinLimit, ParseError } from '../../parse-error';
+import { scaleProgress } from '../../task-steps';
+import type { WrittenBar, WrittenScore, WrittenTrack } from '../written-score';
+import { buildBackingTracks } from './build-backing-tracks';
+import { buildDrumNotes } from './build-drum-notes';
+import { buildTimeline, type Timeline } from './build-timeline';
+import { cleanMetadata, cleanText } from './clean-text';
+import { expandRepeats } from './expand-repeats';
+import { getStrokeCount } from './visit-beats';
+
+/** Converts a written score of any version into a Score in playback order. */
+export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
+  const barOrder = expandRepeats(writtenScore.masterBars);
+  if (barOrder.length === 0) throw new ParseError('corrupt', 'score has no playable bar');
+  const tracks = writtenScore.tracks.map((track, index) => ({ ...track, name: getTrackName(track, index) }));
+  yield* scaleProgress(assertNoteCount(tracks, barOrder), 0, 0.1);
+  const timeline = buildTimeline(writtenScore, barOrder);
+
+  const drumTasks = tracks.filter((track) => track.isPercussion).map((track) => buildDrumPart(track, timeline));
+  const drumParts = (yield* scaleProgress(runInSequence(drumTasks), 0.1, 0.3))
+    .filter(({ notes }) => notes.length > 0)
+    .sort((first, second) => second.notes.length - first.notes.length);
+  if (drumParts.length === 0) throw new ParseError('noDrums', `${drumTasks.length} percussion tracks have no kit note`);
+
+  const backingTasks = tracks
+    .filter((track) => !track.isPercussion)
+    .map((track) => buildBackingTracks(track, timeline));
+  const backingTracks: BackingTrack[] = (yield* scaleProgress(runInSequence(backingTasks), 0.3, 1)).flat();
+  return {
+    ...timeline.tempoMap,
+    title: cleanMetadata(writtenScore.title),
+    artist: cleanMetadata(writtenScore.artist) || undefined,
+    offsetMs: 0,
+    bars: timeline.bars,
+    drumParts,
+    backingTracks,
+  };
+}
+
+function getTrackName({ name, isPercussion }: WrittenTrack, trackIndex: number): string {
+  return cleanText(name) || (isPercussion ? 'Drums' : `Track ${trackIndex + 1}`);
+}
+
+function* buildDrumPart(track: WrittenTrack, timeline: Timeline): Task<DrumPart> {
+  return { name: track.name, notes: yield* buildDrumNotes(track, timeline) };
+}
+
+function* runInSequence<Result>(tasks: Task<Result>[]): Task<Result[]> {
+  const results: Result[] = [];
+  for (const [index, task] of tasks.entries()) {
+    results.push(yield* scaleProgress(task, index / tasks.length, (index + 1) / tasks.length));
+  }
+  return results;
+}
+
+/** Rejects a score with too many notes after repeats, before any of them is allocated. */
+function* assertNoteCount(tracks: WrittenTrack[], barOrder: number[]): Task<void> {
+  const staves = tracks.flatMap((track) => track.staves);
+  const countsByBar: Partial<number[]> = [];
+  let noteCount = 0;
+  for (const [index, writtenIndex] of barOrder.entries()) {
+    yield index / barOrder.length;
+    const barNoteCount =
+      countsByBar[writtenIndex] ?? staves.reduce((sum, staff) => sum + countNotes(staff[writtenIndex]), 0);
+    countsByBar[writtenIndex] = barNoteCount;
+    noteCount += barNoteCount;
+    assertWithinLimit('noteCount', noteCount);
+  }
+}
+
+function countNotes(bar: WrittenBar): number {
+  let noteCount = 0;
+  for (const voice of bar) {
+    for (const beat of voice) noteCount += beat.notes.length * getStrokeCount(beat);
+  }
+  return noteCount;
+}
