@@ -16,12 +16,12 @@ export function* scaleProgress<Result>(task: Task<Result>, start: number, end: n
 /** Runs one task per item in sequence, each with an equal share of the progress. */
 export function* mapTasks<Item, Result>(
   items: readonly Item[],
-  createTask: (item: Item) => Task<Result>,
+  createTask: (item: Item, index: number) => Task<Result>,
 ): Task<Result[]> {
   const results: Result[] = [];
   for (let index = 0; index < items.length; index++) {
     const end = (index + 1) / items.length;
-    results.push(yield* scaleProgress(createTask(items[index]), index / items.length, end));
+    results.push(yield* scaleProgress(createTask(items[index], index), index / items.length, end));
     yield end;
   }
   return results;

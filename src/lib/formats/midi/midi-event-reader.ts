@@ -51,11 +51,9 @@ export class MidiEventReader {
     }
   }
 
-  /** Reads one event. Returns false at the end of the track. */
-  readEvent(): boolean {
-    if (this.offset >= this.bytes.length) return false;
-    this.readEventsBefore(this.offset + 1);
-    return true;
+  /** Reads one event, or nothing at the end of the track. */
+  readEvent(): void {
+    this.readEventsBefore(Math.min(this.bytes.length, this.offset + 1));
   }
 
   /** The hot loop keeps its state in local variables, which an interpreter reads much faster than fields. */
