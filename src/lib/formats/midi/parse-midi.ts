@@ -61,7 +61,7 @@ function* convertStream(
 
   for (let index = 0; index < notes.length; index++) {
     if (index % ITEMS_PER_STEP === 0) yield index / notes.length;
-    const { tick, endTick = tick + grid.ticksPerQuarter, pitch, velocity } = notes[index];
+    const { tick, endTick = tick + grid.ticksPerQuarter, pitch, velocity, trackProgram } = notes[index];
     if (tick >= stateEndTick) {
       const stateIndex = findFloorIndex(states, tick, (state) => state.tick);
       ({ isDrum, program, volume } = states[stateIndex]);
@@ -76,8 +76,8 @@ function* convertStream(
       drumNotes.push(note);
     } else if (volume > 0) {
       const scaledVelocity = Math.min(127, Math.ceil((velocity * volume) / DEFAULT_VOLUME));
-      notesByProgram[program] ??= [];
-      notesByProgram[program].push({
+      const programNotes = (notesByProgram[trackProgram ?? program] ??= []);
+      programNotes.push({
         timeMs,
         durationMs: getTimeMs(endTick) - timeMs,
         pitch,

@@ -21,6 +21,8 @@ type MidiNote = {
   endTick: number | undefined;
   pitch: number;
   velocity: number;
+  /** The program that its own track last selected. Files for several MIDI ports reuse a channel across tracks. */
+  trackProgram: number | undefined;
   /** The note-offs that its pitch still awaits. Overlapping notes of one pitch end at the last of them. */
   holdCount: number;
 };
@@ -67,12 +69,14 @@ function* readTrack(chunk: Uint8Array, context: ReadContext): Task<Track> {
   const { conductor, isSequential, startTick } = context;
   const channels: { notes: MidiNote[]; lastNoteByPitch: (MidiNote | undefined)[] }[] = [];
   const channelEvents: ChannelEvent[] = [];
+  const programs: (number | undefined)[] = [];
   let name = '';
 
   const addChannelEvent = (event: ChannelEvent | undefined): void => {
     if (!event) return;
     assertWithinLimit('noteCount', ++context.channelEventCount);
     channelEvents.push(event);
+    if (event.type === 'program') programs[event.channel] = event.value;
   };
   const handlers: MidiEventHandlers = {
     onNote(tick, pitch, velocity, channel) {
@@ -81,7 +85,8 @@ function* readTrack(chunk: Uint8Array, context: ReadContext): Task<Track> {
       if (velocity > 0) {
         assertWithinLimit('noteCount', ++context.noteCount);
         if (previous) previous.endTick ??= tick;
-        const note = { tick, endTick: undefined, pitch, velocity, holdCount: previous ? previous.holdCount + 1 : 1 };
+        const holdCount = previous ? previous.holdCount + 1 : 1;
+        const note = { tick, endTick: undefined, pitch, velocity, trackProgram: programs[channel], holdCount };
         lastNoteByPitch[pitch] = note;
         notes.push(note);
       } else if (previous && previous.holdCount > 0) {
