@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { AchievementsScreen as default } from '@/features/progress/achievements/achievements-screen';

@@ -37,9 +37,14 @@ export function createRunResult({
     durationMs: 60_000,
     minRate: 1,
     isStepMode: false,
+    stepHitCount: 0,
     isComplete: true,
     ...overrides,
   };
+}
+
+export function createStepRunResult(overrides: Partial<RunResult> = {}): RunResult {
+  return createRunResult({ perfect: 0, isStepMode: true, stepHitCount: 40, ...overrides });
 }
 
 /** Returns the parts of `state` by store name. */

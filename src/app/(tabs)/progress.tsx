@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { ProgressScreen as default } from '@/features/progress/progress-screen';

@@ -22,7 +22,7 @@ function countHits({ counts }: RunResult): number {
 }
 
 function isPractice(result: RunResult): boolean {
-  return result.isStepMode ? result.isComplete : countHits(result) > 0;
+  return countHits(result) + result.stepHitCount > 0;
 }
 
 /** Returns whether the run covered the whole piece, in time, at no less than the written tempo. */

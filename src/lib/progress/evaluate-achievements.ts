@@ -58,7 +58,7 @@ export function selectFeaturedAchievements(
     .sort((first, second) => Date.parse(second.earnedAt ?? '') - Date.parse(first.earnedAt ?? ''));
   const locked = achievements
     .filter(({ earnedAt }) => !earnedAt)
-    .sort((first, second) => second.value / second.target - first.value / first.target);
+    .sort((first, second) => second.value / second.target - first.value / first.target || first.target - second.target);
   const earnedCount = Math.max(Math.ceil(count / 2), count - locked.length);
   return [...earned.slice(0, earnedCount), ...locked].slice(0, count);
 }

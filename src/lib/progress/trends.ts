@@ -14,7 +14,7 @@ export type TrendRange = 'week' | 'month' | 'year';
 export type Period = PracticeSummary & { startDate: Date; isCurrent: boolean };
 
 /** The standard deviation of fewer hits is too noisy to plot. */
-export const MIN_SPREAD_HIT_COUNT = 20;
+const MIN_SPREAD_HIT_COUNT = 20;
 
 const PERIOD_COUNTS: Record<TrendRange, number> = { week: 7, month: 30, year: 12 };
 
@@ -43,7 +43,14 @@ export function listTrendPeriods(days: History['days'], todayKey: DayKey, range:
   });
 }
 
-/** Returns the spread of `summary`, or null when it has too few hits. */
-export function getReliableSpreadMs(summary: PracticeSummary): number | null {
-  return summary.timedHitCount >= MIN_SPREAD_HIT_COUNT ? summary.spreadMs : null;
+export function hasReliableSpread(summary: PracticeSummary): boolean {
+  return summary.timedHitCount >= MIN_SPREAD_HIT_COUNT;
+}
+
+/** Returns the spread of the later half of `summaries` minus that of the earlier half; 0 for fewer than two. */
+export function getSpreadChangeMs(summaries: readonly PracticeSummary[]): number {
+  const halfLength = Math.floor(summaries.length / 2);
+  const earlierHalf = mergeSummaries(summaries.slice(0, halfLength));
+  const laterHalf = mergeSummaries(summaries.slice(summaries.length - halfLength));
+  return laterHalf.spreadMs - earlierHalf.spreadMs;
 }

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { XStack } from 'tamagui';
+
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import {
+  BEST_TEMPO_MIN_HITS,
+  BEST_TEMPO_MIN_ON_TIME_PCT,
+  listRudimentTempos,
+  type RudimentTempo,
+} from '@/lib/progress/rudiment-progress';
+
+import { ExpandableSection } from './expandable-section';
+import { useRudimentProgressStore } from './progress-stores';
+
+/** The top of the rudiment player's tempo range. */
+const FULL_BAR_BPM = 240;
+
+export function RudimentTemposSection(): ReactElement {
+  const tempos = listRudimentTempos(useRudimentProgressStore());
+  return (
+    <ExpandableSection title="Rudiment tempos" subtitle="Your fastest, played in time" items={tempos}>
+      {(visibleTempos) =>
+        visibleTempos.length === 0 ? (
+          <EmptyTemposCard />
+        ) : (
+          <RowGroup>
+            {visibleTempos.map((tempo) => (
+              <TempoRow key={tempo.rudimentId} tempo={tempo} />
+            ))}
+          </RowGroup>
+        )
+      }
+    </ExpandableSection>
+  );
+}
+
+function TempoRow({ tempo: { rudimentId, name, bestBpm, bestCleanBpm } }: { tempo: RudimentTempo }): ReactElement {
+  const colors = useColors();
+  const labelParts = [name, bestBpm && `best ${bestBpm} BPM`, bestCleanBpm && `speed trainer ${bestCleanBpm} BPM`];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => router.navigate(`/play/rudiment/${rudimentId}`)}
+      style={styles.row}
+    >
+      <XStack minHeight={24} alignItems="center" gap={SPACING.sm}>
+        <Text weight="semibold" style={styles.name}>
+          {name}
+        </Text>
+        {bestCleanBpm !== null && <Badge label={`Trainer ${bestCleanBpm}`} color={colors.perfect} />}
+        {bestBpm !== null && <Text weight="bold" isNumeric>{`${bestBpm} BPM`}</Text>}
+      </XStack>
+      <ProgressBar label={`${name} tempo`} progress={(bestBpm ?? bestCleanBpm ?? 0) / FULL_BAR_BPM} />
+    </Touchable>
+  );
+}
+
+function EmptyTemposCard(): ReactElement {
+  return (
+    <Card padding={SPACING.sm}>
+      <EmptyState
+        icon="speedometer"
+        title="No best tempo yet"
+        message={`Play ${BEST_TEMPO_MIN_HITS} strokes of a rudiment with ${BEST_TEMPO_MIN_ON_TIME_PCT}\u00A0% on time to set one.`}
+      >
+        <Button label="Choose a rudiment" variant="secondary" onPress={() => router.navigate('/rudiments')} />
+      </EmptyState>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 64, justifyContent: 'center', gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  name: { flex: 1 },
+});

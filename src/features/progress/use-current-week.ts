@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import { getCurrentStreak } from '@/lib/progress/calendar-days';
+import { listCurrentWeek, type Period } from '@/lib/progress/trends';
+
+import { useHistoryStore } from './progress-stores';
+import { useTodayKey } from './today-store';
+
+type CurrentWeek = { weekDays: Period[]; streak: number; hasPractisedToday: boolean };
+
+export function useCurrentWeek(): CurrentWeek {
+  const days = useHistoryStore((history) => history.days);
+  const todayKey = useTodayKey();
+  return useMemo(
+    () => ({
+      weekDays: listCurrentWeek(days, todayKey),
+      streak: getCurrentStreak(Object.keys(days), todayKey),
+      hasPractisedToday: todayKey in days,
+    }),
+    [days, todayKey],
+  );
+}

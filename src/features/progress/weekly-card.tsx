@@ -1,0 +1,61 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { router } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+
+import { Card } from '@/components/ui/card';
+import { Stat } from '@/components/ui/stat';
+import { StaticCanvas } from '@/components/ui/static-canvas';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import type { Size } from '@/hooks/use-measured-size';
+import { formatCount } from '@/lib/format-text';
+import { mergeSummaries } from '@/lib/progress/history';
+
+import { drawPracticeBars, getPracticeAxisMaxMs } from './charts/draw-practice-bars';
+import { PeriodLabels } from './charts/period-labels';
+import { formatPracticeTime } from './format-progress';
+import { useCurrentWeek } from './use-current-week';
+
+type WeeklyCardProps = { style?: StyleProp<ViewStyle> };
+
+/** This week's practice time and the streak. Opens the Progress tab. */
+export function WeeklyCard({ style }: WeeklyCardProps): ReactElement {
+  const colors = useColors();
+  const { weekDays, streak } = useCurrentWeek();
+  const timeText = formatPracticeTime(mergeSummaries(weekDays).practiceMs);
+  const streakText = formatCount(streak, 'day');
+  const drawBars = useCallback(
+    (canvas: SkCanvas, size: Size) =>
+      drawPracticeBars(
+        canvas,
+        { x: 0, y: 0, ...size },
+        { periods: weekDays, axisMaxMs: getPracticeAxisMaxMs(weekDays), colors },
+      ),
+    [weekDays, colors],
+  );
+  return (
+    <Touchable
+      aria-label={`This week: ${timeText}. Streak: ${streakText}`}
+      onPress={() => router.navigate('/progress')}
+      style={style}
+    >
+      <Card flexGrow={1} gap={SPACING.sm} padding={20}>
+        <XStack>
+          <YStack width="50%">
+            <Stat value={timeText} label="This week" />
+          </YStack>
+          <YStack width="50%">
+            <Stat value={streakText} label="Streak" color={streak > 0 ? colors.lanes.kick : undefined} />
+          </YStack>
+        </XStack>
+        <StaticCanvas draw={drawBars} style={styles.bars} />
+        <PeriodLabels periods={weekDays} datePattern="EEEEE" />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ bars: { flexGrow: 1, minHeight: 64 } });
