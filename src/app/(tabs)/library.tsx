@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { LibraryScreen as default } from '@/features/library/screen/library-screen';

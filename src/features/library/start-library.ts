@@ -1,3 +1,10 @@
 import type { StartFeature } from '@/features/shell/start-feature';
 
-export const startLibrary: StartFeature = async () => () => undefined;
+import { clearCoverCache } from './cover-cache';
+import { cancelRefresh, openLibrary } from './refresh-library';
+
+export const startLibrary: StartFeature = async ({ fileStore }) => {
+  await clearCoverCache(fileStore);
+  openLibrary(fileStore);
+  return cancelRefresh;
+};

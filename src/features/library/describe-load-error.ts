@@ -1,0 +1,48 @@
+import { formatInteger } from '@/lib/format-text';
+import { INPUT_LIMITS, type InputLimit, ParseError, type ParseErrorCode } from '@/lib/formats/parse-error';
+import { LIBRARY_LIMITS } from '@/lib/library/library-item';
+
+export class MissingFileError extends Error {
+  constructor(path: string) {
+    super(`path "${path}" is missing or inaccessible`);
+    this.name = 'MissingFileError';
+  }
+}
+
+export const LIBRARY_MESSAGES = {
+  missing: 'This file is no longer in the app folder. Put it back and your scores will still be here.',
+  unreadable: 'This file couldn’t be read. Check that it has finished copying, then try again.',
+  archive: 'This is a compressed archive. Unpack it with the Files app, then tap Refresh.',
+  directoryDepth: `This folder is nested more than ${LIBRARY_LIMITS.directoryDepth} folders deep. Move it nearer the top of the app folder.`,
+  itemCount: `The library is full at ${formatInteger(LIBRARY_LIMITS.itemCount)} items, so some files are left out. Remove some, then tap Refresh.`,
+} as const;
+
+const PARSE_MESSAGES: Record<ParseErrorCode, string> = {
+  empty: 'This file is empty. Copy it again.',
+  unsupported:
+    'Stickwork can’t open this kind of file. It reads Guitar Pro and MIDI files, song folders and .sng songs, and MP3, WAV, Ogg and Opus audio.',
+  truncated: 'This file is incomplete. Copy it again.',
+  corrupt: 'This file is damaged. Download or export it again.',
+  passwordProtected: 'This file is locked with a password. Save an unlocked copy in Guitar Pro.',
+  noDrums: 'This music has no drum part.',
+  overLimit: 'This file is too large to open.',
+};
+
+function formatMegabytes(byteCount: number): string {
+  return `${byteCount / (1024 * 1024)} MB`;
+}
+
+const LIMIT_MESSAGES: Record<InputLimit, string> = {
+  guitarProBytes: `This file is over the ${formatMegabytes(INPUT_LIMITS.guitarProBytes)} limit for Guitar Pro files.`,
+  inflatedScoreBytes: `The score in this file is over the ${formatMegabytes(INPUT_LIMITS.inflatedScoreBytes)} limit.`,
+  midiBytes: `This file is over the ${formatMegabytes(INPUT_LIMITS.midiBytes)} limit for MIDI files.`,
+  chartBytes: `This chart is over the ${formatMegabytes(INPUT_LIMITS.chartBytes)} limit.`,
+  barCount: `This piece is over the limit of ${formatInteger(INPUT_LIMITS.barCount)} bars, counting repeats.`,
+  noteCount: `This piece is over the limit of ${formatInteger(INPUT_LIMITS.noteCount)} notes.`,
+};
+
+/** Returns the user's words for an error from reading or parsing a library item. */
+export function describeLoadError(error: unknown): string {
+  if (error instanceof ParseError) return error.limit ? LIMIT_MESSAGES[error.limit] : PARSE_MESSAGES[error.code];
+  return error instanceof MissingFileError ? LIBRARY_MESSAGES.missing : LIBRARY_MESSAGES.unreadable;
+}

@@ -1,0 +1,31 @@
+import { getExtension } from '@/lib/file-path';
+import { formatCount } from '@/lib/format-text';
+import type { ItemFormat, ItemKind, LibraryItem } from '@/lib/library/library-item';
+
+const KIND_NOUNS: [ItemKind, string][] = [
+  ['sheet', 'score'],
+  ['chart', 'song'],
+  ['backing', 'backing track'],
+];
+
+const FORMAT_LABELS: Record<Exclude<ItemFormat, 'unknown'>, string> = {
+  gp: 'Guitar Pro',
+  mid: 'MIDI',
+  chart: 'Chart',
+  sng: 'SNG',
+  mp3: 'MP3',
+  wav: 'WAV',
+  ogg: 'Ogg',
+  opus: 'Opus',
+};
+
+/** Returns, for example, `['2 scores', '1 song']`. A kind without items is left out. */
+export function formatKindCounts(items: readonly LibraryItem[]): string[] {
+  const counts = { sheet: 0, chart: 0, backing: 0 };
+  for (const item of items) counts[item.kind]++;
+  return KIND_NOUNS.filter(([kind]) => counts[kind] > 0).map(([kind, noun]) => formatCount(counts[kind], noun));
+}
+
+export function getFormatLabel({ format, path }: LibraryItem): string {
+  return format === 'unknown' ? getExtension(path).toUpperCase() || 'Unknown' : FORMAT_LABELS[format];
+}

@@ -1,0 +1,41 @@
+import type { ItemFormat, ItemKind } from './library-item';
+import { getExtension } from '../file-path';
+
+export type FileType = { kind: ItemKind; format: ItemFormat };
+
+const UNKNOWN_FILE_TYPE: FileType = { kind: 'sheet', format: 'unknown' };
+
+const EXTENSION_GROUPS: [extensions: string, type: FileType | null][] = [
+  ['gp gp3 gp4 gp5 gpx', { kind: 'sheet', format: 'gp' }],
+  ['mid midi rmi kar smf', { kind: 'sheet', format: 'mid' }],
+  ['chart', { kind: 'chart', format: 'chart' }],
+  ['sng', { kind: 'chart', format: 'sng' }],
+  ['zip rar 7z', { kind: 'chart', format: 'unknown' }],
+  ['mp3', { kind: 'backing', format: 'mp3' }],
+  ['wav', { kind: 'backing', format: 'wav' }],
+  ['ogg', { kind: 'backing', format: 'ogg' }],
+  ['opus', { kind: 'backing', format: 'opus' }],
+  ['png jpg jpeg gif webp bmp heic', null],
+  ['mp4 webm avi mov mkv mpg mpeg ogv vp8', null],
+  ['txt md ini nfo lrc log json db url', null],
+];
+
+const TYPES_BY_EXTENSION = new Map(
+  EXTENSION_GROUPS.flatMap(([extensions, type]) =>
+    extensions.split(' ').map((extension) => [extension, type] as const),
+  ),
+);
+
+/** Returns null for a song's companions (art, video and text), which the library does not list. */
+export function getFileType(name: string): FileType | null {
+  const fileType = TYPES_BY_EXTENSION.get(getExtension(name));
+  return fileType === undefined ? UNKNOWN_FILE_TYPE : fileType;
+}
+
+export function isHiddenName(name: string): boolean {
+  return name.startsWith('.') || name.toUpperCase() === '__MACOSX';
+}
+
+export function isStandardChartName(name: string): boolean {
+  return /^notes\.(mid|chart)$/i.test(name);
+}

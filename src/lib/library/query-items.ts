@@ -1,0 +1,57 @@
+import type { LibraryItem } from './library-item';
+import { normalizeText } from './text-keys';
+
+export const SORT_ORDERS = ['title', 'artist', 'recentlyPlayed', 'recentlyAdded'] as const;
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
+function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+function compareTitles(first: LibraryItem, second: LibraryItem): number {
+  return compareText(first.textKeys.title, second.textKeys.title) || compareText(first.path, second.path);
+}
+
+/** Inserts `newItems` in title order. A scan calls this repeatedly, so it does not sort the whole library. */
+export function mergeByTitle(itemsByTitle: readonly LibraryItem[], newItems: readonly LibraryItem[]): LibraryItem[] {
+  const mergedItems: LibraryItem[] = [];
+  let index = 0;
+  for (const newItem of [...newItems].sort(compareTitles)) {
+    while (index < itemsByTitle.length && compareTitles(itemsByTitle[index], newItem) < 0) {
+      mergedItems.push(itemsByTitle[index++]);
+    }
+    mergedItems.push(newItem);
+  }
+  return mergedItems.concat(itemsByTitle.slice(index));
+}
+
+/**
+ * Reorders `itemsByTitle`; ties stay in title order.
+ * `getLastPlayedAt` returns an ISO date, or the empty string for an item that was never played.
+ */
+export function sortItems(
+  itemsByTitle: readonly LibraryItem[],
+  order: SortOrder,
+  getLastPlayedAt: (item: LibraryItem) => string,
+): readonly LibraryItem[] {
+  switch (order) {
+    case 'title':
+      return itemsByTitle;
+    case 'artist':
+      return [...itemsByTitle].sort((first, second) => compareText(first.textKeys.artist, second.textKeys.artist));
+    case 'recentlyAdded':
+      return [...itemsByTitle].sort((first, second) => compareText(second.addedAt, first.addedAt));
+    case 'recentlyPlayed':
+      return itemsByTitle
+        .map((item) => ({ item, playedAt: getLastPlayedAt(item) }))
+        .sort((first, second) => compareText(second.playedAt, first.playedAt))
+        .map(({ item }) => item);
+  }
+}
+
+/** Returns the items whose title, artist or path contain every word of `query`. */
+export function searchItems(items: readonly LibraryItem[], query: string): readonly LibraryItem[] {
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  return words.reduce((matches, word) => matches.filter((item) => item.textKeys.search.includes(word)), items);
+}
