@@ -1,0 +1,98 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { drawRoundedRect } from '@/components/ui/drawing';
+import type { Size } from '@/hooks/use-measured-size';
+import type { NoteGrades } from '@/lib/engine/grades';
+import type { PlaybackPosition } from '@/lib/engine/timeline';
+import type { PagePoint } from '@/lib/notation/layout-sheet';
+import { getPlayheadX, getRevealedWidth } from '@/lib/notation/playhead';
+import type { BarRange } from '@/lib/score/score';
+
+import { drawText } from './draw-notation';
+import { drawGradedMusic, drawPlayhead, PLAYHEAD_OVERHANG, PLAYHEAD_WIDTH } from './draw-playback';
+import type { NotationStyle } from './notation-style';
+import type { RecordedSystem } from './record-system';
+
+// In staff spaces.
+const MUSIC_BOTTOM = 4.7;
+const LOOP_BOTTOM = 5.8;
+const LOOP_RADIUS = 0.6;
+
+// In points, so that the handles keep their size at any zoom.
+const HANDLE_RADIUS = 12;
+const HANDLE_LABEL_SIZE = 13;
+
+export type SheetScene = {
+  /** The systems in and near the viewport. */
+  systems: RecordedSystem[];
+  barCount: number;
+  style: NotationStyle;
+  size: Size;
+  staffSpace: number;
+  margin: number;
+  loop: BarRange | null;
+  loopHandles: PagePoint[];
+  isSightReading: boolean;
+};
+
+type SheetFrame = { position: PlaybackPosition; grades: NoteGrades; scrollY: number; pinchScale: number };
+
+function drawLoopRange(canvas: SkCanvas, { frame, bars, musicTop }: RecordedSystem, { loop, style }: SheetScene): void {
+  'worklet';
+  if (!loop || loop.endBar <= frame.startBar || loop.startBar >= frame.endBar) return;
+  const { left } = bars[Math.max(loop.startBar, frame.startBar) - frame.startBar];
+  const { right } = bars[Math.min(loop.endBar, frame.endBar) - frame.startBar - 1];
+  const y = musicTop - PLAYHEAD_OVERHANG;
+  drawRoundedRect(canvas, { x: left, y, width: right - left, height: LOOP_BOTTOM - y }, LOOP_RADIUS, style.paints.loop);
+}
+
+function drawLoopHandles(canvas: SkCanvas, { loopHandles, staffSpace, style }: SheetScene): void {
+  'worklet';
+  const size = HANDLE_LABEL_SIZE / staffSpace;
+  loopHandles.forEach(({ x, y }, index) => {
+    canvas.drawCircle(x, y, HANDLE_RADIUS / staffSpace, style.paints.handle);
+    const label = { kind: 'label' as const, text: index === 0 ? 'A' : 'B', x, y: y + 0.36 * size, size };
+    drawText(canvas, label, style.fonts.text, style.paints.handleLabel);
+  });
+}
+
+function drawSystem(
+  canvas: SkCanvas,
+  system: RecordedSystem,
+  scene: SheetScene,
+  { position, grades }: SheetFrame,
+): void {
+  'worklet';
+  const { frame } = system;
+  const { timeMs, passIndex } = position;
+  canvas.save();
+  canvas.translate(0, frame.staffY);
+  canvas.scale(frame.scale, frame.scale);
+  drawLoopRange(canvas, system, scene);
+  if (timeMs >= frame.startMs && (timeMs < frame.endMs || frame.endBar === scene.barCount)) {
+    const x = Math.min(getPlayheadX(system.anchors, timeMs), frame.width - PLAYHEAD_WIDTH / 2);
+    drawPlayhead(canvas, x, system.musicTop, MUSIC_BOTTOM, scene.style);
+  }
+  canvas.drawPicture(system.staffPicture);
+  const right = scene.isSightReading ? getRevealedWidth(system.bars, timeMs) : frame.width;
+  drawGradedMusic(canvas, system, { left: 0, right, grades, passIndex }, scene.style);
+  canvas.restore();
+}
+
+export function drawSheet(canvas: SkCanvas, scene: SheetScene, sheetFrame: SheetFrame): void {
+  'worklet';
+  const { size, margin } = scene;
+  const { scrollY, pinchScale } = sheetFrame;
+  const scale = scene.staffSpace * pinchScale;
+  canvas.save();
+  // A pinch magnifies about the top centre until its release reflows the page.
+  canvas.translate(size.width / 2 + (margin - size.width / 2) * pinchScale, 0);
+  canvas.scale(scale, scale);
+  canvas.translate(0, -scrollY);
+  for (const system of scene.systems) {
+    const isVisible = system.frame.bottom > scrollY && system.frame.top < scrollY + size.height / scale;
+    if (isVisible) drawSystem(canvas, system, scene, sheetFrame);
+  }
+  drawLoopHandles(canvas, scene);
+  canvas.restore();
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useColors } from '@/hooks/use-colors';
+import { useMeasuredSize } from '@/hooks/use-measured-size';
+
+import { type SheetOptions, SheetPage } from './sheet-page';
+import { useMeasuredScore } from './use-measured-score';
+import { useNotationStyle } from './use-notation-style';
+import { useDisplayedNotes } from '../session/use-displayed-notes';
+
+type NotationSheetProps = SheetOptions & {
+  /** Must give the view a size. */
+  style: StyleProp<ViewStyle>;
+};
+
+/** A whole part as lines of music that follow the playhead. A tap seeks to a bar and a sideways drag sets the loop. */
+export function NotationSheet({ style, ...options }: NotationSheetProps): ReactElement {
+  const colors = useColors();
+  const [size, handleLayout] = useMeasuredSize();
+  const notationStyle = useNotationStyle();
+  const measured = useMeasuredScore(options.session.score, useDisplayedNotes(options.session));
+  return (
+    <View accessible role="img" aria-label="Sheet music" aria-busy={!measured} onLayout={handleLayout} style={style}>
+      {size && notationStyle && measured ? (
+        <SheetPage {...options} measured={measured} size={size} notationStyle={notationStyle} />
+      ) : (
+        <ActivityIndicator color={colors.primary} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { type SharedValue, useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { AnimatedCanvas } from '@/components/ui/animated-canvas';
+import type { Size } from '@/hooks/use-measured-size';
+import { layoutSheet, type SheetLayout } from '@/lib/notation/layout-sheet';
+import type { MeasuredScore } from '@/lib/notation/layout-types';
+import { findSystemAtY, type ScrollMode } from '@/lib/notation/sheet-scroll';
+
+import { drawSheet, type SheetScene } from './draw-sheet';
+import type { NotationStyle } from './notation-style';
+import { createSystemRecorder, type RecordedSystem } from './record-system';
+import { useLoopSelection } from './use-loop-selection';
+import { useSheetGestures } from './use-sheet-gestures';
+import { useSheetScroll } from './use-sheet-scroll';
+import type { PracticeSession } from '../session/practice-session';
+import { useSessionState } from '../session/use-practice-session';
+
+export type SheetOptions = {
+  session: PracticeSession;
+  /** `page` turns ahead of the player; `scroll` moves continuously. */
+  scrollMode: ScrollMode;
+  /** From `MIN_ZOOM` to `MAX_ZOOM`. */
+  zoom: number;
+  /** Called when a pinch ends. */
+  onZoomChange: (zoom: number) => void;
+  /** Hides each bar until one beat before its downbeat. */
+  isSightReading?: boolean;
+  /** Height at the bottom of the view that a floating control covers. */
+  bottomInset?: number;
+};
+
+type SheetPageProps = SheetOptions & { measured: MeasuredScore; size: Size; notationStyle: NotationStyle };
+
+/** The interactive page of `NotationSheet`, once its size, fonts and measurements are known. */
+export function SheetPage(props: SheetPageProps): ReactElement {
+  const { session, scrollMode, zoom, onZoomChange, isSightReading = false, bottomInset = 0 } = props;
+  const { measured, size, notationStyle: style } = props;
+  const { position, noteGrades } = session;
+  const loop = useSessionState(session, (state) => state.loop);
+  const clearHeight = Math.max(1, size.height - bottomInset);
+  const layout = useMemo(
+    () => layoutSheet(measured, size.width, clearHeight, zoom),
+    [measured, size.width, clearHeight, zoom],
+  );
+  const viewport = useMemo(
+    () => ({ systems: layout.systems, height: clearHeight / layout.staffSpace, loop }),
+    [layout, clearHeight, loop],
+  );
+  const scroll = useSheetScroll(session, viewport, scrollMode);
+  const selection = useLoopSelection(session, layout, loop);
+  const { gesture, pinchScale } = useSheetGestures({ layout, viewport, scroll, selection, zoom, onZoomChange });
+
+  const { scrollY } = scroll;
+  const { displayedLoop, loopHandles } = selection;
+  const systems = useNearbySystems(layout, style, scrollY, size.height / layout.staffSpace);
+  const scene = useMemo((): SheetScene => {
+    const { staffSpace, margin } = layout;
+    const barCount = layout.measured.bars.length;
+    return { systems, barCount, style, size, staffSpace, margin, loop: displayedLoop, loopHandles, isSightReading };
+  }, [layout, systems, style, size, displayedLoop, loopHandles, isSightReading]);
+  const frame = useDerivedValue(() => ({
+    position: position.get(),
+    grades: noteGrades.get(),
+    scrollY: scrollY.get(),
+    pinchScale: pinchScale.get(),
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <AnimatedCanvas draw={drawSheet} scene={scene} frame={frame} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+/**
+ * Returns the recorded systems from one view height above the viewport to one below it. Only they reach the UI
+ * thread, and they change once per scrolled view height.
+ */
+function useNearbySystems(
+  { measured, systems }: SheetLayout,
+  style: NotationStyle,
+  scrollY: SharedValue<number>,
+  viewHeight: number,
+): RecordedSystem[] {
+  const [pageIndex, setPageIndex] = useState(0);
+  useAnimatedReaction(
+    () => Math.floor(scrollY.get() / viewHeight),
+    (index, previousIndex) => {
+      if (index !== previousIndex) scheduleOnRN(setPageIndex, index);
+    },
+  );
+  const recordSystems = useMemo(() => createSystemRecorder(measured, style), [measured, style]);
+  return useMemo(() => {
+    const firstIndex = findSystemAtY(systems, (pageIndex - 1) * viewHeight);
+    const lastIndex = findSystemAtY(systems, (pageIndex + 3) * viewHeight);
+    return recordSystems(systems.slice(firstIndex, lastIndex + 1));
+  }, [recordSystems, systems, pageIndex, viewHeight]);
+}

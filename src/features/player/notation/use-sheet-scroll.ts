@@ -1,0 +1,75 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import {
+  type FrameInfo,
+  type SharedValue,
+  useFrameCallback,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import { clamp } from '@/lib/math';
+import { getFollowScrollY, type ScrollMode, type SheetViewport } from '@/lib/notation/sheet-scroll';
+
+import type { PracticeSession } from '../session/practice-session';
+
+/** Time constant of the easing towards the followed position. */
+const FOLLOW_TIME_CONSTANT_MS = 110;
+/** In staff spaces. */
+const SETTLE_DISTANCE = 0.02;
+
+export type SheetScroll = {
+  /** Page y at the top of the view, in staff spaces. */
+  scrollY: SharedValue<number>;
+  /** Playing time until the view follows the playhead again. It does not count down while playback is stopped. */
+  followDelayMs: SharedValue<number>;
+};
+
+/** Keeps the playhead in view on the UI thread. A seek, a start or a reflow ends a manual scroll at once. */
+export function useSheetScroll(session: PracticeSession, viewport: SheetViewport, mode: ScrollMode): SheetScroll {
+  const { position, timeline } = session;
+  const isMotionReduced = useReducedMotion();
+  const [initialY] = useState(() => getFollowScrollY(viewport, 'page', session.engine.getPosition().timeMs, 0));
+  const scrollY = useSharedValue(initialY);
+  const targetY = useSharedValue(initialY);
+  const followDelayMs = useSharedValue(0);
+
+  useFrameCallback(
+    useCallback(
+      ({ timeSincePreviousFrame }: FrameInfo) => {
+        'worklet';
+        const elapsedMs = timeSincePreviousFrame ?? 0;
+        const isRunning = timeline.get().segments.length > 0;
+        if (followDelayMs.get() > 0) {
+          if (isRunning) followDelayMs.set(followDelayMs.get() - elapsedMs);
+          targetY.set(scrollY.get());
+          return;
+        }
+        // While stopped, the page rule keeps a tapped bar where it is.
+        const nextY = getFollowScrollY(viewport, isRunning ? mode : 'page', position.get().timeMs, targetY.get());
+        targetY.set(nextY);
+        const distance = nextY - scrollY.get();
+        if (distance === 0) return;
+        const isSettled = isMotionReduced || Math.abs(distance) < SETTLE_DISTANCE;
+        // A far seek eases over its last viewport only, so the lines between are never engraved.
+        const remaining =
+          clamp(distance, -viewport.height, viewport.height) * Math.exp(-elapsedMs / FOLLOW_TIME_CONSTANT_MS);
+        scrollY.set(isSettled ? nextY : nextY - remaining);
+      },
+      [viewport, mode, isMotionReduced, position, timeline, scrollY, targetY, followDelayMs],
+    ),
+  );
+
+  useEffect(() => {
+    followDelayMs.set(0);
+    const unsubscribeReset = session.engine.events.on('reset', () => followDelayMs.set(0));
+    const unsubscribeStart = session.store.subscribe(({ isStarting }) => {
+      if (isStarting) followDelayMs.set(0);
+    });
+    return () => {
+      unsubscribeReset();
+      unsubscribeStart();
+    };
+  }, [session, viewport, followDelayMs]);
+
+  return useMemo(() => ({ scrollY, followDelayMs }), [scrollY, followDelayMs]);
+}

@@ -1,0 +1,43 @@
+/** Rhythm units per quarter note. Every supported tuplet of every note value is a whole number of units. */
+export const QUARTER = 5040;
+export const WHOLE = QUARTER * 4;
+export const HALF = QUARTER * 2;
+export const EIGHTH = QUARTER / 2;
+export const SIXTEENTH = QUARTER / 4;
+export const THIRTY_SECOND = QUARTER / 8;
+export const SIXTY_FOURTH = QUARTER / 16;
+
+export type NoteValue = {
+  /** Written duration in rhythm units, including the dot. */
+  duration: number;
+  undottedDuration: number;
+  /** Number of flags or beams. */
+  flagCount: number;
+  isDotted: boolean;
+};
+
+function createNoteValue(undottedDuration: number, isDotted: boolean): NoteValue {
+  const flagCount = Math.max(0, Math.round(Math.log2(QUARTER / undottedDuration)));
+  return { duration: undottedDuration * (isDotted ? 1.5 : 1), undottedDuration, flagCount, isDotted };
+}
+
+const SHORTEST_VALUE = createNoteValue(SIXTY_FOURTH, false);
+
+/** Longest first. */
+const NOTE_VALUES = [WHOLE, HALF, QUARTER, EIGHTH, SIXTEENTH, THIRTY_SECOND].flatMap((duration) => [
+  createNoteValue(duration, true),
+  createNoteValue(duration, false),
+]);
+
+/** Returns the longest value of at most `maxDuration`, or a sixty-fourth when none fits. */
+export function findNoteValue(maxDuration: number): NoteValue {
+  for (let index = 0; index < NOTE_VALUES.length; index++) {
+    if (NOTE_VALUES[index].duration <= maxDuration) return NOTE_VALUES[index];
+  }
+  return SHORTEST_VALUE;
+}
+
+/** Returns the number of plain notes that `tupletCount` tuplet notes replace: 2 for 3; 4 for 5, 6 and 7. */
+export function getNormalCount(tupletCount: number): number {
+  return 2 ** Math.floor(Math.log2(tupletCount));
+}

@@ -1,0 +1,115 @@
+import { findNoteValue, getNormalCount, SIXTY_FOURTH, THIRTY_SECOND } from './durations';
+import type { Onset } from './onsets';
+import type { Span, TupletCount } from './rhythm-types';
+import type { TimingFeel } from './timing-feel';
+
+// A grid costs its reading difficulty plus its timing errors. An error of one `timingTolerance` costs 1.
+const COSTS_BY_FLAG_COUNT = [0, 0.3, 1, 4.2, 10];
+const TUPLET_COSTS: Record<TupletCount, number> = { 3: 2.6, 5: 7, 6: 4, 7: 8, 9: 7 };
+const TRIPLET_FEEL_COST = 0.3;
+const SPLIT_COST = 1;
+/** Two onsets in one slot; far worse on the same drum, where they share a notehead. */
+const MERGE_COST = 0.5;
+const SAME_DRUM_MERGE_COST = 14;
+/** Moving a note of an exact part by more than tick rounding explains. */
+const INEXACT_COST = 6;
+const MAX_SPLIT_DEPTH = 2;
+
+type Grid = { division: number; tupletCount: TupletCount | null };
+
+const PLAIN_GRIDS: Grid[] = [
+  ...[1, 2, 4, 8, 16].map((division) => ({ division, tupletCount: null })),
+  ...([3, 6, 5, 7, 9] as const).map((division) => ({ division, tupletCount: division })),
+];
+const DOTTED_GRIDS: Grid[] = [1, 3, 6, 12, 24].map((division) => ({ division, tupletCount: null }));
+
+/** A span divided into equal slots. `slots[n]` is the slot of onset `onsetIndex + n`. */
+export type GridSegment = Span & Grid & { onsetIndex: number; slots: number[] };
+
+type GridFit = { cost: number; segments: GridSegment[]; nextOnsetIndex: number };
+
+/** Lengths and positions are in rhythm units. */
+export type FitContext = {
+  onsets: readonly Onset[];
+  feel: TimingFeel;
+  /** Position of the bar in the score. Spans are relative to it. */
+  barPosition: number;
+  /** End of the score relative to the bar. No onset moves to or past it. */
+  scoreEnd: number;
+  tickLength: number;
+  timingTolerance: number;
+};
+
+/**
+ * Returns the cheapest grid for the onsets of `span`, starting at `onsetIndex`. An onset that rounds to the
+ * end of `span` is left for the next span, so an early downbeat belongs to the next beat or bar.
+ */
+export function fitGrid(context: FitContext, span: Span, onsetIndex: number, depth = 0): GridFit {
+  const { isDotted } = findNoteValue(span.length);
+  const grids = isDotted ? DOTTED_GRIDS : PLAIN_GRIDS;
+  let best = assignSlots(context, span, onsetIndex, grids[0], 0);
+  for (let index = 1; index < grids.length; index++) {
+    const gridCost = getGridCost(grids[index], span.length, context.feel.isTriplet && depth === 0);
+    if (gridCost >= best.cost) continue;
+    const fit = assignSlots(context, span, onsetIndex, grids[index], gridCost);
+    if (fit.cost === gridCost && gridCost <= SPLIT_COST) return fit;
+    if (fit.cost < best.cost) best = fit;
+  }
+  const partCount = isDotted ? 3 : 2;
+  if (best.cost <= SPLIT_COST || depth === MAX_SPLIT_DEPTH || span.length / partCount < THIRTY_SECOND) return best;
+  const split = fitParts(context, span, onsetIndex, partCount, depth + 1);
+  return split.cost < best.cost ? split : best;
+}
+
+function fitParts(context: FitContext, span: Span, onsetIndex: number, partCount: number, depth: number): GridFit {
+  const length = span.length / partCount;
+  const result: GridFit = { cost: SPLIT_COST, segments: [], nextOnsetIndex: onsetIndex };
+  for (let part = 0; part < partCount; part++) {
+    const fit = fitGrid(context, { start: span.start + part * length, length }, result.nextOnsetIndex, depth);
+    result.cost += fit.cost;
+    result.segments.push(...fit.segments);
+    result.nextOnsetIndex = fit.nextOnsetIndex;
+  }
+  return result;
+}
+
+function getGridCost({ division, tupletCount }: Grid, spanLength: number, prefersTriplets: boolean): number {
+  const writtenDuration = spanLength / (tupletCount ? getNormalCount(tupletCount) : division);
+  if (writtenDuration < SIXTY_FOURTH) return Infinity;
+  const valueCost = COSTS_BY_FLAG_COUNT[findNoteValue(writtenDuration).flagCount];
+  if (!tupletCount) return valueCost;
+  return valueCost + (tupletCount === 3 && prefersTriplets ? TRIPLET_FEEL_COST : TUPLET_COSTS[tupletCount]);
+}
+
+function assignSlots(context: FitContext, span: Span, onsetIndex: number, grid: Grid, gridCost: number): GridFit {
+  const { onsets, barPosition, timingTolerance } = context;
+  const { start, length } = span;
+  const { division, tupletCount } = grid;
+  const isFinalSpan = start + length >= context.scoreEnd;
+  const slotLength = length / division;
+  const slots: number[] = [];
+  let cost = gridCost;
+  let previousSlot = -1;
+  let slotMask = 0;
+  for (let index = onsetIndex; index < onsets.length; index++) {
+    const { position, positionMask, weight } = onsets[index];
+    // The previous span has already paid for the error of an onset that it left to this one.
+    const offset = Math.max(0, position - barPosition - start);
+    if (offset >= length && !isFinalSpan) {
+      const sharesNextDownbeat = previousSlot === division && offset - length < THIRTY_SECOND;
+      if (sharesNextDownbeat && slotMask & positionMask) cost += SAME_DRUM_MERGE_COST;
+      break;
+    }
+    const slot = Math.min(Math.round(offset / slotLength), isFinalSpan ? division - 1 : division);
+    const error = Math.abs(offset - slot * slotLength);
+    if (error > context.tickLength) {
+      cost += weight * (error / timingTolerance) ** 2 + (context.feel.isExact ? INEXACT_COST : 0);
+    }
+    if (slot === previousSlot) cost += slotMask & positionMask ? SAME_DRUM_MERGE_COST : MERGE_COST;
+    slotMask = slot === previousSlot ? slotMask | positionMask : positionMask;
+    previousSlot = slot;
+    if (slot < division) slots.push(slot);
+  }
+  const segment = { start, length, division, tupletCount, onsetIndex, slots };
+  return { cost, segments: [segment], nextOnsetIndex: onsetIndex + slots.length };
+}

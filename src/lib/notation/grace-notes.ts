@@ -1,0 +1,69 @@
+import { GLYPHS } from './glyphs';
+import type { EventShape, PlacedGlyph } from './layout-types';
+import { BEAM_PITCH, BEAM_THICKNESS, LABEL_BASELINE, LABEL_SIZE, NOTEHEAD_WIDTH, STEM_THICKNESS } from './metrics';
+import type { Notehead } from './rhythm-types';
+import { addGlyph, addLedgerLine, createStem } from './shape-parts';
+import { getNoteheadGlyph, getStaffPosition } from './staff-positions';
+
+const GRACE_SCALE = 0.62;
+const GRACE_WIDTH = NOTEHEAD_WIDTH * GRACE_SCALE;
+const GRACE_STEM_LENGTH = 2.3;
+const GRACE_ADVANCE = 1;
+/** From the last grace stem to the main chord. A flam needs room for its flag. */
+const FLAM_GAP = 0.95;
+const DRAG_GAP = 0.5;
+
+/** Adds a slashed eighth for a flam, or two beamed sixteenths for a drag, to the left of the chord. */
+export function addGraceNotes(shape: EventShape, chord: readonly Notehead[], hasSticking: boolean): void {
+  const ornamented = chord.filter(({ graceCount }) => graceCount > 0);
+  if (ornamented.length === 0) return;
+  const isDrag = ornamented.some(({ graceCount }) => graceCount > 1);
+  const graceHeads = getGraceHeads(ornamented);
+  const stemTop = graceHeads[graceHeads.length - 1].y - GRACE_STEM_LENGTH;
+  const stemRights = isDrag ? [shape.left - DRAG_GAP - GRACE_ADVANCE, shape.left - DRAG_GAP] : [shape.left - FLAM_GAP];
+  const [main] = ornamented;
+  for (const stemRight of stemRights) {
+    for (const { name, x, y } of graceHeads) {
+      addGlyph(shape, name, stemRight + x, y, GRACE_SCALE);
+      if (y <= -1) addLedgerLine(shape, stemRight - GRACE_WIDTH, GRACE_WIDTH);
+    }
+    shape.rules.push(createStem(graceHeads[0], stemRight, stemTop));
+    if (hasSticking && main.note.hand) {
+      const text = main.note.hand === 'R' ? 'l' : 'r';
+      const x = stemRight - GRACE_WIDTH / 2;
+      shape.texts.push({ kind: 'label', text, x, y: LABEL_BASELINE, size: 0.8 * LABEL_SIZE });
+    }
+  }
+  if (isDrag) addDragBeams(shape, stemRights[0] - STEM_THICKNESS, stemTop);
+  else addFlamFlag(shape, stemRights[0] - STEM_THICKNESS, stemTop);
+
+  const isSlurBlocked = main.note.dynamic === 'ghost' || chord.some(({ y }) => y > main.y && y < main.y + 2);
+  if (graceHeads[0].y === main.y && !isSlurBlocked) {
+    const x = stemRights[0] - GRACE_WIDTH / 2;
+    shape.ties.push({ x, y: main.y + 0.58, width: 0.35 - x, height: 0.4 });
+  }
+}
+
+/** Returns the grace noteheads, lowest first, with x relative to their stem. A second keeps its lower note. */
+function getGraceHeads(ornamented: readonly Notehead[]): PlacedGlyph[] {
+  return ornamented
+    .map(({ note }) => {
+      const instrument = note.graceLane ? { lane: note.graceLane } : note;
+      const name = getNoteheadGlyph(instrument);
+      return { name, x: -GLYPHS[name].right * GRACE_SCALE, y: getStaffPosition(instrument), scale: GRACE_SCALE };
+    })
+    .sort((first, second) => second.y - first.y)
+    .filter((head, index, heads) => index === 0 || heads[index - 1].y - head.y >= 1);
+}
+
+function addFlamFlag(shape: EventShape, stemX: number, stemTop: number): void {
+  addGlyph(shape, 'flag8thUp', stemX, stemTop, GRACE_SCALE);
+  addGlyph(shape, 'graceNoteSlashStemUp', stemX - 0.4, stemTop + 1.52, GRACE_SCALE);
+}
+
+function addDragBeams(shape: EventShape, x: number, stemTop: number): void {
+  const width = GRACE_ADVANCE + STEM_THICKNESS;
+  for (const y of [stemTop, stemTop + BEAM_PITCH * GRACE_SCALE]) {
+    shape.rules.push({ kind: 'beam', x, y, width, height: BEAM_THICKNESS * GRACE_SCALE });
+  }
+}

@@ -1,0 +1,56 @@
+import { engraveSystem } from './engrave-system';
+import { layoutNotation } from './layout-notation';
+import type { MeasuredScore, SystemFrame } from './layout-types';
+import { findSystemAtY, findSystemOfBar } from './sheet-scroll';
+import { findFloorIndex } from '../binary-search';
+import { clamp } from '../math';
+import type { BarRange } from '../score/score';
+
+// In points.
+const MIN_STAFF_SPACE = 7;
+const MAX_STAFF_SPACE = 10.5;
+const MIN_MARGIN = 14;
+const MAX_MARGIN = 28;
+
+// In staff spaces. At zoom 1 the view holds a bar of sixteenths across and two lines down.
+const MIN_VIEW_WIDTH = 46;
+const MIN_VIEW_HEIGHT = 28;
+const LOOP_HANDLE_Y = 5.7;
+
+/** Page coordinates are in staff spaces, from the left end of the staves and the top of the first system. */
+export type PagePoint = { x: number; y: number };
+
+export type SheetLayout = {
+  measured: MeasuredScore;
+  systems: SystemFrame[];
+  /** Points per staff space. */
+  staffSpace: number;
+  /** Points on each side of the staves. */
+  margin: number;
+};
+
+/** Lays the score out for a view of `width` by `height` points. */
+export function layoutSheet(measured: MeasuredScore, width: number, height: number, zoom: number): SheetLayout {
+  const fittingSpace = Math.min(width / MIN_VIEW_WIDTH, height / MIN_VIEW_HEIGHT);
+  const staffSpace = clamp(fittingSpace, MIN_STAFF_SPACE, MAX_STAFF_SPACE) * zoom;
+  const margin = clamp(width / 36, MIN_MARGIN, MAX_MARGIN);
+  const systems = layoutNotation(measured, Math.max(1, (width - 2 * margin) / staffSpace));
+  return { measured, systems, staffSpace, margin };
+}
+
+/** Returns the index of the bar that is nearest to `point`. */
+export function findBarAtPoint({ measured, systems }: SheetLayout, point: PagePoint): number {
+  const frame = systems[findSystemAtY(systems, point.y)];
+  return frame.startBar + findFloorIndex(engraveSystem(measured, frame).bars, point.x / frame.scale, (bar) => bar.left);
+}
+
+/** Returns the centres of the A and B handles, below the outer bar lines of `loop`. */
+export function getLoopHandles(layout: SheetLayout, loop: BarRange): PagePoint[] {
+  return [getHandlePoint(layout, loop.startBar, 'left'), getHandlePoint(layout, loop.endBar - 1, 'right')];
+}
+
+function getHandlePoint({ measured, systems }: SheetLayout, barIndex: number, edge: 'left' | 'right'): PagePoint {
+  const frame = systems[findSystemOfBar(systems, barIndex)];
+  const bounds = engraveSystem(measured, frame).bars[barIndex - frame.startBar];
+  return { x: bounds[edge] * frame.scale, y: frame.staffY + LOOP_HANDLE_Y * frame.scale };
+}

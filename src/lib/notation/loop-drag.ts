@@ -1,0 +1,45 @@
+import { findBarAtPoint, type PagePoint, type SheetLayout } from './layout-sheet';
+import type { BarRange } from '../score/score';
+
+/** A handle sits below a bar line, so its bar is looked up this far inside the loop and above it, in staff spaces. */
+const HANDLE_INSET = 4;
+
+/** `target` is what the drag moves: a new range of bars, or one end of the existing loop. */
+export type LoopDrag = { target: 'range' | 'startHandle' | 'endHandle'; origin: PagePoint; point: PagePoint };
+
+/** Returns the loop that `drag` selects. It has at least one bar, because a handle stops at the other one. */
+export function getDraggedLoop(
+  layout: SheetLayout,
+  loop: BarRange | null,
+  { target, origin, point }: LoopDrag,
+): BarRange {
+  if (loop && target === 'startHandle') {
+    const barIndex = findBarAtPoint(layout, { x: point.x + HANDLE_INSET, y: point.y - HANDLE_INSET });
+    return { startBar: Math.min(barIndex, loop.endBar - 1), endBar: loop.endBar };
+  }
+  if (loop && target === 'endHandle') {
+    const barIndex = findBarAtPoint(layout, { x: point.x - HANDLE_INSET, y: point.y - HANDLE_INSET });
+    return { startBar: loop.startBar, endBar: Math.max(barIndex, loop.startBar) + 1 };
+  }
+  const originBar = findBarAtPoint(layout, origin);
+  const pointBar = findBarAtPoint(layout, point);
+  return { startBar: Math.min(originBar, pointBar), endBar: Math.max(originBar, pointBar) + 1 };
+}
+
+/**
+ * Classifies a drag by its first movement, from `origin` to `point`. One that starts within `handleRadius` of a
+ * handle moves the nearer handle, a sideways one selects bars, and any other scrolls, for which the result is null.
+ */
+export function startLoopDrag(
+  origin: PagePoint,
+  point: PagePoint,
+  handles: readonly PagePoint[],
+  handleRadius: number,
+): LoopDrag | null {
+  'worklet';
+  const distances = handles.map(({ x, y }) => Math.hypot(x - origin.x, y - origin.y));
+  if (distances.some((distance) => distance <= handleRadius)) {
+    return { target: distances[0] < distances[1] ? 'startHandle' : 'endHandle', origin, point };
+  }
+  return Math.abs(point.x - origin.x) > Math.abs(point.y - origin.y) ? { target: 'range', origin, point } : null;
+}

@@ -1,0 +1,21 @@
+// Engraving dimensions in staff spaces. Line thicknesses follow Bravura's engraving defaults.
+export const STAFF_HEIGHT = 4;
+export const STAFF_LINE_THICKNESS = 0.1;
+export const THIN_LINE_THICKNESS = 0.16;
+export const STEM_THICKNESS = 0.13;
+export const BEAM_THICKNESS = 0.5;
+/** From the top of one beam to the top of the next. */
+export const BEAM_PITCH = 0.75;
+
+export const NOTEHEAD_WIDTH = 1.18;
+export const STEM_X = NOTEHEAD_WIDTH - STEM_THICKNESS;
+export const CLEF_WIDTH = 2.7;
+
+export const TUPLET_SCALE = 0.8;
+export const TUPLET_HEIGHT = 1.2;
+
+export const LABEL_SIZE = 1.3;
+export const LABEL_BASELINE = 6.8;
+export const BAR_NUMBER_SIZE = 1;
+export const BAR_NUMBER_BASELINE = -1.8;
+export const HEADING_HEIGHT = 2.7;

@@ -1,0 +1,63 @@
+import type { Anchor, BarBounds } from './layout-types';
+import { findFloorIndex } from '../binary-search';
+import { getNoteGrade, type HitGrade, type NoteGrades } from '../engine/grades';
+import { clamp } from '../math';
+
+/** Share of a scrolling strip that is behind the playhead. */
+const STRIP_PLAYHEAD_SHARE = 0.22;
+
+/** Returns the last anchor that the playhead has reached, or the first one. */
+export function findAnchorIndex(anchors: readonly Anchor[], timeMs: number): number {
+  'worklet';
+  return findFloorIndex(anchors, timeMs, (anchor) => anchor.timeMs);
+}
+
+export function getPlayheadX(anchors: readonly Anchor[], timeMs: number): number {
+  'worklet';
+  const index = findAnchorIndex(anchors, timeMs);
+  const anchor = anchors[index];
+  if (index === anchors.length - 1) return anchor.x;
+  const next = anchors[index + 1];
+  return anchor.x + (next.x - anchor.x) * clamp((timeMs - anchor.timeMs) / (next.timeMs - anchor.timeMs), 0, 1);
+}
+
+/** Returns the x up to which sight-reading shows the music of a system at `timeMs`. */
+export function getRevealedWidth(bars: readonly BarBounds[], timeMs: number): number {
+  'worklet';
+  let width = 0;
+  for (let index = 0; index < bars.length && bars[index].revealMs <= timeMs; index++) width = bars[index].right;
+  return width;
+}
+
+/** Returns the best grade among the notes of one notehead, or null while none is judged. */
+export function getNoteheadGrade(
+  grades: NoteGrades,
+  noteIndices: readonly number[],
+  passIndex: number,
+): HitGrade | null {
+  'worklet';
+  let best: HitGrade | null = null;
+  for (let index = 0; index < noteIndices.length; index++) {
+    const grade = getNoteGrade(grades, noteIndices[index], passIndex);
+    if (grade === 'perfect') return grade;
+    if (grade === 'good' || best === null) best = grade;
+  }
+  return best;
+}
+
+export type StripViewport = {
+  /** The clef and time signature stay in place up to this x, and the music scrolls behind them. */
+  musicLeft: number;
+  viewWidth: number;
+  lineWidth: number;
+  isLooping: boolean;
+};
+
+/** Returns how far a strip is scrolled. A loop has no end, and no start after its first pass. */
+export function getStripScrollX(viewport: StripViewport, playheadX: number, passIndex: number): number {
+  'worklet';
+  const { musicLeft, viewWidth, lineWidth, isLooping } = viewport;
+  const scrollX = playheadX - musicLeft - STRIP_PLAYHEAD_SHARE * (viewWidth - musicLeft);
+  if (!isLooping) return clamp(scrollX, 0, lineWidth - viewWidth);
+  return passIndex === 0 ? Math.max(0, scrollX) : scrollX;
+}

@@ -1,0 +1,48 @@
+import { getMedian } from '../math';
+import type { NoteEvent } from '../score/score';
+
+const MAX_SAMPLE_COUNT = 400;
+/** Divisions of a quarter note on which sequenced notes lie. */
+const EXACT_DIVISIONS = [12, 8, 5, 7];
+const MIN_EXACT_SHARE = 0.7;
+/** In quarter notes. A note this near to a beat is taken as aimed at it. */
+const MAX_BEAT_DISTANCE = 0.12;
+/** In quarter notes: half the distance between a sixteenth and the nearest triplet eighth. */
+const MAX_SUBDIVISION_DISTANCE = 1 / 24;
+
+export type TimingFeel = {
+  /** The part is sequenced or written, not played by hand. */
+  isExact: boolean;
+  /** More notes fall on triplet eighths than on straight eighths and sixteenths. */
+  isTriplet: boolean;
+  /** How far the player is behind the beat on average; negative means ahead. */
+  biasTicks: number;
+};
+
+/** Describes the timing of a whole part from an evenly spaced sample of `notes`. */
+export function analyzeTimingFeel(notes: readonly NoteEvent[], ticksPerQuarter: number): TimingFeel {
+  const sampleCount = Math.min(notes.length, MAX_SAMPLE_COUNT);
+  const positions = Array.from(
+    { length: sampleCount },
+    (_, index) => notes[Math.floor((index * notes.length) / sampleCount)].tick / ticksPerQuarter,
+  );
+  const exactPositions = positions.filter((position) =>
+    EXACT_DIVISIONS.some((division) => getGridDistance(position, division) * ticksPerQuarter < 0.99),
+  );
+  const isExact = exactPositions.length >= MIN_EXACT_SHARE * sampleCount;
+  const bias = isExact ? 0 : getBeatBias(positions);
+  const countOnGrid = (division: number): number =>
+    positions.filter((position) => getGridDistance(position - bias, division) < MAX_SUBDIVISION_DISTANCE).length;
+  return { isExact, isTriplet: countOnGrid(3) > countOnGrid(4), biasTicks: bias * ticksPerQuarter };
+}
+
+function getGridDistance(position: number, division: number): number {
+  return Math.abs(position - Math.round(position * division) / division);
+}
+
+function getBeatBias(positions: readonly number[]): number {
+  const offsets = positions
+    .map((position) => position - Math.round(position))
+    .filter((offset) => Math.abs(offset) < MAX_BEAT_DISTANCE);
+  return offsets.length > 0 ? getMedian(offsets) : 0;
+}

@@ -1,0 +1,85 @@
+import { findNoteValue, getNormalCount, SIXTY_FOURTH } from './durations';
+import type { GridSegment } from './fit-grid';
+import type { Onset } from './onsets';
+import type { Notehead, RhythmEvent, Tuplet } from './rhythm-types';
+
+/** A position at which a new event must start: a chord, or a rest at the edge of a beat or tuplet. */
+type Boundary = { position: number; noteheads: Notehead[]; segment: GridSegment; tuplet: Tuplet | null };
+
+/**
+ * Appends the chords and rests of one beat to `events`. A drum has no sustain, so a note takes the longest
+ * value that reads well before the next note of the beat, and is never tied.
+ */
+export function writeBeat(segments: readonly GridSegment[], onsets: readonly Onset[], events: RhythmEvent[]): void {
+  const beatPosition = segments[0].start;
+  const lastSegment = segments[segments.length - 1];
+  const boundaries = collectBoundaries(segments, onsets);
+  for (let index = 0; index < boundaries.length; index++) {
+    const { segment, tuplet } = boundaries[index];
+    const end = boundaries[index + 1]?.position ?? lastSegment.start + lastSegment.length;
+    let { position, noteheads } = boundaries[index];
+    while (position < end) {
+      const isRest = noteheads.length === 0;
+      const duration = tuplet
+        ? getTupletDuration(segment, end - position, isRest)
+        : getPlainDuration(position - beatPosition, end - position, isRest);
+      const value = findNoteValue(tuplet ? (duration * tuplet.count) / getNormalCount(tuplet.count) : duration);
+      events.push({ position, duration, value, noteheads, beatPosition, tuplet });
+      position += duration;
+      noteheads = [];
+    }
+  }
+}
+
+function collectBoundaries(segments: readonly GridSegment[], onsets: readonly Onset[]): Boundary[] {
+  const boundaries: Boundary[] = [];
+  let last: Boundary | undefined;
+  for (const segment of segments) {
+    const tuplet = segment.tupletCount && { count: segment.tupletCount };
+    if (!last || last.tuplet || tuplet) {
+      last = { position: segment.start, noteheads: [], segment, tuplet };
+      boundaries.push(last);
+    }
+    for (let index = 0; index < segment.slots.length; index++) {
+      const position = segment.start + (segment.slots[index] * segment.length) / segment.division;
+      if (position !== last.position) {
+        last = { position, noteheads: [], segment, tuplet };
+        boundaries.push(last);
+      }
+      for (const notehead of onsets[segment.onsetIndex + index].noteheads) insertNotehead(last.noteheads, notehead);
+    }
+  }
+  return boundaries;
+}
+
+/** Keeps `chord` ordered from the lowest notehead, and merges noteheads that share a staff position. */
+function insertNotehead(chord: Notehead[], notehead: Notehead): void {
+  let index = 0;
+  while (index < chord.length && chord[index].y > notehead.y) index++;
+  const existing = chord[index];
+  if (existing?.y !== notehead.y) {
+    chord.splice(index, 0, notehead);
+    return;
+  }
+  chord[index] = {
+    note: notehead.note.velocity > existing.note.velocity ? notehead.note : existing.note,
+    noteIndices: existing.noteIndices.concat(notehead.noteIndices),
+    y: notehead.y,
+    graceCount: Math.max(existing.graceCount, notehead.graceCount),
+  };
+}
+
+/** A triplet shows each of its three slots, as in the shuffle's note, rest, note. */
+function getTupletDuration({ length, division }: GridSegment, available: number, isRest: boolean): number {
+  const slotLength = length / division;
+  const canSpanTwoSlots = division === 6 || (isRest && division > 3);
+  return Math.min(available, canSpanTwoSlots ? 2 * slotLength : slotLength);
+}
+
+/** Off the beat, a rest stays within its subdivision, and a note lasts at most three of them. */
+function getPlainDuration(beatOffset: number, available: number, isRest: boolean): number {
+  if (beatOffset === 0) return findNoteValue(available).duration;
+  let subdivision = SIXTY_FOURTH;
+  while (beatOffset % (2 * subdivision) === 0) subdivision *= 2;
+  return findNoteValue(Math.min(available, isRest ? subdivision : 3 * subdivision)).duration;
+}
