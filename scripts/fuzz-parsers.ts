@@ -2,7 +2,7 @@
  * Usage: npm run fuzz -- [seconds] [--seed <integer>] [--corpus <directory>] [--only <file name pattern>]
  *
  * Mutates valid files and stops at the first that throws anything but a ParseError, yields an invalid Score,
- * exceeds the timeout or exceeds the memory limit. Guitar Pro files come from the corpus.
+ * exceeds the timeout or exceeds the memory limit.
  */
 import { fork, type ChildProcess } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, writeFileSync } from 'node:fs';
@@ -19,16 +19,33 @@ import { buildSeedInputs } from './fuzz/build-seed-inputs';
 import type { FuzzInput } from './fuzz/check-input';
 import { applyMutations, mutationsArbitrary, type Mutation } from './fuzz/mutations';
 import { readCorpusFiles } from './lib/song-sources';
+import { buildGuitarPro, GUITAR_PRO_FORMATS } from '../test/support/guitar-pro/build-guitar-pro';
+import { createRockTab } from '../test/support/guitar-pro/tab';
 
 const DEFAULT_SECONDS = 60;
 const HEAP_LIMIT_MB = 512;
 const TIMEOUT_MS = 20_000;
 const GPIF_ENTRY = 'Content/score.gpif';
 
+function buildGuitarProInputs(): FuzzInput[] {
+  const tab = createRockTab({
+    marks: [
+      { isRepeatStart: true, section: 'Intro' },
+      { passCount: 2, endings: [1] },
+      { endings: [2] },
+      { meter: [9, 8] },
+    ],
+  });
+  return GUITAR_PRO_FORMATS.map((format) => {
+    const fileName = `seed.${format.replace('.', '-')}`;
+    return { fileName, files: { [fileName]: buildGuitarPro(tab, format) } };
+  });
+}
+
 /** Returns the inputs grouped by directory, so that each kind of file receives an equal share of the cases. */
 function readCorpusInputs(corpusDirectory: string): FuzzInput[][] {
   if (!existsSync(corpusDirectory)) {
-    console.warn(`corpusDirectory ${corpusDirectory} does not exist; Guitar Pro is not fuzzed`);
+    console.warn(`corpusDirectory ${corpusDirectory} does not exist; only generated files are fuzzed`);
     return [];
   }
   const readSheets = (name: string): FuzzInput[] =>
@@ -107,7 +124,7 @@ const seconds = Number(positionals[0] ?? DEFAULT_SECONDS);
 const seed = Number(options.seed);
 if (!(seconds > 0)) throw new Error(`seconds ${positionals[0]} is not a positive number`);
 if (!Number.isInteger(seed)) throw new Error(`--seed ${options.seed} is not an integer`);
-const inputGroups = [buildSeedInputs(), ...readCorpusInputs(options.corpus)]
+const inputGroups = [buildSeedInputs(), buildGuitarProInputs(), ...readCorpusInputs(options.corpus)]
   .map((inputs) => inputs.filter(({ fileName }) => new RegExp(options.only).test(fileName)))
   .filter((inputs) => inputs.length > 0);
 if (inputGroups.length === 0) throw new Error(`--only ${options.only} matches no file name`);

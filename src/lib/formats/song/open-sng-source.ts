@@ -15,7 +15,7 @@ const MAXIMUM_SECTION_BYTES = 256 * 1024;
 const KEY_BYTES = 256;
 const WORD_BYTES = Int32Array.BYTES_PER_ELEMENT;
 /** A multiple of `KEY_BYTES` that an interpreter unmasks in about 10 ms. */
-const BLOCK_BYTES = 1024 * 1024;
+const BLOCK_BYTES = 512 * 1024;
 
 /** Resolves with `length` bytes of the container, starting at `offset`. */
 export type ReadRange = (offset: number, length: number) => Promise<Uint8Array>;
