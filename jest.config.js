@@ -50,6 +50,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'screen',
       preset: 'jest-expo/ios',
+      transform: { '\\.(flac|ogg|opus|mid|sng)$': '<rootDir>/test/support/asset-path-transformer.js' },
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       testEnvironment: '<rootDir>/test/support/screen-environment.js',
       testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },

@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { TextDecoder } from 'node:util';
+
+// Where Buffer exists, unlike on Hermes, @exodus/bytes expects Node's TextDecoder instead of Expo's UTF-8 one.
+global.TextDecoder = TextDecoder;
+
 // expo-router's testing library installs this mock, which lacks `useFrameCallback`.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastOutlet } from '@/components/ui/toast';
+import { NotationFontsProvider } from '@/features/player/notation/notation-fonts';
 import { ServicesContext } from '@/hooks/use-services';
 import type { Services } from '@/services/services';
 
@@ -40,7 +41,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
             {startState.status === 'failed' ? (
               <ErrorScreen error={startState.error} retry={() => setAttemptCount(attemptCount + 1)} />
             ) : (
-              children
+              <NotationFontsProvider>{children}</NotationFontsProvider>
             )}
             <ToastOutlet />
           </ThemeProvider>
