@@ -1,0 +1,103 @@
+import { type AudioTiming, hasSignature } from './audio-header';
+
+const ID3_HEADER_LENGTH = 10;
+const ID3_SIZE_OFFSET = 6;
+const FRAME_HEADER_LENGTH = 4;
+/** Selects the sync word and the layer of a frame header. */
+const LAYER_3_MASK = 0xffe6;
+const LAYER_3_SYNC = 0xffe2;
+const MONO_CHANNEL_MODE = 3;
+/** Some taggers leave padding between the ID3 tag and the first frame. */
+const MAX_SYNC_SEARCH_LENGTH = 8192;
+/** The latency of the Layer III synthesis filter bank. */
+const DECODER_DELAY_SAMPLE_COUNT = 529;
+/** Byte lengths of the optional Xing fields, by flag bit: frame count, byte count, seek table, quality. */
+const XING_FIELD_LENGTHS = [4, 4, 100, 4];
+const XING_HEADER_LENGTH = 8;
+const LAME_DELAY_OFFSET = 21;
+
+const MPEG_1_LAYOUT = {
+  sampleCount: 1152,
+  bitratesKbps: [0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320],
+  sideInfoLengths: { mono: 17, stereo: 32 },
+};
+const MPEG_2_LAYOUT = {
+  sampleCount: 576,
+  bitratesKbps: [0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160],
+  sideInfoLengths: { mono: 9, stereo: 17 },
+};
+/** Indexed by the header's version bits: MPEG 2.5, reserved, MPEG 2, MPEG 1. */
+const VERSIONS = [
+  { ...MPEG_2_LAYOUT, sampleRates: [11_025, 12_000, 8000] },
+  null,
+  { ...MPEG_2_LAYOUT, sampleRates: [22_050, 24_000, 16_000] },
+  { ...MPEG_1_LAYOUT, sampleRates: [44_100, 48_000, 32_000] },
+];
+
+type Mp3Frame = { sampleRate: number; sampleCount: number; dataOffset: number; endOffset: number };
+
+/** Counts the frames, which is exact for any bitrate mode, and reads the delay from the Xing/LAME header. */
+export function readMp3Timing(view: DataView): AudioTiming | null {
+  const firstFrame = findFirstFrame(view);
+  if (!firstFrame) return null;
+  let sampleCount = 0;
+  for (let frame: Mp3Frame | null = firstFrame; frame; frame = readFrame(view, frame.endOffset)) {
+    sampleCount += frame.sampleCount;
+  }
+  const sampleDurationMs = 1000 / firstFrame.sampleRate;
+  return {
+    durationMs: sampleCount * sampleDurationMs,
+    delayMs: readDelaySampleCount(view, firstFrame) * sampleDurationMs,
+  };
+}
+
+function skipId3Tags(view: DataView): number {
+  let offset = 0;
+  while (hasSignature(view, offset, 'ID3')) {
+    let tagLength = 0;
+    for (let index = ID3_SIZE_OFFSET; index < ID3_HEADER_LENGTH; index++) {
+      tagLength = (tagLength << 7) | (view.getUint8(offset + index) & 0x7f);
+    }
+    offset += ID3_HEADER_LENGTH + tagLength;
+  }
+  return offset;
+}
+
+/** A sync word counts only when a second frame follows it. */
+function findFirstFrame(view: DataView): Mp3Frame | null {
+  const startOffset = skipId3Tags(view);
+  for (let offset = startOffset; offset < startOffset + MAX_SYNC_SEARCH_LENGTH; offset++) {
+    const frame = readFrame(view, offset);
+    if (frame && readFrame(view, frame.endOffset)) return frame;
+  }
+  return null;
+}
+
+function readFrame(view: DataView, offset: number): Mp3Frame | null {
+  if (offset + FRAME_HEADER_LENGTH > view.byteLength) return null;
+  const header = view.getUint32(offset);
+  const version = VERSIONS[(header >>> 19) & 3];
+  if (((header >>> 16) & LAYER_3_MASK) !== LAYER_3_SYNC || !version) return null;
+  const { sampleCount, bitratesKbps, sampleRates, sideInfoLengths } = version;
+  const bitrateKbps = bitratesKbps[(header >>> 12) & 15];
+  const sampleRate = sampleRates[(header >>> 10) & 3];
+  if (!bitrateKbps || !sampleRate) return null;
+  const paddingLength = (header >>> 9) & 1;
+  const isMono = ((header >>> 6) & 3) === MONO_CHANNEL_MODE;
+  return {
+    sampleRate,
+    sampleCount,
+    dataOffset: offset + FRAME_HEADER_LENGTH + (isMono ? sideInfoLengths.mono : sideInfoLengths.stereo),
+    endOffset: offset + Math.floor((sampleCount * bitrateKbps * 1000) / (8 * sampleRate)) + paddingLength,
+  };
+}
+
+/** The Xing frame itself decodes to silence, so it is part of the delay. Without one the delay is unknown. */
+function readDelaySampleCount(view: DataView, { dataOffset, sampleCount }: Mp3Frame): number {
+  if (!hasSignature(view, dataOffset, 'Xing') && !hasSignature(view, dataOffset, 'Info')) return 0;
+  const flags = view.getUint32(dataOffset + 4);
+  const fieldsLength = XING_FIELD_LENGTHS.reduce((sum, length, bit) => sum + ((flags >>> bit) & 1) * length, 0);
+  const lameOffset = dataOffset + XING_HEADER_LENGTH + fieldsLength;
+  const encoderDelaySampleCount = view.getUint16(lameOffset + LAME_DELAY_OFFSET) >>> 4;
+  return sampleCount + encoderDelaySampleCount + DECODER_DELAY_SAMPLE_COUNT;
+}
