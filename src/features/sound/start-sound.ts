@@ -1,3 +1,18 @@
+import { writeLog } from '@/features/diagnostics/logger';
+import { type Settings, useSettingsStore } from '@/features/settings/settings-store';
 import type { StartFeature } from '@/features/shell/start-feature';
 
-export const startSound: StartFeature = async () => () => undefined;
+/** Keeps the output's volumes equal to the settings and logs its warnings. */
+export const startSound: StartFeature = async ({ audioOutput }) => {
+  function applyVolumes({ masterVolume, metronomeVolume }: Settings): void {
+    audioOutput.setMasterVolume(masterVolume);
+    audioOutput.setMetronomeVolume(metronomeVolume);
+  }
+
+  applyVolumes(useSettingsStore.getState());
+  const subscriptions = [
+    useSettingsStore.subscribe(applyVolumes),
+    audioOutput.subscribeToWarnings((message) => writeLog('warn', 'audio', message)),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+};
