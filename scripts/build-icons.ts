@@ -1,7 +1,7 @@
 /** Renders the app icon, the Android adaptive icon and the splash image from one vector mark. */
-import { chromium } from '@playwright/test';
+import { writeFileSync } from 'node:fs';
 
-import { findChromium } from '../e2e/support/find-chromium';
+import { renderSvg } from './lib/render-svg';
 
 const SIZE = 1024;
 
@@ -28,16 +28,10 @@ const IMAGES = [
 ];
 
 async function buildIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-background-networking'] });
-  const page = await browser.newPage({ viewport: { width: SIZE, height: SIZE } });
   for (const { fileName, background, scale } of IMAGES) {
     const mark = `<g transform="translate(${SIZE / 2} ${SIZE / 2}) scale(${scale})">${MARK}</g>`;
-    await page.setContent(
-      `<svg width="${SIZE}" height="${SIZE}" style="position: fixed; inset: 0">${background}${mark}</svg>`,
-    );
-    await page.screenshot({ path: `assets/images/${fileName}`, omitBackground: background === '' });
+    writeFileSync(`assets/images/${fileName}`, await renderSvg(background + mark, SIZE, 'png'));
   }
-  await browser.close();
 }
 
 void buildIcons();
