@@ -100,6 +100,11 @@ export type WrittenScore = {
   tracks: WrittenTrack[];
 };
 
+/** Returns the one-based number of the last pass in `endingMask`, or 0. */
+export function getHighestEndingNumber(endingMask: number): number {
+  return 32 - Math.clz32(endingMask);
+}
+
 export function sortAutomations(automations: Automation[]): Automation[] {
   return automations.sort((first, second) => first.barPosition - second.barPosition);
 }

@@ -1,6 +1,6 @@
 import type { Meter } from '../../../score/score';
 import type { Task } from '../../../task';
-import { assertValidMeter, type MasterBar, SWING_BY_FEEL } from '../written-score';
+import { assertValidMeter, getHighestEndingNumber, type MasterBar, SWING_BY_FEEL } from '../written-score';
 import type { BinaryReader } from './binary-reader';
 import type { SongHeader } from './read-song-header';
 
@@ -14,6 +14,7 @@ const BAR_FLAGS = {
   keySignature: 0x40,
 };
 const TRIPLET_FEELS = ['NoTripletFeel', 'Triplet8th', 'Triplet16th'];
+const BEAM_GROUP_COUNT = 4;
 const MAX_ENDING_NUMBER = 8;
 const BARS_PER_STEP = 256;
 
@@ -66,7 +67,7 @@ function readMasterBar(reader: BinaryReader, header: SongHeader, precedingBars: 
 function convertEndingNumber(endingNumber: number, precedingBars: MasterBar[]): number {
   const mask = (1 << Math.min(endingNumber, MAX_ENDING_NUMBER)) - 1;
   const previousMask = precedingBars.findLast((bar) => bar.isRepeatStart || bar.endingMask !== 0)?.endingMask ?? 0;
-  const usedPassCount = 32 - Math.clz32(previousMask);
+  const usedPassCount = getHighestEndingNumber(previousMask);
   // A number that leaves no pass free is the first ending of another repeat.
   return (mask >> usedPassCount) << usedPassCount || mask;
 }
@@ -74,8 +75,9 @@ function convertEndingNumber(endingNumber: number, precedingBars: MasterBar[]): 
 /** Writers put the mask before or after the four beam groups of a new meter, which sum to its length in eighths. */
 function readEndingMask(reader: BinaryReader, flags: number, { numerator, denominator }: Meter): number {
   if (!(flags & (BAR_FLAGS.numerator | BAR_FLAGS.denominator))) return reader.readUint8();
-  const [firstByte, ...lastBytes] = reader.readBytes(5);
-  const endsWithBeamGroups = lastBytes.reduce((sum, byte) => sum + byte) === (numerator * 8) / denominator;
-  const isMaskFirst = (flags & BAR_FLAGS.ending) !== 0 && (endsWithBeamGroups || lastBytes[3] === 0);
-  return isMaskFirst ? firstByte : lastBytes[3];
+  const bytes = reader.readBytes(BEAM_GROUP_COUNT + 1);
+  const [firstByte, lastByte] = [bytes[0], bytes[BEAM_GROUP_COUNT]];
+  const endsWithBeamGroups = bytes.reduce((sum, byte) => sum + byte) - firstByte === (numerator * 8) / denominator;
+  const isMaskFirst = (flags & BAR_FLAGS.ending) !== 0 && (endsWithBeamGroups || lastByte === 0);
+  return isMaskFirst ? firstByte : lastByte;
 }

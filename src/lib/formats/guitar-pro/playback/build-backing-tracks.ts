@@ -1,12 +1,12 @@
-import { findLowerBound } from '../../../binary-search';
-import { clamp } from '../../../math';
-import type { BackingNote, BackingTrack, TempoMap } from '../../../score/score';
-import { convertTickToMs } from '../../../score/tempo-map';
-import type { Task } from '../../../task';
-import { type Automation, DEFAULT_VOLUME, type WrittenNote, type WrittenTrack } from '../written-score';
 import type { Timeline } from './build-timeline';
 import { getVelocity } from './get-velocity';
 import { type BeatVisitor, getStrokeCount, visitBeats } from './visit-beats';
+import { findLowerBound } from '../../../binary-search';
+import { clamp } from '../../../math';
+import type { BackingNote, BackingTrack, TempoMap } from '../../../score/score';
+import type { Task } from '../../../task';
+import { createTickConverter } from '../../tick-locator';
+import { type Automation, DEFAULT_VOLUME, type WrittenNote, type WrittenTrack } from '../written-score';
 
 const MAX_MIDI_VALUE = 127;
 const GRACE_NOTE_MS = 50;
@@ -23,9 +23,13 @@ const BAR_POSITION_TOLERANCE = 1e-4;
 type RingingNote = { source: WrittenNote; output: BackingNote };
 
 /** Returns one backing track for each program that a pitched track plays with, in order of first use. */
-export function* buildBackingTracks(track: WrittenTrack, timeline: Timeline): Task<BackingTrack[]> {
+export function* buildBackingTracks(track: WrittenTrack, timeline: Timeline, drumVolume: number): Task<BackingTrack[]> {
+  // Drums ignore their fader, so a low `drumVolume` raises the backing to keep the file's balance.
+  const unityVolume = clamp(drumVolume, DEFAULT_VOLUME / 2, DEFAULT_VOLUME);
   const notesByProgram = new Map<number, BackingNote[]>();
-  yield* visitBeats(track, timeline.playedBars, () => createBackingVisitor(track, timeline.tempoMap, notesByProgram));
+  yield* visitBeats(track, timeline.playedBars, () =>
+    createBackingVisitor(track, timeline.tempoMap, unityVolume, notesByProgram),
+  );
   yield 1;
   return [...notesByProgram]
     .filter(([, notes]) => notes.length > 0)
@@ -39,19 +43,21 @@ export function* buildBackingTracks(track: WrittenTrack, timeline: Timeline): Ta
 function createBackingVisitor(
   track: WrittenTrack,
   tempoMap: TempoMap,
+  unityVolume: number,
   notesByProgram: Map<number, BackingNote[]>,
 ): BeatVisitor {
+  const convertTickToMs = createTickConverter(tempoMap);
   const lastOutputByKey = new Map<number, BackingNote>();
   let ringingNotes: RingingNote[] = [];
 
   return ({ beat, graceNotes, barPosition, startTick, endTick }) => {
     if (ringingNotes.length > 0) ringingNotes = ringingNotes.filter((note) => isStillRinging(note, beat.notes));
     if (beat.notes.length === 0 && graceNotes.length === 0) return;
-    const startMs = convertTickToMs(tempoMap, startTick);
-    const endMs = convertTickToMs(tempoMap, endTick);
+    const startMs = convertTickToMs(startTick);
+    const endMs = convertTickToMs(endTick);
     for (const { output } of ringingNotes) extendNote(output, Math.min(endMs, output.timeMs + MAX_LET_RING_MS));
 
-    const gain = Math.min(1, getAutomatedValue(track.volumes, barPosition)) / DEFAULT_VOLUME;
+    const gain = Math.min(1, getAutomatedValue(track.volumes, barPosition)) / unityVolume;
     if (gain <= 0) return;
     const outputs = getProgramNotes(notesByProgram, getAutomatedValue(track.programs, barPosition));
     if (graceNotes.length > 0) {

@@ -1,13 +1,12 @@
-import { getBarIndexAtTick } from '../../../score/bars';
-import { GENERAL_MIDI_KIT } from '../../../score/general-midi';
-import { CYMBAL_LANES } from '../../../score/lanes';
-import type { NoteEvent } from '../../../score/score';
-import { convertTickToMs } from '../../../score/tempo-map';
-import type { Task } from '../../../task';
-import type { WrittenNote, WrittenTrack } from '../written-score';
 import type { Timeline } from './build-timeline';
 import { getVelocity } from './get-velocity';
 import { type BeatVisitor, getStrokeCount, visitBeats } from './visit-beats';
+import { GENERAL_MIDI_KIT } from '../../../score/general-midi';
+import { CYMBAL_LANES } from '../../../score/lanes';
+import type { NoteEvent } from '../../../score/score';
+import type { Task } from '../../../task';
+import { createBarLocator, createTickConverter } from '../../tick-locator';
+import type { WrittenNote, WrittenTrack } from '../written-score';
 
 type NotePosition = Pick<NoteEvent, 'timeMs' | 'tick' | 'bar'>;
 
@@ -20,6 +19,8 @@ export function* buildDrumNotes(track: WrittenTrack, timeline: Timeline): Task<N
 }
 
 function createDrumVisitor({ tempoMap, bars }: Timeline, events: NoteEvent[]): BeatVisitor {
+  const convertTickToMs = createTickConverter(tempoMap);
+  const getBarIndex = createBarLocator(bars);
   const scoreEndTick = bars[bars.length - 1].endTick;
   /** The events of the previous beat by key, which a tie can continue. */
   let previousEvents = new Map<number, NoteEvent>();
@@ -28,7 +29,7 @@ function createDrumVisitor({ tempoMap, bars }: Timeline, events: NoteEvent[]): B
     const tick = Math.round(writtenTick);
     // An overfull voice runs into the next bar, and the last bar has none.
     if (tick >= scoreEndTick) return;
-    const position = { timeMs: convertTickToMs(tempoMap, startTick), tick, bar: getBarIndexAtTick(bars, tick) };
+    const position = { timeMs: convertTickToMs(startTick), tick, bar: getBarIndex(tick) };
     const chord: NoteEvent[] = [];
     const currentEvents = new Map<number, NoteEvent>();
     for (const note of beat.notes) {
@@ -38,15 +39,15 @@ function createDrumVisitor({ tempoMap, bars }: Timeline, events: NoteEvent[]): B
       currentEvents.set(note.key, event);
       if (beat.tremoloSlashCount > 0 || event.ornament === 'roll') {
         event.ornament = 'roll';
-        event.rollEndMs = Math.max(event.timeMs, convertTickToMs(tempoMap, Math.min(endTick, scoreEndTick)));
-        event.rollStrokeMs ??= (convertTickToMs(tempoMap, endTick) - position.timeMs) / getStrokeCount(beat);
+        event.rollEndMs = Math.max(event.timeMs, convertTickToMs(Math.min(endTick, scoreEndTick)));
+        event.rollStrokeMs ??= (convertTickToMs(endTick) - position.timeMs) / getStrokeCount(beat);
       }
     }
     for (const note of graceNotes) {
       const graceEvent = note.isTied ? undefined : createEvent(note, position);
       if (graceEvent) attachGrace(chord, graceEvent);
     }
-    events.push(...chord);
+    for (const event of chord) events.push(event);
     previousEvents = currentEvents;
   };
 }

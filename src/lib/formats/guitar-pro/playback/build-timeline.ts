@@ -3,6 +3,7 @@ import { clamp } from '../../../math';
 import { getMeterTicks } from '../../../score/bars';
 import type { Bar, TempoMap } from '../../../score/score';
 import { buildTempoMap, convertTickToMs, type TempoEvent } from '../../../score/tempo-map';
+import type { Task } from '../../../task';
 import { type Automation, sortAutomations, type Swing, TICKS_PER_QUARTER, type WrittenScore } from '../written-score';
 import { cleanText } from './clean-text';
 
@@ -16,7 +17,7 @@ export type PlayedBar = { writtenIndex: number; startTick: number; endTick: numb
 export type Timeline = { tempoMap: TempoMap; playedBars: PlayedBar[]; bars: Bar[] };
 
 /** Lays the written bars out in `barOrder` and gives them ticks and times. */
-export function buildTimeline(score: WrittenScore, barOrder: readonly number[]): Timeline {
+export function* buildTimeline(score: WrittenScore, barOrder: readonly number[]): Task<Timeline> {
   const pickupTicks = score.hasPickupBar ? getFirstBarContentTicks(score) : 0;
   let endTick = 0;
   const playedBars = barOrder.map((writtenIndex): PlayedBar => {
@@ -26,10 +27,13 @@ export function buildTimeline(score: WrittenScore, barOrder: readonly number[]):
     endTick += writtenIndex === 0 && pickupTicks > 0 ? Math.min(pickupTicks, meterTicks) : meterTicks;
     return { writtenIndex, startTick, endTick, swing: masterBar.swing };
   });
+  yield 1 / 3;
 
   const tempos = sortAutomations(score.tempos.filter(({ value }) => value > 0));
   const tempoEvents = playedBars.flatMap((playedBar) => getTempoEvents(tempos, playedBar));
   const tempoMap = buildTempoMap(tempoEvents, TICKS_PER_QUARTER);
+  yield 2 / 3;
+
   return { tempoMap, playedBars, bars: buildScoreBars(score, playedBars, tempoMap) };
 }
 

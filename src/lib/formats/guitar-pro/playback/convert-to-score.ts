@@ -1,7 +1,7 @@
-import type { BackingTrack, DrumPart, Score } from '../../../score/score';
+import type { DrumPart, Score } from '../../../score/score';
 import type { Task } from '../../../task';
 import { assertWithinLimit, ParseError } from '../../parse-error';
-import { scaleProgress } from '../../task-steps';
+import { mapTasks, scaleProgress } from '../../task-steps';
 import type { WrittenBar, WrittenScore, WrittenTrack } from '../written-score';
 import { buildBackingTracks } from './build-backing-tracks';
 import { buildDrumNotes } from './build-drum-notes';
@@ -15,19 +15,22 @@ export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
   const barOrder = expandRepeats(writtenScore.masterBars);
   if (barOrder.length === 0) throw new ParseError('corrupt', 'score has no playable bar');
   const tracks = writtenScore.tracks.map((track, index) => ({ ...track, name: getTrackName(track, index) }));
-  yield* scaleProgress(assertNoteCount(tracks, barOrder), 0, 0.1);
-  const timeline = buildTimeline(writtenScore, barOrder);
+  yield* scaleProgress(assertNoteCount(tracks, barOrder), 0, 0.05);
+  const timeline = yield* scaleProgress(buildTimeline(writtenScore, barOrder), 0.05, 0.1);
 
-  const drumTasks = tracks.filter((track) => track.isPercussion).map((track) => buildDrumPart(track, timeline));
-  const drumParts = (yield* scaleProgress(runInSequence(drumTasks), 0.1, 0.3))
+  const drumTracks = tracks.filter((track) => track.isPercussion);
+  const drumTask = mapTasks(drumTracks, (track) => buildDrumPart(track, timeline));
+  const drumParts = (yield* scaleProgress(drumTask, 0.1, 0.3))
     .filter(({ notes }) => notes.length > 0)
     .sort((first, second) => second.notes.length - first.notes.length);
-  if (drumParts.length === 0) throw new ParseError('noDrums', `${drumTasks.length} percussion tracks have no kit note`);
+  if (drumParts.length === 0) {
+    throw new ParseError('noDrums', `${drumTracks.length} percussion tracks have no kit note`);
+  }
 
-  const backingTasks = tracks
-    .filter((track) => !track.isPercussion)
-    .map((track) => buildBackingTracks(track, timeline));
-  const backingTracks: BackingTrack[] = (yield* scaleProgress(runInSequence(backingTasks), 0.3, 1)).flat();
+  const drumVolume = Math.max(...drumTracks.map(({ volumes }) => volumes[0].value));
+  const pitchedTracks = tracks.filter((track) => !track.isPercussion);
+  const backingTask = mapTasks(pitchedTracks, (track) => buildBackingTracks(track, timeline, drumVolume));
+  const backingTracks = (yield* scaleProgress(backingTask, 0.3, 1)).flat();
   return {
     ...timeline.tempoMap,
     title: cleanMetadata(writtenScore.title),
@@ -45,14 +48,6 @@ function getTrackName({ name, isPercussion }: WrittenTrack, trackIndex: number):
 
 function* buildDrumPart(track: WrittenTrack, timeline: Timeline): Task<DrumPart> {
   return { name: track.name, notes: yield* buildDrumNotes(track, timeline) };
-}
-
-function* runInSequence<Result>(tasks: Task<Result>[]): Task<Result[]> {
-  const results: Result[] = [];
-  for (const [index, task] of tasks.entries()) {
-    results.push(yield* scaleProgress(task, index / tasks.length, (index + 1) / tasks.length));
-  }
-  return results;
 }
 
 /** Rejects a score with too many notes after repeats, before any of them is allocated. */

@@ -1,4 +1,4 @@
-import type { RepeatMarks } from '../written-score';
+import { getHighestEndingNumber, type RepeatMarks } from '../written-score';
 
 /** `endIndex` is the last of the repeat's closing bars; each alternate ending can have its own. */
 export type Repeat = { startIndex: number; endIndex: number; passCount: number };
@@ -14,33 +14,39 @@ export type RepeatRole = {
 export function findRepeatRoles(bars: readonly RepeatMarks[]): RepeatRole[] {
   const roles = bars.map((): RepeatRole => ({}));
   const openIndices: number[] = [];
-  let previousRepeat: Repeat | undefined;
+  let repeat: Repeat | undefined;
+  /** The passes that the endings of `repeat` cover. */
+  let coveredMask = 0;
 
-  bars.forEach(({ isRepeatStart, passCount }, index) => {
+  for (const [index, { isRepeatStart, passCount }] of bars.entries()) {
     if (isRepeatStart) openIndices.push(index);
-    if (passCount <= 0) return;
+    if (passCount <= 0) continue;
 
-    const indexAfterRepeat = previousRepeat ? previousRepeat.endIndex + 1 : 0;
-    const lastOpenIndex = openIndices.at(-1) ?? -1;
-    const isFurtherEnding = lastOpenIndex < indexAfterRepeat && bars[indexAfterRepeat].endingMask !== 0;
-    const repeat =
-      previousRepeat && isFurtherEnding
-        ? previousRepeat
-        : { startIndex: openIndices.pop() ?? indexAfterRepeat, endIndex: index, passCount };
+    const firstIndex: number = repeat ? repeat.endIndex + 1 : 0;
+    if (!repeat || getFurtherEndingMask(bars.slice(firstIndex, index + 1), coveredMask) === 0) {
+      repeat = { startIndex: openIndices.pop() ?? firstIndex, endIndex: index, passCount };
+      coveredMask = 0;
+    }
+    roles[index].closedRepeat = repeat;
+    repeat.endIndex = index;
 
     // An ending extends over unmarked bars up to the next ending or the close.
     let mask = 0;
-    for (let barIndex = Math.max(repeat.startIndex, indexAfterRepeat); barIndex <= index; barIndex++) {
+    for (let barIndex = Math.max(repeat.startIndex, firstIndex); barIndex <= index; barIndex++) {
       mask = bars[barIndex].endingMask || mask;
       if (mask !== 0) roles[barIndex].ending = { repeat, mask };
+      coveredMask |= mask;
     }
-    if (repeat === previousRepeat) {
-      const highestEndingNumber = 32 - Math.clz32(mask);
-      repeat.endIndex = index;
-      repeat.passCount = Math.max(repeat.passCount, highestEndingNumber + 1);
-    }
-    roles[index].closedRepeat = repeat;
-    previousRepeat = repeat;
-  });
+    // Files keep the default count of 2 under endings that number more passes.
+    const hasFinalEnding = getFurtherEndingMask(bars.slice(index + 1, index + 2), coveredMask) > coveredMask;
+    repeat.passCount = Math.max(repeat.passCount, getHighestEndingNumber(coveredMask) + (hasFinalEnding ? 1 : 0));
+  }
   return roles;
+}
+
+/** Returns the mask of the first ending in `bars` if it continues the endings in `coveredMask`, otherwise 0. */
+function getFurtherEndingMask(bars: readonly RepeatMarks[], coveredMask: number): number {
+  if (coveredMask === 0 || bars.some((bar) => bar.isRepeatStart)) return 0;
+  const mask = bars.find((bar) => bar.endingMask !== 0)?.endingMask ?? 0;
+  return (mask & coveredMask) === 0 ? mask : 0;
 }

@@ -12,7 +12,7 @@ import type { PlayedBar } from './build-timeline';
 const BARS_PER_STEP = 8;
 const MAX_GRACE_NOTE_COUNT = 16;
 
-/** A beat at one place in playback order. Ticks count from the start of the score and can be fractional. */
+/** A beat at one position in playback order. Ticks count from the start of the score and can be fractional. */
 export type PlayedBeat = {
   beat: WrittenBeat;
   /** The notes of the grace beats that lead into this beat, in order. */
