@@ -1,18 +1,10 @@
-import type { MidiInput } from './midi-input';
+import { Platform } from 'react-native';
 
-/** An input without devices. */
+import { createAndroidMidiInput } from './android-midi-input';
+import { createIosMidiInput } from './ios-midi-input';
+import type { MidiInput } from './midi-input';
+import { requireKitMidi } from '../../../modules/kit-midi';
+
 export function createDeviceMidiInput(): MidiInput {
-  return {
-    hasSystemBluetoothPicker: false,
-    listDevices: async () => [],
-    connectDevice: (deviceId) => Promise.reject(new Error(`Unknown deviceId ${deviceId}`)),
-    disconnectDevice: async () => undefined,
-    getBluetoothState: async () => 'unsupported',
-    requestBluetoothAccess: async () => 'unsupported',
-    scanBluetooth: async () => undefined,
-    stopBluetoothScan: async () => undefined,
-    subscribeToDevices: () => () => undefined,
-    subscribeToBluetoothState: () => () => undefined,
-    subscribeToPackets: () => () => undefined,
-  };
+  return Platform.OS === 'ios' ? createIosMidiInput(requireKitMidi()) : createAndroidMidiInput(requireKitMidi());
 }

@@ -1,0 +1,21 @@
+import type { Emitter } from 'nanoevents';
+
+import type { MidiPacket } from '@/lib/midi/midi-packet';
+
+import type { BluetoothState, MidiInput, MidiSource } from './midi-input';
+
+export type MidiInputEvents = {
+  devices: (devices: MidiSource[]) => void;
+  bluetoothState: (state: BluetoothState) => void;
+  packet: (packet: MidiPacket) => void;
+};
+
+type Subscriptions = Pick<MidiInput, 'subscribeToDevices' | 'subscribeToBluetoothState' | 'subscribeToPackets'>;
+
+export function createSubscriptions(events: Emitter<MidiInputEvents>): Subscriptions {
+  return {
+    subscribeToDevices: (listener) => events.on('devices', listener),
+    subscribeToBluetoothState: (listener) => events.on('bluetoothState', listener),
+    subscribeToPackets: (listener) => events.on('packet', listener),
+  };
+}
