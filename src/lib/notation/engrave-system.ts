@@ -14,7 +14,7 @@ import { engraveTimeSignature } from './time-signature';
 import { getBeatCount, getMeterTicks } from '../score/bars';
 
 const CLEF_X = 0.8;
-const BAR_NUMBER_OVERHANG = 0.35;
+const BAR_NUMBER_OVERHANG = 0.2;
 const THICK_LINE_THICKNESS = 0.42;
 const DOUBLE_LINE_GAP = 0.3;
 const WIDTH_EPSILON = 1e-6;

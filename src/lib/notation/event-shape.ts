@@ -2,7 +2,8 @@ import { HALF, WHOLE } from './durations';
 import { type GlyphName, GLYPHS } from './glyphs';
 import { addGraceNotes } from './grace-notes';
 import type { EventShape } from './layout-types';
-import { NOTEHEAD_WIDTH, STEM_THICKNESS, STEM_X } from './metrics';
+import { LEDGER_LINE_Y, NOTEHEAD_WIDTH, STEM_THICKNESS, STEM_X } from './metrics';
+import { getBounceCount } from './noteheads';
 import type { Notehead, RhythmEvent } from './rhythm-types';
 import { addGlyph, addLedgerLine, createEventShape, LEDGER_EXTENSION } from './shape-parts';
 import { getNoteheadGlyph } from './staff-positions';
@@ -33,8 +34,8 @@ export function buildEventShape(event: RhythmEvent, { quarterMs, hasSticking }: 
   return shape;
 }
 
-function hasOrnament({ note, graceCount }: Notehead): boolean {
-  return graceCount > 0 || note.ornament !== undefined;
+function hasOrnament({ note, extraStrokeCount }: Notehead): boolean {
+  return extraStrokeCount > 0 || note.ornament !== undefined;
 }
 
 function addRest(shape: EventShape, { value }: RhythmEvent): void {
@@ -59,7 +60,7 @@ function addNoteheads(shape: EventShape, noteheads: readonly Notehead[]): void {
     shape.noteheads.push({ name, x, y, scale: 1, noteIndices });
     shape.top = y - 0.5;
     if (isDisplaced) shape.right = Math.max(shape.right, x + width);
-    if (y <= -1) addLedgerLine(shape, x, width);
+    if (y <= LEDGER_LINE_Y) addLedgerLine(shape, x, width);
   }
 }
 
@@ -87,7 +88,7 @@ function addParentheses(shape: EventShape, topY: number, bottomY: number): void 
   let right = NOTEHEAD_WIDTH;
   for (const notehead of shape.noteheads) {
     if (Math.abs(notehead.y - y) >= height / 2 + 0.5) continue;
-    const extension = notehead.y <= -1 ? LEDGER_EXTENSION : 0;
+    const extension = notehead.y <= LEDGER_LINE_Y ? LEDGER_EXTENSION : 0;
     left = Math.min(left, notehead.x - extension);
     right = Math.max(right, notehead.x + GLYPHS[notehead.name].right + extension);
   }
@@ -113,9 +114,15 @@ function addRoll(shape: EventShape, event: RhythmEvent, quarterMs: number): void
   shape.top = y + GLYPHS[name].top;
 }
 
+/** One bounce is a double stroke, and more are a buzz. */
+function getBounceGlyph(bounceCount: number): GlyphName | null {
+  if (bounceCount === 0) return null;
+  return bounceCount === 1 ? 'tremolo1' : 'buzzRoll';
+}
+
 function getRollGlyph({ noteheads, value }: RhythmEvent, quarterMs: number): GlyphName | null {
   const roll = noteheads.find(({ note }) => note.ornament === 'roll' || note.ornament === 'buzz')?.note;
-  if (!roll) return null;
+  if (!roll) return getBounceGlyph(Math.max(...noteheads.map(getBounceCount)));
   if (roll.ornament === 'buzz') return 'buzzRoll';
   // Without `rollStrokeMs` each stroke is its own note, and slashes on short notes would double them.
   if (roll.rollStrokeMs === undefined) return value.flagCount === 0 ? 'tremolo3' : null;

@@ -1,4 +1,4 @@
-import { findNoteValue, getNormalCount, SIXTY_FOURTH, THIRTY_SECOND } from './durations';
+import { EIGHTH, findNoteValue, getNormalCount, SIXTEENTH, SIXTY_FOURTH, THIRTY_SECOND } from './durations';
 import type { Onset } from './onsets';
 import type { Span, TupletCount } from './rhythm-types';
 import type { TimingFeel } from './timing-feel';
@@ -6,7 +6,10 @@ import type { TimingFeel } from './timing-feel';
 // A grid costs its reading difficulty plus its timing errors. An error of one `timingTolerance` costs 1.
 const COSTS_BY_FLAG_COUNT = [0, 0.3, 1, 4.2, 10];
 const TUPLET_COSTS: Record<TupletCount, number> = { 3: 2.6, 5: 7, 6: 4, 7: 8, 9: 7 };
-const TRIPLET_FEEL_COST = 0.3;
+/** Replaces the cost of the triplet that the player's feel is built on. */
+const FEEL_TRIPLET_COST = 0.3;
+/** Played notes fit some fine grid by chance, so each slot that they leave empty counts against it. */
+const EMPTY_FINE_SLOT_COST = 0.7;
 const SPLIT_COST = 1;
 /** Two onsets in one slot; far worse on the same drum, where they share a notehead. */
 const MERGE_COST = 0.5;
@@ -14,6 +17,7 @@ const SAME_DRUM_MERGE_COST = 14;
 /** Moving a note of an exact part by more than tick rounding explains. */
 const INEXACT_COST = 6;
 const MAX_SPLIT_DEPTH = 2;
+const SWING_DELAY = SIXTEENTH / 3;
 
 type Grid = { division: number; tupletCount: TupletCount | null };
 
@@ -49,7 +53,7 @@ export function fitGrid(context: FitContext, span: Span, onsetIndex: number, dep
   const grids = isDotted ? DOTTED_GRIDS : PLAIN_GRIDS;
   let best = assignSlots(context, span, onsetIndex, grids[0], 0);
   for (let index = 1; index < grids.length; index++) {
-    const gridCost = getGridCost(grids[index], span.length, context.feel.isTriplet && depth === 0);
+    const gridCost = getGridCost(grids[index], span.length, context.feel);
     if (gridCost >= best.cost) continue;
     const fit = assignSlots(context, span, onsetIndex, grids[index], gridCost);
     if (fit.cost === gridCost && gridCost <= SPLIT_COST) return fit;
@@ -73,43 +77,60 @@ function fitParts(context: FitContext, span: Span, onsetIndex: number, partCount
   return result;
 }
 
-function getGridCost({ division, tupletCount }: Grid, spanLength: number, prefersTriplets: boolean): number {
+function getGridCost({ division, tupletCount }: Grid, spanLength: number, feel: TimingFeel): number {
   const writtenDuration = spanLength / (tupletCount ? getNormalCount(tupletCount) : division);
-  if (writtenDuration < SIXTY_FOURTH) return Infinity;
+  if (writtenDuration < (feel.isExact ? SIXTY_FOURTH : THIRTY_SECOND)) return Infinity;
   const valueCost = COSTS_BY_FLAG_COUNT[findNoteValue(writtenDuration).flagCount];
-  if (!tupletCount) return valueCost;
-  return valueCost + (tupletCount === 3 && prefersTriplets ? TRIPLET_FEEL_COST : TUPLET_COSTS[tupletCount]);
+  // In a triplet feel it is the straight subdivisions that are unexpected.
+  if (!tupletCount) return valueCost + (feel.subdivision === 'triplet' ? TUPLET_COSTS[3] : 0);
+  const feelDuration = feel.subdivision === 'triplet' ? EIGHTH : SIXTEENTH;
+  const matchesFeel = feel.subdivision !== 'straight' && tupletCount === 3 && writtenDuration === feelDuration;
+  return valueCost + (matchesFeel ? FEEL_TRIPLET_COST : TUPLET_COSTS[tupletCount]);
 }
 
 function assignSlots(context: FitContext, span: Span, onsetIndex: number, grid: Grid, gridCost: number): GridFit {
-  const { onsets, barPosition, timingTolerance } = context;
+  const { onsets, barPosition, feel } = context;
   const { start, length } = span;
   const { division, tupletCount } = grid;
   const isFinalSpan = start + length >= context.scoreEnd;
+  const lastSlot = isFinalSpan ? division - 1 : division;
   const slotLength = length / division;
+  const oddSlotDelay = feel.subdivision === 'swungSixteenths' && slotLength === SIXTEENTH ? SWING_DELAY : 0;
   const slots: number[] = [];
   let cost = gridCost;
-  let previousSlot = -1;
+  let slot = 0;
   let slotMask = 0;
   for (let index = onsetIndex; index < onsets.length; index++) {
     const { position, positionMask, weight } = onsets[index];
     // The previous span has already paid for the error of an onset that it left to this one.
     const offset = Math.max(0, position - barPosition - start);
-    if (offset >= length && !isFinalSpan) {
-      const sharesNextDownbeat = previousSlot === division && offset - length < THIRTY_SECOND;
-      if (sharesNextDownbeat && slotMask & positionMask) cost += SAME_DRUM_MERGE_COST;
-      break;
+    if (offset >= length && !isFinalSpan) break;
+    const previousSlot = slot;
+    const earlySlot = Math.min(lastSlot, Math.max(previousSlot, Math.floor((offset - oddSlotDelay) / slotLength)));
+    let slotCost = Infinity;
+    for (let candidate = earlySlot; candidate <= earlySlot + 1 && candidate <= lastSlot && slotCost > 0; candidate++) {
+      const error = Math.abs(offset - candidate * slotLength - (candidate % 2) * oddSlotDelay);
+      const mergeCost = candidate === previousSlot && slotMask !== 0 ? getMergeCost(onsets, index, slotMask) : 0;
+      const candidateCost = weight * getErrorCost(context, error) + mergeCost;
+      if (candidateCost >= slotCost) continue;
+      slotCost = candidateCost;
+      slot = candidate;
     }
-    const slot = Math.min(Math.round(offset / slotLength), isFinalSpan ? division - 1 : division);
-    const error = Math.abs(offset - slot * slotLength);
-    if (error > context.tickLength) {
-      cost += weight * (error / timingTolerance) ** 2 + (context.feel.isExact ? INEXACT_COST : 0);
-    }
-    if (slot === previousSlot) cost += slotMask & positionMask ? SAME_DRUM_MERGE_COST : MERGE_COST;
+    cost += slotCost;
     slotMask = slot === previousSlot ? slotMask | positionMask : positionMask;
-    previousSlot = slot;
     if (slot < division) slots.push(slot);
   }
+  if (!feel.isExact && slotLength < SIXTEENTH) cost += EMPTY_FINE_SLOT_COST * Math.max(0, division - slots.length);
   const segment = { start, length, division, tupletCount, onsetIndex, slots };
   return { cost, segments: [segment], nextOnsetIndex: onsetIndex + slots.length };
+}
+
+function getErrorCost({ feel, tickLength, timingTolerance }: FitContext, error: number): number {
+  return error <= tickLength ? 0 : (error / timingTolerance) ** 2 + (feel.isExact ? INEXACT_COST : 0);
+}
+
+/** Returns the cost of adding onset `index` to the slot of the previous onset. Two soft strokes merge cheaply. */
+function getMergeCost(onsets: readonly Onset[], index: number, slotMask: number): number {
+  if ((slotMask & onsets[index].positionMask) === 0) return MERGE_COST;
+  return SAME_DRUM_MERGE_COST * Math.max(onsets[index - 1].weight, onsets[index].weight) ** 2;
 }

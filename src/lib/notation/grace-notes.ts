@@ -1,6 +1,7 @@
 import { GLYPHS } from './glyphs';
 import type { EventShape, PlacedGlyph } from './layout-types';
-import { BEAM_PITCH, BEAM_THICKNESS, LABEL_BASELINE, LABEL_SIZE, NOTEHEAD_WIDTH, STEM_THICKNESS } from './metrics';
+import { BEAM_PITCH, BEAM_THICKNESS, LABEL_BASELINE, LABEL_SIZE, LEDGER_LINE_Y, NOTEHEAD_WIDTH, STEM_THICKNESS } from './metrics';
+import { getPrintedGraceCount } from './noteheads';
 import type { Notehead } from './rhythm-types';
 import { addGlyph, addLedgerLine, createStem } from './shape-parts';
 import { getNoteheadGlyph, getStaffPosition } from './staff-positions';
@@ -15,18 +16,16 @@ const DRAG_GAP = 0.5;
 
 /** Adds a slashed eighth for a flam, or two beamed sixteenths for a drag, to the left of the chord. */
 export function addGraceNotes(shape: EventShape, chord: readonly Notehead[], hasSticking: boolean): void {
-  const ornamented = chord.filter(({ graceCount }) => graceCount > 0);
+  const ornamented = chord.filter((notehead) => getPrintedGraceCount(notehead) > 0);
   if (ornamented.length === 0) return;
-  const isDrag = ornamented.some(({ graceCount }) => graceCount > 1);
+  const isDrag = ornamented.some((notehead) => getPrintedGraceCount(notehead) > 1);
   const graceHeads = getGraceHeads(ornamented);
-  const stemTop = graceHeads[graceHeads.length - 1].y - GRACE_STEM_LENGTH;
+  const topY = graceHeads[graceHeads.length - 1].y;
+  const stemTop = topY - GRACE_STEM_LENGTH;
   const stemRights = isDrag ? [shape.left - DRAG_GAP - GRACE_ADVANCE, shape.left - DRAG_GAP] : [shape.left - FLAM_GAP];
   const [main] = ornamented;
   for (const stemRight of stemRights) {
-    for (const { name, x, y } of graceHeads) {
-      addGlyph(shape, name, stemRight + x, y, GRACE_SCALE);
-      if (y <= -1) addLedgerLine(shape, stemRight - GRACE_WIDTH, GRACE_WIDTH);
-    }
+    for (const { name, x, y } of graceHeads) addGlyph(shape, name, stemRight + x, y, GRACE_SCALE);
     shape.rules.push(createStem(graceHeads[0], stemRight, stemTop));
     if (hasSticking && main.note.hand) {
       const text = main.note.hand === 'R' ? 'l' : 'r';
@@ -34,6 +33,8 @@ export function addGraceNotes(shape: EventShape, chord: readonly Notehead[], has
       shape.texts.push({ kind: 'label', text, x, y: LABEL_BASELINE, size: 0.8 * LABEL_SIZE });
     }
   }
+  shape.graceTop = stemTop;
+  if (topY <= LEDGER_LINE_Y) addLedgerLine(shape, stemRights[0] - GRACE_WIDTH, GRACE_WIDTH + (isDrag ? GRACE_ADVANCE : 0));
   if (isDrag) addDragBeams(shape, stemRights[0] - STEM_THICKNESS, stemTop);
   else addFlamFlag(shape, stemRights[0] - STEM_THICKNESS, stemTop);
 

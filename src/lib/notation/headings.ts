@@ -37,8 +37,8 @@ export function engraveHeadings(system: EngravedSystem, bars: readonly MeasuredB
   }
 }
 
-function formatTempo({ beatsPerMinute }: TempoMark): string {
-  return `= ${beatsPerMinute}`;
+function formatTempo({ beatsPerMinute, isSwung }: TempoMark): string {
+  return `= ${beatsPerMinute}${isSwung ? ', swung 16ths' : ''}`;
 }
 
 function getTempoWidth(tempoMark: TempoMark | null): number {

@@ -34,8 +34,10 @@ export type EventShape = Layer & {
   noteheads: GradedGlyph[];
   left: number;
   right: number;
-  /** Highest point that a flag or beam must clear. */
+  /** Highest point that a flag or beam must clear, without the grace notes. */
   top: number;
+  /** Top of the grace stems; Infinity without grace notes. */
+  graceTop: number;
 };
 
 /** An event with its vertical layout and its horizontal needs. */
@@ -60,7 +62,7 @@ export type TupletMark = {
   hasBracket: boolean;
 };
 
-export type TempoMark = { beatsPerMinute: number; isDotted: boolean };
+export type TempoMark = { beatsPerMinute: number; isDotted: boolean; isSwung: boolean };
 
 export type MeasuredBar = {
   bar: Bar;

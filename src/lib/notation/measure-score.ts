@@ -2,7 +2,7 @@ import { EIGHTH } from './durations';
 import { buildEventShape } from './event-shape';
 import { estimateTextWidth } from './glyphs';
 import { getMinHeadingWidth } from './headings';
-import type { Column, MeasuredBar, MeasuredScore, NotationOptions, TempoMark } from './layout-types';
+import type { Column, EventShape, MeasuredBar, MeasuredScore, NotationOptions, TempoMark } from './layout-types';
 import { mergeRests } from './merge-rests';
 import {
   BAR_NUMBER_BASELINE,
@@ -18,6 +18,7 @@ import type { RhythmBar } from './rhythm-types';
 import { layoutStems, layoutTuplets } from './stems';
 import { getTempoMarks } from './tempo-marks';
 import { getTimeSignatureWidth } from './time-signature';
+import { analyzeTimingFeel } from './timing-feel';
 import type { Bar, NoteEvent, Score } from '../score/score';
 import type { Task } from '../task';
 
@@ -28,8 +29,8 @@ const EIGHTH_ADVANCE = 2.75;
 const SPACING_EXPONENT = 0.55;
 const COLUMN_GAP = 0.42;
 const BAR_START_PADDING = 1.2;
-const BAR_END_PADDING = 0.8;
-const DOUBLE_BAR_END_PADDING = 1.5;
+const BAR_END_PADDING = 1;
+const DOUBLE_BAR_END_PADDING = 1.7;
 
 /** Quantises `notes` and measures each bar. This is the costly step, and it is independent of the page width. */
 export function* measureScore(
@@ -37,8 +38,9 @@ export function* measureScore(
   notes: readonly NoteEvent[],
   options: NotationOptions,
 ): Task<MeasuredScore> {
-  const rhythmBars = yield* quantizeNotes(score, notes);
-  const tempoMarks = options.hasPageMarks ? getTempoMarks(score) : [];
+  const feel = analyzeTimingFeel(notes, score.ticksPerQuarter);
+  const rhythmBars = yield* quantizeNotes(score, notes, feel);
+  const tempoMarks = options.hasPageMarks ? getTempoMarks(score, feel) : [];
   const bars: MeasuredBar[] = [];
   for (let index = 0; index < rhythmBars.length; index++) {
     bars.push(measureBar(score, index, rhythmBars[index], tempoMarks[index] ?? null, options));
@@ -61,9 +63,7 @@ function measureBar(
   const previousBar: Bar | undefined = score.bars[barIndex - 1];
   const isNewMeter = bar.numerator !== previousBar?.numerator || bar.denominator !== previousBar.denominator;
   const meterWidth = options.hasMeter && isNewMeter ? getTimeSignatureWidth(bar) : 0;
-  // The bar number may extend over the first notehead, but not as far as its stem.
-  const numberWidth = options.hasPageMarks ? estimateTextWidth(String(barIndex + 1), BAR_NUMBER_SIZE) : 0;
-  const padding = Math.max(BAR_START_PADDING, numberWidth - 1) - (columns[0]?.shape.left ?? 0);
+  const padding = getStartPadding(columns[0]?.shape, options.hasPageMarks ? String(barIndex + 1) : '');
   const endsSection = barIndex === score.bars.length - 1 || Boolean(score.bars[barIndex + 1].section);
   const endPadding = options.hasPageMarks && endsSection ? DOUBLE_BAR_END_PADDING : BAR_END_PADDING;
   const headingWidth = options.hasPageMarks ? getMinHeadingWidth(bar, tempoMark) : 0;
@@ -101,6 +101,12 @@ function buildColumns(bar: Bar, rhythm: RhythmBar, ticksPerQuarter: number, opti
     const idealAdvance = EIGHTH_ADVANCE * (event.duration / EIGHTH) ** SPACING_EXPONENT;
     return { event, shape, label, stemTop: 0, top: shape.top, minAdvance: 0, idealAdvance };
   });
+}
+
+/** The bar number may extend over the first notehead, but not as far as a stem. */
+function getStartPadding(firstShape: EventShape | undefined, barNumber: string): number {
+  const overlap = firstShape?.graceTop === Infinity ? NOTEHEAD_WIDTH / 2 : 0;
+  return Math.max(BAR_START_PADDING, estimateTextWidth(barNumber, BAR_NUMBER_SIZE) - overlap) - (firstShape?.left ?? 0);
 }
 
 /** Sets each `minAdvance` so that neighbours do not touch and the columns span at least `minTotal`. */

@@ -1,5 +1,6 @@
-// Engraving dimensions in staff spaces. Line thicknesses follow Bravura's engraving defaults.
+// Engraving dimensions in staff spaces. Line thicknesses are close to Bravura's engraving defaults.
 export const STAFF_HEIGHT = 4;
+export const LEDGER_LINE_Y = -1;
 export const STAFF_LINE_THICKNESS = 0.1;
 export const THIN_LINE_THICKNESS = 0.16;
 export const STEM_THICKNESS = 0.13;

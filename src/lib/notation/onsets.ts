@@ -1,22 +1,21 @@
-import { QUARTER } from './durations';
+import { EIGHTH, QUARTER, SIXTEENTH } from './durations';
+import { collectNoteheads, MAX_UNISON_INTERVAL_MS, NOTES_PER_STEP } from './noteheads';
 import type { Notehead } from './rhythm-types';
-import { getStaffPosition } from './staff-positions';
-import type { TimingFeel } from './timing-feel';
-import { getGraceCount } from '../engine/strokes';
-import type { LaneId } from '../score/lanes';
+import type { Subdivision, TimingFeel } from './timing-feel';
+import { getMean } from '../math';
 import type { NoteEvent } from '../score/score';
 import type { Task } from '../task';
 
-const MAX_UNISON_INTERVAL_MS = 8;
-const MAX_GRACE_INTERVAL_MS = 55;
-/** In quarter notes. Sequenced strokes a thirty-second apart are a rhythm at any tempo. */
-const MAX_EXACT_GRACE_INTERVAL = 0.11;
 const MAX_PLAYED_CHORD_SPREAD_MS = 35;
-const FLAM_LANES: readonly LaneId[] = ['snare', 'tom1', 'tom2', 'tom3'];
 const MAX_SOFT_VELOCITY = 45;
-/** Soft strokes and the hi-hat foot are played less precisely, so they have less influence on the grid. */
-const LOOSE_STROKE_WEIGHT = 0.5;
-const NOTES_PER_STEP = 2000;
+const SOFT_STROKE_WEIGHT = 0.4;
+const PEDAL_WEIGHT = 0.15;
+
+/** The grid against which a player's drift is measured. */
+const DRIFT_GRIDS: Record<Subdivision, number> = { straight: SIXTEENTH, triplet: QUARTER / 3, swungSixteenths: EIGHTH };
+const MAX_DRIFT = 0.1 * QUARTER;
+/** Drift is averaged over this many onsets on each side. */
+const DRIFT_RADIUS = 6;
 
 /** Noteheads that are struck together. */
 export type Onset = {
@@ -25,12 +24,13 @@ export type Onset = {
   noteheads: Notehead[];
   /** One bit per staff position. */
   positionMask: number;
+  /** Influence on the choice of grid, up to 1. */
   weight: number;
 };
 
-/** Groups `notes` into chords in tick order. Played grace strokes join their main stroke. */
+/** Groups `notes` into chords in tick order. */
 export function* collectOnsets(notes: readonly NoteEvent[], ticksPerQuarter: number, feel: TimingFeel): Task<Onset[]> {
-  const noteheads = yield* collectNoteheads(notes, ticksPerQuarter, feel);
+  const noteheads = yield* collectNoteheads(notes, ticksPerQuarter, feel.isExact);
   const maxSpreadMs = feel.isExact ? MAX_UNISON_INTERVAL_MS : MAX_PLAYED_CHORD_SPREAD_MS;
   const onsets: Onset[] = [];
   let onset: Onset | undefined;
@@ -38,11 +38,10 @@ export function* collectOnsets(notes: readonly NoteEvent[], ticksPerQuarter: num
   for (let index = 0; index < noteheads.length; index++) {
     if (index % NOTES_PER_STEP === 0) yield 0;
     const notehead = noteheads[index];
-    if (!notehead) continue;
     const { note } = notehead;
     const position = ((note.tick - feel.biasTicks) * QUARTER) / ticksPerQuarter;
     const positionMask = 1 << (2 * notehead.y + 2);
-    const weight = note.articulation === 'pedal' || note.velocity <= MAX_SOFT_VELOCITY ? LOOSE_STROKE_WEIGHT : 1;
+    const weight = feel.isExact ? 1 : getPlayedWeight(note);
     if (onset && note.timeMs - onset.noteheads[0].note.timeMs <= maxSpreadMs) {
       onset.noteheads.push(notehead);
       onset.position += (position - onset.position) / onset.noteheads.length;
@@ -55,56 +54,25 @@ export function* collectOnsets(notes: readonly NoteEvent[], ticksPerQuarter: num
     }
   }
   // Swing can make a note sound after one that is written later.
-  return isSorted ? onsets : onsets.sort((first, second) => first.position - second.position);
+  if (!isSorted) onsets.sort((first, second) => first.position - second.position);
+  if (!feel.isExact) yield* removeDrift(onsets, DRIFT_GRIDS[feel.subdivision]);
+  return onsets;
 }
 
-/** Returns the notehead of each note, or null for a note that another note's notehead stands for. */
-function* collectNoteheads(
-  notes: readonly NoteEvent[],
-  ticksPerQuarter: number,
-  { isExact }: TimingFeel,
-): Task<(Notehead | null)[]> {
-  function isSameBurst(previous: NoteEvent, note: NoteEvent): boolean {
-    if (note.timeMs - previous.timeMs > MAX_GRACE_INTERVAL_MS) return false;
-    if (!isExact) return true;
-    return FLAM_LANES.includes(note.lane) && note.tick - previous.tick < MAX_EXACT_GRACE_INTERVAL * ticksPerQuarter;
-  }
+/** Soft strokes and the hi-hat foot are played less precisely than the rest. */
+function getPlayedWeight({ articulation, velocity }: NoteEvent): number {
+  if (articulation === 'pedal') return PEDAL_WEIGHT;
+  return velocity <= MAX_SOFT_VELOCITY ? SOFT_STROKE_WEIGHT : 1;
+}
 
-  const noteheads: (Notehead | null)[] = [];
-  // A burst is a run of strokes on one staff position, each within a grace interval of the previous one.
-  const bursts: number[][] = [];
-  const latestBursts = new Map<number, number[]>();
-  for (let index = 0; index < notes.length; index++) {
+/** Subtracts the error that each onset shares with its neighbours, as when a player rushes a whole phrase. */
+function* removeDrift(onsets: readonly Onset[], gridLength: number): Task<void> {
+  const errors = onsets.map(({ position }) => {
+    const error = position - Math.round(position / gridLength) * gridLength;
+    return Math.abs(error) < MAX_DRIFT ? error : 0;
+  });
+  for (let index = 0; index < onsets.length; index++) {
     if (index % NOTES_PER_STEP === 0) yield 0;
-    const note = notes[index];
-    const y = getStaffPosition(note);
-    noteheads.push({ note, noteIndices: [index], y, graceCount: getGraceCount(note) });
-    const burst = latestBursts.get(y);
-    if (burst && isSameBurst(notes[burst[burst.length - 1]], note)) {
-      if (burst.length === 1) bursts.push(burst);
-      burst.push(index);
-    } else {
-      latestBursts.set(y, [index]);
-    }
+    onsets[index].position -= getMean(errors.slice(Math.max(0, index - DRIFT_RADIUS), index + DRIFT_RADIUS + 1));
   }
-  for (const burst of bursts) {
-    const notehead = mergeBurst(notes, burst);
-    if (!notehead) continue;
-    const mainIndex = burst.find((index) => notes[index] === notehead.note);
-    for (const index of burst) noteheads[index] = index === mainIndex ? notehead : null;
-  }
-  return noteheads;
-}
-
-/** Returns the one notehead of a flam, drag or double trigger, or null when the strokes are a fast rhythm. */
-function mergeBurst(notes: readonly NoteEvent[], noteIndices: number[]): Notehead | null {
-  const strokes = noteIndices.map((index) => notes[index]);
-  const extraStrokeCount = strokes.filter(
-    (stroke, index) => index > 0 && stroke.timeMs - strokes[index - 1].timeMs > MAX_UNISON_INTERVAL_MS,
-  ).length;
-  const note = strokes.reduce((loudest, stroke) => (stroke.velocity >= loudest.velocity ? stroke : loudest));
-  const endsLouder = note === strokes[strokes.length - 1] && note.velocity > strokes[0].velocity;
-  if (extraStrokeCount > (endsLouder ? 2 : 1)) return null;
-  const graceCount = Math.max(getGraceCount(note), FLAM_LANES.includes(note.lane) ? extraStrokeCount : 0);
-  return { note, noteIndices, y: getStaffPosition(note), graceCount };
 }

@@ -1,10 +1,13 @@
-import type { Anchor, BarBounds } from './layout-types';
-import { findFloorIndex } from '../binary-search';
+import type { Anchor, BarBounds, GradedGlyph } from './layout-types';
+import { findFloorIndex, findLowerBound } from '../binary-search';
 import { getNoteGrade, type HitGrade, type NoteGrades } from '../engine/grades';
 import { clamp } from '../math';
 
 /** Share of a scrolling strip that is behind the playhead. */
 const STRIP_PLAYHEAD_SHARE = 0.22;
+
+/** Glyphs are ordered by column, and their x varies by less than this within one. */
+const COLUMN_SPREAD = 3;
 
 /** Returns the last anchor that the playhead has reached, or the first one. */
 export function findAnchorIndex(anchors: readonly Anchor[], timeMs: number): number {
@@ -27,6 +30,15 @@ export function getRevealedWidth(bars: readonly BarBounds[], timeMs: number): nu
   let width = 0;
   for (let index = 0; index < bars.length && bars[index].revealMs <= timeMs; index++) width = bars[index].right;
   return width;
+}
+
+/** Returns the glyphs that can be visible between `left` and `right`. */
+export function findGlyphsInRange(glyphs: readonly GradedGlyph[], left: number, right: number): GradedGlyph[] {
+  'worklet';
+  return glyphs.slice(
+    findLowerBound(glyphs, left - COLUMN_SPREAD, (glyph) => glyph.x),
+    findLowerBound(glyphs, right + COLUMN_SPREAD, (glyph) => glyph.x),
+  );
 }
 
 /** Returns the best grade among the notes of one notehead, or null while none is judged. */

@@ -3,21 +3,20 @@ import { HALF, QUARTER } from './durations';
 import { type FitContext, fitGrid, type GridSegment } from './fit-grid';
 import { collectOnsets } from './onsets';
 import type { Notehead, RhythmBar, RhythmEvent } from './rhythm-types';
-import { analyzeTimingFeel } from './timing-feel';
+import type { TimingFeel } from './timing-feel';
 import { writeBeat } from './write-beat';
 import { clamp } from '../math';
 import type { Bar, NoteEvent, Score } from '../score/score';
 import type { Task } from '../task';
 
 /** The typical timing error of a drummer, and its limits in rhythm units at extreme tempos. */
-const TIMING_TOLERANCE_MS = 27;
-const MIN_TIMING_TOLERANCE = 0.045 * QUARTER;
+const TIMING_TOLERANCE_MS = 30;
+const MIN_TIMING_TOLERANCE = 0.05 * QUARTER;
 const MAX_TIMING_TOLERANCE = 0.09 * QUARTER;
 
 /** Writes `notes` as the simplest rhythm that explains their ticks. Returns one entry per bar of `score`. */
-export function* quantizeNotes(score: Score, notes: readonly NoteEvent[]): Task<RhythmBar[]> {
+export function* quantizeNotes(score: Score, notes: readonly NoteEvent[], feel: TimingFeel): Task<RhythmBar[]> {
   const { bars, ticksPerQuarter } = score;
-  const feel = analyzeTimingFeel(notes, ticksPerQuarter);
   const onsets = yield* collectOnsets(notes, ticksPerQuarter, feel);
   const tickLength = QUARTER / ticksPerQuarter;
   const rhythmBars: RhythmBar[] = [];
@@ -70,7 +69,7 @@ function continueRolls(bar: Bar, { length, events }: RhythmBar, previousChord: N
       const middleMs = bar.startMs + ((event.position + event.duration / 2) / length) * (bar.endMs - bar.startMs);
       event.noteheads = chord
         .filter(({ note }) => isRollSounding(note, middleMs))
-        .map((notehead) => ({ ...notehead, noteIndices: [], graceCount: 0 }));
+        .map((notehead) => ({ ...notehead, noteIndices: [], extraStrokeCount: 0 }));
     }
     chord = event.noteheads;
   }

@@ -11,7 +11,8 @@ export type Notehead = {
   noteIndices: number[];
   /** Staff spaces below the top line. */
   y: number;
-  graceCount: number;
+  /** Played strokes besides the main one that are too close to it for a notehead of their own. */
+  extraStrokeCount: number;
 };
 
 export type TupletCount = 3 | 5 | 6 | 7 | 9;

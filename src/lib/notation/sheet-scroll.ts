@@ -18,6 +18,17 @@ export function findSystemOfBar(systems: readonly SystemFrame[], barIndex: numbe
   return findFloorIndex(systems, barIndex, (system) => system.startBar);
 }
 
+export function isSystemVisible({ top, bottom }: SystemFrame, scrollY: number, viewHeight: number): boolean {
+  'worklet';
+  return bottom > scrollY && top < scrollY + viewHeight;
+}
+
+/** Returns the systems within `viewHeight` of a view whose top is on page `pageIndex`, a page being one view high. */
+export function getNearbySystems(systems: readonly SystemFrame[], pageIndex: number, viewHeight: number): SystemFrame[] {
+  const firstIndex = findSystemAtY(systems, (pageIndex - 1) * viewHeight);
+  return systems.slice(firstIndex, findSystemAtY(systems, (pageIndex + 3) * viewHeight) + 1);
+}
+
 export function getMaxScrollY({ systems, height }: SheetViewport): number {
   'worklet';
   return Math.max(0, systems[systems.length - 1].bottom - height);

@@ -49,7 +49,7 @@ function getBeamTop(columns: readonly Column[], group: readonly number[]): numbe
   let beamCount = 0;
   for (let index = group[0]; index <= group[group.length - 1]; index++) {
     const column = columns[index];
-    contentTop = Math.min(contentTop, column.shape.top);
+    contentTop = Math.min(contentTop, column.shape.top, index > group[0] ? column.shape.graceTop : Infinity);
     if (column.event.noteheads.length === 0) continue;
     naturalTop = Math.min(naturalTop, getNaturalStemTop(column));
     beamCount = Math.max(beamCount, column.event.value.flagCount);
@@ -80,7 +80,7 @@ function addStemMarks(column: Column): void {
     if (note.articulation === 'open') isOpen = true;
     if (note.dynamic === 'accent') accentedIndices = noteIndices;
   }
-  column.top = column.stemTop;
+  column.top = Math.min(column.stemTop, shape.graceTop);
   if (isOpen) {
     const y = column.top - MARK_GAP;
     addGlyph(shape, 'stringsHarmonic', (NOTEHEAD_WIDTH - GLYPHS.stringsHarmonic.right) / 2, y);

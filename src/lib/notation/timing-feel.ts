@@ -7,14 +7,15 @@ const EXACT_DIVISIONS = [12, 8, 5, 7];
 const MIN_EXACT_SHARE = 0.7;
 /** In quarter notes. A note this near to a beat is taken as aimed at it. */
 const MAX_BEAT_DISTANCE = 0.12;
-/** In quarter notes: half the distance between a sixteenth and the nearest triplet eighth. */
-const MAX_SUBDIVISION_DISTANCE = 1 / 24;
+const MIN_SWUNG_SHARE = 0.1;
+
+export type Subdivision = 'straight' | 'triplet' | 'swungSixteenths';
 
 export type TimingFeel = {
   /** The part is sequenced or written, not played by hand. */
   isExact: boolean;
-  /** More notes fall on triplet eighths than on straight eighths and sixteenths. */
-  isTriplet: boolean;
+  /** Where a player puts most notes between the beats. Swung sixteenths are written straight. */
+  subdivision: Subdivision;
   /** How far the player is behind the beat on average; negative means ahead. */
   biasTicks: number;
 };
@@ -31,9 +32,16 @@ export function analyzeTimingFeel(notes: readonly NoteEvent[], ticksPerQuarter: 
   );
   const isExact = exactPositions.length >= MIN_EXACT_SHARE * sampleCount;
   const bias = isExact ? 0 : getBeatBias(positions);
-  const countOnGrid = (division: number): number =>
-    positions.filter((position) => getGridDistance(position - bias, division) < MAX_SUBDIVISION_DISTANCE).length;
-  return { isExact, isTriplet: countOnGrid(3) > countOnGrid(4), biasTicks: bias * ticksPerQuarter };
+  const subdivision = isExact ? 'straight' : findSubdivision(positions.map((position) => position - bias));
+  return { isExact, subdivision, biasTicks: bias * ticksPerQuarter };
+}
+
+function findSubdivision(positions: readonly number[]): Subdivision {
+  const twelfths = positions.map((position) => Math.round(position * 12) % 12);
+  const countAt = (...targets: number[]): number => twelfths.filter((twelfth) => targets.includes(twelfth)).length;
+  const minSwungCount = Math.max(countAt(2, 3, 8, 9), MIN_SWUNG_SHARE * positions.length);
+  if (countAt(4, 8) > countAt(3, 6, 9) && countAt(8) > countAt(6)) return 'triplet';
+  return countAt(4, 10) > minSwungCount ? 'swungSixteenths' : 'straight';
 }
 
 function getGridDistance(position: number, division: number): number {

@@ -1,5 +1,6 @@
 import { findNoteValue, getNormalCount, SIXTY_FOURTH } from './durations';
 import type { GridSegment } from './fit-grid';
+import { mergeNoteheads } from './noteheads';
 import type { Onset } from './onsets';
 import type { Notehead, RhythmEvent, Tuplet } from './rhythm-types';
 
@@ -57,16 +58,8 @@ function insertNotehead(chord: Notehead[], notehead: Notehead): void {
   let index = 0;
   while (index < chord.length && chord[index].y > notehead.y) index++;
   const existing = chord[index];
-  if (existing?.y !== notehead.y) {
-    chord.splice(index, 0, notehead);
-    return;
-  }
-  chord[index] = {
-    note: notehead.note.velocity > existing.note.velocity ? notehead.note : existing.note,
-    noteIndices: existing.noteIndices.concat(notehead.noteIndices),
-    y: notehead.y,
-    graceCount: Math.max(existing.graceCount, notehead.graceCount),
-  };
+  if (existing?.y === notehead.y) chord[index] = mergeNoteheads(existing, notehead);
+  else chord.splice(index, 0, notehead);
 }
 
 /** A triplet shows each of its three slots, as in the shuffle's note, rest, note. */

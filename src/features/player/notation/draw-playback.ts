@@ -2,9 +2,8 @@
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 
 import { drawRoundedRect } from '@/components/ui/drawing';
-import { findLowerBound } from '@/lib/binary-search';
 import type { NoteGrades } from '@/lib/engine/grades';
-import { getNoteheadGrade } from '@/lib/notation/playhead';
+import { findGlyphsInRange, getNoteheadGrade } from '@/lib/notation/playhead';
 
 import { drawGlyph } from './draw-notation';
 import type { NotationStyle } from './notation-style';
@@ -14,8 +13,6 @@ export const PLAYHEAD_WIDTH = 2.3;
 export const PLAYHEAD_OVERHANG = 0.55;
 const PLAYHEAD_RADIUS = 0.8;
 const MISS_MARK = { offsetX: 0.21, y: 5.3, scale: 0.65 };
-/** Glyphs are ordered by column, and their x varies by less than this within one. */
-const COLUMN_SPREAD = 3;
 const CLIP_HEIGHT = 100;
 const CLIP_INTERSECT = ClipOp.Intersect;
 
@@ -37,10 +34,7 @@ export function drawGradedMusic(
   'worklet';
   if (range.right <= range.left) return;
   const { fonts, paints } = style;
-  const glyphs = system.gradedGlyphs.slice(
-    findLowerBound(system.gradedGlyphs, range.left - COLUMN_SPREAD, (glyph) => glyph.x),
-    findLowerBound(system.gradedGlyphs, range.right + COLUMN_SPREAD, (glyph) => glyph.x),
-  );
+  const glyphs = findGlyphsInRange(system.gradedGlyphs, range.left, range.right);
   const grades = glyphs.map((glyph) => getNoteheadGrade(range.grades, glyph.noteIndices, range.passIndex));
   canvas.save();
   clipToRange(canvas, range.left, range.right);

@@ -6,6 +6,7 @@ import type { NoteGrades } from '@/lib/engine/grades';
 import type { PlaybackPosition } from '@/lib/engine/timeline';
 import type { PagePoint } from '@/lib/notation/layout-sheet';
 import { getPlayheadX, getRevealedWidth } from '@/lib/notation/playhead';
+import { isSystemVisible } from '@/lib/notation/sheet-scroll';
 import type { BarRange } from '@/lib/score/score';
 
 import { drawText } from './draw-notation';
@@ -90,8 +91,7 @@ export function drawSheet(canvas: SkCanvas, scene: SheetScene, sheetFrame: Sheet
   canvas.scale(scale, scale);
   canvas.translate(0, -scrollY);
   for (const system of scene.systems) {
-    const isVisible = system.frame.bottom > scrollY && system.frame.top < scrollY + size.height / scale;
-    if (isVisible) drawSystem(canvas, system, scene, sheetFrame);
+    if (isSystemVisible(system.frame, scrollY, size.height / scale)) drawSystem(canvas, system, scene, sheetFrame);
   }
   drawLoopHandles(canvas, scene);
   canvas.restore();

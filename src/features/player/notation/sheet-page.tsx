@@ -8,7 +8,7 @@ import { AnimatedCanvas } from '@/components/ui/animated-canvas';
 import type { Size } from '@/hooks/use-measured-size';
 import { layoutSheet, type SheetLayout } from '@/lib/notation/layout-sheet';
 import type { MeasuredScore } from '@/lib/notation/layout-types';
-import { findSystemAtY, type ScrollMode } from '@/lib/notation/sheet-scroll';
+import { getNearbySystems, type ScrollMode } from '@/lib/notation/sheet-scroll';
 
 import { drawSheet, type SheetScene } from './draw-sheet';
 import type { NotationStyle } from './notation-style';
@@ -96,9 +96,5 @@ function useNearbySystems(
     },
   );
   const recordSystems = useMemo(() => createSystemRecorder(measured, style), [measured, style]);
-  return useMemo(() => {
-    const firstIndex = findSystemAtY(systems, (pageIndex - 1) * viewHeight);
-    const lastIndex = findSystemAtY(systems, (pageIndex + 3) * viewHeight);
-    return recordSystems(systems.slice(firstIndex, lastIndex + 1));
-  }, [recordSystems, systems, pageIndex, viewHeight]);
+  return useMemo(() => recordSystems(getNearbySystems(systems, pageIndex, viewHeight)), [recordSystems, systems, pageIndex, viewHeight]);
 }

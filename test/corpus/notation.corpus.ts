@@ -1,0 +1,44 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { parseScore } from '@/lib/formats/parse-score';
+import { loadSong } from '@/lib/formats/song/load-song';
+import type { Score } from '@/lib/score/score';
+
+import { openDirectorySource } from '../../scripts/lib/song-sources';
+import { findCollisions, findUnbalancedBars, findUnprintedNotes } from '../support/find-notation-defects';
+import { measurePart } from '../support/notation';
+
+/** A phone and a tablet, in staff spaces. */
+const PAGE_WIDTHS = [42, 102];
+
+const corpusDirectory = process.env.CORPUS_DIRECTORY ?? '';
+
+function listEntries(directoryName: string) {
+  const directory = path.join(corpusDirectory, directoryName);
+  return readdirSync(directory).map((name) => ({ name, entryPath: path.join(directory, name) }));
+}
+
+function expectCleanNotation(score: Score) {
+  for (const { notes } of score.drumParts) {
+    const measured = measurePart(score, {}, notes);
+    expect(findUnbalancedBars(measured, score.ticksPerQuarter)).toEqual([]);
+    expect(findUnprintedNotes(measured, notes.length)).toEqual([]);
+    expect(PAGE_WIDTHS.flatMap((pageWidth) => findCollisions(measured, pageWidth))).toEqual([]);
+  }
+}
+
+const sheets = [...listEntries('midi'), ...listEntries('guitar-pro')].filter(
+  ({ name }) => !name.endsWith('.json') && !name.startsWith('no-drums'),
+);
+const songs = listEntries('songs').filter(
+  ({ entryPath }) => JSON.parse(readFileSync(path.join(entryPath, 'expected.json'), 'utf8')).drumType !== null,
+);
+
+test.each(sheets)('sheet $name is engraved complete and without collisions', ({ entryPath }) => {
+  expectCleanNotation(parseScore(new Uint8Array(readFileSync(entryPath))));
+});
+
+test.each(songs)('song $name is engraved complete and without collisions', async ({ entryPath }) => {
+  expectCleanNotation((await loadSong(openDirectorySource(entryPath))).score);
+});
