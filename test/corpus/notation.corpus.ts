@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { parseScore } from '@/lib/formats/parse-score';
 import { loadSong } from '@/lib/formats/song/load-song';
+import { GENERAL_MIDI_KIT } from '@/lib/score/general-midi';
 import type { Score } from '@/lib/score/score';
 
 import { openDirectorySource } from '../../scripts/lib/song-sources';
@@ -28,11 +29,20 @@ function expectCleanNotation(score: Score) {
   }
 }
 
+function readJson(file: string) {
+  return JSON.parse(readFileSync(file, 'utf8'));
+}
+
+function hasKitNotes(sheetPath: string) {
+  const { drumTracks } = readJson(`${sheetPath}.expected.json`);
+  return drumTracks.some(({ notes }) => notes.some(([, pitch]) => pitch in GENERAL_MIDI_KIT));
+}
+
 const sheets = [...listEntries('midi'), ...listEntries('guitar-pro')].filter(
-  ({ name }) => !name.endsWith('.json') && !name.startsWith('no-drums'),
+  ({ name, entryPath }) => !name.endsWith('.json') && hasKitNotes(entryPath),
 );
 const songs = listEntries('songs').filter(
-  ({ entryPath }) => JSON.parse(readFileSync(path.join(entryPath, 'expected.json'), 'utf8')).drumType !== null,
+  ({ entryPath }) => readJson(path.join(entryPath, 'expected.json')).drumType !== null,
 );
 
 test.each(sheets)('sheet $name is engraved complete and without collisions', ({ entryPath }) => {

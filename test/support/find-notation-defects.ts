@@ -16,13 +16,21 @@ const JOINTS = [
 ];
 
 function isJoint(first: string, second: string) {
-  return JOINTS.some(([left, right]) => (left.test(first) && right.test(second)) || (left.test(second) && right.test(first)));
+  return JOINTS.some(
+    ([left, right]) => (left.test(first) && right.test(second)) || (left.test(second) && right.test(first)),
+  );
 }
 
 function getBoundingBoxes({ staff, music, gradedGlyphs }: EngravedSystem) {
   const glyphBoxes = [...staff.glyphs, ...music.glyphs, ...gradedGlyphs].map(({ name, x, y, scale }) => {
     const { left, top, right, bottom } = GLYPHS[name];
-    return { name, x: x + left * scale, y: y + top * scale, width: (right - left) * scale, height: (bottom - top) * scale };
+    return {
+      name,
+      x: x + left * scale,
+      y: y + top * scale,
+      width: (right - left) * scale,
+      height: (bottom - top) * scale,
+    };
   });
   const textBoxes = [...staff.texts, ...music.texts].map(({ kind, text, x, y, size }) => {
     const width = estimateTextWidth(text, size);
@@ -45,7 +53,9 @@ function getPenetration(first, second) {
 }
 
 function isInsideFrame({ x, y, width, height }, { top, bottom, staffY, scale, width: frameWidth }: SystemFrame) {
-  return x > -0.01 && x + width < frameWidth + 0.01 && staffY + y * scale >= top && staffY + (y + height) * scale <= bottom;
+  return (
+    x > -0.01 && x + width < frameWidth + 0.01 && staffY + y * scale >= top && staffY + (y + height) * scale <= bottom
+  );
 }
 
 /** Describes each pair of overlapping shapes, and each shape outside its system. */
@@ -73,7 +83,8 @@ export function findUnbalancedBars({ bars }: MeasuredScore, ticksPerQuarter: num
     const events = columns.map(({ event }) => event);
     const isBarRest = events.length === 1 && events[0].noteheads.length === 0 && events[0].value.duration === WHOLE;
     const sum = events.reduce(
-      (total, { value, tuplet }) => total + (tuplet ? (value.duration * getNormalCount(tuplet.count)) / tuplet.count : value.duration),
+      (total, { value, tuplet }) =>
+        total + (tuplet ? (value.duration * getNormalCount(tuplet.count)) / tuplet.count : value.duration),
       0,
     );
     // A bar that a meter change cuts off can have any tick count.

@@ -40,11 +40,13 @@ export function engravePage(score: Score, pageWidth = 100, options: Partial<Nota
 /** Formats the rhythm as note values, such as `8. 16 r4 3[8 r8 8] 4 | r1`; `r` is a rest and `3[…]` a triplet. */
 export function formatRhythm(score: Score) {
   const formatBar = ({ columns }) =>
-    columns.map(({ event: { value, noteheads, tuplet } }, index) => {
-      const opening = tuplet && tuplet !== columns[index - 1]?.event.tuplet ? `${tuplet.count}[` : '';
-      const closing = tuplet && tuplet !== columns[index + 1]?.event.tuplet ? ']' : '';
-      const symbol = `${noteheads.length === 0 ? 'r' : ''}${WHOLE / value.undottedDuration}${value.isDotted ? '.' : ''}`;
-      return opening + symbol + closing;
-    }).join(' ');
+    columns
+      .map(({ event: { value, noteheads, tuplet } }, index) => {
+        const opening = tuplet && tuplet !== columns[index - 1]?.event.tuplet ? `${tuplet.count}[` : '';
+        const closing = tuplet && tuplet !== columns[index + 1]?.event.tuplet ? ']' : '';
+        const symbol = `${noteheads.length === 0 ? 'r' : ''}${WHOLE / value.undottedDuration}${value.isDotted ? '.' : ''}`;
+        return opening + symbol + closing;
+      })
+      .join(' ');
   return measurePart(score).bars.map(formatBar).join(' | ');
 }

@@ -1,6 +1,14 @@
 import { GLYPHS } from './glyphs';
 import type { EventShape, PlacedGlyph } from './layout-types';
-import { BEAM_PITCH, BEAM_THICKNESS, LABEL_BASELINE, LABEL_SIZE, LEDGER_LINE_Y, NOTEHEAD_WIDTH, STEM_THICKNESS } from './metrics';
+import {
+  BEAM_PITCH,
+  BEAM_THICKNESS,
+  LABEL_BASELINE,
+  LABEL_SIZE,
+  LEDGER_LINE_Y,
+  NOTEHEAD_WIDTH,
+  STEM_THICKNESS,
+} from './metrics';
 import { getPrintedGraceCount } from './noteheads';
 import type { Notehead } from './rhythm-types';
 import { addGlyph, addLedgerLine, createStem } from './shape-parts';
@@ -9,6 +17,7 @@ import { getNoteheadGlyph, getStaffPosition } from './staff-positions';
 const GRACE_SCALE = 0.62;
 const GRACE_WIDTH = NOTEHEAD_WIDTH * GRACE_SCALE;
 const GRACE_STEM_LENGTH = 2.3;
+const GRACE_LABEL_SIZE = 0.68 * LABEL_SIZE;
 const GRACE_ADVANCE = 1;
 /** From the last grace stem to the main chord. A flam needs room for its flag. */
 const FLAM_GAP = 0.95;
@@ -28,13 +37,14 @@ export function addGraceNotes(shape: EventShape, chord: readonly Notehead[], has
     for (const { name, x, y } of graceHeads) addGlyph(shape, name, stemRight + x, y, GRACE_SCALE);
     shape.rules.push(createStem(graceHeads[0], stemRight, stemTop));
     if (hasSticking && main.note.hand) {
-      const text = main.note.hand === 'R' ? 'l' : 'r';
+      const text = main.note.hand === 'R' ? 'L' : 'R';
       const x = stemRight - GRACE_WIDTH / 2;
-      shape.texts.push({ kind: 'label', text, x, y: LABEL_BASELINE, size: 0.8 * LABEL_SIZE });
+      shape.texts.push({ kind: 'label', text, x, y: LABEL_BASELINE, size: GRACE_LABEL_SIZE });
     }
   }
   shape.graceTop = stemTop;
-  if (topY <= LEDGER_LINE_Y) addLedgerLine(shape, stemRights[0] - GRACE_WIDTH, GRACE_WIDTH + (isDrag ? GRACE_ADVANCE : 0));
+  if (topY <= LEDGER_LINE_Y)
+    addLedgerLine(shape, stemRights[0] - GRACE_WIDTH, GRACE_WIDTH + (isDrag ? GRACE_ADVANCE : 0));
   if (isDrag) addDragBeams(shape, stemRights[0] - STEM_THICKNESS, stemTop);
   else addFlamFlag(shape, stemRights[0] - STEM_THICKNESS, stemTop);
 

@@ -38,10 +38,17 @@ export function layoutSheet(measured: MeasuredScore, width: number, height: numb
   return { measured, systems, staffSpace, margin };
 }
 
-/** Returns the index of the bar that is nearest to `point`. */
-export function findBarAtPoint({ measured, systems }: SheetLayout, point: PagePoint): number {
+/** Returns the bar that is nearest to `point`, and how far across it the point is, from 0 to 1. */
+export function findBarAtPoint(
+  { measured, systems }: SheetLayout,
+  point: PagePoint,
+): { barIndex: number; fraction: number } {
   const frame = systems[findSystemAtY(systems, point.y)];
-  return frame.startBar + findFloorIndex(engraveSystem(measured, frame).bars, point.x / frame.scale, (bar) => bar.left);
+  const { bars } = engraveSystem(measured, frame);
+  const x = point.x / frame.scale;
+  const index = findFloorIndex(bars, x, (bar) => bar.left);
+  const { left, right } = bars[index];
+  return { barIndex: frame.startBar + index, fraction: clamp((x - left) / (right - left), 0, 1) };
 }
 
 /** Returns the centres of the A and B handles, below the outer bar lines of `loop`. */

@@ -1,28 +1,27 @@
 import { findBarAtPoint, type PagePoint, type SheetLayout } from './layout-sheet';
 import type { BarRange } from '../score/score';
 
-/** A handle sits below a bar line, so its bar is looked up this far inside the loop and above it, in staff spaces. */
-const HANDLE_INSET = 4;
+/** A handle sits below its staff, so its line is looked up this many staff spaces above the finger. */
+const HANDLE_OFFSET_Y = 4;
 
 /** `target` is what the drag moves: a new range of bars, or one end of the existing loop. */
 export type LoopDrag = { target: 'range' | 'startHandle' | 'endHandle'; origin: PagePoint; point: PagePoint };
 
-/** Returns the loop that `drag` selects. It has at least one bar, because a handle stops at the other one. */
+/** Returns the loop that `drag` selects. A handle snaps to the nearest bar line, at least one bar from the other. */
 export function getDraggedLoop(
   layout: SheetLayout,
   loop: BarRange | null,
   { target, origin, point }: LoopDrag,
 ): BarRange {
-  if (loop && target === 'startHandle') {
-    const barIndex = findBarAtPoint(layout, { x: point.x + HANDLE_INSET, y: point.y - HANDLE_INSET });
-    return { startBar: Math.min(barIndex, loop.endBar - 1), endBar: loop.endBar };
+  if (loop && target !== 'range') {
+    const { barIndex, fraction } = findBarAtPoint(layout, { x: point.x, y: point.y - HANDLE_OFFSET_Y });
+    const barLine = barIndex + Math.round(fraction);
+    return target === 'startHandle'
+      ? { startBar: Math.min(barLine, loop.endBar - 1), endBar: loop.endBar }
+      : { startBar: loop.startBar, endBar: Math.max(barLine, loop.startBar + 1) };
   }
-  if (loop && target === 'endHandle') {
-    const barIndex = findBarAtPoint(layout, { x: point.x - HANDLE_INSET, y: point.y - HANDLE_INSET });
-    return { startBar: loop.startBar, endBar: Math.max(barIndex, loop.startBar) + 1 };
-  }
-  const originBar = findBarAtPoint(layout, origin);
-  const pointBar = findBarAtPoint(layout, point);
+  const originBar = findBarAtPoint(layout, origin).barIndex;
+  const pointBar = findBarAtPoint(layout, point).barIndex;
   return { startBar: Math.min(originBar, pointBar), endBar: Math.max(originBar, pointBar) + 1 };
 }
 

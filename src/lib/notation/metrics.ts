@@ -16,7 +16,7 @@ export const TUPLET_SCALE = 0.8;
 export const TUPLET_HEIGHT = 1.2;
 
 export const LABEL_SIZE = 1.3;
-export const LABEL_BASELINE = 6.8;
+export const LABEL_BASELINE = 7;
 export const BAR_NUMBER_SIZE = 1;
 export const BAR_NUMBER_BASELINE = -1.8;
 export const HEADING_HEIGHT = 2.7;

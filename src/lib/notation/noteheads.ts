@@ -38,7 +38,11 @@ export function mergeNoteheads(earlier: Notehead, later: Notehead): Notehead {
 }
 
 /** Returns the noteheads in time order. The strokes of a played flam, drag or double trigger share one. */
-export function* collectNoteheads(notes: readonly NoteEvent[], ticksPerQuarter: number, isExact: boolean): Task<Notehead[]> {
+export function* collectNoteheads(
+  notes: readonly NoteEvent[],
+  ticksPerQuarter: number,
+  isExact: boolean,
+): Task<Notehead[]> {
   function isSameBurst(previous: NoteEvent, note: NoteEvent): boolean {
     if (note.timeMs - previous.timeMs > MAX_GRACE_INTERVAL_MS) return false;
     if (!isExact) return true;

@@ -8,7 +8,17 @@ export const LEDGER_EXTENSION = 0.32;
 const STEM_OFFSETS: Partial<Record<GlyphName, number>> = { noteheadBlack: 0.168, noteheadXBlack: 0.42 };
 
 export function createEventShape(): EventShape {
-  return { noteheads: [], glyphs: [], rules: [], texts: [], ties: [], left: 0, right: NOTEHEAD_WIDTH, top: 0, graceTop: Infinity };
+  return {
+    noteheads: [],
+    glyphs: [],
+    rules: [],
+    texts: [],
+    ties: [],
+    left: 0,
+    right: NOTEHEAD_WIDTH,
+    top: 0,
+    graceTop: Infinity,
+  };
 }
 
 /** Adds a glyph and widens `shape` to contain it. */
@@ -22,7 +32,13 @@ export function addGlyph(shape: EventShape, name: GlyphName, x: number, y: numbe
 export function addLedgerLine(shape: EventShape, noteheadX: number, noteheadWidth: number): void {
   const x = noteheadX - LEDGER_EXTENSION;
   const width = noteheadWidth + 2 * LEDGER_EXTENSION;
-  shape.rules.push({ kind: 'ledgerLine', x, y: LEDGER_LINE_Y - THIN_LINE_THICKNESS / 2, width, height: THIN_LINE_THICKNESS });
+  shape.rules.push({
+    kind: 'ledgerLine',
+    x,
+    y: LEDGER_LINE_Y - THIN_LINE_THICKNESS / 2,
+    width,
+    height: THIN_LINE_THICKNESS,
+  });
   shape.left = Math.min(shape.left, x);
   shape.right = Math.max(shape.right, x + width);
 }

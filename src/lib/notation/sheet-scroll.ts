@@ -24,7 +24,11 @@ export function isSystemVisible({ top, bottom }: SystemFrame, scrollY: number, v
 }
 
 /** Returns the systems within `viewHeight` of a view whose top is on page `pageIndex`, a page being one view high. */
-export function getNearbySystems(systems: readonly SystemFrame[], pageIndex: number, viewHeight: number): SystemFrame[] {
+export function getNearbySystems(
+  systems: readonly SystemFrame[],
+  pageIndex: number,
+  viewHeight: number,
+): SystemFrame[] {
   const firstIndex = findSystemAtY(systems, (pageIndex - 1) * viewHeight);
   return systems.slice(firstIndex, findSystemAtY(systems, (pageIndex + 3) * viewHeight) + 1);
 }
@@ -32,6 +36,16 @@ export function getNearbySystems(systems: readonly SystemFrame[], pageIndex: num
 export function getMaxScrollY({ systems, height }: SheetViewport): number {
   'worklet';
   return Math.max(0, systems[systems.length - 1].bottom - height);
+}
+
+/** Returns the top of the system in `next` that has the first bar of the system at `scrollY` in `previous`. */
+export function convertScrollY(
+  previous: readonly SystemFrame[],
+  next: readonly SystemFrame[],
+  scrollY: number,
+): number {
+  const { startBar } = previous[findSystemAtY(previous, scrollY)];
+  return next[findSystemOfBar(next, startBar)].top;
 }
 
 /** Returns `scrollY` if it shows everything from `top` to `bottom`, and otherwise `top`. */

@@ -1,5 +1,5 @@
 import metadata from '@vexflow-fonts/bravura/metadata.json';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { GLYPHS } from '@/lib/notation/glyphs';
 import { LANE_IDS } from '@/lib/score/lanes';
@@ -21,7 +21,10 @@ function getRules({ music }, kind) {
 }
 
 function getTexts({ staff, music }, kind) {
-  return [...staff.texts, ...music.texts].filter((text) => text.kind === kind).sort((first, second) => first.x - second.x).map(({ text }) => text);
+  return [...staff.texts, ...music.texts]
+    .filter((text) => text.kind === kind)
+    .sort((first, second) => first.x - second.x)
+    .map(({ text }) => text);
 }
 
 test('glyph boxes match the Bravura metadata', () => {
@@ -83,7 +86,10 @@ describe('symbols', () => {
     [7, 8, 3],
     [12, 8, 4],
   ])('eighths in %d/%d have %d beams', (numerator, denominator, beamCount) => {
-    const system = engraveRows({ hihat: 'x'.repeat((8 * numerator) / denominator) }, { meter: { numerator, denominator } });
+    const system = engraveRows(
+      { hihat: 'x'.repeat((8 * numerator) / denominator) },
+      { meter: { numerator, denominator } },
+    );
     expect(getRules(system, 'beam')).toHaveLength(beamCount);
   });
 
@@ -105,8 +111,11 @@ describe('text', () => {
   });
 
   test('sticking gives grace notes to the other hand', () => {
-    const score = buildTickScore([{ tick: 0, hand: 'R', ornament: 'drag' }, { tick: 480, hand: 'L' }]);
-    expect(getTexts(engravePage(score, 100, { labels: 'sticking' })[0], 'label')).toEqual(['l', 'l', 'R', 'L']);
+    const score = buildTickScore([
+      { tick: 0, hand: 'R', ornament: 'drag' },
+      { tick: 480, hand: 'L' },
+    ]);
+    expect(getTexts(engravePage(score, 100, { labels: 'sticking' })[0], 'label')).toEqual(['L', 'L', 'R', 'L']);
   });
 
   test('a tempo mark shows a change but not a drift', () => {
@@ -115,7 +124,9 @@ describe('text', () => {
   });
 
   test('the tempo of a compound meter counts dotted quarters', () => {
-    expect(getTexts(engraveRows({ snare: 'x' }, { meter: { numerator: 6, denominator: 8 } }), 'heading')).toEqual(['= 60']);
+    expect(getTexts(engraveRows({ snare: 'x' }, { meter: { numerator: 6, denominator: 8 } }), 'heading')).toEqual([
+      '= 60',
+    ]);
   });
 
   test('a section name that does not fit is shortened', () => {
@@ -162,7 +173,10 @@ describe('arbitrary parts', () => {
     })
     .map(({ notes, meters, ticksPerQuarter, division }) => {
       const getTick = (position) => Math.round((Math.round((position / 1000) * division) / division) * ticksPerQuarter);
-      return buildTickScore(notes.map(({ position, ...rest }) => ({ ...rest, tick: getTick(position) })), { meters, ticksPerQuarter });
+      return buildTickScore(
+        notes.map(({ position, ...rest }) => ({ ...rest, tick: getTick(position) })),
+        { meters, ticksPerQuarter },
+      );
     });
 
   test.each([

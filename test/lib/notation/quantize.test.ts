@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getPrintedGraceCount } from '@/lib/notation/noteheads';
 import { buildPatternScore } from '@/lib/score/pattern';
@@ -76,14 +76,19 @@ describe('exact rhythms', () => {
   });
 
   test('a long roll continues through the beats that it covers', () => {
-    expect(formatRhythm(buildTickScore([{ tick: 0, ornament: 'roll', rollEndMs: 1800, rollStrokeMs: 75 }]))).toBe('4 4 4 r4');
+    expect(formatRhythm(buildTickScore([{ tick: 0, ornament: 'roll', rollEndMs: 1800, rollStrokeMs: 75 }]))).toBe(
+      '4 4 4 r4',
+    );
   });
 });
 
 describe('played rhythms', () => {
   test('errors of up to 25 ms do not change a rhythm of sixteenths', () => {
     const ticks = [480, 720, 840, 960, 1320, 1440, 1560, 1680, 1800];
-    const errors = fc.array(fc.integer({ min: 1, max: 19 }).chain((size) => fc.constantFrom(size, -size)), { minLength: 9, maxLength: 9 });
+    const errors = fc.array(
+      fc.integer({ min: 1, max: 19 }).chain((size) => fc.constantFrom(size, -size)),
+      { minLength: 9, maxLength: 9 },
+    );
     fc.assert(
       fc.property(errors, (errorTicks) => {
         const score = buildTickScore(ticks.map((tick, index) => tick + errorTicks[index]));
@@ -94,7 +99,9 @@ describe('played rhythms', () => {
   });
 
   test('an uneven shuffle is written in triplets throughout', () => {
-    expect(formatRhythm(buildTickScore([3, 315, 487, 806, 955, 1312, 1445, 1755]))).toBe('3[8 r8 8] 3[8 r8 8] 3[8 r8 8] 3[8 r8 8]');
+    expect(formatRhythm(buildTickScore([3, 315, 487, 806, 955, 1312, 1445, 1755]))).toBe(
+      '3[8 r8 8] 3[8 r8 8] 3[8 r8 8] 3[8 r8 8]',
+    );
   });
 
   test('swung sixteenths are written straight under a swing mark', () => {

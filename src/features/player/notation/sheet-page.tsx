@@ -96,5 +96,8 @@ function useNearbySystems(
     },
   );
   const recordSystems = useMemo(() => createSystemRecorder(measured, style), [measured, style]);
-  return useMemo(() => recordSystems(getNearbySystems(systems, pageIndex, viewHeight)), [recordSystems, systems, pageIndex, viewHeight]);
+  return useMemo(
+    () => recordSystems(getNearbySystems(systems, pageIndex, viewHeight)),
+    [recordSystems, systems, pageIndex, viewHeight],
+  );
 }

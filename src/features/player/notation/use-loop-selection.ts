@@ -49,7 +49,7 @@ export function useLoopSelection(
 
   const seekToPoint = useCallback(
     (point: PagePoint) => {
-      const barIndex = findBarAtPoint(layout, point);
+      const { barIndex } = findBarAtPoint(layout, point);
       // The engine keeps the playhead inside the loop.
       if (loop && (barIndex < loop.startBar || barIndex >= loop.endBar)) engine.setLoop(null);
       engine.seekToBar(barIndex);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import {
   type FrameInfo,
   type SharedValue,
@@ -8,7 +8,13 @@ import {
 } from 'react-native-reanimated';
 
 import { clamp } from '@/lib/math';
-import { getFollowScrollY, type ScrollMode, type SheetViewport } from '@/lib/notation/sheet-scroll';
+import {
+  convertScrollY,
+  getFollowScrollY,
+  getMaxScrollY,
+  type ScrollMode,
+  type SheetViewport,
+} from '@/lib/notation/sheet-scroll';
 
 import type { PracticeSession } from '../session/practice-session';
 
@@ -24,7 +30,7 @@ export type SheetScroll = {
   followDelayMs: SharedValue<number>;
 };
 
-/** Keeps the playhead in view on the UI thread. A seek, a start or a reflow ends a manual scroll at once. */
+/** Keeps the playhead in view on the UI thread. A seek or a start ends a manual scroll at once. */
 export function useSheetScroll(session: PracticeSession, viewport: SheetViewport, mode: ScrollMode): SheetScroll {
   const { position, timeline } = session;
   const isMotionReduced = useReducedMotion();
@@ -59,8 +65,18 @@ export function useSheetScroll(session: PracticeSession, viewport: SheetViewport
     ),
   );
 
+  // A reflow keeps the bar at the top of the view in place.
+  const { systems } = viewport;
+  const maxScrollY = getMaxScrollY(viewport);
+  const previousSystems = useRef(systems);
   useEffect(() => {
-    followDelayMs.set(0);
+    const reflowedY = Math.min(maxScrollY, convertScrollY(previousSystems.current, systems, scrollY.get()));
+    previousSystems.current = systems;
+    scrollY.set(reflowedY);
+    targetY.set(reflowedY);
+  }, [systems, maxScrollY, scrollY, targetY]);
+
+  useEffect(() => {
     const unsubscribeReset = session.engine.events.on('reset', () => followDelayMs.set(0));
     const unsubscribeStart = session.store.subscribe(({ isStarting }) => {
       if (isStarting) followDelayMs.set(0);
@@ -69,7 +85,7 @@ export function useSheetScroll(session: PracticeSession, viewport: SheetViewport
       unsubscribeReset();
       unsubscribeStart();
     };
-  }, [session, viewport, followDelayMs]);
+  }, [session, followDelayMs]);
 
   return useMemo(() => ({ scrollY, followDelayMs }), [scrollY, followDelayMs]);
 }

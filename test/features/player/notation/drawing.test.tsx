@@ -39,15 +39,25 @@ function findPixels(draw, color: string) {
   const expected = parseInt(`${color.slice(1)}FF`, 16);
   const pixels = [];
   for (let index = 0; index < SIZE.width * SIZE.height; index++) {
-    if (bytes.readUInt32BE(4 * index) === expected) pixels.push({ x: index % SIZE.width, y: Math.floor(index / SIZE.width) });
+    if (bytes.readUInt32BE(4 * index) === expected)
+      pixels.push({ x: index % SIZE.width, y: Math.floor(index / SIZE.width) });
   }
   return pixels;
 }
 
 function createStrip({ grade = null, timeMs = 1000, passIndex = 0, loop = null }) {
-  const measured = measurePart(buildPatternScore({ bpm: 120, rows: { snare: '-x--|-|-|-' } }), { hasPageMarks: false, labels: 'counts' });
+  const measured = measurePart(buildPatternScore({ bpm: 120, rows: { snare: '-x--|-|-|-' } }), {
+    hasPageMarks: false,
+    labels: 'counts',
+  });
   const { frame, staffSpace } = layoutStripLine(measured, SIZE);
-  const scene = { system: recordSystem(measured, frame, style), style, staffSpace, viewWidth: SIZE.width / staffSpace, loop };
+  const scene = {
+    system: recordSystem(measured, frame, style),
+    style,
+    staffSpace,
+    viewWidth: SIZE.width / staffSpace,
+    loop,
+  };
   const grades = Uint32Array.of(grade ? encodeNoteGrade(grade, 0) : 0);
   const draw = (canvas) => drawStrip(canvas, scene, { position: { timeMs, scrollTimeMs: timeMs, passIndex }, grades });
   return { draw, staffBottom: (frame.staffY + 4) * staffSpace };
@@ -86,7 +96,22 @@ test.each([
   const measured = measurePart(buildPatternScore({ bpm: 120, rows: { snare: '-|xxxx' } }));
   const { systems: frames, staffSpace, margin } = layoutSheet(measured, SIZE.width, SIZE.height, 1);
   const systems = frames.map((frame) => recordSystem(measured, frame, style));
-  const scene = { systems, barCount: 2, style, size: SIZE, staffSpace, margin, loop: null, loopHandles: [], isSightReading: true };
-  const frame = { position: { timeMs, scrollTimeMs: timeMs, passIndex: 0 }, grades: new Uint32Array(4), scrollY: 0, pinchScale: 1 };
+  const scene = {
+    systems,
+    barCount: 2,
+    style,
+    size: SIZE,
+    staffSpace,
+    margin,
+    loop: null,
+    loopHandles: [],
+    isSightReading: true,
+  };
+  const frame = {
+    position: { timeMs, scrollTimeMs: timeMs, passIndex: 0 },
+    grades: new Uint32Array(4),
+    scrollY: 0,
+    pinchScale: 1,
+  };
   expect(findPixels((canvas) => drawSheet(canvas, scene, frame), NOTEHEAD_COLOR).length > 0).toBe(isDrawn);
 });

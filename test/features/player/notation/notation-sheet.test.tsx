@@ -7,7 +7,15 @@ import { usePracticeSession } from '@/features/player/session/use-practice-sessi
 import { MAX_ZOOM } from '@/lib/notation/zoom';
 import { buildPatternScore } from '@/lib/score/pattern';
 
-import { convertToViewPoint, dragLoop, dragOnSheet, getBarCenter, getSheetDrawing, pinchSheet, tapBar } from '../../../support/notation-gestures';
+import {
+  convertToViewPoint,
+  dragLoop,
+  dragOnSheet,
+  getBarCenter,
+  getSheetDrawing,
+  pinchSheet,
+  tapBar,
+} from '../../../support/notation-gestures';
 import { getActiveSession } from '../../../support/play-pads';
 import { advanceTime, pressButton, renderApp } from '../../../support/render-app';
 
@@ -35,6 +43,11 @@ function dragUp(distance: number, velocityY = 0) {
   return dragOnSheet({ x: 500, y: 350 }, { x: 502, y: 338 }, { x: 700, y: 350 - distance }, velocityY);
 }
 
+function getBarsPerLine() {
+  const { startBar, endBar } = getSheetDrawing().scene.systems[0].frame;
+  return endBar - startBar;
+}
+
 function getScrollPoints() {
   const { scene, frame } = getSheetDrawing();
   return frame.scrollY * scene.staffSpace;
@@ -60,9 +73,9 @@ test('dragging the B handle down extends the loop by a line', async () => {
   const { engine } = await renderSheet();
   await dragLoop(1, 2);
   const handle = convertToViewPoint(getSheetDrawing().scene.loopHandles[1]);
-  const lineHeight = getBarCenter(5).y - getBarCenter(1).y;
+  const lineHeight = getBarCenter(1 + getBarsPerLine()).y - getBarCenter(1).y;
   await dragOnSheet(handle, { x: handle.x, y: handle.y + 12 }, { x: handle.x, y: handle.y + lineHeight });
-  expect(engine.getState().loop).toEqual({ startBar: 0, endBar: 6 });
+  expect(engine.getState().loop).toEqual({ startBar: 0, endBar: 2 + getBarsPerLine() });
 });
 
 test('a tap outside the loop clears it and seeks', async () => {
@@ -98,10 +111,20 @@ test('Play scrolls back to the playhead', async () => {
 test('a pinch zooms up to the limit and reflows the lines', async () => {
   await renderSheet();
   const { staffSpace } = getSheetDrawing().scene;
+  const barsPerLine = getBarsPerLine();
   await pinchSheet(5);
-  const { scene } = getSheetDrawing();
-  expect(scene.staffSpace).toBe(staffSpace * MAX_ZOOM);
-  expect(scene.systems[0].frame.endBar).toBeLessThan(4);
+  expect(getSheetDrawing().scene.staffSpace).toBe(staffSpace * MAX_ZOOM);
+  expect(getBarsPerLine()).toBeLessThan(barsPerLine);
+});
+
+test('a reflow keeps the bar at the top of the view', async () => {
+  await renderSheet();
+  const barNumber = 1 + 2 * getBarsPerLine();
+  await dragUp(getBarCenter(barNumber).y);
+  await pinchSheet(1.5);
+  await advanceTime(1000);
+  expect(getBarCenter(barNumber).y).toBeGreaterThan(0);
+  expect(getBarCenter(barNumber).y).toBeLessThan(100);
 });
 
 test('a far seek in a long score records only the lines near the playhead', async () => {
