@@ -6,15 +6,15 @@ import { gzipSync } from 'node:zlib';
 import { createTar } from 'nanotar';
 
 import appConfig from '../app.json';
-import { AVL_DRUM_KIT } from './sounds/sample-sources';
+import { SOUND_PACK_DRUM_KIT } from './sounds/sample-sources';
 import { writeSampleSets } from './sounds/write-sample-sets';
 
 const STAGING_DIRECTORY = 'dist/sound-pack';
 const ARCHIVE_FILE = path.join('dist', path.basename(appConfig.expo.extra.soundPackUrl));
 const AVL_COPYRIGHT_FILE = '/usr/share/doc/avldrums.lv2-soundfont/copyright';
-const AVL_ATTRIBUTION = `The drum and cymbal samples are adapted from the Black Pearl kit of the AVL Drumkits,
-copyright 2015 Glen MacArthur. They are trimmed, retuned and adjusted in level,
-and are distributed under the same licence.`;
+const AVL_ATTRIBUTION = `The drums and cymbals, except the hi-hat, are adapted from the Black Pearl kit
+of the AVL Drumkits, copyright 2015 Glen MacArthur. They are trimmed, retuned and
+adjusted in level, and are distributed under the same licence.`;
 
 /** Extracts the licence text from the package's Debian copyright file, which indents it by one space. */
 function readAvlLicence(): string {
@@ -26,7 +26,7 @@ function readAvlLicence(): string {
 rmSync(STAGING_DIRECTORY, { recursive: true, force: true });
 writeSampleSets({
   outputDirectory: STAGING_DIRECTORY,
-  drumKit: AVL_DRUM_KIT,
+  drumKit: SOUND_PACK_DRUM_KIT,
   hasStereoDrums: true,
   instrumentSampleRate: 48_000,
   decaySeconds: 4,

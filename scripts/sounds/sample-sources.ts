@@ -1,49 +1,59 @@
 import type { InstrumentName } from '@/lib/audio/instruments';
+import { DRUM_CHANNEL } from '@/lib/formats/midi/midi-codes';
 import type { DrumVoice } from '@/lib/score/voices';
 
 import { FLUID_SOUNDFONT_FILE } from '../lib/render-midi';
 
-export type DrumKit = {
+type DrumSoundfont = {
   soundfontFile: string;
-  /** False when the kit is an ordinary preset in bank 0. */
-  usesPercussionBank: boolean;
+  /** The drum channel selects the percussion bank; any other channel selects bank 0. */
+  channel: number;
   /** Gain of the treble in each velocity layer. It softens quiet layers that share one recording with loud ones. */
   layerTrebleGains: number[];
-  keys: Record<DrumVoice, { pitch: number; tuningSemitones?: number }>;
 };
 
-export const FLUID_DRUM_KIT: DrumKit = {
+export type DrumKit = Record<DrumVoice, DrumSoundfont & { pitch: number; tuningSemitones?: number }>;
+
+const FLUID_STANDARD: DrumSoundfont = {
   soundfontFile: FLUID_SOUNDFONT_FILE,
-  usesPercussionBank: true,
+  channel: DRUM_CHANNEL,
   layerTrebleGains: [0.35, 0.7, 1],
-  keys: {
-    kick: { pitch: 36 },
-    snare: { pitch: 38 },
-    sideStick: { pitch: 37 },
-    hihatClosed: { pitch: 42 },
-    hihatOpen: { pitch: 46 },
-    hihatPedal: { pitch: 44 },
-    tom1: { pitch: 50 },
-    tom2: { pitch: 47 },
-    tom3: { pitch: 43 },
-    crash: { pitch: 49 },
-    ride: { pitch: 51 },
-    rideBell: { pitch: 53 },
-  },
 };
 
-/** From Debian's avldrums.lv2-soundfont. The kit has two toms, so the middle one is the rack tom tuned down. */
-export const AVL_DRUM_KIT: DrumKit = {
+/** From Debian's avldrums.lv2-soundfont. */
+const AVL_BLACK_PEARL: DrumSoundfont = {
   soundfontFile: '/usr/share/sounds/sf2/Black_Pearl_4_LV2.sf2',
-  usesPercussionBank: false,
+  channel: 0,
   layerTrebleGains: [1, 1, 1],
-  keys: {
-    ...FLUID_DRUM_KIT.keys,
-    hihatOpen: { pitch: 48 },
-    tom1: { pitch: 45, tuningSemitones: 2 },
-    tom2: { pitch: 45, tuningSemitones: -3 },
-    tom3: { pitch: 41 },
-  },
+};
+
+export const BUNDLED_DRUM_KIT: DrumKit = {
+  kick: { ...FLUID_STANDARD, pitch: 36 },
+  snare: { ...FLUID_STANDARD, pitch: 38 },
+  sideStick: { ...FLUID_STANDARD, pitch: 37 },
+  hihatClosed: { ...FLUID_STANDARD, pitch: 42 },
+  hihatOpen: { ...FLUID_STANDARD, pitch: 46 },
+  hihatPedal: { ...FLUID_STANDARD, pitch: 44 },
+  tom1: { ...FLUID_STANDARD, pitch: 50 },
+  tom2: { ...FLUID_STANDARD, pitch: 47 },
+  tom3: { ...FLUID_STANDARD, pitch: 45 },
+  crash: { ...FLUID_STANDARD, pitch: 49 },
+  ride: { ...FLUID_STANDARD, pitch: 51 },
+  rideBell: { ...FLUID_STANDARD, pitch: 53 },
+};
+
+/** The AVL kit has no fully open hi-hat, so the hi-hat stays Fluid's. Its one rack tom is tuned to give two. */
+export const SOUND_PACK_DRUM_KIT: DrumKit = {
+  ...BUNDLED_DRUM_KIT,
+  kick: { ...AVL_BLACK_PEARL, pitch: 36 },
+  snare: { ...AVL_BLACK_PEARL, pitch: 38 },
+  sideStick: { ...AVL_BLACK_PEARL, pitch: 37 },
+  tom1: { ...AVL_BLACK_PEARL, pitch: 45, tuningSemitones: 2 },
+  tom2: { ...AVL_BLACK_PEARL, pitch: 45, tuningSemitones: -3 },
+  tom3: { ...AVL_BLACK_PEARL, pitch: 41 },
+  crash: { ...AVL_BLACK_PEARL, pitch: 49 },
+  ride: { ...AVL_BLACK_PEARL, pitch: 51 },
+  rideBell: { ...AVL_BLACK_PEARL, pitch: 53 },
 };
 
 /** `rmsDb` is the level of the attack in dBFS, which balances the kit. */

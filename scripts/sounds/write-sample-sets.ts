@@ -4,7 +4,6 @@ import path from 'node:path';
 import { getSamplePitch, type InstrumentName, INSTRUMENTS, SUSTAIN_LOOP } from '@/lib/audio/instruments';
 import { getSampleFileName, isInstrumentName } from '@/lib/audio/sample-sets';
 import { LAYER_VELOCITIES } from '@/lib/audio/velocity';
-import { DRUM_CHANNEL } from '@/lib/formats/midi/midi-codes';
 import { DRUM_VOICES, type DrumVoice } from '@/lib/score/voices';
 
 import {
@@ -75,14 +74,12 @@ export function writeSampleSets(options: SampleSetOptions): void {
 }
 
 function renderDrum(voice: DrumVoice, { drumKit, hasStereoDrums }: SampleSetOptions): Sample[] {
-  const { pitch, tuningSemitones } = drumKit.keys[voice];
+  const { pitch, layerTrebleGains, ...patch } = drumKit[voice];
   const { rmsDb, durationSeconds } = DRUM_LEVELS[voice];
-  const channel = drumKit.usesPercussionBank ? DRUM_CHANNEL : 0;
-  const patch = { soundfontFile: drumKit.soundfontFile, channel, program: 0, tuningSemitones };
   const notes = LAYER_VELOCITIES.map((velocity) => ({ pitch, velocity }));
-  return renderNotes(patch, notes).map((stereoSample, layerIndex) => {
+  return renderNotes({ ...patch, program: 0 }, notes).map((stereoSample, layerIndex) => {
     const channels = hasStereoDrums ? stereoSample : convertToMono(stereoSample);
-    const sample = trimSample(applyTrebleGain(channels, drumKit.layerTrebleGains[layerIndex]), durationSeconds);
+    const sample = trimSample(applyTrebleGain(channels, layerTrebleGains[layerIndex]), durationSeconds);
     const gain = getLoudnessGain(sample, rmsDb, DRUM_LOUDNESS_WINDOW_SECONDS);
     return applyGain(fadeOutSample(sample, durationSeconds * FADE_OUT_RATIO), () => gain);
   });
