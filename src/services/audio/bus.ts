@@ -1,24 +1,15 @@
 import type { AudioBufferSourceNode, AudioNode, BaseAudioContext, GainNode } from 'react-native-audio-api';
 
+import { Fader } from './fader';
+
 const VOLUME_TIME_CONSTANT_SECONDS = 0.01;
-
-/** A fade is 70 dB down after this many time constants. */
-export const FADE_TIME_CONSTANT_COUNT = 8;
-
-/**
- * Approaches `targetGain` exponentially from `startSeconds`. Later events are cancelled first: the native
- * parameter fixes an event's start value when it is queued, and would jump back to that value.
- */
-export function fadeGain(node: GainNode, targetGain: number, startSeconds: number, timeConstantSeconds: number): void {
-  node.gain.cancelScheduledValues(startSeconds);
-  node.gain.setTargetAtTime(targetGain, startSeconds, timeConstantSeconds);
-}
 
 /** A summing node whose gain changes without clicks. */
 export class Bus {
   readonly input: GainNode;
 
   private readonly context: BaseAudioContext;
+  private readonly fader: Fader;
   /**
    * Never started. The native graph skips a node whose sources have all finished; its 64-event parameter queue
    * would then fill during a slider drag and drop the final value.
@@ -29,8 +20,9 @@ export class Bus {
   constructor(context: BaseAudioContext, destination: AudioNode, gain: number) {
     this.context = context;
     this.gain = gain;
-    this.input = context.createGain();
-    this.input.gain.value = gain;
+    this.fader = new Fader(context);
+    this.fader.setInitialGain(gain);
+    this.input = this.fader.node;
     this.input.connect(destination);
     this.keepAliveSource = context.createBufferSource();
     this.keepAliveSource.connect(this.input);
@@ -39,7 +31,7 @@ export class Bus {
   setGain(gain: number): void {
     if (gain === this.gain) return;
     this.gain = gain;
-    fadeGain(this.input, gain, this.context.currentTime, VOLUME_TIME_CONSTANT_SECONDS);
+    this.fader.scheduleFade(gain, this.context.currentTime, VOLUME_TIME_CONSTANT_SECONDS);
   }
 }
 

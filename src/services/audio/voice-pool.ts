@@ -1,13 +1,11 @@
-import type { AudioBuffer, AudioBufferSourceNode, AudioNode, BaseAudioContext, GainNode } from 'react-native-audio-api';
+import type { AudioBuffer, AudioBufferSourceNode, AudioNode, BaseAudioContext } from 'react-native-audio-api';
 
 import type { LaneId } from '@/lib/score/lanes';
 
-import { FADE_TIME_CONSTANT_COUNT, fadeGain } from './bus';
+import { FADE_TIME_CONSTANT_COUNT, Fader } from './fader';
 
 const CHOKE_TIME_CONSTANT_SECONDS = 0.006;
 const CHOKE_DURATION_SECONDS = CHOKE_TIME_CONSTANT_SECONDS * FADE_TIME_CONSTANT_COUNT;
-/** A fade starts at least this long after its voice, so that it cannot cancel the voice's initial gain. */
-const MIN_VOICE_DURATION_SECONDS = 0.001;
 /** Sounding, pending and finished voices together are limited to this multiple of the polyphony. */
 const CAPACITY_FACTOR = 4;
 const CLEANUP_INTERVAL_MS = 250;
@@ -15,7 +13,7 @@ const CLEANUP_INTERVAL_MS = 250;
 /** The native graph frees a source only after rendering its end, so a node stays connected this much longer. */
 export const DISCONNECT_DELAY_SECONDS = 0.05;
 
-export type VoiceNodes = { source: AudioBufferSourceNode; envelope: GainNode };
+export type VoiceNodes = { source: AudioBufferSourceNode; envelope: Fader };
 
 export type VoiceOptions = {
   destination: AudioNode;
@@ -33,8 +31,8 @@ type Voice = VoiceNodes & { options: VoiceOptions; chokeSeconds: number; endSeco
 export function createVoiceNodes(context: BaseAudioContext, buffer: AudioBuffer): VoiceNodes {
   const source = context.createBufferSource();
   source.buffer = buffer;
-  const envelope = context.createGain();
-  source.connect(envelope);
+  const envelope = new Fader(context);
+  source.connect(envelope.node);
   return { source, envelope };
 }
 
@@ -55,10 +53,11 @@ export class VoicePool {
     if (this.voices.size >= this.maxPolyphony && !this.reserveVoice(options.startSeconds)) return;
     const { destination, gain, startSeconds, durationSeconds, releaseTimeConstantSeconds = 0 } = options;
     const { source, envelope } = getNodes();
-    envelope.gain.value = gain;
-    envelope.connect(destination);
+    envelope.setInitialGain(gain);
+    envelope.node.connect(destination);
     source.start(startSeconds);
     const endSeconds = startSeconds + durationSeconds + releaseTimeConstantSeconds * FADE_TIME_CONSTANT_COUNT;
+    if (releaseTimeConstantSeconds) source.stop(endSeconds);
     const voice = { source, envelope, options, chokeSeconds: Infinity, endSeconds, isStopped: false };
     scheduleRelease(voice);
     this.voices.add(voice);
@@ -124,7 +123,8 @@ export class VoicePool {
     const nowSeconds = this.context.currentTime;
     for (const voice of this.voices) {
       if (voice.endSeconds + DISCONNECT_DELAY_SECONDS < nowSeconds) {
-        voice.envelope.disconnect();
+        voice.source.disconnect();
+        voice.envelope.node.disconnect();
         // Frees the native copy without waiting for garbage collection.
         voice.source.buffer = null;
         this.voices.delete(voice);
@@ -139,23 +139,20 @@ function isSounding({ options, chokeSeconds, endSeconds, isStopped }: Voice, tim
   return !isStopped && options.startSeconds <= timeSeconds && timeSeconds < Math.min(chokeSeconds, endSeconds);
 }
 
-function scheduleRelease({ source, envelope, options, endSeconds }: Voice): void {
+function scheduleRelease({ envelope, options }: Voice): void {
   const { startSeconds, durationSeconds, releaseTimeConstantSeconds } = options;
-  if (releaseTimeConstantSeconds === undefined) return;
-  const releaseSeconds = startSeconds + Math.max(durationSeconds, MIN_VOICE_DURATION_SECONDS);
-  fadeGain(envelope, 0, releaseSeconds, releaseTimeConstantSeconds);
-  source.stop(endSeconds);
+  if (releaseTimeConstantSeconds) envelope.scheduleFade(0, startSeconds + durationSeconds, releaseTimeConstantSeconds);
 }
 
 function chokeVoice(voice: Voice, timeSeconds: number): void {
   voice.chokeSeconds = timeSeconds;
-  const fadeSeconds = Math.max(timeSeconds, voice.options.startSeconds + MIN_VOICE_DURATION_SECONDS);
-  fadeGain(voice.envelope, 0, fadeSeconds, CHOKE_TIME_CONSTANT_SECONDS);
+  voice.envelope.scheduleFade(0, timeSeconds, CHOKE_TIME_CONSTANT_SECONDS);
 }
 
 function cancelChoke(voice: Voice): void {
-  if (voice.chokeSeconds === Infinity) return;
-  voice.envelope.gain.cancelScheduledValues(voice.chokeSeconds);
+  const { envelope, options, chokeSeconds } = voice;
+  if (chokeSeconds === Infinity) return;
   voice.chokeSeconds = Infinity;
-  scheduleRelease(voice);
+  envelope.cancelFades(chokeSeconds);
+  if (chokeSeconds <= options.startSeconds + options.durationSeconds) scheduleRelease(voice);
 }

@@ -14,8 +14,8 @@ export const MIXDOWN_PLAYBACK_GAIN = 16;
 
 function startBuffer(context: BaseAudioContext, buffer: AudioBuffer, gain: number): void {
   const { source, envelope } = createVoiceNodes(context, buffer);
-  envelope.gain.value = gain;
-  envelope.connect(context.destination);
+  envelope.setInitialGain(gain);
+  envelope.node.connect(context.destination);
   source.start(0);
 }
 

@@ -60,8 +60,9 @@ export class StemMixer {
     });
   }
 
-  loadStems(options: TaskOptions): Promise<void> {
-    return this.decodeStems(this.stems, options);
+  async loadStems(options: TaskOptions): Promise<void> {
+    assertNotAborted(this.releaseController.signal);
+    await this.decodeStems(this.stems, options);
   }
 
   /** Decodes the evicted stems whose gain differs from their gain in the mixdown. */
@@ -79,8 +80,8 @@ export class StemMixer {
 
   private async decodeStems(stems: readonly Stem[], { signal, onProgress }: TaskOptions): Promise<void> {
     const signals = [signal, this.releaseController.signal];
-    signals.forEach(assertNotAborted);
     for (const [index, stem] of stems.entries()) {
+      signals.forEach(assertNotAborted);
       await this.evictStems(1);
       // The evictions that later stems need run in parallel with this decode.
       await Promise.all([this.evictStems(stems.length - index), this.loadStem(stem)]);

@@ -1,6 +1,6 @@
-import type { AudioBufferSourceNode, AudioNode, BaseAudioContext, GainNode } from 'react-native-audio-api';
+import type { AudioBufferSourceNode, AudioNode, BaseAudioContext } from 'react-native-audio-api';
 
-import { FADE_TIME_CONSTANT_COUNT, fadeGain } from '../bus';
+import { FADE_TIME_CONSTANT_COUNT, Fader } from '../fader';
 import { type Clip, convertFramesToSeconds, convertMsToFrames, copyFrames } from '../pcm';
 import { DISCONNECT_DELAY_SECONDS } from '../voice-pool';
 
@@ -20,7 +20,7 @@ type SourceWindow = { source: AudioBufferSourceNode; endFrame: number };
 export class TrackStream {
   private readonly context: BaseAudioContext;
   private readonly getClips: () => readonly Clip[];
-  private readonly envelope: GainNode;
+  private readonly envelope: Fader;
   private readonly startFrame: number;
   private readonly positionOffset: number;
   private readonly windows = new Set<SourceWindow>();
@@ -32,9 +32,9 @@ export class TrackStream {
     this.context = context;
     this.getClips = getClips;
     this.positionOffset = span.positionOffset;
-    this.envelope = context.createGain();
-    this.envelope.gain.value = 0;
-    this.envelope.connect(destination);
+    this.envelope = new Fader(context);
+    this.envelope.setInitialGain(0);
+    this.envelope.node.connect(destination);
     this.startFrame = Math.max(span.startFrame, this.getClockFrame(START_MARGIN_MS));
     this.nextFrame = this.startFrame;
     this.fadeEnvelope(1, this.startFrame);
@@ -67,7 +67,7 @@ export class TrackStream {
       window.source.buffer = null;
       this.windows.delete(window);
     }
-    if (this.isFinished()) this.envelope.disconnect();
+    if (this.isFinished()) this.envelope.node.disconnect();
   }
 
   private scheduleNextWindow(): void {
@@ -78,7 +78,7 @@ export class TrackStream {
     if (clips.length === 0) return;
     const source = context.createBufferSource();
     source.buffer = copyFrames(context, clips, startFrame + positionOffset, endFrame + positionOffset);
-    source.connect(this.envelope);
+    source.connect(this.envelope.node);
     // The clock is read after the copies. A late window starts at an offset and so keeps its alignment.
     const lateFrameCount = Math.max(0, this.getClockFrame(START_MARGIN_MS) - startFrame);
     source.start(
@@ -89,7 +89,7 @@ export class TrackStream {
   }
 
   private fadeEnvelope(targetGain: number, frame: number): void {
-    fadeGain(this.envelope, targetGain, convertFramesToSeconds(this.context, frame), FADE_TIME_CONSTANT_MS / 1000);
+    this.envelope.scheduleFade(targetGain, convertFramesToSeconds(this.context, frame), FADE_TIME_CONSTANT_MS / 1000);
   }
 
   private getClockFrame(offsetMs: number): number {
