@@ -1,0 +1,34 @@
+import { readLog, startLogger } from '@/features/diagnostics/logger';
+import { updateSettings } from '@/features/settings/settings-store';
+import { startSound } from '@/features/sound/start-sound';
+
+import { createFakeAudioOutput } from '../../support/fake-audio-output';
+import { createMemoryKeyValueStore } from '../../support/memory-key-value-store';
+
+let audioOutput;
+let stopSound;
+
+beforeEach(async () => {
+  updateSettings({ masterVolume: 0.8, metronomeVolume: 0.3 });
+  audioOutput = createFakeAudioOutput();
+  stopSound = await startSound({ audioOutput });
+});
+
+afterEach(() => stopSound());
+
+test('the stored volumes apply at start-up', () => {
+  expect(audioOutput.setMasterVolume).toHaveBeenLastCalledWith(0.8);
+  expect(audioOutput.setMetronomeVolume).toHaveBeenLastCalledWith(0.3);
+});
+
+test('a changed volume applies at once', () => {
+  updateSettings({ metronomeVolume: 1 });
+  expect(audioOutput.setMetronomeVolume).toHaveBeenLastCalledWith(1);
+});
+
+test('a warning of the output is logged', async () => {
+  const stopLogger = startLogger(createMemoryKeyValueStore(), () => true);
+  audioOutput.emitWarning('Decoding song.ogg failed');
+  expect(await readLog()).toMatchObject([{ level: 'warn', source: 'audio', message: 'Decoding song.ogg failed' }]);
+  stopLogger();
+});

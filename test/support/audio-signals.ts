@@ -1,0 +1,81 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const WAV_HEADER_LENGTH = 44;
+const WAV_FLOAT_FORMAT = 3;
+const MIN_ONSET_GAP_MS = 40;
+
+export function readAudioFixture(fileName) {
+  return new Uint8Array(readFileSync(path.join(__dirname, '../fixtures/audio', fileName)));
+}
+
+/** Returns a mono 32-bit float WAV file whose value at each time is `getValue(timeMs)`. */
+export function buildWavFile(durationMs, getValue, sampleRate = 48_000) {
+  const samples = new Float32Array(Math.round((durationMs * sampleRate) / 1000)).map((_, frame) =>
+    getValue((frame * 1000) / sampleRate),
+  );
+  const header = Buffer.alloc(WAV_HEADER_LENGTH);
+  header.write('RIFF', 0);
+  header.writeUInt32LE(WAV_HEADER_LENGTH - 8 + samples.byteLength, 4);
+  header.write('WAVEfmt ', 8);
+  header.writeUInt32LE(16, 16);
+  header.writeUInt16LE(WAV_FLOAT_FORMAT, 20);
+  header.writeUInt16LE(1, 22);
+  header.writeUInt32LE(sampleRate, 24);
+  header.writeUInt32LE(sampleRate * 4, 28);
+  header.writeUInt16LE(4, 32);
+  header.writeUInt16LE(32, 34);
+  header.write('data', 36);
+  header.writeUInt32LE(samples.byteLength, 40);
+  return new Uint8Array(Buffer.concat([header, new Uint8Array(samples.buffer)]));
+}
+
+export function createStemFile(name, bytes, gain = 1) {
+  return { name, gain, readBytes: jest.fn(async () => bytes) };
+}
+
+/** Measurements of one channel. Times are in milliseconds. */
+export function createSignal(samples, sampleRate) {
+  const getFrame = (timeMs) => Math.round((timeMs * sampleRate) / 1000);
+  const getTimeMs = (frame) => (frame * 1000) / sampleRate;
+  const getSpan = (fromMs = 0, toMs = Infinity) => samples.subarray(getFrame(fromMs), getFrame(toMs));
+  const getMaximum = (values, getValue) =>
+    values.reduce((maximum, value, index) => Math.max(maximum, Math.abs(getValue(value, index))), 0);
+
+  return {
+    getValue: (timeMs) => samples[getFrame(timeMs)],
+    getPeak: (fromMs, toMs) => getMaximum(getSpan(fromMs, toMs), (value) => value),
+    getMaxError: (fromMs, toMs, getExpectedValue) =>
+      getMaximum(getSpan(fromMs, toMs), (value, index) => value - getExpectedValue(fromMs + getTimeMs(index))),
+    /** The largest difference between adjacent frames; a discontinuity is heard as a click. */
+    getMaxStep(fromMs, toMs) {
+      const span = getSpan(fromMs, toMs);
+      return getMaximum(span.subarray(1), (value, index) => value - span[index]);
+    },
+    /** Counts rising zero crossings, so it suits pure tones only. */
+    getFrequencyHz(fromMs, toMs) {
+      const span = getSpan(fromMs, toMs);
+      const frames = [...span.keys()].filter((frame) => span[frame - 1] < 0 && span[frame] >= 0);
+      return ((frames.length - 1) * sampleRate) / (frames.at(-1) - frames[0]);
+    },
+    /** Returns each time at which the signal exceeds `threshold` after a gap. */
+    findOnsetsMs(threshold = 0.02) {
+      const onsetsMs = [];
+      const gapFrameCount = getFrame(MIN_ONSET_GAP_MS);
+      let lastLoudFrame = -Infinity;
+      samples.forEach((value, frame) => {
+        if (value < threshold && value > -threshold) return;
+        if (frame - lastLoudFrame > gapFrameCount) onsetsMs.push(getTimeMs(frame));
+        lastLoudFrame = frame;
+      });
+      return onsetsMs;
+    },
+  };
+}
+
+export function expectTimesWithin1Ms(actualTimesMs, expectedTimesMs) {
+  const matchedTimesMs = actualTimesMs.map((timeMs, index) =>
+    Math.abs(timeMs - expectedTimesMs[index]) < 1 ? expectedTimesMs[index] : timeMs,
+  );
+  expect(matchedTimesMs).toEqual(expectedTimesMs);
+}
