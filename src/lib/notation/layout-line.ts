@@ -22,7 +22,7 @@ const MAX_STRETCH = 2.2;
 type Size = { width: number; height: number };
 
 /** All bars on one line in a view. The line's frame is in staff spaces from the top left of the view. */
-export type LineLayout = { measured: MeasuredScore; frame: SystemFrame; staffSpace: number; left: number };
+type LineLayout = { measured: MeasuredScore; frame: SystemFrame; staffSpace: number; left: number };
 
 /** Scales and centres all bars so that they fit `size`. */
 export function layoutPreviewLine(measured: MeasuredScore, size: Size): LineLayout {

@@ -57,7 +57,7 @@ export function getNoteheadGrade(
   return best;
 }
 
-export type StripViewport = {
+type StripViewport = {
   /** The clef and time signature stay in place up to this x, and the music scrolls behind them. */
   musicLeft: number;
   viewWidth: number;
