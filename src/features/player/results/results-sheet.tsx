@@ -55,7 +55,8 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   const colors = useColors();
   const { isShort, width, gutter } = useWindowLayout();
   const analysis = useMemo(() => analyzeTiming(result.hitErrors, timingGrouping), [result, timingGrouping]);
-  const hasColumns = isShort && analysis !== null;
+  const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
+  const hasColumns = isShort && (hasBarStrip || analysis !== null);
 
   const summary = (
     <>
@@ -74,8 +75,12 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
       {props.children}
     </>
   );
-  const timingCard = analysis && <TimingCard analysis={analysis} />;
-  const weakBarsCard = weakBars && result.barCounts.size > 0 && <WeakBarsCard result={result} {...weakBars} />;
+  const cards = (
+    <>
+      {hasBarStrip && <WeakBarsCard result={result} {...weakBars} />}
+      {analysis && <TimingCard analysis={analysis} />}
+    </>
+  );
   const footer = (
     <YStack flex={1} gap={SPACING.xs}>
       <KitControl primary={primaryAction} secondary={secondaryAction} />
@@ -101,17 +106,15 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
         <XStack gap={SPACING.md} paddingRight={TOUCH_TARGET_SIZE + SPACING.xs}>
           <YStack flex={1} flexBasis={0} gap={SPACING.sm}>
             {summary}
-            {weakBarsCard}
           </YStack>
-          <YStack flex={1} flexBasis={0}>
-            {timingCard}
+          <YStack flex={1} flexBasis={0} gap={SPACING.sm}>
+            {cards}
           </YStack>
         </XStack>
       ) : (
         <YStack gap={SPACING.md}>
           {summary}
-          {timingCard}
-          {weakBarsCard}
+          {cards}
         </YStack>
       )}
     </Sheet>

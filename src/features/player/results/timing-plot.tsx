@@ -17,8 +17,8 @@ import type { TimingGroup, TimingGroupId } from '@/lib/practice/timing-analysis'
 import { formatBias, TIMING_GROUP_LABELS } from '@/lib/practice/timing-text';
 
 const DOT_RADIUS = 3;
-/** A larger group is sampled evenly, because more dots would merge into one shape. */
-const MAX_DOT_COUNT = 120;
+/** Per point of plot width. A larger group is sampled evenly, because more dots would merge into one shape. */
+const MAX_DOT_DENSITY = 0.2;
 /** Its multiples modulo 1 distribute the dots evenly over the height of a row. */
 const GOLDEN_RATIO = 1.618034;
 
@@ -54,7 +54,7 @@ function drawPlot(
     };
     drawRoundedRect(canvas, spreadFrame, halfHeight, createFillPaint(applyOpacity(color, 0.18)));
     const dotPaint = createFillPaint(applyOpacity(color, 0.7));
-    const stride = Math.ceil(errorsMs.length / MAX_DOT_COUNT);
+    const stride = Math.ceil(errorsMs.length / (MAX_DOT_DENSITY * width));
     for (let dotIndex = 0; dotIndex * stride < errorsMs.length; dotIndex++) {
       const offsetY = (2 * ((0.5 + dotIndex * GOLDEN_RATIO) % 1) - 1) * (halfHeight - DOT_RADIUS);
       canvas.drawCircle(getX(errorsMs[dotIndex * stride]), y + offsetY, DOT_RADIUS, dotPaint);
