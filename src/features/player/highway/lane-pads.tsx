@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { findLaneAtPoint, getPadFrame, type HighwayLayout } from '@/lib/highway/highway-layout';
@@ -37,7 +38,7 @@ export function LanePads({ session, layout }: LanePadsProps): ReactElement {
             frame={frame}
             onActivate={() => strikeLane(lane, performance.now())}
           >
-            <Text variant={isLarge ? 'card' : 'label'} numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant={isLarge ? 'card' : 'label'} numberOfLines={1} adjustsFontSizeToFit style={styles.caption}>
               {LANE_LABELS[lane]}
             </Text>
           </PadLabel>
@@ -47,3 +48,5 @@ export function LanePads({ session, layout }: LanePadsProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ caption: { letterSpacing: -0.4 } });

@@ -132,10 +132,10 @@ export function createNoteSprite(style: NoteStyle, colors: ThemeColors): Sprite 
 
 /** A grey note with a cross, so that colour is not the only cue. */
 export function createMissedSprite(lane: LaneId, colors: ThemeColors): Sprite {
-  const path = createNotePath(lane, 0.86);
+  const path = createNotePath(lane, 0.74);
   return [
     { path, paint: createFillPaint(colors.surfaceRaised) },
     { path, paint: createStrokePaint(colors.labelMuted, 3), opacity: 0.7 },
-    { path: parsePath('M-19 -32L19 32M19 -32L-19 32'), paint: createStrokePaint(colors.miss, 10) },
+    { path: parsePath('M-16 -26L16 26M16 -26L-16 26'), paint: createStrokePaint(colors.miss, 10) },
   ];
 }
