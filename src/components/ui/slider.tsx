@@ -13,7 +13,6 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 type SliderProps = {
   /** The accessible name. */
   label: string;
-  /** An integer; the native accessibility range rejects fractions. */
   value: number;
   minimum: number;
   maximum: number;
@@ -27,6 +26,9 @@ export function Slider({ label, value, minimum, maximum, step = 1, onChange, sty
   const [size, handleLayout] = useMeasuredSize();
   const travel = Math.max(1, (size?.width ?? 0) - THUMB_WIDTH);
   const thumbX = clamp((value - minimum) / (maximum - minimum || 1), 0, 1) * travel;
+
+  // The native accessibility range holds only integers.
+  const convertToInteger = (amount: number): number => Math.round(amount / Math.min(1, step));
 
   function changeValue(requestedValue: number): void {
     const nextValue = clamp(Math.round(requestedValue / step) * step, minimum, maximum);
@@ -51,9 +53,9 @@ export function Slider({ label, value, minimum, maximum, step = 1, onChange, sty
         accessible
         role="slider"
         aria-label={label}
-        aria-valuemin={minimum}
-        aria-valuemax={maximum}
-        aria-valuenow={value}
+        aria-valuemin={convertToInteger(minimum)}
+        aria-valuemax={convertToInteger(maximum)}
+        aria-valuenow={convertToInteger(value)}
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         onLayout={handleLayout}

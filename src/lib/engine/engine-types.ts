@@ -41,7 +41,7 @@ export type EngineEvents = {
   feedback: (feedback: Feedback) => void;
   /** Every note of a loop pass has been judged. */
   pass: (result: PassResult) => void;
-  /** Playback reached the end of the piece. */
+  /** Playback reached the end of the piece, or `finishRun` was called. */
   finish: (result: RunResult) => void;
   /** A seek, restart, loop or mode change cleared the statistics. Carries the unfinished run, if any. */
   reset: (abandonedResult: RunResult | null) => void;

@@ -28,7 +28,7 @@ const MAX_COUNTED_WAIT_MS = 10_000;
 /** A shorter loop, possible only with a corrupt tempo, would need unbounded work per update. */
 const MIN_LOOP_DURATION_MS = 20;
 
-type Run = { scorer: Scorer; startMs: number; durationMs: number; minRate: number };
+type Run = { scorer: Scorer; startMs: number; durationMs: number; minRate: number; hasReachedEnd: boolean };
 type ActivePlayback = { playback: Playback; watermark: InputWatermark; updateTimeMs: number };
 
 /** The one transport and judge behind every player. Call `updatePlayback` at least ten times a second. */
@@ -75,6 +75,15 @@ export class PracticeEngine {
     if (!this.active) return;
     this.stopPlayback('paused');
     this.options.output.stopScheduledSounds();
+    this.events.emit('update');
+  }
+
+  /** Ends the run where it is, which is the only way for a loop to finish. */
+  finishRun(): void {
+    this.pausePlayback();
+    if (this.stoppedStatus !== 'paused') return;
+    this.stoppedStatus = 'finished';
+    this.events.emit('finish', this.getResult());
     this.events.emit('update');
   }
 
@@ -152,6 +161,7 @@ export class PracticeEngine {
       this.transport.discardSegmentsBefore(settledMs - SEGMENT_RETENTION_MS);
       // A listener may have paused or restarted playback during `advanceTime`.
       if (this.active === active && active.playback.isFinished(settledMs)) {
+        this.run.hasReachedEnd = true;
         this.stopPlayback('finished');
         this.events.emit('finish', this.getResult());
       }
@@ -200,7 +210,7 @@ export class PracticeEngine {
 
   /** Returns a snapshot of the current run, finished or not. */
   getResult(): RunResult {
-    const { scorer, startMs, durationMs, minRate } = this.run;
+    const { scorer, startMs, durationMs, minRate, hasReachedEnd } = this.run;
     const stats = scorer.getStats();
     return {
       ...stats,
@@ -211,7 +221,7 @@ export class PracticeEngine {
       minRate: Number.isFinite(minRate) ? minRate : this.rate,
       isStepMode: this.isStepMode,
       stepHitCount: scorer.stepHitCount,
-      isComplete: this.stoppedStatus === 'finished' && findChordIndex(this.chords, startMs) === 0,
+      isComplete: hasReachedEnd && !this.loop && findChordIndex(this.chords, startMs) === 0,
     };
   }
 
@@ -266,7 +276,13 @@ export class PracticeEngine {
   }
 
   private createRun(startMs: number): Run {
-    return { scorer: new Scorer(this.options.notes.length), startMs, durationMs: 0, minRate: Infinity };
+    return {
+      scorer: new Scorer(this.options.notes.length),
+      startMs,
+      durationMs: 0,
+      minRate: Infinity,
+      hasReachedEnd: false,
+    };
   }
 
   private countPlayingTime(nowMs: number, elapsedMs: number): void {

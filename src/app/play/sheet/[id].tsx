@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { SheetScreen as default } from '@/features/sheet/sheet-screen';

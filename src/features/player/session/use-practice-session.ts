@@ -25,8 +25,8 @@ type PracticeSessionOptions = {
   notes: readonly NoteEvent[];
   /** Added to the app-wide latency, kit and cymbal settings. Object values need a stable identity. */
   settings?: Partial<EngineSettings>;
-  /** Called once per run: when the piece ends, or when a seek, restart or closing the screen abandons the run. */
-  onRunEnd?: (result: RunResult) => void;
+  /** Called once per run: when it finishes, or when a seek, restart or closing the screen abandons the run. */
+  onRunEnd?: (result: RunResult, isFinished: boolean) => void;
 };
 
 /** Creates the session of a player screen. While the screen is focused, it sounds and judges every hit. */
@@ -39,15 +39,17 @@ export function usePracticeSession({ score, notes, settings, onRunEnd }: Practic
   usePositionUpdates(session);
   useEffect(() => void prepareAudio(audioOutput, score.backingTracks), [audioOutput, score]);
 
-  const handleRunEnd = useEffectEvent((result: RunResult | null) => result && onRunEnd?.(result));
+  const handleRunEnd = useEffectEvent(
+    (result: RunResult | null, isFinished: boolean) => result && onRunEnd?.(result, isFinished),
+  );
   useEffect(() => {
-    const unsubscribeFinish = session.engine.events.on('finish', (result) => handleRunEnd(result));
-    const unsubscribeReset = session.engine.events.on('reset', (result) => handleRunEnd(result));
+    const unsubscribeFinish = session.engine.events.on('finish', (result) => handleRunEnd(result, true));
+    const unsubscribeReset = session.engine.events.on('reset', (result) => handleRunEnd(result, false));
     return () => {
       unsubscribeFinish();
       unsubscribeReset();
       session.pausePlayback();
-      if (session.engine.getState().status === 'paused') handleRunEnd(session.engine.getResult());
+      if (session.engine.getState().status === 'paused') handleRunEnd(session.engine.getResult(), false);
     };
   }, [session]);
 

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Row, SwitchRow } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import { Stepper } from '@/components/ui/stepper';
+import { MetronomeOptionRows } from '@/features/player/tools/metronome-option-rows';
+import { PlayerOptionRows } from '@/features/player/tools/player-option-rows';
+import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
+import { MAX_ZOOM, MIN_ZOOM } from '@/lib/notation/zoom';
+import type { DrumPart } from '@/lib/score/score';
+
+import type { SheetDocument } from './sheet-document';
+import { updateSheetView, useSheetViewStore } from './sheet-view-store';
+import { BackingTrackGroup, DrumPartGroup } from './track-groups';
+import { ScrollModeSwitch } from './view-switches';
+
+const ZOOM_STEP = 0.1;
+
+type OptionsSheetProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  sheet: SheetDocument;
+  part: DrumPart;
+  children: ReactNode;
+};
+
+export function OptionsSheet({ isOpen, onClose, sheet, part, children }: OptionsSheetProps): ReactElement {
+  const { view, zoom } = useSheetViewStore();
+  const theme = useSettingsStore((settings) => settings.theme);
+  const isNotation = view === 'notation';
+  const zoomStepper = (
+    <Stepper
+      label="zoom"
+      value={zoom}
+      valueText={`${Math.round(zoom * 100)} %`}
+      minimum={MIN_ZOOM}
+      maximum={MAX_ZOOM}
+      step={ZOOM_STEP}
+      onChange={(value) => updateSheetView({ zoom: value })}
+    />
+  );
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title="Options">
+      {children}
+      <DrumPartGroup sheet={sheet} selectedPart={part} />
+      <RowGroup title="Display">
+        {isNotation && <Row title="Page turning" icon="book" trailing={<ScrollModeSwitch />} />}
+        {isNotation && <Row title="Zoom" icon="search" trailing={zoomStepper} />}
+        <SwitchRow
+          title="Paper theme"
+          icon="sunny"
+          value={theme === 'paper'}
+          onChange={(isPaper) => updateSettings({ theme: isPaper ? 'paper' : 'dark' })}
+        />
+      </RowGroup>
+      <BackingTrackGroup sheet={sheet} />
+      <MetronomeOptionRows />
+      <PlayerOptionRows
+        names={[
+          ...(isNotation ? [] : (['scrollSpeed'] as const)),
+          ...(sheet.item.kind === 'chart' ? (['playsDoubleKick'] as const) : []),
+          'isLeftHanded',
+          'acceptsAnyCymbal',
+          'isKitControlEnabled',
+        ]}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Chip } from '@/components/ui/chip';
+import { Stat } from '@/components/ui/stat';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+import { TimingMeter } from '@/features/player/timing-meter';
+import { useColors } from '@/hooks/use-colors';
+import { getAccuracy, getNoteCount } from '@/lib/engine/run-result';
+import { formatInteger, formatPercent } from '@/lib/format-text';
+
+const HEIGHT = 54;
+const SIDE_WIDTH = 72;
+
+/** The live accuracy, early/late meter and combo above the music. */
+export function RunStatus({ session }: { session: PracticeSession }): ReactElement {
+  const colors = useColors();
+  const isStepMode = useSessionState(session, (state) => state.isStepMode);
+  const isPlaying = useSessionState(session, (state) => state.status === 'playing');
+  return (
+    <XStack
+      minHeight={HEIGHT}
+      alignItems="center"
+      justifyContent={isStepMode ? 'center' : 'space-between'}
+      gap={SPACING.md}
+      paddingHorizontal={SPACING.lg}
+      borderBottomWidth={1}
+      borderColor={colors.border}
+    >
+      {isStepMode ? (
+        <Text isMuted align="center">
+          {isPlaying ? 'The music waits until you play each note.' : 'Press Play to go note by note.'}
+        </Text>
+      ) : (
+        <>
+          <YStack minWidth={SIDE_WIDTH}>
+            <AccuracyStat session={session} />
+          </YStack>
+          <TimingMeter session={session} style={{ flex: 1, maxWidth: 240 }} />
+          <YStack minWidth={SIDE_WIDTH} alignItems="flex-end">
+            <ComboStat session={session} />
+          </YStack>
+        </>
+      )}
+    </XStack>
+  );
+}
+
+function AccuracyStat({ session }: { session: PracticeSession }): ReactElement {
+  const hasPass = useSessionState(session, (state) => state.lastPass !== null);
+  const value = useSessionState(session, ({ lastPass, stats }) => {
+    const { counts } = lastPass ?? stats;
+    return getNoteCount(counts) === 0 ? '–' : formatPercent(getAccuracy(counts));
+  });
+  return <Stat isCompact label={hasPass ? 'Last pass' : 'Accuracy'} value={value} />;
+}
+
+/** A paused run, which may be an endless loop, offers its results in place of the combo. */
+function ComboStat({ session }: { session: PracticeSession }): ReactElement {
+  const combo = useSessionState(session, (state) => state.stats.combo);
+  const canFinish = useSessionState(session, (state) => state.status === 'paused' && state.stats.maxCombo > 0);
+  if (canFinish) return <Chip icon="flag" label="Finish" onPress={() => session.engine.finishRun()} />;
+  return <Stat isCompact align="right" label="Combo" value={formatInteger(combo)} />;
+}

@@ -1,0 +1,90 @@
+import { type ReactElement, type ReactNode } from 'react';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { KitDisconnectSheet } from '@/features/player/kit-disconnect-sheet';
+import { PlayerFrame } from '@/features/player/player-frame';
+import { PlayerHeader } from '@/features/player/player-header';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { SpeedTrainerSheet } from '@/features/player/tools/speed-trainer-sheet';
+import { PERCENT_TEMPO_SCALE, useSpeedTrainer } from '@/features/player/tools/use-speed-trainer';
+import { useOpenSheet } from '@/features/player/use-open-sheet';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { DrumPart, Score } from '@/lib/score/score';
+
+import { LoopSheet } from './loop-sheet';
+import { ModeChips } from './mode-chips';
+import { OptionsSheet } from './options-sheet';
+import { formatPartName, type SheetDocument } from './sheet-document';
+import { updateSheetFile, useSheetFile } from './sheet-file-store';
+import { SheetResults } from './sheet-results';
+import { SheetStage } from './sheet-stage';
+import { SheetTransport } from './sheet-transport';
+import { usePadVisibility } from './use-pad-visibility';
+import { type RecordingSettings, useSheetSession } from './use-sheet-session';
+import { ScrollModeSwitch, ViewSwitch } from './view-switches';
+
+type SheetPlayerProps = {
+  /** Memoise it: a new identity restores the remembered position. */
+  sheet: SheetDocument;
+  recordingSettings?: RecordingSettings;
+  /** Renders a line above the music. */
+  renderNotice?: (session: PracticeSession) => ReactNode;
+  /** More groups for the options sheet. */
+  options?: ReactNode;
+};
+
+function describePart({ bars: [firstBar], tempoChanges: [tempo] }: Score, part: DrumPart): string {
+  return `${formatPartName(part)} · ${firstBar.numerator}/${firstBar.denominator} · ${Math.round(tempo.bpm)} BPM`;
+}
+
+export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }: SheetPlayerProps): ReactElement {
+  const { item, storageKey, score } = sheet;
+  const { isTablet, isShort } = useWindowLayout();
+  const { session, part, outcome } = useSheetSession(sheet, recordingSettings);
+  const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'loop' | 'trainer'>(session);
+  const padVisibility = usePadVisibility();
+  const bestCleanTempo = useSheetFile(storageKey, (file) => file.bestCleanTempo);
+  const trainer = useSpeedTrainer(session, PERCENT_TEMPO_SCALE, (tempo) => {
+    if (tempo > (bestCleanTempo ?? 0)) updateSheetFile(storageKey, { bestCleanTempo: tempo });
+  });
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const transport = <SheetTransport session={session} onOpenLoop={() => setOpenSheet('loop')} />;
+  const modeChips = (
+    <ModeChips trainer={trainer} padVisibility={padVisibility} onOpenTrainer={() => setOpenSheet('trainer')} />
+  );
+
+  // A phone in landscape has room for one row of controls: the transport joins the header, the chips the options.
+  return (
+    <PlayerFrame>
+      <PlayerHeader title={item.title} subtitle={describePart(score, part)}>
+        {isShort && transport}
+        {isTablet && <ScrollModeSwitch />}
+        <ViewSwitch isCompact={!isTablet} />
+        <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
+      </PlayerHeader>
+      {!isShort && modeChips}
+      {renderNotice?.(session)}
+      <SheetStage
+        session={session}
+        hasPads={padVisibility.isVisible}
+        hasKitControl={openSheet === null}
+        transport={isShort ? null : transport}
+      />
+
+      <OptionsSheet isOpen={openSheet === 'options'} onClose={closeSheet} sheet={sheet} part={part}>
+        {isShort && modeChips}
+        {options}
+      </OptionsSheet>
+      {openSheet === 'loop' && <LoopSheet session={session} onClose={closeSheet} />}
+      <SpeedTrainerSheet
+        trainer={trainer}
+        isOpen={openSheet === 'trainer'}
+        onClose={closeSheet}
+        bestCleanTempo={bestCleanTempo}
+      />
+      <KitDisconnectSheet session={session} />
+      <SheetResults trainer={trainer} item={item} part={part} outcome={outcome} />
+    </PlayerFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/ui/badge';
+import { navigateBack } from '@/components/ui/navigate-back';
+import { useSongProgress } from '@/features/library/song-progress-store';
+import { ResultsSheet } from '@/features/player/results/results-sheet';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+import type { SpeedTrainer } from '@/features/player/tools/use-speed-trainer';
+import { NewAchievements } from '@/features/progress/achievements/new-achievements';
+import { useColors } from '@/hooks/use-colors';
+import type { RunResult } from '@/lib/engine/run-result';
+import { formatInteger, formatPercent } from '@/lib/format-text';
+import type { LibraryItem } from '@/lib/library/library-item';
+import type { BarRange, DrumPart } from '@/lib/score/score';
+
+import type { SheetOutcome } from './use-sheet-session';
+
+const WEAK_BARS_TEMPO_STEP = 5;
+
+function getTitle({ isStepMode, accuracy, maxCombo }: RunResult): string {
+  if (isStepMode) return 'You made it through';
+  if (maxCombo === 0) return 'Your turn';
+  if (accuracy >= 0.95) return 'Right in the pocket';
+  if (accuracy >= 0.8) return 'Solid playing';
+  return accuracy >= 0.6 ? 'Getting there' : 'Try it a little slower';
+}
+
+function getSubtitle(result: RunResult, item: LibraryItem, bestAccuracy: number | undefined): string {
+  if (item.kind === 'chart' || result.isStepMode) return item.title;
+  if (!result.isComplete || result.minRate < 1) return 'Play the whole piece at full tempo to set a best.';
+  return bestAccuracy ? `Your best is ${formatPercent(bestAccuracy)}.` : item.title;
+}
+
+type SheetResultsProps = { trainer: SpeedTrainer; item: LibraryItem; part: DrumPart; outcome: SheetOutcome };
+
+export function SheetResults({ trainer, item, part, outcome }: SheetResultsProps): ReactElement | null {
+  const { session } = trainer;
+  const colors = useColors();
+  const result = useSessionState(session, (state) => state.result);
+  const bestAccuracy = useSongProgress(item).find(({ difficulty }) => difficulty === part.name)?.bestAccuracy;
+  if (!result) return null;
+
+  function practiseBars({ range, rate }: { range: BarRange; rate: number }): void {
+    const startTempo = Math.round(rate * 100);
+    session.engine.setLoop(range);
+    trainer.startTrainer({ startTempo, targetTempo: Math.max(100, startTempo), tempoStep: WEAK_BARS_TEMPO_STEP });
+  }
+
+  return (
+    <ResultsSheet
+      result={result}
+      onClose={() => session.resetPlayback()}
+      heading={outcome.isNewBest && <Badge label="New best" icon="trophy" color={colors.good} />}
+      title={getTitle(result)}
+      subtitle={getSubtitle(result, item, bestAccuracy)}
+      stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
+      weakBars={{ barCount: session.score.bars.length, onPractise: practiseBars }}
+      primaryAction={{ label: 'Play again', icon: 'refresh', onPress: () => void session.restartPlayback() }}
+      secondaryAction={{ label: 'Done', onPress: navigateBack }}
+    >
+      <NewAchievements achievements={outcome.newAchievements} />
+    </ResultsSheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+
+import { ItemStatusScreen } from '@/features/library/item-status-screen';
+import { useItemScore } from '@/features/library/use-item-content';
+
+import type { SheetDocument } from './sheet-document';
+import { SheetPlayer } from './sheet-player';
+
+export function SheetScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const state = useItemScore(id);
+  if (state.status !== 'ready') return <ItemStatusScreen state={state} />;
+  return <ScoreSheet item={state.item} storageKey={state.storageKey} score={state.content} />;
+}
+
+function ScoreSheet({ item, storageKey, score }: SheetDocument): ReactElement {
+  const sheet = useMemo(() => ({ item, storageKey, score }), [item, storageKey, score]);
+  return <SheetPlayer sheet={sheet} />;
+}

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { SPACING } from '@/constants/layout';
+import { CountInOverlay } from '@/features/player/count-in-overlay';
+import { Highway } from '@/features/player/highway/highway';
+import { NotationSheet } from '@/features/player/notation/notation-sheet';
+import { KitPads } from '@/features/player/pads/kit-pads';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { SessionKitControl } from '@/features/player/tools/kit-control';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+import { RunStatus } from './run-status';
+import { TRANSPORT_HEIGHT } from './sheet-transport';
+import { updateSheetView, useSheetViewStore } from './sheet-view-store';
+
+/** The pads' share of the window height. */
+const PAD_HEIGHT_RATIO = 0.26;
+
+type SheetStageProps = { session: PracticeSession; hasPads: boolean; hasKitControl: boolean; transport: ReactNode };
+
+/** The music, the pads and the transport. On a tablet, the transport floats over the page. */
+export function SheetStage({ session, hasPads, hasKitControl, transport }: SheetStageProps): ReactElement {
+  const { height, isTablet, isShort } = useWindowLayout();
+  const { view, scrollMode, zoom, isSightReading } = useSheetViewStore();
+  const isNotation = view === 'notation';
+  const isTransportFloating = isNotation && isTablet;
+  const padStyle = isShort ? styles.sidePads : { height: height * PAD_HEIGHT_RATIO };
+
+  return (
+    <>
+      <View style={[styles.stage, { flexDirection: isShort ? 'row' : 'column' }]}>
+        <Card flex={1} padding={0}>
+          <RunStatus session={session} />
+          {isNotation ? (
+            <NotationSheet
+              session={session}
+              scrollMode={scrollMode}
+              zoom={zoom}
+              onZoomChange={(value) => updateSheetView({ zoom: value })}
+              isSightReading={isSightReading}
+              bottomInset={isTransportFloating ? TRANSPORT_HEIGHT + SPACING.sm : 0}
+              style={styles.notation}
+            />
+          ) : (
+            <Highway session={session} isSightReading={isSightReading} style={styles.highway} />
+          )}
+          <View style={styles.floatingControls}>
+            {hasKitControl && <SessionKitControl session={session} />}
+            {isTransportFloating && transport}
+          </View>
+          <CountInOverlay session={session} />
+        </Card>
+        {isNotation && hasPads && <KitPads session={session} style={padStyle} />}
+      </View>
+      {!isTransportFloating && transport}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, gap: SPACING.sm },
+  notation: { flex: 1 },
+  highway: { flex: 1, margin: SPACING.sm },
+  sidePads: { width: '38%' },
+  floatingControls: {
+    position: 'absolute',
+    left: SPACING.sm,
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

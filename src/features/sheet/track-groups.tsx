@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { SliderRow } from '@/components/ui/slider-row';
+import { SPACING } from '@/constants/layout';
+import { useSongProgress } from '@/features/library/song-progress-store';
+import { formatCount, formatPercent } from '@/lib/format-text';
+import type { DrumPart } from '@/lib/score/score';
+
+import { formatPartName, type SheetDocument } from './sheet-document';
+import { DEFAULT_TRACK_MIX, type TrackMix, updateSheetFile, useSheetFile } from './sheet-file-store';
+
+export function DrumPartGroup({
+  sheet,
+  selectedPart,
+}: {
+  sheet: SheetDocument;
+  selectedPart: DrumPart;
+}): ReactElement | null {
+  const { item, storageKey, score } = sheet;
+  const progress = useSongProgress(item);
+  if (score.drumParts.length < 2) return null;
+  return (
+    <RowGroup title={item.kind === 'chart' ? 'Difficulty' : 'Drum track'}>
+      {score.drumParts.map((part, partIndex) => {
+        const bestAccuracy = progress.find(({ difficulty }) => difficulty === part.name)?.bestAccuracy;
+        return (
+          <Row
+            key={partIndex}
+            title={formatPartName(part)}
+            subtitle={formatCount(part.notes.length, 'note')}
+            value={bestAccuracy ? `Best ${formatPercent(bestAccuracy)}` : undefined}
+            isSelected={part === selectedPart}
+            onPress={() => updateSheetFile(storageKey, { partIndex })}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+export function BackingTrackGroup({ sheet: { storageKey, score } }: { sheet: SheetDocument }): ReactElement | null {
+  const storedMixes = useSheetFile(storageKey, (file) => file.trackMixes);
+  const trackMixes = score.backingTracks.map((_, index) => storedMixes[index] ?? DEFAULT_TRACK_MIX);
+  if (trackMixes.length === 0) return null;
+
+  function setTrackMix(trackIndex: number, trackMix: TrackMix): void {
+    updateSheetFile(storageKey, {
+      trackMixes: trackMixes.map((mix, index) => (index === trackIndex ? trackMix : mix)),
+    });
+  }
+
+  return (
+    <RowGroup title="Backing tracks">
+      {score.backingTracks.map(({ name }, index) => {
+        const { volume, isMuted } = trackMixes[index];
+        return (
+          <XStack key={index} alignItems="center" paddingRight={SPACING.md}>
+            <YStack flex={1}>
+              <SliderRow
+                title={name}
+                value={volume}
+                valueText={isMuted ? 'Muted' : String(volume)}
+                minimum={0}
+                maximum={100}
+                step={5}
+                onChange={(value) => setTrackMix(index, { volume: value, isMuted: false })}
+              />
+            </YStack>
+            <Chip
+              isIconOnly
+              label={`Mute ${name}`}
+              icon={isMuted ? 'volume-mute' : 'volume-medium-outline'}
+              isSelected={isMuted}
+              onPress={() => setTrackMix(index, { volume, isMuted: !isMuted })}
+            />
+          </XStack>
+        );
+      })}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { setResumeActivity } from '@/features/shell/resume-store';
+import { formatBarRange } from '@/lib/score/bars';
+
+import { getSheetPath, type SheetDocument } from './sheet-document';
+import { getSheetFile, updateSheetFile } from './sheet-file-store';
+
+/** Dragging the tempo slider changes the rate many times a second. */
+const SAVE_DELAY_MS = 500;
+
+function restorePlayback({ engine }: PracticeSession, storageKey: string): void {
+  const { rate, loop, barIndex } = getSheetFile(storageKey);
+  engine.setRate(rate);
+  engine.setLoop(loop);
+  engine.seekToBar(barIndex);
+}
+
+function savePlayback({ engine }: PracticeSession, { item, storageKey }: SheetDocument): void {
+  const state = engine.getState();
+  const { rate, loop } = state;
+  const barIndex = state.status === 'finished' ? 0 : state.barIndex;
+  updateSheetFile(storageKey, { rate, loop, barIndex });
+  const bars = formatBarRange(loop ?? { startBar: barIndex, endBar: barIndex + 1 }).toLowerCase();
+  const subtitle = `Sheet music · ${bars} · ${Math.round(rate * 100)} %`;
+  setResumeActivity({ title: item.title, subtitle, path: getSheetPath(item) });
+}
+
+/** Restores the file's position, tempo and loop into `session`, and saves them as they change. */
+export function useRememberedPlayback(session: PracticeSession, sheet: SheetDocument): void {
+  useEffect(() => {
+    let saveTimeout: ReturnType<typeof setTimeout> | undefined;
+    restorePlayback(session, sheet.storageKey);
+    const unsubscribe = session.store.subscribe((state, previous) => {
+      // Backgrounding pauses playback, and timers may not run after that.
+      if (state.status !== previous.status) savePlayback(session, sheet);
+      const hasSeeked = state.status === 'ready' && state.barIndex !== previous.barIndex;
+      if (!hasSeeked && state.rate === previous.rate && state.loop === previous.loop) return;
+      clearTimeout(saveTimeout);
+      saveTimeout = setTimeout(() => savePlayback(session, sheet), SAVE_DELAY_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(saveTimeout);
+      savePlayback(session, sheet);
+    };
+  }, [session, sheet]);
+}
