@@ -1,5 +1,5 @@
 import { startLogger } from '@/features/diagnostics/logger';
-import { kitEvents } from '@/features/kit/kit-events';
+import { kitEvents } from '@/features/kit/input/kit-events';
 import { startKit } from '@/features/kit/start-kit';
 import { useActiveKitStore } from '@/features/player/input/active-kit-store';
 import { inputEvents } from '@/features/player/input/input-events';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { MidiSetupScreen as default } from '@/features/kit/setup/midi-setup-screen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { CalibrationScreen as default } from '@/features/kit/calibration/calibration-screen';

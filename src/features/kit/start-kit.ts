@@ -1,10 +1,10 @@
 import type { Services } from '@/services/services';
 
 import { publishActiveKit } from './active-kit';
-import { applyBluetoothState, refreshBluetoothState } from './bluetooth-scan';
-import { applyDeviceList, disconnectKit, refreshDevices } from './device-connections';
+import { applyBluetoothState, refreshBluetoothState } from './input/bluetooth-scan';
+import { applyDeviceList, disconnectKit, refreshDevices } from './input/device-connections';
+import { routePackets } from './input/route-packets';
 import { useMidiDevicesStore } from './midi-devices-store';
-import { routePackets } from './route-packets';
 
 /** The `StartFeature` that connects kits as they appear and sends their hits to the players. */
 export async function startKit({ midiInput }: Pick<Services, 'midiInput'>): Promise<() => void> {

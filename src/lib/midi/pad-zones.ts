@@ -1,4 +1,4 @@
-import type { LaneId } from '../score/lanes';
+import { LANE_LABELS, type LaneId } from '../score/lanes';
 import type { Articulation } from '../score/score';
 import { type DrumVoice, getDrumVoice } from '../score/voices';
 
@@ -65,4 +65,9 @@ const ZONE_ARTICULATIONS: Partial<Record<PadZone, Articulation>> = {
 
 export function getTargetVoice({ lane, zone }: PadTarget): DrumVoice {
   return getDrumVoice(lane, ZONE_ARTICULATIONS[zone]);
+}
+
+/** Names `target` for the user: "Kick", "Snare rim", "Hi-hat open". */
+export function formatPadTarget({ lane, zone }: PadTarget): string {
+  return zone === 'head' ? LANE_LABELS[lane] : `${LANE_LABELS[lane]} ${ZONE_LABELS[zone].toLowerCase()}`;
 }

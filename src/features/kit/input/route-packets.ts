@@ -5,8 +5,8 @@ import type { MidiPacket } from '@/lib/midi/midi-packet';
 import type { MidiInput } from '@/services/midi/midi-input';
 
 import { kitEvents } from './kit-events';
-import { findKitSetup, useKnownKitsStore } from './known-kits-store';
-import { findDevice, updateDevice, useMidiDevicesStore } from './midi-devices-store';
+import { findKitSetup, useKnownKitsStore } from '../known-kits-store';
+import { findDevice, updateDevice, useMidiDevicesStore } from '../midi-devices-store';
 
 /** Decodes each connected device with its own settings and emits the result. Returns the function that stops it. */
 export function routePackets(midiInput: MidiInput): () => void {
@@ -64,5 +64,6 @@ function describeEvent(event: KitEvent, { timestampMs, receivedAtMs }: MidiPacke
 
 function recordUnmappedNote(deviceId: string, note: number): void {
   const unmappedNotes = findDevice(deviceId)?.unmappedNotes ?? [];
-  if (!unmappedNotes.includes(note)) updateDevice(deviceId, { unmappedNotes: [...unmappedNotes, note] });
+  if (unmappedNotes.at(-1) === note) return;
+  updateDevice(deviceId, { unmappedNotes: [...unmappedNotes.filter((other) => other !== note), note] });
 }

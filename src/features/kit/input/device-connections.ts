@@ -3,8 +3,8 @@ import { inputEvents } from '@/features/player/input/input-events';
 import { getErrorMessage } from '@/lib/format-text';
 import type { MidiInput, MidiSource } from '@/services/midi/midi-input';
 
-import { registerKit, useKnownKitsStore } from './known-kits-store';
-import { findDevice, type MidiDevice, updateDevice, useMidiDevicesStore } from './midi-devices-store';
+import { registerKit, useKnownKitsStore } from '../known-kits-store';
+import { findDevice, type MidiDevice, updateDevice, useMidiDevicesStore } from '../midi-devices-store';
 
 function describeSource({ id, name, transport }: MidiSource): string {
   return `device="${name}" id=${id} transport=${transport}`;

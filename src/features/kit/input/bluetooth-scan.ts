@@ -2,8 +2,8 @@ import { writeLog } from '@/features/diagnostics/logger';
 import { getErrorMessage } from '@/lib/format-text';
 import type { BluetoothState, MidiInput } from '@/services/midi/midi-input';
 
-import { useKnownKitsStore } from './known-kits-store';
-import { useMidiDevicesStore } from './midi-devices-store';
+import { useKnownKitsStore } from '../known-kits-store';
+import { useMidiDevicesStore } from '../midi-devices-store';
 
 /** Requests permission when needed, then scans. A failure is recorded in the store, so the promise never rejects. */
 export async function scanForKits(midiInput: MidiInput): Promise<void> {

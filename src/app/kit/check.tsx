@@ -1,0 +1,1 @@
+export { PadCheckScreen as default } from '@/features/kit/check/pad-check-screen';

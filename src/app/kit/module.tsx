@@ -1,0 +1,1 @@
+export { ModulePickerScreen as default } from '@/features/kit/mapping/module-picker-screen';

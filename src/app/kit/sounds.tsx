@@ -1,0 +1,1 @@
+export { KitSoundsScreen as default } from '@/features/kit/sounds/kit-sounds-screen';

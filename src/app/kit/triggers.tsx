@@ -1,0 +1,1 @@
+export { TriggerFiltersScreen as default } from '@/features/kit/triggers/trigger-filters-screen';

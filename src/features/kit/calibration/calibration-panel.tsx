@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { FrostedPanel } from '@/components/ui/frosted-panel';
+import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { CountInOverlay } from '@/features/player/count-in-overlay';
+import { KitPads } from '@/features/player/pads/kit-pads';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+import { MAX_LATENCY_MS, useSettingsStore } from '@/features/settings/settings-store';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { isRunningStatus } from '@/lib/engine/engine-types';
+
+import { formatOffset } from '../format-offset';
+import { CalibrationCard } from './calibration-card';
+import { getCalibrationPrompt } from './get-calibration-prompt';
+import { type CalibrationOptions, useCalibration } from './use-calibration';
+
+export function CalibrationPanel(options: CalibrationOptions): ReactElement {
+  const { session, mode } = options;
+  const { isShort, isTablet } = useWindowLayout();
+  const { offsets, result, latencyMs, saveLatency, startRun } = useCalibration(options);
+  const isRunning = useSessionState(session, (state) => state.isStarting || isRunningStatus(state.status));
+  const isKitLost = useSessionState(session, (state) => state.isKitLost);
+  const isClickMuted = useSettingsStore((settings) => settings.masterVolume === 0 || settings.metronomeVolume === 0);
+  const plottedOffsets =
+    mode === 'try' ? offsets.map((offset) => ({ ...offset, offsetMs: offset.offsetMs - latencyMs })) : offsets;
+
+  return (
+    <YStack flex={1} flexDirection={isShort ? 'row' : 'column'} gap={SPACING.md}>
+      <CalibrationCard
+        prompt={getCalibrationPrompt({ mode, result, isKitLost, isClickMuted })}
+        offsets={plottedOffsets}
+        isGraded={mode === 'try'}
+      >
+        <CountInOverlay session={session} />
+      </CalibrationCard>
+      <YStack gap={SPACING.sm} {...(!isShort && { flexGrow: 1, flexBasis: 0 })}>
+        <KitPads session={session} style={{ flex: 1 }} />
+        <FrostedPanel
+          alignSelf="center"
+          gap={isTablet ? SPACING.lg : SPACING.sm}
+          padding={SPACING.sm}
+          borderRadius={RADIUS.pill}
+        >
+          {isTablet && (
+            <Text weight="semibold" isMuted style={{ marginLeft: SPACING.lg }}>
+              Saved offset
+            </Text>
+          )}
+          <Stepper
+            label="offset"
+            value={latencyMs}
+            valueText={formatOffset(latencyMs)}
+            minimum={-MAX_LATENCY_MS}
+            maximum={MAX_LATENCY_MS}
+            onChange={saveLatency}
+          />
+          {isRunning ? (
+            <Button label="Stop" icon="stop" variant="secondary" onPress={() => session.resetPlayback()} />
+          ) : (
+            <Button label={result ? 'Again' : 'Start'} icon={result ? 'refresh' : 'play'} onPress={startRun} />
+          )}
+        </FrostedPanel>
+      </YStack>
+    </YStack>
+  );
+}

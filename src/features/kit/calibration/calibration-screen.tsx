@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Glow } from '@/components/ui/glow';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SPACING } from '@/constants/layout';
+import { PlayerFrame } from '@/features/player/player-frame';
+import { PlayerHeader } from '@/features/player/player-header';
+import { usePracticeSession } from '@/features/player/session/use-practice-session';
+import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { LaneHit } from '@/lib/engine/lane-hit';
+import { CALIBRATION_BPM, CALIBRATION_SCORE } from '@/lib/midi/calibration';
+
+import { useActiveKitSetup } from '../active-kit';
+import { CalibrationPanel } from './calibration-panel';
+import type { CalibrationMode } from './use-calibration';
+
+const ENGINE_SETTINGS = { isDrumless: true };
+
+const MODE_OPTIONS = [
+  { value: 'measure', label: 'Measure' },
+  { value: 'try', label: 'Try it' },
+] as const;
+const SOURCE_OPTIONS = [
+  { value: 'kit', label: 'Kit' },
+  { value: 'touch', label: 'Touch' },
+] as const;
+
+export function CalibrationScreen(): ReactElement {
+  const colors = useColors();
+  const { isWide } = useWindowLayout();
+  const session = usePracticeSession({
+    score: CALIBRATION_SCORE,
+    notes: CALIBRATION_SCORE.drumParts[0].notes,
+    settings: ENGINE_SETTINGS,
+  });
+  const [mode, setMode] = useState<CalibrationMode>('measure');
+  const [preferredSource, setPreferredSource] = useState<LaneHit['source']>('kit');
+  const activeKit = useActiveKitSetup();
+  const kit = preferredSource === 'kit' ? activeKit : null;
+
+  const selectors = (
+    <XStack gap={SPACING.sm}>
+      {activeKit && (
+        <SegmentedControl
+          label="Input"
+          options={SOURCE_OPTIONS}
+          value={preferredSource}
+          onChange={setPreferredSource}
+        />
+      )}
+      <YStack flexGrow={1} flexShrink={1}>
+        <SegmentedControl label="Mode" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      </YStack>
+    </XStack>
+  );
+  return (
+    <PlayerFrame background={<Glow color={colors.primary} opacity={0.2} x={0.5} y={1} radius={0.7} />}>
+      <PlayerHeader title="Latency Calibration" subtitle={`${kit?.name ?? 'Touch pads'} · ${CALIBRATION_BPM} BPM`}>
+        {isWide && selectors}
+      </PlayerHeader>
+      {!isWide && selectors}
+      {/* A run belongs to one mode and one input, so a change of either discards it. */}
+      <CalibrationPanel key={`${mode}/${kit?.name}`} session={session} mode={mode} kit={kit} />
+    </PlayerFrame>
+  );
+}

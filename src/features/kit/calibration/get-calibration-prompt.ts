@@ -1,0 +1,65 @@
+import { MAX_LATENCY_MS } from '@/features/settings/settings-store';
+import { type CalibrationResult, CLICK_COUNT, MIN_PLAYED_CLICK_COUNT } from '@/lib/midi/calibration';
+
+import type { CalibrationMode } from './use-calibration';
+
+export type CalibrationPrompt = { title: string; message: string; tone?: 'success' | 'warning' };
+
+const UNCHANGED = 'Your offset hasn’t changed.';
+
+const RESULT_PROMPTS: Record<CalibrationResult['status'], CalibrationPrompt> = {
+  measured: {
+    tone: 'success',
+    title: 'Calibrated',
+    message: 'Your offset is saved. Check it with Try it, or nudge it by hand.',
+  },
+  tooFewHits: {
+    tone: 'warning',
+    title: 'Not enough hits',
+    message: `Try again and play on at least ${MIN_PLAYED_CLICK_COUNT} clicks. ${UNCHANGED}`,
+  },
+  erratic: {
+    tone: 'warning',
+    title: 'Too uneven to measure',
+    message: `Try again with one steady hit on each click. ${UNCHANGED}`,
+  },
+  outOfRange: {
+    tone: 'warning',
+    title: `More than ${MAX_LATENCY_MS} ms out`,
+    message: `Try again with wired headphones or speakers. ${UNCHANGED}`,
+  },
+};
+
+const MODE_PROMPTS: Record<CalibrationMode, CalibrationPrompt> = {
+  measure: {
+    title: 'Hit a pad on every click',
+    message: `A count of four, then ${CLICK_COUNT} clicks. Follow your ears, not the screen.`,
+  },
+  try: {
+    title: 'Play the snare on the click',
+    message: 'Hits should land on the centre line. Raise the offset if they show late.',
+  },
+};
+
+type PromptState = {
+  mode: CalibrationMode;
+  result: CalibrationResult | null;
+  isKitLost: boolean;
+  isClickMuted: boolean;
+};
+
+export function getCalibrationPrompt({ mode, result, isKitLost, isClickMuted }: PromptState): CalibrationPrompt {
+  if (isKitLost)
+    return {
+      tone: 'warning',
+      title: 'Kit disconnected',
+      message: `${UNCHANGED} Start again with your kit or the touch pads.`,
+    };
+  if (isClickMuted)
+    return {
+      tone: 'warning',
+      title: 'The click is muted',
+      message: 'Turn up the master and metronome volumes in Settings first.',
+    };
+  return result ? RESULT_PROMPTS[result.status] : MODE_PROMPTS[mode];
+}

@@ -1,0 +1,100 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { writeLog } from '@/features/diagnostics/logger';
+import { useHits } from '@/features/player/input/use-hits';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { MAX_LATENCY_MS, updateSettings, useSettingsStore } from '@/features/settings/settings-store';
+import {
+  type CalibrationResult,
+  CLICK_COUNT,
+  type ClickOffset,
+  evaluateCalibration,
+  getClickOffset,
+} from '@/lib/midi/calibration';
+import { getScoreDurationMs } from '@/lib/score/bars';
+
+import { useKitNotes } from '../input/use-kit-notes';
+import { type KitSetup, updateKnownKit } from '../known-kits-store';
+
+/** `measure` plays the clicks once and saves the latency; `try` loops them and saves nothing. */
+export type CalibrationMode = 'measure' | 'try';
+
+/** `kit` is null for the touch pads. */
+export type CalibrationOptions = { session: PracticeSession; mode: CalibrationMode; kit: KitSetup | null };
+
+type Calibration = {
+  /** The unadjusted offsets of the hits on the latest `CLICK_COUNT` clicks. */
+  offsets: readonly ClickOffset[];
+  result: CalibrationResult | null;
+  /** The stored latency of the input. */
+  latencyMs: number;
+  saveLatency: (latencyMs: number) => void;
+  startRun: () => void;
+};
+
+/** Returns null while playback is stopped and for a hit in the count-in. */
+function findClickOffset({ engine, score }: PracticeSession, timestampMs: number): ClickOffset | null {
+  const segment = engine.getTimeline().segments.find(({ kind }) => kind === 'play');
+  if (!segment) return null;
+  const firstClickMs = segment.audioStartMs - segment.passIndex * getScoreDurationMs(score);
+  const offset = getClickOffset(timestampMs + engine.getClockOffsetMs() - firstClickMs);
+  return offset.clickIndex >= 0 ? offset : null;
+}
+
+export function useCalibration({ session, mode, kit }: CalibrationOptions): Calibration {
+  const touchLatencyMs = useSettingsStore((settings) => settings.touchLatencyMs);
+  const [offsets, setOffsets] = useState<readonly ClickOffset[]>([]);
+  const [result, setResult] = useState<CalibrationResult | null>(null);
+
+  function recordHit(timestampMs: number): void {
+    const offset = findClickOffset(session, timestampMs);
+    if (!offset || (mode === 'measure' && offset.clickIndex >= CLICK_COUNT)) return;
+    setOffsets((previous) => [
+      ...previous.filter(({ clickIndex }) => clickIndex > offset.clickIndex - CLICK_COUNT),
+      offset,
+    ]);
+  }
+
+  function saveLatency(latencyMs: number): void {
+    if (kit) {
+      updateKnownKit(kit.name, { latencyMs, isCalibrated: true });
+      updateSettings({ setupDismissed: true });
+    } else {
+      updateSettings({ touchLatencyMs: latencyMs });
+    }
+  }
+
+  function startRun(): void {
+    setOffsets([]);
+    setResult(null);
+    session.engine.setLoop(mode === 'try' ? { startBar: 0, endBar: session.score.bars.length } : null);
+    void session.restartPlayback();
+  }
+
+  useHits((hit) => {
+    if (!kit && hit.source === 'touch') recordHit(hit.timestampMs);
+  });
+  useKitNotes((note, kitName) => {
+    if (kitName === kit?.name && note.kind === 'hit') recordHit(note.timestampMs);
+  });
+
+  const finishRun = useEffectEvent(() => {
+    const runResult = evaluateCalibration(offsets, MAX_LATENCY_MS);
+    writeLog(
+      'info',
+      'calibration',
+      `status=${runResult.status} offsetsMs=${offsets.map(({ offsetMs }) => Math.round(offsetMs)).join()}`,
+    );
+    setResult(runResult);
+    if (runResult.status === 'measured') saveLatency(runResult.latencyMs);
+  });
+  useEffect(() => {
+    const unsubscribe = session.engine.events.on('finish', () => finishRun());
+    return () => {
+      unsubscribe();
+      session.resetPlayback();
+    };
+  }, [session]);
+
+  return { offsets, result, latencyMs: kit?.latencyMs ?? touchLatencyMs, saveLatency, startRun };
+}

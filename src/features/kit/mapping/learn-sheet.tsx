@@ -1,0 +1,52 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { YStack } from 'tamagui';
+
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { LANE_ZONES, ZONE_LABELS } from '@/lib/midi/pad-zones';
+import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
+
+import { assignKitNote } from '../custom-profiles';
+import { getStrikeInstruction } from '../get-strike-instruction';
+import { useStruckNote } from '../input/use-struck-note';
+import { KitPicture } from '../kit-picture';
+
+type LearnSheetProps = { kitName: string; lane: LaneId; onClose: () => void };
+
+/** Adds the note of the next stroke to `lane`, then closes. */
+export function LearnSheet({ kitName, lane, onClose }: LearnSheetProps): ReactElement {
+  const { isShort } = useWindowLayout();
+  const zones = LANE_ZONES[lane];
+  const [zone, setZone] = useState(zones[0]);
+  const otherLanes = useMemo(() => LANE_IDS.filter((other) => other !== lane), [lane]);
+  const target = { lane, zone };
+  useStruckNote(kitName, target, ({ note }) => {
+    assignKitNote(kitName, note, target);
+    onClose();
+  });
+
+  return (
+    <Sheet isOpen title={`Learn ${LANE_LABELS[lane]}`} onClose={onClose}>
+      {zones.length > 1 && (
+        <SegmentedControl
+          label="Zone"
+          options={zones.map((value) => ({ value, label: ZONE_LABELS[value] }))}
+          value={zone}
+          onChange={setZone}
+        />
+      )}
+      {!isShort && <KitPicture dimmedLanes={otherLanes} style={{ width: '100%', aspectRatio: 2.2 }} />}
+      <YStack gap={SPACING.xs}>
+        <Text variant="section" align="center">
+          {getStrikeInstruction(target)}
+        </Text>
+        <Text isMuted align="center">
+          Listening to {kitName}. The lane keeps its other notes.
+        </Text>
+      </YStack>
+    </Sheet>
+  );
+}

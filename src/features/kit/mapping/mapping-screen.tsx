@@ -1,0 +1,41 @@
+import { type ReactElement, useState } from 'react';
+
+import { RowGroup } from '@/components/ui/row-group';
+import { useLaneFlashes } from '@/features/player/use-lane-flashes';
+import { LANE_IDS, type LaneId } from '@/lib/score/lanes';
+
+import { KitPage } from '../kit-page';
+import type { KitSetup } from '../known-kits-store';
+import { DeleteProfileButton } from './delete-profile-button';
+import { LaneMappingRow } from './lane-mapping-row';
+import { LearnSheet } from './learn-sheet';
+import { UnmappedNoteNotice } from './unmapped-note-notice';
+
+export function MappingScreen(): ReactElement {
+  return <KitPage title="Pad mapping" renderContent={(kit) => <MappingTable kit={kit} />} />;
+}
+
+function MappingTable({ kit }: { kit: KitSetup }): ReactElement {
+  const [learningLane, setLearningLane] = useState<LaneId | null>(null);
+  const { hitLevels } = useLaneFlashes();
+  const { profile } = kit;
+  const copyHint = profile.builtIn ? ` Your changes go into a custom copy of ${profile.name}.` : '';
+  return (
+    <>
+      <UnmappedNoteNotice kit={kit} />
+      <RowGroup footer={`Learn adds a pad’s note to a lane. Tap a note to remove it.${copyHint}`}>
+        {LANE_IDS.map((lane) => (
+          <LaneMappingRow
+            key={lane}
+            kit={kit}
+            lane={lane}
+            hitLevels={hitLevels}
+            onLearn={() => setLearningLane(lane)}
+          />
+        ))}
+      </RowGroup>
+      {!profile.builtIn && <DeleteProfileButton profile={profile} />}
+      {learningLane && <LearnSheet kitName={kit.name} lane={learningLane} onClose={() => setLearningLane(null)} />}
+    </>
+  );
+}

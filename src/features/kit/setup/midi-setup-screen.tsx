@@ -1,0 +1,56 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { Page } from '@/components/ui/page';
+import { useLiveVoices } from '@/features/player/input/use-live-voices';
+import { updateSettings } from '@/features/settings/settings-store';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+import { useActiveKitSetup } from '../active-kit';
+import { Columns } from '../columns';
+import { UnmappedNoteNotice } from '../mapping/unmapped-note-notice';
+import { MidiMonitor } from '../midi-monitor';
+import { InputList } from './input-list';
+import { KitStatusCard } from './kit-status-card';
+import { SetupRows } from './setup-rows';
+
+export function MidiSetupScreen(): ReactElement {
+  const { width, height, isWide } = useWindowLayout();
+  const kit = useActiveKitSetup();
+  useLiveVoices();
+
+  // Home's setup card leads here, so it has done its job once this screen shows a kit.
+  const isKitConnected = kit !== null;
+  useEffect(() => {
+    if (isKitConnected) updateSettings({ setupDismissed: true });
+  }, [isKitConnected]);
+
+  const isPortrait = height > width;
+  const statusCard = <KitStatusCard kit={kit} />;
+  const monitor = <MidiMonitor rowCount={isWide && isPortrait ? 9 : 6} />;
+  const inputs = (
+    <>
+      <InputList />
+      {kit && <UnmappedNoteNotice kit={kit} />}
+    </>
+  );
+  return (
+    <Page hasBackButton title="MIDI Setup">
+      {isPortrait && statusCard}
+      <Columns
+        left={
+          <>
+            {isPortrait ? inputs : statusCard}
+            {isWide && monitor}
+          </>
+        }
+        right={
+          <>
+            {!isPortrait && inputs}
+            <SetupRows kit={kit} />
+            {!isWide && monitor}
+          </>
+        }
+      />
+    </Page>
+  );
+}

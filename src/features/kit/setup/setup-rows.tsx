@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { useSettingsStore } from '@/features/settings/settings-store';
+import { formatCount } from '@/lib/format-text';
+import { LANE_IDS } from '@/lib/score/lanes';
+
+import { formatOffset } from '../format-offset';
+import type { KitSetup } from '../known-kits-store';
+import { KitSoundsRow } from '../sounds/kit-sounds-row';
+
+type SetupSummary = Partial<Record<'module' | 'padCheck' | 'latency' | 'mapping' | 'triggers', string>>;
+
+function summarizeSetup(kit: KitSetup): SetupSummary {
+  return {
+    module: kit.profile.name,
+    padCheck: kit.hasCheckedPads ? formatCount(LANE_IDS.length - kit.missingLanes.length, 'pad') : 'Not done',
+    latency: kit.isCalibrated ? formatOffset(kit.latencyMs) : 'Not done',
+    mapping: formatCount(Object.keys(kit.profile.mapping).length, 'note'),
+    triggers: Object.keys(kit.triggerFilters).length > 0 ? 'Adjusted' : 'Default',
+  };
+}
+
+export function SetupRows({ kit }: { kit: KitSetup | null }): ReactElement {
+  const touchLatencyMs = useSettingsStore((settings) => settings.touchLatencyMs);
+  const summary = kit ? summarizeSetup(kit) : { latency: `Touch ${formatOffset(touchLatencyMs)}` };
+  return (
+    <>
+      <RowGroup title="Set up">
+        <Row icon="albums" title="Drum module" value={summary.module} onPress={() => router.navigate('/kit/module')} />
+        <Row
+          icon="checkmark-done"
+          title="Pad check"
+          value={summary.padCheck}
+          onPress={() => router.navigate('/kit/check')}
+        />
+        <Row
+          icon="timer"
+          title="Latency calibration"
+          value={summary.latency}
+          onPress={() => router.navigate('/play/calibration')}
+        />
+      </RowGroup>
+      <RowGroup title="Fine-tune">
+        <Row
+          icon="git-compare"
+          title="Pad mapping"
+          value={summary.mapping}
+          onPress={() => router.navigate('/kit/mapping')}
+        />
+        <Row
+          icon="options"
+          title="Trigger filters"
+          value={summary.triggers}
+          onPress={() => router.navigate('/kit/triggers')}
+        />
+      </RowGroup>
+      <RowGroup title="Sound">
+        <KitSoundsRow />
+        <Row icon="headset" title="Wiring and test sound" onPress={() => router.navigate('/kit/sounds')} />
+      </RowGroup>
+    </>
+  );
+}

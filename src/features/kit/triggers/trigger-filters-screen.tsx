@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from 'react';
+import { XStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/row-group';
+import { SliderRow } from '@/components/ui/slider-row';
+import { SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { MAX_DATA_VALUE } from '@/lib/midi/parse-midi-messages';
+import { getTriggerFilter, MAX_RETRIGGER_MS, type TriggerFilter } from '@/lib/midi/trigger-filters';
+import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
+
+import { Columns } from '../columns';
+import { setHihatClosedThreshold } from '../custom-profiles';
+import { KitPage } from '../kit-page';
+import { type KitSetup, updateKnownKit } from '../known-kits-store';
+import { MidiMonitor } from '../midi-monitor';
+import { LaneFilterTile } from './lane-filter-tile';
+
+export function TriggerFiltersScreen(): ReactElement {
+  const { isTablet } = useWindowLayout();
+  return (
+    <KitPage
+      title="Trigger filters"
+      renderContent={(kit) => (
+        <Columns left={<TriggerFilterEditor kit={kit} />} right={<MidiMonitor rowCount={isTablet ? 16 : 6} />} />
+      )}
+    />
+  );
+}
+
+function TriggerFilterEditor({ kit }: { kit: KitSetup }): ReactElement {
+  const [selectedLane, setSelectedLane] = useState<LaneId>('snare');
+  const { name, profile, triggerFilters } = kit;
+  const filter = getTriggerFilter(triggerFilters, selectedLane);
+
+  function updateFilter(changes: Partial<TriggerFilter>): void {
+    updateKnownKit(name, { triggerFilters: { ...triggerFilters, [selectedLane]: { ...filter, ...changes } } });
+  }
+
+  return (
+    <>
+      <XStack role="radiogroup" aria-label="Pad" flexWrap="wrap" gap={SPACING.sm}>
+        {LANE_IDS.map((lane) => (
+          <LaneFilterTile
+            key={lane}
+            lane={lane}
+            filter={getTriggerFilter(triggerFilters, lane)}
+            isSelected={lane === selectedLane}
+            onPress={() => setSelectedLane(lane)}
+          />
+        ))}
+      </XStack>
+      <RowGroup title={`${LANE_LABELS[selectedLane]} filters`}>
+        <SliderRow
+          title="Minimum velocity"
+          subtitle="Raise it if another pad sets this one off. Lower it if ghost notes go missing."
+          value={filter.minVelocity}
+          valueText={String(filter.minVelocity)}
+          minimum={1}
+          maximum={MAX_DATA_VALUE}
+          onChange={(minVelocity) => updateFilter({ minVelocity })}
+        />
+        <SliderRow
+          title="Retrigger interval"
+          subtitle="Raise it if one stroke counts twice. Lower it if flams lose a stroke."
+          value={filter.retriggerMs}
+          valueText={`${filter.retriggerMs} ms`}
+          minimum={0}
+          maximum={MAX_RETRIGGER_MS}
+          onChange={(retriggerMs) => updateFilter({ retriggerMs })}
+        />
+        {selectedLane === 'hihat' && (
+          <SliderRow
+            title="Closed pedal position"
+            subtitle="Lower it if a closed hi-hat sounds open. It’s saved in a custom profile."
+            value={profile.hihatClosedThreshold}
+            valueText={String(profile.hihatClosedThreshold)}
+            minimum={1}
+            maximum={MAX_DATA_VALUE}
+            onChange={(threshold) => setHihatClosedThreshold(name, threshold)}
+          />
+        )}
+      </RowGroup>
+      <Button
+        label="Reset all filters"
+        icon="refresh"
+        variant="secondary"
+        isDisabled={Object.keys(triggerFilters).length === 0}
+        onPress={() => updateKnownKit(name, { triggerFilters: {} })}
+      />
+    </>
+  );
+}

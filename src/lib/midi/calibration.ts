@@ -1,0 +1,48 @@
+import { getMedian } from '../math';
+import { buildPatternScore } from '../score/pattern';
+
+export const CALIBRATION_BPM = 80;
+export const CLICK_COUNT = 16;
+export const MIN_PLAYED_CLICK_COUNT = 10;
+/** A beginner on touch pads stays below this; random hits spread about five times as far. */
+const MAX_SPREAD_MS = 35;
+const CLICK_INTERVAL_MS = 60_000 / CALIBRATION_BPM;
+
+export const CALIBRATION_SCORE = buildPatternScore({
+  bpm: CALIBRATION_BPM,
+  barCount: CLICK_COUNT / 4,
+  rows: { snare: 'xxxx' },
+});
+
+/** `offsetMs` is the unadjusted time from the click to the hit; negative means early. */
+export type ClickOffset = { clickIndex: number; offsetMs: number };
+
+/** `spreadMs` is the median absolute deviation, which one stray hit does not change. */
+export type OffsetSummary = { medianMs: number; spreadMs: number };
+
+export type CalibrationResult =
+  { status: 'measured'; latencyMs: number } | { status: 'tooFewHits' | 'erratic' | 'outOfRange' };
+
+/** Pairs a hit at `timeMs` after the first click with the nearest click. */
+export function getClickOffset(timeMs: number): ClickOffset {
+  const clickIndex = Math.floor(timeMs / CLICK_INTERVAL_MS + 0.5);
+  return { clickIndex, offsetMs: timeMs - clickIndex * CLICK_INTERVAL_MS };
+}
+
+export function countPlayedClicks(offsets: readonly ClickOffset[]): number {
+  return new Set(offsets.map(({ clickIndex }) => clickIndex)).size;
+}
+
+export function summarizeOffsets(offsets: readonly ClickOffset[]): OffsetSummary | null {
+  if (offsets.length === 0) return null;
+  const medianMs = getMedian(offsets.map(({ offsetMs }) => offsetMs));
+  return { medianMs, spreadMs: getMedian(offsets.map(({ offsetMs }) => Math.abs(offsetMs - medianMs))) };
+}
+
+export function evaluateCalibration(offsets: readonly ClickOffset[], maxLatencyMs: number): CalibrationResult {
+  const summary = summarizeOffsets(offsets);
+  if (!summary || countPlayedClicks(offsets) < MIN_PLAYED_CLICK_COUNT) return { status: 'tooFewHits' };
+  if (summary.spreadMs > MAX_SPREAD_MS) return { status: 'erratic' };
+  const latencyMs = Math.round(summary.medianMs);
+  return Math.abs(latencyMs) > maxLatencyMs ? { status: 'outOfRange' } : { status: 'measured', latencyMs };
+}

@@ -1,0 +1,50 @@
+import { type DrumModuleProfile, getLaneNotes } from './drum-module-profile';
+import type { DecodedNote } from './kit-decoder';
+import { getTargetVoice, PAD_ZONES, type PadTarget, type PadZone } from './pad-zones';
+import { DEFAULT_TRIGGER_FILTER } from './trigger-filters';
+import type { LaneId } from '../score/lanes';
+
+/** The zones that every kit has. The pedal comes first, because closing the hi-hat also sends its note. */
+const BASIC_ZONES: readonly { lane: LaneId; zones: readonly PadZone[] }[] = [
+  { lane: 'kick', zones: ['head'] },
+  { lane: 'snare', zones: ['head'] },
+  { lane: 'hihat', zones: ['pedal', 'closed', 'open'] },
+  { lane: 'tom1', zones: ['head'] },
+  { lane: 'tom2', zones: ['head'] },
+  { lane: 'tom3', zones: ['head'] },
+  { lane: 'crash', zones: ['bow'] },
+  { lane: 'ride', zones: ['bow'] },
+];
+
+/** Returns the steps of the guided check: each pad's basic zones, then the other zones that `profile` maps. */
+export function getPadCheckSteps(profile: DrumModuleProfile): PadTarget[] {
+  return BASIC_ZONES.flatMap(({ lane, zones }) => {
+    const laneNotes = getLaneNotes(profile, lane);
+    const mappedZones = PAD_ZONES.filter((zone) => laneNotes.some((note) => note.zone === zone));
+    return [...new Set([...zones, ...mappedZones])].map((zone) => ({ lane, zone }));
+  });
+}
+
+/** Returns the note that the user meant for `expected` among the simultaneous `notes` of one stroke, if any. */
+export function selectStruckNote(notes: readonly DecodedNote[], expected: PadTarget): DecodedNote | undefined {
+  const pedalNote = notes.find(({ kind }) => kind === 'pedal');
+  if (expected.zone === 'pedal') return pedalNote ?? notes[0];
+  // The user is closing the hi-hat before the stroke.
+  if (expected.lane === 'hihat' && pedalNote) return undefined;
+  return notes
+    .filter(({ kind, velocity }) => kind === 'hit' || velocity >= DEFAULT_TRIGGER_FILTER.minVelocity)
+    .sort((first, second) => second.velocity - first.velocity)[0];
+}
+
+/** `otherZone` scores like the expected zone; `otherPad` does not, so the note may need a new assignment. */
+export type PadMatch = 'match' | 'otherZone' | 'otherPad';
+
+export function matchStruckNote(note: DecodedNote, expected: PadTarget): PadMatch {
+  const { target } = note;
+  if (target?.lane !== expected.lane || (target.zone === 'pedal') !== (expected.zone === 'pedal')) return 'otherPad';
+  // A single-zone cymbal can send the note of any zone.
+  if (target.zone === expected.zone || expected.zone === 'bow') return 'match';
+  // Some hi-hats send one note and report the pedal only through controller 4.
+  const isPedalPosition = expected.zone === 'closed' || expected.zone === 'open';
+  return isPedalPosition && note.kind === 'hit' && note.voice === getTargetVoice(expected) ? 'match' : 'otherZone';
+}
