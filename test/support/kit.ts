@@ -1,10 +1,11 @@
 import { act } from '@testing-library/react-native';
 
+import { STROKE_DURATION_MS } from '@/features/kit/input/use-struck-note';
 import { isRunningStatus } from '@/lib/engine/engine-types';
 import type { DrumVoice } from '@/lib/score/voices';
 
 import { getActiveSession } from './play-pads';
-import { advanceTime } from './render-app';
+import { advanceTime, renderApp } from './render-app';
 import { parseHexBytes } from '../../dev/kit/parse-hex-bytes';
 import { replayActiveSession } from '../../dev/kit/replay-active-session';
 import type { ReplayOptions } from '../../dev/kit/replay-notes';
@@ -17,6 +18,13 @@ let stopReplay;
 export async function plugKit({ midiInput }, deviceName?: string) {
   await act(async () => midiInput.plugDevice(deviceName));
   await advanceTime(0);
+}
+
+/** Starts the app at `url` with the kit connected, and returns the services. */
+export async function renderAppWithKit(url: string, options?) {
+  const services = await renderApp(url, options);
+  await plugKit(services);
+  return services;
 }
 
 export async function unplugKit({ midiInput }, deviceName?: string) {
@@ -34,6 +42,12 @@ export async function hitKit({ midiInput }, ...voices: DrumVoice[]) {
 export async function sendKitBytes({ midiInput }, hexText: string, options = {}) {
   act(() => midiInput.sendBytes(parseHexBytes(hexText), options));
   await advanceTime(0);
+}
+
+/** Sends `hexText` and waits until Learn or the pad check has treated it as one stroke. */
+export async function sendKitStroke(services, hexText: string, options = {}) {
+  await sendKitBytes(services, hexText, options);
+  await advanceTime(STROKE_DURATION_MS);
 }
 
 /** Plugs in the kit and makes it play along with every run until the test ends. A second call replaces the options. */

@@ -5,7 +5,7 @@ import { PlayButton } from '@/features/player/play-button';
 import { usePracticeSession } from '@/features/player/session/use-practice-session';
 import { buildPatternScore } from '@/lib/score/pattern';
 
-import { plugKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
+import { plugKit, renderAppWithKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
 import { getActiveSession } from '../../support/play-pads';
 import { advanceTime, pressButton, renderApp } from '../../support/render-app';
 
@@ -21,10 +21,8 @@ function Player() {
   );
 }
 
-async function renderPlayer() {
-  const services = await renderApp('/play/pattern', { routes: { 'play/pattern': Player } });
-  await plugKit(services);
-  return services;
+function renderPlayer() {
+  return renderAppWithKit('/play/pattern', { routes: { 'play/pattern': Player } });
 }
 
 test('the status chip on Home follows the kit', async () => {

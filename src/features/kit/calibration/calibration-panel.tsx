@@ -19,11 +19,12 @@ import { getCalibrationPrompt } from './get-calibration-prompt';
 import { type CalibrationOptions, useCalibration } from './use-calibration';
 
 export function CalibrationPanel(options: CalibrationOptions): ReactElement {
-  const { session, mode } = options;
+  const { session, mode, kit } = options;
   const { isShort, isTablet } = useWindowLayout();
   const { offsets, result, latencyMs, saveLatency, startRun } = useCalibration(options);
   const isRunning = useSessionState(session, (state) => state.isStarting || isRunningStatus(state.status));
-  const isKitLost = useSessionState(session, (state) => state.isKitLost);
+  // The flag outlasts a reconnection, which remounts this panel with a kit and no paused run.
+  const isKitLost = useSessionState(session, (state) => state.isKitLost && (!kit || state.status === 'paused'));
   const isClickMuted = useSettingsStore((settings) => settings.masterVolume === 0 || settings.metronomeVolume === 0);
   const plottedOffsets =
     mode === 'try' ? offsets.map((offset) => ({ ...offset, offsetMs: offset.offsetMs - latencyMs })) : offsets;

@@ -28,13 +28,18 @@ export async function stopKitScan(midiInput: MidiInput): Promise<void> {
   }
 }
 
-/** Records `bluetoothState`. Android lists a known Bluetooth kit only after a scan, so one starts when it can. */
+/** Android lists a known Bluetooth kit only after a scan. This scan shows no prompt and no picker. */
+export function scanForKnownKits(midiInput: MidiInput): void {
+  const canScan = useMidiDevicesStore.getState().bluetoothState === 'ready' && !midiInput.hasSystemBluetoothPicker;
+  const hasBluetoothKit = useKnownKitsStore.getState().kits.some(({ transport }) => transport === 'bluetooth');
+  if (canScan && hasBluetoothKit) void scanForKits(midiInput);
+}
+
 export function applyBluetoothState(midiInput: MidiInput, bluetoothState: BluetoothState): void {
   if (bluetoothState === useMidiDevicesStore.getState().bluetoothState) return;
   writeLog('info', 'midi', `bluetoothState=${bluetoothState}`);
   useMidiDevicesStore.setState({ bluetoothState });
-  const hasBluetoothKit = useKnownKitsStore.getState().kits.some(({ transport }) => transport === 'bluetooth');
-  if (bluetoothState === 'ready' && hasBluetoothKit && !midiInput.hasSystemBluetoothPicker) void scanForKits(midiInput);
+  scanForKnownKits(midiInput);
 }
 
 export async function refreshBluetoothState(midiInput: MidiInput): Promise<void> {

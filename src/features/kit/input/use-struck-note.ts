@@ -7,7 +7,7 @@ import type { PadTarget } from '@/lib/midi/pad-zones';
 import { useKitNotes } from './use-kit-notes';
 
 /** The crosstalk and double triggers of a stroke arrive within this time. */
-const STROKE_DURATION_MS = 60;
+export const STROKE_DURATION_MS = 60;
 
 /** Calls `onStrike` once per stroke on `kitName`, with the note that the user meant for `expected`. */
 export function useStruckNote(kitName: string, expected: PadTarget, onStrike: (note: DecodedNote) => void): void {

@@ -1,0 +1,151 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { updateKnownKit } from '@/features/kit/known-kits-store';
+import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
+
+import { plugKit, renderAppWithKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
+import { getActiveSession, playAllNotes } from '../../support/play-pads';
+import { advanceTime, pressButton, pressControl, renderApp } from '../../support/render-app';
+
+const CLICK_INTERVAL_MS = 750;
+/** The start delay and the count-in. */
+const FIRST_CLICK_DELAY_MS = 100 + 4 * CLICK_INTERVAL_MS;
+const LATE_OFFSETS_MS = Array(16).fill(40);
+
+function getLatencyMs() {
+  return useSettingsStore.getState().latencyMs;
+}
+
+async function renderCalibration(latencyMs = 0) {
+  const services = await renderAppWithKit('/play/calibration');
+  act(() => updateKnownKit('TD-17', { latencyMs }));
+  return services;
+}
+
+/** Starts a run and sends one snare hit for each of `offsetsMs`, relative to successive clicks. */
+async function playClicks(services, offsetsMs, options = {}) {
+  await pressButton(/^(Start|Again)$/);
+  const firstClickMs = performance.now() + FIRST_CLICK_DELAY_MS;
+  for (const [clickIndex, offsetMs] of offsetsMs.entries()) {
+    await advanceTime(firstClickMs + clickIndex * CLICK_INTERVAL_MS + offsetMs - performance.now());
+    await sendKitBytes(services, '99 26 64', options);
+  }
+}
+
+async function runCalibration(services, offsetsMs, options) {
+  await playClicks(services, offsetsMs, options);
+  await waitForRunEnd();
+}
+
+test('a run sounds only a count-in and 16 clicks at 80 BPM', async () => {
+  const services = await renderCalibration();
+  await runCalibration(services, []);
+  const { sounds } = services.audioOutput;
+  expect(sounds.map(({ type, timeMs }) => [type, timeMs - sounds[0].timeMs])).toEqual(
+    Array.from({ length: 20 }, (_, index) => ['click', index * CLICK_INTERVAL_MS]),
+  );
+});
+
+test('15 hits 40 ms late and one 250 ms late give +40 ms, twice', async () => {
+  const services = await renderCalibration();
+  const offsetsMs = LATE_OFFSETS_MS.with(7, 250);
+  await runCalibration(services, offsetsMs);
+  expect(getLatencyMs()).toBe(40);
+  await runCalibration(services, offsetsMs);
+  expect(getLatencyMs()).toBe(40);
+  expect(screen.getByText('Calibrated')).toBeOnTheScreen();
+});
+
+test('with +40 ms stored, a hit 40 ms after its note has no error', async () => {
+  const services = await renderCalibration(40);
+  await pressControl('radio', 'Try it');
+  await playClicks(services, [40]);
+  expect(getActiveSession().engine.getResult().hitErrors).toMatchObject([{ errorMs: 0 }]);
+});
+
+test.each([-250, 250])('an offset of %d ms, outside the hit windows, is measured', async (offsetMs) => {
+  await runCalibration(await renderCalibration(), Array(16).fill(offsetMs));
+  expect(screen.getByLabelText('Clicks: 16/16')).toBeOnTheScreen();
+  expect(getLatencyMs()).toBe(offsetMs);
+});
+
+test('each hit is plotted with the running median and spread', async () => {
+  await playClicks(await renderCalibration(), [30, 40, 55]);
+  for (const label of ['Timing plot of 3 hits', 'Median: +40 ms', 'Spread: ±10 ms']) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+});
+
+test('a hit in the count-in is not plotted', async () => {
+  await playClicks(await renderCalibration(), [-400]);
+  expect(screen.getByLabelText('Timing plot of 0 hits')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Not enough hits', LATE_OFFSETS_MS.slice(0, 5)],
+  ['Too uneven to measure', LATE_OFFSETS_MS.map((_, index) => (index % 2 === 0 ? -100 : 100))],
+])('"%s" keeps the stored offset', async (title, offsetsMs) => {
+  await runCalibration(await renderCalibration(12), offsetsMs);
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(getLatencyMs()).toBe(12);
+});
+
+test('the hits of a second device are not measured', async () => {
+  const services = await renderCalibration();
+  await plugKit(services, 'DTX502');
+  await playClicks(services, [40], { deviceName: 'DTX502' });
+  expect(screen.getByLabelText('Clicks: 0/16')).toBeOnTheScreen();
+});
+
+test('unplugging the kit stops the run and keeps both offsets', async () => {
+  const services = await renderCalibration(12);
+  await playClicks(services, LATE_OFFSETS_MS.slice(0, 12));
+  await unplugKit(services);
+  await advanceTime(5000);
+  expect(screen.getByText('Kit disconnected')).toBeOnTheScreen();
+  await plugKit(services);
+  expect(useSettingsStore.getState()).toMatchObject({ latencyMs: 12, touchLatencyMs: 0 });
+  expect(screen.queryByText('Kit disconnected')).toBeNull();
+});
+
+test('stopping a run keeps the stored offset', async () => {
+  await playClicks(await renderCalibration(12), LATE_OFFSETS_MS.slice(0, 12));
+  await pressButton('Stop');
+  await advanceTime(5000);
+  expect(getLatencyMs()).toBe(12);
+});
+
+test('touch pads are calibrated without a kit', async () => {
+  await renderApp('/play/calibration');
+  await pressButton('Start');
+  await playAllNotes(() => 65);
+  expect(useSettingsStore.getState()).toMatchObject({ latencyMs: 65, touchLatencyMs: 65 });
+});
+
+test('the touch offset can be changed while a kit keeps its own', async () => {
+  await renderCalibration(12);
+  await pressControl('radio', 'Touch');
+  await pressButton('Decrease offset');
+  expect(useSettingsStore.getState()).toMatchObject({ latencyMs: 12, touchLatencyMs: -1 });
+});
+
+test.each([
+  ['Increase offset', 299, 300],
+  ['Decrease offset', -299, -300],
+])('%s nudges %d ms to the limit of %d ms', async (name, latencyMs, limitMs) => {
+  await renderCalibration(latencyMs);
+  await pressButton(name);
+  expect(getLatencyMs()).toBe(limitMs);
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
+test('Try it loops, plots the remaining error and saves nothing', async () => {
+  await startKitReplay(await renderCalibration(30), { offsetMs: 40 });
+  await pressControl('radio', 'Try it');
+  await pressButton('Start');
+  await advanceTime(20_000);
+  expect(screen.getByLabelText('Timing plot of 16 hits')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Median: +10 ms')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  expect(getLatencyMs()).toBe(30);
+});

@@ -1,0 +1,167 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { useSettingsStore } from '@/features/settings/settings-store';
+
+import { DISCOVERY_DELAY_MS, SCAN_DURATION_MS } from '../../../dev/kit/fake-midi-input';
+import { createTestServices } from '../../support/create-test-services';
+import { hitKit, plugKit, renderAppWithKit, sendKitBytes } from '../../support/kit';
+import { adjustSlider, advanceTime, pressButton, pressControl, renderApp } from '../../support/render-app';
+
+const SCAN_BUTTON = 'Scan for Bluetooth kits';
+
+function renderSetup(fakeState = {}) {
+  const services = createTestServices();
+  services.midiInput.store.setState(fakeState);
+  return renderApp('/kit', { services });
+}
+
+describe('inputs', () => {
+  test('a plugged kit replaces the no-devices state', async () => {
+    const services = await renderSetup();
+    expect(screen.getByText('No MIDI devices')).toBeOnTheScreen();
+    await plugKit(services);
+    expect(screen.getByText('USB · Connected')).toBeOnTheScreen();
+    expect(screen.queryByText('No MIDI devices')).toBeNull();
+  });
+
+  test('a disconnected kit stays listed and is silent', async () => {
+    const services = await renderAppWithKit('/kit');
+    await pressButton('Disconnect TD-17');
+    await hitKit(services, 'snare');
+    expect(screen.getByText('USB · Not connected')).toBeOnTheScreen();
+    expect(services.audioOutput.playDrum).not.toHaveBeenCalled();
+  });
+
+  test('a failed connection is explained and can be retried', async () => {
+    const services = await renderSetup({ isFailing: true });
+    await plugKit(services);
+    expect(screen.getByText(/Couldn’t connect to TD-17/)).toBeOnTheScreen();
+    services.midiInput.store.setState({ isFailing: false });
+    await pressButton('Connect TD-17');
+    expect(screen.getByText('USB · Connected')).toBeOnTheScreen();
+  });
+
+  test('the user chooses which of two kits to set up', async () => {
+    await plugKit(await renderAppWithKit('/kit'), 'DTX502');
+    await pressControl('radio', 'DTX502');
+    expect(screen.getByText('Yamaha DTX502')).toBeOnTheScreen();
+  });
+
+  test('the setup card leaves Home once MIDI Setup has shown a kit', async () => {
+    await renderAppWithKit('/');
+    await pressButton('Set up my kit');
+    await pressButton('Back');
+    expect(screen.queryByText('Have an electronic kit?')).toBeNull();
+  });
+});
+
+describe('Bluetooth', () => {
+  test('a scan finds a kit that the user connects', async () => {
+    await renderSetup();
+    await pressButton(SCAN_BUTTON);
+    expect(screen.getByText('Looking for kits nearby…')).toBeOnTheScreen();
+    await advanceTime(DISCOVERY_DELAY_MS);
+    await pressButton('Connect EFNOTE 5');
+    expect(screen.getByText('Bluetooth · Connected')).toBeOnTheScreen();
+  });
+
+  test('a scan can be stopped', async () => {
+    await renderSetup();
+    await pressButton(SCAN_BUTTON);
+    await pressButton('Stop scanning');
+    expect(screen.getByRole('button', { name: SCAN_BUTTON })).toBeEnabled();
+  });
+
+  test.each([
+    [{ isBluetoothKitInRange: false }, /No Bluetooth kit found/],
+    [{ isFailing: true }, /The scan didn’t work/],
+  ])('a scan with %j says %s', async (fakeState, message) => {
+    await renderSetup(fakeState);
+    await pressButton(SCAN_BUTTON);
+    await advanceTime(SCAN_DURATION_MS);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['denied', /needs Bluetooth permission/],
+    ['off', /Switch Bluetooth on/],
+    ['unsupported', /Not available on this device/],
+  ])('the state %s disables the scan with a reason, and USB still works', async (bluetoothState, reason) => {
+    await plugKit(await renderSetup({ bluetoothState }));
+    expect(screen.getByRole('button', { name: SCAN_BUTTON })).toBeDisabled();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+    expect(screen.getByText('USB · Connected')).toBeOnTheScreen();
+  });
+
+  test('switching Bluetooth on enables the scan', async () => {
+    const { midiInput } = await renderSetup({ bluetoothState: 'off' });
+    act(() => midiInput.store.setState({ bluetoothState: 'ready' }));
+    expect(screen.getByRole('button', { name: SCAN_BUTTON })).toBeEnabled();
+  });
+});
+
+describe('monitor and trigger filters', () => {
+  function getMonitorRows() {
+    return screen.getAllByLabelText(/^Note \d+, lane/).map((row) => row.props['aria-label']);
+  }
+
+  test('the monitor gives the reason for each note that is not a hit', async () => {
+    await sendKitBytes(await renderAppWithKit('/kit'), '99 26 64 26 1E 30 09 2C 50 1B 64 F8 FE');
+    expect(getMonitorRows()).toEqual([
+      'Note 27, lane None, velocity 100: Not assigned',
+      'Note 44, lane Hi-hat, velocity 80: Pedal, not a hit',
+      'Note 48, lane Tom 1, velocity 9: Too soft',
+      'Note 38, lane Snare, velocity 30: Double trigger',
+      'Note 38, lane Snare, velocity 100: Hit',
+    ]);
+  });
+
+  test('the monitor keeps only the latest notes', async () => {
+    await sendKitBytes(await renderAppWithKit('/kit'), '99 26 64 '.repeat(50));
+    expect(getMonitorRows()).toHaveLength(6);
+  });
+
+  test('a minimum velocity applies to its lane only', async () => {
+    const services = await renderAppWithKit('/kit/triggers');
+    await pressControl('radio', 'Kick');
+    await adjustSlider('Minimum velocity', 2);
+    await sendKitBytes(services, '99 24 10 26 10');
+    expect(getMonitorRows()).toEqual([
+      'Note 38, lane Snare, velocity 16: Hit',
+      'Note 36, lane Kick, velocity 16: Too soft',
+    ]);
+  });
+
+  test('a reset restores the default filters', async () => {
+    await renderAppWithKit('/kit/triggers');
+    await adjustSlider('Retrigger interval', 2);
+    expect(screen.getByText('17 ms')).toBeOnTheScreen();
+    await pressButton('Reset all filters');
+    expect(screen.getByText('15 ms')).toBeOnTheScreen();
+  });
+
+  test('the closed pedal position changes the hi-hat voice', async () => {
+    const services = await renderAppWithKit('/kit/triggers');
+    await pressControl('radio', 'Hi-hat');
+    await adjustSlider('Closed pedal position', -2);
+    await sendKitBytes(services, 'B9 04 49 99 2E 60');
+    expect(services.audioOutput.playDrum.mock.calls).toEqual([['hihatClosed', 96]]);
+  });
+});
+
+describe('own kit sounds', () => {
+  test('the switch mutes the drum voices', async () => {
+    const services = await renderAppWithKit('/kit');
+    await pressControl('switch', 'Use own kit sounds');
+    await hitKit(services, 'snare', 'hihatPedal');
+    expect(useSettingsStore.getState().useKitSounds).toBe(true);
+    expect(services.audioOutput.playDrum).not.toHaveBeenCalled();
+  });
+
+  test('the test sound is four clicks, also after a second press', async () => {
+    const { audioOutput } = await renderApp('/kit/sounds');
+    await pressButton('Play test sound');
+    await pressButton('Play test sound');
+    expect(audioOutput.sounds.map(({ kind }) => kind)).toEqual(['accent', 'beat', 'beat', 'beat']);
+  });
+});
