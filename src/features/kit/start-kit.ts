@@ -1,7 +1,7 @@
 import type { Services } from '@/services/services';
 
 import { publishActiveKit } from './active-kit';
-import { applyBluetoothState, refreshBluetoothState } from './input/bluetooth-scan';
+import { applyBluetoothState, refreshBluetoothState, stopKitScan } from './input/bluetooth-scan';
 import { applyDeviceList, disconnectKit, refreshDevices } from './input/device-connections';
 import { routePackets } from './input/route-packets';
 import { useMidiDevicesStore } from './midi-devices-store';
@@ -19,6 +19,7 @@ export async function startKit({ midiInput }: Pick<Services, 'midiInput'>): Prom
   void refreshBluetoothState(midiInput);
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
+    void stopKitScan(midiInput);
     for (const device of useMidiDevicesStore.getState().devices) {
       if (device.connected) void disconnectKit(midiInput, device);
     }

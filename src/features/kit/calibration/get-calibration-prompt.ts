@@ -32,12 +32,12 @@ const RESULT_PROMPTS: Record<CalibrationResult['status'], CalibrationPrompt> = {
 
 const MODE_PROMPTS: Record<CalibrationMode, CalibrationPrompt> = {
   measure: {
-    title: 'Hit a pad on every click',
+    title: 'Hit the snare on every click',
     message: `A count of four, then ${CLICK_COUNT} clicks. Follow your ears, not the screen.`,
   },
   try: {
-    title: 'Play the snare on the click',
-    message: 'Hits should land on the centre line. Raise the offset if they show late.',
+    title: 'Try your offset',
+    message: 'Play along: your hits should land on the centre line. Raise the offset if they show late.',
   },
 };
 

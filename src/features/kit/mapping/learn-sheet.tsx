@@ -44,7 +44,7 @@ export function LearnSheet({ kitName, lane, onClose }: LearnSheetProps): ReactEl
           {getStrikeInstruction(target)}
         </Text>
         <Text isMuted align="center">
-          Listening to {kitName}. The lane keeps its other notes.
+          Listening to {kitName}…
         </Text>
       </YStack>
     </Sheet>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Artwork } from '@/components/ui/artwork';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { formatCount } from '@/lib/format-text';
@@ -11,7 +12,7 @@ import { customizeKitProfile } from '../custom-profiles';
 import { KitPage } from '../kit-page';
 import { type KitSetup, updateKnownKit, useKnownKitsStore } from '../known-kits-store';
 
-const GROUPED_BRANDS = ['Roland', 'Yamaha', 'Alesis'];
+const GROUPED_BRANDS = ['Alesis', 'Roland', 'Yamaha'];
 const OTHER_BRANDS = 'Other modules';
 
 function getBrand({ name }: DrumModuleProfile): string {
@@ -31,14 +32,18 @@ function ModulePicker({ kit }: { kit: KitSetup }): ReactElement {
       <Row
         key={profile.id}
         title={profile.name}
-        subtitle={profile.builtIn ? undefined : formatCount(Object.keys(profile.mapping).length, 'note')}
+        icon="create"
+        leading={
+          profile.builtIn ? <Artwork seed={getBrand(profile)} icon="hardware-chip" size={32} radius={10} /> : undefined
+        }
+        subtitle={formatCount(Object.keys(profile.mapping).length, 'note')}
         isSelected={profile.id === kit.profile.id}
         onPress={() => updateKnownKit(kit.name, { profileId: profile.id })}
       />
     );
   }
 
-  const [firstBrandGroup, ...otherBrandGroups] = [...GROUPED_BRANDS, OTHER_BRANDS].map((brand) => (
+  const brandGroups = [...GROUPED_BRANDS, OTHER_BRANDS].map((brand) => (
     <RowGroup key={brand} title={brand}>
       {BUILT_IN_PROFILES.filter((profile) => profile !== suggestedProfile && getBrand(profile) === brand).map(
         renderProfileRow,
@@ -59,6 +64,7 @@ function ModulePicker({ kit }: { kit: KitSetup }): ReactElement {
             {customProfiles.map(renderProfileRow)}
             {customProfiles.length === 0 && (
               <Row
+                icon="create"
                 title="Custom"
                 subtitle={`Starts as a copy of ${kit.profile.name}`}
                 isSelected={false}
@@ -66,10 +72,10 @@ function ModulePicker({ kit }: { kit: KitSetup }): ReactElement {
               />
             )}
           </RowGroup>
-          {firstBrandGroup}
+          {brandGroups.slice(0, 2)}
         </>
       }
-      right={otherBrandGroups}
+      right={brandGroups.slice(2)}
     />
   );
 }

@@ -18,15 +18,15 @@ import { MidiMonitor } from '../midi-monitor';
 import { LaneFilterTile } from './lane-filter-tile';
 
 export function TriggerFiltersScreen(): ReactElement {
-  const { isTablet } = useWindowLayout();
-  return (
-    <KitPage
-      title="Trigger filters"
-      renderContent={(kit) => (
-        <Columns left={<TriggerFilterEditor kit={kit} />} right={<MidiMonitor rowCount={isTablet ? 16 : 6} />} />
-      )}
-    />
-  );
+  return <KitPage title="Trigger filters" renderContent={(kit) => <TriggerFilters kit={kit} />} />;
+}
+
+function TriggerFilters({ kit }: { kit: KitSetup }): ReactElement {
+  const { isWide, isShort } = useWindowLayout();
+  const editor = <TriggerFilterEditor kit={kit} />;
+  if (isWide) return <Columns left={editor} right={<MidiMonitor rowCount={isShort ? 6 : 16} />} />;
+  // The monitor comes first, so that it stays visible while a slider moves.
+  return <Columns left={<MidiMonitor rowCount={3} />} right={editor} />;
 }
 
 function TriggerFilterEditor({ kit }: { kit: KitSetup }): ReactElement {
