@@ -20,7 +20,7 @@ export function ExpandableSection<Item>(props: ExpandableSectionProps<Item>): Re
   const [isExpanded, setIsExpanded] = useState(false);
   const toggleLabel = isExpanded ? 'Fewer' : 'More';
   return (
-    <YStack flexGrow={1} gap={SPACING.md}>
+    <YStack gap={SPACING.md}>
       <YStack minHeight={TOUCH_TARGET_SIZE} justifyContent="center">
         <SectionTitle title={title} subtitle={subtitle}>
           {items.length > COLLAPSED_ITEM_COUNT && (

@@ -4,10 +4,8 @@ import { StyleSheet } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -30,17 +28,14 @@ export function RudimentTemposSection(): ReactElement {
   const tempos = listRudimentTempos(useRudimentProgressStore());
   return (
     <ExpandableSection title="Rudiment tempos" subtitle="Your fastest, played in time" items={tempos}>
-      {(visibleTempos) =>
-        visibleTempos.length === 0 ? (
-          <EmptyTemposCard />
-        ) : (
-          <RowGroup>
-            {visibleTempos.map((tempo) => (
-              <TempoRow key={tempo.rudimentId} tempo={tempo} />
-            ))}
-          </RowGroup>
-        )
-      }
+      {(visibleTempos) => (
+        <RowGroup>
+          {visibleTempos.length === 0 && <EmptyTemposRow />}
+          {visibleTempos.map((tempo) => (
+            <TempoRow key={tempo.rudimentId} tempo={tempo} />
+          ))}
+        </RowGroup>
+      )}
     </ExpandableSection>
   );
 }
@@ -66,17 +61,14 @@ function TempoRow({ tempo: { rudimentId, name, bestBpm, bestCleanBpm } }: { temp
   );
 }
 
-function EmptyTemposCard(): ReactElement {
+function EmptyTemposRow(): ReactElement {
   return (
-    <Card padding={SPACING.sm}>
-      <EmptyState
-        icon="speedometer"
-        title="No best tempo yet"
-        message={`Play ${BEST_TEMPO_MIN_HITS} strokes of a rudiment with ${BEST_TEMPO_MIN_ON_TIME_PCT}\u00A0% on time to set one.`}
-      >
-        <Button label="Choose a rudiment" variant="secondary" onPress={() => router.navigate('/rudiments')} />
-      </EmptyState>
-    </Card>
+    <Row
+      icon="speedometer"
+      title="Set your first best tempo"
+      subtitle={`Play ${BEST_TEMPO_MIN_HITS} strokes, ${BEST_TEMPO_MIN_ON_TIME_PCT}\u00A0% on time.`}
+      onPress={() => router.navigate('/rudiments')}
+    />
   );
 }
 

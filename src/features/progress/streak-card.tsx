@@ -2,7 +2,6 @@ import { format } from 'date-fns/format';
 import { type ReactElement, useMemo } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Glow } from '@/components/ui/glow';
 import { Icon } from '@/components/ui/icon';
@@ -43,16 +42,18 @@ export function StreakCard(): ReactElement {
         >
           <Icon name="flame" size={36} color={color} />
         </YStack>
-        <YStack flex={1} gap={SPACING.xs}>
-          <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap={SPACING.xs}>
-            <Text variant="header">{streak > 0 ? `${formatInteger(streak)}-day streak` : 'Start a streak'}</Text>
-            {longestStreak > 0 && (
-              <Badge icon="trophy" label={`Best: ${formatCount(longestStreak, 'day')}`} color={color} />
-            )}
-          </XStack>
+        <YStack flex={1} gap={2}>
+          <Text variant="header">{streak > 0 ? `${formatInteger(streak)}-day streak` : 'Start a streak'}</Text>
           <Text variant="caption" isMuted>
             {getStreakHint(streak, hasPractisedToday)}
           </Text>
+          {longestStreak > 1 && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={color}
+            >{`Best: ${formatCount(longestStreak, 'day')}`}</Text>
+          )}
         </YStack>
       </XStack>
       <YStack gap={6}>

@@ -43,11 +43,11 @@ export function WeeklyCard({ style }: WeeklyCardProps): ReactElement {
       style={style}
     >
       <Card flexGrow={1} gap={SPACING.sm} padding={20}>
-        <XStack>
-          <YStack width="50%">
+        <XStack flexWrap="wrap">
+          <YStack minWidth="50%" paddingRight={SPACING.md}>
             <Stat value={timeText} label="This week" />
           </YStack>
-          <YStack width="50%">
+          <YStack minWidth="50%">
             <Stat value={streakText} label="Streak" color={streak > 0 ? colors.lanes.kick : undefined} />
           </YStack>
         </XStack>

@@ -65,9 +65,10 @@ export const ACHIEVEMENT_DEFINITIONS = [
     id: 'first-groove',
     category: 'lessons',
     title: 'First groove',
-    rule: 'Pass a Grooves lesson.',
-    metric: 'passedGrooveLessonCount',
-    target: 1,
+    rule: 'Reach and pass the first Grooves lesson.',
+    metric: 'passedLessonCount',
+    target: 25,
+    unit: 'lessons',
   },
   {
     id: 'all-lessons',

@@ -16,7 +16,6 @@ export const ACHIEVEMENT_METRICS = {
   passedHihatLessonCount: ({ profile }) => countPassedLessons(profile, 'hihat'),
   passedSnareLessonCount: ({ profile }) => countPassedLessons(profile, 'snare'),
   passedKickLessonCount: ({ profile }) => countPassedLessons(profile, 'kick'),
-  passedGrooveLessonCount: ({ profile }) => countPassedLessons(profile, 'grooves'),
   bestLessonStars: ({ profile }) => getMaximum(profile.lessons, ({ stars }) => stars),
   starCount: ({ profile }) => countStars(profile),
 

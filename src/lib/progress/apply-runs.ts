@@ -1,9 +1,11 @@
 import { awardAchievements } from './evaluate-achievements';
 import { addRun, type History, type LifetimeStats, type RecentRun } from './history';
+import { getStars } from './lesson-rewards';
 import { addLessonScore } from './profile';
 import type { ProgressState } from './progress-state';
 import { addRudimentSession, type RudimentReference, type RudimentSession } from './rudiment-progress';
 import { getNoteCount, type RunResult } from '../engine/run-result';
+import { formatCount } from '../format-text';
 import type { Difficulty } from '../formats/song/song';
 
 export type LessonActivity = { id: string; title: string };
@@ -47,7 +49,7 @@ export function applyLessonRun(
   const description: RunDescription = {
     kind: 'lesson',
     title: lesson.title,
-    detail: isScored ? null : 'Practice',
+    detail: isScored ? formatCount(getStars(result.accuracy), 'star') : 'Practice',
     path: `/play/lesson/${lesson.id}`,
     accuracy: isScored ? result.accuracy : null,
   };

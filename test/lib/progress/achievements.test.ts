@@ -105,5 +105,5 @@ test('a perfect Hard song does not earn the Expert achievement', () => {
 
 test('the featured achievements are the two latest and the two nearest', () => {
   const featuredAchievements = selectFeaturedAchievements(evaluateAchievements(passLessons(15)), 4);
-  expect(featuredAchievements.map(({ id }) => id)).toEqual(['hihat-unit', 'streak-7', 'snare-unit', 'streak-30']);
+  expect(featuredAchievements.map(({ id }) => id)).toEqual(['hihat-unit', 'streak-7', 'snare-unit', 'first-groove']);
 });

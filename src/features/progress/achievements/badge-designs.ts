@@ -206,12 +206,12 @@ export const BADGE_DESIGNS: Record<AchievementId, BadgeDesign> = {
     fill: 'M6 27H14V41H9L6 37ZM42 27H34V41H39L42 37Z',
     stroke: 'M6 27H14V41H9L6 37V24A18 18 0 0 1 42 24V37L39 41H34V27H42',
   },
-  // Five pads
+  // Compass
   'all-activities': {
     metal: 'silver',
     gradient: 'teal',
-    fill: createEllipsePath(24, 33, 9) + createEllipsePath(16, 11, 6.5) + createEllipsePath(32, 11, 6.5),
-    stroke: createEllipsePath(7, 25, 5) + createEllipsePath(41, 25, 5),
+    fill: 'M36 12L28.5 28.5L12 36L19.5 19.5Z',
+    stroke: `${createEllipsePath(24, 24, 20)}M24 4V8M44 24H40M24 44V40M4 24H8`,
   },
   // Hourglass
   'ten-hours': {

@@ -15,6 +15,6 @@ type RangeFormat = {
 
 export const RANGE_FORMATS: Record<TrendRange, RangeFormat> = {
   week: { title: 'Last 7 days', axisPattern: 'EEE', spokenPattern: 'EEEE', labelInterval: 1 },
-  month: { title: 'Last 30 days', axisPattern: 'd MMM', spokenPattern: 'd MMMM', labelInterval: 5 },
+  month: { title: 'Last 30 days', axisPattern: 'd MMM', spokenPattern: 'd MMMM', labelInterval: 6 },
   year: { title: 'Last 12 months', axisPattern: 'MMMMM', spokenPattern: 'MMMM', labelInterval: 1 },
 };

@@ -11,7 +11,7 @@ type PeriodLabelsProps = {
   periods: readonly Period[];
   /** A date-fns pattern. */
   datePattern: string;
-  /** Labels the middle one of every `interval` periods. Must be odd and divide the period count. */
+  /** Labels the middle one of every `interval` periods. Must divide the period count. */
   interval?: number;
 };
 
