@@ -51,10 +51,10 @@ class LibraryScan {
   async runScan(): Promise<ScanResult> {
     for await (const event of walkLibrary(this.directory)) {
       await this.yieldWhenDue();
+      if (this.options.signal?.aborted) break;
       if (event.type === 'unreadable') this.markUnreadable(event.path, event.error);
       if (event.type === 'candidate') await this.scanCandidate(event.candidate);
       await this.yieldWhenDue();
-      if (this.options.signal?.aborted) break;
       if (this.isOverItemLimit()) return { status: 'full', items: this.removeMissingItems() };
       this.reportProgress(event.progress);
     }

@@ -1,0 +1,28 @@
+import path from 'node:path';
+
+import { expect } from '@playwright/test';
+
+import { buildGrooveMidi, buildSongDirectory } from '../../test/support/library-files';
+import { addLibraryFiles, chooseFiles, writeTemporaryFiles } from '../support/library';
+import { getButton, runInDeveloperPanel, test } from '../support/preview-test';
+
+test('an imported song directory is listed and survives a reload', async ({ page }) => {
+  const directory = await writeTemporaryFiles(buildSongDirectory('Pack/Drive'));
+  await page.goto('/library?kind=sheet');
+  await getButton(page, 'Add music').click();
+  await chooseFiles(page, 'Import folder', [path.join(directory, 'Pack')]);
+  await expect(page.getByText('Added 1 song.')).toBeVisible();
+  await page.goto('/library?kind=chart');
+  await expect(getButton(page, 'Night Drive')).toBeVisible();
+});
+
+test('a file that the file manager removes vanishes on Refresh', async ({ page }) => {
+  await addLibraryFiles(page, { 'rock.mid': buildGrooveMidi('Rock Beat') });
+  await runInDeveloperPanel(page, async () => {
+    await getButton(page, 'Remove files').click();
+    await getButton(page, 'Remove rock.mid').click();
+  });
+  await expect(getButton(page, 'Rock Beat')).toBeVisible();
+  await getButton(page, 'Refresh').click();
+  await expect(page.getByText('Add files with the Files app into the app folder, then tap Refresh.')).toBeVisible();
+});

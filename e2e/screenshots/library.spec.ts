@@ -1,0 +1,131 @@
+import { readFileSync } from 'node:fs';
+
+import { getItemId } from '@/lib/library/library-item';
+
+import { buildSngFile } from '../../scripts/lib/build-sng-file';
+import { buildGrooveChart, buildGrooveMidi, buildSongDirectory } from '../../test/support/library-files';
+import { addLibraryFiles, copyToLibraryDirectory } from '../support/library';
+import { getButton, runInDeveloperPanel, seedStore } from '../support/preview-test';
+import { defineScreenshotTour } from '../support/screenshots';
+
+const SHEET_TITLES = [
+  'Bossa Nova Study',
+  'Half-Time Shuffle',
+  'Linear Funk',
+  'Rock Beat 2',
+  'Rock Beat 10',
+  'Slow Blues',
+];
+const SONGS = [
+  ['Night Drive', 'The Paradiddles'],
+  ['Glass Harbour', 'Mira Lindqvist'],
+  ['Copper Sky', 'Backbeat Union'],
+  ['An Unreasonably Long Song Title (Live at the Town Hall, 1999)', 'The Extended Name Orchestra and Chorus'],
+  ['Static Bloom', 'Ghost Notes'],
+  ['Paper Tigers', 'Rimshot'],
+  ['Low Tide', 'Mira Lindqvist'],
+  ['Afterglow', 'The Paradiddles'],
+  ['Voltage', 'Double Stroke'],
+  ['Café Électrique', 'Les Balais'],
+  ['Wildfire', 'Rimshot'],
+];
+const PLAYED_SONG_COUNT = 6;
+const COVER = readFileSync('assets/images/icon.png');
+
+function buildFiles() {
+  const files = {
+    'Damaged download.mid': buildGrooveMidi().slice(0, 10),
+    'Method book.pdf': '%PDF',
+    'Funk loop.mp3': 'audio',
+    'Songs/0/album.png': COVER,
+    'Songs/packed.sng': buildSngFile(
+      { name: 'Midnight Run', artist: 'Double Stroke' },
+      { 'notes.chart': buildGrooveChart({ noteCount: 800 }), 'album.png': COVER },
+    ),
+  };
+  for (const [index, title] of SHEET_TITLES.entries()) {
+    files[`${title}.mid`] = buildGrooveMidi(title, { bpm: 72 + 9 * index, barCount: 24 + 8 * index });
+  }
+  for (const [index, [title, artist]] of SONGS.entries()) {
+    const chart = buildGrooveChart({ bpm: 96 + 7 * index, noteCount: 600 + 70 * index });
+    Object.assign(files, buildSongDirectory(`Songs/${index}`, { title, artist, chart }));
+  }
+  return files;
+}
+
+async function seedScores(page) {
+  const itemIds = Array.from({ length: PLAYED_SONG_COUNT }, (_, index) => getItemId(`Songs/${index}`));
+  const createProgress = (itemId, index) => ({
+    itemId,
+    difficulty: 'expert',
+    bestScore: 148_250 - 23_400 * index,
+    bestAccuracy: 0.98 - 0.05 * index,
+    maxCombo: 120,
+    playCount: 3,
+    lastPlayedAt: new Date(Date.UTC(2027, 0, 9 - index)).toISOString(),
+    isStepModeCompleted: false,
+  });
+  const keysByItemId = Object.fromEntries(itemIds.map((itemId) => [itemId, itemId]));
+  await seedStore(page, 'storage-keys', { keysByItemId, keysByFingerprint: {}, keysByFormerItemId: {} });
+  await seedStore(page, 'song-progress', {
+    progressByStorageKey: Object.fromEntries(itemIds.map((itemId, index) => [itemId, [createProgress(itemId, index)]])),
+  });
+}
+
+defineScreenshotTour('library', async (page, captureScreen) => {
+  await seedScores(page);
+  await page.goto('/library');
+  await getButton(page, 'Add starter songs').waitFor();
+  await captureScreen('library-empty');
+
+  await addLibraryFiles(page, buildFiles());
+  await page.reload();
+  await getButton(page, 'Slow Blues').waitFor();
+  await captureScreen('library-sheet-music');
+
+  await getButton(page, 'Damaged download').click();
+  await captureScreen('library-file-error');
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('radio', { name: 'Songs' }).click();
+  await captureScreen('library-songs');
+
+  await getButton(page, 'Sort: Title').click();
+  await captureScreen('library-sort');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Add music').click();
+  await captureScreen('library-add');
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('textbox', { name: 'Search' }).fill('polka');
+  await captureScreen('library-no-matches');
+});
+
+defineScreenshotTour('library scan', async (page, captureScreen) => {
+  await addLibraryFiles(page, { 'a.mid': buildGrooveMidi('Linear Funk') });
+  await page.reload();
+  const longChart = buildGrooveChart({ noteCount: 60_000 });
+  await copyToLibraryDirectory(page, { 'b.chart': longChart, 'c.chart': longChart });
+  // A scan continues through zero-delay timers, so postponing those keeps it on screen.
+  await getButton(page, 'Refresh').evaluate((button) => {
+    const { setTimeout } = window;
+    window.setTimeout = (handler, delayMs) => setTimeout(handler, delayMs === 0 ? 60_000 : delayMs);
+    button.click();
+  });
+  await getButton(page, 'Stop refreshing').waitFor();
+  await captureScreen('library-scanning');
+});
+
+defineScreenshotTour('library on Android', async (page, captureScreen) => {
+  await page.goto('/library');
+  await runInDeveloperPanel(page, () => page.getByRole('switch', { name: 'Simulate Android' }).click());
+  await getButton(page, 'Refresh').click();
+  await captureScreen('library-choose-folder');
+
+  await getButton(page, 'Choose folder').click();
+  await runInDeveloperPanel(page, () => getButton(page, 'Revoke directory access').click());
+  await page.getByText('Your library is up to date.').waitFor({ state: 'hidden' });
+  await getButton(page, 'Refresh').click();
+  await captureScreen('library-access-lost');
+});

@@ -1,0 +1,190 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router, useLocalSearchParams } from 'expo-router';
+import { Text } from 'react-native';
+
+import { getItemId } from '@/lib/library/library-item';
+
+import { createTestServices } from '../../support/create-test-services';
+import { renderAppWithFiles } from '../../support/library';
+import { buildGrooveMidi, buildSongDirectory } from '../../support/library-files';
+import { advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
+
+const FILES = {
+  'rock.mid': buildGrooveMidi('Rock Beat'),
+  'shuffle.mid': buildGrooveMidi('Shuffle'),
+  ...buildSongDirectory('Songs/Drive', { title: 'Night Drive', artist: 'The Paradiddles' }),
+  ...buildSongDirectory('Songs/Sun', { title: 'Sunrise', artist: 'Backbeat' }),
+};
+
+const queryRow = (title) => screen.queryByRole('button', { name: title });
+
+function getSongTitles() {
+  return screen.getAllByText(/^(Night Drive|Sunrise)$/).map((text) => text.props.children);
+}
+
+async function searchFor(query) {
+  fireEvent.changeText(screen.getByLabelText('Search'), query);
+  await advanceTime(0);
+}
+
+/** Stalls the next file read, and returns the function that lets it continue. */
+function stallNextRead({ libraryDirectory }) {
+  let resumeRead;
+  jest.spyOn(libraryDirectory, 'readFile').mockImplementationOnce(async (path) => {
+    await new Promise((resolve) => (resumeRead = resolve));
+    return libraryDirectory.readFile(path);
+  });
+  return () => resumeRead();
+}
+
+describe('browsing', () => {
+  test('each segment lists only its kind', async () => {
+    await renderAppWithFiles('/library', FILES);
+    expect(queryRow('Rock Beat')).toBeOnTheScreen();
+    expect(queryRow('Night Drive')).toBeNull();
+    await pressControl('radio', 'Songs');
+    expect(queryRow('Night Drive')).toBeOnTheScreen();
+    expect(queryRow('Rock Beat')).toBeNull();
+  });
+
+  test('the kind parameter selects the segment every time', async () => {
+    await renderAppWithFiles('/library?kind=chart', FILES);
+    expect(screen.getByRole('radio', { name: 'Songs' })).toBeChecked();
+    await pressControl('radio', 'Sheet Music');
+    act(() => router.navigate('/library?kind=chart'));
+    await advanceTime(0);
+    expect(screen.getByRole('radio', { name: 'Songs' })).toBeChecked();
+  });
+
+  test('a row shows the artist, format, length and tempo', async () => {
+    await renderAppWithFiles('/library?kind=chart', FILES);
+    expect(queryRow('Night Drive')).toHaveTextContent(/The Paradiddles.*Chart · 0:04 · 120 BPM/);
+  });
+
+  test.each([
+    ['sheet', 'Rock Beat', 'play/sheet/[id]', 'rock.mid'],
+    ['chart', 'Night Drive', 'song/[id]', 'Songs/Drive'],
+  ])('a %s row opens its route', async (kind, title, route, path) => {
+    const ItemRoute = () => <Text>Opened {useLocalSearchParams().id}</Text>;
+    await renderAppWithFiles(`/library?kind=${kind}`, FILES, { routes: { [route]: ItemRoute } });
+    await pressButton(title);
+    expect(screen.getByText(`Opened ${getItemId(path)}`)).toBeOnTheScreen();
+  });
+
+  test('search filters the rows', async () => {
+    await renderAppWithFiles('/library?kind=chart', FILES);
+    await searchFor('backbeat');
+    expect(getSongTitles()).toEqual(['Sunrise']);
+  });
+
+  test('a search without matches can be cleared', async () => {
+    await renderAppWithFiles('/library', FILES);
+    await searchFor('polka');
+    expect(screen.getByText('Nothing here matches “polka”.')).toBeOnTheScreen();
+    await pressButton('Clear search');
+    expect(queryRow('Rock Beat')).toBeOnTheScreen();
+  });
+
+  test('the sort order applies after a restart', async () => {
+    const services = await renderAppWithFiles('/library?kind=chart', FILES);
+    expect(getSongTitles()).toEqual(['Night Drive', 'Sunrise']);
+    await pressButton('Sort: Title');
+    await pressControl('radio', 'Artist');
+    await restartApp(services, '/library');
+    expect(getSongTitles()).toEqual(['Sunrise', 'Night Drive']);
+  });
+
+  test('a corrupt file has an error badge, and its row gives the reason', async () => {
+    await renderAppWithFiles('/library', { 'cut.mid': FILES['rock.mid'].slice(0, 10) });
+    expect(within(queryRow('cut')).getByText('Can’t open')).toBeOnTheScreen();
+    await pressButton('cut');
+    expect(screen.getByText('This file is incomplete. Copy it again.')).toBeOnTheScreen();
+  });
+});
+
+describe('refreshing', () => {
+  test('Refresh lists new files and drops deleted ones', async () => {
+    const { fileStore } = await renderAppWithFiles('/library', FILES);
+    await fileStore.addFiles({ 'funk.mid': buildGrooveMidi('Funk') });
+    await fileStore.libraryDirectory.deleteEntry('rock.mid');
+    await pressButton('Refresh');
+    expect(queryRow('Funk')).toBeOnTheScreen();
+    expect(queryRow('Rock Beat')).toBeNull();
+  });
+
+  test('a restart shows the rows without scanning', async () => {
+    const services = await renderAppWithFiles('/library', FILES);
+    const listDirectory = jest.spyOn(services.fileStore.libraryDirectory, 'listDirectory');
+    await restartApp(services, '/library');
+    expect(queryRow('Rock Beat')).toBeOnTheScreen();
+    expect(listDirectory).not.toHaveBeenCalled();
+  });
+
+  test('a restart rebuilds an index that the system purged', async () => {
+    const services = await renderAppWithFiles('/library', FILES);
+    await services.fileStore.privateDirectory.deleteEntry('');
+    await restartApp(services, '/library');
+    expect(queryRow('Rock Beat')).toBeOnTheScreen();
+  });
+
+  test('a running scan shows its progress and can be stopped', async () => {
+    const { fileStore } = await renderAppWithFiles('/library', {});
+    await fileStore.addFiles(FILES);
+    const resumeRead = stallNextRead(fileStore);
+    await pressButton('Refresh');
+    expect(screen.getByRole('progressbar', { name: 'Refreshing the library' })).toBeOnTheScreen();
+    await pressButton('Stop refreshing');
+    resumeRead();
+    await advanceTime(0);
+    expect(screen.queryByRole('progressbar', { name: 'Refreshing the library' })).toBeNull();
+    expect(queryRow('Shuffle')).toBeNull();
+  });
+
+  test('a failed scan says so and keeps the rows', async () => {
+    const { fileStore } = await renderAppWithFiles('/library', FILES);
+    fileStore.libraryDirectory.failPath('');
+    await pressButton('Refresh');
+    expect(screen.getByText(/The app folder couldn’t be read/)).toBeOnTheScreen();
+    expect(queryRow('Rock Beat')).toBeOnTheScreen();
+  });
+
+  test('rows appear even when the index cannot be saved', async () => {
+    const services = createTestServices();
+    services.fileStore.privateDirectory.failPath('');
+    await renderAppWithFiles('/library', FILES, { services });
+    expect(queryRow('Rock Beat')).toBeOnTheScreen();
+  });
+});
+
+describe('on Android', () => {
+  async function renderBeforeDirectoryChoice() {
+    const services = createTestServices();
+    await services.fileStore.addFiles(FILES);
+    services.fileStore.setLibraryLocation({ status: 'notChosen' });
+    return renderApp('/library', { services });
+  }
+
+  test('choosing the app folder lists its files', async () => {
+    await renderBeforeDirectoryChoice();
+    await pressButton('Choose folder');
+    expect(queryRow('Rock Beat')).toBeOnTheScreen();
+  });
+
+  test('a directory of a cloud provider is refused with an explanation', async () => {
+    const { fileStore } = await renderBeforeDirectoryChoice();
+    jest.spyOn(fileStore, 'chooseLibraryDirectory').mockResolvedValue('unsupported');
+    await pressButton('Choose folder');
+    expect(screen.getByText(/this device’s own storage or on an SD card/)).toBeOnTheScreen();
+  });
+
+  test('lost access asks for the folder again and keeps the index', async () => {
+    const { fileStore } = await renderAppWithFiles('/library', FILES);
+    fileStore.setLibraryLocation({ status: 'inaccessible', directoryName: 'Drums' });
+    await pressButton('Refresh');
+    expect(screen.getByText(/“Drums” has moved/)).toBeOnTheScreen();
+    const readFile = jest.spyOn(fileStore.libraryDirectory, 'readFile');
+    await pressButton('Choose folder');
+    expect(queryRow('Rock Beat')).toBeOnTheScreen();
+    expect(readFile).not.toHaveBeenCalled();
+  });
+});
