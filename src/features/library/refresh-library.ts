@@ -6,6 +6,7 @@ import type { FileStore } from '@/services/files/file-store';
 import { readLibraryIndex, writeLibraryIndex } from './library-index';
 import { isLocationReadable, type ScanStatus, useLibraryStore } from './library-store';
 import { scanLibrary } from './scan/scan-library';
+import { createTimeSlicer } from './scan/time-slicer';
 import { updateStorageKeys } from './storage-keys-store';
 
 /** Runs the index read and the scans one at a time. It never rejects. */
@@ -43,6 +44,7 @@ async function saveIndex(fileStore: FileStore, items: readonly LibraryItem[]): P
 }
 
 async function runScan(fileStore: FileStore, signal: AbortSignal): Promise<ScanStatus> {
+  const yieldWhenDue = createTimeSlicer();
   try {
     if (!(await checkLocation(fileStore))) return 'failed';
     const { status, items } = await scanLibrary(fileStore.libraryDirectory, useLibraryStore.getState().items, {
@@ -53,8 +55,10 @@ async function runScan(fileStore: FileStore, signal: AbortSignal): Promise<ScanS
     if (!(await checkLocation(fileStore))) return 'failed';
     writeLog('info', 'library', `Scan ended with status ${status} and ${items.length} items`);
     if (items !== savedItems) {
+      await yieldWhenDue();
       updateStorageKeys(items);
       useLibraryStore.setState({ items });
+      await yieldWhenDue();
       await saveIndex(fileStore, items);
     }
     return status;

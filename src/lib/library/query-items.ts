@@ -26,6 +26,24 @@ export function mergeByTitle(itemsByTitle: readonly LibraryItem[], newItems: rea
   return mergedItems.concat(itemsByTitle.slice(index));
 }
 
+/** A stable sort. Ordering only the distinct keys, without a comparator, keeps the comparisons in native code. */
+function sortByKey(
+  items: readonly LibraryItem[],
+  getKey: (item: LibraryItem) => string,
+  direction: 'ascending' | 'descending',
+): LibraryItem[] {
+  const groups = new Map<string, LibraryItem[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  const keys = [...groups.keys()].sort();
+  if (direction === 'descending') keys.reverse();
+  return keys.flatMap((key) => groups.get(key) ?? []);
+}
+
 /**
  * Reorders `itemsByTitle`; ties stay in title order.
  * `getLastPlayedAt` returns an ISO date, or the empty string for an item that was never played.
@@ -39,19 +57,18 @@ export function sortItems(
     case 'title':
       return itemsByTitle;
     case 'artist':
-      return [...itemsByTitle].sort((first, second) => compareText(first.textKeys.artist, second.textKeys.artist));
+      return sortByKey(itemsByTitle, (item) => item.textKeys.artist, 'ascending');
     case 'recentlyAdded':
-      return [...itemsByTitle].sort((first, second) => compareText(second.addedAt, first.addedAt));
+      return sortByKey(itemsByTitle, (item) => item.addedAt, 'descending');
     case 'recentlyPlayed':
-      return itemsByTitle
-        .map((item) => ({ item, playedAt: getLastPlayedAt(item) }))
-        .sort((first, second) => compareText(second.playedAt, first.playedAt))
-        .map(({ item }) => item);
+      return sortByKey(itemsByTitle, getLastPlayedAt, 'descending');
   }
 }
 
 /** Returns the items whose title, artist or path contain every word of `query`. */
 export function searchItems(items: readonly LibraryItem[], query: string): readonly LibraryItem[] {
   const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  // The longest word usually leaves the fewest items for the others to check.
+  words.sort((first, second) => second.length - first.length);
   return words.reduce((matches, word) => matches.filter((item) => item.textKeys.search.includes(word)), items);
 }

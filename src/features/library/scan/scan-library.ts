@@ -11,7 +11,9 @@ import { createTimeSlicer } from './time-slicer';
 import { type Candidate, walkLibrary } from './walk-library';
 import { describeLoadError, LIBRARY_MESSAGES } from '../describe-load-error';
 
-const REPORT_INTERVAL_MS = 400;
+const REPORT_INTERVAL_MS = 250;
+/** New items are reported once they are this share of the list, so that sorting stays a fixed share of the scan. */
+const REPORT_GROWTH_RATIO = 0.05;
 /** Matches no file, so the next scan reads the item again. */
 const RETRY_REVISION = '';
 
@@ -113,7 +115,8 @@ class LibraryScan {
     const hasFirstItem = !this.hasReportedItem && this.pendingItemsByPath.size > 0;
     if (!hasFirstItem && performance.now() - this.lastReportMs < REPORT_INTERVAL_MS) return;
     this.hasReportedItem ||= hasFirstItem;
-    this.options.onProgress?.(progress, this.mergePendingItems());
+    const hasGrown = this.pendingItemsByPath.size >= this.items.length * REPORT_GROWTH_RATIO;
+    this.options.onProgress?.(progress, hasFirstItem || hasGrown ? this.mergePendingItems() : this.items);
     this.lastReportMs = performance.now();
   }
 
