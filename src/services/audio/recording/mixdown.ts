@@ -1,10 +1,9 @@
-import type { AudioBuffer, BaseAudioContext } from 'react-native-audio-api';
+import type { AudioBuffer, AudioNode, BaseAudioContext } from 'react-native-audio-api';
 
 import { assertNotAborted } from '@/lib/task';
 
 import type { AudioHost } from '../audio-host';
 import { type Clip, convertMsToFrames, copyFrames, createClip, renderContext } from '../pcm';
-import { createVoiceNodes } from '../voice-pool';
 
 /** Each chunk costs one offline context, which is expensive on a device, and four times its PCM while it renders. */
 const CHUNK_DURATION_MS = 20_000;
@@ -12,10 +11,10 @@ const CHUNK_DURATION_MS = 20_000;
 /** The native destination rescales blocks above 1.0, also offline, so the sum is stored divided by this gain. */
 export const MIXDOWN_PLAYBACK_GAIN = 16;
 
-function startBuffer(context: BaseAudioContext, buffer: AudioBuffer, gain: number): void {
-  const { source, envelope } = createVoiceNodes(context, buffer);
-  envelope.setInitialGain(gain);
-  envelope.node.connect(context.destination);
+function startBuffer(context: BaseAudioContext, buffer: AudioBuffer, destination: AudioNode): void {
+  const source = context.createBufferSource();
+  source.buffer = buffer;
+  source.connect(destination);
   source.start(0);
 }
 
@@ -36,9 +35,11 @@ export class Mixdown {
       assertNotAborted(signal);
       const startFrame = index * frameCount;
       const context = this.host.createOfflineContext(frameCount);
-      const frames = copyFrames(context, [clip], startFrame, startFrame + frameCount);
-      startBuffer(context, frames, gain / MIXDOWN_PLAYBACK_GAIN);
-      if (index < this.chunks.length) startBuffer(context, this.chunks[index].buffer, 1);
+      const gainNode = context.createGain();
+      gainNode.gain.value = gain / MIXDOWN_PLAYBACK_GAIN;
+      gainNode.connect(context.destination);
+      startBuffer(context, copyFrames(context, [clip], startFrame, startFrame + frameCount), gainNode);
+      if (index < this.chunks.length) startBuffer(context, this.chunks[index].buffer, context.destination);
       this.chunks[index] = createClip(await renderContext(context), startFrame);
     }
   }
