@@ -29,12 +29,15 @@ const NOTE_VALUES = [WHOLE, HALF, QUARTER, EIGHTH, SIXTEENTH, THIRTY_SECOND].fla
   createNoteValue(duration, false),
 ]);
 
+/** The longest value that fits each count of sixty-fourths. */
+const VALUES_BY_LENGTH = Array.from(
+  { length: NOTE_VALUES[0].duration / SIXTY_FOURTH + 1 },
+  (_, count) => NOTE_VALUES.find(({ duration }) => duration <= count * SIXTY_FOURTH) ?? SHORTEST_VALUE,
+);
+
 /** Returns the longest value of at most `maxDuration`, or a sixty-fourth when none fits. */
 export function findNoteValue(maxDuration: number): NoteValue {
-  for (let index = 0; index < NOTE_VALUES.length; index++) {
-    if (NOTE_VALUES[index].duration <= maxDuration) return NOTE_VALUES[index];
-  }
-  return SHORTEST_VALUE;
+  return VALUES_BY_LENGTH[Math.floor(maxDuration / SIXTY_FOURTH)] ?? NOTE_VALUES[0];
 }
 
 /** Returns the number of plain notes that `tupletCount` tuplet notes replace: 2 for 3; 4 for 5, 6 and 7. */

@@ -49,6 +49,8 @@ export type FitContext = {
  * end of `span` is left for the next span, so an early downbeat belongs to the next beat or bar.
  */
 export function fitGrid(context: FitContext, span: Span, onsetIndex: number, depth = 0): GridFit {
+  const sixteenths = context.feel.isExact && depth === 0 ? fitExactSixteenths(context, span, onsetIndex) : null;
+  if (sixteenths) return sixteenths;
   const { isDotted } = findNoteValue(span.length);
   const grids = isDotted ? DOTTED_GRIDS : PLAIN_GRIDS;
   let best = assignSlots(context, span, onsetIndex, grids[0], 0);
@@ -56,13 +58,28 @@ export function fitGrid(context: FitContext, span: Span, onsetIndex: number, dep
     const gridCost = getGridCost(grids[index], span.length, context.feel);
     if (gridCost >= best.cost) continue;
     const fit = assignSlots(context, span, onsetIndex, grids[index], gridCost);
-    if (fit.cost === gridCost && gridCost <= SPLIT_COST) return fit;
     if (fit.cost < best.cost) best = fit;
   }
   const partCount = isDotted ? 3 : 2;
   if (best.cost <= SPLIT_COST || depth === MAX_SPLIT_DEPTH || span.length / partCount < THIRTY_SECOND) return best;
   const split = fitParts(context, span, onsetIndex, partCount, depth + 1);
   return split.cost < best.cost ? split : best;
+}
+
+/** Returns the fit of a beat whose onsets are all exactly on sixteenths, which needs no search, or else null. */
+function fitExactSixteenths(context: FitContext, { start, length }: Span, onsetIndex: number): GridFit | null {
+  if (length % SIXTEENTH !== 0 || start + length >= context.scoreEnd) return null;
+  const { onsets, barPosition } = context;
+  const division = length / SIXTEENTH;
+  const slots: number[] = [];
+  for (let index = onsetIndex; index < onsets.length; index++) {
+    const slot = (onsets[index].position - barPosition - start) / SIXTEENTH;
+    if (slot >= division) break;
+    if (slot < 0 || slot % 1 !== 0) return null;
+    slots.push(slot);
+  }
+  const segment = { start, length, division, tupletCount: null, onsetIndex, slots };
+  return { cost: 0, segments: [segment], nextOnsetIndex: onsetIndex + slots.length };
 }
 
 function fitParts(context: FitContext, span: Span, onsetIndex: number, partCount: number, depth: number): GridFit {

@@ -65,7 +65,7 @@ function joinTuplets([first]: GridSegment[], [second]: GridSegment[], bar: Bar):
 function continueRolls(bar: Bar, { length, events }: RhythmBar, previousChord: Notehead[]): Notehead[] {
   let chord = previousChord;
   for (const event of events) {
-    if (event.noteheads.length === 0) {
+    if (event.noteheads.length === 0 && chord.length > 0) {
       const middleMs = bar.startMs + ((event.position + event.duration / 2) / length) * (bar.endMs - bar.startMs);
       event.noteheads = chord
         .filter(({ note }) => isRollSounding(note, middleMs))

@@ -47,7 +47,9 @@ function collectBoundaries(segments: readonly GridSegment[], onsets: readonly On
         last = { position, noteheads: [], segment, tuplet };
         boundaries.push(last);
       }
-      for (const notehead of onsets[segment.onsetIndex + index].noteheads) insertNotehead(last.noteheads, notehead);
+      const { noteheads } = onsets[segment.onsetIndex + index];
+      if (last.noteheads.length === 0 && noteheads.length === 1) last.noteheads = [noteheads[0]];
+      else for (const notehead of noteheads) insertNotehead(last.noteheads, notehead);
     }
   }
   return boundaries;
