@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { Chip } from '@/components/ui/chip';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+import { FinishRunChip } from '@/features/player/finish-run-chip';
 import type { PracticeSession } from '@/features/player/session/practice-session';
 import { useSessionState } from '@/features/player/session/use-practice-session';
 import { TimingMeter } from '@/features/player/timing-meter';
@@ -41,7 +41,7 @@ export function RunStatus({ session }: { session: PracticeSession }): ReactEleme
           </YStack>
           <TimingMeter session={session} style={{ flex: 1, maxWidth: 240 }} />
           <YStack minWidth={SIDE_WIDTH} alignItems="flex-end">
-            <ComboStat session={session} />
+            <FinishRunChip session={session} fallback={<ComboStat session={session} />} />
           </YStack>
         </>
       )}
@@ -58,10 +58,7 @@ function AccuracyStat({ session }: { session: PracticeSession }): ReactElement {
   return <Stat isCompact label={hasPass ? 'Last pass' : 'Accuracy'} value={value} />;
 }
 
-/** A paused run, which may be an endless loop, offers its results in place of the combo. */
 function ComboStat({ session }: { session: PracticeSession }): ReactElement {
   const combo = useSessionState(session, (state) => state.stats.combo);
-  const canFinish = useSessionState(session, (state) => state.status === 'paused' && state.stats.maxCombo > 0);
-  if (canFinish) return <Chip icon="flag" label="Finish" onPress={() => session.engine.finishRun()} />;
   return <Stat isCompact align="right" label="Combo" value={formatInteger(combo)} />;
 }

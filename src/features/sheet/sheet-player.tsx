@@ -84,7 +84,7 @@ export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }:
         bestCleanTempo={bestCleanTempo}
       />
       <KitDisconnectSheet session={session} />
-      <SheetResults trainer={trainer} item={item} part={part} outcome={outcome} />
+      {outcome && <SheetResults trainer={trainer} item={item} part={part} outcome={outcome} />}
     </PlayerFrame>
   );
 }

@@ -113,8 +113,9 @@ export class Judge {
     if (ornament && (!match || getDistanceMs(ornament, hit) < getDistanceMs(match, hit))) {
       return absorbHit(ornament, hit);
     }
-    if (match) return gradeMatch(match, hit);
+    if (match && !isWrongHand(match, hit)) return gradeMatch(match, hit);
     if (hit.isPenaltyExempt || this.targets.some((target) => isOrnamentStroke(target, hit))) return [];
+    if (match) return judgeWrongHand(match);
 
     const stray: Judgement = { kind: 'stray', lane: hit.lane };
     const nearest = findNearest(nearby, hit);
@@ -172,12 +173,14 @@ function markMiss(target: Target): Judgement {
   return { kind: 'note', target, grade: 'miss' };
 }
 
+function judgeWrongHand(target: Target): Judgement[] {
+  target.remainingHitCount--;
+  // Grace strokes use the opposite hand, so the note keeps waiting for its main stroke.
+  return target.graceCount > 0 && target.remainingHitCount > 0 ? [] : [markMiss(target)];
+}
+
 function gradeMatch(target: Target, hit: TimedHit): Judgement[] {
   target.remainingHitCount--;
-  if (isWrongHand(target, hit)) {
-    // Grace strokes use the opposite hand, so the note keeps waiting for its main stroke.
-    return target.graceCount > 0 && target.remainingHitCount > 0 ? [] : [markMiss(target)];
-  }
   target.errorMs = hit.timeMs - target.timeMs;
   target.grade = getHitGrade(target.errorMs);
   return [{ kind: 'note', target, grade: target.grade }];

@@ -83,15 +83,25 @@ function scheduleDrums({ notes, settings, output }: ScheduleContext, window: Sch
   const { kind, rate } = window.segment;
   const isMuted = settings.isDrumless || settings.useKitSounds || isRecordingAudible(settings, rate);
   if (kind === 'play' && isMuted) return;
-  visitEvents(notes, window, (note, timeMs) => {
-    if (settings.useKitSounds) {
-      output.scheduleClick(note.lane, timeMs);
-      return;
-    }
-    for (const stroke of getStrokes(note, rate)) {
-      output.scheduleDrum(stroke.voice, stroke.velocity, timeMs + stroke.offsetMs);
-    }
-  });
+  const { useKitSounds } = settings;
+  visitEvents(notes, window, (note, timeMs) => scheduleNote(output, note, { timeMs, rate, useKitSounds }));
+}
+
+type NoteSchedule = { timeMs: number; rate: number; useKitSounds: boolean };
+
+/** Schedules the strokes of `note` at audio time `timeMs`, or its lane's click with `useKitSounds`. */
+export function scheduleNote(
+  output: PlaybackOutput,
+  note: NoteEvent,
+  { timeMs, rate, useKitSounds }: NoteSchedule,
+): void {
+  if (useKitSounds) {
+    output.scheduleClick(note.lane, timeMs);
+    return;
+  }
+  for (const stroke of getStrokes(note, rate)) {
+    output.scheduleDrum(stroke.voice, stroke.velocity, timeMs + stroke.offsetMs);
+  }
 }
 
 function scheduleBacking({ score, output }: ScheduleContext, window: ScheduleWindow): void {

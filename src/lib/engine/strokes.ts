@@ -1,8 +1,11 @@
+import { clamp } from '../math';
 import type { LaneId } from '../score/lanes';
 import type { NoteEvent } from '../score/score';
 import { type DrumVoice, getDrumVoice } from '../score/voices';
 
 const GRACE_INTERVAL_MS = 28;
+/** Faster playback tightens the grace strokes, so that they stay after the previous note. */
+const MIN_GRACE_INTERVAL_MS = 18;
 const GRACE_VELOCITY_RATIO = 0.45;
 const BUZZ_INTERVAL_MS = 30;
 const BUZZ_DECAY = 0.78;
@@ -12,7 +15,7 @@ const MIN_ROLL_INTERVAL_MS = 20;
 /** One audible stroke. `offsetMs` is real time relative to the note. */
 export type Stroke = { lane: LaneId; voice: DrumVoice; velocity: number; offsetMs: number };
 
-export function getGraceCount({ ornament }: NoteEvent): number {
+export function getGraceCount({ ornament }: Pick<NoteEvent, 'ornament'>): number {
   if (ornament === 'flam') return 1;
   return ornament === 'drag' ? 2 : 0;
 }
@@ -27,7 +30,7 @@ export function getStrokes(note: NoteEvent, rate: number): Stroke[] {
       lane: note.graceLane ?? lane,
       voice: note.graceLane ? getDrumVoice(note.graceLane) : voice,
       velocity: Math.ceil(velocity * GRACE_VELOCITY_RATIO),
-      offsetMs: -index * GRACE_INTERVAL_MS,
+      offsetMs: -index * clamp(GRACE_INTERVAL_MS / rate, MIN_GRACE_INTERVAL_MS, GRACE_INTERVAL_MS),
     });
   }
   strokes.push({ lane, voice, velocity, offsetMs: 0 });

@@ -4,6 +4,7 @@ import type { Meter, NoteEvent, Score } from './score';
 import { buildTempoMap, convertTickToMs } from './tempo-map';
 
 const TICKS_PER_QUARTER = 480;
+const ROLL_STROKES_PER_QUARTER = 8;
 
 type Stroke = Pick<NoteEvent, 'velocity' | 'articulation' | 'dynamic' | 'ornament'>;
 
@@ -17,12 +18,14 @@ const STROKES: Record<string, Stroke | undefined> = {
   b: { velocity: 100, articulation: 'bell' },
   f: { velocity: 104, ornament: 'flam' },
   d: { velocity: 104, ornament: 'drag' },
+  r: { velocity: 80, ornament: 'roll' },
+  z: { velocity: 92, ornament: 'buzz' },
 };
 
 /**
  * Drum tablature with one row per lane. `|` separates bars, spaces are ignored, and a bar's characters
  * divide it equally: `-` rest, `x` stroke, `X` accent, `g` ghost, `o` open, `p` pedal, `s` side stick,
- * `b` bell, `f` flam, `d` drag. A row with fewer bars than the pattern repeats.
+ * `b` bell, `f` flam, `d` drag, `r` roll, `z` buzz. A row with fewer bars than the pattern repeats.
  */
 export type PatternRows = Partial<Record<LaneId, string>>;
 
@@ -36,10 +39,15 @@ export type Pattern = {
   barCount?: number;
 };
 
+/** Returns the bar count of the longest row. */
+export function countRowBars(rows: PatternRows): number {
+  return Math.max(1, ...Object.values(rows).map((row) => row.split('|').length));
+}
+
 export function buildPatternScore(pattern: Pattern): Score {
   const { rows, bpm, title = '', meter = { numerator: 4, denominator: 4 } } = pattern;
   const laneRows = LANE_IDS.map((lane) => ({ lane, bars: (rows[lane] ?? '').replace(/\s/g, '').split('|') }));
-  const barCount = pattern.barCount ?? Math.max(...laneRows.map((row) => row.bars.length));
+  const barCount = pattern.barCount ?? countRowBars(rows);
   const barTicks = getMeterTicks(meter, TICKS_PER_QUARTER);
   const tempoMap = buildTempoMap([{ tick: 0, bpm }], TICKS_PER_QUARTER);
   const notes: NoteEvent[] = [];
@@ -50,7 +58,12 @@ export function buildPatternScore(pattern: Pattern): Score {
         const stroke = STROKES[symbol];
         if (!stroke) throw new Error(`Unknown pattern symbol "${symbol}" in lane ${lane}, bar ${bar + 1}`);
         const tick = Math.round((bar + index / symbols.length) * barTicks);
-        notes.push({ ...stroke, lane, bar, tick, timeMs: convertTickToMs(tempoMap, tick) });
+        const note: NoteEvent = { ...stroke, lane, bar, tick, timeMs: convertTickToMs(tempoMap, tick) };
+        if (note.ornament === 'roll' || note.ornament === 'buzz') {
+          note.rollEndMs = convertTickToMs(tempoMap, tick + barTicks / symbols.length);
+          note.rollStrokeMs = convertTickToMs(tempoMap, TICKS_PER_QUARTER / ROLL_STROKES_PER_QUARTER);
+        }
+        notes.push(note);
       });
     }
   }

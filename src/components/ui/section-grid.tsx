@@ -1,0 +1,67 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { SPACING } from '@/constants/layout';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { splitIntoChunks } from '@/lib/split-into-chunks';
+
+/** A row near the top is visible without scrolling the list header away. */
+const MIN_INITIAL_ROW_INDEX = 3;
+
+type GridRow<Section, Item> = { section: Section; items: Item[] | null };
+
+type SectionGridProps<Section, Item> = Pick<FlashListProps<unknown>, 'ListHeaderComponent' | 'ListEmptyComponent'> & {
+  /** Sections without items are left out. */
+  sections: readonly (Section & { items: readonly Item[] })[];
+  columnCount: number;
+  renderHeader: (section: Section) => ReactElement;
+  renderItem: (item: Item) => ReactElement;
+  /** The list opens scrolled to this item. */
+  initialItem?: Item;
+};
+
+/** A virtualised grid of cards under section headers. */
+export function SectionGrid<Section, Item>(props: SectionGridProps<Section, Item>): ReactElement {
+  const { sections, columnCount, renderHeader, renderItem, initialItem, ...listProps } = props;
+  const paddingBottom = useBottomInset();
+  const rows = useMemo(
+    (): GridRow<Section, Item>[] =>
+      sections
+        .filter((section) => section.items.length > 0)
+        .flatMap((section) =>
+          [null, ...splitIntoChunks(section.items, columnCount)].map((items) => ({ section, items })),
+        ),
+    [sections, columnCount],
+  );
+  const initialRowIndex = rows.findIndex(({ items }) => items?.some((item) => item === initialItem));
+
+  function renderRow({ item: { section, items } }: { item: GridRow<Section, Item> }): ReactElement {
+    if (!items) return <YStack paddingVertical={SPACING.md}>{renderHeader(section)}</YStack>;
+    return (
+      <XStack gap={SPACING.md} paddingBottom={SPACING.md}>
+        {Array.from({ length: columnCount }, (_, column) => (
+          <XStack key={column} flex={1} flexBasis={0}>
+            {column < items.length && renderItem(items[column])}
+          </XStack>
+        ))}
+      </XStack>
+    );
+  }
+
+  return (
+    <FlashList
+      key={columnCount}
+      data={rows}
+      renderItem={renderRow}
+      getItemType={({ items }) => (items ? 'items' : 'header')}
+      initialScrollIndex={initialRowIndex >= MIN_INITIAL_ROW_INDEX ? initialRowIndex - 1 : undefined}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingBottom }}
+      {...listProps}
+    />
+  );
+}
