@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { RudimentListScreen as default } from '@/features/rudiments/rudiment-list-screen';

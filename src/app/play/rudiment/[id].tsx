@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { RudimentScreen as default } from '@/features/rudiments/rudiment-screen';

@@ -1,0 +1,44 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { XStack } from 'tamagui';
+
+import { Stat } from '@/components/ui/stat';
+import { Text } from '@/components/ui/text';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+import { useColors } from '@/hooks/use-colors';
+import { getNoteCount } from '@/lib/engine/run-result';
+import { formatInteger, formatPercent } from '@/lib/format-text';
+import { describeHandBalance } from '@/lib/practice/timing-text';
+
+export function LiveCounters({ session, isCompact }: { session: PracticeSession; isCompact: boolean }): ReactElement {
+  const colors = useColors();
+  const { counts, combo } = useSessionState(session, (state) => state.stats);
+  const dueCount = getNoteCount(counts);
+  return (
+    <XStack justifyContent="space-between">
+      <Stat isCompact={isCompact} label="Hits" value={formatInteger(counts.perfect + counts.good)} />
+      <Stat
+        isCompact={isCompact}
+        align="center"
+        label="On time"
+        color={colors.perfect}
+        value={dueCount === 0 ? '–' : formatPercent(counts.perfect / dueCount)}
+      />
+      <Stat isCompact={isCompact} align="right" label="Streak" value={formatInteger(combo)} />
+    </XStack>
+  );
+}
+
+/** Compares the hands after each pass. */
+export function HandBalance({ session: { engine } }: { session: PracticeSession }): ReactElement {
+  const [description, setDescription] = useState<string | null>(null);
+  useEffect(
+    () => engine.events.on('pass', () => setDescription(describeHandBalance(engine.getResult().hitErrors))),
+    [engine],
+  );
+  return (
+    <Text variant="caption" isMuted numberOfLines={1}>
+      {description ?? 'Counting starts with your first hit'}
+    </Text>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
+
+import { Chip } from '@/components/ui/chip';
+import { FrostedPanel } from '@/components/ui/frosted-panel';
+import { Slider } from '@/components/ui/slider';
+import { Stepper } from '@/components/ui/stepper';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { PlayButton } from '@/features/player/play-button';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+import { SpeedTrainerChip } from '@/features/player/tools/speed-trainer-chip';
+import type { SpeedTrainer } from '@/features/player/tools/use-speed-trainer';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
+
+import { MAX_BPM, MIN_BPM, updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
+import { convertRateToBpm } from './use-rudiment-session';
+
+const LABELLED_CHIPS_MIN_WIDTH = 960;
+
+export function RudimentControls({
+  trainer,
+  onOpenTrainer,
+}: {
+  trainer: SpeedTrainer;
+  onOpenTrainer: () => void;
+}): ReactElement {
+  const { session } = trainer;
+  const { width, isWide, isTablet, isShort } = useWindowLayout();
+  const bpm = useSessionState(session, (state) => convertRateToBpm(state.rate));
+  const isMetronomeEnabled = useRudimentOptionsStore((options) => options.isMetronomeEnabled);
+  const isIconOnly = width < LABELLED_CHIPS_MIN_WIDTH;
+  const tempoProps = {
+    value: bpm,
+    minimum: MIN_BPM,
+    maximum: MAX_BPM,
+    onChange: (value: number) => session.engine.setRate(value / RUDIMENT_SCORE_BPM),
+  };
+  const slider = (
+    <Slider label="Tempo" {...tempoProps} style={isWide ? { flex: 1 } : { marginHorizontal: SPACING.md }} />
+  );
+  return (
+    <FrostedPanel
+      flexDirection="column"
+      alignItems="stretch"
+      alignSelf="center"
+      width="100%"
+      maxWidth={920}
+      padding={isShort ? SPACING.xs : SPACING.sm}
+      borderRadius={isWide ? 37 : 30}
+    >
+      <XStack alignItems="center" justifyContent="space-between" gap={isWide ? SPACING.md : 0}>
+        <PlayButton session={session} size={isTablet ? undefined : TOUCH_TARGET_SIZE} />
+        <Stepper label="tempo" valueText={`${bpm} BPM`} {...tempoProps} />
+        {isWide && slider}
+        <Chip
+          label="Metronome"
+          icon="timer-outline"
+          isIconOnly={isIconOnly}
+          isSelected={isMetronomeEnabled}
+          onPress={() => updateRudimentOptions({ isMetronomeEnabled: !isMetronomeEnabled })}
+        />
+        <SpeedTrainerChip trainer={trainer} isIconOnly={isIconOnly} onPress={onOpenTrainer} />
+      </XStack>
+      {!isWide && slider}
+    </FrostedPanel>
+  );
+}

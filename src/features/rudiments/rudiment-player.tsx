@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { SwitchRow } from '@/components/ui/row';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Sheet } from '@/components/ui/sheet';
+import { KitDisconnectSheet } from '@/features/player/kit-disconnect-sheet';
+import { PlayerFrame } from '@/features/player/player-frame';
+import { PlayerHeader } from '@/features/player/player-header';
+import { MetronomeOptionRows } from '@/features/player/tools/metronome-option-rows';
+import { PlayerOptionRows } from '@/features/player/tools/player-option-rows';
+import { SpeedTrainerSheet } from '@/features/player/tools/speed-trainer-sheet';
+import { type TempoScale, useSpeedTrainer } from '@/features/player/tools/use-speed-trainer';
+import { useOpenSheet } from '@/features/player/use-open-sheet';
+import { useRudimentProgressStore } from '@/features/progress/progress-stores';
+import { recordCleanTempo } from '@/features/progress/record-runs';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { getBestCleanBpm } from '@/lib/progress/rudiment-progress';
+import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
+import { RUDIMENT_FAMILIES } from '@/lib/rudiments/rudiment-patterns';
+import type { Rudiment } from '@/lib/rudiments/rudiments';
+
+import { RudimentControls } from './rudiment-controls';
+import { MAX_BPM, MIN_BPM, updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
+import { RudimentResults } from './rudiment-results';
+import { RudimentStage } from './rudiment-stage';
+import { useRudimentSession } from './use-rudiment-session';
+
+const TEMPO_SCALE: TempoScale = { unit: 'BPM', writtenTempo: RUDIMENT_SCORE_BPM, minimum: MIN_BPM, maximum: MAX_BPM };
+const VIEWS = [
+  { value: 'pad', label: 'Snare Pad' },
+  { value: 'sticks', label: 'Sticks' },
+] as const;
+
+export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactElement {
+  const { id, name, family } = rudiment;
+  const { isWide } = useWindowLayout();
+  const { view, isLeftLead, isPatternAudible } = useRudimentOptionsStore();
+  const { session, outcome } = useRudimentSession(rudiment);
+  const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'trainer'>(session);
+  const trainer = useSpeedTrainer(session, TEMPO_SCALE, (bpm) => recordCleanTempo({ id, name }, bpm));
+  const bestCleanBpm = useRudimentProgressStore((progress) => getBestCleanBpm(progress, id));
+  const closeSheet = (): void => setOpenSheet(null);
+  const viewSwitch = (
+    <SegmentedControl
+      label="View"
+      options={VIEWS}
+      value={view}
+      onChange={(value) => updateRudimentOptions({ view: value })}
+    />
+  );
+
+  return (
+    <PlayerFrame>
+      <PlayerHeader title={name} subtitle={`Rudiment ${id} · ${RUDIMENT_FAMILIES[family]}`}>
+        {isWide && viewSwitch}
+        <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
+      </PlayerHeader>
+      {!isWide && viewSwitch}
+      <RudimentStage session={session} hasKitControl={openSheet === null} />
+      <RudimentControls trainer={trainer} onOpenTrainer={() => setOpenSheet('trainer')} />
+
+      <Sheet isOpen={openSheet === 'options'} onClose={closeSheet} title="Options">
+        <PlayerOptionRows names={['isKitControlEnabled']}>
+          <SwitchRow
+            title="Left-hand lead"
+            subtitle="Swaps every R and L"
+            icon="hand-left"
+            value={isLeftLead}
+            onChange={(value) => updateRudimentOptions({ isLeftLead: value })}
+          />
+          <SwitchRow
+            title="Hear the pattern"
+            subtitle="Stickwork plays along with you"
+            icon="ear"
+            value={isPatternAudible}
+            onChange={(value) => updateRudimentOptions({ isPatternAudible: value })}
+          />
+        </PlayerOptionRows>
+        <MetronomeOptionRows />
+      </Sheet>
+      <SpeedTrainerSheet
+        trainer={trainer}
+        isOpen={openSheet === 'trainer'}
+        onClose={closeSheet}
+        bestCleanTempo={bestCleanBpm}
+      />
+      <KitDisconnectSheet session={session} />
+      {outcome && <RudimentResults session={session} outcome={outcome} />}
+    </PlayerFrame>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/ui/badge';
+import { navigateBack } from '@/components/ui/navigate-back';
+import { ResultsSheet } from '@/features/player/results/results-sheet';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+import { NewAchievements } from '@/features/progress/achievements/new-achievements';
+import type { RudimentOutcome } from '@/features/progress/record-runs';
+import { useColors } from '@/hooks/use-colors';
+import { formatInteger, formatPercent } from '@/lib/format-text';
+import { BEST_TEMPO_MIN_HITS, BEST_TEMPO_MIN_ON_TIME_PCT } from '@/lib/progress/rudiment-progress';
+
+type RudimentResultsProps = { session: PracticeSession; outcome: RudimentOutcome };
+
+export function RudimentResults({ session, outcome }: RudimentResultsProps): ReactElement {
+  const colors = useColors();
+  const result = useSessionState(session, (state) => state.result);
+  const { bpm, onTimePct, bestStreak } = outcome.session;
+  const bestTempoRule = `A best tempo takes ${BEST_TEMPO_MIN_HITS} strokes with ${BEST_TEMPO_MIN_ON_TIME_PCT} % on time.`;
+  return (
+    <ResultsSheet
+      result={result}
+      onClose={() => session.resetPlayback()}
+      heading={outcome.isNewBestTempo && <Badge label="New best tempo" icon="trophy" color={colors.good} />}
+      title={`${formatPercent(onTimePct / 100)} on time at ${bpm} BPM`}
+      subtitle={outcome.isNewBestTempo ? session.score.title : bestTempoRule}
+      stats={[{ label: 'Best streak', value: formatInteger(bestStreak) }]}
+      timingGrouping="hand"
+      primaryAction={{ label: 'Go again', icon: 'refresh', onPress: () => void session.restartPlayback() }}
+      secondaryAction={{ label: 'Done', onPress: navigateBack }}
+    >
+      <NewAchievements achievements={outcome.newAchievements} />
+    </ResultsSheet>
+  );
+}

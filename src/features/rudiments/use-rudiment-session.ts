@@ -1,0 +1,51 @@
+import { useEffect, useMemo } from 'react';
+
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { usePracticeSession } from '@/features/player/session/use-practice-session';
+import { useMetronomeOptionsStore } from '@/features/player/tools/metronome-options-store';
+import { recordRudimentRun, type RudimentOutcome } from '@/features/progress/record-runs';
+import { useRunOutcome } from '@/features/progress/use-run-outcome';
+import { setResumeActivity } from '@/features/shell/resume-store';
+import { buildRudimentScore, RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
+import type { Rudiment } from '@/lib/rudiments/rudiments';
+
+import { getLastBpm, setLastBpm, useRudimentOptionsStore } from './rudiment-options-store';
+
+export function convertRateToBpm(rate: number): number {
+  return Math.round(rate * RUDIMENT_SCORE_BPM);
+}
+
+function rememberTempo({ id, name }: Rudiment, { engine }: PracticeSession): void {
+  const bpm = convertRateToBpm(engine.getState().rate);
+  setLastBpm(id, bpm);
+  setResumeActivity({ title: name, subtitle: `Rudiment ${id} · ${bpm} BPM`, path: `/play/rudiment/${id}` });
+}
+
+/** Creates the endlessly looping session of `rudiment` and records each of its runs. */
+export function useRudimentSession(rudiment: Rudiment): { session: PracticeSession; outcome: RudimentOutcome | null } {
+  const { isLeftLead, isMetronomeEnabled, isPatternAudible } = useRudimentOptionsStore();
+  const metronomeOptions = useMetronomeOptionsStore();
+  const score = useMemo(() => buildRudimentScore(rudiment, isLeftLead), [rudiment, isLeftLead]);
+  const settings = useMemo(
+    () => ({ ...metronomeOptions, isMetronomeEnabled, isDrumless: !isPatternAudible, startsJudgingAtFirstHit: true }),
+    [metronomeOptions, isMetronomeEnabled, isPatternAudible],
+  );
+  const [outcome, handleRunEnd] = useRunOutcome((result) =>
+    recordRudimentRun({ id: rudiment.id, name: rudiment.name, scoreBpm: RUDIMENT_SCORE_BPM }, result),
+  );
+  const session = usePracticeSession({ score, notes: score.drumParts[0].notes, settings, onRunEnd: handleRunEnd });
+
+  useEffect(() => {
+    session.engine.setLoop({ startBar: 0, endBar: session.score.bars.length });
+    session.engine.setRate(getLastBpm(rudiment.id) / RUDIMENT_SCORE_BPM);
+    const unsubscribe = session.store.subscribe((state, previous) => {
+      if (state.status !== previous.status) rememberTempo(rudiment, session);
+    });
+    return () => {
+      unsubscribe();
+      rememberTempo(rudiment, session);
+    };
+  }, [rudiment, session]);
+
+  return { session, outcome };
+}

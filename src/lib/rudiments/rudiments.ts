@@ -1,0 +1,48 @@
+import { type RudimentFamily, RUDIMENT_PATTERNS } from './rudiment-patterns';
+import type { Hand, Ornament } from '../score/score';
+
+const ORNAMENT_PREFIXES: Partial<Record<string, Ornament>> = { f: 'flam', d: 'drag', z: 'buzz' };
+
+export type Rudiment = {
+  id: number;
+  name: string;
+  family: RudimentFamily;
+  /** Steps per quarter note. */
+  subdivision: number;
+  /** Steps per cycle, rests included. */
+  stepCount: number;
+  /** This and the following lists have one entry per main stroke. */
+  sticking: Hand[];
+  accents: boolean[];
+  ornaments: (Ornament | undefined)[];
+  stepIndices: number[];
+};
+
+export const RUDIMENTS: readonly Rudiment[] = RUDIMENT_PATTERNS.map(([name, family, subdivision, pattern], index) => {
+  const steps = pattern.split(' ');
+  const strokes = steps.filter((step) => step !== '-');
+  return {
+    id: index + 1,
+    name,
+    family,
+    subdivision,
+    stepCount: steps.length,
+    sticking: strokes.map((stroke) => (stroke.includes('R') ? 'R' : 'L')),
+    accents: strokes.map((stroke) => stroke.endsWith('>')),
+    ornaments: strokes.map((stroke) => ORNAMENT_PREFIXES[stroke[0]]),
+    stepIndices: steps.flatMap((step, stepIndex) => (step === '-' ? [] : [stepIndex])),
+  };
+});
+
+export function getOtherHand(hand: Hand): Hand {
+  return hand === 'R' ? 'L' : 'R';
+}
+
+/** Returns the rudiments that match every word of `query`, by number, name or sticking. */
+export function searchRudiments(query: string): Rudiment[] {
+  const words = query.toLowerCase().split(/\s+/);
+  return RUDIMENTS.filter(({ id, name, sticking }) => {
+    const text = `${name} ${sticking.join('')}`.toLowerCase();
+    return words.every((word) => word === String(id) || text.includes(word));
+  });
+}

@@ -1,0 +1,80 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { useRudimentProgressStore } from '@/features/progress/progress-stores';
+
+import { startKitReplay } from '../../support/kit';
+import { playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';
+import { advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
+
+async function playFirstStroke(padName) {
+  await pressButton('Play');
+  const { audioStartMs } = await waitForPlaySegment();
+  await advanceTime(audioStartMs - performance.now());
+  tapPads(padName);
+}
+
+test('a search result opens its player', async () => {
+  await renderApp('/rudiments');
+  fireEvent.changeText(screen.getByLabelText('Search rudiments'), 'swiss');
+  await pressButton('Swiss Army Triplet');
+  expect(screen.getByText('Rudiment 28 · Flams')).toBeOnTheScreen();
+});
+
+test('a search without matches offers the whole list', async () => {
+  await renderApp('/rudiments');
+  fireEvent.changeText(screen.getByLabelText('Search rudiments'), 'polka');
+  await pressButton('Show all 40');
+  expect(screen.getByRole('button', { name: 'Single Stroke Roll' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Right stick', '100 %'],
+  ['Left stick', '0 %'],
+])('a first stroke on the %s is %s on time', async (padName, expected) => {
+  await renderApp('/play/rudiment/1');
+  await playFirstStroke(padName);
+  expect(screen.getByLabelText(`On time: ${expected}`)).toBeOnTheScreen();
+});
+
+test('left-hand lead expects the left stick first', async () => {
+  await renderApp('/play/rudiment/1');
+  await pressButton('Options');
+  await pressControl('switch', 'Left-hand lead');
+  await pressButton('Close');
+  await playFirstStroke('Left stick');
+  expect(screen.getByLabelText('Streak: 1')).toBeOnTheScreen();
+});
+
+test('closing the player stores a RudimentSession', async () => {
+  await renderApp('/play/rudiment/16');
+  await pressControl('radio', 'Snare Pad');
+  await playFirstStroke('Snare');
+  await pressButton('Close player');
+  expect(useRudimentProgressStore.getState().sessions).toMatchObject([
+    { rudimentId: 16, bpm: 70, hits: 1, onTimePct: 100, bestStreak: 1 },
+  ]);
+});
+
+test('the snare pad counts every hit of a pass', async () => {
+  await renderApp('/play/rudiment/16');
+  await pressControl('radio', 'Snare Pad');
+  await pressButton('Play');
+  await playAllNotes();
+  expect(screen.getByLabelText('Hits: 16')).toBeOnTheScreen();
+});
+
+test('the tempo of a rudiment survives a restart', async () => {
+  const services = await renderApp('/play/rudiment/5');
+  await pressButton('Increase tempo');
+  await restartApp(services, '/play/rudiment/5');
+  expect(screen.getByText('71 BPM')).toBeOnTheScreen();
+});
+
+test('a clean practice shows its tempo in the list', async () => {
+  await startKitReplay(await renderApp('/rudiments'));
+  await pressButton('Single Stroke Roll');
+  await pressButton('Play');
+  await advanceTime(12_000);
+  for (const name of ['Pause', 'Finish', 'Done']) await pressButton(name);
+  expect(within(screen.getByRole('button', { name: 'Single Stroke Roll' })).getByText('70 BPM')).toBeOnTheScreen();
+});
