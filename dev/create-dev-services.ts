@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { createDevFileStore } from './files/dev-file-store';
 import { createFakeMidiInput } from './kit/fake-midi-input';
+import { createDevVideoEmbed } from './video/dev-video-embed';
 
 /** The app's services, with the controls of each fake. */
 export type DevServices = Services & {
@@ -17,5 +18,6 @@ export function createDevServices(): DevServices {
     fileStore: createDevFileStore(),
     keyValueStore: createDeviceKeyValueStore(),
     midiInput: createFakeMidiInput(),
+    videoEmbed: createDevVideoEmbed(),
   };
 }

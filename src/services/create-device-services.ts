@@ -3,6 +3,7 @@ import { createDeviceKeyValueStore } from './device-key-value-store';
 import { createDeviceFileStore } from './files/device-file-store';
 import { createDeviceMidiInput } from './midi/device-midi-input';
 import type { Services } from './services';
+import { createDeviceVideoEmbed } from './video/device-video-embed';
 
 export function createDeviceServices(): Services {
   return {
@@ -10,5 +11,6 @@ export function createDeviceServices(): Services {
     fileStore: createDeviceFileStore(),
     keyValueStore: createDeviceKeyValueStore(),
     midiInput: createDeviceMidiInput(),
+    videoEmbed: createDeviceVideoEmbed(),
   };
 }

@@ -1,4 +1,5 @@
 import { createFakeAudioOutput } from './fake-audio-output';
+import { createFakeVideoEmbed } from './fake-video-embed';
 import { createMemoryKeyValueStore } from './memory-key-value-store';
 import { createMemoryFileStore } from '../../dev/files/memory-file-store';
 import { createFakeMidiInput } from '../../dev/kit/fake-midi-input';
@@ -9,5 +10,6 @@ export function createTestServices() {
     fileStore: createMemoryFileStore(),
     keyValueStore: createMemoryKeyValueStore(),
     midiInput: createFakeMidiInput(),
+    videoEmbed: createFakeVideoEmbed(),
   };
 }

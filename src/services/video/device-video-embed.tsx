@@ -1,0 +1,5 @@
+import type { VideoEmbed } from './video-embed';
+
+export function createDeviceVideoEmbed(): VideoEmbed {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type VideoEmbed = Record<string, never>;
