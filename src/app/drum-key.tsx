@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { DrumKeyScreen as default } from '@/features/lessons/drum-key-screen';

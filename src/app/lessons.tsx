@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { LessonMapScreen as default } from '@/features/lessons/lesson-map-screen';

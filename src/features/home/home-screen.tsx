@@ -1,24 +1,45 @@
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import { Page } from '@/components/ui/page';
 import { SectionTitle } from '@/components/ui/section-title';
 import { SPACING } from '@/constants/layout';
+import { NextLessonCard } from '@/features/lessons/next-lesson-card';
+import { LevelChip } from '@/features/progress/level-chip';
+import { WeeklyCard } from '@/features/progress/weekly-card';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { InputStatusChip } from './input-status-chip';
 import { SetupCard } from './setup-card';
-import { StudioGrid } from './studio-grid';
+import { SINGLE_ROW_MIN_WIDTH, StudioGrid } from './studio-grid';
 
 export function HomeScreen(): ReactElement {
-  const { isTablet } = useWindowLayout();
+  const { width, isWide, isTablet } = useWindowLayout();
+  const hasCardRow = width >= SINGLE_ROW_MIN_WIDTH;
+  const actions = (
+    <>
+      <InputStatusChip />
+      {isWide && <LevelChip />}
+    </>
+  );
   return (
-    <Page title="Practice" actions={<InputStatusChip />}>
+    <Page title="Practice" actions={actions}>
       <SetupCard />
+      {hasCardRow ? (
+        <XStack gap={SPACING.md}>
+          <YStack flex={1}>
+            <NextLessonCard />
+          </YStack>
+          <WeeklyCard style={{ width: '32.6%' }} />
+        </XStack>
+      ) : (
+        <NextLessonCard />
+      )}
       <YStack gap={SPACING.md}>
         {isTablet && <SectionTitle title="Studio" />}
         <StudioGrid />
       </YStack>
+      {!hasCardRow && <WeeklyCard />}
     </Page>
   );
 }

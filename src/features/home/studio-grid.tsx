@@ -2,19 +2,57 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { SPACING } from '@/constants/layout';
+import { useLibraryItems } from '@/features/library/library-store';
+import { useProfileStore, useRudimentProgressStore } from '@/features/progress/progress-stores';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatCount } from '@/lib/format-text';
+import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
+import { countPassedLessons } from '@/lib/progress/profile';
+import { getOverallBestBpm } from '@/lib/progress/rudiment-progress';
 import { splitIntoChunks } from '@/lib/split-into-chunks';
 
 import { StudioTile, type Tile } from './studio-tile';
 
-const SINGLE_ROW_MIN_WIDTH = 1000;
+export const SINGLE_ROW_MIN_WIDTH = 1000;
+
+function usePlayableCount(kind: 'sheet' | 'chart'): number {
+  return useLibraryItems(kind).filter((item) => !item.parseError).length;
+}
 
 function useTiles(): Tile[] {
+  const passedCount = useProfileStore((profile) => countPassedLessons(profile));
+  const bestBpm = useRudimentProgressStore(getOverallBestBpm);
+  const scoreCount = usePlayableCount('sheet');
+  const songCount = usePlayableCount('chart');
   return [
-    { title: 'Lessons', subtitle: 'Learn to read', href: '/lessons', gradient: 'blue', art: 'lessons' },
-    { title: 'Rudiments', subtitle: 'All 40', href: '/rudiments', gradient: 'red', art: 'rudiments' },
-    { title: 'Sheet Music', subtitle: 'Your own scores', href: '/library?kind=sheet', gradient: 'teal', art: 'sheet' },
-    { title: 'Rhythm Game', subtitle: 'Your own songs', href: '/library?kind=chart', gradient: 'violet', art: 'game' },
+    {
+      title: 'Lessons',
+      subtitle: passedCount > 0 ? `${passedCount} of ${COURSE_OUTLINE.length} done` : 'Learn to read',
+      href: '/lessons',
+      gradient: 'blue',
+      art: 'lessons',
+    },
+    {
+      title: 'Rudiments',
+      subtitle: bestBpm ? `Best ${bestBpm} BPM` : 'All 40',
+      href: '/rudiments',
+      gradient: 'red',
+      art: 'rudiments',
+    },
+    {
+      title: 'Sheet Music',
+      subtitle: scoreCount > 0 ? formatCount(scoreCount, 'score') : 'Your own scores',
+      href: '/library?kind=sheet',
+      gradient: 'teal',
+      art: 'sheet',
+    },
+    {
+      title: 'Rhythm Game',
+      subtitle: songCount > 0 ? formatCount(songCount, 'song') : 'Your own songs',
+      href: '/library?kind=chart',
+      gradient: 'violet',
+      art: 'game',
+    },
     { title: 'Jam', subtitle: 'Free play', href: '/play/jam', gradient: 'orange', art: 'jam' },
     { title: 'Settings', subtitle: 'Kit, sound, theme', href: '/settings', gradient: 'slate', art: 'settings' },
   ];

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { LessonScreen as default } from '@/features/lessons/lesson-screen';

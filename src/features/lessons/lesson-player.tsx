@@ -1,0 +1,110 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { CountInOverlay } from '@/features/player/count-in-overlay';
+import { useIsKitConnected } from '@/features/player/input/active-kit-store';
+import { KitDisconnectSheet } from '@/features/player/kit-disconnect-sheet';
+import { KitPads } from '@/features/player/pads/kit-pads';
+import { PlayButton } from '@/features/player/play-button';
+import { PlayerFrame } from '@/features/player/player-frame';
+import { PlayerHeader } from '@/features/player/player-header';
+import { usePracticeSession, useSessionState } from '@/features/player/session/use-practice-session';
+import { SessionKitControl } from '@/features/player/tools/kit-control';
+import { useOpenSheet } from '@/features/player/use-open-sheet';
+import { recordLessonRun } from '@/features/progress/record-runs';
+import { useRunOutcome } from '@/features/progress/use-run-outcome';
+import { setResumeActivity } from '@/features/shell/resume-store';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { Lesson } from '@/lib/lessons/lessons';
+
+import { LessonMusicCard } from './lesson-music-card';
+import { toggleListenFirst, useLessonOptionsStore } from './lesson-options-store';
+import { LessonResults } from './lesson-results';
+import { LessonStatus } from './lesson-status';
+import { PracticeSheet } from './practice-sheet';
+
+/** Lessons count four in every meter. */
+const COUNT_IN_BEAT_COUNT = 4;
+
+export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
+  const { id, title, unitTitle, order, bpm } = lesson;
+  const { isWide, isShort } = useWindowLayout();
+  const isKitConnected = useIsKitConnected();
+  const listensFirst = useLessonOptionsStore((options) => options.listensFirst);
+  const [outcome, handleRunEnd] = useRunOutcome((result) => recordLessonRun({ id, title }, result));
+  const session = usePracticeSession({
+    score: lesson.score,
+    notes: lesson.notation,
+    settings: { isDrumless: true },
+    onRunEnd: handleRunEnd,
+  });
+  const [openSheet, setOpenSheet] = useOpenSheet<'practice'>(session);
+  const subtitle = useSessionState(session, ({ isStepMode, rate }) => {
+    if (isStepMode) return 'Practice · step mode';
+    return rate < 1 ? `Practice · ${Math.round(bpm * rate)} BPM` : `${unitTitle} · Lesson ${order} · ${bpm} BPM`;
+  });
+
+  useEffect(
+    () => setResumeActivity({ title, subtitle: `${unitTitle} · Lesson ${order}`, path: `/play/lesson/${id}` }),
+    [id, title, unitTitle, order],
+  );
+
+  function startLesson(): void {
+    const hasDemo = listensFirst && session.engine.getState().status !== 'paused';
+    void session.startPlayback({ countInBeatCount: COUNT_IN_BEAT_COUNT, demo: hasDemo ? lesson.demo : undefined });
+  }
+
+  function restartLesson(): void {
+    session.resetPlayback();
+    startLesson();
+  }
+
+  const listenFirstChip = (
+    <Chip label="Listen first" icon="ear-outline" isSelected={listensFirst} onPress={toggleListenFirst} />
+  );
+  const isPaused = useSessionState(session, (state) => state.status === 'paused');
+  return (
+    <PlayerFrame>
+      <PlayerHeader title={title} subtitle={subtitle}>
+        {isShort && (
+          <View style={styles.headerStatus}>
+            <LessonStatus session={session} />
+          </View>
+        )}
+        {isWide && listenFirstChip}
+        {isPaused && <IconButton icon="refresh" label="Restart" onPress={restartLesson} />}
+        <IconButton icon="options-outline" label="Practice options" onPress={() => setOpenSheet('practice')} />
+        <PlayButton session={session} onPlay={startLesson} size={TOUCH_TARGET_SIZE} />
+      </PlayerHeader>
+      <LessonMusicCard
+        lesson={lesson}
+        session={session}
+        isExpanded={isKitConnected}
+        listenFirstChip={listenFirstChip}
+      />
+      <View style={isKitConnected ? styles.kitHints : styles.fill}>
+        {!isKitConnected && <KitPads session={session} style={styles.fill} />}
+        {openSheet === null && <SessionKitControl session={session} onPlay={startLesson} onRestart={restartLesson} />}
+        <CountInOverlay session={session} />
+      </View>
+
+      <PracticeSheet
+        session={session}
+        lessonBpm={bpm}
+        isOpen={openSheet === 'practice'}
+        onClose={() => setOpenSheet(null)}
+      />
+      <KitDisconnectSheet session={session} onResume={startLesson} />
+      {outcome && <LessonResults lessonId={id} session={session} outcome={outcome} onPlay={startLesson} />}
+    </PlayerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  kitHints: { minHeight: 92, justifyContent: 'center' },
+  headerStatus: { width: 160, marginRight: 8 },
+});

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { navigateBack } from '@/components/ui/navigate-back';
+import { Notice } from '@/components/ui/notice';
+import { type ResultAction, ResultsSheet } from '@/features/player/results/results-sheet';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+import { NewAchievements } from '@/features/progress/achievements/new-achievements';
+import { useProfileStore } from '@/features/progress/progress-stores';
+import type { LessonOutcome } from '@/features/progress/record-runs';
+import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatPercent } from '@/lib/format-text';
+import { getFollowingLessonId } from '@/lib/lessons/lessons';
+import { MAX_LESSON_STARS, STAR_THRESHOLDS } from '@/lib/progress/lesson-rewards';
+import { getLessonStars } from '@/lib/progress/profile';
+
+import { Stars } from './stars';
+
+const TITLES_BY_STARS = ['Keep at it', 'Good start', 'Solid groove', 'Nailed it'];
+const STAR_ORDINALS = ['first', 'second', 'third'];
+const SLOW_PRACTICE_RATE = 0.75;
+
+function getSubtitle({ isScored, stars }: LessonOutcome): string {
+  if (!isScored) return 'Practice isn’t scored. Play at full tempo to earn stars.';
+  if (stars === MAX_LESSON_STARS) return 'That’s all three stars.';
+  return `Reach ${formatPercent(STAR_THRESHOLDS[stars])} for the ${STAR_ORDINALS[stars]} star.`;
+}
+
+type LessonResultsProps = { lessonId: string; session: PracticeSession; outcome: LessonOutcome; onPlay: () => void };
+
+export function LessonResults({ lessonId, session, outcome, onPlay }: LessonResultsProps): ReactElement {
+  const { isScored, stars, xpGained, newLevel, newAchievements } = outcome;
+  const colors = useColors();
+  const { isShort } = useWindowLayout();
+  const result = useSessionState(session, (state) => state.result);
+  const isPassed = useProfileStore((profile) => getLessonStars(profile, lessonId) > 0);
+
+  function retryLesson(): void {
+    session.resetPlayback();
+    onPlay();
+  }
+
+  function retryAtRate(rate: number): void {
+    session.engine.setStepMode(false);
+    session.engine.setRate(rate);
+    retryLesson();
+  }
+
+  function getActions(): [primary: ResultAction, secondary: ResultAction] {
+    const retry: ResultAction = { label: 'Retry', icon: 'refresh', onPress: retryLesson };
+    if (!isScored) return [{ label: 'Play for stars', icon: 'star', onPress: () => retryAtRate(1) }, retry];
+    if (!isPassed) return [retry, { label: 'Try it slower', onPress: () => retryAtRate(SLOW_PRACTICE_RATE) }];
+    const nextLessonId = getFollowingLessonId(lessonId);
+    if (!nextLessonId) return [{ label: 'Finish', icon: 'checkmark', onPress: navigateBack }, retry];
+    return [{ label: 'Next', icon: 'arrow-forward', onPress: () => router.setParams({ id: nextLessonId }) }, retry];
+  }
+
+  const [primaryAction, secondaryAction] = getActions();
+  return (
+    <ResultsSheet
+      result={result}
+      onClose={() => session.resetPlayback()}
+      heading={isScored && <Stars count={stars} size={isShort ? 36 : 60} isAnimated />}
+      title={isScored ? TITLES_BY_STARS[stars] : 'Nice practice'}
+      subtitle={getSubtitle(outcome)}
+      stats={isScored ? [{ label: 'XP', value: `+${xpGained}`, color: colors.primary }] : []}
+      primaryAction={primaryAction}
+      secondaryAction={secondaryAction}
+    >
+      {newLevel !== null && (
+        <Animated.View entering={FadeInDown.delay(800)}>
+          <Notice icon="flash" message={`Level up! You’ve reached level ${newLevel}.`} />
+        </Animated.View>
+      )}
+      <NewAchievements achievements={newAchievements} />
+    </ResultsSheet>
+  );
+}

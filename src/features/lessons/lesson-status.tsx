@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Badge } from '@/components/ui/badge';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+import { TimingMeter } from '@/features/player/timing-meter';
+import { useColors } from '@/hooks/use-colors';
+
+/** The early/late meter, or what the player is doing while timing is not judged. */
+export function LessonStatus({ session }: { session: PracticeSession }): ReactElement {
+  const colors = useColors();
+  const isDemo = useSessionState(session, (state) => state.status === 'demo');
+  const isStepMode = useSessionState(session, (state) => state.isStepMode);
+  if (!isDemo && !isStepMode) return <TimingMeter session={session} />;
+  return (
+    <YStack height={40} alignItems="center" justifyContent="center">
+      <Badge
+        label={isDemo ? 'Just listen for now' : 'One note at a time'}
+        icon={isDemo ? 'ear' : 'footsteps'}
+        color={colors.primary}
+      />
+    </YStack>
+  );
+}

@@ -1,0 +1,41 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { XStack } from 'tamagui';
+
+import { StaticCanvas } from '@/components/ui/static-canvas';
+import { SPACING } from '@/constants/layout';
+import { NotationPreview } from '@/features/player/notation/notation-preview';
+import { createPadScene, drawPads } from '@/features/player/pads/draw-pads';
+import { useColors } from '@/hooks/use-colors';
+import type { Size } from '@/hooks/use-measured-size';
+import { buildSymbolScore, type DrumSymbol } from '@/lib/lessons/drum-symbols';
+
+/** A symbol on the staff, beside the pad that it means. A rhythm symbol has no pad. */
+export function SymbolIllustration({ symbol, height }: { symbol: DrumSymbol; height: number }): ReactElement {
+  const colors = useColors();
+  const { lane, name } = symbol;
+  const isRhythm = symbol.beatCount !== undefined;
+  const score = useMemo(() => buildSymbolScore(symbol), [symbol]);
+  const drawPad = useCallback(
+    (canvas: SkCanvas, size: Size) => {
+      const pad = { id: lane, lane, label: name, frame: { x: 0, y: 0, ...size } };
+      drawPads(canvas, createPadScene([pad], colors, true), { hits: {}, errors: {} });
+    },
+    [lane, name, colors],
+  );
+  const padSize = Math.round(height * 0.56);
+  return (
+    <XStack alignItems="center" gap={SPACING.sm}>
+      <NotationPreview
+        score={score}
+        label={`${name} on the staff`}
+        hasClef={false}
+        hasMeter={false}
+        hasRests={isRhythm}
+        noteheadColor={isRhythm ? undefined : colors.lanes[lane]}
+        style={{ height, width: Math.round(height * (isRhythm ? 1.5 : 0.8)) }}
+      />
+      {!isRhythm && <StaticCanvas draw={drawPad} style={{ width: padSize, height: padSize }} />}
+    </XStack>
+  );
+}

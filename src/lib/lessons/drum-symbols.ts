@@ -1,0 +1,65 @@
+import type { LaneId } from '../score/lanes';
+import { buildPatternScore } from '../score/pattern';
+import type { Score } from '../score/score';
+
+export type DrumSymbol = {
+  name: string;
+  description: string;
+  /** The pad that plays the example. */
+  lane: LaneId;
+  /** The example in pattern format. */
+  row: string;
+  /** Set for a rhythm symbol: the example fills this many beats and shows its rests. */
+  beatCount?: number;
+};
+
+export const KIT_SYMBOLS = {
+  hihat: { name: 'Hi-hat', description: 'A cross above the top line', lane: 'hihat', row: 'x---' },
+  snare: { name: 'Snare', description: 'Second space from the top', lane: 'snare', row: 'x---' },
+  kick: { name: 'Kick', description: 'The bottom space', lane: 'kick', row: 'x---' },
+  crash: { name: 'Crash', description: 'A cross on its own short line', lane: 'crash', row: 'x---' },
+  ride: { name: 'Ride', description: 'A cross on the top line', lane: 'ride', row: 'x---' },
+  tom1: { name: 'Tom 1', description: 'The top space', lane: 'tom1', row: 'x---' },
+  tom2: { name: 'Tom 2', description: 'Second line from the top', lane: 'tom2', row: 'x---' },
+  tom3: { name: 'Tom 3', description: 'Second space from the bottom', lane: 'tom3', row: 'x---' },
+} satisfies Record<string, DrumSymbol>;
+
+export const TECHNIQUE_SYMBOLS = {
+  openHihat: { name: 'Open hi-hat', description: 'A circle above: lift your foot', lane: 'hihat', row: 'o---' },
+  pedalHihat: { name: 'Hi-hat pedal', description: 'Close it with your foot', lane: 'hihat', row: 'p---' },
+  sideStick: { name: 'Side stick', description: 'Click the stick on the rim', lane: 'snare', row: 's---' },
+  rideBell: { name: 'Ride bell', description: 'The dome of the ride', lane: 'ride', row: 'b---' },
+  accent: { name: 'Accent', description: 'Play this note louder', lane: 'snare', row: 'X---' },
+  ghost: { name: 'Ghost note', description: 'Play this note very softly', lane: 'snare', row: 'g---' },
+  flam: { name: 'Flam', description: 'A soft stroke just before', lane: 'snare', row: 'f---' },
+  drag: { name: 'Drag', description: 'Two soft strokes just before', lane: 'snare', row: 'd---' },
+  roll: { name: 'Roll', description: 'Fill the note with fast strokes', lane: 'snare', row: 'r---' },
+  buzz: { name: 'Buzz', description: 'Press the stick so it bounces', lane: 'snare', row: 'z---' },
+} satisfies Record<string, DrumSymbol>;
+
+export const RHYTHM_SYMBOLS = {
+  quarters: { name: 'Quarter notes', description: 'One to a beat', lane: 'hihat', row: 'xx', beatCount: 2 },
+  eighths: { name: 'Eighth notes', description: 'One beam: two to a beat', lane: 'hihat', row: 'xx', beatCount: 1 },
+  sixteenths: {
+    name: 'Sixteenth notes',
+    description: 'Two beams: four to a beat',
+    lane: 'snare',
+    row: 'xxxx',
+    beatCount: 1,
+  },
+  triplets: { name: 'Triplets', description: 'Three even notes to a beat', lane: 'hihat', row: 'xxx', beatCount: 1 },
+  dotted: { name: 'Dotted note', description: 'A dot adds half the length', lane: 'snare', row: 'x--x', beatCount: 1 },
+  quarterRest: { name: 'Quarter rest', description: 'One beat of silence', lane: 'hihat', row: 'x-', beatCount: 2 },
+  eighthRest: { name: 'Eighth rest', description: 'Half a beat of silence', lane: 'hihat', row: '-x', beatCount: 1 },
+  sixteenthRest: {
+    name: 'Sixteenth rest',
+    description: 'A quarter of a beat of silence',
+    lane: 'snare',
+    row: '-xxx',
+    beatCount: 1,
+  },
+} satisfies Record<string, DrumSymbol>;
+
+export function buildSymbolScore({ lane, row, beatCount = 4 }: DrumSymbol): Score {
+  return buildPatternScore({ bpm: 80, rows: { [lane]: row }, meter: { numerator: beatCount, denominator: 4 } });
+}
