@@ -3,7 +3,7 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 
 import { buildGrooveMidi, buildSongDirectory } from '../../test/support/library-files';
-import { addLibraryFiles, chooseFiles, writeTemporaryFiles } from '../support/library';
+import { addLibraryFiles, addStarterSongs, chooseFiles, writeTemporaryFiles } from '../support/library';
 import { getButton, runInDeveloperPanel, test } from '../support/preview-test';
 
 test('an imported song directory is listed and survives a reload', async ({ page }) => {
@@ -25,4 +25,12 @@ test('a file that the file manager removes vanishes on Refresh', async ({ page }
   await expect(getButton(page, 'Rock Beat')).toBeVisible();
   await getButton(page, 'Refresh').click();
   await expect(page.getByText('Add files with the Files app into the app folder, then tap Refresh.')).toBeVisible();
+});
+
+test('the starter songs are listed with their cover art', async ({ page }) => {
+  await addStarterSongs(page);
+  await expect(getButton(page, 'First Light')).toBeVisible();
+  await page.getByRole('radio', { name: 'Songs' }).click();
+  await expect(getButton(page, 'Night Drive').locator('img')).toBeVisible();
+  await expect(page.getByText('Can’t open')).toHaveCount(0);
 });

@@ -5,7 +5,6 @@ import { writeLog } from '@/features/diagnostics/logger';
 import { getErrorMessage } from '@/lib/format-text';
 import { createLibraryItem, type LibraryItem, storedItemSchema } from '@/lib/library/library-item';
 import { splitIntoChunks } from '@/lib/split-into-chunks';
-import { runTaskInSlices, type Task } from '@/lib/task';
 import type { PrivateDirectory } from '@/services/files/file-store';
 
 import { createTimeSlicer } from './scan/time-slicer';
@@ -20,7 +19,8 @@ const LINE_FEED = 0x0a;
 
 const headerSchema = z.object({ version: z.literal(INDEX_VERSION), itemCount: z.int().min(0) });
 
-function* parseIndex(bytes: Uint8Array): Task<LibraryItem[]> {
+async function parseIndex(bytes: Uint8Array): Promise<LibraryItem[]> {
+  const yieldWhenDue = createTimeSlicer();
   let offset = 0;
   function readRecord(): unknown {
     const lineEnd = bytes.indexOf(LINE_FEED, offset);
@@ -33,7 +33,7 @@ function* parseIndex(bytes: Uint8Array): Task<LibraryItem[]> {
   const items: LibraryItem[] = [];
   while (items.length < itemCount) {
     items.push(createLibraryItem(storedItemSchema.parse(readRecord())));
-    yield items.length / itemCount;
+    await yieldWhenDue();
   }
   return items;
 }
@@ -47,7 +47,7 @@ export async function readLibraryIndex(directory: PrivateDirectory): Promise<Lib
   if (!(await directory.getEntryInfo(INDEX_PATH))) return null;
   const bytes = await directory.readFile(INDEX_PATH);
   try {
-    return await runTaskInSlices(parseIndex(bytes));
+    return await parseIndex(bytes);
   } catch (error) {
     writeLog('error', 'library', `${INDEX_PATH} is invalid and is kept as ${BACKUP_PATH}: ${getErrorMessage(error)}`);
     await directory.moveEntry(INDEX_PATH, BACKUP_PATH);

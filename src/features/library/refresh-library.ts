@@ -22,6 +22,7 @@ async function checkLocation(fileStore: FileStore): Promise<boolean> {
 }
 
 async function loadIndex(fileStore: FileStore): Promise<void> {
+  const yieldWhenDue = createTimeSlicer();
   try {
     await checkLocation(fileStore);
     savedItems = await readLibraryIndex(fileStore.privateDirectory);
@@ -31,6 +32,7 @@ async function loadIndex(fileStore: FileStore): Promise<void> {
   // The index only caches what the files contain, so a missing one is rebuilt.
   if (!savedItems && !latestScan) void refreshLibrary(fileStore);
   useLibraryStore.setState({ items: savedItems ?? [], isIndexLoaded: true });
+  await yieldWhenDue();
 }
 
 /** A failure costs only a slower scan after the next start, and the next refresh tries again. */
@@ -57,6 +59,7 @@ async function runScan(fileStore: FileStore, signal: AbortSignal): Promise<ScanS
     if (items !== savedItems) {
       await yieldWhenDue();
       updateStorageKeys(items);
+      await yieldWhenDue();
       useLibraryStore.setState({ items });
       await yieldWhenDue();
       await saveIndex(fileStore, items);

@@ -57,11 +57,11 @@ class LibraryScan {
       if (event.type === 'unreadable') this.markUnreadable(event.path, event.error);
       if (event.type === 'candidate') await this.scanCandidate(event.candidate);
       await this.yieldWhenDue();
-      if (this.isOverItemLimit()) return { status: 'full', items: this.removeMissingItems() };
-      this.reportProgress(event.progress);
+      if (this.isOverItemLimit()) return { status: 'full', items: await this.removeMissingItems() };
+      await this.reportProgress(event.progress);
     }
-    if (this.options.signal?.aborted) return { status: 'cancelled', items: this.mergePendingItems() };
-    return { status: this.unreadablePaths.size > 0 ? 'partial' : 'complete', items: this.removeMissingItems() };
+    if (this.options.signal?.aborted) return { status: 'cancelled', items: await this.mergePendingItems() };
+    return { status: this.unreadablePaths.size > 0 ? 'partial' : 'complete', items: await this.removeMissingItems() };
   }
 
   private isOverItemLimit(): boolean {
@@ -111,27 +111,29 @@ class LibraryScan {
     return path !== '' && (this.unreadablePaths.has(path) || this.isUnreadable(getParentPath(path)));
   }
 
-  private reportProgress(progress: number): void {
+  private async reportProgress(progress: number): Promise<void> {
     const hasFirstItem = !this.hasReportedItem && this.pendingItemsByPath.size > 0;
     if (!hasFirstItem && performance.now() - this.lastReportMs < REPORT_INTERVAL_MS) return;
     this.hasReportedItem ||= hasFirstItem;
     const hasGrown = this.pendingItemsByPath.size >= this.items.length * REPORT_GROWTH_RATIO;
-    this.options.onProgress?.(progress, hasFirstItem || hasGrown ? this.mergePendingItems() : this.items);
+    if (hasFirstItem || hasGrown) await this.mergePendingItems();
+    this.options.onProgress?.(progress, this.items);
     this.lastReportMs = performance.now();
   }
 
-  private mergePendingItems(): readonly LibraryItem[] {
+  private async mergePendingItems(): Promise<readonly LibraryItem[]> {
     if (this.pendingItemsByPath.size > 0) {
       const unchangedItems = this.items.filter((item) => !this.pendingItemsByPath.has(item.path));
       this.items = mergeByTitle(unchangedItems, [...this.pendingItemsByPath.values()]);
       this.pendingItemsByPath.clear();
+      await this.yieldWhenDue();
     }
     return this.items;
   }
 
   /** An item at or under an unreadable path may still exist, so it stays. */
-  private removeMissingItems(): readonly LibraryItem[] {
-    const items = this.mergePendingItems();
+  private async removeMissingItems(): Promise<readonly LibraryItem[]> {
+    const items = await this.mergePendingItems();
     const remainingItems = items.filter(({ path }) => this.foundPaths.has(path) || this.isUnreadable(path));
     return remainingItems.length === items.length ? items : remainingItems;
   }
