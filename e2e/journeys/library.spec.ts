@@ -29,7 +29,7 @@ test('a file that the file manager removes vanishes on Refresh', async ({ page }
 
 test('the starter songs are listed with their cover art', async ({ page }) => {
   await addStarterSongs(page);
-  await expect(getButton(page, 'First Light')).toBeVisible();
+  await expect(getButton(page, 'First Light (Easy rock)')).toBeVisible();
   await page.getByRole('radio', { name: 'Songs' }).click();
   await expect(getButton(page, 'Night Drive').locator('img')).toBeVisible();
   await expect(page.getByText('Can’t open')).toHaveCount(0);

@@ -68,7 +68,5 @@ export function sortItems(
 /** Returns the items whose title, artist or path contain every word of `query`. */
 export function searchItems(items: readonly LibraryItem[], query: string): readonly LibraryItem[] {
   const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  // The longest word usually leaves the fewest items for the others to check.
-  words.sort((first, second) => second.length - first.length);
   return words.reduce((matches, word) => matches.filter((item) => item.textKeys.search.includes(word)), items);
 }

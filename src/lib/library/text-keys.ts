@@ -21,6 +21,6 @@ export function createTextKeys(item: { title: string; artist?: string; path: str
   return {
     title: getSortKey(title),
     artist: artist === '' ? LAST_CHARACTER : getSortKey(artist),
-    search: `${title} ${artist} ${normalizeText(item.path)}`,
+    search: [title, artist, normalizeText(item.path)].join(' '),
   };
 }
