@@ -40,7 +40,7 @@ const knownKitSchema = z.object({
 
 const knownKitsSchema = z.object({ kits: z.array(knownKitSchema), customProfiles: z.array(profileSchema) });
 
-export type KnownKit = z.infer<typeof knownKitSchema>;
+type KnownKit = z.infer<typeof knownKitSchema>;
 
 type KnownKits = z.infer<typeof knownKitsSchema>;
 

@@ -46,7 +46,7 @@ export function MidiMonitor({ rowCount }: { rowCount: number }): ReactElement {
         </Text>
       </View>
       <YStack minHeight={rowCount * ROW_HEIGHT} marginVertical={SPACING.sm}>
-        {notes.map((note, age) => (
+        {notes.slice(0, rowCount).map((note, age) => (
           <MonitorRow key={age} decodedNote={note} />
         ))}
         {notes.length === 0 && (

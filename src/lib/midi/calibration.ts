@@ -18,7 +18,7 @@ export const CALIBRATION_SCORE = buildPatternScore({
 export type ClickOffset = { clickIndex: number; offsetMs: number };
 
 /** `spreadMs` is the median absolute deviation, which one stray hit does not change. */
-export type OffsetSummary = { medianMs: number; spreadMs: number };
+type OffsetSummary = { medianMs: number; spreadMs: number };
 
 export type CalibrationResult =
   { status: 'measured'; latencyMs: number } | { status: 'tooFewHits' | 'erratic' | 'outOfRange' };

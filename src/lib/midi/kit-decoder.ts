@@ -10,7 +10,7 @@ const FOOT_CONTROLLER = 4;
 /** Closing the pedal shakes the hi-hat pad, which can trigger stick notes for this long. */
 const PEDAL_CROSSTALK_MS = 30;
 
-export type DecoderSettings = { profile: DrumModuleProfile; triggerFilters: TriggerFilters };
+type DecoderSettings = { profile: DrumModuleProfile; triggerFilters: TriggerFilters };
 
 type TimedNote = { channel: number; note: number; velocity: number; timestampMs: number };
 

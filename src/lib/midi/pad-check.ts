@@ -37,7 +37,7 @@ export function selectStruckNote(notes: readonly DecodedNote[], expected: PadTar
 }
 
 /** `otherZone` scores like the expected zone; `otherPad` does not, so the note may need a new assignment. */
-export type PadMatch = 'match' | 'otherZone' | 'otherPad';
+type PadMatch = 'match' | 'otherZone' | 'otherPad';
 
 export function matchStruckNote(note: DecodedNote, expected: PadTarget): PadMatch {
   const { target } = note;

@@ -12,7 +12,7 @@ export type MidiMessage =
   | { kind: 'controlChange'; controller: number; value: number };
 
 /** The running status and the unfinished message of one device's byte stream. */
-export type ParserState = { status: number; firstDataByte: number | null };
+type ParserState = { status: number; firstDataByte: number | null };
 
 export function createParserState(): ParserState {
   return { status: 0, firstDataByte: null };

@@ -29,7 +29,7 @@ export async function stopKitScan(midiInput: MidiInput): Promise<void> {
 }
 
 /** Android lists a known Bluetooth kit only after a scan. This scan shows no prompt and no picker. */
-export function scanForKnownKits(midiInput: MidiInput): void {
+function scanForKnownKits(midiInput: MidiInput): void {
   const canScan = useMidiDevicesStore.getState().bluetoothState === 'ready' && !midiInput.hasSystemBluetoothPicker;
   const hasBluetoothKit = useKnownKitsStore.getState().kits.some(({ transport }) => transport === 'bluetooth');
   if (canScan && hasBluetoothKit) void scanForKits(midiInput);

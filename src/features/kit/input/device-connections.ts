@@ -5,7 +5,6 @@ import type { MidiInput, MidiSource } from '@/services/midi/midi-input';
 
 import { registerKit, useKnownKitsStore } from '../known-kits-store';
 import { findDevice, type MidiDevice, updateDevice, useMidiDevicesStore } from '../midi-devices-store';
-import { scanForKnownKits } from './bluetooth-scan';
 
 function describeSource({ id, name, transport }: MidiSource): string {
   return `device="${name}" id=${id} transport=${transport}`;
@@ -53,7 +52,6 @@ export function applyDeviceList(midiInput: MidiInput, sources: readonly MidiSour
 
   for (const device of lostDevices) writeLog('warn', 'midi', `Lost ${describeSource(device)}`);
   if (lostDevices.length > 0) inputEvents.emit('kitDisconnect');
-  if (lostDevices.some(({ transport }) => transport === 'bluetooth')) scanForKnownKits(midiInput);
   for (const device of newDevices) {
     if (shouldAutoConnect(midiInput, device)) void connectKit(midiInput, device);
   }

@@ -23,10 +23,11 @@ export function TriggerFiltersScreen(): ReactElement {
 
 function TriggerFilters({ kit }: { kit: KitSetup }): ReactElement {
   const { isWide, isShort } = useWindowLayout();
-  const editor = <TriggerFilterEditor kit={kit} />;
-  if (isWide) return <Columns left={editor} right={<MidiMonitor rowCount={isShort ? 6 : 16} />} />;
-  // The monitor comes first, so that it stays visible while a slider moves.
-  return <Columns left={<MidiMonitor rowCount={3} />} right={editor} />;
+  const wideRowCount = isShort ? 6 : 16;
+  // The monitor comes first, so that a phone shows it together with the sliders.
+  return (
+    <Columns left={<MidiMonitor rowCount={isWide ? wideRowCount : 3} />} right={<TriggerFilterEditor kit={kit} />} />
+  );
 }
 
 function TriggerFilterEditor({ kit }: { kit: KitSetup }): ReactElement {
