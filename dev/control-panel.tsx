@@ -11,6 +11,7 @@ import { useColors } from '@/hooks/use-colors';
 import type { DevServices } from './create-dev-services';
 import { FileControls } from './files/file-controls';
 import { KitControls } from './kit/kit-controls';
+import { NetworkControls } from './network/network-controls';
 
 /** A drawer that controls the fakes. Its content stays mounted while closed, so the keyboard keeps playing. */
 export function ControlPanel({ services }: { services: DevServices }): ReactElement {
@@ -49,6 +50,7 @@ export function ControlPanel({ services }: { services: DevServices }): ReactElem
         <ScrollView contentContainerStyle={styles.content}>
           <KitControls services={services} />
           <FileControls services={services} />
+          <NetworkControls services={services} />
         </ScrollView>
       </View>
     </>
