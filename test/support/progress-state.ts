@@ -36,6 +36,7 @@ export function createRunResult({
     barCounts: new Map(),
     durationMs: 60_000,
     minRate: 1,
+    maxRate: 1,
     isStepMode: false,
     stepHitCount: 0,
     isComplete: true,

@@ -30,7 +30,9 @@ export function LiveCounters({ session, isCompact }: { session: PracticeSession;
 }
 
 /** Compares the hands after each pass. */
-export function HandBalance({ session: { engine } }: { session: PracticeSession }): ReactElement {
+export function HandBalance({ session }: { session: PracticeSession }): ReactElement {
+  const { engine } = session;
+  const hasHits = useSessionState(session, (state) => state.stats.maxCombo > 0);
   const [description, setDescription] = useState<string | null>(null);
   useEffect(
     () => engine.events.on('pass', () => setDescription(describeHandBalance(engine.getResult().hitErrors))),
@@ -38,7 +40,7 @@ export function HandBalance({ session: { engine } }: { session: PracticeSession 
   );
   return (
     <Text variant="caption" isMuted numberOfLines={1}>
-      {description ?? 'Counting starts with your first hit'}
+      {hasHits ? (description ?? 'Keep going to compare your hands') : 'Counting starts with your first hit'}
     </Text>
   );
 }

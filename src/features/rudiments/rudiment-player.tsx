@@ -25,6 +25,7 @@ import { MAX_BPM, MIN_BPM, updateRudimentOptions, useRudimentOptionsStore } from
 import { RudimentResults } from './rudiment-results';
 import { RudimentStage } from './rudiment-stage';
 import { useRudimentSession } from './use-rudiment-session';
+import { useRunPerTempo } from './use-run-per-tempo';
 
 const TEMPO_SCALE: TempoScale = { unit: 'BPM', writtenTempo: RUDIMENT_SCORE_BPM, minimum: MIN_BPM, maximum: MAX_BPM };
 const VIEWS = [
@@ -39,6 +40,7 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
   const { session, outcome } = useRudimentSession(rudiment);
   const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'trainer'>(session);
   const trainer = useSpeedTrainer(session, TEMPO_SCALE, (bpm) => recordCleanTempo({ id, name }, bpm));
+  useRunPerTempo(trainer);
   const bestCleanBpm = useRudimentProgressStore((progress) => getBestCleanBpm(progress, id));
   const closeSheet = (): void => setOpenSheet(null);
   const viewSwitch = (

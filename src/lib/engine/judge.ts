@@ -82,8 +82,13 @@ export class Judge {
     return this.targets.find((target) => target.grade === null);
   }
 
-  hasUnjudgedTargets(passIndex: number): boolean {
-    return this.targets.some((target) => target.grade === null && target.passIndex === passIndex);
+  /** Returns true while a hit at `timeMs` or later can still set or improve a grade in `passIndex`. */
+  hasOpenTargets(passIndex: number, timeMs: number): boolean {
+    const canImprove = (target: Target): boolean =>
+      target.grade === 'good' && canAbsorbHit(target) && timeMs <= target.timeMs + GOOD_WINDOW_MS;
+    return this.targets.some(
+      (target) => target.passIndex === passIndex && (target.grade === null || canImprove(target)),
+    );
   }
 
   /** Judges as Miss every note that a hit at `timeMs` or later can no longer reach. */
@@ -114,8 +119,9 @@ export class Judge {
       return absorbHit(ornament, hit);
     }
     if (match && !isWrongHand(match, hit)) return gradeMatch(match, hit);
-    if (hit.isPenaltyExempt || this.targets.some((target) => isOrnamentStroke(target, hit))) return [];
+    if (this.targets.some((target) => isOrnamentStroke(target, hit))) return [];
     if (match) return judgeWrongHand(match);
+    if (hit.isPenaltyExempt) return [];
 
     const stray: Judgement = { kind: 'stray', lane: hit.lane };
     const nearest = findNearest(nearby, hit);

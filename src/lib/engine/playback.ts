@@ -21,7 +21,7 @@ export type Feedback = {
 /** What a playback mode reads from the engine and reports to it. */
 export type PlaybackHost = {
   transport: Transport;
-  scorer: Scorer;
+  getScorer(): Scorer;
   getContext(): ScheduleContext;
   reportFeedback(feedback: Feedback): void;
   reportPass(result: PassResult): void;

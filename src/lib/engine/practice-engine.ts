@@ -8,14 +8,16 @@ import type { EngineEvents, EngineOptions, EngineState, PlayOptions } from './en
 import type { NoteGrades } from './grades';
 import { InputWatermark } from './input-watermark';
 import type { LaneHit } from './lane-hit';
+import { getPlayableSpan, isPlayableLoop } from './playable-span';
 import type { Playback, PlaybackHost } from './playback';
-import { getAccuracy, type RunResult, type RunStats } from './run-result';
-import { Scorer } from './scorer';
+import { Run } from './run';
+import { type RunResult, type RunStats } from './run-result';
+import type { ScheduleContext } from './schedule-sounds';
 import { StepPlayback } from './step-playback';
 import { TimedPlayback } from './timed-playback';
 import { getPlaybackPosition, type PlaybackPosition, type Timeline } from './timeline';
 import { Transport, type TransportPlan } from './transport';
-import { getBarIndexAtMs, getBeatCount, getScoreDurationMs, isValidBarRange } from '../score/bars';
+import { getBarIndexAtMs, getBeatCount } from '../score/bars';
 import type { BarRange } from '../score/score';
 
 /** Time from `startPlayback` to the first sound. */
@@ -23,12 +25,7 @@ export const START_DELAY_MS = 100;
 /** A beat that is nearer than this is already committed to the audio thread. */
 const RATE_CHANGE_DELAY_MS = 10;
 const SEGMENT_RETENTION_MS = 1500;
-/** In step mode, waiting longer than this at one chord is not practice time. */
-const MAX_COUNTED_WAIT_MS = 10_000;
-/** A shorter loop, possible only with a corrupt tempo, would need unbounded work per update. */
-const MIN_LOOP_DURATION_MS = 20;
 
-type Run = { scorer: Scorer; startMs: number; durationMs: number; minRate: number; hasReachedEnd: boolean };
 type ActivePlayback = { playback: Playback; watermark: InputWatermark; updateTimeMs: number };
 
 /** The one transport and judge behind every player. Call `updatePlayback` at least ten times a second. */
@@ -54,7 +51,7 @@ export class PracticeEngine {
     this.settings = { ...DEFAULT_ENGINE_SETTINGS, ...options.settings };
     this.transport = new Transport(options.score);
     this.chords = groupChords(options.notes);
-    this.run = this.createRun(0);
+    this.run = new Run(options.notes.length);
     this.readAudioTimeMs();
   }
 
@@ -65,6 +62,7 @@ export class PracticeEngine {
     this.clock.resetEstimate();
     const nowMs = this.readAudioTimeMs();
     const plan = this.createPlan(nowMs + START_DELAY_MS, playOptions);
+    if (findChordIndex(this.chords, plan.startMs) === 0) this.run.hasPlayedFirstNote = true;
     const host = this.createHost();
     const playback = this.isStepMode ? new StepPlayback(host, plan, this.chords) : new TimedPlayback(host, plan);
     this.active = { playback, watermark: new InputWatermark(nowMs), updateTimeMs: nowMs };
@@ -85,6 +83,13 @@ export class PracticeEngine {
     this.stoppedStatus = 'finished';
     this.events.emit('finish', this.getResult());
     this.events.emit('update');
+  }
+
+  /** Starts a new run without interrupting playback. */
+  splitRun(): void {
+    const result = this.getResult();
+    this.run = new Run(this.options.notes.length);
+    this.events.emit('reset', result);
   }
 
   /** Starts a new run at score time `timeMs`, limited to the loop. Running playback counts in again. */
@@ -109,7 +114,7 @@ export class PracticeEngine {
   /** Sets or clears the loop and starts a new run. An invalid range clears it. */
   setLoop(loop: BarRange | null): void {
     this.restartRun(() => {
-      this.loop = loop && this.isPlayableLoop(loop) ? loop : null;
+      this.loop = loop && isPlayableLoop(this.options.score, loop) ? loop : null;
       this.resetRun(this.loop ? 0 : this.stoppedPosition.timeMs);
     });
   }
@@ -153,7 +158,7 @@ export class PracticeEngine {
     const nowMs = this.readAudioTimeMs();
     const { active } = this;
     if (active) {
-      this.countPlayingTime(nowMs, nowMs - active.updateTimeMs);
+      this.run.countPlayingTime(this.transport.getSegment(nowMs), nowMs, nowMs - active.updateTimeMs);
       active.updateTimeMs = nowMs;
       const latencyMs = Math.max(this.settings.latencyMs, this.lastHitLatencyMs);
       const settledMs = active.watermark.advanceWatermark(nowMs) - latencyMs;
@@ -161,7 +166,7 @@ export class PracticeEngine {
       this.transport.discardSegmentsBefore(settledMs - SEGMENT_RETENTION_MS);
       // A listener may have paused or restarted playback during `advanceTime`.
       if (this.active === active && active.playback.isFinished(settledMs)) {
-        this.run.hasReachedEnd = true;
+        this.run.hasReachedEnd = !this.loop;
         this.stopPlayback('finished');
         this.events.emit('finish', this.getResult());
       }
@@ -210,19 +215,7 @@ export class PracticeEngine {
 
   /** Returns a snapshot of the current run, finished or not. */
   getResult(): RunResult {
-    const { scorer, startMs, durationMs, minRate, hasReachedEnd } = this.run;
-    const stats = scorer.getStats();
-    return {
-      ...stats,
-      accuracy: getAccuracy(stats.counts),
-      hitErrors: [...scorer.hitErrors],
-      barCounts: new Map([...scorer.barCounts].map(([bar, counts]) => [bar, { ...counts }])),
-      durationMs,
-      minRate: Number.isFinite(minRate) ? minRate : this.rate,
-      isStepMode: this.isStepMode,
-      stepHitCount: scorer.stepHitCount,
-      isComplete: hasReachedEnd && !this.loop && findChordIndex(this.chords, startMs) === 0,
-    };
+    return this.run.getResult(this.rate, this.isStepMode);
   }
 
   private readAudioTimeMs(): number {
@@ -236,60 +229,29 @@ export class PracticeEngine {
     return this.options.getSystemTimeMs() + this.getDisplayOffsetMs();
   }
 
-  private isPlayableLoop(loop: BarRange): boolean {
-    const { bars } = this.options.score;
-    if (!isValidBarRange(loop, bars.length)) return false;
-    return bars[loop.endBar - 1].endMs - bars[loop.startBar].startMs >= MIN_LOOP_DURATION_MS;
-  }
-
-  /** Returns the playable span of score time: the loop, or the piece with the tail of its recording. */
-  private getPlayableSpan(): { startMs: number; endMs: number } {
-    const { score } = this.options;
-    if (this.loop) {
-      return { startMs: score.bars[this.loop.startBar].startMs, endMs: score.bars[this.loop.endBar - 1].endMs };
-    }
-    const recordingEndMs =
-      this.rate === 1 && this.settings.recordingDurationMs > 0 ? this.settings.recordingDurationMs - score.offsetMs : 0;
-    return { startMs: 0, endMs: Math.max(getScoreDurationMs(score), recordingEndMs) };
-  }
-
   private createPlan(audioStartMs: number, { countInBeatCount, demo }: PlayOptions): TransportPlan {
     const { bars } = this.options.score;
     const { timeMs, passIndex } = this.stoppedPosition;
     const bar = bars[getBarIndexAtMs(bars, timeMs)];
     const startMs = this.isStepMode ? timeMs : bar.startMs;
-    this.run.startMs = Math.min(this.run.startMs, startMs);
-    const { endMs } = this.getPlayableSpan();
+    const { endMs } = getPlayableSpan(this.getContext(), this.rate);
     const plan = { audioStartMs, startMs, endMs, passIndex, rate: this.rate, loop: this.loop };
     return { ...plan, demo, countInBeatCount: countInBeatCount ?? getBeatCount(bar) };
   }
 
-  private createHost(): PlaybackHost {
+  private getContext(): ScheduleContext {
     const { score, notes, output } = this.options;
+    return { score, notes, output, settings: this.settings, loop: this.loop };
+  }
+
+  private createHost(): PlaybackHost {
     return {
       transport: this.transport,
-      scorer: this.run.scorer,
-      getContext: () => ({ score, notes, output, settings: this.settings, loop: this.loop }),
+      getScorer: () => this.run.scorer,
+      getContext: () => this.getContext(),
       reportFeedback: (feedback) => this.events.emit('feedback', feedback),
       reportPass: (result) => this.events.emit('pass', result),
     };
-  }
-
-  private createRun(startMs: number): Run {
-    return {
-      scorer: new Scorer(this.options.notes.length),
-      startMs,
-      durationMs: 0,
-      minRate: Infinity,
-      hasReachedEnd: false,
-    };
-  }
-
-  private countPlayingTime(nowMs: number, elapsedMs: number): void {
-    const segment = this.transport.getSegment(nowMs);
-    if (segment.kind !== 'play' || nowMs > segment.audioEndMs + MAX_COUNTED_WAIT_MS) return;
-    this.run.durationMs += Math.max(0, elapsedMs);
-    this.run.minRate = Math.min(this.run.minRate, segment.rate);
   }
 
   private stopPlayback(status: 'paused' | 'finished'): void {
@@ -310,10 +272,10 @@ export class PracticeEngine {
   }
 
   private resetRun(requestedMs: number): void {
-    const { startMs, endMs } = this.getPlayableSpan();
+    const { startMs, endMs } = getPlayableSpan(this.getContext(), this.rate);
     const timeMs = requestedMs >= startMs && requestedMs < endMs ? requestedMs : startMs;
     const abandonedResult = this.stoppedStatus === 'paused' ? this.getResult() : null;
-    this.run = this.createRun(timeMs);
+    this.run = new Run(this.options.notes.length);
     this.stoppedPosition = { timeMs, scrollTimeMs: timeMs, passIndex: 0 };
     this.stoppedStatus = 'ready';
     this.events.emit('reset', abandonedResult);

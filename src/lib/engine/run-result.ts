@@ -26,8 +26,9 @@ export type RunResult = RunStats & {
   barCounts: ReadonlyMap<number, GradeCounts>;
   /** Real playing time, without pauses, demos and count-ins. */
   durationMs: number;
-  /** The slowest playback rate of the run. */
+  /** The slowest and the fastest playback rate of the run. */
   minRate: number;
+  maxRate: number;
   /** Step mode keeps no score, so its statistics stay 0. */
   isStepMode: boolean;
   /** Correct hits in step mode, which `counts` excludes. */

@@ -75,7 +75,7 @@ export function scheduleRecording(
   });
 }
 
-function isRecordingAudible(settings: EngineSettings, rate: number): boolean {
+export function isRecordingAudible(settings: EngineSettings, rate: number): boolean {
   return settings.recordingDurationMs > 0 && rate === 1;
 }
 

@@ -56,7 +56,7 @@ export class StepPlayback implements Playback {
     }
     const { notes } = this.host.getContext();
     if (noteIndices.some((index) => getGraceCount(notes[index]) > 0)) this.ornamentHit = hit;
-    this.host.scorer.scoreStepHit(noteIndices, this.passIndex);
+    this.host.getScorer().scoreStepHit(noteIndices, this.passIndex);
     this.pendingNoteIndices = this.pendingNoteIndices.filter((index) => !noteIndices.includes(index));
     if (this.pendingNoteIndices.length === 0) {
       const audioStartMs = nowMs + RESTART_DELAY_MS;

@@ -32,7 +32,7 @@ export class TimedPlayback implements Playback {
   advanceTime(nowMs: number, settledMs: number): void {
     this.scheduler.scheduleAhead(nowMs);
     this.expireTargets(settledMs);
-    this.closePasses();
+    this.closePasses(settledMs);
   }
 
   handleHit(hit: TimedHit): void {
@@ -93,7 +93,7 @@ export class TimedPlayback implements Playback {
         graceCount: getGraceCount(note),
         graceLane: settings.laneSubstitutions[graceLane] ?? graceLane,
         rollEndMs: note.rollEndMs === undefined ? timeMs : convertToAudioTimeMs(segment, note.rollEndMs),
-        isScored: getNoteGrade(this.host.scorer.noteGrades, noteIndex, segment.passIndex) === null,
+        isScored: getNoteGrade(this.host.getScorer().noteGrades, noteIndex, segment.passIndex) === null,
       });
     });
   }
@@ -105,7 +105,7 @@ export class TimedPlayback implements Playback {
   }
 
   private applyJudgement(judgement: Judgement, hitPassIndex: number): void {
-    const { scorer } = this.host;
+    const scorer = this.host.getScorer();
     if (judgement.kind === 'stray') {
       scorer.scoreStray(hitPassIndex);
       this.host.reportFeedback({ lane: judgement.lane, grade: 'miss', errorMs: null, noteIndices: [] });
@@ -120,9 +120,9 @@ export class TimedPlayback implements Playback {
   }
 
   /** Reports each loop pass as soon as its last note is judged, which is usually before the loop point. */
-  private closePasses(): void {
-    while (this.isPassScheduled(this.openPassIndex) && !this.judge.hasUnjudgedTargets(this.openPassIndex)) {
-      this.host.reportPass(this.host.scorer.closePass(this.openPassIndex++));
+  private closePasses(settledMs: number): void {
+    while (this.isPassScheduled(this.openPassIndex) && !this.judge.hasOpenTargets(this.openPassIndex, settledMs)) {
+      this.host.reportPass(this.host.getScorer().closePass(this.openPassIndex++));
     }
   }
 

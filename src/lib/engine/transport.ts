@@ -1,10 +1,11 @@
-import { convertToAudioTimeMs, convertToScoreTimeMs, findSegment, type Segment, type SegmentKind } from './timeline';
+import { getBarSpan, type TimeSpan } from './playable-span';
+import { convertToAudioTimeMs, convertToScoreTimeMs, findSegment, type Segment } from './timeline';
 import { getBarIndexAtMs, getBeatCount, getMeterTicks, getPulseTimesMs } from '../score/bars';
 import type { BarRange, Score } from '../score/score';
 import { getTempoAtTick } from '../score/tempo-map';
 
 /** A span of score time that waits for its audio time and rate. */
-type Span = Pick<Segment, 'kind' | 'countIn'> & { startMs: number; endMs: number };
+type Span = Pick<Segment, 'kind' | 'countIn'> & TimeSpan;
 
 export type TransportPlan = {
   audioStartMs: number;
@@ -35,13 +36,13 @@ export class Transport {
 
   startPlan(plan: TransportPlan): void {
     const [first, ...rest] = [
-      ...(plan.demo ? [this.createBarSpan('demo', plan.demo)] : []),
+      ...(plan.demo ? [{ kind: 'demo' as const, ...getBarSpan(this.score, plan.demo) }] : []),
       ...this.createCountInSpans(plan.startMs, plan.countInBeatCount ?? 0),
       { kind: 'play' as const, startMs: plan.startMs, endMs: plan.endMs },
     ];
     this.rate = plan.rate;
     this.queuedSpans = rest;
-    this.loopSpan = plan.loop ? this.createBarSpan('play', plan.loop) : null;
+    this.loopSpan = plan.loop ? { kind: 'play', ...getBarSpan(this.score, plan.loop) } : null;
     this.segments = [this.createSegment(first, plan.audioStartMs, plan.passIndex)];
   }
 
@@ -109,10 +110,6 @@ export class Transport {
 
   private getLastSegment(): Segment {
     return this.segments[this.segments.length - 1];
-  }
-
-  private createBarSpan(kind: SegmentKind, { startBar, endBar }: BarRange): Span {
-    return { kind, startMs: this.score.bars[startBar].startMs, endMs: this.score.bars[endBar - 1].endMs };
   }
 
   private createCountInSpans(entryMs: number, beatCount: number): Span[] {

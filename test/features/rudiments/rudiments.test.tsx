@@ -78,3 +78,13 @@ test('a clean practice shows its tempo in the list', async () => {
   for (const name of ['Pause', 'Finish', 'Done']) await pressButton(name);
   expect(within(screen.getByRole('button', { name: 'Single Stroke Roll' })).getByText('70 BPM')).toBeOnTheScreen();
 });
+
+test('each tempo of one practice is stored as its own session', async () => {
+  await startKitReplay(await renderApp('/play/rudiment/1'));
+  await pressButton('Play');
+  await advanceTime(8000);
+  await pressButton('Increase tempo');
+  await advanceTime(8000);
+  await pressButton('Close player');
+  expect(new Set(useRudimentProgressStore.getState().sessions.map(({ bpm }) => bpm))).toEqual(new Set([70, 71]));
+});

@@ -1,0 +1,25 @@
+import { isRecordingAudible, type ScheduleContext } from './schedule-sounds';
+import { getScoreDurationMs, isValidBarRange } from '../score/bars';
+import type { BarRange, Score } from '../score/score';
+
+/** A shorter loop, possible only with a corrupt tempo, would need unbounded work per update. */
+const MIN_LOOP_DURATION_MS = 20;
+
+export type TimeSpan = { startMs: number; endMs: number };
+
+export function getBarSpan({ bars }: Score, { startBar, endBar }: BarRange): TimeSpan {
+  return { startMs: bars[startBar].startMs, endMs: bars[endBar - 1].endMs };
+}
+
+export function isPlayableLoop(score: Score, loop: BarRange): boolean {
+  if (!isValidBarRange(loop, score.bars.length)) return false;
+  const { startMs, endMs } = getBarSpan(score, loop);
+  return endMs - startMs >= MIN_LOOP_DURATION_MS;
+}
+
+/** Returns the loop, or the whole piece with the tail of a recording that is audible at `rate`. */
+export function getPlayableSpan({ score, settings, loop }: ScheduleContext, rate: number): TimeSpan {
+  if (loop) return getBarSpan(score, loop);
+  const recordingEndMs = isRecordingAudible(settings, rate) ? settings.recordingDurationMs - score.offsetMs : 0;
+  return { startMs: 0, endMs: Math.max(getScoreDurationMs(score), recordingEndMs) };
+}
