@@ -4,12 +4,14 @@ import 'expo';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 
 import { emulateNativeTouches } from './emulate-native-touches';
+import { keepHiddenScreenLayout } from './keep-hidden-screen-layout';
 
 async function startPreview(): Promise<void> {
   // Skia binds to CanvasKit when it is imported, so the app is imported afterwards.
   await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
   const { registerDevApp } = await import('./register-dev-app');
   emulateNativeTouches();
+  keepHiddenScreenLayout();
   registerDevApp();
 }
 
