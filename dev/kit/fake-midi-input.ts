@@ -2,6 +2,7 @@ import { createNanoEvents } from 'nanoevents';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { MidiPacket } from '@/lib/midi/midi-packet';
+import { GENERAL_MIDI_NOTES } from '@/lib/score/general-midi';
 import type { DrumVoice } from '@/lib/score/voices';
 import type { BluetoothState, MidiInput, MidiSource, MidiTransport } from '@/services/midi/midi-input';
 
@@ -13,21 +14,6 @@ export const DISCOVERY_DELAY_MS = 1000;
 export const SCAN_DURATION_MS = 10_000;
 
 const NOTE_ON_CHANNEL_10 = 0x99;
-
-const VOICE_NOTES: Record<DrumVoice, number> = {
-  kick: 36,
-  snare: 38,
-  sideStick: 37,
-  hihatClosed: 42,
-  hihatOpen: 46,
-  hihatPedal: 44,
-  tom1: 48,
-  tom2: 45,
-  tom3: 43,
-  crash: 49,
-  ride: 51,
-  rideBell: 53,
-};
 
 type FakeMidiState = {
   devices: MidiSource[];
@@ -111,7 +97,7 @@ export function createFakeMidiInput(): FakeMidiInput {
     unplugDevice,
     sendBytes,
     playVoice: (voice, { velocity = 100, ...options } = {}) =>
-      sendBytes([NOTE_ON_CHANNEL_10, VOICE_NOTES[voice], velocity], options),
+      sendBytes([NOTE_ON_CHANNEL_10, GENERAL_MIDI_NOTES[voice], velocity], options),
 
     hasSystemBluetoothPicker: false,
     listDevices: async () => store.getState().devices,

@@ -1,24 +1,10 @@
 import { findFloorIndex } from '@/lib/binary-search';
 import { DRUM_CHANNEL } from '@/lib/formats/midi/midi-codes';
+import { GENERAL_MIDI_NOTES } from '@/lib/score/general-midi';
 import type { BackingTrack, DrumPart, Score } from '@/lib/score/score';
-import { getDrumVoice, type DrumVoice } from '@/lib/score/voices';
+import { getDrumVoice } from '@/lib/score/voices';
 
 import { buildMidiFile, type MidiFileEvent, type MidiFileTrack } from './build-midi-file';
-
-const VOICE_PITCHES: Record<DrumVoice, number> = {
-  kick: 36,
-  snare: 38,
-  sideStick: 37,
-  hihatClosed: 42,
-  hihatOpen: 46,
-  hihatPedal: 44,
-  tom1: 48,
-  tom2: 45,
-  tom3: 43,
-  crash: 49,
-  ride: 51,
-  rideBell: 53,
-};
 
 /** Writes `score`, with at most 15 backing tracks, as a type 1 MIDI file. Ornaments become plain strokes. */
 export function buildScoreMidi(score: Score): Uint8Array {
@@ -42,7 +28,7 @@ function buildConductorTrack({ title, tempoChanges, bars }: Score): MidiFileTrac
 
 function buildDrumTrack({ name, notes }: DrumPart): MidiFileTrack {
   const events = notes.map(({ tick, lane, articulation, velocity }): MidiFileEvent => {
-    return { type: 'note', tick, pitch: VOICE_PITCHES[getDrumVoice(lane, articulation)], velocity };
+    return { type: 'note', tick, pitch: GENERAL_MIDI_NOTES[getDrumVoice(lane, articulation)], velocity };
   });
   return { name, events };
 }

@@ -1,4 +1,5 @@
 import type { NoteEvent } from './score';
+import type { DrumVoice } from './voices';
 
 export type KitNote = Pick<NoteEvent, 'lane' | 'articulation'>;
 
@@ -27,4 +28,19 @@ export const GENERAL_MIDI_KIT: Partial<Record<number, KitNote>> = {
   55: { lane: 'crash' },
   57: { lane: 'crash' },
   59: { lane: 'ride' },
+};
+
+export const GENERAL_MIDI_NOTES: Record<DrumVoice, number> = {
+  kick: 36,
+  snare: 38,
+  sideStick: 37,
+  hihatClosed: 42,
+  hihatOpen: 46,
+  hihatPedal: 44,
+  tom1: 48,
+  tom2: 45,
+  tom3: 43,
+  crash: 49,
+  ride: 51,
+  rideBell: 53,
 };
