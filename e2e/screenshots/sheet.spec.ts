@@ -19,7 +19,8 @@ defineScreenshotTour('sheet player', async (page, captureScreen) => {
 
   await getButton(page, 'Loop').click();
   await captureScreen('sheet-loop');
-  for (const name of ['Increase first bar', 'Increase first bar', 'Loop bars 3–4']) await getButton(page, name).click();
+  for (const name of ['Increase first bar', 'Increase first bar', 'Increase last bar', 'Loop bars 3–4'])
+    await getButton(page, name).click();
 
   await page.getByRole('radio', { name: 'Highway' }).click();
   await captureScreen('sheet-highway');

@@ -31,7 +31,7 @@ export function FrostedPanel({ borderRadius, blurTarget, children, ...props }: F
           tint={isDark ? 'dark' : 'light'}
           blurTarget={blurTarget}
           blurMethod={blurTarget ? 'dimezisBlurViewSdk31Plus' : 'none'}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, { borderRadius }]}
         />
         <View style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(colors.surface, 0.82) }]} />
       </View>

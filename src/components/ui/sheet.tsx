@@ -22,6 +22,8 @@ type SheetProps = {
   isOpen: boolean;
   /** Called by the close button, the backdrop, a downward drag and the Android back button. */
   onClose: () => void;
+  /** Replaces `onClose` for the Android back button. */
+  onBackPress?: () => void;
   title: string;
   /** Keeps `title` as the accessible name, for content that has its own heading. */
   isTitleHidden?: boolean;
@@ -48,7 +50,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
       navigationBarTranslucent
       aria-label={props.title}
       supportedOrientations={ORIENTATIONS}
-      onRequestClose={props.onClose}
+      onRequestClose={props.onBackPress ?? props.onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
         <BlurView intensity={24} tint="dark" style={StyleSheet.absoluteFill} />
@@ -75,7 +77,7 @@ function SheetPanel({
   children,
 }: SheetProps): ReactElement {
   const colors = useColors();
-  const { isWide, isTablet, insets } = useWindowLayout();
+  const { isWide, isTablet, isShort, insets } = useWindowLayout();
   const offsetY = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offsetY.set(withSpring(0, { ...SPRING_CONFIG, overshootClamping: true })), [offsetY]);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
@@ -121,7 +123,13 @@ function SheetPanel({
           {children}
         </ScrollView>
         {footer && (
-          <XStack gap={SPACING.md} padding={padding} paddingTop={SPACING.sm}>
+          <XStack
+            gap={SPACING.md}
+            padding={isShort ? SPACING.md : padding}
+            paddingTop={isShort ? SPACING.sm : SPACING.md}
+            borderTopWidth={1}
+            borderColor={colors.border}
+          >
             {footer}
           </XStack>
         )}

@@ -10,6 +10,7 @@ import { LANE_IDS, LANE_LABELS } from '@/lib/score/lanes';
 
 import { SymbolIllustration } from './symbol-illustration';
 
+const NON_BREAKING_HYPHEN = '\u2011';
 const LANE_NAME_PATTERN = new RegExp(`\\b(${Object.values(LANE_LABELS).join('|')})\\b`, 'i');
 
 /** The lesson's text, with each pad name in its lane's colour. */
@@ -21,7 +22,7 @@ export function InstructionText({ text, variant }: { text: string; variant: Text
         const lane = LANE_IDS.find((laneId) => LANE_LABELS[laneId].toLowerCase() === part.toLowerCase());
         return lane ? (
           <Text key={index} variant={variant} weight="bold" color={colors.lanes[lane]}>
-            {part}
+            {part.replace('-', NON_BREAKING_HYPHEN)}
           </Text>
         ) : (
           part

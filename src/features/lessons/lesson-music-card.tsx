@@ -42,7 +42,7 @@ export function LessonMusicCard({ lesson, session, isExpanded, listenFirstChip }
           columnGap={SPACING.xl}
           rowGap={SPACING.md}
         >
-          <YStack flexGrow={1} flexBasis={width > height ? 0 : '100%'}>
+          <YStack flexGrow={1} flexBasis={width > height || newSymbols.length === 0 ? 0 : '100%'}>
             <InstructionText text={text} variant="card" />
           </YStack>
           <NewSymbols symbols={newSymbols} height={76} />

@@ -16,7 +16,8 @@ type ModeChipsProps = { trainer: SpeedTrainer; padVisibility: PadVisibility; onO
 
 export function ModeChips({ trainer, padVisibility, onOpenTrainer }: ModeChipsProps): ReactElement {
   const { session } = trainer;
-  const { isShort } = useWindowLayout();
+  const { width, height, isShort } = useWindowLayout();
+  const isPortrait = height > width;
   const { view, isDrumless, isSightReading, isMetronomeEnabled } = useSheetViewStore();
   const isStepMode = useSessionState(session, (state) => state.isStepMode);
 
@@ -48,7 +49,7 @@ export function ModeChips({ trainer, padVisibility, onOpenTrainer }: ModeChipsPr
         isSelected={isMetronomeEnabled}
         onPress={() => updateSheetView({ isMetronomeEnabled: !isMetronomeEnabled })}
       />
-      <SpeedTrainerChip trainer={trainer} onPress={onOpenTrainer} />
+      <SpeedTrainerChip trainer={trainer} isIconOnly={isPortrait} onPress={onOpenTrainer} />
       {view === 'notation' && (
         <Chip
           label="Pads"

@@ -10,23 +10,26 @@ import { KitPads } from '@/features/player/pads/kit-pads';
 import type { PracticeSession } from '@/features/player/session/practice-session';
 import { SessionKitControl } from '@/features/player/tools/kit-control';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { LANE_IDS } from '@/lib/score/lanes';
 
 import { RunStatus } from './run-status';
 import { TRANSPORT_HEIGHT } from './sheet-transport';
 import { updateSheetView, useSheetViewStore } from './sheet-view-store';
 
-/** The pads' share of the window height. */
-const PAD_HEIGHT_RATIO = 0.26;
+/** The pads' share of the window height in portrait. In landscape they form one row. */
+const PAD_HEIGHT_RATIO = 0.23;
 
 type SheetStageProps = { session: PracticeSession; hasPads: boolean; hasKitControl: boolean; transport: ReactNode };
 
-/** The music, the pads and the transport. On a tablet, the transport floats over the page. */
+/** The music, the pads and the transport. On a tablet without pads, the transport floats over the page. */
 export function SheetStage({ session, hasPads, hasKitControl, transport }: SheetStageProps): ReactElement {
-  const { height, isTablet, isShort } = useWindowLayout();
+  const { width, height, isTablet, isShort } = useWindowLayout();
   const { view, scrollMode, zoom, isSightReading } = useSheetViewStore();
   const isNotation = view === 'notation';
-  const isTransportFloating = isNotation && isTablet;
-  const padStyle = isShort ? styles.sidePads : { height: height * PAD_HEIGHT_RATIO };
+  const isTransportFloating = isNotation && isTablet && !hasPads;
+  const padStyle = isShort
+    ? styles.sidePads
+    : { height: width > height ? width / LANE_IDS.length : height * PAD_HEIGHT_RATIO };
 
   return (
     <>
