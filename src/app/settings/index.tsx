@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { SettingsScreen as default } from '@/features/settings/settings-screen';

@@ -11,7 +11,12 @@ const ENTRIES_PER_ROW = 100;
 const MAX_ROW_COUNT = MAX_LOG_ENTRY_COUNT / ENTRIES_PER_ROW + 1;
 const ROW_PREFIX = 'log/';
 
-const entrySchema = z.object({ ts: z.string(), level: z.enum(LOG_LEVELS), source: z.string(), message: z.string() });
+const entrySchema = z.object({
+  ts: z.iso.datetime(),
+  level: z.enum(LOG_LEVELS),
+  source: z.string(),
+  message: z.string(),
+});
 const rowSchema = z.object({ version: z.literal(1), entries: z.array(entrySchema) });
 
 export type LogEntry = z.infer<typeof entrySchema>;

@@ -1,3 +1,5 @@
+import { createNanoEvents } from 'nanoevents';
+
 import type { KeyValueStore } from '@/services/key-value-store';
 
 import {
@@ -14,6 +16,8 @@ const MAX_MESSAGE_LENGTH = 200;
 const FLUSH_DELAY_MS = 1000;
 
 type LogDestination = { keyValueStore: KeyValueStore; isEnabled: () => boolean };
+
+const logEvents = createNanoEvents<{ stored: (entries: readonly LogEntry[]) => void }>();
 
 let destination: LogDestination | null = null;
 let unsavedEntries: LogEntry[] = [];
@@ -43,6 +47,11 @@ export async function readLog(): Promise<LogEntry[]> {
   return (await queueOperation(readStoredEntries)) ?? [];
 }
 
+/** Reports each stored batch, in order with the results of `readLog`. Returns the function that unsubscribes. */
+export function subscribeToLog(listener: (entries: readonly LogEntry[]) => void): () => void {
+  return logEvents.on('stored', listener);
+}
+
 export async function clearLog(): Promise<void> {
   unsavedEntries = [];
   await queueOperation(clearStoredEntries);
@@ -55,7 +64,10 @@ function flushLog(): void {
   const entries = unsavedEntries.slice(-MAX_LOG_ENTRY_COUNT);
   unsavedEntries = [];
   // A failed write drops this batch; reporting it would need the log itself.
-  void queueOperation((keyValueStore) => appendStoredEntries(keyValueStore, entries));
+  void queueOperation(async (keyValueStore) => {
+    await appendStoredEntries(keyValueStore, entries);
+    logEvents.emit('stored', entries);
+  });
 }
 
 function queueOperation<Result>(operation: (keyValueStore: KeyValueStore) => Promise<Result>): Promise<Result> | null {

@@ -2,8 +2,12 @@ import { writeLog } from '@/features/diagnostics/logger';
 import { type Settings, useSettingsStore } from '@/features/settings/settings-store';
 import type { StartFeature } from '@/features/shell/start-feature';
 
-/** Keeps the output's volumes equal to the settings and logs its warnings. */
-export const startSound: StartFeature = async ({ audioOutput }) => {
+import { cancelSoundPackDownload, restoreSoundPack } from './sound-pack-actions';
+
+/** Restores the sound pack, keeps the output's volumes equal to the settings and logs its warnings. */
+export const startSound: StartFeature = async (services) => {
+  const { audioOutput } = services;
+
   function applyVolumes({ masterVolume, metronomeVolume }: Settings): void {
     audioOutput.setMasterVolume(masterVolume);
     audioOutput.setMetronomeVolume(metronomeVolume);
@@ -14,5 +18,9 @@ export const startSound: StartFeature = async ({ audioOutput }) => {
     useSettingsStore.subscribe(applyVolumes),
     audioOutput.subscribeToWarnings((message) => writeLog('warn', 'audio', message)),
   ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  await restoreSoundPack(services);
+  return () => {
+    cancelSoundPackDownload();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
 };

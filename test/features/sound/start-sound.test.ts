@@ -1,7 +1,10 @@
+import '../../support/mock-app-config';
+
 import { readLog, startLogger } from '@/features/diagnostics/logger';
 import { updateSettings } from '@/features/settings/settings-store';
 import { startSound } from '@/features/sound/start-sound';
 
+import { createMemoryFileStore } from '../../../dev/files/memory-file-store';
 import { createFakeAudioOutput } from '../../support/fake-audio-output';
 import { createMemoryKeyValueStore } from '../../support/memory-key-value-store';
 
@@ -11,7 +14,7 @@ let stopSound;
 beforeEach(async () => {
   updateSettings({ masterVolume: 0.8, metronomeVolume: 0.3 });
   audioOutput = createFakeAudioOutput();
-  stopSound = await startSound({ audioOutput });
+  stopSound = await startSound({ audioOutput, fileStore: createMemoryFileStore() });
 });
 
 afterEach(() => stopSound());

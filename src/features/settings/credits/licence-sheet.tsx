@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Badge } from '@/components/ui/badge';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+
+import { type Credit, getLicenceParagraphs, LICENCE_NAMES } from './credit-data';
+
+type LicenceSheetProps = { credit: Credit; onClose: () => void };
+
+export function LicenceSheet({ credit, onClose }: LicenceSheetProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Sheet isOpen title={credit.name} maxWidth={640} onClose={onClose}>
+      <YStack gap={SPACING.xs}>
+        {credit.notices.map((notice) => (
+          <Text key={notice}>{notice}</Text>
+        ))}
+      </YStack>
+      {credit.licences.map((licence) => (
+        <YStack key={licence} gap={SPACING.md}>
+          <XStack>
+            <Badge label={`${LICENCE_NAMES[licence]} licence`} icon="document-text" color={colors.primary} />
+          </XStack>
+          {getLicenceParagraphs(licence).map((paragraph, index) => (
+            <Text key={index} variant="caption" isMuted>
+              {paragraph}
+            </Text>
+          ))}
+        </YStack>
+      ))}
+    </Sheet>
+  );
+}
