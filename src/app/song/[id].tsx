@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { SongSetupScreen as default } from '@/features/game/setup/song-setup-screen';

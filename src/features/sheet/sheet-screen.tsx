@@ -2,13 +2,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
 import { ItemStatusScreen } from '@/features/library/item-status-screen';
+import { useLibraryItem } from '@/features/library/library-store';
 import { useItemScore } from '@/features/library/use-item-content';
 
+import { ChartSheetScreen } from './chart-sheet-screen';
 import type { SheetDocument } from './sheet-document';
 import { SheetPlayer } from './sheet-player';
 
 export function SheetScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
+  return useLibraryItem(id)?.kind === 'chart' ? <ChartSheetScreen id={id} /> : <ScoreSheetScreen id={id} />;
+}
+
+function ScoreSheetScreen({ id }: { id: string }): ReactElement {
   const state = useItemScore(id);
   if (state.status !== 'ready') return <ItemStatusScreen state={state} />;
   return <ScoreSheet item={state.item} storageKey={state.storageKey} score={state.content} />;

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { GameScreen as default } from '@/features/game/play/game-screen';

@@ -1,0 +1,53 @@
+import { buildGrooveChart } from '../../test/support/library-files';
+import { startKitReplay, stopKitReplay, unplugKit } from '../support/kit';
+import { addLibraryFiles, addStarterSongs, openLibraryItem } from '../support/library';
+import { getButton } from '../support/preview-test';
+import { defineScreenshotTour } from '../support/screenshots';
+
+const LONG_TITLE = 'The Extraordinarily Long Ballad of the Left-Handed Drummer (Live at the Village Hall)';
+
+defineScreenshotTour('rhythm game with a starter song', async (page, captureScreen) => {
+  await addStarterSongs(page);
+  await openLibraryItem(page, 'chart', 'Night Drive');
+  await getButton(page, 'Play now').waitFor();
+  await getButton(page, 'Cancel loading audio').waitFor({ state: 'hidden' });
+  await page.getByRole('radio', { name: 'Hard' }).click();
+  await captureScreen('game-setup');
+
+  await startKitReplay(page, { jitterMs: 40 });
+  await getButton(page, 'Play now').click();
+  await page.getByLabel(/^Multiplier: [2-4]/).waitFor();
+  await captureScreen('game-kit');
+
+  await getButton(page, 'Pause').click();
+  await captureScreen('game-paused');
+  await getButton(page, 'Quit').click();
+  await unplugKit(page);
+
+  await getButton(page, 'Practise').click();
+  await page.getByRole('slider', { name: 'Tempo' }).click({ position: { x: 120, y: 22 } });
+  await captureScreen('game-practise');
+});
+
+defineScreenshotTour('rhythm game with a chart that has no audio', async (page, captureScreen) => {
+  await addLibraryFiles(page, {
+    'Ballad/notes.chart': buildGrooveChart({ noteCount: 48 }),
+    'Ballad/song.ini': `[song]\nname = ${LONG_TITLE}\nartist = The Paradiddles\nalbum = Rudimentary\nyear = 2021\n`,
+  });
+  await openLibraryItem(page, 'chart', LONG_TITLE);
+  await startKitReplay(page, { jitterMs: 40 });
+  await getButton(page, 'Play now').click();
+  await page.getByLabel(/^Multiplier: [3-4]/).waitFor();
+  await stopKitReplay(page);
+  await getButton(page, 'Done').waitFor();
+  await unplugKit(page);
+  await captureScreen('game-results');
+
+  await getButton(page, 'Done').click();
+  await page.getByRole('switch', { name: 'Note-by-note' }).click();
+  await captureScreen('game-setup-no-audio');
+
+  await getButton(page, 'Play').click();
+  await getButton(page, 'Pause').waitFor();
+  await captureScreen('game-note-by-note');
+});
