@@ -86,6 +86,7 @@ test('a deleted song that returns has its scores', async () => {
   await pressButton('Refresh');
   expect(screen.getByText('No songs yet')).toBeOnTheScreen();
   await addLibraryFiles(services, buildSongFiles());
-  await pressButton('Backbeat');
+  // The resume bar also shows the title, so the row is found by its artist.
+  await pressButton(/The Paradiddles/);
   expect(getDifficultyTile('Easy').getByText('400')).toBeOnTheScreen();
 });
