@@ -20,6 +20,7 @@ function readDurationMs(bytes) {
 }
 
 function createFakeRecordingLoader() {
+  const spanOutput = createFakePlaybackOutput(() => performance.now());
   let loadedRecording = null;
   let loadController = new AbortController();
 
@@ -35,8 +36,16 @@ function createFakeRecordingLoader() {
       setVolume(volume) {
         state.volume = volume;
       },
+      scheduleSpan(span) {
+        if (loadedRecording === state) spanOutput.scheduleRecording(span);
+      },
+      endSpans(timeMs) {
+        if (loadedRecording === state) spanOutput.cancelScheduledSounds(timeMs);
+      },
       releaseBuffers() {
-        if (loadedRecording === state) loadedRecording = null;
+        if (loadedRecording !== state) return;
+        spanOutput.stopScheduledSounds();
+        loadedRecording = null;
       },
     };
   }
@@ -63,6 +72,8 @@ function createFakeRecordingLoader() {
     loadRecording: jest.fn(loadRecording),
     /** Returns `{ durationMs, volume, gains }` with gains by file name, or null when nothing is loaded. */
     getLoadedRecording: () => loadedRecording,
+    /** Returns what would be heard of the spans passed to `Recording.scheduleSpan`. */
+    getRecordingSpans: () => spanOutput.getSounds('recording'),
   };
 }
 
@@ -75,6 +86,7 @@ export function createFakeAudioOutput() {
     preparePlayback: jest.fn(async () => undefined),
     playDrum: jest.fn(),
     chokeCymbal: jest.fn(),
+    stopLiveDrums: jest.fn(),
     setMasterVolume: jest.fn(),
     setMetronomeVolume: jest.fn(),
     setBackingVolumes: jest.fn(),

@@ -1,4 +1,4 @@
-import type { PlaybackOutput } from '@/lib/engine/playback-output';
+import type { PlaybackOutput, ScheduledRecording } from '@/lib/engine/playback-output';
 import type { LaneId } from '@/lib/score/lanes';
 import type { BackingTrack } from '@/lib/score/score';
 import type { DrumVoice } from '@/lib/score/voices';
@@ -20,6 +20,10 @@ export type Recording = {
   setGains(gains: readonly number[], options?: TaskOptions): Promise<void>;
   /** Scales all stems at once; initially 1. */
   setVolume(volume: number): void;
+  /** Like `scheduleRecording`, but `cancelScheduledSounds` and `stopScheduledSounds` do not affect the span. */
+  scheduleSpan(span: ScheduledRecording): void;
+  /** Ends the spans of `scheduleSpan` at `timeMs` on the audio clock, and no other sound. */
+  endSpans(timeMs: number): void;
   /** Stops the recording and frees its PCM. */
   releaseBuffers(): void;
 };
@@ -41,6 +45,8 @@ export type AudioOutput = PlaybackOutput & {
   playDrum(voice: DrumVoice, velocity: number): void;
   /** Silences the live hits of `lane`. */
   chokeCymbal(lane: LaneId): void;
+  /** Fades out every live hit that is still sounding. */
+  stopLiveDrums(): void;
   setMasterVolume(volume: number): void;
   setMetronomeVolume(volume: number): void;
   /** Indexed like `Score.backingTracks`; a track without an entry has volume 1. */

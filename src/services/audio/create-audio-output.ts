@@ -69,6 +69,7 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
     },
     getCurrentTimeMs: () => context.currentTime * 1000,
     chokeCymbal: (lane) => drums.chokeCymbal(lane),
+    stopLiveDrums: () => drums.liveVoices.stopVoices(),
     scheduleDrum: (voice, velocity, timeMs) => drums.scheduleDrum(voice, velocity, timeMs),
     scheduleClick: (kind, timeMs) => metronome.scheduleClick(kind, timeMs),
     scheduleBackingNote: (note) => backing.scheduleNote(note),

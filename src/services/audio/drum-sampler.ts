@@ -14,8 +14,8 @@ type Stroke = { voice: DrumVoice; velocity: number; startSeconds: number };
 /** Plays the written drums and the player's hits as two independent kits. */
 export class DrumSampler {
   readonly scheduledVoices: VoicePool;
+  readonly liveVoices: VoicePool;
 
-  private readonly liveVoices: VoicePool;
   private readonly context: BaseAudioContext;
   private readonly destination: AudioNode;
   private readonly sampleBank: SampleBank;

@@ -3,15 +3,18 @@ import type { AudioNode } from 'react-native-audio-api';
 import type { TaskOptions } from '@/lib/task';
 
 import { DurationLimitError } from './decode-stem';
-import { RecordingPlayer } from './recording-player';
+import { RecordingPlayer, type RecordingTrack } from './recording-player';
 import { StemMixer } from './stem-mixer';
 import type { AudioHost, ReportWarning } from '../audio-host';
 import type { Recording, RecordingResult, StemFile } from '../audio-output';
 
-/** Owns the one loaded recording and its player. */
+/** Owns the one loaded recording and its players. */
 export class RecordingController {
+  /** Plays the engine's spans. */
   readonly player: RecordingPlayer;
 
+  /** Plays the spans of `Recording.scheduleSpan`, which the engine cannot cancel. */
+  private readonly independentPlayer: RecordingPlayer;
   private readonly host: AudioHost;
   private readonly reportWarning: ReportWarning;
   private mixer: StemMixer | null = null;
@@ -21,7 +24,9 @@ export class RecordingController {
   constructor(host: AudioHost, destination: AudioNode, reportWarning: ReportWarning) {
     this.host = host;
     this.reportWarning = reportWarning;
-    this.player = new RecordingPlayer(host.context, destination, () => this.mixer?.getTracks() ?? []);
+    const getTracks = (): readonly RecordingTrack[] => this.mixer?.getTracks() ?? [];
+    this.player = new RecordingPlayer(host.context, destination, getTracks);
+    this.independentPlayer = new RecordingPlayer(host.context, destination, getTracks);
   }
 
   async loadRecording(files: readonly StemFile[], options: TaskOptions = {}): Promise<RecordingResult> {
@@ -46,6 +51,12 @@ export class RecordingController {
       durationMs: (mixer.frameCount * 1000) / this.host.context.sampleRate,
       setGains: (gains, options = {}) => this.setGains(mixer, gains, options),
       setVolume: (volume) => this.setVolume(mixer, volume),
+      scheduleSpan: (span) => {
+        if (mixer === this.mixer) this.independentPlayer.scheduleSpan(span);
+      },
+      endSpans: (timeMs) => {
+        if (mixer === this.mixer) this.independentPlayer.endSpans(timeMs);
+      },
       releaseBuffers: () => this.releaseMixer(mixer),
     };
   }
@@ -66,11 +77,13 @@ export class RecordingController {
     if (mixer !== this.mixer) return;
     this.volume = volume;
     this.player.applyGains(volume);
+    this.independentPlayer.applyGains(volume);
   }
 
   private releaseMixer(mixer: StemMixer): void {
     if (mixer !== this.mixer) return;
     this.player.stopSpans();
+    this.independentPlayer.stopSpans();
     mixer.releaseBuffers();
     this.mixer = null;
   }
