@@ -1,5 +1,62 @@
-import type { VideoEmbed } from './video-embed';
+import { type ReactElement, useState } from 'react';
+import { WebView, type WebViewNavigation, type WebViewProps } from 'react-native-webview';
+
+import type { VideoEmbed, VideoPageProps } from './video-embed';
+
+/** The library passes a URL that fails this list to `Linking.openURL`, so `shouldStartLoad` filters instead. */
+const ALL_ORIGINS = ['*'];
+/** Embedded players create their frames as about:blank or about:srcdoc. */
+const ALLOWED_URL_PATTERN = /^(https:\/\/|about:(blank|srcdoc)$)/i;
+/** A detected phone number or address is a link to another app. */
+const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
+/** These responses usually carry a sign-in or verification page that the user can complete. */
+const INTERACTIVE_STATUS_CODES = [401, 403, 429];
+
+/** With a handler, the library cancels each pop-up. Without one, iOS loads it over the video. */
+function discardPopup(): void {}
+
+/** Without `onMessage` and injected scripts, the library installs no bridge in the page. */
+function DeviceVideoPage({ url, onLoad, onError }: VideoPageProps): ReactElement {
+  const [source, setSource] = useState({ uri: url });
+
+  function shouldStartLoad(request: WebViewNavigation & { isTopFrame: boolean }): boolean {
+    if (!ALLOWED_URL_PATTERN.test(request.url)) return false;
+    const isTappedLink = request.navigationType === 'click' && request.isTopFrame;
+    if (!isTappedLink || new URL(request.url).host === new URL(source.uri).host) return true;
+    // iOS opens a tapped universal link to another host in its app, but not a URL that is loaded as `source`.
+    setSource({ uri: request.url });
+    return false;
+  }
+
+  return (
+    <WebView
+      source={source}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={shouldStartLoad}
+      onOpenWindow={discardPopup}
+      incognito
+      thirdPartyCookiesEnabled={false}
+      allowFileAccess={false}
+      mediaCapturePermissionGrantType="deny"
+      dataDetectorTypes={NO_DATA_DETECTORS}
+      allowsLinkPreview={false}
+      allowsInlineMediaPlayback
+      allowsPictureInPictureMediaPlayback={false}
+      onLoad={() => onLoad()}
+      onLoadProgress={({ nativeEvent }) => {
+        // iOS can omit `onLoad` for a direct link to a media file.
+        if (nativeEvent.progress === 1) onLoad();
+      }}
+      onError={({ nativeEvent }) => onError(`error code ${nativeEvent.code}: ${nativeEvent.description}`)}
+      onHttpError={({ nativeEvent: { statusCode } }) => {
+        if (!INTERACTIVE_STATUS_CODES.includes(statusCode)) onError(`HTTP status ${statusCode}`);
+      }}
+      onContentProcessDidTerminate={() => onError('content process terminated')}
+      onRenderProcessGone={() => onError('render process terminated')}
+    />
+  );
+}
 
 export function createDeviceVideoEmbed(): VideoEmbed {
-  return {};
+  return { VideoPage: DeviceVideoPage };
 }
