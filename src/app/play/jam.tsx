@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { JamScreen as default } from '@/features/jam/jam-screen';

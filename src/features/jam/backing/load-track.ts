@@ -1,0 +1,41 @@
+import { writeLog } from '@/features/diagnostics/logger';
+import { describeLoadError } from '@/features/library/describe-load-error';
+import { readBackingTrack } from '@/features/library/load-item';
+import { getErrorMessage } from '@/lib/format-text';
+import type { LibraryItem } from '@/lib/library/library-item';
+import { MAX_RECORDING_DURATION_MS, type Recording } from '@/services/audio/audio-output';
+import type { Services } from '@/services/services';
+
+const FAILURE_MESSAGES = {
+  undecodable: 'This track can’t be played. The file may be damaged.',
+  tooLong: `This track is over the limit of ${MAX_RECORDING_DURATION_MS / 60_000} minutes.`,
+};
+
+type TrackResult = { recording: Recording; errorMessage: null } | { recording: null; errorMessage: string };
+
+/** Reads and decodes `item`. It never rejects; `errorMessage` is in the user's words. */
+export async function loadTrack(
+  { audioOutput, fileStore }: Services,
+  item: LibraryItem,
+  signal: AbortSignal,
+): Promise<TrackResult> {
+  // `loadRecording` reports a missing or unreadable file as undecodable, so the read error is kept here.
+  let readError: unknown;
+  function readBytes(): Promise<Uint8Array> {
+    return readBackingTrack(fileStore, item).catch((error: unknown) => {
+      readError = error;
+      throw error;
+    });
+  }
+
+  try {
+    const result = await audioOutput.loadRecording([{ name: item.path, gain: 1, readBytes }], { signal });
+    if (readError) throw readError;
+    if (result.status === 'loaded') return { recording: result.recording, errorMessage: null };
+    writeLog('warn', 'jam', `Loading "${item.path}" ended with status ${result.status}`);
+    return { recording: null, errorMessage: FAILURE_MESSAGES[result.status] };
+  } catch (error) {
+    if (!signal.aborted) writeLog('error', 'jam', `Loading "${item.path}" failed: ${getErrorMessage(error)}`);
+    return { recording: null, errorMessage: describeLoadError(error) };
+  }
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+import { useStore } from 'zustand';
+
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Slider } from '@/components/ui/slider';
+import { Text } from '@/components/ui/text';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatDuration } from '@/lib/format-text';
+
+import { updateJamOptions, useJamOptionsStore } from '../jam-stores';
+import type { TrackPlayer } from './track-player';
+
+export function TrackControls({ player, title }: { player: TrackPlayer; title: string }): ReactElement {
+  const colors = useColors();
+  const { isWide, isTablet, isShort } = useWindowLayout();
+  const { isTrackLooping, trackVolume } = useJamOptionsStore();
+  const isLoading = useStore(player.store, (state) => state.isLoading);
+  const isPlaying = useStore(player.store, (state) => state.isPlaying);
+  const durationMs = useStore(player.store, (state) => state.durationMs);
+  const positionSeconds = useStore(player.store, (state) => Math.floor(state.positionMs / 1000));
+
+  const sliders = (
+    <XStack flexGrow={isWide ? 3 : 0} alignItems="center" gap={SPACING.sm} paddingHorizontal={SPACING.sm}>
+      <Slider
+        label="Track position"
+        value={positionSeconds}
+        minimum={0}
+        maximum={Math.floor(durationMs / 1000)}
+        onChange={(seconds) => player.seekToTime(seconds * 1000)}
+        style={{ flex: 1, marginRight: SPACING.sm }}
+      />
+      <Icon name={trackVolume === 0 ? 'volume-mute' : 'volume-medium'} color={colors.labelMuted} />
+      <Slider
+        label="Track volume"
+        value={Math.round(trackVolume * 100)}
+        minimum={0}
+        maximum={100}
+        step={5}
+        onChange={(percent) => updateJamOptions({ trackVolume: percent / 100 })}
+        style={{ width: isTablet ? 130 : 96 }}
+      />
+    </XStack>
+  );
+
+  return (
+    <Card padding={isShort ? SPACING.xs : SPACING.sm}>
+      <XStack alignItems="center" gap={SPACING.md}>
+        {isLoading ? (
+          <ActivityIndicator color={colors.primary} style={{ width: TOUCH_TARGET_SIZE }} />
+        ) : (
+          <IconButton
+            variant="primary"
+            icon={isPlaying ? 'pause' : 'play'}
+            label={isPlaying ? 'Pause track' : 'Play track'}
+            onPress={() => (isPlaying ? player.pausePlayback() : void player.startPlayback())}
+          />
+        )}
+        <YStack flex={1} flexBasis={130}>
+          <Text weight="semibold" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" isMuted isNumeric numberOfLines={1}>
+            {isLoading ? 'Loading…' : `${formatDuration(positionSeconds * 1000)} / ${formatDuration(durationMs)}`}
+          </Text>
+        </YStack>
+        {isWide && sliders}
+        <Chip
+          label="Loop"
+          icon="repeat"
+          isIconOnly={!isTablet}
+          isSelected={isTrackLooping}
+          onPress={() => updateJamOptions({ isTrackLooping: !isTrackLooping })}
+        />
+      </XStack>
+      {!isWide && sliders}
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { useLibraryItem } from '@/features/library/library-store';
+import { PlayerFrame } from '@/features/player/player-frame';
+import { PlayerHeader } from '@/features/player/player-header';
+import { useSettingsStore } from '@/features/settings/settings-store';
+import { useColors } from '@/hooks/use-colors';
+import { useMeasuredSize } from '@/hooks/use-measured-size';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+import { BackingSheet } from './backing/backing-sheet';
+import { TrackPanel } from './backing/track-panel';
+import { VideoPanel } from './backing/video-panel';
+import { useJamLayoutStore, useJamOptionsStore } from './jam-stores';
+import { EditBar, type EditSheetName } from './kit/edit-bar';
+import { JamStage } from './kit/jam-stage';
+import { PresetSheet } from './kit/preset-sheet';
+import { useKitEditor } from './kit/use-kit-editor';
+import { VoiceSheet } from './kit/voice-sheet';
+import { MetronomeBar } from './metronome/metronome-bar';
+import { MetronomeSheet } from './metronome/metronome-sheet';
+import { useMetronomeSession } from './metronome/use-metronome-session';
+import { useJamSession } from './use-jam-session';
+
+export function JamScreen(): ReactElement {
+  const colors = useColors();
+  const { isTablet, isShort } = useWindowLayout();
+  const [isEditing, setIsEditing] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'backing' | 'metronome' | EditSheetName | null>(null);
+  const [stageSize, handleStageLayout] = useMeasuredSize();
+  const editor = useKitEditor(stageSize);
+  const metronomeSession = useMetronomeSession();
+
+  const backingSource = useJamOptionsStore((options) => options.backingSource);
+  const trackId = useJamLayoutStore((layout) => (backingSource === 'audio' ? layout.backingItemId : undefined));
+  const videoUrl = useJamLayoutStore((layout) => (backingSource === 'video' ? layout.videoUrl : undefined));
+  const track = useLibraryItem(trackId);
+  const subtitle = videoUrl ? 'Playing along to a video' : (track?.title ?? 'Free play');
+  useJamSession(subtitle);
+  const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
+  const playingHint = hasOwnKitSounds ? 'Own kit sounds: pads are silent' : subtitle;
+
+  const openBackingSheet = (): void => setOpenSheet('backing');
+  const closeSheet = (): void => setOpenSheet(null);
+  const controls =
+    isEditing && editor ? (
+      <EditBar editor={editor} onOpenSheet={setOpenSheet} />
+    ) : (
+      <MetronomeBar session={metronomeSession} onOpenOptions={() => setOpenSheet('metronome')} />
+    );
+
+  return (
+    <PlayerFrame>
+      <PlayerHeader
+        title={isEditing ? 'Edit kit' : 'Jam'}
+        subtitle={isEditing ? 'Drag a pad, or tap to edit' : playingHint}
+      >
+        {isShort && controls}
+        {!isEditing && <Chip label="Backing" icon="musical-notes" isIconOnly={!isTablet} onPress={openBackingSheet} />}
+        <Chip
+          label={isEditing ? 'Done' : 'Edit kit'}
+          icon={isEditing ? 'checkmark-circle' : 'move'}
+          iconColor={isEditing ? colors.primary : undefined}
+          isIconOnly={!isTablet && !isEditing}
+          onPress={() => setIsEditing(!isEditing)}
+        />
+      </PlayerHeader>
+      {trackId !== undefined && <TrackPanel item={track} onChangeTrack={openBackingSheet} />}
+      {videoUrl !== undefined && <VideoPanel key={videoUrl} url={videoUrl} onChangeLink={openBackingSheet} />}
+      <JamStage editor={editor} isEditing={isEditing} onLayout={handleStageLayout} />
+      {!isShort && controls}
+
+      <BackingSheet isOpen={openSheet === 'backing'} onClose={closeSheet} />
+      {openSheet === 'metronome' && <MetronomeSheet onClose={closeSheet} />}
+      {editor && openSheet === 'add' && <VoiceSheet editor={editor} padIndex={null} onClose={closeSheet} />}
+      {editor && openSheet === 'voice' && (
+        <VoiceSheet editor={editor} padIndex={editor.selectedIndex} onClose={closeSheet} />
+      )}
+      {editor && openSheet === 'presets' && <PresetSheet editor={editor} onClose={closeSheet} />}
+    </PlayerFrame>
+  );
+}

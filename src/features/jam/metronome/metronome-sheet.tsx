@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import { Slider } from '@/components/ui/slider';
+import { SPACING } from '@/constants/layout';
+import { MetronomeOptionRows } from '@/features/player/tools/metronome-option-rows';
+import { JAM_BPM_RANGE } from '@/lib/jam/tap-tempo';
+
+import { updateJamOptions, useJamOptionsStore } from '../jam-stores';
+import { TempoStepper } from './tempo-stepper';
+
+export function MetronomeSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const bpm = useJamOptionsStore((options) => options.bpm);
+  return (
+    <Sheet isOpen onClose={onClose} title="Tempo and click">
+      <RowGroup>
+        <YStack paddingVertical={SPACING.xs}>
+          <Row title="Tempo" trailing={<TempoStepper />} />
+          <Slider
+            label="Tempo"
+            value={bpm}
+            {...JAM_BPM_RANGE}
+            onChange={(value) => updateJamOptions({ bpm: value })}
+            style={{ marginHorizontal: SPACING.lg }}
+          />
+        </YStack>
+      </RowGroup>
+      <MetronomeOptionRows />
+    </Sheet>
+  );
+}
