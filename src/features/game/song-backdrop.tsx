@@ -7,15 +7,16 @@ import { getArtworkGradient } from '@/components/ui/artwork';
 import { applyOpacity } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';
 
-/** Keeps `label` text above 4.5:1 over a white or a black cover. */
-const MIN_SCRIM_OPACITY = 0.6;
+/** The paper theme's muted and coloured text has little contrast to spare, so less of the cover shows there. */
+const SCRIM_OPACITIES = { dark: { top: 0.66, middle: 0.88 }, paper: { top: 0.88, middle: 0.95 } };
 const BLUR_RADIUS = 60;
 
 type SongBackdropProps = { title: string; coverUri: string | null };
 
 /** Fills its parent with the blurred album art, which fades into the background towards the bottom. */
 export function SongBackdrop({ title, coverUri }: SongBackdropProps): ReactElement {
-  const { background } = useColors();
+  const { background, themeName } = useColors();
+  const { top, middle } = SCRIM_OPACITIES[themeName];
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       {coverUri ? (
@@ -29,7 +30,7 @@ export function SongBackdrop({ title, coverUri }: SongBackdropProps): ReactEleme
         />
       )}
       <LinearGradient
-        colors={[applyOpacity(background, MIN_SCRIM_OPACITY), applyOpacity(background, 0.88), background]}
+        colors={[applyOpacity(background, top), applyOpacity(background, middle), background]}
         locations={[0, 0.45, 1]}
         style={StyleSheet.absoluteFill}
       />

@@ -11,7 +11,7 @@ import { useSheetViewStore } from './sheet-view-store';
 
 function describeChangedTempo(audibleParts: readonly string[]): string {
   const rule = 'The recording only plays at 100\u00A0%.';
-  return audibleParts.length === 0 ? rule : `${rule} At this tempo you’ll hear ${audibleParts.join(' and ')}.`;
+  return audibleParts.length === 0 ? rule : `${rule} You’ll hear ${audibleParts.join(' and ')}.`;
 }
 
 type ChartNoticeProps = { session: PracticeSession; audio: SongAudio; hasDrumStem: boolean };
