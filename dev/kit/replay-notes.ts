@@ -1,11 +1,11 @@
+import { getDueTimeMs } from '@/lib/engine/aligned-notes';
 import { findChordIndex, groupChords } from '@/lib/engine/chords';
 import type { PracticeEngine } from '@/lib/engine/practice-engine';
 import { getScheduleWindows, visitEvents } from '@/lib/engine/schedule-sounds';
 import { getStrokes, type Stroke } from '@/lib/engine/strokes';
-import type { Segment } from '@/lib/engine/timeline';
+import { convertToAudioTimeMs, type Segment } from '@/lib/engine/timeline';
 import { DEFAULT_TRIGGER_FILTER } from '@/lib/midi/trigger-filters';
 import type { LaneId } from '@/lib/score/lanes';
-import type { NoteEvent } from '@/lib/score/score';
 
 import type { FakeMidiInput } from './fake-midi-input';
 
@@ -27,14 +27,15 @@ function getJitterFactor(noteKey: number): number {
 }
 
 /**
- * Plays `notes` on the fake kit whenever `engine` runs. Returns the function that stops it.
+ * Plays the notes of `engine` on the fake kit whenever it runs. Returns the function that stops it.
  * The engine's own updates drive it, so however late a timer is, a stroke is sent before its note can expire.
  */
 export function replayNotes(
   midiInput: FakeMidiInput,
-  { engine, notes }: { engine: PracticeEngine; notes: readonly NoteEvent[] },
+  engine: PracticeEngine,
   { offsetMs = 0, offsetLane, jitterMs = 0 }: ReplayOptions = {},
 ): () => void {
+  const { notes } = engine;
   const chords = groupChords(notes);
   const marginMs = Math.abs(offsetMs) + Math.abs(jitterMs) + GRACE_MARGIN_MS;
   const queuedNoteKeys = new Set<number>();
@@ -63,7 +64,8 @@ export function replayNotes(
     for (const window of getScheduleWindows(segments, previousUpdateMs - marginMs, nowMs + marginMs)) {
       const { segment } = window;
       if (segment.kind !== 'play') continue;
-      visitEvents(notes, window, (note, timeMs, noteIndex) => {
+      visitEvents(notes, window, (note, _, noteIndex) => {
+        const timeMs = convertToAudioTimeMs(segment, getDueTimeMs(note));
         const noteKey = getNoteKey(segment, noteIndex);
         const laneOffsetMs = offsetLane === undefined || offsetLane === note.lane ? offsetMs : 0;
         const noteTimeMs = timeMs + laneOffsetMs + jitterMs * getJitterFactor(noteKey);

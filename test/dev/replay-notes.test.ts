@@ -12,7 +12,7 @@ async function startReplay(replayOptions = {}, { score = GROOVE, latencyMs = 0, 
   const kit = await startKitSimulation();
   updateKnownKit('TD-17', { latencyMs });
   const engine = kit.startEngine(score, engineOptions);
-  replayNotes(kit.midiInput, { engine, notes: score.drumParts[0].notes }, replayOptions);
+  replayNotes(kit.midiInput, engine, replayOptions);
   return { ...kit, engine };
 }
 

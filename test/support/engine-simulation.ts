@@ -33,6 +33,7 @@ export function createSimulation(
   { settings = {}, frameMs = 16, audioBufferMs = 0, isStalled = () => false } = {},
 ) {
   let nowMs = -START_DELAY_MS;
+  let systemOffsetMs = SYSTEM_CLOCK_OFFSET_MS;
   const output = createFakePlaybackOutput(() =>
     audioBufferMs ? Math.floor(nowMs / audioBufferMs) * audioBufferMs : nowMs,
   );
@@ -41,7 +42,7 @@ export function createSimulation(
     notes: score.drumParts[0].notes,
     output,
     settings,
-    getSystemTimeMs: () => nowMs + SYSTEM_CLOCK_OFFSET_MS,
+    getSystemTimeMs: () => nowMs + systemOffsetMs,
   });
   const feedback = [];
   const passes = [];
@@ -55,9 +56,26 @@ export function createSimulation(
       velocity: 100,
       source: 'kit',
       latencyMs: 0,
-      timestampMs: timeMs + SYSTEM_CLOCK_OFFSET_MS,
+      timestampMs: timeMs + systemOffsetMs,
       ...hit,
     });
+  }
+
+  function sendPedal(timeMs = nowMs) {
+    engine.handlePedal(timeMs + systemOffsetMs);
+  }
+
+  /** Keeps updating while only the system clock advances. */
+  function suspendAudio(durationMs) {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += frameMs) {
+      systemOffsetMs += frameMs;
+      engine.updatePlayback();
+    }
+  }
+
+  /** Advances both clocks without an update. */
+  function stallThread(durationMs) {
+    nowMs += durationMs;
   }
 
   /** Updates once per frame. As on a device, a frame's timer runs before the input that queued during it. */
@@ -77,7 +95,18 @@ export function createSimulation(
     engine.startPlayback({ countInBeatCount: 0 });
   }
 
-  return { engine, output, feedback, passes, sendHit, advanceTo, startWithoutCountIn };
+  return {
+    engine,
+    output,
+    feedback,
+    passes,
+    sendHit,
+    sendPedal,
+    suspendAudio,
+    stallThread,
+    advanceTo,
+    startWithoutCountIn,
+  };
 }
 
 /** Plays all of `score` with `hits` and returns the result. */

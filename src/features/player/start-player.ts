@@ -18,6 +18,7 @@ export const startPlayer: StartFeature = async ({ audioOutput }) => {
   const subscriptions = [
     () => appStateSubscription.remove(),
     inputEvents.on('hit', (hit) => getActiveSession()?.engine.handleHit(hit)),
+    inputEvents.on('pedal', (_, timestampMs) => getActiveSession()?.engine.handlePedal(timestampMs)),
     inputEvents.on('kitDisconnect', () => getActiveSession()?.handleKitDisconnect()),
     audioOutput.subscribeToInterruptions(() => getActiveSession()?.pausePlayback()),
   ];

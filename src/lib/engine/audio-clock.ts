@@ -11,6 +11,8 @@ export class AudioClock {
   private bucketStartMs = -Infinity;
   private currentMaximumMs = -Infinity;
   private previousMaximumMs = -Infinity;
+  /** The reading at which the audio clock stopped; null while it runs. */
+  private suspendedTimeMs: number | null = null;
 
   get offsetMs(): number {
     return Math.max(this.currentMaximumMs, this.previousMaximumMs);
@@ -19,7 +21,10 @@ export class AudioClock {
   /** Read `audioTimeMs` before `systemTimeMs`, so that a delay between the reads cannot raise the offset. */
   addSample(audioTimeMs: number, systemTimeMs: number): void {
     const sampleMs = audioTimeMs - systemTimeMs;
-    if (sampleMs < this.offsetMs - DISCONTINUITY_MS) this.resetEstimate();
+    const hasDropped = sampleMs < this.offsetMs - DISCONTINUITY_MS;
+    // A sample from before the clock restarts would keep the offset too high.
+    if (hasDropped || this.suspendedTimeMs !== null) this.resetEstimate();
+    this.suspendedTimeMs = hasDropped || audioTimeMs === this.suspendedTimeMs ? audioTimeMs : null;
     if (systemTimeMs - this.bucketStartMs >= BUCKET_DURATION_MS) {
       this.previousMaximumMs = this.currentMaximumMs;
       this.currentMaximumMs = -Infinity;

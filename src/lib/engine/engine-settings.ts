@@ -19,7 +19,7 @@ export type EngineSettings = {
   latencyMs: number;
   acceptsAnyCymbal: boolean;
   laneSubstitutions: LaneSubstitutions;
-  /** Notes that pass before the first hit after a start are not judged. */
+  /** Notes that pass before the first hit after a start, or after the last hit before a stop, do not count. */
   startsJudgingAtFirstHit: boolean;
 };
 

@@ -26,6 +26,11 @@ export function encodeNoteGrade(grade: HitGrade, passIndex: number): number {
   return passIndex * GRADES_BY_CODE.length + GRADES_BY_CODE.indexOf(grade);
 }
 
+/** Returns true when `noteIndex` has a grade from `passIndex` or a later pass. */
+export function isNoteJudged(grades: NoteGrades, noteIndex: number, passIndex: number): boolean {
+  return grades[noteIndex] > passIndex * GRADES_BY_CODE.length;
+}
+
 /** Returns the grade of `noteIndex` in `passIndex`, or null when it is unjudged in that pass. */
 export function getNoteGrade(grades: NoteGrades, noteIndex: number, passIndex: number): HitGrade | null {
   'worklet';

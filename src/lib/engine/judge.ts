@@ -1,4 +1,5 @@
 import { getHitGrade, GOOD_WINDOW_MS, type HitGrade } from './grades';
+import type { LaneHit } from './lane-hit';
 import type { LaneId } from '../score/lanes';
 import type { Hand } from '../score/score';
 
@@ -39,13 +40,10 @@ export type Target = TargetNote & {
   remainingHitCount: number;
 };
 
-export type TimedHit = { lane: LaneId; timeMs: number; hand?: Hand; isPenaltyExempt?: boolean };
+export type TimedHit = Pick<LaneHit, 'lane' | 'source' | 'hand' | 'isPenaltyExempt'> & { timeMs: number };
 
-export type Judgement =
-  | { kind: 'note'; target: Target; grade: HitGrade }
-  /** A later stroke of an ornament was nearer to the note than the graded one. */
-  | { kind: 'regrade'; target: Target; grade: HitGrade; previousGrade: HitGrade }
-  | { kind: 'stray'; lane: LaneId };
+/** A `regrade` means that a later stroke of an ornament was nearer to the note than the graded one. */
+export type Judgement = { kind: 'note' | 'regrade'; target: Target; grade: HitGrade };
 
 /** Matches hits to the notes near the playhead. Its memory and work do not depend on the score's length. */
 export class Judge {
@@ -82,10 +80,14 @@ export class Judge {
     return this.targets.find((target) => target.grade === null);
   }
 
+  /** Returns the ornaments that a hit at `timeMs` or later can regrade. */
+  findRegradableTargets(timeMs: number): Target[] {
+    return this.targets.filter((target) => isRegradable(target, timeMs));
+  }
+
   /** Returns true while a hit at `timeMs` or later can still set or improve a grade in `passIndex`. */
   hasOpenTargets(passIndex: number, timeMs: number): boolean {
-    const canImprove = (target: Target): boolean =>
-      target.grade === 'good' && canAbsorbHit(target) && timeMs <= target.timeMs + GOOD_WINDOW_MS;
+    const canImprove = (target: Target): boolean => target.grade === 'good' && isRegradable(target, timeMs);
     return this.targets.some(
       (target) => target.passIndex === passIndex && (target.grade === null || canImprove(target)),
     );
@@ -104,12 +106,14 @@ export class Judge {
     return judgements;
   }
 
-  /** Call `expireTargets(hit.timeMs)` first, so that misses and hits are scored in time order. */
-  judgeHit(hit: TimedHit): Judgement[] {
-    const nearby = this.targets.filter(
-      (target) => getDistanceMs(target, hit) <= STRAY_LOOKAHEAD_MS && target.acceptedLanes.includes(hit.lane),
+  /**
+   * Returns null for a stray hit, which belongs to no note.
+   * Call `expireTargets(hit.timeMs)` first, so that misses and hits are scored in time order.
+   */
+  judgeHit(hit: TimedHit): Judgement[] | null {
+    const reachable = this.findNearbyTargets(hit).filter(
+      (target) => getHitGrade(hit.timeMs - target.timeMs) !== 'miss',
     );
-    const reachable = nearby.filter((target) => getHitGrade(hit.timeMs - target.timeMs) !== 'miss');
     const match = selectMatch(
       reachable.filter((target) => target.grade === null),
       hit,
@@ -120,12 +124,19 @@ export class Judge {
     }
     if (match && !isWrongHand(match, hit)) return gradeMatch(match, hit);
     if (this.targets.some((target) => isOrnamentStroke(target, hit))) return [];
-    if (match) return judgeWrongHand(match);
-    if (hit.isPenaltyExempt) return [];
+    return match ? judgeWrongHand(match) : null;
+  }
 
-    const stray: Judgement = { kind: 'stray', lane: hit.lane };
-    const nearest = findNearest(nearby, hit);
-    return nearest?.grade === null && nearest.timeMs > hit.timeMs ? [stray, markMiss(nearest)] : [stray];
+  /** Judges as Miss the note that the stray `hit` anticipated, if any. */
+  judgeStray(hit: TimedHit): Judgement[] {
+    const nearest = findNearest(this.findNearbyTargets(hit), hit);
+    return nearest?.grade === null && nearest.timeMs > hit.timeMs ? [markMiss(nearest)] : [];
+  }
+
+  private findNearbyTargets(hit: TimedHit): Target[] {
+    return this.targets.filter(
+      (target) => getDistanceMs(target, hit) <= STRAY_LOOKAHEAD_MS && target.acceptedLanes.includes(hit.lane),
+    );
   }
 }
 
@@ -174,6 +185,10 @@ function canAbsorbHit(target: Target): boolean {
   return target.errorMs !== null && target.remainingHitCount > 0;
 }
 
+function isRegradable(target: Target, timeMs: number): boolean {
+  return canAbsorbHit(target) && timeMs <= target.timeMs + GOOD_WINDOW_MS;
+}
+
 function markMiss(target: Target): Judgement {
   target.grade = 'miss';
   return { kind: 'note', target, grade: 'miss' };
@@ -194,10 +209,10 @@ function gradeMatch(target: Target, hit: TimedHit): Judgement[] {
 
 function absorbHit(target: Target, hit: TimedHit): Judgement[] {
   target.remainingHitCount--;
-  const { grade: previousGrade, errorMs: previousErrorMs } = target;
-  if (previousGrade === null || previousErrorMs === null || isWrongHand(target, hit)) return [];
+  const previousErrorMs = target.errorMs;
+  if (previousErrorMs === null || isWrongHand(target, hit)) return [];
   if (getDistanceMs(target, hit) >= Math.abs(previousErrorMs)) return [];
   target.errorMs = hit.timeMs - target.timeMs;
   target.grade = getHitGrade(target.errorMs);
-  return [{ kind: 'regrade', target, grade: target.grade, previousGrade }];
+  return [{ kind: 'regrade', target, grade: target.grade }];
 }

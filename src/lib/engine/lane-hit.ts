@@ -2,6 +2,9 @@ import type { LaneId } from '../score/lanes';
 import type { Hand } from '../score/score';
 import type { DrumVoice } from '../score/voices';
 
+/** Closing the pedal shakes the hi-hat pad, which can trigger stick notes this long before or after the pedal note. */
+export const PEDAL_CROSSTALK_MS = 30;
+
 /** One stroke from a touch pad or a kit, after mapping and trigger filtering. */
 export type LaneHit = {
   lane: LaneId;

@@ -1,5 +1,5 @@
 import type { HitGrade } from './grades';
-import type { TimedHit } from './judge';
+import type { Target, TimedHit } from './judge';
 import type { PassResult } from './run-result';
 import type { ScheduleContext } from './schedule-sounds';
 import type { Scorer } from './scorer';
@@ -32,8 +32,12 @@ export type Playback = {
   /** Schedules ahead of `nowMs`. Every hit up to `settledMs` has been delivered. */
   advanceTime(nowMs: number, settledMs: number): void;
   handleHit(hit: TimedHit, nowMs: number): void;
+  /** Reports a hi-hat pedal note, which excuses the crosstalk just before it. */
+  handlePedal?(timeMs: number): void;
   changeRate(rate: number, afterMs: number): void;
   applySettings(nowMs: number): void;
+  /** Returns the judged ornaments that undelivered or future hits can regrade. */
+  findRegradableTargets?(): Target[];
   isFinished(settledMs: number): boolean;
   /** Ends this playback and returns the position from which to resume. */
   stopPlayback(nowMs: number): PlaybackPosition;

@@ -1,6 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 
 import { clamp } from '../math';
+import { type AlignedNote, alignNotesToBars } from './aligned-notes';
 import { AudioClock } from './audio-clock';
 import { type Chord, findAdjacentChord, findChordIndex, groupChords } from './chords';
 import { DEFAULT_ENGINE_SETTINGS, type EngineSettings } from './engine-settings';
@@ -13,6 +14,7 @@ import type { Playback, PlaybackHost } from './playback';
 import { Run } from './run';
 import { type RunResult, type RunStats } from './run-result';
 import type { ScheduleContext } from './schedule-sounds';
+import { Scorer } from './scorer';
 import { StepPlayback } from './step-playback';
 import { TimedPlayback } from './timed-playback';
 import { getPlaybackPosition, type PlaybackPosition, type Timeline } from './timeline';
@@ -31,6 +33,7 @@ type ActivePlayback = { playback: Playback; watermark: InputWatermark; updateTim
 /** The one transport and judge behind every player. Call `updatePlayback` at least ten times a second. */
 export class PracticeEngine {
   readonly events = createNanoEvents<EngineEvents>();
+  readonly notes: readonly AlignedNote[];
 
   private readonly options: EngineOptions;
   private readonly clock = new AudioClock();
@@ -50,8 +53,9 @@ export class PracticeEngine {
     this.options = options;
     this.settings = { ...DEFAULT_ENGINE_SETTINGS, ...options.settings };
     this.transport = new Transport(options.score);
-    this.chords = groupChords(options.notes);
-    this.run = new Run(options.notes.length);
+    this.notes = alignNotesToBars(options.score, options.notes);
+    this.chords = groupChords(this.notes);
+    this.run = new Run(new Scorer(this.notes.length));
     this.readAudioTimeMs();
   }
 
@@ -85,10 +89,12 @@ export class PracticeEngine {
     this.events.emit('update');
   }
 
-  /** Starts a new run without interrupting playback. */
+  /** Ends the run in progress, if any, and starts a new one at the same position without interrupting playback. */
   splitRun(): void {
+    if (!this.active && this.stoppedStatus !== 'paused') return;
+    const scorer = this.run.scorer.splitScorer(this.active?.playback.findRegradableTargets?.() ?? []);
     const result = this.getResult();
-    this.run = new Run(this.options.notes.length);
+    this.run = new Run(scorer);
     this.events.emit('reset', result);
   }
 
@@ -131,7 +137,8 @@ export class PracticeEngine {
   setRate(rate: number, fromPassIndex = 0): void {
     this.rate = rate;
     const passStartMs = this.transport.segments.find((segment) => segment.passIndex === fromPassIndex)?.audioStartMs;
-    const earliestMs = this.readAudioTimeMs() + RATE_CHANGE_DELAY_MS;
+    // With a negative latency, the display and the player are ahead of the audio clock.
+    const earliestMs = this.readAudioTimeMs() + RATE_CHANGE_DELAY_MS - Math.min(0, this.settings.latencyMs);
     this.active?.playback.changeRate(rate, Math.max(earliestMs, (passStartMs ?? -Infinity) - 1));
     this.updatePlayback();
   }
@@ -144,13 +151,19 @@ export class PracticeEngine {
     this.updatePlayback();
   }
 
-  handleHit({ lane, hand, isPenaltyExempt, timestampMs, latencyMs }: LaneHit): void {
+  handleHit({ lane, source, hand, isPenaltyExempt, timestampMs, latencyMs }: LaneHit): void {
     if (!this.active) return;
     const nowMs = this.readAudioTimeMs();
     const timeMs = this.clock.convertToAudioTimeMs(timestampMs) - latencyMs;
     this.lastHitLatencyMs = latencyMs;
-    this.active.playback.handleHit({ lane, hand, isPenaltyExempt, timeMs }, nowMs);
+    this.run.resetIdleTime();
+    this.active.playback.handleHit({ lane, source, hand, isPenaltyExempt, timeMs }, nowMs);
     if (this.isStepMode) this.updatePlayback();
+  }
+
+  /** Excuses the stray hi-hat hits that the kit sent just before its pedal note at `timestampMs`. */
+  handlePedal(timestampMs: number): void {
+    this.active?.playback.handlePedal?.(this.clock.convertToAudioTimeMs(timestampMs) - this.lastHitLatencyMs);
   }
 
   /** Samples the clock, schedules sounds, finalises misses and detects the end of the piece. */
@@ -158,7 +171,7 @@ export class PracticeEngine {
     const nowMs = this.readAudioTimeMs();
     const { active } = this;
     if (active) {
-      this.run.countPlayingTime(this.transport.getSegment(nowMs), nowMs, nowMs - active.updateTimeMs);
+      this.run.countPlayingTime(this.transport.getSegment(nowMs), nowMs - active.updateTimeMs);
       active.updateTimeMs = nowMs;
       const latencyMs = Math.max(this.settings.latencyMs, this.lastHitLatencyMs);
       const settledMs = active.watermark.advanceWatermark(nowMs) - latencyMs;
@@ -240,8 +253,8 @@ export class PracticeEngine {
   }
 
   private getContext(): ScheduleContext {
-    const { score, notes, output } = this.options;
-    return { score, notes, output, settings: this.settings, loop: this.loop };
+    const { score, output } = this.options;
+    return { score, output, notes: this.notes, settings: this.settings, loop: this.loop };
   }
 
   private createHost(): PlaybackHost {
@@ -275,7 +288,7 @@ export class PracticeEngine {
     const { startMs, endMs } = getPlayableSpan(this.getContext(), this.rate);
     const timeMs = requestedMs >= startMs && requestedMs < endMs ? requestedMs : startMs;
     const abandonedResult = this.stoppedStatus === 'paused' ? this.getResult() : null;
-    this.run = new Run(this.options.notes.length);
+    this.run = new Run(new Scorer(this.notes.length));
     this.stoppedPosition = { timeMs, scrollTimeMs: timeMs, passIndex: 0 };
     this.stoppedStatus = 'ready';
     this.events.emit('reset', abandonedResult);

@@ -24,7 +24,7 @@ export type RunResult = RunStats & {
   hitErrors: readonly HitError[];
   /** Keyed by bar index; bars without a judged note are absent. */
   barCounts: ReadonlyMap<number, GradeCounts>;
-  /** Real playing time, without pauses, demos and count-ins. */
+  /** Real playing time, without pauses, demos, count-ins and long spans without a hit. */
   durationMs: number;
   /** The slowest and the fastest playback rate of the run. */
   minRate: number;

@@ -1,9 +1,9 @@
 import { getAccuracy, type RunResult } from './run-result';
-import { Scorer } from './scorer';
+import type { Scorer } from './scorer';
 import type { Segment } from './timeline';
 
-/** In step mode, waiting longer than this at one chord is not practice time. */
-const MAX_COUNTED_WAIT_MS = 10_000;
+/** Playback that continues for longer than this without a hit is not practice time. */
+const MAX_COUNTED_IDLE_MS = 10_000;
 
 /** One attempt at a piece or a loop, across its pauses. */
 export class Run {
@@ -12,17 +12,24 @@ export class Run {
   hasReachedEnd = false;
 
   private durationMs = 0;
+  private idleMs = 0;
   private minRate = Infinity;
   private maxRate = 0;
 
-  constructor(noteCount: number) {
-    this.scorer = new Scorer(noteCount);
+  constructor(scorer: Scorer) {
+    this.scorer = scorer;
   }
 
-  /** Records the `elapsedMs` that ended at audio time `nowMs` in `segment`. */
-  countPlayingTime(segment: Segment, nowMs: number, elapsedMs: number): void {
-    if (segment.kind !== 'play' || nowMs > segment.audioEndMs + MAX_COUNTED_WAIT_MS) return;
-    this.durationMs += Math.max(0, elapsedMs);
+  resetIdleTime(): void {
+    this.idleMs = 0;
+  }
+
+  /** Records the `elapsedMs` that ended in `segment`. */
+  countPlayingTime(segment: Segment, elapsedMs: number): void {
+    if (segment.kind !== 'play' || elapsedMs < 0) return;
+    const countedMs = Math.min(elapsedMs, MAX_COUNTED_IDLE_MS - this.idleMs);
+    this.durationMs += countedMs;
+    this.idleMs += countedMs;
     this.minRate = Math.min(this.minRate, segment.rate);
     this.maxRate = Math.max(this.maxRate, segment.rate);
   }

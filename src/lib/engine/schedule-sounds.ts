@@ -1,10 +1,12 @@
 import { findLowerBound } from '../binary-search';
+import type { AlignedNote } from './aligned-notes';
 import type { EngineSettings } from './engine-settings';
 import type { ClickKind, PlaybackOutput } from './playback-output';
 import { getStrokes } from './strokes';
 import { convertToAudioTimeMs, convertToScoreTimeMs, type Segment } from './timeline';
 import { getBarIndexAtMs, getPulseTimesMs } from '../score/bars';
 import type { BarRange, NoteEvent, Score } from '../score/score';
+import type { DrumVoice } from '../score/voices';
 
 /** Keeps a note that floating-point error puts just before a bar line inside the bar that it starts. */
 const BOUNDARY_EPSILON_MS = 1e-6;
@@ -14,7 +16,7 @@ export type ScheduleWindow = { segment: Segment; fromMs: number; toMs: number };
 
 export type ScheduleContext = {
   score: Score;
-  notes: readonly NoteEvent[];
+  notes: readonly AlignedNote[];
   settings: EngineSettings;
   loop: BarRange | null;
   output: PlaybackOutput;
@@ -47,6 +49,7 @@ export function visitEvents<Event extends { timeMs: number }>(
   }
 }
 
+/** Schedules the count-in, the metronome and the backing tracks. */
 export function scheduleSounds(context: ScheduleContext, window: ScheduleWindow): void {
   const { segment, fromMs, toMs } = window;
   if (segment.kind === 'countIn') {
@@ -56,7 +59,6 @@ export function scheduleSounds(context: ScheduleContext, window: ScheduleWindow)
     return;
   }
   if (context.settings.isMetronomeEnabled) scheduleMetronome(context, window);
-  scheduleDrums(context, window);
   scheduleBacking(context, window);
 }
 
@@ -79,29 +81,27 @@ export function isRecordingAudible(settings: EngineSettings, rate: number): bool
   return settings.recordingDurationMs > 0 && rate === 1;
 }
 
-function scheduleDrums({ notes, settings, output }: ScheduleContext, window: ScheduleWindow): void {
-  const { kind, rate } = window.segment;
-  const isMuted = settings.isDrumless || settings.useKitSounds || isRecordingAudible(settings, rate);
-  if (kind === 'play' && isMuted) return;
-  const { useKitSounds } = settings;
-  visitEvents(notes, window, (note, timeMs) => scheduleNote(output, note, { timeMs, rate, useKitSounds }));
-}
-
 type NoteSchedule = { timeMs: number; rate: number; useKitSounds: boolean };
 
-/** Schedules the strokes of `note` at audio time `timeMs`, or its lane's click with `useKitSounds`. */
-export function scheduleNote(
-  output: PlaybackOutput,
-  note: NoteEvent,
-  { timeMs, rate, useKitSounds }: NoteSchedule,
-): void {
-  if (useKitSounds) {
-    output.scheduleClick(note.lane, timeMs);
-    return;
-  }
-  for (const stroke of getStrokes(note, rate)) {
-    output.scheduleDrum(stroke.voice, stroke.velocity, timeMs + stroke.offsetMs);
-  }
+export type NoteSound = { timeMs: number } & ({ voice: DrumVoice; velocity: number } | { clickKind: ClickKind });
+
+/** Returns the strokes of `note` at audio time `timeMs`, or its lane's click with `useKitSounds`. */
+export function getNoteSounds(note: NoteEvent, { timeMs, rate, useKitSounds }: NoteSchedule): NoteSound[] {
+  if (useKitSounds) return [{ timeMs, clickKind: note.lane }];
+  return getStrokes(note, rate).map(({ voice, velocity, offsetMs }) => ({
+    voice,
+    velocity,
+    timeMs: timeMs + offsetMs,
+  }));
+}
+
+export function scheduleNoteSound(output: PlaybackOutput, sound: NoteSound): void {
+  if ('clickKind' in sound) output.scheduleClick(sound.clickKind, sound.timeMs);
+  else output.scheduleDrum(sound.voice, sound.velocity, sound.timeMs);
+}
+
+export function scheduleNote(output: PlaybackOutput, note: NoteEvent, schedule: NoteSchedule): void {
+  for (const sound of getNoteSounds(note, schedule)) scheduleNoteSound(output, sound);
 }
 
 function scheduleBacking({ score, output }: ScheduleContext, window: ScheduleWindow): void {

@@ -1,3 +1,4 @@
+import { DrumScheduler } from './drum-scheduler';
 import type { PlaybackHost } from './playback';
 import { getScheduleWindows, scheduleRecording, scheduleSounds, type ScheduleWindow } from './schedule-sounds';
 
@@ -14,6 +15,7 @@ export class Scheduler {
 
   private readonly host: PlaybackHost;
   private readonly onWindow?: (window: ScheduleWindow) => void;
+  private readonly drumScheduler = new DrumScheduler();
   private recordingUntilMs = -Infinity;
 
   constructor(host: PlaybackHost, onWindow?: (window: ScheduleWindow) => void) {
@@ -34,17 +36,21 @@ export class Scheduler {
     const audibleFromMs = Math.max(this.scheduledUntilMs, context.output.getCurrentTimeMs() - BATCH_MS);
     for (const window of getScheduleWindows(transport.segments, audibleFromMs, untilMs)) {
       scheduleSounds(context, window);
+      this.drumScheduler.scheduleWindow(context, window);
       if (this.recordingUntilMs < window.segment.audioEndMs) {
         scheduleRecording(context, window.segment, audibleFromMs);
         this.recordingUntilMs = window.segment.audioEndMs;
       }
     }
+    this.drumScheduler.discardPastSounds(nowMs);
     this.scheduledUntilMs = untilMs;
   }
 
   /** Cancels the sounds from `audioTimeMs` on; the next `scheduleAhead` schedules that span again. */
   cancelFrom(audioTimeMs: number): void {
-    this.host.getContext().output.cancelScheduledSounds(audioTimeMs - CANCEL_EPSILON_MS);
+    const { output } = this.host.getContext();
+    output.cancelScheduledSounds(audioTimeMs - CANCEL_EPSILON_MS);
+    this.drumScheduler.handleCancellation(output, audioTimeMs - CANCEL_EPSILON_MS);
     this.scheduledUntilMs = Math.min(this.scheduledUntilMs, audioTimeMs);
     this.recordingUntilMs = Math.min(this.recordingUntilMs, audioTimeMs);
   }

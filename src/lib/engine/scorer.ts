@@ -4,6 +4,7 @@ import {
   createGradeCounts,
   getAccuracy,
   getMultiplier,
+  getNoteCount,
   type GradeCounts,
   type HitError,
   type PassResult,
@@ -17,17 +18,21 @@ const MIN_HIT_ERROR_CAPACITY = 2000;
 
 type PassTally = { counts: GradeCounts; strayCount: number };
 
+type ScoredHit = { grade: HitGrade; multiplier: number; hitError: HitError };
+
 /** Accumulates the judgements of one run. */
 export class Scorer {
   readonly noteGrades: NoteGrades;
   readonly hitErrors: HitError[] = [];
   readonly barCounts = new Map<number, GradeCounts>();
   stepHitCount = 0;
+  /** The earliest loop pass that `closePass` has not reported. */
+  openPassIndex = 0;
 
   private readonly stats: RunStats = { counts: createGradeCounts(), strayCount: 0, score: 0, combo: 0, maxCombo: 0 };
   private readonly passTallies = new Map<number, PassTally>();
-  /** What a regrade needs to correct the first judgement of a target. */
-  private readonly scoredHits = new WeakMap<Target, { multiplier: number; hitError: HitError }>();
+  /** The hits that a further stroke of the same ornament can regrade. */
+  private readonly regradableHits = new WeakMap<Target, ScoredHit>();
 
   constructor(noteCount: number) {
     this.noteGrades = new Uint32Array(noteCount);
@@ -47,16 +52,28 @@ export class Scorer {
     const hitError = { lane: target.acceptedLanes[0], hand: target.hand, errorMs: target.errorMs };
     this.hitErrors.push(hitError);
     if (this.hitErrors.length > Math.max(MIN_HIT_ERROR_CAPACITY, this.noteGrades.length)) this.hitErrors.shift();
-    if (target.remainingHitCount > 0) this.scoredHits.set(target, { multiplier, hitError });
+    if (target.remainingHitCount > 0) this.regradableHits.set(target, { grade, multiplier, hitError });
   }
 
-  regradeNote(target: Target, grade: HitGrade, previousGrade: HitGrade): void {
-    const scoredHit = this.scoredHits.get(target);
+  regradeNote(target: Target, grade: HitGrade): void {
+    const scoredHit = this.regradableHits.get(target);
     if (!scoredHit || target.errorMs === null) return;
-    for (const counts of this.getAffectedCounts(target)) counts[previousGrade]--;
+    this.subtractHit(target, scoredHit);
     this.countGrade(target, grade);
-    this.stats.score += (GRADE_POINTS[grade] - GRADE_POINTS[previousGrade]) * scoredHit.multiplier;
+    this.stats.score += GRADE_POINTS[grade] * scoredHit.multiplier;
+    scoredHit.grade = grade;
     scoredHit.hitError.errorMs = target.errorMs;
+  }
+
+  /** Removes `missCount` misses of `bar` from the run's counts. */
+  subtractMisses(bar: number, missCount: number): void {
+    const barCounts = this.barCounts.get(bar);
+    if (!barCounts) return;
+    // Misses from before `splitScorer` are in another run.
+    const subtractedCount = Math.min(missCount, barCounts.miss);
+    this.stats.counts.miss -= subtractedCount;
+    barCounts.miss -= subtractedCount;
+    if (getNoteCount(barCounts) === 0) this.barCounts.delete(bar);
   }
 
   scoreStepHit(noteIndices: readonly number[], passIndex: number): void {
@@ -67,16 +84,37 @@ export class Scorer {
   scoreStray(passIndex: number): void {
     this.stats.strayCount++;
     this.stats.combo = 0;
-    this.getPassTally(passIndex).strayCount++;
+    this.getPassTally(Math.max(passIndex, this.openPassIndex)).strayCount++;
   }
 
-  /** Returns the result of `passIndex` and releases its tally. */
-  closePass(passIndex: number): PassResult {
+  /** Returns the result of `openPassIndex`, releases its tally and opens the next pass. */
+  closePass(): PassResult {
+    const passIndex = this.openPassIndex++;
     const { counts, strayCount } = this.getPassTally(passIndex);
     for (const index of this.passTallies.keys()) {
       if (index <= passIndex) this.passTallies.delete(index);
     }
     return { passIndex, counts, strayCount, accuracy: getAccuracy(counts) };
+  }
+
+  /** Returns an empty scorer that continues this playback, and moves `regradableTargets` to it. */
+  splitScorer(regradableTargets: readonly Target[]): Scorer {
+    const next = new Scorer(this.noteGrades.length);
+    next.noteGrades.set(this.noteGrades);
+    next.openPassIndex = this.openPassIndex;
+    for (const target of regradableTargets) {
+      const scoredHit = this.regradableHits.get(target);
+      if (!scoredHit) continue;
+      this.subtractHit(target, scoredHit);
+      this.hitErrors.splice(this.hitErrors.lastIndexOf(scoredHit.hitError), 1);
+      next.scoreNote(target, scoredHit.grade);
+    }
+    return next;
+  }
+
+  private subtractHit(target: Target, { grade, multiplier }: ScoredHit): void {
+    for (const counts of this.getAffectedCounts(target)) counts[grade]--;
+    this.stats.score -= GRADE_POINTS[grade] * multiplier;
   }
 
   private countGrade(target: Target, grade: HitGrade): void {

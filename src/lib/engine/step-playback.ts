@@ -3,14 +3,24 @@ import { type Chord, findChordIndex } from './chords';
 import type { TimedHit } from './judge';
 import type { Playback, PlaybackHost } from './playback';
 import { Scheduler } from './scheduler';
-import { getGraceCount } from './strokes';
+import { getGraceCount, getStrokes } from './strokes';
 import type { PlaybackPosition } from './timeline';
 import type { TransportPlan } from './transport';
+import type { LaneId } from '../score/lanes';
+import type { NoteEvent } from '../score/score';
 
 /** Further strokes of a flam or drag within this time belong to the note that was just played. */
 const ORNAMENT_SPAN_MS = 100;
 /** Leaves the audio thread time to start the sounds that follow a hit. */
 const RESTART_DELAY_MS = 10;
+
+/** Returns how long after its first hit further hits in the same lane still belong to `note`. */
+function getOrnamentDurationMs(note: NoteEvent, rate: number): number {
+  const lastStrokeMs = getStrokes(note, rate).at(-1)?.offsetMs ?? 0;
+  if (lastStrokeMs === 0) return getGraceCount(note) > 0 ? ORNAMENT_SPAN_MS : 0;
+  // Halfway between the last stroke of the roll and its end, where the next note can be.
+  return (lastStrokeMs + ((note.rollEndMs ?? note.timeMs) - note.timeMs) / rate) / 2;
+}
 
 /** Plays up to each chord and holds there until all of its lanes are hit. It keeps no score. */
 export class StepPlayback implements Playback {
@@ -22,7 +32,7 @@ export class StepPlayback implements Playback {
   private passIndex: number;
   private chordIndex = 0;
   private pendingNoteIndices: number[] = [];
-  private ornamentHit: TimedHit | null = null;
+  private readonly ornamentEndTimesMs: Partial<Record<LaneId, number>> = {};
 
   constructor(host: PlaybackHost, plan: TransportPlan, chords: readonly Chord[]) {
     this.host = host;
@@ -47,7 +57,7 @@ export class StepPlayback implements Playback {
 
   handleHit(hit: TimedHit, nowMs: number): void {
     if (this.pendingNoteIndices.length === 0) return;
-    if (hit.lane === this.ornamentHit?.lane && hit.timeMs - this.ornamentHit.timeMs < ORNAMENT_SPAN_MS) return;
+    if (hit.timeMs < (this.ornamentEndTimesMs[hit.lane] ?? -Infinity)) return;
     const noteIndices = this.findPlayedNotes(hit);
     if (noteIndices.length === 0) {
       if (!hit.isPenaltyExempt)
@@ -55,7 +65,8 @@ export class StepPlayback implements Playback {
       return;
     }
     const { notes } = this.host.getContext();
-    if (noteIndices.some((index) => getGraceCount(notes[index]) > 0)) this.ornamentHit = hit;
+    const ornamentDurationMs = Math.max(...noteIndices.map((index) => getOrnamentDurationMs(notes[index], this.rate)));
+    if (ornamentDurationMs > 0) this.ornamentEndTimesMs[hit.lane] = hit.timeMs + ornamentDurationMs;
     this.host.getScorer().scoreStepHit(noteIndices, this.passIndex);
     this.pendingNoteIndices = this.pendingNoteIndices.filter((index) => !noteIndices.includes(index));
     if (this.pendingNoteIndices.length === 0) {

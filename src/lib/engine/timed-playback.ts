@@ -1,11 +1,14 @@
 import { getAcceptedLanes, isJudgedNote } from './accepted-lanes';
-import { getNoteGrade, GOOD_WINDOW_MS } from './grades';
-import { Judge, type Judgement, STRAY_LOOKAHEAD_MS, type TimedHit } from './judge';
+import { getDueTimeMs } from './aligned-notes';
+import { GOOD_WINDOW_MS, isNoteJudged } from './grades';
+import { Judge, type Judgement, STRAY_LOOKAHEAD_MS, type Target, type TimedHit } from './judge';
+import { PendingStrays } from './pending-strays';
 import type { Playback, PlaybackHost } from './playback';
 import { type ScheduleWindow, visitEvents } from './schedule-sounds';
 import { CANCEL_EPSILON_MS, Scheduler } from './scheduler';
 import { getGraceCount } from './strokes';
 import { convertToAudioTimeMs, convertToScoreTimeMs, type PlaybackPosition } from './timeline';
+import { TrailingMisses } from './trailing-misses';
 import type { TransportPlan } from './transport';
 
 /** Changed settings apply this far ahead, so that no sound is replaced while it starts. */
@@ -17,33 +20,45 @@ export class TimedPlayback implements Playback {
   private readonly plan: TransportPlan;
   private readonly judge = new Judge();
   private readonly scheduler: Scheduler;
-  private openPassIndex: number;
+  private readonly pendingStrays = new PendingStrays();
+  private readonly trailingMisses = new TrailingMisses();
+  private settledMs = -Infinity;
   private isJudging: boolean;
 
   constructor(host: PlaybackHost, plan: TransportPlan) {
     this.host = host;
     this.plan = plan;
     this.scheduler = new Scheduler(host, (window) => this.addTargets(window));
-    this.openPassIndex = plan.passIndex;
     this.isJudging = !host.getContext().settings.startsJudgingAtFirstHit;
     host.transport.startPlan(plan);
   }
 
   advanceTime(nowMs: number, settledMs: number): void {
+    this.settledMs = settledMs;
     this.scheduler.scheduleAhead(nowMs);
-    this.expireTargets(settledMs);
-    this.closePasses(settledMs);
+    this.settleInput(settledMs);
+    this.closePasses();
   }
 
   handleHit(hit: TimedHit): void {
     if (this.scheduler.scheduledUntilMs <= hit.timeMs + STRAY_LOOKAHEAD_MS) this.scheduler.scheduleAhead(hit.timeMs);
-    this.expireTargets(hit.timeMs);
+    this.settleInput(hit.timeMs);
+    this.trailingMisses.handleHit(hit.lane);
+    const judgements = this.judge.judgeHit(hit);
+    if (judgements) {
+      this.applyJudgements(judgements);
+      return;
+    }
     const segment = this.host.transport.getSegment(hit.timeMs);
     const isInsidePiece =
       segment.kind === 'play' && hit.timeMs >= segment.audioStartMs && hit.timeMs < segment.audioEndMs;
-    const judgements = this.judge.judgeHit(isInsidePiece ? hit : { ...hit, isPenaltyExempt: true });
-    if (judgements.length > 0) this.isJudging = true;
-    for (const judgement of judgements) this.applyJudgement(judgement, segment.passIndex);
+    if (hit.isPenaltyExempt || !isInsidePiece) return;
+    if (hit.lane === 'hihat' && hit.source === 'kit') this.pendingStrays.addHit(hit);
+    else this.penalizeStray(hit);
+  }
+
+  handlePedal(timeMs: number): void {
+    this.pendingStrays.excuseHits(timeMs);
   }
 
   changeRate(rate: number, afterMs: number): void {
@@ -54,17 +69,25 @@ export class TimedPlayback implements Playback {
     this.cancelFrom(nowMs + SETTINGS_DELAY_MS);
   }
 
+  findRegradableTargets(): Target[] {
+    return this.judge.findRegradableTargets(this.settledMs);
+  }
+
   isFinished(settledMs: number): boolean {
     return settledMs > this.host.transport.getEndTimeMs() + GOOD_WINDOW_MS;
   }
 
   stopPlayback(nowMs: number): PlaybackPosition {
-    this.expireTargets(nowMs);
-    const segment = this.host.transport.getSegment(nowMs);
-    const timeMs = segment.kind === 'play' ? convertToScoreTimeMs(segment, nowMs) : this.plan.startMs;
-    // A note that is still inside its window is judged after the resume, so the position must not pass it.
+    if (this.host.getContext().settings.startsJudgingAtFirstHit && !this.isFinished(this.settledMs)) {
+      this.trailingMisses.subtractFrom(this.host.getScorer());
+    }
+    // After a long stall, the notes beyond `scheduledUntilMs` were neither sounded nor judged.
+    const stopMs = Math.min(nowMs, this.scheduler.scheduledUntilMs);
+    const segment = this.host.transport.getSegment(stopMs);
+    const timeMs = segment.kind === 'play' ? convertToScoreTimeMs(segment, stopMs) : this.plan.startMs;
+    // A note whose hit may still be undelivered is judged after the resume, so the position must not pass it.
     const pending = this.judge.findFirstUnjudgedTarget();
-    if (pending && pending.timeMs < nowMs) {
+    if (pending && pending.timeMs < stopMs) {
       const noteTimeMs = this.host.getContext().notes[pending.noteIndex].timeMs;
       return { timeMs: noteTimeMs, scrollTimeMs: noteTimeMs, passIndex: pending.passIndex };
     }
@@ -80,8 +103,10 @@ export class TimedPlayback implements Playback {
     const { segment } = window;
     if (segment.kind !== 'play') return;
     const { notes, settings } = this.host.getContext();
-    visitEvents(notes, window, (note, timeMs, noteIndex) => {
+    const { noteGrades, openPassIndex } = this.host.getScorer();
+    visitEvents(notes, window, (note, _, noteIndex) => {
       if (!isJudgedNote(note)) return;
+      const timeMs = convertToAudioTimeMs(segment, getDueTimeMs(note));
       const graceLane = note.graceLane ?? note.lane;
       this.judge.addTarget({
         noteIndex,
@@ -93,42 +118,49 @@ export class TimedPlayback implements Playback {
         graceCount: getGraceCount(note),
         graceLane: settings.laneSubstitutions[graceLane] ?? graceLane,
         rollEndMs: note.rollEndMs === undefined ? timeMs : convertToAudioTimeMs(segment, note.rollEndMs),
-        isScored: getNoteGrade(this.host.getScorer().noteGrades, noteIndex, segment.passIndex) === null,
+        isScored: segment.passIndex >= openPassIndex && !isNoteJudged(noteGrades, noteIndex, segment.passIndex),
       });
     });
   }
 
-  private expireTargets(timeMs: number): void {
+  /** Scores the strays and misses that no input at `timeMs` or later can change. */
+  private settleInput(timeMs: number): void {
+    for (const hit of this.pendingStrays.takeSettledHits(timeMs)) this.penalizeStray(hit);
     const misses = this.judge.expireTargets(timeMs);
     if (!this.isJudging) return;
-    for (const miss of misses) this.applyJudgement(miss, this.openPassIndex);
+    for (const { target } of misses) this.trailingMisses.addMiss(target);
+    this.applyJudgements(misses);
   }
 
-  private applyJudgement(judgement: Judgement, hitPassIndex: number): void {
-    const scorer = this.host.getScorer();
-    if (judgement.kind === 'stray') {
-      scorer.scoreStray(hitPassIndex);
-      this.host.reportFeedback({ lane: judgement.lane, grade: 'miss', errorMs: null, noteIndices: [] });
-      return;
+  private penalizeStray(hit: TimedHit): void {
+    this.isJudging = true;
+    this.host.getScorer().scoreStray(this.host.transport.getSegment(hit.timeMs).passIndex);
+    this.host.reportFeedback({ lane: hit.lane, grade: 'miss', errorMs: null, noteIndices: [] });
+    this.applyJudgements(this.judge.judgeStray(hit));
+  }
+
+  private applyJudgements(judgements: readonly Judgement[]): void {
+    for (const { kind, target, grade } of judgements) {
+      this.isJudging = true;
+      if (!target.isScored) continue;
+      if (kind === 'note') this.host.getScorer().scoreNote(target, grade);
+      else this.host.getScorer().regradeNote(target, grade);
+      const { errorMs, noteIndices } = target;
+      this.host.reportFeedback({ lane: target.acceptedLanes[0], grade, errorMs, noteIndices });
     }
-    const { target, grade } = judgement;
-    if (!target.isScored) return;
-    if (judgement.kind === 'note') scorer.scoreNote(target, grade);
-    else scorer.regradeNote(target, grade, judgement.previousGrade);
-    const { errorMs, noteIndices } = target;
-    this.host.reportFeedback({ lane: target.acceptedLanes[0], grade, errorMs, noteIndices });
   }
 
   /** Reports each loop pass as soon as its last note is judged, which is usually before the loop point. */
-  private closePasses(settledMs: number): void {
-    while (this.isPassScheduled(this.openPassIndex) && !this.judge.hasOpenTargets(this.openPassIndex, settledMs)) {
-      this.host.reportPass(this.host.getScorer().closePass(this.openPassIndex++));
+  private closePasses(): void {
+    while (this.isPassJudged(this.host.getScorer().openPassIndex)) {
+      this.host.reportPass(this.host.getScorer().closePass());
     }
   }
 
-  private isPassScheduled(passIndex: number): boolean {
-    return this.host.transport.segments.some(
+  private isPassJudged(passIndex: number): boolean {
+    const isScheduled = this.host.transport.segments.some(
       (segment) => segment.passIndex > passIndex && segment.audioStartMs <= this.scheduler.scheduledUntilMs,
     );
+    return isScheduled && !this.judge.hasOpenTargets(passIndex, this.settledMs);
   }
 }

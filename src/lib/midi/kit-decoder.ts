@@ -3,12 +3,11 @@ import { getPacketTimeMs, type MidiPacket } from './midi-packet';
 import { getTargetVoice, type PadTarget } from './pad-zones';
 import { createParserState, type MidiMessage, parseMidiMessages } from './parse-midi-messages';
 import { getTriggerFilter, type TriggerFilters } from './trigger-filters';
+import { PEDAL_CROSSTALK_MS } from '../engine/lane-hit';
 import { CYMBAL_LANES, type LaneId } from '../score/lanes';
 import type { DrumVoice } from '../score/voices';
 
 const FOOT_CONTROLLER = 4;
-/** Closing the pedal shakes the hi-hat pad, which can trigger stick notes for this long. */
-const PEDAL_CROSSTALK_MS = 30;
 
 type DecoderSettings = { profile: DrumModuleProfile; triggerFilters: TriggerFilters };
 

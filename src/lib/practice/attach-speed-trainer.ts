@@ -3,12 +3,11 @@ import { isJudgedNote } from '../engine/accepted-lanes';
 import { getNoteGrade } from '../engine/grades';
 import type { PracticeEngine } from '../engine/practice-engine';
 import type { PassResult } from '../engine/run-result';
-import type { NoteEvent, Score } from '../score/score';
+import type { Score } from '../score/score';
 
 type SpeedTrainerOptions = {
   engine: PracticeEngine;
   score: Score;
-  notes: readonly NoteEvent[];
   plan: TrainerPlan;
   /** The tempo, in the unit of `plan`, that plays at rate 1. */
   writtenTempo: number;
@@ -22,10 +21,10 @@ type SpeedTrainerOptions = {
  * It also detaches when anything else changes the rate or the loop, or enables step mode.
  */
 export function attachSpeedTrainer(options: SpeedTrainerOptions): () => void {
-  const { engine, score, notes, plan, writtenTempo, onChange, onBestCleanTempo } = options;
+  const { engine, score, plan, writtenTempo, onChange, onBestCleanTempo } = options;
   const { loop } = engine.getState();
   const loopStartMs = score.bars[loop?.startBar ?? 0].startMs;
-  const firstNoteIndex = notes.findIndex((note) => note.timeMs >= loopStartMs && isJudgedNote(note));
+  const firstNoteIndex = engine.notes.findIndex((note) => note.timeMs >= loopStartMs && isJudgedNote(note));
   let state = createTrainerState(plan);
 
   /** False for a pass that the player joined after its first note. The next pass may have regraded that note. */

@@ -125,7 +125,7 @@ function addSongStats(stats: LifetimeStats, { difficulty }: SongActivity, result
   return {
     ...stats,
     completedSongCount: stats.completedSongCount + (result.isComplete ? 1 : 0),
-    bestSongCombo: Math.max(stats.bestSongCombo, result.maxCombo),
+    bestSongCombo: Math.max(stats.bestSongCombo, result.minRate >= 1 ? result.maxCombo : 0),
     fullComboCount: stats.fullComboCount + (isFullCombo ? 1 : 0),
     bestExpertAccuracy: Math.max(stats.bestExpertAccuracy, isScored && difficulty === 'expert' ? result.accuracy : 0),
   };

@@ -54,3 +54,14 @@ test('aftertouch chokes the cymbal voice', async () => {
   expect(services.audioOutput.playDrum.mock.calls).toEqual([['crash', 112]]);
   expect(services.audioOutput.chokeCymbal.mock.calls).toEqual([['crash']]);
 });
+
+test('a hi-hat note just before its pedal note is not penalised', async () => {
+  const services = await renderPlayer();
+  await pressButton('Play');
+  await advanceTime(2350);
+  await sendKitBytes(services, '99 2A 30');
+  await advanceTime(20);
+  await sendKitBytes(services, '99 2C 50');
+  await advanceTime(200);
+  expect(getActiveSession().engine.getStats().strayCount).toBe(0);
+});

@@ -66,3 +66,10 @@ test('the recording plays only up to the awaited note', () => {
     { positionMs: 500, durationMs: 1000 },
   ]);
 });
+
+test('the strokes of a roll advance one note, and the hit at its end the next', () => {
+  const { engine, advanceTo } = startStepMode({ snare: 'rxxx' });
+  const strokes = Array.from({ length: 9 }, (_, index) => ({ timeMs: index * 62.5 }));
+  advanceTo(3000, strokes);
+  expect(engine.getPosition().timeMs).toBe(1000);
+});

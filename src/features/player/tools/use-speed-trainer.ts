@@ -33,11 +33,10 @@ export function useSpeedTrainer(
   const { writtenTempo } = scale;
   useEffect(() => {
     if (request?.session !== session) return undefined;
-    const { engine, score, notes } = session;
+    const { engine, score } = session;
     return attachSpeedTrainer({
       engine,
       score,
-      notes,
       plan: request.plan,
       writtenTempo,
       onChange: setState,
