@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
+import type { RunEndHandler } from '@/features/player/session/use-run-end';
 import type { RunResult } from '@/lib/engine/run-result';
 
 import { announceAchievements } from './achievements/announce-achievements';
 import type { RunOutcome } from './record-runs';
-
-type RunEndHandler = (result: RunResult, isFinished: boolean) => void;
 
 /**
  * Returns the outcome of the last finished run and a session's `onRunEnd`. An abandoned run has no

@@ -16,6 +16,7 @@ type PersistentStoreOptions<State> = {
 };
 
 const hydrators: (() => void)[] = [];
+const stores: StoreApi<object>[] = [];
 let storage: RecordStorage | null = null;
 
 /**
@@ -55,6 +56,7 @@ export function createPersistentStore<State extends object>(
     if (state !== hydratedState) saveState(state);
   });
   hydrators.push(hydrateStore);
+  stores.push(store);
   // Routes load lazily, so a store can be created after `loadPersistentStores`.
   hydrateStore();
   return store;
@@ -66,4 +68,12 @@ export async function loadPersistentStores(keyValueStore: KeyValueStore): Promis
   storage = null;
   storage = await RecordStorage.openStorage(keyValueStore);
   for (const hydrateStore of hydrators) hydrateStore();
+}
+
+/** Runs `applyChange` and returns the function that restores the stores that it changed. */
+export function applyReversibleChange(applyChange: () => void): () => void {
+  const snapshots = stores.map((store) => ({ store, state: store.getState() }));
+  applyChange();
+  const changedSnapshots = snapshots.filter(({ store, state }) => store.getState() !== state);
+  return () => changedSnapshots.forEach(({ store, state }) => store.setState(state));
 }

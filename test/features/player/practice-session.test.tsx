@@ -50,7 +50,7 @@ test('on-time taps finish the run with full accuracy', async () => {
   const { onRunEnd } = await renderPlayer();
   await pressButton('Play');
   await playAllNotes();
-  expect(onRunEnd.mock.calls).toEqual([[expect.objectContaining({ accuracy: 1, isComplete: true })]]);
+  expect(onRunEnd.mock.calls).toEqual([[expect.objectContaining({ accuracy: 1, isComplete: true }), true]]);
 });
 
 test('grades reach the shared value that the renderers read', async () => {
@@ -140,7 +140,7 @@ test('closing the player reports the unfinished run once', async () => {
   await pressButton('Play');
   await advanceTime(3000);
   await pressButton('Close player');
-  expect(onRunEnd.mock.calls).toEqual([[expect.objectContaining({ isComplete: false })]]);
+  expect(onRunEnd.mock.calls).toEqual([[expect.objectContaining({ isComplete: false }), false]]);
 });
 
 test('closing the player leaves no sound scheduled', async () => {

@@ -43,6 +43,7 @@ export class PracticeSession {
   private readonly audioOutput: AudioOutput;
   private publishedTimeline: Timeline;
   private publishedOffsetMs = 0;
+  private latestStartId = 0;
 
   constructor(score: Score, notes: readonly NoteEvent[], audioOutput: AudioOutput) {
     const engine = new PracticeEngine({ score, notes, output: audioOutput, getSystemTimeMs: () => performance.now() });
@@ -74,8 +75,10 @@ export class PracticeSession {
   /** Loads the sounds that the score needs, then starts or resumes with a count-in. */
   async startPlayback(options?: PlayOptions): Promise<void> {
     if (this.store.getState().isStarting) return;
+    const startId = ++this.latestStartId;
     this.store.setState({ isStarting: true, isKitLost: false });
     const isAudioReady = await prepareAudio(this.audioOutput, this.score.backingTracks);
+    if (startId !== this.latestStartId) return;
     // `pausePlayback` clears the flag to cancel a start that is still loading.
     if (isAudioReady && this.store.getState().isStarting) this.engine.startPlayback(options);
     this.store.setState({ isStarting: false });
@@ -84,6 +87,8 @@ export class PracticeSession {
   pausePlayback(): void {
     this.store.setState({ isStarting: false });
     this.engine.pausePlayback();
+    // A pause can remove the misses that followed the last hit.
+    this.store.setState({ stats: this.engine.getStats() });
   }
 
   /** Starts a new run from the beginning of the loop or the piece. */

@@ -1,12 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { type FrameInfo, useFrameCallback } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { useServices } from '@/hooks/use-services';
 import type { EngineSettings } from '@/lib/engine/engine-settings';
-import type { RunResult } from '@/lib/engine/run-result';
 import { getPlaybackPosition } from '@/lib/engine/timeline';
 import type { NoteEvent, Score } from '@/lib/score/score';
 
@@ -16,6 +15,7 @@ import { usePlayerOptionsStore } from '../player-options-store';
 import { useActiveSessionStore } from './active-session';
 import { PracticeSession, type SessionState } from './practice-session';
 import { prepareAudio } from './prepare-audio';
+import { type RunEndHandler, useRunEnd } from './use-run-end';
 
 const UPDATE_INTERVAL_MS = 25;
 
@@ -25,8 +25,8 @@ type PracticeSessionOptions = {
   notes: readonly NoteEvent[];
   /** Added to the app-wide latency, kit and cymbal settings. Object values need a stable identity. */
   settings?: Partial<EngineSettings>;
-  /** Called once per run: when it finishes, or when a seek, restart or closing the screen abandons the run. */
-  onRunEnd?: (result: RunResult, isFinished: boolean) => void;
+  /** Records a run that finished, or that a seek, a restart or leaving abandoned. See `useRunEnd`. */
+  onRunEnd?: RunEndHandler;
 };
 
 /** Creates the session of a player screen. While the screen is focused, it sounds and judges every hit. */
@@ -38,21 +38,7 @@ export function usePracticeSession({ score, notes, settings, onRunEnd }: Practic
   useActivation(session);
   usePositionUpdates(session);
   useEffect(() => void prepareAudio(audioOutput, score.backingTracks), [audioOutput, score]);
-
-  const handleRunEnd = useEffectEvent(
-    (result: RunResult | null, isFinished: boolean) => result && onRunEnd?.(result, isFinished),
-  );
-  useEffect(() => {
-    const unsubscribeFinish = session.engine.events.on('finish', (result) => handleRunEnd(result, true));
-    const unsubscribeReset = session.engine.events.on('reset', (result) => handleRunEnd(result, false));
-    return () => {
-      unsubscribeFinish();
-      unsubscribeReset();
-      session.pausePlayback();
-      if (session.engine.getState().status === 'paused') handleRunEnd(session.engine.getResult(), false);
-    };
-  }, [session]);
-
+  useRunEnd(session, onRunEnd);
   return session;
 }
 

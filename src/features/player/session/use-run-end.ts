@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { applyReversibleChange } from '@/features/storage/persistent-store';
+import type { RunResult } from '@/lib/engine/run-result';
+import { type DayKey, getDayKey } from '@/lib/progress/calendar-days';
+
+import type { PracticeSession } from './practice-session';
+
+export type RunEndHandler = (result: RunResult, isFinished: boolean) => void;
+
+/**
+ * Reports each run of `session` to `onRunEnd`. The system can kill a backgrounded app without notice, so a
+ * paused run is also reported when the app leaves the foreground, and that record is rolled back on return.
+ */
+export function useRunEnd(session: PracticeSession, onRunEnd: RunEndHandler | undefined): void {
+  const handleRunEnd = useEffectEvent<RunEndHandler>((result, isFinished) => onRunEnd?.(result, isFinished));
+  useEffect(() => subscribeToRunEnds(session, (result, isFinished) => handleRunEnd(result, isFinished)), [session]);
+}
+
+function subscribeToRunEnds(session: PracticeSession, onRunEnd: RunEndHandler): () => void {
+  const { engine } = session;
+  /** Set while the paused run is already recorded. */
+  let checkpoint: { rollBackRecord: () => void; dayKey: DayKey } | null = null;
+
+  function reportPausedRun(): void {
+    session.pausePlayback();
+    if (checkpoint || engine.getState().status !== 'paused') return;
+    const rollBackRecord = applyReversibleChange(() => onRunEnd(engine.getResult(), false));
+    checkpoint = { rollBackRecord, dayKey: getDayKey(Date.now()) };
+  }
+
+  function reopenPausedRun(): void {
+    if (!checkpoint) return;
+    // Continuing the run on a later day would take its practice out of the day on which it happened.
+    if (checkpoint.dayKey === getDayKey(Date.now())) checkpoint.rollBackRecord();
+    else engine.splitRun();
+    checkpoint = null;
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', (appState: AppStateStatus) =>
+    appState === 'active' ? reopenPausedRun() : reportPausedRun(),
+  );
+  const unsubscribeFinish = engine.events.on('finish', (result) => onRunEnd(result, true));
+  const unsubscribeReset = engine.events.on('reset', (result) => {
+    if (result && !checkpoint) onRunEnd(result, false);
+  });
+  return () => {
+    appStateSubscription.remove();
+    unsubscribeFinish();
+    unsubscribeReset();
+    reportPausedRun();
+  };
+}
