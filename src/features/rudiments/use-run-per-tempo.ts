@@ -1,18 +1,27 @@
 import { useEffect } from 'react';
 
 import type { SpeedTrainer } from '@/features/player/tools/use-speed-trainer';
+import { BEST_TEMPO_MIN_HITS } from '@/lib/progress/rudiment-progress';
 
 /**
- * Starts a new run at the first loop point after a tempo change, so that each RudimentSession has one tempo.
- * The speed trainer changes the tempo on every pass and keeps its own record, so its run stays whole.
+ * A RudimentSession has the slowest tempo of its run, so a tempo change starts a new run: before a slower tempo
+ * applies, or at the first loop point after a faster one. The speed trainer changes the tempo on every pass and
+ * keeps its own record, so its run stays whole.
  */
-export function useRunPerTempo({ session: { engine }, state }: SpeedTrainer): void {
+export function useRunPerTempo({ session: { engine, store }, state }: SpeedTrainer): void {
   const isTraining = state !== null;
   useEffect(() => {
     if (isTraining) return undefined;
-    return engine.events.on('pass', () => {
-      const { minRate, maxRate } = engine.getResult();
-      if (minRate !== maxRate) engine.splitRun();
-    });
-  }, [engine, isTraining]);
+    const subscriptions = [
+      store.subscribe(({ rate, stats: { counts } }, previous) => {
+        // A run that is too short for a best tempo continues, so that dragging the slider stores one session.
+        if (rate < previous.rate && counts.perfect + counts.good >= BEST_TEMPO_MIN_HITS) engine.splitRun();
+      }),
+      engine.events.on('pass', () => {
+        const { minRate, maxRate } = engine.getResult();
+        if (Math.min(maxRate, engine.getState().rate) > minRate) engine.splitRun();
+      }),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [engine, store, isTraining]);
 }

@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { PracticeSession } from '@/features/player/session/practice-session';
 import { setResumeActivity } from '@/features/shell/resume-store';
+import type { LibraryItem } from '@/lib/library/library-item';
 import { formatBarRange } from '@/lib/score/bars';
 
 import { getSheetPath, type SheetDocument } from './sheet-document';
@@ -17,7 +18,7 @@ function restorePlayback({ engine }: PracticeSession, storageKey: string): void 
   engine.seekToBar(barIndex);
 }
 
-function savePlayback({ engine }: PracticeSession, { item, storageKey }: SheetDocument): void {
+function savePlayback({ engine }: PracticeSession, storageKey: string, item: LibraryItem): void {
   const state = engine.getState();
   const { rate, loop } = state;
   const barIndex = state.status === 'finished' ? 0 : state.barIndex;
@@ -28,22 +29,25 @@ function savePlayback({ engine }: PracticeSession, { item, storageKey }: SheetDo
 }
 
 /** Restores the file's position, tempo and loop into `session`, and saves them as they change. */
-export function useRememberedPlayback(session: PracticeSession, sheet: SheetDocument): void {
+export function useRememberedPlayback(session: PracticeSession, { item, storageKey }: SheetDocument): void {
+  // A rescan can replace `item`, which must not move the playhead.
+  const getItem = useEffectEvent(() => item);
   useEffect(() => {
+    const saveState = (): void => savePlayback(session, storageKey, getItem());
     let saveTimeout: ReturnType<typeof setTimeout> | undefined;
-    restorePlayback(session, sheet.storageKey);
+    restorePlayback(session, storageKey);
     const unsubscribe = session.store.subscribe((state, previous) => {
       // Backgrounding pauses playback, and timers may not run after that.
-      if (state.status !== previous.status) savePlayback(session, sheet);
+      if (state.status !== previous.status) saveState();
       const hasSeeked = state.status === 'ready' && state.barIndex !== previous.barIndex;
       if (!hasSeeked && state.rate === previous.rate && state.loop === previous.loop) return;
       clearTimeout(saveTimeout);
-      saveTimeout = setTimeout(() => savePlayback(session, sheet), SAVE_DELAY_MS);
+      saveTimeout = setTimeout(saveState, SAVE_DELAY_MS);
     });
     return () => {
       unsubscribe();
       clearTimeout(saveTimeout);
-      savePlayback(session, sheet);
+      saveState();
     };
-  }, [session, sheet]);
+  }, [session, storageKey]);
 }

@@ -1,8 +1,9 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 
 import { recordSongRun } from '@/features/library/song-progress-store';
 import type { PracticeSession } from '@/features/player/session/practice-session';
+import { useFeedback } from '@/features/player/session/use-feedback';
 import { usePracticeSession } from '@/features/player/session/use-practice-session';
 import { useMetronomeOptionsStore } from '@/features/player/tools/metronome-options-store';
 import { recordSheetRun, type RunOutcome } from '@/features/progress/record-runs';
@@ -32,12 +33,18 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
     () => ({ ...metronomeOptions, ...recordingSettings, isDrumless, isMetronomeEnabled }),
     [metronomeOptions, recordingSettings, isDrumless, isMetronomeEnabled],
   );
+  // A run is sight-read only when the mode was on for every note of it.
+  const isRunSightRead = useRef(true);
   const [outcome, handleRunEnd] = useRunOutcome((result, isFinished) => ({
-    ...recordSheetRun({ title: item.title, path: getSheetPath(item), isSightReading }, result),
+    ...recordSheetRun({ title: item.title, path: getSheetPath(item), isSightReading: isRunSightRead.current }, result),
     // A chart's best scores belong to the game.
     isNewBest: item.kind === 'sheet' && isFinished && recordSongRun(item, part.name, result).isNewBest,
   }));
   const session = usePracticeSession({ score, notes: part.notes, settings, onRunEnd: handleRunEnd });
+  useFeedback(session, () => {
+    if (!isSightReading) isRunSightRead.current = false;
+  });
+  useEffect(() => session.engine.events.on('reset', () => void (isRunSightRead.current = true)), [session]);
   useRememberedPlayback(session, sheet);
   useTrackVolumes(storageKey);
   return { session, part, outcome };

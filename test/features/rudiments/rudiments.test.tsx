@@ -88,3 +88,13 @@ test('each tempo of one practice is stored as its own session', async () => {
   await pressButton('Close player');
   expect(new Set(useRudimentProgressStore.getState().sessions.map(({ bpm }) => bpm))).toEqual(new Set([70, 71]));
 });
+
+test('slowing down keeps the best tempo that was played before', async () => {
+  await startKitReplay(await renderApp('/play/rudiment/1'));
+  await pressButton('Play');
+  await advanceTime(12_000);
+  await pressButton('Decrease tempo');
+  await advanceTime(2000);
+  await pressButton('Close player');
+  expect(useRudimentProgressStore.getState().tempos[1].bestBpm).toBe(70);
+});

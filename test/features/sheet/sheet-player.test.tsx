@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { useHistoryStore } from '@/features/progress/progress-stores';
 import { buildBackingNotes } from '@/lib/score/accompaniment';
 import { buildPatternScore } from '@/lib/score/pattern';
 
 import { buildScoreMidi } from '../../../scripts/lib/build-score-midi';
-import { plugKit, startKitReplay, unplugKit } from '../../support/kit';
+import { plugKit, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
 import { dragLoop, tapBar } from '../../support/notation-gestures';
 import { getActiveSession, playAllNotes } from '../../support/play-pads';
 import { adjustSlider, advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
@@ -192,4 +193,16 @@ test('a link to a file that is not in the library offers a way back', async () =
   await renderApp(SHEET_URL);
   await pressButton('Back');
   expect(screen.getByRole('heading', { name: 'Practice' })).toBeOnTheScreen();
+});
+
+test.each([
+  [1000, 1],
+  [3000, 0],
+])('enabling sight-reading %d ms after Play sets the sight-reading best to %d', async (delayMs, expectedAccuracy) => {
+  await startKitReplay(await renderSheetPlayer(buildBackbeatMidi(1)));
+  await pressButton('Play');
+  await advanceTime(delayMs);
+  await pressControl('switch', 'Sight-reading');
+  await waitForRunEnd();
+  expect(useHistoryStore.getState().lifetimeStats.bestSightReadingAccuracy).toBe(expectedAccuracy);
 });
