@@ -13,6 +13,8 @@ export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 /** Jest has no layout engine, so every measured view gets this frame. */
 const VIEW_LAYOUT = { x: 0, y: 0, width: 1000, height: 400 };
 const FRAME_INTERVAL_MS = 50;
+/** Back is ignored for this long after the previous Back. */
+export const SCREEN_TRANSITION_MS = 300;
 
 const measuredViews = new WeakSet();
 
@@ -37,10 +39,10 @@ export async function renderApp(
   return services;
 }
 
-/** Unmounts and runs the pending frames, which Reanimated needs to leave its frame loop restartable. */
+/** Unmounts and runs the pending timers and frames, which Reanimated needs to leave its frame loop restartable. */
 async function stopApp() {
   cleanup();
-  await jest.advanceTimersByTimeAsync(2 * FRAME_INTERVAL_MS);
+  await jest.advanceTimersByTimeAsync(SCREEN_TRANSITION_MS);
 }
 
 afterEach(() => ('clock' in setTimeout ? stopApp() : undefined));
