@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { FILE_PLAYERS, listPendingSounds, openPlayer, renderHome, SCORED_PLAYERS, TIMED_PLAYERS } from './players';
+import { bringAppToForeground, sendAppToBackground } from '../support/app-state';
+import { getSessionStatus } from '../support/game';
+import { startKitReplay, waitForRunEnd } from '../support/kit';
+import { addLibraryFiles } from '../support/library';
+import { getActiveSession, waitForPlaySegment } from '../support/play-pads';
+import { advanceTime, PHONE_WINDOW, pressButton } from '../support/render-app';
+
+/** Opens `player` and lets the kit play its first 1,200 ms on time. */
+async function playOpening(player, options = {}) {
+  const services = await renderHome(options);
+  await startKitReplay(services);
+  await openPlayer(player);
+  const { audioStartMs } = await waitForPlaySegment();
+  await advanceTime(audioStartMs + 1200 - performance.now());
+  return services;
+}
+
+describe.each(TIMED_PLAYERS)('the $name player', (player) => {
+  test('keeps playing the same run through a rotation', async () => {
+    await playOpening(player, { window: PHONE_WINDOW });
+    const stats = getActiveSession().engine.getStats();
+    const window = { ...PHONE_WINDOW, width: PHONE_WINDOW.height, height: PHONE_WINDOW.width };
+    act(() => Dimensions.set({ window, screen: window }));
+    await advanceTime(0);
+    expect([getSessionStatus(), getActiveSession().engine.getStats()]).toEqual(['playing', stats]);
+  });
+
+  test.each([
+    ['backgrounding', sendAppToBackground],
+    ['an audio interruption', ({ audioOutput }) => act(() => audioOutput.emitInterruption())],
+  ])('is paused and silent after %s', async (_, interruptPlayback) => {
+    const services = await playOpening(player);
+    await interruptPlayback(services);
+    expect([getSessionStatus(), listPendingSounds(services)]).toEqual(['paused', []]);
+  });
+});
+
+test.each(SCORED_PLAYERS)('the $name player continues its run without a miss after backgrounding', async (player) => {
+  await playOpening(player);
+  const { combo } = getActiveSession().engine.getStats();
+  await sendAppToBackground();
+  await bringAppToForeground();
+  await pressButton(player.resumeButton);
+  const { audioStartMs } = await waitForPlaySegment();
+  await advanceTime(audioStartMs + 1200 - performance.now());
+  expect(getActiveSession().engine.getStats()).toMatchObject({ combo, strayCount: 0, counts: { miss: 0 } });
+});
+
+describe.each(FILE_PLAYERS)('when the file of the open $name player is deleted', (player) => {
+  test('the run can be completed', async () => {
+    const { fileStore } = await playOpening(player);
+    await fileStore.libraryDirectory.deleteEntry(player.filePath);
+    await waitForRunEnd();
+    expect(getActiveSession().engine.getResult()).toMatchObject({ isComplete: true, accuracy: 1 });
+  });
+
+  test('a scan silences the player and offers a way back', async () => {
+    const services = await playOpening(player);
+    await services.fileStore.libraryDirectory.deleteEntry(player.filePath);
+    await addLibraryFiles(services, {});
+    expect(listPendingSounds(services)).toEqual([]);
+    expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,42 @@
+import { kitEvents } from '@/features/kit/input/kit-events';
+import { inputEvents } from '@/features/player/input/input-events';
+
+import { closePlayer, listPendingSounds, openPlayer, renderHome, TIMED_PLAYERS } from './players';
+import { appStateListeners } from '../support/app-state';
+import { hitKit, plugKit } from '../support/kit';
+import { getActiveSession } from '../support/play-pads';
+import { advanceTime } from '../support/render-app';
+
+/** The counts are exact, so a few cycles reveal a leak. Set `PLAYER_CYCLE_COUNT=100` for a soak test. */
+const CYCLE_COUNT = Number(process.env.PLAYER_CYCLE_COUNT ?? 3);
+/** Outlasts the screen transition and every debounced save. */
+const SETTLE_DURATION_MS = 1000;
+
+function countResources(services) {
+  return {
+    timerCount: jest.getTimerCount(),
+    inputListenerCount: Object.values(inputEvents.events).flat().length,
+    kitListenerCount: Object.values(kitEvents.events).flat().length,
+    appStateListenerCount: appStateListeners.size,
+    hasRecording: services.audioOutput.getLoadedRecording() !== null,
+    hasSession: getActiveSession() !== null,
+  };
+}
+
+test.each(TIMED_PLAYERS)(
+  'opening and closing the $name player leaves no listener, timer, buffer or sound',
+  async (player) => {
+    const services = await renderHome();
+    await plugKit(services);
+    await advanceTime(10 * SETTLE_DURATION_MS);
+    const expectedResources = countResources(services);
+    for (let cycleIndex = 0; cycleIndex < CYCLE_COUNT; cycleIndex++) {
+      await openPlayer(player);
+      await hitKit(services, 'snare');
+      await closePlayer(player);
+      expect(listPendingSounds(services)).toEqual([]);
+      await advanceTime(SETTLE_DURATION_MS);
+    }
+    expect(countResources(services)).toEqual(expectedResources);
+  },
+);
