@@ -14,7 +14,7 @@ import { readSequence, type NoteStream } from './read-sequence';
 
 /** Names that sequencers and drum modules give to a first track. */
 const PLACEHOLDER_TITLE =
-  /^(untitled|unnamed|new song|(tempo|conductor|control|master|drum)( track)?|track|staff|seq(uence)?|midi|(midi )?drums|drum ?(kit|set)|percussion)[ _-]*\d*$/i;
+  /^(untitled|unnamed|new song|(tempo|conductor|control|master|drum)( track)?|track|staff|seq(uence)?|midi|(midi )?drums|drum ?(kit|set)|.+ kit|percussion)[ _-]*\d*$/i;
 
 type StreamParts = { drumPart: DrumPart; backingTracks: BackingTrack[] };
 

@@ -31,7 +31,7 @@ type MidiNote = {
 export type NoteStream = { trackName: string; channel: number; notes: MidiNote[] };
 
 export type MidiSequence = {
-  /** The name of the first track. */
+  /** Empty when the file names only its instruments. */
   name: string;
   conductor: Conductor;
   streams: NoteStream[];
@@ -62,7 +62,19 @@ export function* readSequence({ tracks: chunks, isSequential }: MidiFile): Task<
   const eventLists = tracks.map((track) => track.channelEvents).filter((events) => events.length > 0);
   const channelEvents = yield* scaleProgress(mergeByTick(eventLists), 0.9, 0.95);
   const channelStates = yield* scaleProgress(buildChannelStates(channelEvents), 0.95, 1);
-  return { name: tracks[0]?.name ?? '', conductor, streams: tracks.flatMap((track) => track.streams), channelStates };
+  return {
+    name: getSequenceName(tracks, isSequential),
+    conductor,
+    streams: tracks.flatMap((track) => track.streams),
+    channelStates,
+  };
+}
+
+/** The first track names the sequence, unless it is one of several instruments that play together. */
+function getSequenceName(tracks: readonly Track[], isSequential: boolean): string {
+  const noteTracks = tracks.filter((track) => track.streams.length > 0);
+  const isInstrumentName = !isSequential && noteTracks.length > 1 && noteTracks[0] === tracks[0];
+  return isInstrumentName ? '' : (tracks[0]?.name ?? '');
 }
 
 function* readTrack(chunk: Uint8Array, context: ReadContext): Task<Track> {

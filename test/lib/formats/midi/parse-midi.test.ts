@@ -57,8 +57,17 @@ describe('text', () => {
     expect(parseTitle('Caf\xe9 \x96 live \0\0')).toBe('Café – live');
   });
 
-  test.each(['untitled', 'Track 1', 'Tempo Track', 'Midi Drums'])('the placeholder "%s" is no title', (name) => {
-    expect(parseTitle(name)).toBe('');
+  test.each(['untitled', 'Track 1', 'Tempo Track', 'Midi Drums', 'Studio Kit'])(
+    'the placeholder "%s" is no title',
+    (name) => {
+      expect(parseTitle(name)).toBe('');
+    },
+  );
+
+  test('the name of a first track that is one of several instruments is no title', () => {
+    const piccolo = { name: 'Piccolo', events: [createNote(0, 84, { channel: 0 })] };
+
+    expect(parseScore(buildMidiFile([piccolo, { events: [KICK] }])).title).toBe('');
   });
 
   test('markers name the sections of their bars', () => {
