@@ -4,6 +4,12 @@ function getSurface({ target }: Event): Element | null {
   return target instanceof Element && target.matches(SURFACE_SELECTOR) ? target : null;
 }
 
+function suppressBrowserTouch(event: Event): void {
+  if (!event.isTrusted || !getSurface(event)) return;
+  event.stopPropagation();
+  if (event.cancelable) event.preventDefault();
+}
+
 /** Delivers each mouse or finger press on a `TouchSurface` as the touch event that React Native sends. */
 export function emulateNativeTouches(): void {
   document.addEventListener('pointerdown', (event) => {
@@ -23,14 +29,8 @@ export function emulateNativeTouches(): void {
     }
   });
 
-  // The browser's own touch event lacks those fields and would report the press twice.
-  document.addEventListener(
-    'touchstart',
-    (event) => {
-      if (!event.isTrusted || !getSurface(event)) return;
-      event.stopPropagation();
-      event.preventDefault();
-    },
-    { capture: true, passive: false },
-  );
+  // The browser's own touch events lack those fields and would report the press twice.
+  for (const type of ['touchstart', 'touchmove', 'touchend', 'touchcancel']) {
+    document.addEventListener(type, suppressBrowserTouch, { capture: true, passive: false });
+  }
 }
