@@ -28,8 +28,15 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
   const colors = useColors();
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
+  // Without a fixed `height`, Yoga grows the segments while it measures the control, which then fills any row.
   return (
-    <XStack role="radiogroup" aria-label={label} borderRadius={RADIUS.pill} backgroundColor={colors.surfaceRaised}>
+    <XStack
+      role="radiogroup"
+      aria-label={label}
+      height={TOUCH_TARGET_SIZE}
+      borderRadius={RADIUS.pill}
+      backgroundColor={colors.surfaceRaised}
+    >
       {selectedLayout && <SegmentThumb x={selectedLayout.x} width={selectedLayout.width} />}
       {options.map((option) => (
         <Touchable

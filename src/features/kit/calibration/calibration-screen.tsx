@@ -3,7 +3,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { Glow } from '@/components/ui/glow';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SPACING } from '@/constants/layout';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { PlayerFrame } from '@/features/player/player-frame';
 import { PlayerHeader } from '@/features/player/player-header';
 import { usePracticeSession } from '@/features/player/session/use-practice-session';
@@ -41,7 +41,7 @@ export function CalibrationScreen(): ReactElement {
   const kit = preferredSource === 'kit' ? activeKit : null;
 
   const selectors = (
-    <XStack gap={SPACING.sm}>
+    <XStack height={TOUCH_TARGET_SIZE} gap={SPACING.sm}>
       {activeKit && (
         <SegmentedControl
           label="Input"
