@@ -1,7 +1,7 @@
 import { Canvas, Picture, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type DerivedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { type DerivedValue, useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { recordPicture } from './drawing';
 
@@ -19,14 +19,21 @@ type AnimatedCanvasProps<Scene, Frame> = {
 
 /** Fills its parent and ignores touches. */
 export function AnimatedCanvas<Scene, Frame>({ draw, scene, frame }: AnimatedCanvasProps<Scene, Frame>): ReactElement {
-  const [emptyPicture] = useState(() => recordPicture(() => undefined));
-  const picture = useSharedValue(emptyPicture);
+  // Reanimated searches captured objects for shared values, so `scene` is captured through a function.
+  const recordFrame = useCallback(
+    (currentFrame: Frame) => {
+      'worklet';
+      return recordPicture((canvas) => draw(canvas, scene, currentFrame));
+    },
+    [draw, scene],
+  );
+  // Unlike a reaction, a derived value always updates before its reader, so Skia is never a frame behind.
+  const picture = useDerivedValue(() => recordFrame(frame.get()));
   const retainedPictures = useSharedValue<SkPicture[]>([]);
+
   useAnimatedReaction(
-    () => frame.get(),
-    (currentFrame) => {
-      const nextPicture = recordPicture((canvas) => draw(canvas, scene, currentFrame));
-      picture.set(nextPicture);
+    () => picture.get(),
+    (nextPicture) => {
       const retained = retainedPictures.get();
       retained.push(nextPicture);
       if (retained.length > RETAINED_PICTURE_COUNT) retained.shift()?.dispose();
