@@ -69,6 +69,6 @@ export function getSessionStatus() {
 /** Returns the value of each slider on the screen by its label. */
 export function getSliderValues() {
   return Object.fromEntries(
-    screen.queryAllByRole('slider').map(({ props }) => [props['aria-label'], props['aria-valuenow']]),
+    screen.queryAllByRole('adjustable').map(({ props }) => [props['aria-label'], props['aria-valuenow']]),
   );
 }

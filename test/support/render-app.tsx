@@ -7,7 +7,7 @@ import { AppProviders } from '@/features/shell/app-providers';
 
 import { createTestServices } from './create-test-services';
 
-const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
+export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Jest has no layout engine, so every measured view gets this frame. */
@@ -17,6 +17,12 @@ const FRAME_INTERVAL_MS = 50;
 export const SCREEN_TRANSITION_MS = 300;
 
 const measuredViews = new WeakSet();
+
+export function mockAnimationFrames() {
+  // React Native's mock runs frames with no delay and stamps them with the date.
+  global.requestAnimationFrame = (callback) => setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
+  global.cancelAnimationFrame = (timeout) => clearTimeout(timeout);
+}
 
 /**
  * Starts the app at `url` with fake services and fake timers, and returns the services.
@@ -32,9 +38,7 @@ export async function renderApp(
     { appDir: 'src/app', overrides: routes },
     { initialUrl: url, wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
   );
-  // React Native's mock runs frames with no delay and stamps them with the date.
-  global.requestAnimationFrame = (callback) => setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
-  global.cancelAnimationFrame = (timeout) => clearTimeout(timeout);
+  mockAnimationFrames();
   await advanceTime(0);
   return services;
 }
@@ -83,7 +87,7 @@ export function pressButton(name) {
 export async function adjustSlider(name, stepCount) {
   const nativeEvent = { actionName: stepCount > 0 ? 'increment' : 'decrement' };
   for (let step = 0; step < Math.abs(stepCount); step++) {
-    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', { nativeEvent });
+    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent });
   }
   await advanceTime(0);
 }

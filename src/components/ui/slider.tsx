@@ -51,7 +51,8 @@ export function Slider({ label, value, minimum, maximum, step = 1, onChange, sty
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={convertToInteger(minimum)}
         aria-valuemax={convertToInteger(maximum)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,13 @@ import { useColors } from '@/hooks/use-colors';
 
 import { Text } from './text';
 import { useToastStore } from './toast-store';
+
+/** Reads each toast aloud, because iOS has no live regions. Returns the function that unsubscribes. */
+export function announceToasts(): () => void {
+  return useToastStore.subscribe(({ message }) => {
+    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
+  });
+}
 
 /** Shows the current toast at the top of the screen, clear of the pads and floating bars. */
 export function ToastOutlet(): ReactElement | null {
@@ -22,7 +29,7 @@ export function ToastOutlet(): ReactElement | null {
         entering={FadeInUp.duration(180)}
         style={[styles.pill, { backgroundColor: colors.label }]}
       >
-        <Text role="alert" aria-live="polite" weight="semibold" color={colors.background} align="center">
+        <Text role="alert" weight="semibold" color={colors.background} align="center">
           {message}
         </Text>
       </Animated.View>

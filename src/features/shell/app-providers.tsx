@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastOutlet } from '@/components/ui/toast';
+import { announceToasts, ToastOutlet } from '@/components/ui/toast';
 import { NotationFontsProvider } from '@/features/player/notation/notation-fonts';
 import { ServicesContext } from '@/hooks/use-services';
 import type { Services } from '@/services/services';
@@ -20,6 +20,8 @@ type AppProvidersProps = { services: Services; children: ReactNode };
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement | null {
   const [startState, setStartState] = useState<StartState>({ status: 'starting' });
   const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => announceToasts(), []);
 
   useEffect(() => {
     const started = startApp(services).then(

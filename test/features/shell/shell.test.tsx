@@ -1,4 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { presentToast } from '@/components/ui/toast-store';
 
 import { createTestServices } from '../../support/create-test-services';
 import { pressButton, renderApp, restartApp } from '../../support/render-app';
@@ -36,4 +39,10 @@ test('a storage read failure at start-up can be retried', async () => {
   await renderApp('/', { services });
   await pressButton('Try again');
   expect(screen.getByRole('heading', { name: 'Practice' })).toBeOnTheScreen();
+});
+
+test('a toast is announced to screen readers', async () => {
+  await renderApp();
+  act(() => presentToast('Link copied'));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Link copied');
 });
