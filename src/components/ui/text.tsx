@@ -36,7 +36,8 @@ export function Text({
   const textStyle: TextStyle = {
     fontSize,
     letterSpacing,
-    lineHeight: Math.round(fontSize * (fontSize >= 20 ? 1.2 : 1.35)),
+    // iOS does not scale a fixed line height, so a view that is a fraction too short would shrink the font to 4 points.
+    lineHeight: props.adjustsFontSizeToFit ? undefined : Math.round(fontSize * (fontSize >= 20 ? 1.2 : 1.35)),
     fontFamily: FONT_FAMILIES[weight ?? variantWeight],
     fontVariant: isNumeric ? ['tabular-nums'] : undefined,
     color: color ?? (isMuted ? colors.labelMuted : colors.label),

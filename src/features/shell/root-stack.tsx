@@ -23,6 +23,8 @@ export function RootStack(): ReactElement {
             animationDuration: 300,
             // Drumming on the pads would trigger swipe-to-dismiss.
             gestureEnabled: !isPlayer,
+            // From iOS 26 the default back swipe starts anywhere on the screen, where it competes with sliders.
+            fullScreenGestureEnabled: false,
           };
         }}
       />
