@@ -40,22 +40,42 @@ const nodeConfig = {
   },
 };
 
+const screenConfig = {
+  ...sharedConfig,
+  displayName: 'screen',
+  preset: 'jest-expo/ios',
+  transform: { '\\.(flac|ogg|opus|mid|sng)$': '<rootDir>/test/support/asset-path-transformer.js' },
+  testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  testEnvironment: '<rootDir>/test/support/screen-environment.js',
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/support/setup-screen-tests.ts'],
+};
+
+/** Runs the production entry as Metro compiles it for `platform`, with React Compiler. */
+function createDeviceProject(platform) {
+  const babelOptions = {
+    caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true },
+    plugins: [require.resolve('./test/device/support/require-context-plugin.js')],
+  };
+  return {
+    ...screenConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    transform: { ...screenConfig.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    testMatch: ['<rootDir>/test/device/*.device.tsx'],
+    setupFilesAfterEnv: [...screenConfig.setupFilesAfterEnv, '<rootDir>/test/device/support/mock-native-modules.ts'],
+  };
+}
+
 module.exports = {
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...nodeConfig, displayName: 'unit', testMatch: ['<rootDir>/test/**/*.test.ts'] },
     { ...nodeConfig, displayName: 'corpus', testMatch: ['<rootDir>/test/corpus/*.corpus.ts'] },
-    {
-      ...sharedConfig,
-      displayName: 'screen',
-      preset: 'jest-expo/ios',
-      transform: { '\\.(flac|ogg|opus|mid|sng)$': '<rootDir>/test/support/asset-path-transformer.js' },
-      testMatch: ['<rootDir>/test/**/*.test.tsx'],
-      testEnvironment: '<rootDir>/test/support/screen-environment.js',
-      testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/support/setup-screen-tests.ts'],
-    },
+    screenConfig,
+    createDeviceProject('ios'),
+    createDeviceProject('android'),
   ],
 };
