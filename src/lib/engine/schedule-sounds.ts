@@ -4,7 +4,7 @@ import type { EngineSettings } from './engine-settings';
 import type { ClickKind, PlaybackOutput } from './playback-output';
 import { getStrokes } from './strokes';
 import { convertToAudioTimeMs, convertToScoreTimeMs, type Segment } from './timeline';
-import { getBarIndexAtMs, getPulseTimesMs } from '../score/bars';
+import { getBarIndexAtMs, getFirstPulseIndex, getPulseTimesMs } from '../score/bars';
 import type { BarRange, NoteEvent, Score } from '../score/score';
 import type { DrumVoice } from '../score/voices';
 
@@ -118,9 +118,10 @@ function scheduleMetronome(context: ScheduleContext, { segment, fromMs, toMs }: 
   const { bars } = score;
   for (let index = getBarIndexAtMs(bars, fromMs); index < bars.length && bars[index].startMs < toMs; index++) {
     if (isSilentBar(context, index, segment.passIndex)) continue;
+    const firstPulseIndex = getFirstPulseIndex(score, bars[index], settings.metronomeSubdivision);
     getPulseTimesMs(score, bars[index], settings.metronomeSubdivision).forEach((timeMs, pulseIndex) => {
       if (timeMs < fromMs || timeMs >= toMs) return;
-      const kind = getClickKind(pulseIndex, settings.metronomeSubdivision);
+      const kind = getClickKind(firstPulseIndex + pulseIndex, settings.metronomeSubdivision);
       output.scheduleClick(kind, convertToAudioTimeMs(segment, timeMs));
     });
   }

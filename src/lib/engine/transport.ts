@@ -1,6 +1,6 @@
 import { getBarSpan, type TimeSpan } from './playable-span';
 import { convertToAudioTimeMs, convertToScoreTimeMs, findSegment, type Segment } from './timeline';
-import { getBarIndexAtMs, getBeatCount, getMeterTicks, getPulseTimesMs } from '../score/bars';
+import { getBarIndexAtMs, getBeatCount, getMeterTicks, getOmittedBeatCount, getPulseTimesMs } from '../score/bars';
 import type { BarRange, Score } from '../score/score';
 import { getTempoAtTick } from '../score/tempo-map';
 
@@ -112,15 +112,18 @@ export class Transport {
     return this.segments[this.segments.length - 1];
   }
 
+  /** The count continues through the beats that a pickup bar omits, so that the pickup falls on its own beat. */
   private createCountInSpans(entryMs: number, beatCount: number): Span[] {
+    if (beatCount === 0) return [];
     const bar = this.score.bars[getBarIndexAtMs(this.score.bars, entryMs)];
     const quartersPerBeat = getMeterTicks(bar, 1) / getBeatCount(bar);
     const beatMs = (quartersPerBeat * 60000) / getTempoAtTick(this.score, bar.startTick).bpm;
-    return Array.from({ length: beatCount }, (_, index) => ({
+    const totalBeatCount = beatCount + getOmittedBeatCount(bar, this.score.ticksPerQuarter);
+    return Array.from({ length: Math.ceil(totalBeatCount) }, (_, index) => ({
       kind: 'countIn',
-      countIn: { beat: index + 1, entryMs },
-      startMs: entryMs - (beatCount - index) * beatMs,
-      endMs: entryMs - (beatCount - index - 1) * beatMs,
+      countIn: { beat: (index % beatCount) + 1, entryMs },
+      startMs: entryMs - (totalBeatCount - index) * beatMs,
+      endMs: entryMs - Math.max(0, totalBeatCount - index - 1) * beatMs,
     }));
   }
 

@@ -45,13 +45,27 @@ export function getBeatCount(meter: Meter): number {
   return isCompoundMeter(meter) ? meter.numerator / 3 : meter.numerator;
 }
 
+/** Returns how many beats, possibly fractional, a pickup bar lacks at its start; 0 for any other bar. */
+export function getOmittedBeatCount(bar: Bar, ticksPerQuarter: number): number {
+  if (bar.startTick > 0) return 0;
+  const meterTicks = getMeterTicks(bar, ticksPerQuarter);
+  return (Math.max(0, Math.round(meterTicks) - bar.endTick) * getBeatCount(bar)) / meterTicks;
+}
+
+/** Returns the position in its meter of the first pulse of `bar`; 0 is the downbeat. */
+export function getFirstPulseIndex({ ticksPerQuarter }: TempoMap, bar: Bar, subdivision: number): number {
+  return Math.ceil(getOmittedBeatCount(bar, ticksPerQuarter) * subdivision);
+}
+
 /** Returns the score time of each beat of `bar`, with every beat divided into `subdivision` pulses. */
 export function getPulseTimesMs(tempoMap: TempoMap, bar: Bar, subdivision = 1): number[] {
-  const pulseTicks = getMeterTicks(bar, tempoMap.ticksPerQuarter) / (getBeatCount(bar) * subdivision);
-  const pulseCount = Math.min(getBeatCount(bar) * subdivision, Math.ceil((bar.endTick - bar.startTick) / pulseTicks));
-  return Array.from({ length: pulseCount }, (_, index) =>
-    convertTickToMs(tempoMap, bar.startTick + index * pulseTicks),
-  );
+  const meterPulseCount = getBeatCount(bar) * subdivision;
+  const pulseTicks = getMeterTicks(bar, tempoMap.ticksPerQuarter) / meterPulseCount;
+  const downbeatTick = bar.startTick - getOmittedBeatCount(bar, tempoMap.ticksPerQuarter) * subdivision * pulseTicks;
+  return Array.from({ length: meterPulseCount }, (_, index) => Math.max(0, downbeatTick + index * pulseTicks))
+    .slice(getFirstPulseIndex(tempoMap, bar, subdivision))
+    .filter((tick) => tick < bar.endTick)
+    .map((tick) => convertTickToMs(tempoMap, tick));
 }
 
 export function getBarIndexAtTick(bars: readonly Bar[], tick: number): number {

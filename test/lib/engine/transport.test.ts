@@ -1,6 +1,7 @@
+import { buildBars } from '@/lib/score/bars';
 import { buildPatternScore } from '@/lib/score/pattern';
 
-import { createHits, createSimulation } from '../../support/engine-simulation';
+import { createHits, createScore, createSimulation } from '../../support/engine-simulation';
 
 const quarters = buildPatternScore({ bpm: 120, rows: { snare: 'xxxx' }, barCount: 4 });
 const getTimesMs = (output, type) => output.getSounds(type).map(({ timeMs }) => Math.round(timeMs));
@@ -16,6 +17,20 @@ describe('count-in', () => {
     engine.startPlayback();
     advanceTo(5000);
     expect(output.getSounds('click')).toHaveLength(expectedCount);
+  });
+
+  test('an eighth-note pickup falls between the last click of the count and the accent', () => {
+    const bars = buildBars(quarters, [{ tick: 240, numerator: 4, denominator: 4 }], 2000);
+    const { engine, output, advanceTo } = createSimulation({ ...createScore([{ timeMs: 0 }]), bars });
+    engine.startPlayback();
+    advanceTo(3800);
+    expect(
+      output.sounds.filter(({ timeMs }) => timeMs >= 3500).sort((first, second) => first.timeMs - second.timeMs),
+    ).toMatchObject([
+      { kind: 'beat', timeMs: 3500 },
+      { voice: 'snare', timeMs: 3750 },
+      { kind: 'accent', timeMs: 4000 },
+    ]);
   });
 
   test('hits in the count-in are not penalised', () => {
