@@ -105,10 +105,22 @@ export function playScenario({ eighths, tempoEvents, latencyMs, loop, steps }) {
   const runs = [];
   let playedUntilMs = -Infinity;
   let entryBar = 0;
+  let wasSlowed = false;
 
-  engine.events.on('finish', (result) => runs.push(result));
+  engine.events.on('feedback', ({ errorMs, noteIndices: [noteIndex] }) => {
+    if (errorMs === null) return;
+    const { timeMs } = engine.notes[noteIndex];
+    wasSlowed ||= engine
+      .getTimeline()
+      .segments.some(
+        ({ kind, rate, scoreStartMs, scoreEndMs }) =>
+          kind === 'play' && rate < 1 && scoreStartMs < timeMs && timeMs < scoreEndMs,
+      );
+  });
+  engine.events.on('finish', (result) => runs.push({ ...result, wasSlowed }));
   engine.events.on('reset', (result) => {
     if (result) runs.push(result);
+    wasSlowed = false;
     entryBar = engine.getState().barIndex;
   });
   engine.events.on('pass', (result) => {
@@ -142,5 +154,10 @@ export function playScenario({ eighths, tempoEvents, latencyMs, loop, steps }) {
   }
   engine.startPlayback();
   playAlong(10_000);
-  return { sounds: output.sounds, passes, runs: [...runs, engine.getResult()], writtenNoteCount: notes.length };
+  return {
+    sounds: output.sounds,
+    passes,
+    runs: [...runs, { ...engine.getResult(), wasSlowed }],
+    writtenNoteCount: notes.length,
+  };
 }

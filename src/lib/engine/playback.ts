@@ -1,5 +1,5 @@
 import type { HitGrade } from './grades';
-import type { Target, TimedHit } from './judge';
+import type { TimedHit } from './judge';
 import type { PassResult } from './run-result';
 import type { ScheduleContext } from './schedule-sounds';
 import type { Scorer } from './scorer';
@@ -36,8 +36,8 @@ export type Playback = {
   handlePedal?(timeMs: number): void;
   changeRate(rate: number, afterMs: number): void;
   applySettings(nowMs: number): void;
-  /** Returns the judged ornaments that undelivered or future hits can regrade. */
-  findRegradableTargets?(): Target[];
+  /** Completes the current scorer and returns the one with which playback continues. */
+  splitScorer?(): Scorer;
   isFinished(settledMs: number): boolean;
   /** Ends this playback and returns the position from which to resume. */
   stopPlayback(nowMs: number): PlaybackPosition;

@@ -92,7 +92,7 @@ export class PracticeEngine {
   /** Ends the run in progress, if any, and starts a new one at the same position without interrupting playback. */
   splitRun(): void {
     if (!this.active && this.stoppedStatus !== 'paused') return;
-    const scorer = this.run.scorer.splitScorer(this.active?.playback.findRegradableTargets?.() ?? []);
+    const scorer = this.active?.playback.splitScorer?.() ?? this.run.scorer.splitScorer([]);
     const result = this.getResult();
     this.run = new Run(scorer);
     this.events.emit('reset', result);

@@ -69,10 +69,8 @@ export class Scorer {
   subtractMisses(bar: number, missCount: number): void {
     const barCounts = this.barCounts.get(bar);
     if (!barCounts) return;
-    // Misses from before `splitScorer` are in another run.
-    const subtractedCount = Math.min(missCount, barCounts.miss);
-    this.stats.counts.miss -= subtractedCount;
-    barCounts.miss -= subtractedCount;
+    this.stats.counts.miss -= missCount;
+    barCounts.miss -= missCount;
     if (getNoteCount(barCounts) === 0) this.barCounts.delete(bar);
   }
 

@@ -1,11 +1,12 @@
 import { getAcceptedLanes, isJudgedNote } from './accepted-lanes';
 import { getDueTimeMs } from './aligned-notes';
 import { GOOD_WINDOW_MS, isNoteJudged } from './grades';
-import { Judge, type Judgement, STRAY_LOOKAHEAD_MS, type Target, type TimedHit } from './judge';
+import { Judge, type Judgement, STRAY_LOOKAHEAD_MS, type TimedHit } from './judge';
 import { PendingStrays } from './pending-strays';
 import type { Playback, PlaybackHost } from './playback';
 import { type ScheduleWindow, visitEvents } from './schedule-sounds';
 import { CANCEL_EPSILON_MS, Scheduler } from './scheduler';
+import type { Scorer } from './scorer';
 import { getGraceCount } from './strokes';
 import { convertToAudioTimeMs, convertToScoreTimeMs, type PlaybackPosition } from './timeline';
 import { TrailingMisses } from './trailing-misses';
@@ -69,8 +70,9 @@ export class TimedPlayback implements Playback {
     this.cancelFrom(nowMs + SETTINGS_DELAY_MS);
   }
 
-  findRegradableTargets(): Target[] {
-    return this.judge.findRegradableTargets(this.settledMs);
+  splitScorer(): Scorer {
+    this.subtractTrailingMisses();
+    return this.host.getScorer().splitScorer(this.judge.findRegradableTargets(this.settledMs));
   }
 
   isFinished(settledMs: number): boolean {
@@ -78,9 +80,7 @@ export class TimedPlayback implements Playback {
   }
 
   stopPlayback(nowMs: number): PlaybackPosition {
-    if (this.host.getContext().settings.startsJudgingAtFirstHit && !this.isFinished(this.settledMs)) {
-      this.trailingMisses.subtractFrom(this.host.getScorer());
-    }
+    if (!this.isFinished(this.settledMs)) this.subtractTrailingMisses();
     // After a long stall, the notes beyond `scheduledUntilMs` were neither sounded nor judged.
     const stopMs = Math.min(nowMs, this.scheduler.scheduledUntilMs);
     const segment = this.host.transport.getSegment(stopMs);
@@ -130,6 +130,13 @@ export class TimedPlayback implements Playback {
     if (!this.isJudging) return;
     for (const { target } of misses) this.trailingMisses.addMiss(target);
     this.applyJudgements(misses);
+  }
+
+  /** The player has left the pads to reach a control, so judging waits for the next hit again. */
+  private subtractTrailingMisses(): void {
+    if (!this.host.getContext().settings.startsJudgingAtFirstHit || this.trailingMisses.isEmpty) return;
+    this.trailingMisses.subtractFrom(this.host.getScorer());
+    this.isJudging = false;
   }
 
   private penalizeStray(hit: TimedHit): void {

@@ -7,6 +7,10 @@ export class TrailingMisses {
   private readonly countsByBar = new Map<number, number>();
   private readonly lanes = new Set<LaneId>();
 
+  get isEmpty(): boolean {
+    return this.countsByBar.size === 0;
+  }
+
   addMiss({ bar, acceptedLanes, isScored }: Target): void {
     if (!isScored) return;
     this.countsByBar.set(bar, (this.countsByBar.get(bar) ?? 0) + 1);
@@ -15,12 +19,16 @@ export class TrailingMisses {
 
   /** A hit in another lane, such as a kit gesture, is not an attempt at the missed notes. */
   handleHit(lane: LaneId): void {
-    if (!this.lanes.has(lane)) return;
-    this.countsByBar.clear();
-    this.lanes.clear();
+    if (this.lanes.has(lane)) this.clearMisses();
   }
 
   subtractFrom(scorer: Scorer): void {
     for (const [bar, missCount] of this.countsByBar) scorer.subtractMisses(bar, missCount);
+    this.clearMisses();
+  }
+
+  private clearMisses(): void {
+    this.countsByBar.clear();
+    this.lanes.clear();
   }
 }

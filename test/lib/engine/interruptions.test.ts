@@ -81,6 +81,16 @@ describe('with startsJudgingAtFirstHit, a pause', () => {
   });
 });
 
+test('with startsJudgingAtFirstHit, the notes missed around splitRun count in neither run', () => {
+  const { engine, hits, advanceTo } = startLoop({ snare: 'xxxx' }, { startsJudgingAtFirstHit: true });
+  const handleReset = jest.fn();
+  engine.events.on('reset', handleReset);
+  advanceTo(2900, hits);
+  engine.splitRun();
+  advanceTo(4100, [{ timeMs: 4000 }]);
+  expect([handleReset.mock.calls[0][0], engine.getResult()]).toMatchObject([{ accuracy: 1 }, { accuracy: 1 }]);
+});
+
 describe('a stray hi-hat hit', () => {
   function countStrays(pedalDelayMs) {
     const { engine, advanceTo, sendPedal } = startLoop({ snare: 'x---' });

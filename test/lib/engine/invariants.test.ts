@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { getNoteCount } from '@/lib/engine/run-result';
+import { isScoredRun } from '@/lib/progress/apply-runs';
 
 import {
   createScenarioArbitrary,
@@ -37,6 +38,12 @@ describe('with long stalls and stray hits', () => {
       for (const { counts, stepHitCount } of runs.filter((run) => run.isComplete)) {
         expect(getNoteCount(counts) + stepHitCount).toBe(writtenNoteCount);
       }
+    });
+  });
+
+  test('a run that can earn stars never judges a note at a reduced rate', () => {
+    assertForScenarios(actions, ({ runs }) => {
+      for (const run of runs.filter(isScoredRun)) expect(run.wasSlowed).toBe(false);
     });
   });
 
