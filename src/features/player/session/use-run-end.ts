@@ -41,14 +41,20 @@ function subscribeToRunEnds(session: PracticeSession, onRunEnd: RunEndHandler): 
   const appStateSubscription = AppState.addEventListener('change', (appState: AppStateStatus) =>
     appState === 'active' ? reopenPausedRun() : reportPausedRun(),
   );
-  const unsubscribeFinish = engine.events.on('finish', (result) => onRunEnd(result, true));
-  const unsubscribeReset = engine.events.on('reset', (result) => {
-    if (result && !checkpoint) onRunEnd(result, false);
-  });
+  const subscriptions = [
+    () => appStateSubscription.remove(),
+    // A kit gesture can resume or restart while the app is inactive.
+    session.store.subscribe(({ isStarting }) => {
+      if (isStarting) reopenPausedRun();
+    }),
+    engine.events.on('finish', (result) => onRunEnd(result, true)),
+    engine.events.on('reset', (result) => {
+      if (result && !checkpoint) onRunEnd(result, false);
+      checkpoint = null;
+    }),
+  ];
   return () => {
-    appStateSubscription.remove();
-    unsubscribeFinish();
-    unsubscribeReset();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
     reportPausedRun();
   };
 }
