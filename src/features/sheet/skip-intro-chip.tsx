@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+
+/** A shorter wait is not worth another count-in. */
+const MIN_REST_BAR_COUNT = 4;
+
+/** Offers to seek to the bar before the first note. The run still covers every note, so it can set a best. */
+export function SkipIntroChip({ session }: { session: PracticeSession }): ReactElement | null {
+  const entryBarIndex = session.notes.at(0)?.bar ?? 0;
+  const isVisible = useSessionState(
+    session,
+    ({ barIndex, loop }) => loop === null && entryBarIndex - barIndex >= MIN_REST_BAR_COUNT,
+  );
+  if (!isVisible) return null;
+  return (
+    <View style={styles.container}>
+      <Chip
+        icon="play-forward"
+        label={`Skip to the drums at bar ${entryBarIndex + 1}`}
+        onPress={() => session.engine.seekToBar(entryBarIndex - 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { alignSelf: 'center' } });
