@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
@@ -51,6 +51,8 @@ export function LibraryScreen(): ReactElement {
   const kind = useLibraryViewStore((state) => state.kind);
   const isLoading = useIsLibraryLoading();
   const [query, setQuery] = useState('');
+  // Rendering a page of new rows takes several frames, and the search field must not wait for it.
+  const listQuery = useDeferredValue(query);
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   useKindParameter();
 
@@ -91,10 +93,10 @@ export function LibraryScreen(): ReactElement {
       <ItemList
         key={kind}
         kind={kind}
-        query={query}
+        query={listQuery}
         onItemPress={handleItemPress}
         emptyState={
-          <ListEmptyState kind={kind} query={query} onClearSearch={() => setQuery('')} onImport={handleImport} />
+          <ListEmptyState kind={kind} query={listQuery} onClearSearch={() => setQuery('')} onImport={handleImport} />
         }
       />
       {openSheet?.name === 'add' && <AddSheet onImport={handleImport} onClose={closeSheet} />}
