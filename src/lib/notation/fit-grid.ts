@@ -20,6 +20,7 @@ const MAX_SPLIT_DEPTH = 2;
 const SWING_DELAY = SIXTEENTH / 3;
 
 type Grid = { division: number; tupletCount: TupletCount | null };
+type CandidateGrid = Grid & { cost: number };
 
 const PLAIN_GRIDS: Grid[] = [
   ...[1, 2, 4, 8, 16].map((division) => ({ division, tupletCount: null })),
@@ -32,6 +33,8 @@ export type GridSegment = Span & Grid & { onsetIndex: number; slots: number[] };
 
 type GridFit = { cost: number; segments: GridSegment[]; nextOnsetIndex: number };
 
+const NO_FIT: GridFit = { cost: Infinity, segments: [], nextOnsetIndex: 0 };
+
 /** Lengths and positions are in rhythm units. */
 export type FitContext = {
   onsets: readonly Onset[];
@@ -42,28 +45,33 @@ export type FitContext = {
   scoreEnd: number;
   tickLength: number;
   timingTolerance: number;
+  /** A cache that every context with the same `feel` can share. */
+  gridsBySpanLength: Map<number, CandidateGrid[]>;
 };
 
 /**
  * Returns the cheapest grid for the onsets of `span`, starting at `onsetIndex`. An onset that rounds to the
  * end of `span` is left for the next span, so an early downbeat belongs to the next beat or bar.
  */
-export function fitGrid(context: FitContext, span: Span, onsetIndex: number, depth = 0): GridFit {
-  const sixteenths = context.feel.isExact && depth === 0 ? fitExactSixteenths(context, span, onsetIndex) : null;
-  if (sixteenths) return sixteenths;
-  const { isDotted } = findNoteValue(span.length);
-  const grids = isDotted ? DOTTED_GRIDS : PLAIN_GRIDS;
-  let best = assignSlots(context, span, onsetIndex, grids[0], 0);
-  for (let index = 1; index < grids.length; index++) {
-    const gridCost = getGridCost(grids[index], span.length, context.feel);
-    if (gridCost >= best.cost) continue;
-    const fit = assignSlots(context, span, onsetIndex, grids[index], gridCost);
-    if (fit.cost < best.cost) best = fit;
+export function fitGrid(context: FitContext, span: Span, onsetIndex: number): GridFit {
+  const sixteenths = context.feel.isExact ? fitExactSixteenths(context, span, onsetIndex) : null;
+  return sixteenths ?? searchGrids(context, span, onsetIndex, 0, Infinity);
+}
+
+/** A branch-and-bound search. Returns `NO_FIT` when no grid costs less than `costLimit`. */
+function searchGrids(context: FitContext, span: Span, onsetIndex: number, depth: number, costLimit: number): GridFit {
+  let best = NO_FIT;
+  let bestCost = costLimit;
+  for (const grid of getCandidateGrids(context, span.length)) {
+    if (grid.cost >= bestCost) continue;
+    const fit = assignSlots(context, span, onsetIndex, grid, bestCost);
+    if (fit.cost >= bestCost) continue;
+    best = fit;
+    bestCost = fit.cost;
   }
-  const partCount = isDotted ? 3 : 2;
-  if (best.cost <= SPLIT_COST || depth === MAX_SPLIT_DEPTH || span.length / partCount < THIRTY_SECOND) return best;
-  const split = fitParts(context, span, onsetIndex, partCount, depth + 1);
-  return split.cost < best.cost ? split : best;
+  if (bestCost <= SPLIT_COST || depth === MAX_SPLIT_DEPTH) return best;
+  const split = fitParts(context, span, onsetIndex, depth + 1, bestCost);
+  return split.cost < bestCost ? split : best;
 }
 
 /** Returns the fit of a beat whose onsets are all exactly on sixteenths, which needs no search, or else null. */
@@ -82,11 +90,15 @@ function fitExactSixteenths(context: FitContext, { start, length }: Span, onsetI
   return { cost: 0, segments: [segment], nextOnsetIndex: onsetIndex + slots.length };
 }
 
-function fitParts(context: FitContext, span: Span, onsetIndex: number, partCount: number, depth: number): GridFit {
+function fitParts(context: FitContext, span: Span, onsetIndex: number, depth: number, costLimit: number): GridFit {
+  const partCount = findNoteValue(span.length).isDotted ? 3 : 2;
   const length = span.length / partCount;
+  if (length < THIRTY_SECOND) return NO_FIT;
   const result: GridFit = { cost: SPLIT_COST, segments: [], nextOnsetIndex: onsetIndex };
   for (let part = 0; part < partCount; part++) {
-    const fit = fitGrid(context, { start: span.start + part * length, length }, result.nextOnsetIndex, depth);
+    const partSpan = { start: span.start + part * length, length };
+    const fit = searchGrids(context, partSpan, result.nextOnsetIndex, depth, costLimit - result.cost);
+    if (fit === NO_FIT) return NO_FIT;
     result.cost += fit.cost;
     result.segments.push(...fit.segments);
     result.nextOnsetIndex = fit.nextOnsetIndex;
@@ -94,7 +106,18 @@ function fitParts(context: FitContext, span: Span, onsetIndex: number, partCount
   return result;
 }
 
+function getCandidateGrids({ feel, gridsBySpanLength }: FitContext, spanLength: number): CandidateGrid[] {
+  const cachedGrids = gridsBySpanLength.get(spanLength);
+  if (cachedGrids) return cachedGrids;
+  const grids = (findNoteValue(spanLength).isDotted ? DOTTED_GRIDS : PLAIN_GRIDS)
+    .map((grid) => ({ ...grid, cost: getGridCost(grid, spanLength, feel) }))
+    .filter((grid) => grid.cost < Infinity);
+  gridsBySpanLength.set(spanLength, grids);
+  return grids;
+}
+
 function getGridCost({ division, tupletCount }: Grid, spanLength: number, feel: TimingFeel): number {
+  if (division === 1) return 0;
   const writtenDuration = spanLength / (tupletCount ? getNormalCount(tupletCount) : division);
   if (writtenDuration < (feel.isExact ? SIXTY_FOURTH : THIRTY_SECOND)) return Infinity;
   const valueCost = COSTS_BY_FLAG_COUNT[findNoteValue(writtenDuration).flagCount];
@@ -105,7 +128,13 @@ function getGridCost({ division, tupletCount }: Grid, spanLength: number, feel: 
   return valueCost + (matchesFeel ? FEEL_TRIPLET_COST : TUPLET_COSTS[tupletCount]);
 }
 
-function assignSlots(context: FitContext, span: Span, onsetIndex: number, grid: Grid, gridCost: number): GridFit {
+function assignSlots(
+  context: FitContext,
+  span: Span,
+  onsetIndex: number,
+  grid: CandidateGrid,
+  costLimit: number,
+): GridFit {
   const { onsets, barPosition, feel } = context;
   const { start, length } = span;
   const { division, tupletCount } = grid;
@@ -114,7 +143,7 @@ function assignSlots(context: FitContext, span: Span, onsetIndex: number, grid: 
   const slotLength = length / division;
   const oddSlotDelay = feel.subdivision === 'swungSixteenths' && slotLength === SIXTEENTH ? SWING_DELAY : 0;
   const slots: number[] = [];
-  let cost = gridCost;
+  let { cost } = grid;
   let slot = 0;
   let slotMask = 0;
   for (let index = onsetIndex; index < onsets.length; index++) {
@@ -134,6 +163,7 @@ function assignSlots(context: FitContext, span: Span, onsetIndex: number, grid: 
       slot = candidate;
     }
     cost += slotCost;
+    if (cost >= costLimit) return NO_FIT;
     slotMask = slot === previousSlot ? slotMask | positionMask : positionMask;
     if (slot < division) slots.push(slot);
   }

@@ -20,6 +20,7 @@ export function* quantizeNotes(score: Score, notes: readonly NoteEvent[], feel: 
   const onsets = yield* collectOnsets(notes, ticksPerQuarter, feel);
   const tickLength = QUARTER / ticksPerQuarter;
   const rhythmBars: RhythmBar[] = [];
+  const gridsBySpanLength: FitContext['gridsBySpanLength'] = new Map();
   let onsetIndex = 0;
   let lastChord: Notehead[] = [];
   for (const bar of bars) {
@@ -32,6 +33,7 @@ export function* quantizeNotes(score: Score, notes: readonly NoteEvent[], feel: 
       scoreEnd: rhythmBars.length === bars.length - 1 ? length : Infinity,
       tickLength,
       timingTolerance: clamp(tolerance, MIN_TIMING_TOLERANCE, MAX_TIMING_TOLERANCE),
+      gridsBySpanLength,
     };
     const beats: GridSegment[][] = [];
     for (const span of getBeatSpans(bar, length)) {
