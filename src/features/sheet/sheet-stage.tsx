@@ -15,7 +15,7 @@ import { LANE_IDS } from '@/lib/score/lanes';
 import { RunStatus } from './run-status';
 import { TRANSPORT_HEIGHT } from './sheet-transport';
 import { updateSheetView, useSheetViewStore } from './sheet-view-store';
-import { SkipIntroChip } from './skip-intro-chip';
+import { SkipIntroButton } from './skip-intro-button';
 
 /** The pads' share of the window height in portrait. In landscape they form one row. */
 const PAD_HEIGHT_RATIO = 0.23;
@@ -51,7 +51,7 @@ export function SheetStage({ session, hasPads, hasKitControl, transport }: Sheet
             <Highway session={session} isSightReading={isSightReading} style={styles.highway} />
           )}
           <View style={styles.floatingControls}>
-            <SkipIntroChip session={session} />
+            <SkipIntroButton session={session} />
             {hasKitControl && <SessionKitControl session={session} />}
             {isTransportFloating && transport}
           </View>

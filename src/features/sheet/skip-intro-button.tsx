@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
+import { Button } from '@/components/ui/button';
 import type { PracticeSession } from '@/features/player/session/practice-session';
 import { useSessionState } from '@/features/player/session/use-practice-session';
 
@@ -9,7 +9,7 @@ import { useSessionState } from '@/features/player/session/use-practice-session'
 const MIN_REST_BAR_COUNT = 4;
 
 /** Offers to seek to the bar before the first note. The run still covers every note, so it can set a best. */
-export function SkipIntroChip({ session }: { session: PracticeSession }): ReactElement | null {
+export function SkipIntroButton({ session }: { session: PracticeSession }): ReactElement | null {
   const entryBarIndex = session.notes.at(0)?.bar ?? 0;
   const isVisible = useSessionState(
     session,
@@ -18,7 +18,7 @@ export function SkipIntroChip({ session }: { session: PracticeSession }): ReactE
   if (!isVisible) return null;
   return (
     <View style={styles.container}>
-      <Chip
+      <Button
         icon="play-forward"
         label={`Skip to the drums at bar ${entryBarIndex + 1}`}
         onPress={() => session.engine.seekToBar(entryBarIndex - 1)}
