@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvide
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { allowBackNavigation } from '@/components/ui/navigate-back';
 import { useColors } from '@/hooks/use-colors';
 
 /** Routes in this directory are players. */
@@ -14,6 +15,8 @@ export function RootStack(): ReactElement {
   return (
     <NavigationThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
       <Stack
+        // Only a screen that stays in the stack reports a blur, so a new screen has opened above it.
+        screenListeners={{ blur: allowBackNavigation }}
         screenOptions={({ route }) => {
           const isPlayer = route.name.startsWith(PLAYER_ROUTE_PREFIX);
           const slide = isPlayer ? 'slide_from_bottom' : 'slide_from_right';

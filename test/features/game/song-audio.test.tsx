@@ -10,7 +10,7 @@ import {
   SETUP_URL,
   STEM_BYTES,
 } from '../../support/game';
-import { adjustSlider, advanceTime, pressButton, SCREEN_TRANSITION_MS } from '../../support/render-app';
+import { adjustSlider, advanceTime, pressButton } from '../../support/render-app';
 
 const COUNT_IN_CLICK_COUNT = 4;
 const SONG_BEAT_COUNT = 8;
@@ -110,10 +110,7 @@ test('"Load audio" repeats a cancelled load', async () => {
 
 test('one visit decodes the song once for the game and the sheet player', async () => {
   const { audioOutput } = await renderSong(SETUP_URL);
-  for (const name of ['Play', 'Pause', 'Quit', 'Practise', 'Close player', 'Play now']) {
-    await pressButton(name);
-    await advanceTime(SCREEN_TRANSITION_MS);
-  }
+  for (const name of ['Play', 'Pause', 'Quit', 'Practise', 'Close player', 'Play now']) await pressButton(name);
   expect(audioOutput.loadRecording).toHaveBeenCalledTimes(1);
   expect(audioOutput.getLoadedRecording()).not.toBeNull();
 });

@@ -6,7 +6,14 @@ import { updateSettings } from '@/features/settings/settings-store';
 import { buildSongFiles, getSliderValues, renderSong, SETUP_URL } from '../../support/game';
 import { addLibraryFiles } from '../../support/library';
 import { getActiveSession, playAllNotes } from '../../support/play-pads';
-import { adjustSlider, advanceTime, pressButton, pressControl, restartApp } from '../../support/render-app';
+import {
+  adjustSlider,
+  advanceTime,
+  pressButton,
+  pressControl,
+  restartApp,
+  SCREEN_TRANSITION_MS,
+} from '../../support/render-app';
 
 async function setEasyBestScore() {
   const services = await renderSong('/library?kind=chart');
@@ -81,6 +88,7 @@ test('a best score belongs to the difficulty that was played', async () => {
 
 test('a deleted song that returns has its scores', async () => {
   const services = await setEasyBestScore();
+  await advanceTime(SCREEN_TRANSITION_MS);
   await pressButton('Back');
   await services.fileStore.libraryDirectory.deleteEntry('Song');
   await pressButton('Refresh');
