@@ -4,8 +4,10 @@ import { Dimensions } from 'react-native';
 
 import { useToastStore } from '@/components/ui/toast-store';
 import { AppProviders } from '@/features/shell/app-providers';
+import { loadPersistentStores } from '@/features/storage/persistent-store';
 
 import { createTestServices } from './create-test-services';
+import { createMemoryKeyValueStore } from './memory-key-value-store';
 
 export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -17,6 +19,7 @@ const FRAME_INTERVAL_MS = 50;
 export const SCREEN_TRANSITION_MS = 300;
 
 const measuredViews = new WeakSet();
+let storedEntries = new Map();
 
 export function mockAnimationFrames() {
   // React Native's mock runs frames with no delay and stamps them with the date.
@@ -32,6 +35,7 @@ export async function renderApp(
   url = '/',
   { services = createTestServices(), window = TABLET_WINDOW, routes = {} } = {},
 ) {
+  storedEntries = services.keyValueStore.entries;
   Dimensions.set({ window, screen: window });
   useToastStore.setState({ message: null });
   renderRouter(
@@ -49,7 +53,19 @@ async function stopApp() {
   await jest.advanceTimersByTimeAsync(SCREEN_TRANSITION_MS);
 }
 
-afterEach(() => ('clock' in setTimeout ? stopApp() : undefined));
+/** A record that fails its own schema would reset its whole store at the next start. */
+async function expectReadableRecords() {
+  const records = [...storedEntries].filter(([key]) => key.startsWith('store/'));
+  const keyValueStore = createMemoryKeyValueStore(Object.fromEntries(records));
+  await loadPersistentStores(keyValueStore);
+  expect([...keyValueStore.entries].filter(([key]) => key.startsWith('backup/'))).toEqual([]);
+}
+
+afterEach(async () => {
+  if (!('clock' in setTimeout)) return;
+  await stopApp();
+  await expectReadableRecords();
+});
 
 /** Stops the app and starts it again on the same storage. */
 export async function restartApp(services, url = '/') {

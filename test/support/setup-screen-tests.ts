@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
+import './mock-app-config';
 
-import { TextDecoder } from 'node:util';
+import { format, TextDecoder } from 'node:util';
 
 // Where Buffer exists, unlike on Hermes, @exodus/bytes expects Node's TextDecoder instead of Expo's UTF-8 one.
 global.TextDecoder = TextDecoder;
@@ -17,3 +18,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 1000, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 1000, height: 64 }),
 }));
+
+// A test that expects console output replaces the method with `jest.spyOn`.
+const consoleMessages: string[] = [];
+for (const methodName of ['error', 'warn']) {
+  console[methodName] = (...values) => void consoleMessages.push(`console.${methodName}: ${format(...values)}`);
+}
+
+function assertNoConsoleMessages() {
+  if (consoleMessages.length > 0) throw new Error(consoleMessages.splice(0).join('\n\n'));
+}
+
+afterEach(assertNoConsoleMessages);
+afterAll(assertNoConsoleMessages);
