@@ -1,7 +1,7 @@
 import { kitEvents } from '@/features/kit/input/kit-events';
 import { inputEvents } from '@/features/player/input/input-events';
 
-import { closePlayer, listPendingSounds, openPlayer, renderHome, TIMED_PLAYERS } from './players';
+import { closePlayer, LESSON, listPendingSounds, openPlayer, PLAYERS, renderHome } from './players';
 import { appStateListeners } from '../support/app-state';
 import { hitKit, plugKit } from '../support/kit';
 import { getActiveSession } from '../support/play-pads';
@@ -23,7 +23,7 @@ function countResources(services) {
   };
 }
 
-test.each(TIMED_PLAYERS)(
+test.each(PLAYERS)(
   'opening and closing the $name player leaves no listener, timer, buffer or sound',
   async (player) => {
     const services = await renderHome();
@@ -40,3 +40,12 @@ test.each(TIMED_PLAYERS)(
     expect(countResources(services)).toEqual(expectedResources);
   },
 );
+
+test('closing a player stops a ringing cymbal', async () => {
+  const services = await renderHome();
+  await plugKit(services);
+  await openPlayer(LESSON);
+  await hitKit(services, 'crash');
+  await closePlayer(LESSON);
+  expect(services.audioOutput.stopLiveDrums).toHaveBeenCalled();
+});

@@ -1,9 +1,13 @@
 import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { updateJamLayout, updateJamOptions } from '@/features/jam/jam-stores';
+import { getItemId } from '@/lib/library/library-item';
+
+import { createFakeAudioBytes } from '../support/fake-audio-output';
 import { buildSongFiles, GAME_URL } from '../support/game';
 import { renderAppWithFiles } from '../support/library';
-import { advanceTime, pressButton } from '../support/render-app';
+import { advanceTime, pressButton, pressControl } from '../support/render-app';
 import { buildBackbeatMidi, SHEET_URL } from '../support/sheet';
 
 const DEFAULT_BUTTONS = { startButtons: ['Play'], resumeButton: 'Play', closeButtons: ['Close player'] };
@@ -29,7 +33,13 @@ export const SCORED_PLAYERS = [LESSON, RUDIMENT, ...FILE_PLAYERS];
 
 export const TIMED_PLAYERS = [
   ...SCORED_PLAYERS,
+  { ...DEFAULT_BUTTONS, name: 'jam metronome', url: '/play/jam', startButtons: [], startSwitch: 'Metronome' },
   { ...DEFAULT_BUTTONS, name: 'calibration', url: '/play/calibration', startButtons: ['Start'] },
+];
+
+export const PLAYERS = [
+  ...TIMED_PLAYERS,
+  { ...DEFAULT_BUTTONS, name: 'jam track', url: '/play/jam', startButtons: ['Play track'] },
 ];
 
 async function pressButtons(names: string[]) {
@@ -37,22 +47,29 @@ async function pressButtons(names: string[]) {
 }
 
 /** Starts the app on Home with a file for every player. */
-export function renderHome(options = {}) {
-  return renderAppWithFiles('/', { 'groove.mid': buildBackbeatMidi(2), ...buildSongFiles() }, options);
+export async function renderHome(options = {}) {
+  const files = { 'groove.mid': buildBackbeatMidi(2), 'track.mp3': createFakeAudioBytes(60_000), ...buildSongFiles() };
+  const services = await renderAppWithFiles('/', files, options);
+  updateJamOptions({ backingSource: 'audio' });
+  updateJamLayout({ backingItemId: getItemId('track.mp3') });
+  return services;
 }
 
 /** Opens `player` above the current screen and starts playback. */
-export async function openPlayer({ url, startButtons }) {
+export async function openPlayer({ url, startButtons, startSwitch }) {
   act(() => router.navigate(url));
   await advanceTime(0);
   await pressButtons(startButtons);
+  if (startSwitch) await pressControl('switch', startSwitch);
 }
 
 export function closePlayer({ closeButtons }) {
   return pressButtons(closeButtons);
 }
 
-/** Returns the scheduled sounds that have not ended. */
-export function listPendingSounds({ audioOutput }) {
-  return audioOutput.sounds.filter(({ timeMs, durationMs = 0 }) => timeMs + durationMs > performance.now());
+/** Returns the scheduled sounds that end after `fromTimeMs`. */
+export function listPendingSounds({ audioOutput }, fromTimeMs = performance.now()) {
+  return [...audioOutput.sounds, ...audioOutput.getRecordingSpans()].filter(
+    ({ timeMs, durationMs = 0 }) => timeMs + durationMs > fromTimeMs,
+  );
 }

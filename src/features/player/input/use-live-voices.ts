@@ -20,7 +20,10 @@ export function useLiveVoices(): void {
         inputEvents.on('pedal', (velocity) => audioOutput.playDrum('hihatPedal', velocity)),
         inputEvents.on('choke', (lane) => audioOutput.chokeCymbal(lane)),
       ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      return () => {
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+        audioOutput.stopLiveDrums();
+      };
     }, [audioOutput, hasOwnKitSounds]),
   );
 }
