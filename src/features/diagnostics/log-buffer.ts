@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { KeyValueStore } from '@/services/key-value-store';
 
 export const MAX_LOG_ENTRY_COUNT = 5000;
-export const LOG_LEVELS = ['info', 'warn', 'error'] as const;
+const LOG_LEVELS = ['info', 'warn', 'error'] as const;
 
 /** Android limits the size of one stored value, so entries are stored in rows. */
 const ENTRIES_PER_ROW = 100;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SliderRow } from '@/components/ui/slider-row';
 
-export const MAX_AUDIO_OFFSET_MS = 300;
+const MAX_AUDIO_OFFSET_MS = 300;
 
 type AudioOffsetRowProps = {
   /** The song's `EngineSettings.recordingOffsetMs`; a positive value plays the recording earlier. */

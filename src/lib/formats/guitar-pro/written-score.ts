@@ -3,7 +3,7 @@ import { ParseError } from '../parse-error';
 
 /** 2⁶ × 3² × 5 × 7: note values down to a 256th and tuplets of 3, 5, 7 and 9 are integers. */
 export const TICKS_PER_QUARTER = 20_160;
-export const TICKS_PER_WHOLE = 4 * TICKS_PER_QUARTER;
+const TICKS_PER_WHOLE = 4 * TICKS_PER_QUARTER;
 
 const DENOMINATORS = [1, 2, 4, 8, 16, 32, 64, 128];
 const MAX_NUMERATOR = 128;
