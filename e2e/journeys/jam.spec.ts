@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { buildWavFile } from '../../test/support/audio-signals';
+import { buildWavFile } from '../../dev/build-wav-file';
 import { addLibraryFiles } from '../support/library';
 import { getButton, test } from '../support/preview-test';
 

@@ -1,4 +1,4 @@
-import { buildWavFile } from '../../test/support/audio-signals';
+import { buildWavFile } from '../../dev/build-wav-file';
 import { addLibraryFiles } from '../support/library';
 import { getButton } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';

@@ -1,33 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const WAV_HEADER_LENGTH = 44;
-const WAV_FLOAT_FORMAT = 3;
 const MIN_ONSET_GAP_MS = 40;
 
 export function readAudioFixture(fileName) {
   return new Uint8Array(readFileSync(path.join(__dirname, '../fixtures/audio', fileName)));
-}
-
-/** Returns a mono 32-bit float WAV file whose value at each time is `getValue(timeMs)`. */
-export function buildWavFile(durationMs, getValue, sampleRate = 48_000) {
-  const samples = new Float32Array(Math.round((durationMs * sampleRate) / 1000)).map((_, frame) =>
-    getValue((frame * 1000) / sampleRate),
-  );
-  const header = Buffer.alloc(WAV_HEADER_LENGTH);
-  header.write('RIFF', 0);
-  header.writeUInt32LE(WAV_HEADER_LENGTH - 8 + samples.byteLength, 4);
-  header.write('WAVEfmt ', 8);
-  header.writeUInt32LE(16, 16);
-  header.writeUInt16LE(WAV_FLOAT_FORMAT, 20);
-  header.writeUInt16LE(1, 22);
-  header.writeUInt32LE(sampleRate, 24);
-  header.writeUInt32LE(sampleRate * 4, 28);
-  header.writeUInt16LE(4, 32);
-  header.writeUInt16LE(32, 34);
-  header.write('data', 36);
-  header.writeUInt32LE(samples.byteLength, 40);
-  return new Uint8Array(Buffer.concat([header, new Uint8Array(samples.buffer)]));
 }
 
 export function createStemFile(name, bytes, gain = 1) {

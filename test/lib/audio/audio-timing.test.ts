@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 
 import { readAudioTiming } from '@/lib/audio/audio-timing';
 
-import { buildWavFile, readAudioFixture } from '../../support/audio-signals';
+import { buildWavFile } from '../../../dev/build-wav-file';
+import { readAudioFixture } from '../../support/audio-signals';
 
 const WAV_FILE = buildWavFile(1000, () => 0, 1000);
 

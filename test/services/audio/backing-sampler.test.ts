@@ -1,7 +1,7 @@
 import { getSamplePitch, INSTRUMENTS } from '@/lib/audio/instruments';
 import { isInstrumentName } from '@/lib/audio/sample-sets';
 
-import { buildWavFile } from '../../support/audio-signals';
+import { buildWavFile } from '../../../dev/build-wav-file';
 import { createOfflineAudio, FULL_SCALE, readBundledSamples } from '../../support/offline-audio';
 
 const ORGAN_PROGRAM = 16;

@@ -1,7 +1,8 @@
 import { LAYER_VELOCITIES } from '@/lib/audio/velocity';
 import { DRUM_VOICES } from '@/lib/score/voices';
 
-import { buildWavFile, expectTimesWithin1Ms } from '../../support/audio-signals';
+import { buildWavFile } from '../../../dev/build-wav-file';
+import { expectTimesWithin1Ms } from '../../support/audio-signals';
 import { createOfflineAudio, FULL_SCALE } from '../../support/offline-audio';
 
 const SILENCE = 1e-4;

@@ -1,6 +1,7 @@
 import { TrackPlayback } from '@/lib/jam/track-playback';
 
-import { buildWavFile, createStemFile } from '../../support/audio-signals';
+import { buildWavFile } from '../../../dev/build-wav-file';
+import { createStemFile } from '../../support/audio-signals';
 import { createOfflineAudio, FULL_SCALE } from '../../support/offline-audio';
 
 const MAX_ERROR = 0.001;

@@ -1,4 +1,5 @@
-import { buildWavFile, createStemFile, expectTimesWithin1Ms, readAudioFixture } from '../../support/audio-signals';
+import { buildWavFile } from '../../../dev/build-wav-file';
+import { createStemFile, expectTimesWithin1Ms, readAudioFixture } from '../../support/audio-signals';
 import { createOfflineAudio, FULL_SCALE } from '../../support/offline-audio';
 
 const createConstantStem = (name, value, durationMs = 1000) =>

@@ -1,6 +1,7 @@
 import { START_DELAY_MS } from '@/lib/engine/practice-engine';
 
-import { buildWavFile, createStemFile, expectTimesWithin1Ms } from '../../support/audio-signals';
+import { buildWavFile } from '../../../dev/build-wav-file';
+import { createStemFile, expectTimesWithin1Ms } from '../../support/audio-signals';
 import { createScore } from '../../support/engine-simulation';
 import { createOfflineAudio, FULL_SCALE } from '../../support/offline-audio';
 

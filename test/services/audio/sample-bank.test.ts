@@ -1,4 +1,4 @@
-import { buildWavFile } from '../../support/audio-signals';
+import { buildWavFile } from '../../../dev/build-wav-file';
 import { createOfflineAudio, FULL_SCALE } from '../../support/offline-audio';
 
 /** Three constant one-second layers. The bundled snare has ended by `PROBE_TIME_MS`. */

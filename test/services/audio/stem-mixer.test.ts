@@ -1,4 +1,5 @@
-import { buildWavFile, createStemFile } from '../../support/audio-signals';
+import { buildWavFile } from '../../../dev/build-wav-file';
+import { createStemFile } from '../../support/audio-signals';
 import { createOfflineAudio, FULL_SCALE } from '../../support/offline-audio';
 
 const SAMPLE_RATE = 8000;
