@@ -51,10 +51,11 @@ export function SheetStage({ session, hasPads, hasKitControl, transport }: Sheet
             <Highway session={session} isSightReading={isSightReading} style={styles.highway} />
           )}
           <View style={styles.floatingControls}>
-            <SkipIntroButton session={session} />
+            {isNotation && <SkipIntroButton session={session} style={styles.notationSkip} />}
             {hasKitControl && <SessionKitControl session={session} />}
             {isTransportFloating && transport}
           </View>
+          {!isNotation && <SkipIntroButton session={session} style={styles.highwaySkip} />}
           <CountInOverlay session={session} />
         </Card>
         {isNotation && hasPads && <KitPads session={session} style={padStyle} />}
@@ -68,6 +69,9 @@ const styles = StyleSheet.create({
   stage: { flex: 1, gap: SPACING.sm },
   notation: { flex: 1 },
   highway: { flex: 1, margin: SPACING.sm },
+  notationSkip: { alignSelf: 'center' },
+  // The highway's pads are at the bottom of the card.
+  highwaySkip: { position: 'absolute', top: '20%', alignSelf: 'center' },
   sidePads: { width: '38%' },
   floatingControls: {
     position: 'absolute',

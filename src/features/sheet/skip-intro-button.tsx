@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import type { PracticeSession } from '@/features/player/session/practice-session';
@@ -8,8 +8,10 @@ import { useSessionState } from '@/features/player/session/use-practice-session'
 /** A shorter wait is not worth another count-in. */
 const MIN_REST_BAR_COUNT = 4;
 
+type SkipIntroButtonProps = { session: PracticeSession; style: StyleProp<ViewStyle> };
+
 /** Offers to seek to the bar before the first note. The run still covers every note, so it can set a best. */
-export function SkipIntroButton({ session }: { session: PracticeSession }): ReactElement | null {
+export function SkipIntroButton({ session, style }: SkipIntroButtonProps): ReactElement | null {
   const entryBarIndex = session.notes.at(0)?.bar ?? 0;
   const isVisible = useSessionState(
     session,
@@ -17,7 +19,7 @@ export function SkipIntroButton({ session }: { session: PracticeSession }): Reac
   );
   if (!isVisible) return null;
   return (
-    <View style={styles.container}>
+    <View style={style}>
       <Button
         icon="play-forward"
         label={`Skip to the drums at bar ${entryBarIndex + 1}`}
@@ -26,5 +28,3 @@ export function SkipIntroButton({ session }: { session: PracticeSession }): Reac
     </View>
   );
 }
-
-const styles = StyleSheet.create({ container: { alignSelf: 'center' } });
