@@ -1,5 +1,3 @@
-import '../support/mock-app-config';
-
 import { screen } from '@testing-library/react-native';
 
 import { useSettingsStore } from '@/features/settings/settings-store';

@@ -70,4 +70,6 @@ export async function waitForRunEnd(timeoutMs = 300_000) {
     if (performance.now() > deadlineMs) throw new Error(`Playback is still running after timeoutMs ${timeoutMs}`);
     await advanceTime(POLL_INTERVAL_MS);
   }
+  // Worklets queued in the last fake tick are due 1 ms later, and must run before those of an unmount.
+  await advanceTime(1);
 }

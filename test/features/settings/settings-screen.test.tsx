@@ -1,5 +1,3 @@
-import '../../support/mock-app-config';
-
 import { screen } from 'expo-router/testing-library';
 
 import { usePlayerOptionsStore } from '@/features/player/player-options-store';
