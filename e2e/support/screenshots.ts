@@ -2,12 +2,22 @@ import type { Page } from '@playwright/test';
 
 import { seedStore, test } from './preview-test';
 
-const VIEWPORTS = {
-  'tablet-landscape': { width: 1180, height: 820 },
-  'tablet-portrait': { width: 820, height: 1180 },
-  'phone-portrait': { width: 390, height: 844 },
-  'phone-landscape': { width: 844, height: 390 },
-};
+const TABLET_INSETS = { top: 24, right: 0, bottom: 20, left: 0 };
+
+/** The phone has a notch. The last entry is the viewport in which a tour navigates, which saves one resize. */
+const DEVICES = [
+  { name: 'tablet-portrait', viewport: { width: 820, height: 1180 }, insets: TABLET_INSETS },
+  { name: 'phone-portrait', viewport: { width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } },
+  {
+    name: 'phone-landscape',
+    viewport: { width: 844, height: 390 },
+    insets: { top: 0, right: 47, bottom: 21, left: 47 },
+  },
+  { name: 'tablet-landscape', viewport: { width: 1180, height: 820 }, insets: TABLET_INSETS },
+];
+
+/** Added to the test's timeout for each captured state, so that the length of a tour is not limited. */
+const CAPTURE_TIMEOUT_MS = 60_000;
 
 /** Time for layout, canvases and springs to settle after a resize. */
 const SETTLE_MS = 700;
@@ -38,17 +48,18 @@ export function defineScreenshotTour(
   for (const theme of ['dark', 'paper']) {
     test(`${title} (${theme})`, async ({ page }) => {
       await seedStore(page, 'settings', { ...SETTINGS, theme });
-      await visitScreens(page, async (name) => {
-        for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
+      const cdpSession = await page.context().newCDPSession(page);
+      await visitScreens(page, async (screenName) => {
+        test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
+        for (const { name, viewport, insets } of DEVICES) {
+          await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
           await page.setViewportSize(viewport);
           await waitForIdlePage(page);
           await page.screenshot({
-            path: `screenshots/${name}.${theme}.${sizeName}.png`,
+            path: `screenshots/${screenName}.${theme}.${name}.png`,
             style: '[aria-label="Open developer panel"] { visibility: hidden }',
           });
         }
-        await page.setViewportSize(VIEWPORTS['tablet-landscape']);
-        await waitForIdlePage(page);
       });
     });
   }
@@ -57,6 +68,6 @@ export function defineScreenshotTour(
 async function waitForIdlePage(page: Page) {
   await page.waitForTimeout(SETTLE_MS);
   await page.evaluate(async () => {
-    for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
+    for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
   });
 }
