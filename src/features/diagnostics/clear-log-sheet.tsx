@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { presentToast } from '@/components/ui/toast-store';
-import { ConfirmSheet } from '@/features/settings/confirm-sheet';
 import { useServices } from '@/hooks/use-services';
 import { getErrorMessage } from '@/lib/format-text';
 

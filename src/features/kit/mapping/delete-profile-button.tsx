@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { DrumModuleProfile } from '@/lib/midi/drum-module-profile';
 
 import { deleteCustomProfile } from '../custom-profiles';
@@ -18,25 +17,14 @@ export function DeleteProfileButton({ profile }: { profile: DrumModuleProfile })
         onPress={() => setIsConfirming(true)}
         style={{ alignSelf: 'center' }}
       />
-      <Sheet
+      <ConfirmSheet
         isOpen={isConfirming}
         title={`Delete ${profile.name}?`}
-        maxWidth={440}
+        message="Its mapping will be lost, and any kit that uses it goes back to its suggested module."
+        confirmLabel="Delete"
+        onConfirm={() => deleteCustomProfile(profile.id)}
         onClose={() => setIsConfirming(false)}
-        footer={
-          <>
-            <Button label="Keep it" variant="secondary" onPress={() => setIsConfirming(false)} style={{ flex: 1 }} />
-            <Button
-              label="Delete"
-              variant="destructive"
-              onPress={() => deleteCustomProfile(profile.id)}
-              style={{ flex: 1 }}
-            />
-          </>
-        }
-      >
-        <Text isMuted>Its mapping will be lost, and any kit that uses it goes back to its suggested module.</Text>
-      </Sheet>
+      />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
+import { Button } from './button';
+import { Sheet } from './sheet';
+import { Text } from './text';
 
 type ConfirmSheetProps = {
   isOpen: boolean;
