@@ -7,12 +7,12 @@ export const ACCENT_NAMES = ['blue', 'violet', 'pink', 'orange', 'green', 'teal'
 export type AccentName = (typeof ACCENT_NAMES)[number];
 
 export const ACCENT_COLORS: Record<AccentName, Record<ThemeName, HexColor>> = {
-  blue: { dark: '#38A5FF', paper: '#0A68CC' },
+  blue: { dark: '#38A5FF', paper: '#0961BE' },
   violet: { dark: '#B78CFF', paper: '#6D3BD1' },
   pink: { dark: '#FF7EB6', paper: '#B8215F' },
-  orange: { dark: '#FF9F43', paper: '#A34A00' },
+  orange: { dark: '#FF9F43', paper: '#A14900' },
   green: { dark: '#5BD66F', paper: '#1B722D' },
-  teal: { dark: '#3FD9C8', paper: '#067065' },
+  teal: { dark: '#3FD9C8', paper: '#066F64' },
 };
 
 export type HexColor = `#${string}`;
@@ -67,18 +67,18 @@ const BASE_COLORS: Record<ThemeName, Omit<ThemeColors, 'themeName' | 'primary' |
     label: '#1D1A16',
     labelMuted: '#665F54',
     onPrimary: '#FFFFFF',
-    perfect: '#0B7A4B',
-    good: '#8F5F00',
-    miss: '#C62828',
+    perfect: '#0A7146',
+    good: '#885A00',
+    miss: '#BC2626',
     lanes: {
       crash: '#7442D6',
-      hihat: '#806600',
-      snare: '#C8282E',
-      kick: '#AB4F00',
-      tom1: '#08756A',
-      tom2: '#1266BF',
-      tom3: '#1E7730',
-      ride: '#BC2A6B',
+      hihat: '#786000',
+      snare: '#BA252B',
+      kick: '#A14A00',
+      tom1: '#086F65',
+      tom2: '#1162B7',
+      tom3: '#1D722E',
+      ride: '#B42867',
     },
   },
 };
@@ -90,9 +90,14 @@ export function applyOpacity(color: HexColor, opacity: number): HexColor {
   return `#${color.slice(1, 7)}${alpha.padStart(2, '0')}`;
 }
 
+/** Returns the translucent fill on which text in `color` keeps a contrast ratio of 4.5. */
+export function getTintColor(color: HexColor, themeName: ThemeName): HexColor {
+  return applyOpacity(color, themeName === 'dark' ? 0.14 : 0.1);
+}
+
 export function createThemeColors(themeName: ThemeName, accentName: AccentName): ThemeColors {
   const primary = ACCENT_COLORS[accentName][themeName];
-  const primaryTint = applyOpacity(primary, themeName === 'dark' ? 0.14 : 0.1);
+  const primaryTint = getTintColor(primary, themeName);
   return { ...BASE_COLORS[themeName], themeName, primary, primaryTint };
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
-import { applyOpacity, type HexColor } from '@/constants/colors';
+import { getTintColor, type HexColor } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 
@@ -14,7 +14,7 @@ type BadgeProps = { label: string; icon?: IconName; color?: HexColor };
 export function Badge({ label, icon, color }: BadgeProps): ReactElement {
   const colors = useColors();
   const textColor = color ?? colors.labelMuted;
-  const backgroundColor = applyOpacity(textColor, colors.themeName === 'dark' ? 0.14 : 0.08);
+  const backgroundColor = getTintColor(textColor, colors.themeName);
   return (
     <XStack
       alignItems="center"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { applyOpacity } from '@/constants/colors';
+import { getTintColor } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 
@@ -27,7 +27,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { backgroundColor, color } = {
     primary: { backgroundColor: colors.primary, color: colors.onPrimary },
     secondary: { backgroundColor: colors.surfaceRaised, color: colors.label },
-    destructive: { backgroundColor: applyOpacity(colors.miss, 0.1), color: colors.miss },
+    destructive: { backgroundColor: getTintColor(colors.miss, colors.themeName), color: colors.miss },
   }[variant];
   return (
     <Touchable
