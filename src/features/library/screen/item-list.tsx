@@ -8,12 +8,14 @@ import type { LibraryItem } from '@/lib/library/library-item';
 import { searchItems, sortItems } from '@/lib/library/query-items';
 
 import { ItemRow } from './item-row';
+import { ItemTile } from './item-tile';
 import { type ListedKind, useLibraryViewStore } from './library-view-store';
 import { RecentItems } from './recent-items';
 import { useLibraryItems } from '../library-store';
 import { useSongProgressLookup } from '../song-progress-store';
 
-const COLUMN_MIN_WIDTH = 350;
+const ROW_MIN_WIDTH = 350;
+const TILE_MIN_WIDTH = 188;
 /** Half the gap between two cards. */
 const CELL_PADDING = 5;
 const MAX_RECENT_COUNT = 10;
@@ -28,7 +30,7 @@ type ItemListProps = {
 };
 
 export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps): ReactElement {
-  const { width, gutter, isShort } = useWindowLayout();
+  const { width, gutter, isTablet, isShort } = useWindowLayout();
   const paddingBottom = useBottomInset();
   const sortOrder = useLibraryViewStore((state) => state.sortOrder);
   const items = useLibraryItems(kind);
@@ -49,7 +51,8 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
 
   const isBrowsing = query === '' && sortOrder !== 'recentlyPlayed' && items.length >= MIN_COUNT_FOR_RECENT_ITEMS;
   const hasRecentItems = isBrowsing && !isShort && recentItems.length > 0;
-  const columnCount = Math.max(1, Math.floor((width - 2 * gutter) / COLUMN_MIN_WIDTH));
+  const ItemCell = isTablet ? ItemTile : ItemRow;
+  const columnCount = Math.max(1, Math.floor((width - 2 * gutter) / (isTablet ? TILE_MIN_WIDTH : ROW_MIN_WIDTH)));
   return (
     <View style={styles.container}>
       <FlashList
@@ -60,7 +63,7 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <View style={styles.cell}>
-            <ItemRow item={item} onPress={onItemPress} />
+            <ItemCell item={item} onPress={onItemPress} />
           </View>
         )}
         ListHeaderComponent={
@@ -84,5 +87,5 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
 
 const styles = StyleSheet.create({
   container: { flex: 1, marginHorizontal: -CELL_PADDING },
-  cell: { padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
 });

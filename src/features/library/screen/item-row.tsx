@@ -7,59 +7,37 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatDuration, formatInteger, formatPercent } from '@/lib/format-text';
+import { formatInteger, formatPercent } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
 
 import { ItemArtwork } from './item-artwork';
-import { getFormatLabel } from '../item-text';
-import { type SongProgress, useSongProgress } from '../song-progress-store';
-
-const ERROR_LABEL = 'Can’t open';
-
-function joinFacts(...facts: (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
-function findBestProgress(progress: readonly SongProgress[]): SongProgress | undefined {
-  const scoredEntries = progress.filter((entry) => entry.bestScore > 0);
-  return scoredEntries.sort((first, second) => second.bestScore - first.bestScore).at(0);
-}
+import { ERROR_LABEL, useItemSummary } from './use-item-summary';
+import type { SongProgress } from '../song-progress-store';
 
 type ItemRowProps = { item: LibraryItem; onPress: (item: LibraryItem) => void };
 
 export function ItemRow({ item, onPress }: ItemRowProps): ReactElement {
   const colors = useColors();
-  const { isTablet } = useWindowLayout();
-  const best = findBestProgress(useSongProgress(item));
+  const { best, compactDetails, accessibilityHint } = useItemSummary(item);
   const hasError = item.parseError !== undefined;
-  const duration = item.durationMs !== undefined && formatDuration(item.durationMs);
-  const tempo = item.bpm !== undefined && `${item.bpm} BPM`;
-  const format = getFormatLabel(item);
-  const status = hasError ? ERROR_LABEL : best && `Best score ${formatInteger(best.bestScore)}`;
   return (
     <Touchable
       aria-label={item.title}
-      accessibilityHint={joinFacts(item.artist, format, status)}
+      accessibilityHint={accessibilityHint}
       onPress={() => onPress(item)}
       style={[styles.row, { borderColor: colors.border, backgroundColor: hasError ? undefined : colors.surface }]}
     >
-      <ItemArtwork item={item} size={isTablet ? 68 : 48} radius={RADIUS.sm} />
+      <ItemArtwork item={item} size={48} radius={RADIUS.sm} />
       <View style={styles.text}>
-        <Text variant={isTablet ? 'card' : 'body'} weight="bold" isMuted={hasError} numberOfLines={1}>
+        <Text weight="bold" isMuted={hasError} numberOfLines={1}>
           {item.title}
         </Text>
-        {isTablet && item.artist !== undefined && (
-          <Text variant="caption" numberOfLines={1}>
-            {item.artist}
-          </Text>
-        )}
         <Text variant="caption" isMuted numberOfLines={1}>
-          {isTablet ? joinFacts(format, duration, tempo) : joinFacts(format, item.artist ?? tempo, duration)}
+          {compactDetails}
         </Text>
       </View>
       {hasError && <Badge icon="alert-circle" label={ERROR_LABEL} color={colors.miss} />}
-      {!hasError && best && <BestScore progress={best} />}
+      {best && <BestScore progress={best} />}
       {!hasError && !best && <Icon name="chevron-forward" size={18} color={colors.labelMuted} />}
     </Touchable>
   );

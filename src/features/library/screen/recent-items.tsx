@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { YStack } from 'tamagui';
 
+import { Icon } from '@/components/ui/icon';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useColors } from '@/hooks/use-colors';
 import type { LibraryItem } from '@/lib/library/library-item';
 
 import { ItemArtwork } from './item-artwork';
@@ -15,10 +16,9 @@ import { getFormatLabel } from '../item-text';
 
 type RecentItemsProps = { kind: ListedKind; items: readonly LibraryItem[]; onItemPress: (item: LibraryItem) => void };
 
-/** A row of artwork cards, followed by the heading of the full list. */
+/** A row of shortcuts, followed by the heading of the full list. */
 export function RecentItems({ kind, items, onItemPress }: RecentItemsProps): ReactElement {
-  const { isTablet } = useWindowLayout();
-  const size = isTablet ? 136 : 100;
+  const colors = useColors();
   return (
     <YStack gap={SPACING.md}>
       <SectionTitle title="Play again" />
@@ -26,22 +26,25 @@ export function RecentItems({ kind, items, onItemPress }: RecentItemsProps): Rea
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: isTablet ? SPACING.lg : SPACING.md, paddingBottom: SPACING.sm }}
+        contentContainerStyle={{ gap: 10, paddingBottom: SPACING.sm }}
       >
         {items.map((item) => (
           <Touchable
             key={item.id}
             aria-label={`Play ${item.title} again`}
             onPress={() => onItemPress(item)}
-            style={{ width: size }}
+            style={[styles.shortcut, { borderColor: colors.border, backgroundColor: colors.surface }]}
           >
-            <ItemArtwork item={item} size={size} radius={RADIUS.lg} />
-            <Text weight="semibold" numberOfLines={1} style={{ marginTop: SPACING.sm }}>
-              {item.title}
-            </Text>
-            <Text variant="caption" isMuted numberOfLines={1}>
-              {item.artist ?? getFormatLabel(item)}
-            </Text>
+            <ItemArtwork item={item} size={48} radius={RADIUS.sm} />
+            <YStack flex={1}>
+              <Text weight="bold" numberOfLines={1}>
+                {item.title}
+              </Text>
+              <Text variant="caption" isMuted numberOfLines={1}>
+                {item.artist ?? getFormatLabel(item)}
+              </Text>
+            </YStack>
+            <Icon name="play-circle" size={28} color={colors.primary} />
           </Touchable>
         ))}
       </ScrollView>
@@ -49,3 +52,15 @@ export function RecentItems({ kind, items, onItemPress }: RecentItemsProps): Rea
     </YStack>
   );
 }
+
+const styles = StyleSheet.create({
+  shortcut: {
+    width: 250,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+  },
+});
