@@ -17,6 +17,7 @@ import { MAX_BPM, MIN_BPM, updateRudimentOptions, useRudimentOptionsStore } from
 import { convertRateToBpm } from './use-rudiment-session';
 
 const LABELLED_CHIPS_MIN_WIDTH = 960;
+const HEADER_CONTROLS_WIDTH = 460;
 
 export function RudimentControls({
   trainer,
@@ -26,7 +27,7 @@ export function RudimentControls({
   onOpenTrainer: () => void;
 }): ReactElement {
   const { session } = trainer;
-  const { width, isWide, isTablet, isShort } = useWindowLayout();
+  const { width, isTablet, isShort } = useWindowLayout();
   const bpm = useSessionState(session, (state) => convertRateToBpm(state.rate));
   const isMetronomeEnabled = useRudimentOptionsStore((options) => options.isMetronomeEnabled);
   const isIconOnly = width < LABELLED_CHIPS_MIN_WIDTH;
@@ -36,9 +37,33 @@ export function RudimentControls({
     maximum: MAX_BPM,
     onChange: (value: number) => session.engine.setRate(value / RUDIMENT_SCORE_BPM),
   };
+  const isSingleRow = isTablet || isShort;
   const slider = (
-    <Slider label="Tempo" {...tempoProps} style={isWide ? { flex: 1 } : { marginHorizontal: SPACING.md }} />
+    <Slider label="Tempo" {...tempoProps} style={isSingleRow ? { flex: 1 } : { marginHorizontal: SPACING.md }} />
   );
+  const controls = (
+    <>
+      <PlayButton session={session} size={isTablet ? undefined : TOUCH_TARGET_SIZE} />
+      <Stepper label="tempo" valueText={`${bpm} BPM`} {...tempoProps} />
+      {isSingleRow && slider}
+      <Chip
+        label="Metronome"
+        icon="timer-outline"
+        isIconOnly={isIconOnly}
+        isSelected={isMetronomeEnabled}
+        onPress={() => updateRudimentOptions({ isMetronomeEnabled: !isMetronomeEnabled })}
+      />
+      <SpeedTrainerChip trainer={trainer} isIconOnly={isIconOnly} onPress={onOpenTrainer} />
+    </>
+  );
+
+  if (isShort) {
+    return (
+      <XStack width={HEADER_CONTROLS_WIDTH} alignItems="center" gap={SPACING.sm}>
+        {controls}
+      </XStack>
+    );
+  }
   return (
     <FrostedPanel
       flexDirection="column"
@@ -46,23 +71,13 @@ export function RudimentControls({
       alignSelf="center"
       width="100%"
       maxWidth={920}
-      padding={isShort ? SPACING.xs : SPACING.sm}
-      borderRadius={isWide ? 37 : 30}
+      padding={SPACING.sm}
+      borderRadius={isTablet ? 37 : 30}
     >
-      <XStack alignItems="center" justifyContent="space-between" gap={isWide ? SPACING.md : 0}>
-        <PlayButton session={session} size={isTablet ? undefined : TOUCH_TARGET_SIZE} />
-        <Stepper label="tempo" valueText={`${bpm} BPM`} {...tempoProps} />
-        {isWide && slider}
-        <Chip
-          label="Metronome"
-          icon="timer-outline"
-          isIconOnly={isIconOnly}
-          isSelected={isMetronomeEnabled}
-          onPress={() => updateRudimentOptions({ isMetronomeEnabled: !isMetronomeEnabled })}
-        />
-        <SpeedTrainerChip trainer={trainer} isIconOnly={isIconOnly} onPress={onOpenTrainer} />
+      <XStack alignItems="center" justifyContent="space-between" gap={isTablet ? SPACING.md : 0}>
+        {controls}
       </XStack>
-      {!isWide && slider}
+      {!isSingleRow && slider}
     </FrostedPanel>
   );
 }

@@ -10,10 +10,12 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { RUDIMENT_FAMILIES } from '@/lib/rudiments/rudiment-patterns';
 import { type Rudiment, searchRudiments } from '@/lib/rudiments/rudiments';
 
-import { RudimentRow } from './rudiment-row';
+import { RudimentCard } from './rudiment-card';
+
+const COLUMN_MIN_WIDTH = 340;
 
 export function RudimentListScreen(): ReactElement {
-  const { isWide } = useWindowLayout();
+  const { width, gutter } = useWindowLayout();
   const [query, setQuery] = useState('');
   const sections = useMemo(() => {
     const matches = searchRudiments(query);
@@ -35,9 +37,9 @@ export function RudimentListScreen(): ReactElement {
       />
       <SectionGrid
         sections={sections}
-        columnCount={isWide ? 2 : 1}
+        columnCount={Math.max(1, Math.floor((width - 2 * gutter) / COLUMN_MIN_WIDTH))}
         renderHeader={({ title }) => <SectionTitle title={title} />}
-        renderItem={(rudiment: Rudiment) => <RudimentRow rudiment={rudiment} />}
+        renderItem={(rudiment: Rudiment) => <RudimentCard rudiment={rudiment} />}
         ListEmptyComponent={
           <EmptyState icon="search" title="No matches" message="Try a name like “paradiddle” or a sticking like RLRR.">
             <Button label="Show all 40" variant="secondary" onPress={() => setQuery('')} />

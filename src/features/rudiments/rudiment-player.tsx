@@ -35,7 +35,7 @@ const VIEWS = [
 
 export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactElement {
   const { id, name, family } = rudiment;
-  const { isWide } = useWindowLayout();
+  const { isTablet, isShort } = useWindowLayout();
   const { view, isLeftLead, isPatternAudible } = useRudimentOptionsStore();
   const { session, outcome } = useRudimentSession(rudiment);
   const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'trainer'>(session);
@@ -51,18 +51,22 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
       onChange={(value) => updateRudimentOptions({ view: value })}
     />
   );
+  const controls = <RudimentControls trainer={trainer} onOpenTrainer={() => setOpenSheet('trainer')} />;
 
+  // A phone in landscape needs its height for the sticks: the controls join the header, the view switch the options.
   return (
     <PlayerFrame>
       <PlayerHeader title={name} subtitle={`Rudiment ${id} · ${RUDIMENT_FAMILIES[family]}`}>
-        {isWide && viewSwitch}
+        {isShort && controls}
+        {isTablet && viewSwitch}
         <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
       </PlayerHeader>
-      {!isWide && viewSwitch}
+      {!isTablet && !isShort && viewSwitch}
       <RudimentStage session={session} hasKitControl={openSheet === null} />
-      <RudimentControls trainer={trainer} onOpenTrainer={() => setOpenSheet('trainer')} />
+      {!isShort && controls}
 
       <Sheet isOpen={openSheet === 'options'} onClose={closeSheet} title="Options">
+        {isShort && viewSwitch}
         <PlayerOptionRows names={['isKitControlEnabled']}>
           <SwitchRow
             title="Left-hand lead"

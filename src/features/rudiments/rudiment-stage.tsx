@@ -8,17 +8,16 @@ import { FinishRunChip } from '@/features/player/finish-run-chip';
 import { useIsKitConnected } from '@/features/player/input/active-kit-store';
 import { NotationStrip } from '@/features/player/notation/notation-strip';
 import type { PracticeSession } from '@/features/player/session/practice-session';
-import { TimingMeter } from '@/features/player/timing-meter';
 import { SessionKitControl } from '@/features/player/tools/kit-control';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
-import { HandBalance, LiveCounters } from './live-counters';
+import { CountersCard } from './counters-card';
 import { useRudimentOptionsStore } from './rudiment-options-store';
 import { SnarePadView } from './snare-pad-view';
 import { SticksView } from './sticks-view';
 
-/** The notation, the live counters and the playing surface. With a kit, the notation takes more of the height. */
+/** The notation, the live counters and the playing surface. With a kit, a tablet enlarges the notation. */
 export function RudimentStage({
   session,
   hasKitControl,
@@ -30,14 +29,14 @@ export function RudimentStage({
   const view = useRudimentOptionsStore((options) => options.view);
   const isKitConnected = useIsKitConnected();
   const [size, handleLayout] = useMeasuredSize();
-  const isLandscape = width > height;
+  const hasSideCounters = isShort || (width > height && !isKitConnected);
+  const tabletStripHeight = isKitConnected ? 250 : 200;
   const phoneStripHeight = isShort ? 100 : 130;
   return (
     <>
       <View
         style={{
-          flexGrow: isKitConnected ? 0.4 : 0,
-          flexDirection: isLandscape ? 'row' : 'column',
+          flexDirection: hasSideCounters ? 'row' : 'column',
           gap: isShort ? SPACING.sm : SPACING.md,
         }}
       >
@@ -49,20 +48,10 @@ export function RudimentStage({
           <NotationStrip
             session={session}
             labels="sticking"
-            style={{ flexGrow: 1, height: isTablet ? 200 : phoneStripHeight }}
+            style={{ flexGrow: 1, height: isTablet ? tabletStripHeight : phoneStripHeight }}
           />
         </Card>
-        <Card
-          width={isLandscape ? '29%' : undefined}
-          justifyContent="space-between"
-          gap={isShort ? 0 : SPACING.sm}
-          paddingVertical={isTablet ? 20 : SPACING.sm}
-          paddingHorizontal={20}
-        >
-          <LiveCounters session={session} isCompact={!isTablet} />
-          {!isShort && <HandBalance session={session} />}
-          <TimingMeter session={session} />
-        </Card>
+        <CountersCard session={session} isBesideNotation={hasSideCounters} />
       </View>
       <View onLayout={handleLayout} style={styles.surface}>
         {size && (view === 'sticks' ? <SticksView session={session} size={size} /> : <SnarePadView size={size} />)}

@@ -1,16 +1,52 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { XStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
+import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
 import type { PracticeSession } from '@/features/player/session/practice-session';
 import { useSessionState } from '@/features/player/session/use-practice-session';
+import { TimingMeter } from '@/features/player/timing-meter';
 import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getNoteCount } from '@/lib/engine/run-result';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 import { describeHandBalance } from '@/lib/practice/timing-text';
 
-export function LiveCounters({ session, isCompact }: { session: PracticeSession; isCompact: boolean }): ReactElement {
+type CountersCardProps = { session: PracticeSession; isBesideNotation: boolean };
+
+export function CountersCard({ session, isBesideNotation }: CountersCardProps): ReactElement {
+  const { isTablet, isShort } = useWindowLayout();
+  if (isTablet && !isBesideNotation) {
+    return (
+      <Card flexDirection="row" alignItems="center" gap={2 * SPACING.xl} paddingHorizontal={SPACING.xl}>
+        <YStack width="40%">
+          <LiveCounters session={session} isCompact={false} />
+        </YStack>
+        <YStack flex={1}>
+          <HandBalance session={session} />
+          <TimingMeter session={session} />
+        </YStack>
+      </Card>
+    );
+  }
+  return (
+    <Card
+      width={isBesideNotation ? '31%' : undefined}
+      justifyContent="space-between"
+      gap={isShort ? 0 : SPACING.xs}
+      paddingVertical={isTablet ? 20 : SPACING.sm}
+      paddingHorizontal={isTablet ? 20 : SPACING.lg}
+    >
+      <LiveCounters session={session} isCompact={!isTablet} />
+      {!isShort && <HandBalance session={session} />}
+      <TimingMeter session={session} />
+    </Card>
+  );
+}
+
+function LiveCounters({ session, isCompact }: { session: PracticeSession; isCompact: boolean }): ReactElement {
   const colors = useColors();
   const { counts, combo } = useSessionState(session, (state) => state.stats);
   const dueCount = getNoteCount(counts);
@@ -30,7 +66,7 @@ export function LiveCounters({ session, isCompact }: { session: PracticeSession;
 }
 
 /** Compares the hands after each pass. */
-export function HandBalance({ session }: { session: PracticeSession }): ReactElement {
+function HandBalance({ session }: { session: PracticeSession }): ReactElement {
   const { engine } = session;
   const hasHits = useSessionState(session, (state) => state.stats.maxCombo > 0);
   const [description, setDescription] = useState<string | null>(null);
