@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
@@ -9,32 +8,26 @@ import type { PracticeSession } from '@/features/player/session/practice-session
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Lesson } from '@/lib/lessons/lessons';
 
-import { InstructionText, NewSymbols } from './lesson-instruction';
+import { InstructionText, LessonInstruction, NewSymbols } from './lesson-instruction';
 import { LessonStatus } from './lesson-status';
-
-/** The share of a phone's height that the instruction may take before it scrolls. */
-const MAX_INSTRUCTION_HEIGHT_RATIO = 0.21;
 
 type LessonMusicCardProps = {
   lesson: Lesson;
   session: PracticeSession;
-  /** The card takes the height of the collapsed pads. */
-  isExpanded: boolean;
   /** Shown beside the meter on a phone in portrait, whose header has no room for it. */
   listenFirstChip: ReactNode;
 };
 
-/** The instruction, the new symbols and the notation strip. */
-export function LessonMusicCard({ lesson, session, isExpanded, listenFirstChip }: LessonMusicCardProps): ReactElement {
+/** The instruction, the new symbols and the notation strip above the touch pads. */
+export function LessonMusicCard({ lesson, session, listenFirstChip }: LessonMusicCardProps): ReactElement {
   const { width, height, isTablet, isShort } = useWindowLayout();
   const { text, newSymbols, hasCounts } = lesson;
-  const flexGrow = isExpanded ? 1 : 0;
   const stripStyle = { flexGrow: 1, height: isTablet ? 200 : 130 };
   const strip = <NotationStrip session={session} labels={hasCounts ? 'counts' : undefined} style={stripStyle} />;
 
   if (isTablet) {
     return (
-      <Card flexGrow={flexGrow} gap={SPACING.sm} paddingHorizontal={SPACING.xl}>
+      <Card gap={SPACING.sm} paddingHorizontal={SPACING.xl}>
         <XStack
           flexWrap="wrap"
           alignItems="center"
@@ -55,23 +48,19 @@ export function LessonMusicCard({ lesson, session, isExpanded, listenFirstChip }
     );
   }
 
-  const instruction = (
-    <ScrollView contentContainerStyle={{ gap: SPACING.sm }}>
-      <InstructionText text={text} variant={isShort ? 'caption' : 'body'} />
-      <NewSymbols symbols={newSymbols} height={isShort ? 56 : 64} />
-    </ScrollView>
-  );
   if (isShort) {
     return (
-      <Card flexGrow={flexGrow} height={156} flexDirection="row" gap={SPACING.lg} paddingVertical={SPACING.sm}>
-        <YStack width="44%">{instruction}</YStack>
+      <Card height={156} flexDirection="row" gap={SPACING.lg} paddingVertical={SPACING.sm}>
+        <YStack width="44%">
+          <LessonInstruction lesson={lesson} maxHeight="100%" />
+        </YStack>
         <YStack flex={1}>{strip}</YStack>
       </Card>
     );
   }
   return (
-    <Card flexGrow={flexGrow} gap={SPACING.xs} paddingBottom={SPACING.md}>
-      <YStack maxHeight={height * MAX_INSTRUCTION_HEIGHT_RATIO}>{instruction}</YStack>
+    <Card gap={SPACING.xs} paddingBottom={SPACING.md}>
+      <LessonInstruction lesson={lesson} />
       {strip}
       <XStack alignItems="center" gap={SPACING.lg}>
         <YStack flex={1}>

@@ -20,6 +20,7 @@ import { setResumeActivity } from '@/features/shell/resume-store';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Lesson } from '@/lib/lessons/lessons';
 
+import { LessonKitStage } from './lesson-kit-stage';
 import { LessonMusicCard } from './lesson-music-card';
 import { toggleListenFirst, useLessonOptionsStore } from './lesson-options-store';
 import { LessonResults } from './lesson-results';
@@ -31,7 +32,7 @@ const COUNT_IN_BEAT_COUNT = 4;
 
 export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
   const { id, title, unitTitle, order, bpm } = lesson;
-  const { isWide, isShort } = useWindowLayout();
+  const { isTablet, isShort } = useWindowLayout();
   const isKitConnected = useIsKitConnected();
   const listensFirst = useLessonOptionsStore((options) => options.listensFirst);
   const [outcome, handleRunEnd] = useRunOutcome((result) => recordLessonRun({ id, title }, result));
@@ -74,22 +75,29 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
             <LessonStatus session={session} />
           </View>
         )}
-        {isWide && listenFirstChip}
+        {(isTablet || isShort) && listenFirstChip}
         {isPaused && <IconButton icon="refresh" label="Restart" onPress={restartLesson} />}
         <IconButton icon="options-outline" label="Practice options" onPress={() => setOpenSheet('practice')} />
         <PlayButton session={session} onPlay={startLesson} size={TOUCH_TARGET_SIZE} />
       </PlayerHeader>
-      <LessonMusicCard
-        lesson={lesson}
-        session={session}
-        isExpanded={isKitConnected}
-        listenFirstChip={listenFirstChip}
-      />
-      <View style={isKitConnected ? styles.kitHints : styles.fill}>
-        {!isKitConnected && <KitPads session={session} style={styles.fill} />}
-        {openSheet === null && <SessionKitControl session={session} onPlay={startLesson} onRestart={restartLesson} />}
-        <CountInOverlay session={session} />
-      </View>
+      {isKitConnected ? (
+        <LessonKitStage
+          lesson={lesson}
+          session={session}
+          listenFirstChip={listenFirstChip}
+          kitControl={
+            openSheet === null && <SessionKitControl session={session} onPlay={startLesson} onRestart={restartLesson} />
+          }
+        />
+      ) : (
+        <>
+          <LessonMusicCard lesson={lesson} session={session} listenFirstChip={listenFirstChip} />
+          <View style={styles.fill}>
+            <KitPads session={session} style={styles.fill} />
+            <CountInOverlay session={session} />
+          </View>
+        </>
+      )}
 
       <PracticeSheet
         session={session}
@@ -105,6 +113,5 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  kitHints: { minHeight: 92, justifyContent: 'center' },
   headerStatus: { width: 160, marginRight: 8 },
 });

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { FinishRunChip } from '@/features/player/finish-run-chip';
+import { AccuracyStat, ComboStat } from '@/features/player/live-stats';
 import type { PracticeSession } from '@/features/player/session/practice-session';
 import { useSessionState } from '@/features/player/session/use-practice-session';
 import { TimingMeter } from '@/features/player/timing-meter';
 import { useColors } from '@/hooks/use-colors';
-import { getAccuracy, getNoteCount } from '@/lib/engine/run-result';
-import { formatInteger, formatPercent } from '@/lib/format-text';
 
 const HEIGHT = 54;
 const SIDE_WIDTH = 72;
@@ -37,28 +35,14 @@ export function RunStatus({ session }: { session: PracticeSession }): ReactEleme
       ) : (
         <>
           <YStack minWidth={SIDE_WIDTH}>
-            <AccuracyStat session={session} />
+            <AccuracyStat session={session} isCompact />
           </YStack>
           <TimingMeter session={session} style={{ flex: 1, maxWidth: 240 }} />
           <YStack minWidth={SIDE_WIDTH} alignItems="flex-end">
-            <FinishRunChip session={session} fallback={<ComboStat session={session} />} />
+            <FinishRunChip session={session} fallback={<ComboStat session={session} isCompact />} />
           </YStack>
         </>
       )}
     </XStack>
   );
-}
-
-function AccuracyStat({ session }: { session: PracticeSession }): ReactElement {
-  const hasPass = useSessionState(session, (state) => state.lastPass !== null);
-  const value = useSessionState(session, ({ lastPass, stats }) => {
-    const { counts } = lastPass ?? stats;
-    return getNoteCount(counts) === 0 ? '–' : formatPercent(getAccuracy(counts));
-  });
-  return <Stat isCompact label={hasPass ? 'Last pass' : 'Accuracy'} value={value} />;
-}
-
-function ComboStat({ session }: { session: PracticeSession }): ReactElement {
-  const combo = useSessionState(session, (state) => state.stats.combo);
-  return <Stat isCompact align="right" label="Combo" value={formatInteger(combo)} />;
 }

@@ -12,7 +12,7 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { DrumPart, Score } from '@/lib/score/score';
 
 import { LoopSheet } from './loop-sheet';
-import { ModeChips } from './mode-chips';
+import { ModeControls } from './mode-controls';
 import { OptionsSheet } from './options-sheet';
 import { formatPartName, type SheetDocument } from './sheet-document';
 import { updateSheetFile, useSheetFile } from './sheet-file-store';
@@ -50,11 +50,11 @@ export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }:
   const closeSheet = (): void => setOpenSheet(null);
 
   const transport = <SheetTransport session={session} onOpenLoop={() => setOpenSheet('loop')} />;
-  const modeChips = (
-    <ModeChips trainer={trainer} padVisibility={padVisibility} onOpenTrainer={() => setOpenSheet('trainer')} />
+  const modeControls = (
+    <ModeControls trainer={trainer} padVisibility={padVisibility} onOpenTrainer={() => setOpenSheet('trainer')} />
   );
 
-  // A phone in landscape has room for one row of controls: the transport joins the header, the chips the options.
+  // A phone in landscape has room for one row of controls: the transport joins the header, the modes the options.
   return (
     <PlayerFrame>
       <PlayerHeader title={item.title} subtitle={describePart(score, part)}>
@@ -63,7 +63,7 @@ export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }:
         <ViewSwitch isCompact={!isTablet} />
         <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
       </PlayerHeader>
-      {!isShort && modeChips}
+      {!isShort && modeControls}
       {renderNotice?.(session)}
       <SheetStage
         session={session}
@@ -73,7 +73,7 @@ export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }:
       />
 
       <OptionsSheet isOpen={openSheet === 'options'} onClose={closeSheet} sheet={sheet} part={part}>
-        {isShort && modeChips}
+        {isShort && modeControls}
         {options}
       </OptionsSheet>
       {openSheet === 'loop' && <LoopSheet session={session} onClose={closeSheet} />}

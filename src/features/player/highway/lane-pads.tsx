@@ -38,7 +38,13 @@ export function LanePads({ session, layout }: LanePadsProps): ReactElement {
             frame={frame}
             onActivate={() => strikeLane(lane, performance.now())}
           >
-            <Text variant={isLarge ? 'card' : 'label'} numberOfLines={1} adjustsFontSizeToFit style={styles.caption}>
+            <Text
+              variant={isLarge ? 'card' : 'label'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              allowFontScaling={isLarge}
+              style={styles.caption}
+            >
               {LANE_LABELS[lane]}
             </Text>
           </PadLabel>

@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } f
 
 import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
+import type { NoteLabels } from '@/lib/notation/layout-types';
 
 import { type SheetOptions, SheetPage } from './sheet-page';
 import { useMeasuredScore } from './use-measured-score';
@@ -10,16 +11,17 @@ import { useNotationStyle } from './use-notation-style';
 import { useDisplayedNotes } from '../session/use-displayed-notes';
 
 type NotationSheetProps = SheetOptions & {
+  labels?: NoteLabels;
   /** Must give the view a size. */
   style: StyleProp<ViewStyle>;
 };
 
 /** A whole part as lines of music that follow the playhead. A tap seeks to a bar and a sideways drag sets the loop. */
-export function NotationSheet({ style, ...options }: NotationSheetProps): ReactElement {
+export function NotationSheet({ labels, style, ...options }: NotationSheetProps): ReactElement {
   const colors = useColors();
   const [size, handleLayout] = useMeasuredSize();
   const notationStyle = useNotationStyle();
-  const measured = useMeasuredScore(options.session.score, useDisplayedNotes(options.session));
+  const measured = useMeasuredScore(options.session.score, useDisplayedNotes(options.session), labels);
   return (
     <View accessible role="img" aria-label="Sheet music" aria-busy={!measured} onLayout={handleLayout} style={style}>
       {size && notationStyle && measured ? (

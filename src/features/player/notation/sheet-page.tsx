@@ -26,7 +26,7 @@ export type SheetOptions = {
   /** From `MIN_ZOOM` to `MAX_ZOOM`. */
   zoom: number;
   /** Called when a pinch ends. */
-  onZoomChange: (zoom: number) => void;
+  onZoomChange?: (zoom: number) => void;
   /** Hides each bar until one beat before its downbeat. */
   isSightReading?: boolean;
   /** Height at the bottom of the view that a floating control covers. */

@@ -31,7 +31,7 @@ type SheetGestureOptions = {
   scroll: SheetScroll;
   selection: LoopSelection;
   zoom: number;
-  onZoomChange: (zoom: number) => void;
+  onZoomChange?: (zoom: number) => void;
 };
 
 type SheetGestures = { gesture: ComposedGesture; pinchScale: SharedValue<number> };
@@ -126,7 +126,7 @@ export function useSheetGestures({
     .withTestId('sheet-pinch')
     .onUpdate(({ scale }) => pinchScale.set(clamp(zoom * scale, MIN_ZOOM, MAX_ZOOM) / zoom))
     .onEnd((_, isCompleted) => {
-      if (isCompleted) scheduleOnRN(onZoomChange, Math.round(zoom * pinchScale.get() * 100) / 100);
+      if (isCompleted && onZoomChange) scheduleOnRN(onZoomChange, Math.round(zoom * pinchScale.get() * 100) / 100);
       pinchScale.set(1);
     });
 

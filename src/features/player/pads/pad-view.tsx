@@ -59,6 +59,7 @@ export function PadView<PadType extends Pad>({
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
+              allowFontScaling={pad.frame.width >= SMALL_PAD_WIDTH}
               isMuted={pad.isDimmed}
               color={isCymbal && !pad.isDimmed ? CYMBAL_LABEL_COLOR : undefined}
               style={isCymbal && { marginTop: pad.frame.height * 0.52 }}

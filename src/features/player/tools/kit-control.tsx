@@ -52,7 +52,7 @@ function ActiveKitControl(actions: KitControlProps): ReactElement {
   const colors = useColors();
   useKitGestures((gesture) => actions[gesture]?.onPress());
   return (
-    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+    <View style={[styles.panel, { borderColor: colors.border, backgroundColor: colors.surface }]}>
       <Text variant="label" weight="medium" isMuted align="center">
         From your kit: rest, play the four pads, rest
       </Text>
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADIUS.md,
+    borderWidth: 1,
     pointerEvents: 'none',
   },
   hints: {

@@ -1,26 +1,32 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
+import type { IconName } from '@/components/ui/icon';
+import type { ThemeColors } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';
 
 import type { SpeedTrainer } from './use-speed-trainer';
 
 type SpeedTrainerChipProps = { trainer: SpeedTrainer; onPress: () => void; isIconOnly?: boolean };
 
-/** The button for `SpeedTrainerSheet`. It shows the progress of a running trainer. */
-export function SpeedTrainerChip({ trainer: { state, scale }, ...chipProps }: SpeedTrainerChipProps): ReactElement {
-  const colors = useColors();
-  if (!state) return <Chip label="Speed trainer" icon="trending-up" {...chipProps} />;
+type ChipContent = { label: string; accessibilityLabel?: string; icon: IconName; iconColor?: string };
+
+/** Returns the label and icon that show the progress of a running trainer. */
+export function getSpeedTrainerChipProps({ state, scale }: SpeedTrainer, colors: ThemeColors): ChipContent {
+  if (!state) return { label: 'Speed trainer', icon: 'trending-up' };
   const target = `${state.plan.targetTempo} ${scale.unit}`;
   const hasReachedTarget = state.bestCleanTempo === state.plan.targetTempo;
   const label = hasReachedTarget ? `Clean at ${target}` : `${state.tempo} of ${target}`;
-  return (
-    <Chip
-      label={label}
-      accessibilityLabel={`Speed trainer: ${label}`}
-      icon={hasReachedTarget ? 'checkmark-circle' : 'speedometer'}
-      iconColor={hasReachedTarget ? colors.perfect : colors.primary}
-      {...chipProps}
-    />
-  );
+  return {
+    label,
+    accessibilityLabel: `Speed trainer: ${label}`,
+    icon: hasReachedTarget ? 'checkmark-circle' : 'speedometer',
+    iconColor: hasReachedTarget ? colors.perfect : colors.primary,
+  };
+}
+
+/** The button for `SpeedTrainerSheet`. */
+export function SpeedTrainerChip({ trainer, ...chipProps }: SpeedTrainerChipProps): ReactElement {
+  const colors = useColors();
+  return <Chip {...getSpeedTrainerChipProps(trainer, colors)} {...chipProps} />;
 }

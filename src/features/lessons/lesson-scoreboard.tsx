@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Card } from '@/components/ui/card';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Stat } from '@/components/ui/stat';
+import { SPACING } from '@/constants/layout';
+import { AccuracyStat, ComboStat } from '@/features/player/live-stats';
+import type { PracticeSession } from '@/features/player/session/practice-session';
+import { useSessionState } from '@/features/player/session/use-practice-session';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+import { LessonStatus } from './lesson-status';
+
+/** The live figures of a run. On a phone in landscape the header holds the meter. */
+export function LessonScoreboard({ session }: { session: PracticeSession }): ReactElement {
+  const { isTablet, isShort } = useWindowLayout();
+  const barNumber = useSessionState(session, (state) => state.barIndex + 1);
+  const barCount = session.score.bars.length;
+  const progressBar = <ProgressBar label="Lesson progress" progress={barNumber / barCount} />;
+  return (
+    <Card
+      gap={isTablet ? SPACING.md : SPACING.sm}
+      paddingHorizontal={isTablet ? SPACING.xl : SPACING.lg}
+      paddingVertical={isShort ? SPACING.xs : SPACING.lg}
+    >
+      <XStack alignItems="center" gap={SPACING.md}>
+        <XStack flex={1} flexBasis={0}>
+          <AccuracyStat session={session} isCompact={!isTablet} />
+        </XStack>
+        <YStack flex={1.4} flexBasis={0}>
+          {isShort ? progressBar : <LessonStatus session={session} />}
+        </YStack>
+        <XStack flex={1} flexBasis={0} justifyContent="flex-end" gap={SPACING.xxl}>
+          <ComboStat session={session} isCompact={!isTablet} />
+          {isTablet && <Stat align="right" label="Bar" value={`${barNumber}/${barCount}`} />}
+        </XStack>
+      </XStack>
+      {!isShort && progressBar}
+    </Card>
+  );
+}
