@@ -1,3 +1,4 @@
+import { plugKit } from '../support/kit';
 import { getButton } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';
 
@@ -5,6 +6,9 @@ defineScreenshotTour('home', async (page, captureScreen) => {
   await page.goto('/');
   await getButton(page, 'Set up my kit').waitFor();
   await captureScreen('home-first-launch');
+
+  await plugKit(page);
+  await captureScreen('home-kit');
 
   await page.goto('/no-such-page');
   await getButton(page, 'Go to Home').waitFor();

@@ -1,9 +1,9 @@
-import { startKitReplay } from '../support/kit';
+import { plugKit, startKitReplay, unplugKit } from '../support/kit';
 import { getButton } from '../support/preview-test';
 import { seedProgress } from '../support/progress';
 import { defineScreenshotTour } from '../support/screenshots';
 
-defineScreenshotTour('lessons', async (page, captureScreen) => {
+defineScreenshotTour('lesson map', async (page, captureScreen) => {
   await seedProgress(page, 25);
   await page.goto('/play/lesson/grooves-9');
   await getButton(page, 'See all lessons').waitFor();
@@ -14,10 +14,17 @@ defineScreenshotTour('lessons', async (page, captureScreen) => {
 
   await getButton(page, 'Drum key').click();
   await captureScreen('lesson-drum-key');
+});
 
+defineScreenshotTour('lesson player', async (page, captureScreen) => {
+  await seedProgress(page, 25);
   await page.goto('/play/lesson/hihat-1');
   await getButton(page, 'Play').waitFor();
   await captureScreen('lesson-first');
+
+  await plugKit(page);
+  await captureScreen('lesson-first-kit');
+  await unplugKit(page);
 
   await getButton(page, 'Practice options').click();
   await captureScreen('lesson-options');

@@ -9,10 +9,17 @@ defineScreenshotTour('rudiments', async (page, captureScreen) => {
   await getButton(page, 'Single Stroke Roll').waitFor();
   await captureScreen('rudiment-list');
 
+  await page.getByLabel('Search rudiments').fill('polka');
+  await captureScreen('rudiment-no-matches');
+
   await page.getByLabel('Search rudiments').fill('flam accent');
   await getButton(page, 'Flam Accent').click();
   await page.getByRole('radio', { name: 'Snare Pad' }).click();
   await captureScreen('rudiment-pad');
+
+  await getButton(page, 'Options').click();
+  await captureScreen('rudiment-options');
+  await getButton(page, 'Close').click();
 
   await page.getByLabel('Speed trainer', { exact: true }).click();
   await captureScreen('rudiment-trainer');

@@ -24,6 +24,13 @@ defineScreenshotTour('settings', async (page, captureScreen) => {
   await selectDownloadFault(page, 'Drop the connection');
   await captureScreen('settings-pack-failed');
 
+  await selectDownloadFault(page, 'Stall the transfer');
+  await getButton(page, 'Retry').click();
+  await page.getByText('This is taking a while').waitFor();
+  await page.reload();
+  await page.getByText('The app closed before the download finished.').waitFor();
+  await captureScreen('settings-pack-interrupted');
+
   await selectDownloadFault(page, 'Serve a valid archive');
   await getButton(page, 'Retry').click();
   await getButton(page, 'Delete sound pack').waitFor();
@@ -35,6 +42,16 @@ defineScreenshotTour('settings', async (page, captureScreen) => {
   await getButton(page, 'Clear log').scrollIntoViewIfNeeded();
   await captureScreen('settings-scrolled');
 });
+
+defineScreenshotTour(
+  'purged sound pack',
+  async (page, captureScreen) => {
+    await page.goto('/settings');
+    await page.getByText('Your device removed these sounds').waitFor();
+    await captureScreen('settings-pack-purged');
+  },
+  { soundPackState: 'installed' },
+);
 
 defineScreenshotTour('log', async (page, captureScreen) => {
   await page.goto('/settings/log');

@@ -13,6 +13,12 @@ defineScreenshotTour('sheet player', async (page, captureScreen) => {
   await getButton(page, 'Play').waitFor();
   await captureScreen('sheet-pads');
 
+  await page.getByRole('switch', { name: 'Step mode' }).click();
+  await page.getByRole('switch', { name: 'Sight-reading' }).click();
+  await captureScreen('sheet-step-sight-reading');
+  await page.getByRole('switch', { name: 'Sight-reading' }).click();
+  await page.getByRole('switch', { name: 'Step mode' }).click();
+
   await getButton(page, 'Options').click();
   await captureScreen('sheet-options');
   await getButton(page, 'Close').click();

@@ -16,8 +16,8 @@ const DEVICES = [
   { name: 'tablet-landscape', viewport: { width: 1180, height: 820 }, insets: TABLET_INSETS },
 ];
 
-/** Added to the test's timeout for each captured state, so that the length of a tour is not limited. */
-const CAPTURE_TIMEOUT_MS = 60_000;
+/** Software rendering of many canvases is slow. Each captured state also extends the test's timeout by this much. */
+const CAPTURE_TIMEOUT_MS = 120_000;
 
 /** Time for layout, canvases and springs to settle after a resize. */
 const SETTLE_MS = 700;
@@ -44,10 +44,11 @@ type CaptureScreen = (name: string) => Promise<void>;
 export function defineScreenshotTour(
   title: string,
   visitScreens: (page: Page, captureScreen: CaptureScreen) => Promise<void>,
+  settingsOverrides: Partial<typeof SETTINGS> = {},
 ) {
   for (const theme of ['dark', 'paper']) {
     test(`${title} (${theme})`, async ({ page }) => {
-      await seedStore(page, 'settings', { ...SETTINGS, theme });
+      await seedStore(page, 'settings', { ...SETTINGS, ...settingsOverrides, theme });
       const cdpSession = await page.context().newCDPSession(page);
       await visitScreens(page, async (screenName) => {
         test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
@@ -57,6 +58,7 @@ export function defineScreenshotTour(
           await waitForIdlePage(page);
           await page.screenshot({
             path: `screenshots/${screenName}.${theme}.${name}.png`,
+            timeout: CAPTURE_TIMEOUT_MS,
             style: '[aria-label="Open developer panel"] { visibility: hidden }',
           });
         }
