@@ -14,7 +14,7 @@ import { SetupCard } from './setup-card';
 import { SINGLE_ROW_MIN_WIDTH, StudioGrid } from './studio-grid';
 
 export function HomeScreen(): ReactElement {
-  const { width, isWide, isTablet } = useWindowLayout();
+  const { width, isWide, isTablet, isShort } = useWindowLayout();
   const hasCardRow = width >= SINGLE_ROW_MIN_WIDTH;
   const actions = (
     <>
@@ -24,7 +24,7 @@ export function HomeScreen(): ReactElement {
   );
   return (
     <Page title="Practice" actions={actions}>
-      <SetupCard />
+      {!isShort && <SetupCard />}
       {hasCardRow ? (
         <XStack gap={SPACING.md}>
           <YStack flex={1}>
@@ -35,6 +35,8 @@ export function HomeScreen(): ReactElement {
       ) : (
         <NextLessonCard />
       )}
+      {/* Above the lesson, it would push Start lesson behind the tabs. */}
+      {isShort && <SetupCard />}
       <YStack gap={SPACING.md}>
         {isTablet && <SectionTitle title="Studio" />}
         <StudioGrid />

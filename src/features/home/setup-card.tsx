@@ -8,12 +8,14 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+import { useActiveKitStore } from '@/features/player/input/active-kit-store';
 import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 export function SetupCard(): ReactElement | null {
   const { isWide } = useWindowLayout();
   const isDismissed = useSettingsStore((settings) => settings.setupDismissed);
+  const kitName = useActiveKitStore((kit) => kit.kitName);
   if (isDismissed) return null;
   const setupButton = <Button label="Set up my kit" variant="secondary" onPress={() => router.navigate('/kit')} />;
   return (
@@ -21,9 +23,11 @@ export function SetupCard(): ReactElement | null {
       <XStack alignItems="center" gap={SPACING.md}>
         <Artwork seed="kit" icon="hardware-chip" />
         <YStack flex={1}>
-          <Text variant="card">Have an electronic kit?</Text>
+          <Text variant="card">{kitName === null ? 'Have an electronic kit?' : `${kitName} is connected`}</Text>
           <Text variant="caption" isMuted>
-            Connect it by USB or Bluetooth, or just play on the touch pads.
+            {kitName === null
+              ? 'Connect it by USB or Bluetooth, or just play on the touch pads.'
+              : 'Check your pads and timing before you play.'}
           </Text>
         </YStack>
         {isWide && setupButton}

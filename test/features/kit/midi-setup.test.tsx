@@ -51,7 +51,12 @@ describe('inputs', () => {
     await renderAppWithKit('/');
     await pressButton('Set up my kit');
     await pressButton('Back');
-    expect(screen.queryByText('Have an electronic kit?')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Set up my kit' })).toBeNull();
+  });
+
+  test('the setup card names a kit that is already connected', async () => {
+    await renderAppWithKit('/');
+    expect(screen.getByText('TD-17 is connected')).toBeOnTheScreen();
   });
 });
 
