@@ -90,6 +90,9 @@ export function applyOpacity(color: HexColor, opacity: number): HexColor {
   return `#${color.slice(1, 7)}${alpha.padStart(2, '0')}`;
 }
 
+/** The lowest opacity of a floating surface at which its text stays readable over any artwork. */
+export const FROSTED_SURFACE_OPACITY = 0.9;
+
 /** Returns the translucent fill on which text in `color` keeps a contrast ratio of 4.5. */
 export function getTintColor(color: HexColor, themeName: ThemeName): HexColor {
   return applyOpacity(color, themeName === 'dark' ? 0.14 : 0.1);

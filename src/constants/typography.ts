@@ -23,3 +23,6 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Caps the system text size, so that fixed-height controls stay whole. */
 export const MAX_FONT_SCALE = 1.4;
+
+/** The cap for headings, which are large already, and for labels that share one row and cannot wrap. */
+export const COMPACT_MAX_FONT_SCALE = 1.2;

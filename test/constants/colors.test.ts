@@ -1,4 +1,12 @@
-import { ACCENT_NAMES, createThemeColors, getTintColor, GRADIENTS, THEME_NAMES } from '@/constants/colors';
+import {
+  ACCENT_NAMES,
+  applyOpacity,
+  createThemeColors,
+  FROSTED_SURFACE_OPACITY,
+  getTintColor,
+  GRADIENTS,
+  THEME_NAMES,
+} from '@/constants/colors';
 
 /** WCAG 2 level AA for text of any size. */
 const MIN_CONTRAST_RATIO = 4.5;
@@ -67,6 +75,11 @@ describe.each(THEME_NAMES)('%s theme', (themeName) => {
 
     test('neutral text reaches 4.5:1 on the raised surface', () => {
       expect(findLowContrastColors(neutralColors, () => [colors.surfaceRaised])).toEqual([]);
+    });
+
+    test.each(['#000000', '#FFFFFF'])('the text of a frosted panel reaches 4.5:1 over %s', (backdrop) => {
+      const layers = [backdrop, applyOpacity(colors.surface, FROSTED_SURFACE_OPACITY)];
+      expect(findLowContrastColors({ ...neutralColors, primary }, () => layers)).toEqual([]);
     });
 
     test('the label of a primary button reaches 4.5:1', () => {

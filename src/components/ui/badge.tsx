@@ -3,6 +3,7 @@ import { XStack } from 'tamagui';
 
 import { getTintColor, type HexColor } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
@@ -25,7 +26,7 @@ export function Badge({ label, icon, color }: BadgeProps): ReactElement {
       backgroundColor={backgroundColor}
     >
       {icon && <Icon name={icon} size={13} color={textColor} />}
-      <Text variant="label" color={textColor} numberOfLines={1}>
+      <Text variant="label" color={textColor} numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {label}
       </Text>
     </XStack>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
@@ -42,7 +43,13 @@ export function Chip(props: ChipProps): ReactElement {
       {isSelected && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.primaryTint }]} />}
       {icon && <Icon name={icon} size={isIconOnly ? 20 : 17} color={iconColor ?? color} />}
       {!isIconOnly && (
-        <Text weight="semibold" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {label}
         </Text>
       )}

@@ -3,7 +3,7 @@ import type { ReactElement, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { XStack, type XStackProps } from 'tamagui';
 
-import { applyOpacity } from '@/constants/colors';
+import { applyOpacity, FROSTED_SURFACE_OPACITY } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';
 
 type FrostedPanelProps = Omit<XStackProps, 'borderRadius'> & {
@@ -33,7 +33,9 @@ export function FrostedPanel({ borderRadius, blurTarget, children, ...props }: F
           blurMethod={blurTarget ? 'dimezisBlurViewSdk31Plus' : 'none'}
           style={[StyleSheet.absoluteFill, { borderRadius }]}
         />
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(colors.surface, 0.82) }]} />
+        <View
+          style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(colors.surface, FROSTED_SURFACE_OPACITY) }]}
+        />
       </View>
       {children}
     </XStack>

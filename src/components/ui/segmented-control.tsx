@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { XStack } from 'tamagui';
 
 import { RADIUS, SPACING, SPRING_CONFIG, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { playSelectionHaptic } from './haptics';
@@ -53,7 +54,12 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
           }}
           style={[styles.segment, { paddingHorizontal: options.length > 3 ? SPACING.md : 18 }]}
         >
-          <Text weight="semibold" numberOfLines={1} color={option.value === value ? colors.primary : colors.labelMuted}>
+          <Text
+            weight="semibold"
+            numberOfLines={1}
+            color={option.value === value ? colors.primary : colors.labelMuted}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {option.label}
           </Text>
         </Touchable>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+
 import { Text } from './text';
 
 type StatProps = {
@@ -25,7 +27,7 @@ export function Stat({ value, label, color, align = 'left', isCompact }: StatPro
       >
         {value}
       </Text>
-      <Text variant="caption" isMuted align={align} numberOfLines={1}>
+      <Text variant="caption" isMuted align={align} numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {label}
       </Text>
     </View>

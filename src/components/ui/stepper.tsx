@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
 import { SPACING } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { clamp } from '@/lib/math';
 
 import { IconButton } from './icon-button';
@@ -28,7 +29,13 @@ export function Stepper({ label, value, valueText, minimum, maximum, step = 1, o
         isDisabled={value <= minimum}
         onPress={() => addToValue(-step)}
       />
-      <Text variant="card" isNumeric align="center" style={{ minWidth: 80 }}>
+      <Text
+        variant="card"
+        isNumeric
+        align="center"
+        style={{ minWidth: 80 }}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {valueText}
       </Text>
       <IconButton

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import {
+  COMPACT_MAX_FONT_SCALE,
   FONT_FAMILIES,
   type FontWeight,
   MAX_FONT_SCALE,
@@ -43,5 +44,6 @@ export function Text({
     color: color ?? (isMuted ? colors.labelMuted : colors.label),
     textAlign: align,
   };
-  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...props} />;
+  const maxFontScale = fontSize >= TEXT_VARIANTS.section.fontSize ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE;
+  return <NativeText maxFontSizeMultiplier={maxFontScale} style={[textStyle, style]} {...props} />;
 }

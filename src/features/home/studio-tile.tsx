@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { type GradientName, GRADIENTS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 
 import { TILE_ART } from './draw-tile-art';
 
@@ -31,7 +32,7 @@ export function StudioTile({ tile, height }: { tile: Tile; height: number }): Re
         <Text variant="card" color="#FFFFFF" numberOfLines={1} adjustsFontSizeToFit>
           {tile.title}
         </Text>
-        <Text variant="caption" color="#FFFFFF" numberOfLines={1}>
+        <Text variant="caption" color="#FFFFFF" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {tile.subtitle}
         </Text>
       </LinearGradient>

@@ -11,6 +11,7 @@ import { presentToast } from '@/components/ui/toast-store';
 import { Touchable } from '@/components/ui/touchable';
 import { type GradientName, GRADIENTS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { NotationPreview } from '@/features/player/notation/notation-preview';
 import { useProfileStore } from '@/features/progress/progress-stores';
 import { useColors } from '@/hooks/use-colors';
@@ -59,7 +60,12 @@ export function LessonCard({ lessonId }: { lessonId: string }): ReactElement | n
           />
         </LinearGradient>
         <YStack flexGrow={1} gap={2} padding={SPACING.md}>
-          <Text variant="label" isMuted numberOfLines={1}>{`Lesson ${lesson.order} · ${lesson.bpm} BPM`}</Text>
+          <Text
+            variant="label"
+            isMuted
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >{`Lesson ${lesson.order} · ${lesson.bpm} BPM`}</Text>
           <Text weight="bold" isMuted={!isUnlocked} numberOfLines={2} style={styles.title}>
             {lesson.title}
           </Text>

@@ -35,7 +35,7 @@ export function LessonKitStage({ lesson, session, kitControl, listenFirstChip }:
   if (isShort) {
     return (
       <>
-        <Card flex={1} paddingVertical={SPACING.sm}>
+        <Card flex={1} gap={SPACING.sm} paddingVertical={SPACING.sm}>
           <LessonInstruction lesson={lesson} isRow />
           <NotationStrip session={session} labels={labels} style={styles.music} />
           <CountInOverlay session={session} />

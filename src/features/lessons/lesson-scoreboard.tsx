@@ -16,8 +16,9 @@ import { LessonStatus } from './lesson-status';
 export function LessonScoreboard({ session }: { session: PracticeSession }): ReactElement {
   const { isTablet, isShort } = useWindowLayout();
   const barNumber = useSessionState(session, (state) => state.barIndex + 1);
+  const hasStarted = useSessionState(session, (state) => state.status !== 'ready');
   const barCount = session.score.bars.length;
-  const progressBar = <ProgressBar label="Lesson progress" progress={barNumber / barCount} />;
+  const progressBar = <ProgressBar label="Lesson progress" progress={hasStarted ? barNumber / barCount : 0} />;
   return (
     <Card
       gap={isTablet ? SPACING.md : SPACING.sm}

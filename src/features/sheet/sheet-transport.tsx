@@ -75,7 +75,7 @@ export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): Re
       flexDirection="column"
       alignItems="stretch"
       padding={SPACING.sm}
-      paddingBottom={0}
+      paddingBottom={SPACING.xs}
       borderRadius={RADIUS.xxl}
     >
       <XStack justifyContent="space-between">

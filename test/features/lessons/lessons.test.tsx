@@ -4,7 +4,7 @@ import { useProfileStore } from '@/features/progress/progress-stores';
 import { recordLessonRun } from '@/features/progress/record-runs';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 
-import { plugKit } from '../../support/kit';
+import { plugKit, startKitReplay } from '../../support/kit';
 import { getActiveSession, playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';
 import { createRunResult } from '../../support/progress-state';
 import { adjustSlider, advanceTime, pressButton, pressControl, renderApp } from '../../support/render-app';
@@ -101,6 +101,20 @@ test('passing 100 XP announces level 2', async () => {
 test('the pads collapse while a kit is connected', async () => {
   await plugKit(await renderApp('/play/lesson/hihat-1'));
   expect(screen.queryByLabelText('Hi-hat pad')).toBeNull();
+});
+
+test('a page of music replaces the strip while a kit is connected', async () => {
+  await plugKit(await renderApp('/play/lesson/hihat-1'));
+  expect(screen.getByLabelText('Sheet music')).toBeOnTheScreen();
+});
+
+test('the scoreboard follows a run on a kit', async () => {
+  await startKitReplay(await renderApp('/play/lesson/hihat-1'));
+  await pressButton('Play');
+  // At 60 BPM: four count-in beats, then five notes.
+  await advanceTime(8600);
+  for (const label of ['Accuracy: 100 %', 'Combo: 5', 'Bar: 2/6'])
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
 test('a drum key symbol plays its voice', async () => {

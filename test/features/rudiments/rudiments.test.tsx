@@ -98,3 +98,11 @@ test('slowing down keeps the best tempo that was played before', async () => {
   await pressButton('Close player');
   expect(useRudimentProgressStore.getState().tempos[1].bestBpm).toBe(70);
 });
+
+test('a phone in landscape switches the view from the options', async () => {
+  await renderApp('/play/rudiment/1', { window: { width: 844, height: 390, scale: 3, fontScale: 1 } });
+  await pressButton('Options');
+  await pressControl('radio', 'Snare Pad');
+  await pressButton('Close');
+  expect(screen.getByLabelText('Snare pad')).toBeOnTheScreen();
+});

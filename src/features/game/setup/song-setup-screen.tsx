@@ -63,7 +63,7 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
   const summary = (
     <SongHero song={song} coverUri={coverUri}>
       <XStack gap={SPACING.md}>
-        <Button label="Play now" icon="flash" onPress={openGame} style={styles.heroButton} />
+        <Button label="Play now" icon="flash" variant="secondary" onPress={openGame} style={styles.heroButton} />
         <Button
           label="Practise"
           icon="musical-notes"

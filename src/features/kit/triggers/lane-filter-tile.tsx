@@ -5,6 +5,7 @@ import { YStack } from 'tamagui';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import type { TriggerFilter } from '@/lib/midi/trigger-filters';
 import { LANE_LABELS, type LaneId } from '@/lib/score/lanes';
@@ -29,7 +30,7 @@ export function LaneFilterTile({ lane, filter, isSelected, onPress }: LaneFilter
       <LaneMarker lane={lane} />
       <YStack flex={1}>
         <Text weight="semibold">{LANE_LABELS[lane]}</Text>
-        <Text variant="caption" isMuted isNumeric>
+        <Text variant="caption" isMuted isNumeric maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           Min {filter.minVelocity} · {filter.retriggerMs} ms
         </Text>
       </YStack>

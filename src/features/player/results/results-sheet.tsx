@@ -53,7 +53,7 @@ export function ResultsSheet({ result, ...props }: ResultsSheetProps): ReactElem
 function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): ReactElement {
   const { result, timingGrouping = 'lane', weakBars, primaryAction, secondaryAction } = props;
   const colors = useColors();
-  const { isShort, width, gutter } = useWindowLayout();
+  const { isTablet, isShort, width, gutter } = useWindowLayout();
   const analysis = useMemo(() => analyzeTiming(result.hitErrors, timingGrouping), [result, timingGrouping]);
   const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
   const hasColumns = isShort && (hasBarStrip || analysis !== null);
@@ -62,7 +62,7 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
     <>
       <YStack alignItems="center" gap={isShort ? 0 : SPACING.xs} paddingHorizontal={hasColumns ? 0 : TOUCH_TARGET_SIZE}>
         {props.heading}
-        <Text role="heading" variant={isShort ? 'section' : 'header'} align="center" numberOfLines={2}>
+        <Text role="heading" variant={isTablet ? 'header' : 'section'} align="center" numberOfLines={2}>
           {props.title}
         </Text>
         {props.subtitle ? (

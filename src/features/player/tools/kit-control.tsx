@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { getGestureLanes, type KitGesture } from '@/lib/practice/kit-gestures';
 import { LANE_LABELS } from '@/lib/score/lanes';
@@ -53,7 +54,7 @@ function ActiveKitControl(actions: KitControlProps): ReactElement {
   useKitGestures((gesture) => actions[gesture]?.onPress());
   return (
     <View style={[styles.panel, { borderColor: colors.border, backgroundColor: colors.surface }]}>
-      <Text variant="label" weight="medium" isMuted align="center">
+      <Text variant="label" weight="medium" isMuted align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         From your kit: rest, play the four pads, rest
       </Text>
       <View style={styles.hints}>
@@ -71,7 +72,13 @@ function GestureHint({ gesture, label }: { gesture: KitGesture; label: string })
   const padNames = lanes.map((lane) => LANE_LABELS[lane]);
   return (
     <View accessible role="group" aria-label={`${label}: play ${padNames.join(', ')}`} style={styles.hint}>
-      <Text variant="caption" weight="bold" numberOfLines={1} style={styles.actionLabel}>
+      <Text
+        variant="caption"
+        weight="bold"
+        numberOfLines={1}
+        style={styles.actionLabel}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
       {lanes.map((lane, index) => (

@@ -28,6 +28,7 @@ export function PeriodLabels({ periods, datePattern, interval = 1 }: PeriodLabel
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit
+          allowFontScaling={false}
           style={styles.label}
         >
           {format(startDate, datePattern)}
