@@ -4,7 +4,6 @@ import {
   createGradeCounts,
   getAccuracy,
   getMultiplier,
-  getNoteCount,
   type GradeCounts,
   type HitError,
   type PassResult,
@@ -63,15 +62,6 @@ export class Scorer {
     this.stats.score += GRADE_POINTS[grade] * scoredHit.multiplier;
     scoredHit.grade = grade;
     scoredHit.hitError.errorMs = target.errorMs;
-  }
-
-  /** Removes `missCount` misses of `bar` from the run's counts. */
-  subtractMisses(bar: number, missCount: number): void {
-    const barCounts = this.barCounts.get(bar);
-    if (!barCounts) return;
-    this.stats.counts.miss -= missCount;
-    barCounts.miss -= missCount;
-    if (getNoteCount(barCounts) === 0) this.barCounts.delete(bar);
   }
 
   scoreStepHit(noteIndices: readonly number[], passIndex: number): void {

@@ -9,7 +9,6 @@ import { CANCEL_EPSILON_MS, Scheduler } from './scheduler';
 import type { Scorer } from './scorer';
 import { getGraceCount } from './strokes';
 import { convertToAudioTimeMs, convertToScoreTimeMs, type PlaybackPosition } from './timeline';
-import { TrailingMisses } from './trailing-misses';
 import type { TransportPlan } from './transport';
 
 /** Changed settings apply this far ahead, so that no sound is replaced while it starts. */
@@ -22,7 +21,6 @@ export class TimedPlayback implements Playback {
   private readonly judge = new Judge();
   private readonly scheduler: Scheduler;
   private readonly pendingStrays = new PendingStrays();
-  private readonly trailingMisses = new TrailingMisses();
   private settledMs = -Infinity;
   private isJudging: boolean;
 
@@ -44,7 +42,6 @@ export class TimedPlayback implements Playback {
   handleHit(hit: TimedHit): void {
     if (this.scheduler.scheduledUntilMs <= hit.timeMs + STRAY_LOOKAHEAD_MS) this.scheduler.scheduleAhead(hit.timeMs);
     this.settleInput(hit.timeMs);
-    this.trailingMisses.handleHit(hit.lane);
     const judgements = this.judge.judgeHit(hit);
     if (judgements) {
       this.applyJudgements(judgements);
@@ -71,7 +68,6 @@ export class TimedPlayback implements Playback {
   }
 
   splitScorer(): Scorer {
-    this.subtractTrailingMisses();
     return this.host.getScorer().splitScorer(this.judge.findRegradableTargets(this.settledMs));
   }
 
@@ -80,7 +76,6 @@ export class TimedPlayback implements Playback {
   }
 
   stopPlayback(nowMs: number): PlaybackPosition {
-    if (!this.isFinished(this.settledMs)) this.subtractTrailingMisses();
     // After a long stall, the notes beyond `scheduledUntilMs` were neither sounded nor judged.
     const stopMs = Math.min(nowMs, this.scheduler.scheduledUntilMs);
     const segment = this.host.transport.getSegment(stopMs);
@@ -127,16 +122,7 @@ export class TimedPlayback implements Playback {
   private settleInput(timeMs: number): void {
     for (const hit of this.pendingStrays.takeSettledHits(timeMs)) this.penalizeStray(hit);
     const misses = this.judge.expireTargets(timeMs);
-    if (!this.isJudging) return;
-    for (const { target } of misses) this.trailingMisses.addMiss(target);
-    this.applyJudgements(misses);
-  }
-
-  /** The player has left the pads to reach a control, so judging waits for the next hit again. */
-  private subtractTrailingMisses(): void {
-    if (!this.host.getContext().settings.startsJudgingAtFirstHit || this.trailingMisses.isEmpty) return;
-    this.trailingMisses.subtractFrom(this.host.getScorer());
-    this.isJudging = false;
+    if (this.isJudging) this.applyJudgements(misses);
   }
 
   private penalizeStray(hit: TimedHit): void {
