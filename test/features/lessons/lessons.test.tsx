@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { useProfileStore } from '@/features/progress/progress-stores';
 import { recordLessonRun } from '@/features/progress/record-runs';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 
-import { plugKit, startKitReplay } from '../../support/kit';
+import { bringAppToForeground, sendAppToBackground } from '../../support/app-state';
+import { plugKit, startKitReplay, waitForRunEnd } from '../../support/kit';
 import { getActiveSession, playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';
 import { createRunResult } from '../../support/progress-state';
 import { adjustSlider, advanceTime, pressButton, pressControl, renderApp } from '../../support/render-app';
@@ -121,4 +123,16 @@ test('a drum key symbol plays its voice', async () => {
   const { audioOutput } = await renderApp('/drum-key');
   await pressButton('Ride');
   expect(audioOutput.getSounds('drum')).toMatchObject([{ voice: 'ride' }]);
+});
+
+test('a lesson that is resumed on the next day still earns its stars', async () => {
+  await startKitReplay(await renderApp('/play/lesson/hihat-1'));
+  await pressButton('Play');
+  await advanceTime(14_500);
+  await sendAppToBackground();
+  jest.setSystemTime(addDays(Date.now(), 1));
+  await bringAppToForeground();
+  await pressButton('Play');
+  await waitForRunEnd();
+  expect(screen.getByLabelText('3 of 3 stars')).toBeOnTheScreen();
 });

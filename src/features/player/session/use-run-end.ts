@@ -32,9 +32,9 @@ function subscribeToRunEnds(session: PracticeSession, onRunEnd: RunEndHandler): 
 
   function reopenPausedRun(): void {
     if (!checkpoint) return;
-    // Continuing the run on a later day would take its practice out of the day on which it happened.
-    if (checkpoint.dayKey === getDayKey(Date.now())) checkpoint.rollBackRecord();
-    else engine.splitRun();
+    // A loop's practice stays on the day on which it happened. A piece stays one run, so that it can be scored.
+    if (engine.getState().loop && checkpoint.dayKey !== getDayKey(Date.now())) engine.splitRun();
+    else checkpoint.rollBackRecord();
     checkpoint = null;
   }
 
