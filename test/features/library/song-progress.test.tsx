@@ -82,7 +82,7 @@ describe('a best score in the library', () => {
   test('survives an edit in place', async () => {
     const { services } = await renderPlayedSong();
     await addLibraryFiles(services, { 'Drive/notes.chart': EDITED_CHART });
-    expect(getRow()).toHaveTextContent(/0:08.*48,250/);
+    expect(getRow()).toHaveTextContent(/48,250.*0:08/);
   });
 
   test('survives a rename, an edit and another rename', async () => {
