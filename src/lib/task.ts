@@ -3,7 +3,8 @@ export type Task<Result> = Generator<number, Result, void>;
 
 export type TaskOptions = { onProgress?: (progress: number) => void; signal?: AbortSignal };
 
-const SLICE_DURATION_MS = 24;
+/** A slice ends after its next step, which can take 30 ms; together they stay under 50 ms. */
+const SLICE_DURATION_MS = 16;
 
 /** Throws an error named `AbortError` when `signal` is aborted. React Native lacks `throwIfAborted`. */
 export function assertNotAborted(signal: AbortSignal | undefined): void {
