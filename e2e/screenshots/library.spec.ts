@@ -18,12 +18,12 @@ const SHEET_TITLES = [
 ];
 const SONGS = [
   ['Night Drive', 'The Paradiddles'],
-  ['Glass Harbour', 'Mira Lindqvist'],
+  ['Glass Harbour', 'Harbour Lights'],
   ['Copper Sky', 'Backbeat Union'],
   ['An Unreasonably Long Song Title (Live at the Town Hall, 1999)', 'The Extended Name Orchestra and Chorus'],
   ['Static Bloom', 'Ghost Notes'],
   ['Paper Tigers', 'Rimshot'],
-  ['Low Tide', 'Mira Lindqvist'],
+  ['Low Tide', 'Harbour Lights'],
   ['Afterglow', 'The Paradiddles'],
   ['Voltage', 'Double Stroke'],
   ['Café Électrique', 'Les Balais'],

@@ -16,7 +16,7 @@ function loadWithMetadata(ini: string, songLines: string[] = []): Promise<Song> 
 
 describe('metadata', () => {
   test('song.ini overrides the chart', async () => {
-    const song = await loadWithMetadata('[song]\nname=87\nartist=Trio\nalbum=First\nyear=c. 1999\nfrets=Sam', [
+    const song = await loadWithMetadata('[song]\nname=87\nartist=Trio\nalbum=First\nyear=c. 1999\nfrets=Stickwork', [
       'Name = "Other"',
     ]);
 
@@ -24,7 +24,7 @@ describe('metadata', () => {
       score: { title: '87', artist: 'Trio' },
       album: 'First',
       year: 'c. 1999',
-      charter: 'Sam',
+      charter: 'Stickwork',
     });
   });
 
