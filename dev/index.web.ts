@@ -5,6 +5,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 
 import { emulateNativeTouches } from './emulate-native-touches';
 import { keepHiddenScreenLayout } from './keep-hidden-screen-layout';
+import { rasterizeStaticCanvases } from './rasterize-static-canvases';
 
 async function startPreview(): Promise<void> {
   // Skia binds to CanvasKit when it is imported, so the app is imported afterwards.
@@ -12,6 +13,7 @@ async function startPreview(): Promise<void> {
   const { registerDevApp } = await import('./register-dev-app');
   emulateNativeTouches();
   keepHiddenScreenLayout();
+  rasterizeStaticCanvases();
   registerDevApp();
 }
 
