@@ -4,6 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { SPACING } from '@/constants/layout';
 import { useLibraryItems } from '@/features/library/library-store';
 import { useProfileStore, useRudimentProgressStore } from '@/features/progress/progress-stores';
+import { useSettingsStore } from '@/features/settings/settings-store';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatCount } from '@/lib/format-text';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
@@ -61,13 +62,15 @@ function useTiles(): Tile[] {
 export function StudioGrid(): ReactElement {
   const { width, isWide, isTablet } = useWindowLayout();
   const tiles = useTiles();
+  // The setup card takes its height from the tiles, which keeps their captions above the floating bars.
+  const tabletTileHeight = useSettingsStore((settings) => (settings.setupDismissed ? 228 : 184));
   const wideColumnCount = width >= SINGLE_ROW_MIN_WIDTH ? tiles.length : 3;
   return (
     <YStack gap={SPACING.md}>
       {splitIntoChunks(tiles, isWide ? wideColumnCount : 2).map((row) => (
         <XStack key={row[0].title} gap={SPACING.md}>
           {row.map((tile) => (
-            <StudioTile key={tile.title} tile={tile} height={isTablet ? 228 : 138} />
+            <StudioTile key={tile.title} tile={tile} height={isTablet ? tabletTileHeight : 138} />
           ))}
         </XStack>
       ))}
