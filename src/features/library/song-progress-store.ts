@@ -34,7 +34,7 @@ const useSongProgressStore = createPersistentStore({
 });
 
 /** Counts a play. Only a complete, timed run at full tempo or faster can set a best. */
-export function recordSongRun(
+export function recordSongProgress(
   item: LibraryItem,
   difficulty: string,
   result: RunResult,

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
-import { recordSongRun } from '@/features/library/song-progress-store';
+import { recordSongProgress } from '@/features/library/song-progress-store';
 import type { PracticeSession } from '@/features/player/session/practice-session';
 import { useFeedback } from '@/features/player/session/use-feedback';
 import { usePracticeSession } from '@/features/player/session/use-practice-session';
@@ -38,7 +38,7 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
   const [outcome, handleRunEnd] = useRunOutcome((result, isFinished) => ({
     ...recordSheetRun({ title: item.title, path: getSheetPath(item), isSightReading: isRunSightRead.current }, result),
     // A chart's best scores belong to the game.
-    isNewBest: item.kind === 'sheet' && isFinished && recordSongRun(item, part.name, result).isNewBest,
+    isNewBest: item.kind === 'sheet' && isFinished && recordSongProgress(item, part.name, result).isNewBest,
   }));
   const session = usePracticeSession({ score, notes: part.notes, settings, onRunEnd: handleRunEnd });
   useFeedback(session, () => {

@@ -1,7 +1,7 @@
 import { act, renderHook, screen } from '@testing-library/react-native';
 
 import { useLibraryStore } from '@/features/library/library-store';
-import { recordSongRun, useSongProgress } from '@/features/library/song-progress-store';
+import { recordSongProgress, useSongProgress } from '@/features/library/song-progress-store';
 import { loadPersistentStores } from '@/features/storage/persistent-store';
 
 import { addLibraryFiles, renderAppWithFiles } from '../../support/library';
@@ -10,9 +10,9 @@ import { createMemoryKeyValueStore } from '../../support/memory-key-value-store'
 import { createRunResult } from '../../support/progress-state';
 import { pressButton, restartApp } from '../../support/render-app';
 
-describe('recordSongRun', () => {
+describe('recordSongProgress', () => {
   const item = { id: 'item', fingerprint: 'content' };
-  const recordRun = (fields, difficulty = 'expert') => recordSongRun(item, difficulty, createRunResult(fields));
+  const recordRun = (fields, difficulty = 'expert') => recordSongProgress(item, difficulty, createRunResult(fields));
   const getProgress = () => renderHook(() => useSongProgress(item)).result.current;
 
   beforeEach(() => loadPersistentStores(createMemoryKeyValueStore()));
@@ -63,7 +63,7 @@ describe('a best score in the library', () => {
 
   function recordScore(path, score) {
     const item = useLibraryStore.getState().items.find((candidate) => candidate.path === path);
-    act(() => void recordSongRun(item, 'expert', createRunResult({ score })));
+    act(() => void recordSongProgress(item, 'expert', createRunResult({ score })));
   }
 
   async function renderPlayedSong() {

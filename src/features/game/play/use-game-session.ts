@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import { recordSongRun as recordSongProgress } from '@/features/library/song-progress-store';
+import { recordSongProgress } from '@/features/library/song-progress-store';
 import type { PracticeSession } from '@/features/player/session/practice-session';
 import { usePracticeSession } from '@/features/player/session/use-practice-session';
 import { recordSongRun, type RunOutcome } from '@/features/progress/record-runs';
