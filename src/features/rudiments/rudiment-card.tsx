@@ -17,7 +17,8 @@ import { getGraceCount } from '@/lib/engine/strokes';
 import { getBestBpm } from '@/lib/progress/rudiment-progress';
 import { buildRudimentScore } from '@/lib/rudiments/build-rudiment-score';
 import type { RudimentFamily } from '@/lib/rudiments/rudiment-patterns';
-import { getOtherHand, type Rudiment } from '@/lib/rudiments/rudiments';
+import { type Rudiment } from '@/lib/rudiments/rudiments';
+import { getOtherHand } from '@/lib/score/hands';
 
 const FAMILY_GRADIENTS: Record<RudimentFamily, GradientName> = {
   roll: 'red',

@@ -1,3 +1,4 @@
+import { capitalizeFirstLetter } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
 import type { DrumPart, Score } from '@/lib/score/score';
 
@@ -10,5 +11,5 @@ export function getSheetPath({ id }: LibraryItem): string {
 
 /** Chart parts are named by their lower-case difficulty. */
 export function formatPartName({ name }: DrumPart): string {
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeFirstLetter(name);
 }

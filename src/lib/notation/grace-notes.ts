@@ -13,6 +13,7 @@ import { getPrintedGraceCount } from './noteheads';
 import type { Notehead } from './rhythm-types';
 import { addGlyph, addLedgerLine, createStem } from './shape-parts';
 import { getNoteheadGlyph, getStaffPosition } from './staff-positions';
+import { getOtherHand } from '../score/hands';
 
 const GRACE_SCALE = 0.62;
 const GRACE_WIDTH = NOTEHEAD_WIDTH * GRACE_SCALE;
@@ -37,7 +38,7 @@ export function addGraceNotes(shape: EventShape, chord: readonly Notehead[], has
     for (const { name, x, y } of graceHeads) addGlyph(shape, name, stemRight + x, y, GRACE_SCALE);
     shape.rules.push(createStem(graceHeads[0], stemRight, stemTop));
     if (hasSticking && main.note.hand) {
-      const text = main.note.hand === 'R' ? 'L' : 'R';
+      const text = getOtherHand(main.note.hand);
       const x = stemRight - GRACE_WIDTH / 2;
       shape.texts.push({ kind: 'label', text, x, y: LABEL_BASELINE, size: GRACE_LABEL_SIZE });
     }

@@ -5,7 +5,7 @@ import { addLessonScore } from './profile';
 import type { ProgressState } from './progress-state';
 import { addRudimentSession, type RudimentReference, type RudimentSession } from './rudiment-progress';
 import { getNoteCount, type RunResult } from '../engine/run-result';
-import { formatCount } from '../format-text';
+import { capitalizeFirstLetter, formatCount } from '../format-text';
 import type { Difficulty } from '../formats/song/song';
 
 export type LessonActivity = { id: string; title: string };
@@ -141,7 +141,7 @@ export function applySongRun(
   const description: RunDescription = {
     kind: 'song',
     title: song.title,
-    detail: result.isStepMode ? 'Note-by-note' : song.difficulty[0].toUpperCase() + song.difficulty.slice(1),
+    detail: result.isStepMode ? 'Note-by-note' : capitalizeFirstLetter(song.difficulty),
     path: song.path,
     accuracy: isScoredRun(result) ? result.accuracy : null,
   };

@@ -1,5 +1,6 @@
-import { getOtherHand, type Rudiment } from './rudiments';
+import { type Rudiment } from './rudiments';
 import { getBarIndexAtTick, getMeterTicks } from '../score/bars';
+import { getOtherHand } from '../score/hands';
 import { buildPatternScore } from '../score/pattern';
 import type { NoteEvent, Score } from '../score/score';
 import { convertTickToMs } from '../score/tempo-map';

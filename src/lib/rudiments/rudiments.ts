@@ -34,10 +34,6 @@ export const RUDIMENTS: readonly Rudiment[] = RUDIMENT_PATTERNS.map(([name, fami
   };
 });
 
-export function getOtherHand(hand: Hand): Hand {
-  return hand === 'R' ? 'L' : 'R';
-}
-
 /** Returns the rudiments that match every word of `query`, by number, name or sticking. */
 export function searchRudiments(query: string): Rudiment[] {
   const words = query.toLowerCase().split(/\s+/);

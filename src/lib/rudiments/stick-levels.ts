@@ -1,5 +1,5 @@
-import { getOtherHand } from './rudiments';
 import { getStrokes } from '../engine/strokes';
+import { getOtherHand } from '../score/hands';
 import type { Hand, NoteEvent } from '../score/score';
 
 /** In score time, so that a stick dims before the next sixteenth at every tempo. */

@@ -1,8 +1,9 @@
 import { getStrokes } from '@/lib/engine/strokes';
 import { buildRudimentScore, RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
-import { getOtherHand, RUDIMENTS, searchRudiments } from '@/lib/rudiments/rudiments';
+import { RUDIMENTS, searchRudiments } from '@/lib/rudiments/rudiments';
 import { getStickLevels, listStickStrokes } from '@/lib/rudiments/stick-levels';
 import { getScoreDurationMs } from '@/lib/score/bars';
+import { getOtherHand } from '@/lib/score/hands';
 
 import { createSimulation } from '../../support/engine-simulation';
 

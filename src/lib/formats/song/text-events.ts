@@ -1,4 +1,5 @@
 import { removeRichText } from './metadata';
+import { capitalizeFirstLetter } from '../../format-text';
 
 const MIX_EVENT = /^mix[ _]([0-3])[ _]drums\d*([a-z]*)$/i;
 const SECTION_EVENT = /^(?:section|prc)[ _](.*)$/i;
@@ -22,7 +23,7 @@ export function parseSectionName(text: string): string {
   const match = SECTION_EVENT.exec(removeBrackets(text));
   if (!match) return '';
   const name = removeRichText(match[1].replace(/_/g, ' '));
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeFirstLetter(name);
 }
 
 export function isDynamicsEvent(text: string): boolean {

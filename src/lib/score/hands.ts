@@ -1,0 +1,5 @@
+import type { Hand } from './score';
+
+export function getOtherHand(hand: Hand): Hand {
+  return hand === 'R' ? 'L' : 'R';
+}
