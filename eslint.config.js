@@ -1,26 +1,63 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
+/** The directories of src/, lowest first. Each imports only from those before it. */
+const LAYERS = [
+  'lib',
+  'services',
+  'constants',
+  'hooks',
+  'components',
+  'logging',
+  'storage',
+  'stores',
+  'input',
+  'player',
+  'features',
+  'app',
+];
+
+/** The features that compose others, lowest first. Every other feature imports no feature. */
+const COMPOSING_FEATURES = ['settings', 'home', 'shell'];
+
+const FEATURES = readdirSync(path.join(__dirname, 'src/features'));
+
 const DEVELOPMENT_IMPORTS = {
   regex: '^(\\.\\.?/)+(dev|test|e2e|bench|scripts)/',
   message: 'Product code imports no development code.',
 };
-const ROUTE_IMPORTS = { regex: '^(@|\\.\\.)(/\\.\\.)*/app/', message: 'Only expo-router imports routes.' };
-const FEATURE_IMPORTS = { regex: '^(@|\\.\\.)(/\\.\\.)*/features/', message: 'Shared code imports no feature.' };
 const PLATFORM_IMPORTS = {
-  regex:
-    '^(react|expo|@expo|@react-native|@shopify|tamagui|@tamagui|zustand|node:)|^(@|\\.\\.)(/\\.\\.)*/(components|constants|hooks|services)/',
+  regex: '^(react|expo|@expo|@react-native|@shopify|@tamagui|zustand|node:)',
   message: 'src/lib is pure TypeScript.',
 };
 
 function restrictImports(files, ...patterns) {
-  return {
-    files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS, ROUTE_IMPORTS, ...patterns] }] },
-  };
+  return { files, rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS, ...patterns] }] } };
 }
+
+function getForbiddenFeatures(feature) {
+  const rank = COMPOSING_FEATURES.indexOf(feature);
+  return rank === -1 ? FEATURES.filter((other) => other !== feature) : COMPOSING_FEATURES.slice(rank + 1);
+}
+
+const layerZones = LAYERS.map((layer, index) => ({
+  target: `src/${layer}`,
+  from: LAYERS.slice(index + 1).map((higherLayer) => `src/${higherLayer}`),
+  message: `src/${layer} imports only from the layers below it.`,
+}));
+
+const featureZones = FEATURES.map((feature) => ({
+  target: `src/features/${feature}`,
+  from: getForbiddenFeatures(feature).map((other) => `src/features/${other}`),
+  message: 'Move code that features share to src/player, src/stores or src/components.',
+}));
+
+const importZones = [...layerZones, ...featureZones].filter(({ from }) => from.length > 0);
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const ITERATOR_HELPERS = '/^(map|filter|reduce|forEach|some|every|find|flatMap|take|drop|toArray)$/';
@@ -91,6 +128,9 @@ module.exports = defineConfig([
   { files: ['test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['index.tsx', 'src/**'], rules: { ...hermesRules, 'no-console': 'error' } },
   restrictImports(['index.tsx', 'src/**']),
-  restrictImports(['src/{components,constants,hooks,services}/**'], FEATURE_IMPORTS),
-  restrictImports(['src/lib/**'], FEATURE_IMPORTS, PLATFORM_IMPORTS),
+  restrictImports(['src/lib/**'], PLATFORM_IMPORTS),
+  {
+    files: ['src/**'],
+    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }] },
+  },
 ]);

@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   'standard-navigation',
   '@shopify',
-  'tamagui',
   '@tamagui',
   '@vexflow-fonts',
   '@exodus',

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/chip';

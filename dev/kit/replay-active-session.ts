@@ -1,4 +1,4 @@
-import { useActiveSessionStore } from '@/features/player/session/active-session';
+import { useActiveSessionStore } from '@/player/session/active-session';
 
 import type { FakeMidiInput } from './fake-midi-input';
 import { replayNotes, type ReplayOptions } from './replay-notes';

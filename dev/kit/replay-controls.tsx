@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useEffect, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { SwitchRow } from '@/components/ui/row';

@@ -1,22 +1,14 @@
-import { defaultConfig } from '@tamagui/config/v5';
-import { createTamagui } from 'tamagui';
+import { createTamagui } from '@tamagui/core';
 
+/** Tamagui provides layout only: colours come from `useColors` and sizes from `layout.ts`, so it has no tokens. */
 export const tamaguiConfig = createTamagui({
-  ...defaultConfig,
-  // Colours come from `useColors`, so Tamagui needs only its two base themes.
-  themes: { light: defaultConfig.themes.light, dark: defaultConfig.themes.dark },
-  settings: {
-    ...defaultConfig.settings,
-    onlyAllowShorthands: false,
-    allowedStyleValues: false,
-    fastSchemeChange: false,
-    defaultPosition: 'relative',
-  },
+  themes: { light: {}, dark: {} },
+  settings: { styleCompat: 'web', defaultPosition: 'relative' },
 });
 
 type StickworkTamaguiConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui reads its types by interface merging.
   interface TamaguiCustomConfig extends StickworkTamaguiConfig {}
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { useSettingsStore } from '@/features/settings/settings-store';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { renderAppWithKit, sendKitStroke, startKitReplay, waitForRunEnd } from '../support/kit';
 import { pressButton, pressControl, restartApp } from '../support/render-app';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { useSettingsStore } from '@/features/settings/settings-store';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { advanceTime, pressButton, renderApp } from '../support/render-app';
 import { DOWNLOAD_DURATION_MS } from '../support/sound-pack';

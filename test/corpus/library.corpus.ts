@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { scanLibrary } from '@/features/library/scan/scan-library';
+import { scanLibrary } from '@/stores/library/scan/scan-library';
 
 import { MemoryDirectory } from '../../dev/files/memory-directory';
 

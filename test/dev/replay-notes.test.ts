@@ -1,5 +1,5 @@
-import { updateKnownKit } from '@/features/kit/known-kits-store';
 import { buildPatternScore } from '@/lib/score/pattern';
+import { updateKnownKit } from '@/stores/kits/known-kits-store';
 
 import { replayNotes } from '../../dev/kit/replay-notes';
 import { createScore } from '../support/engine-simulation';

@@ -4,9 +4,9 @@ import { StorageAccessFramework } from 'expo-file-system/legacy';
 import { router } from 'expo-router';
 import { AppRegistry, Dimensions, Platform } from 'react-native';
 
-import { clearLog, readLog } from '@/features/diagnostics/logger';
-import { updateSettings } from '@/features/settings/settings-store';
+import { clearLog, readLog } from '@/logging/logger';
 import { createDeviceFileStore } from '@/services/files/device-file-store';
+import { updateSettings } from '@/stores/settings-store';
 
 import { findOvergrownRows } from './support/find-overgrown-rows';
 import { ROUTE_URLS, SONG_BYTES, SONG_PATH } from './support/routes';

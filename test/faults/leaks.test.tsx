@@ -1,5 +1,5 @@
-import { kitEvents } from '@/features/kit/input/kit-events';
-import { inputEvents } from '@/features/player/input/input-events';
+import { inputEvents } from '@/input/input-events';
+import { kitEvents } from '@/input/kit/kit-events';
 
 import { closePlayer, LESSON, listPendingSounds, openPlayer, PLAYERS, renderHome } from './players';
 import { appStateListeners } from '../support/app-state';

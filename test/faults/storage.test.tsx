@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
-import { refreshLibrary } from '@/features/library/refresh-library';
-import { useProfileStore, useRudimentProgressStore } from '@/features/progress/progress-stores';
+import { refreshLibrary } from '@/stores/library/refresh-library';
+import { useProfileStore, useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 import { closePlayer, LESSON, openPlayer, renderHome, RUDIMENT } from './players';
 import { bringAppToForeground, sendAppToBackground } from '../support/app-state';

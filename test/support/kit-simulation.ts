@@ -1,11 +1,11 @@
-import { startLogger } from '@/features/diagnostics/logger';
-import { kitEvents } from '@/features/kit/input/kit-events';
-import { startKit } from '@/features/kit/start-kit';
-import { useActiveKitStore } from '@/features/player/input/active-kit-store';
-import { inputEvents } from '@/features/player/input/input-events';
-import { useSettingsStore } from '@/features/settings/settings-store';
-import { loadPersistentStores } from '@/features/storage/persistent-store';
+import { useActiveKitStore } from '@/input/active-kit-store';
+import { inputEvents } from '@/input/input-events';
+import { kitEvents } from '@/input/kit/kit-events';
+import { startKit } from '@/input/kit/start-kit';
 import { PracticeEngine, START_DELAY_MS } from '@/lib/engine/practice-engine';
+import { startLogger } from '@/logging/logger';
+import { loadPersistentStores } from '@/storage/persistent-store';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { createFakePlaybackOutput } from './fake-playback-output';
 import { createMemoryKeyValueStore } from './memory-key-value-store';

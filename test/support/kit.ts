@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { STROKE_DURATION_MS } from '@/features/kit/input/use-struck-note';
+import { STROKE_DURATION_MS } from '@/input/kit/use-struck-note';
 import { isRunningStatus } from '@/lib/engine/engine-types';
 import type { DrumVoice } from '@/lib/score/voices';
 

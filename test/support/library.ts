@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { refreshLibrary } from '@/features/library/refresh-library';
+import { refreshLibrary } from '@/stores/library/refresh-library';
 
 import { createTestServices } from './create-test-services';
 import { advanceTime, renderApp } from './render-app';

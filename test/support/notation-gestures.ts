@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { drawSheet } from '@/features/player/notation/draw-sheet';
+import { drawSheet } from '@/player/notation/draw-sheet';
 
 import { advanceTime } from './render-app';
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { useActiveSessionStore } from '@/features/player/session/active-session';
 import { isJudgedNote } from '@/lib/engine/accepted-lanes';
 import { convertToAudioTimeMs } from '@/lib/engine/timeline';
 import { LANE_LABELS } from '@/lib/score/lanes';
+import { useActiveSessionStore } from '@/player/session/active-session';
 
 import { advanceTime } from './render-app';
 

@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 
 import { useToastStore } from '@/components/ui/toast-store';
 import { AppProviders } from '@/features/shell/app-providers';
-import { loadPersistentStores } from '@/features/storage/persistent-store';
+import { loadPersistentStores } from '@/storage/persistent-store';
 
 import { createTestServices } from './create-test-services';
 import { createMemoryKeyValueStore } from './memory-key-value-store';

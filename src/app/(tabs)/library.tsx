@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from '@/features/library/screen/library-screen';
+export { LibraryScreen as default } from '@/features/library/library-screen';

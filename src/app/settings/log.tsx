@@ -1,1 +1,1 @@
-export { LogScreen as default } from '@/features/diagnostics/log-screen';
+export { LogScreen as default } from '@/features/settings/diagnostics/log-screen';

@@ -1,1 +1,1 @@
-export { SongSetupScreen as default } from '@/features/game/setup/song-setup-screen';
+export { SongSetupScreen as default } from '@/features/song/setup/song-setup-screen';

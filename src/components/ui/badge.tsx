@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { getTintColor, type HexColor } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';

@@ -1,5 +1,5 @@
+import { YStack, type YStackProps } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack, type YStackProps } from 'tamagui';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';

@@ -1,7 +1,7 @@
+import { XStack, type XStackProps } from '@tamagui/stacks';
 import { BlurView } from 'expo-blur';
 import type { ReactElement, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { XStack, type XStackProps } from 'tamagui';
 
 import { applyOpacity, FROSTED_SURFACE_OPACITY } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';

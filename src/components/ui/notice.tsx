@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { applyOpacity } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';

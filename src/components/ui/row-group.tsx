@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';

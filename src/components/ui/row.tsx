@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useMemo } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';

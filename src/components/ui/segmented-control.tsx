@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 import { type LayoutRectangle, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { XStack } from 'tamagui';
 
 import { RADIUS, SPACING, SPRING_CONFIG, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';

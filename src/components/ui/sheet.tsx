@@ -1,10 +1,10 @@
+import { XStack } from '@tamagui/stacks';
 import { BlurView } from 'expo-blur';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, type ModalProps, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { XStack } from 'tamagui';
 
 import { RADIUS, SPACING, SPRING_CONFIG } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';

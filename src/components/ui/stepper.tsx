@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { SPACING } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';

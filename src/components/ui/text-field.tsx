@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';

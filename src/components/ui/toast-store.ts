@@ -2,15 +2,31 @@ import { create } from 'zustand';
 
 const BASE_DURATION_MS = 2000;
 const DURATION_PER_CHARACTER_MS = 45;
+/** Added for a toast with an action, so that the user can reach it. */
+const ACTION_DURATION_MS = 4000;
 
-export const useToastStore = create<{ message: string | null }>(() => ({ message: null }));
+export type ToastAction = { label: string; onPress: () => void };
+
+type ToastState = { message: string | null; action: ToastAction | null };
+
+export const useToastStore = create<ToastState>(() => ({ message: null, action: null }));
 
 let hideTimeout: ReturnType<typeof setTimeout> | undefined;
 
-/** Shows `message` for long enough to read it, replacing the current toast. */
-export function presentToast(message: string): void {
+export function dismissToast(): void {
   clearTimeout(hideTimeout);
-  useToastStore.setState({ message });
-  const durationMs = BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS;
-  hideTimeout = setTimeout(() => useToastStore.setState({ message: null }), durationMs);
+  useToastStore.setState({ message: null, action: null });
+}
+
+/** Shows `message` for long enough to read it, replacing the current toast. */
+export function presentToast(message: string, action: ToastAction | null = null): void {
+  clearTimeout(hideTimeout);
+  useToastStore.setState({ message, action });
+  const durationMs = BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS + (action ? ACTION_DURATION_MS : 0);
+  hideTimeout = setTimeout(dismissToast, durationMs);
+}
+
+/** Reports a destructive change and offers to revert it. */
+export function presentUndoToast(message: string, revertChange: () => void): void {
+  presentToast(message, { label: 'Undo', onPress: revertChange });
 }

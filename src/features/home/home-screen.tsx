@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Page } from '@/components/ui/page';
 import { SectionTitle } from '@/components/ui/section-title';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
-import { useActiveKitStore } from '@/features/player/input/active-kit-store';
 import { useColors } from '@/hooks/use-colors';
+import { useActiveKitStore } from '@/input/active-kit-store';
 
 export function InputStatusChip(): ReactElement {
   const colors = useColors();

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Artwork } from '@/components/ui/artwork';
 import { Button } from '@/components/ui/button';
@@ -8,9 +8,9 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import { useActiveKitStore } from '@/features/player/input/active-kit-store';
-import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useActiveKitStore } from '@/input/active-kit-store';
+import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 export function SetupCard(): ReactElement | null {
   const { isWide } = useWindowLayout();

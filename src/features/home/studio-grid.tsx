@@ -1,16 +1,16 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { SPACING } from '@/constants/layout';
-import { useLibraryItems } from '@/features/library/library-store';
-import { useProfileStore, useRudimentProgressStore } from '@/features/progress/progress-stores';
-import { useSettingsStore } from '@/features/settings/settings-store';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatCount } from '@/lib/format-text';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { countPassedLessons } from '@/lib/progress/profile';
 import { getOverallBestBpm } from '@/lib/progress/rudiment-progress';
 import { splitIntoChunks } from '@/lib/split-into-chunks';
+import { useLibraryItems } from '@/stores/library/library-store';
+import { useProfileStore, useRudimentProgressStore } from '@/stores/progress/progress-stores';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { StudioTile, type Tile } from './studio-tile';
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { Chip } from '@/components/ui/chip';
-import { useLibraryItem } from '@/features/library/library-store';
-import { PlayerFrame } from '@/features/player/player-frame';
-import { PlayerHeader } from '@/features/player/player-header';
-import { useSettingsStore } from '@/features/settings/settings-store';
 import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { PlayerFrame } from '@/player/player-frame';
+import { PlayerHeader } from '@/player/player-header';
+import { useLibraryItem } from '@/stores/library/library-store';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { BackingSheet } from './backing/backing-sheet';
 import { TrackPanel } from './backing/track-panel';

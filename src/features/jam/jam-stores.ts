@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { createPersistentStore } from '@/features/storage/persistent-store';
 import { type JamLayout, jamLayoutSchema } from '@/lib/jam/jam-layout';
 import { JAM_BPM_RANGE } from '@/lib/jam/tap-tempo';
+import { createPersistentStore } from '@/storage/persistent-store';
 
 const jamOptionsSchema = z.object({
   /** Selects the layout's `backingItemId` or `videoUrl`. The other one is kept for the next time. */

@@ -1,14 +1,14 @@
 import { useCallback, useEffect, useRef } from 'react';
 
+import { announceAchievements } from '@/components/progress/announce-achievements';
 import { presentToast } from '@/components/ui/toast-store';
-import { inputEvents } from '@/features/player/input/input-events';
-import { useHits } from '@/features/player/input/use-hits';
-import { KIT_DISCONNECT_MESSAGE } from '@/features/player/kit-disconnect-sheet';
-import { announceAchievements } from '@/features/progress/achievements/announce-achievements';
-import { recordJamSession } from '@/features/progress/record-runs';
-import { setResumeActivity } from '@/features/shell/resume-store';
 import { useServices } from '@/hooks/use-services';
+import { inputEvents } from '@/input/input-events';
+import { useHits } from '@/input/use-hits';
 import { addJamHit, NO_JAM_ACTIVITY } from '@/lib/jam/jam-activity';
+import { KIT_DISCONNECT_MESSAGE } from '@/player/kit-disconnect-sheet';
+import { recordJamSession } from '@/stores/progress/record-runs';
+import { setResumeActivity } from '@/stores/resume-store';
 
 import { useSuspension } from './use-suspension';
 

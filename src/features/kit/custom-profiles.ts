@@ -1,10 +1,9 @@
 import { presentToast } from '@/components/ui/toast-store';
-import { writeLog } from '@/features/diagnostics/logger';
 import { suggestProfile } from '@/lib/midi/built-in-profiles';
 import { addProfileNote, type DrumModuleProfile, removeProfileNote } from '@/lib/midi/drum-module-profile';
 import { formatPadTarget, type PadTarget } from '@/lib/midi/pad-zones';
-
-import { findKitSetup, updateKnownKit, useKnownKitsStore } from './known-kits-store';
+import { writeLog } from '@/logging/logger';
+import { findKitSetup, updateKnownKit, useKnownKitsStore } from '@/stores/kits/known-kits-store';
 
 function createCustomCopy(profile: DrumModuleProfile, customProfiles: readonly DrumModuleProfile[]): DrumModuleProfile {
   const usedIds = customProfiles.map(({ id }) => id);

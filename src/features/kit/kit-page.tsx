@@ -4,10 +4,9 @@ import { type ComponentProps, Fragment, type ReactElement, type ReactNode } from
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Page } from '@/components/ui/page';
-import { useLiveVoices } from '@/features/player/input/use-live-voices';
-
-import { useActiveKitSetup } from './active-kit';
-import type { KitSetup } from './known-kits-store';
+import { useActiveKitSetup } from '@/input/kit/active-kit';
+import { useLiveVoices } from '@/player/session/use-live-voices';
+import type { KitSetup } from '@/stores/kits/known-kits-store';
 
 type KitPageProps = Pick<ComponentProps<typeof Page>, 'title' | 'maxWidth' | 'isScrollable'> & {
   renderContent: (kit: KitSetup) => ReactNode;

@@ -1,12 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { layoutKitPads } from '@/features/player/pads/layout-kit-pads';
-import { PadView } from '@/features/player/pads/pad-view';
-import { usePlayerOptionsStore } from '@/features/player/player-options-store';
-import { useLaneFlashes } from '@/features/player/use-lane-flashes';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { LANE_IDS, type LaneId } from '@/lib/score/lanes';
+import { layoutKitPads } from '@/player/pads/layout-kit-pads';
+import { PadView } from '@/player/pads/pad-view';
+import { useLaneFlashes } from '@/player/use-lane-flashes';
+import { usePlayerOptionsStore } from '@/stores/player-options-store';
 
 type KitPictureProps = {
   /** Needs a stable identity. */

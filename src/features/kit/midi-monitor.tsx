@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -8,11 +8,10 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { useKitNotes } from '@/input/kit/use-kit-notes';
 import type { DecodedNote } from '@/lib/midi/kit-decoder';
 import { MAX_DATA_VALUE } from '@/lib/midi/parse-midi-messages';
 import { LANE_LABELS } from '@/lib/score/lanes';
-
-import { useKitNotes } from './input/use-kit-notes';
 
 const ROW_HEIGHT = 30;
 

@@ -8,8 +8,6 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { prepareAudio } from '@/features/player/session/prepare-audio';
-import { useSettingsStore } from '@/features/settings/settings-store';
 import { useServices } from '@/hooks/use-services';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { scheduleNote } from '@/lib/engine/schedule-sounds';
@@ -20,7 +18,9 @@ import {
   RHYTHM_SYMBOLS,
   TECHNIQUE_SYMBOLS,
 } from '@/lib/lessons/drum-symbols';
+import { prepareAudio } from '@/player/session/prepare-audio';
 import type { AudioOutput } from '@/services/audio/audio-output';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { SymbolIllustration } from './symbol-illustration';
 

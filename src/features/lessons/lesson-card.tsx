@@ -1,8 +1,8 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -12,12 +12,12 @@ import { Touchable } from '@/components/ui/touchable';
 import { type GradientName, GRADIENTS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
-import { NotationPreview } from '@/features/player/notation/notation-preview';
-import { useProfileStore } from '@/features/progress/progress-stores';
 import { useColors } from '@/hooks/use-colors';
 import { buildLesson } from '@/lib/lessons/lessons';
 import type { LessonUnitId } from '@/lib/progress/course-outline';
 import { getLessonStars, getNextLessonId, isLessonUnlocked } from '@/lib/progress/profile';
+import { NotationPreview } from '@/player/notation/notation-preview';
+import { useProfileStore } from '@/stores/progress/progress-stores';
 
 import { Stars } from './stars';
 

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { type DimensionValue, ScrollView } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/layout';

@@ -1,16 +1,16 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/layout';
-import { CountInOverlay } from '@/features/player/count-in-overlay';
-import { NotationSheet } from '@/features/player/notation/notation-sheet';
-import { NotationStrip } from '@/features/player/notation/notation-strip';
-import type { PracticeSession } from '@/features/player/session/practice-session';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Lesson } from '@/lib/lessons/lessons';
+import { CountInOverlay } from '@/player/count-in-overlay';
+import { NotationSheet } from '@/player/notation/notation-sheet';
+import { NotationStrip } from '@/player/notation/notation-strip';
+import type { PracticeSession } from '@/player/session/practice-session';
 
 import { LessonInstruction } from './lesson-instruction';
 import { LessonScoreboard } from './lesson-scoreboard';

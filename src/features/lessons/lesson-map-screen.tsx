@@ -1,18 +1,18 @@
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
+import { LevelProgress } from '@/components/progress/level-progress';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Page } from '@/components/ui/page';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { SectionGrid } from '@/components/ui/section-grid';
 import { SectionTitle } from '@/components/ui/section-title';
-import { LevelProgress } from '@/features/progress/level-progress';
-import { useProfileStore } from '@/features/progress/progress-stores';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { COURSE_OUTLINE, LESSON_UNITS } from '@/lib/progress/course-outline';
 import { countPassedLessons, getNextLessonId } from '@/lib/progress/profile';
+import { useProfileStore } from '@/stores/progress/progress-stores';
 
 import { LessonCard } from './lesson-card';
 
@@ -23,10 +23,11 @@ const SECTIONS = LESSON_UNITS.map((unit) => ({
 
 export function LessonMapScreen(): ReactElement {
   const { isWide, isShort } = useWindowLayout();
+  const { level, xp } = useProfileStore();
   const nextLessonId = useProfileStore(getNextLessonId);
   const levelCard = (
     <Card>
-      <LevelProgress />
+      <LevelProgress level={level} xp={xp} />
     </Card>
   );
   const actions = (

@@ -1,12 +1,12 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/layout';
-import { NotationStrip } from '@/features/player/notation/notation-strip';
-import type { PracticeSession } from '@/features/player/session/practice-session';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Lesson } from '@/lib/lessons/lessons';
+import { NotationStrip } from '@/player/notation/notation-strip';
+import type { PracticeSession } from '@/player/session/practice-session';
 
 import { InstructionText, LessonInstruction, NewSymbols } from './lesson-instruction';
 import { LessonStatus } from './lesson-status';

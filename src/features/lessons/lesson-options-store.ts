@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPersistentStore } from '@/features/storage/persistent-store';
+import { createPersistentStore } from '@/storage/persistent-store';
 
 export const useLessonOptionsStore = createPersistentStore({
   name: 'lesson-options',

@@ -4,18 +4,18 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { navigateBack } from '@/components/ui/navigate-back';
 import { Notice } from '@/components/ui/notice';
-import { type ResultAction, ResultsSheet } from '@/features/player/results/results-sheet';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { NewAchievements } from '@/features/progress/achievements/new-achievements';
-import { useProfileStore } from '@/features/progress/progress-stores';
-import type { LessonOutcome } from '@/features/progress/record-runs';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatPercent } from '@/lib/format-text';
 import { getFollowingLessonId } from '@/lib/lessons/lessons';
 import { MAX_LESSON_STARS, STAR_THRESHOLDS } from '@/lib/progress/lesson-rewards';
 import { getLessonStars } from '@/lib/progress/profile';
+import { NewAchievements } from '@/player/results/new-achievements';
+import { type ResultAction, ResultsSheet } from '@/player/results/results-sheet';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { useProfileStore } from '@/stores/progress/progress-stores';
+import type { LessonOutcome } from '@/stores/progress/record-runs';
 
 import { Stars } from './stars';
 

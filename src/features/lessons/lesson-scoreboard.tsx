@@ -1,14 +1,14 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Stat } from '@/components/ui/stat';
 import { SPACING } from '@/constants/layout';
-import { AccuracyStat, ComboStat } from '@/features/player/live-stats';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { AccuracyStat, ComboStat } from '@/player/live-stats';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
 
 import { LessonStatus } from './lesson-status';
 

@@ -4,10 +4,10 @@ import { type ReactElement, useMemo } from 'react';
 import { Button } from '@/components/ui/button';
 import { CenteredScreen } from '@/components/ui/centered-screen';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useProfileStore } from '@/features/progress/progress-stores';
-import { NotFoundScreen } from '@/features/shell/not-found-screen';
+import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { buildLesson } from '@/lib/lessons/lessons';
 import { isLessonUnlocked } from '@/lib/progress/profile';
+import { useProfileStore } from '@/stores/progress/progress-stores';
 
 import { LOCKED_LESSON_MESSAGE } from './lesson-card';
 import { LessonPlayer } from './lesson-player';

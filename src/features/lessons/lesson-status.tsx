@@ -1,11 +1,11 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { TimingMeter } from '@/features/player/timing-meter';
 import { useColors } from '@/hooks/use-colors';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { TimingMeter } from '@/player/timing-meter';
 
 /** The early/late meter, or what the player is doing while timing is not judged. */
 export function LessonStatus({ session }: { session: PracticeSession }): ReactElement {

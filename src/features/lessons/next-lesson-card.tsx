@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -8,8 +8,6 @@ import { Glow } from '@/components/ui/glow';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import { NotationPreview } from '@/features/player/notation/notation-preview';
-import { useProfileStore } from '@/features/progress/progress-stores';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatDuration } from '@/lib/format-text';
@@ -18,6 +16,8 @@ import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { MAX_LESSON_STARS } from '@/lib/progress/lesson-rewards';
 import { getLessonStars, getNextLessonId, type Profile } from '@/lib/progress/profile';
 import { getScoreDurationMs } from '@/lib/score/bars';
+import { NotationPreview } from '@/player/notation/notation-preview';
+import { useProfileStore } from '@/stores/progress/progress-stores';
 
 /** After the course, suggests the first lesson with a star left to earn, and then the closing piece. */
 function suggestLesson(profile: Profile): { lessonId: string; caption: string } {

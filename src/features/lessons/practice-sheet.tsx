@@ -4,9 +4,9 @@ import { SwitchRow } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { SliderRow } from '@/components/ui/slider-row';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { PlayerOptionRows } from '@/features/player/tools/player-option-rows';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 
 type PracticeSheetProps = { session: PracticeSession; lessonBpm: number; isOpen: boolean; onClose: () => void };
 

@@ -1,14 +1,14 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useCallback, useMemo } from 'react';
-import { XStack } from 'tamagui';
 
 import { StaticCanvas } from '@/components/ui/static-canvas';
 import { SPACING } from '@/constants/layout';
-import { NotationPreview } from '@/features/player/notation/notation-preview';
-import { createPadScene, drawPads } from '@/features/player/pads/draw-pads';
 import { useColors } from '@/hooks/use-colors';
 import type { Size } from '@/hooks/use-measured-size';
 import { buildSymbolScore, type DrumSymbol } from '@/lib/lessons/drum-symbols';
+import { NotationPreview } from '@/player/notation/notation-preview';
+import { createPadScene, drawPads } from '@/player/pads/draw-pads';
 
 /** A symbol on the staff, beside the pad that it means. A rhythm symbol has no pad. */
 export function SymbolIllustration({ symbol, height }: { symbol: DrumSymbol; height: number }): ReactElement {

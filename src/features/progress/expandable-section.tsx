@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { SectionTitle } from '@/components/ui/section-title';

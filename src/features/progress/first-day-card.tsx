@@ -1,8 +1,9 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
-import { XStack, YStack } from 'tamagui';
 
+import { createStarPath, parseSvgPath } from '@/components/progress/svg-paths';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { createFillPaint, createLinearGradientPaint, drawRoundedRect } from '@/components/ui/drawing';
@@ -14,8 +15,6 @@ import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import type { Size } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-
-import { createStarPath, parseSvgPath } from './svg-paths';
 
 const BAR_HEIGHT_RATIOS = [0.14, 0.26, 0.22, 0.44, 0.58, 0.76, 1];
 const STAR_RADIUS = 15;

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { useColors } from '@/hooks/use-colors';
 import { formatInteger } from '@/lib/format-text';
-
-import { useProfileStore } from './progress-stores';
+import { useProfileStore } from '@/stores/progress/progress-stores';
 
 export function LevelChip(): ReactElement {
   const colors = useColors();

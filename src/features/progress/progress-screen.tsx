@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '@/components/ui/page';
+import { useHistoryStore } from '@/stores/progress/progress-stores';
 
 import { FeaturedAchievements } from './achievements/featured-achievements';
 import { TrendsSection } from './charts/trends-section';
 import { ColumnPair } from './column-pair';
 import { FirstDayCard } from './first-day-card';
-import { useHistoryStore } from './progress-stores';
 import { RecentRunsSection } from './recent-runs-section';
 import { RudimentTemposSection } from './rudiment-tempos-section';
 import { StreakCard } from './streak-card';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Artwork } from '@/components/ui/artwork';
 import type { IconName } from '@/components/ui/icon';
@@ -8,11 +8,11 @@ import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { formatDuration, formatPercent } from '@/lib/format-text';
 import type { ActivityKind, RecentRun } from '@/lib/progress/history';
+import { useHistoryStore } from '@/stores/progress/progress-stores';
+import { useTodayKey } from '@/stores/progress/today-store';
 
 import { ExpandableSection } from './expandable-section';
 import { formatRelativeDay } from './format-progress';
-import { useHistoryStore } from './progress-stores';
-import { useTodayKey } from './today-store';
 
 const ACTIVITY_STYLES: Record<ActivityKind, { label: string; icon: IconName }> = {
   lesson: { label: 'Lesson', icon: 'school' },

@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -17,9 +17,9 @@ import {
   listRudimentTempos,
   type RudimentTempo,
 } from '@/lib/progress/rudiment-progress';
+import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 import { ExpandableSection } from './expandable-section';
-import { useRudimentProgressStore } from './progress-stores';
 
 /** The top of the rudiment player's tempo range. */
 const FULL_BAR_BPM = 240;

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { format } from 'date-fns/format';
 import { type ReactElement, useMemo } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Glow } from '@/components/ui/glow';
@@ -12,9 +12,9 @@ import { useColors } from '@/hooks/use-colors';
 import { formatCount, formatInteger } from '@/lib/format-text';
 import { getLongestStreak } from '@/lib/progress/calendar-days';
 import type { Period } from '@/lib/progress/trends';
+import { useHistoryStore } from '@/stores/progress/progress-stores';
 
 import { PeriodLabels } from './charts/period-labels';
-import { useHistoryStore } from './progress-stores';
 import { useCurrentWeek } from './use-current-week';
 
 function getStreakHint(streak: number, hasPractisedToday: boolean): string {

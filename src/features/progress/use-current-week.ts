@@ -2,9 +2,8 @@ import { useMemo } from 'react';
 
 import { getCurrentStreak } from '@/lib/progress/calendar-days';
 import { listCurrentWeek, type Period } from '@/lib/progress/trends';
-
-import { useHistoryStore } from './progress-stores';
-import { useTodayKey } from './today-store';
+import { useHistoryStore } from '@/stores/progress/progress-stores';
+import { useTodayKey } from '@/stores/progress/today-store';
 
 type CurrentWeek = { weekDays: Period[]; streak: number; hasPractisedToday: boolean };
 

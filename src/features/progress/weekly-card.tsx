@@ -1,8 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';

@@ -1,18 +1,18 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useEffect, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { TimingMeter } from '@/features/player/timing-meter';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getNoteCount } from '@/lib/engine/run-result';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 import { describeHandBalance } from '@/lib/practice/timing-text';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { TimingMeter } from '@/player/timing-meter';
 
 type CountersCardProps = { session: PracticeSession; isBesideNotation: boolean };
 

@@ -11,10 +11,10 @@ import {
 } from '@/components/ui/drawing';
 import { applyOpacity, type ThemeColors } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
-import type { FlashLevels } from '@/features/player/use-flash-levels';
 import type { Size } from '@/hooks/use-measured-size';
 import type { StickLevels } from '@/lib/rudiments/stick-levels';
 import type { Hand } from '@/lib/score/score';
+import type { FlashLevels } from '@/player/use-flash-levels';
 
 /** The stick has its tip at the origin and points down; `scale` fits it to a panel. */
 const STICK_PATH =

@@ -1,8 +1,8 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -10,8 +10,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { type GradientName, GRADIENTS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { NotationPreview } from '@/features/player/notation/notation-preview';
-import { useRudimentProgressStore } from '@/features/progress/progress-stores';
 import { useColors } from '@/hooks/use-colors';
 import { getGraceCount } from '@/lib/engine/strokes';
 import { getBestBpm } from '@/lib/progress/rudiment-progress';
@@ -19,6 +17,8 @@ import { buildRudimentScore } from '@/lib/rudiments/build-rudiment-score';
 import type { RudimentFamily } from '@/lib/rudiments/rudiment-patterns';
 import { type Rudiment } from '@/lib/rudiments/rudiments';
 import { getOtherHand } from '@/lib/score/hands';
+import { NotationPreview } from '@/player/notation/notation-preview';
+import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 const FAMILY_GRADIENTS: Record<RudimentFamily, GradientName> = {
   roll: 'red',

@@ -1,17 +1,17 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
 import { Slider } from '@/components/ui/slider';
 import { Stepper } from '@/components/ui/stepper';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { PlayButton } from '@/features/player/play-button';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { SpeedTrainerChip } from '@/features/player/tools/speed-trainer-chip';
-import type { SpeedTrainer } from '@/features/player/tools/use-speed-trainer';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
+import { PlayButton } from '@/player/play-button';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { SpeedTrainerChip } from '@/player/tools/speed-trainer-chip';
+import type { SpeedTrainer } from '@/player/tools/use-speed-trainer';
 
 import { MAX_BPM, MIN_BPM, updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
 import { convertRateToBpm } from './use-rudiment-session';

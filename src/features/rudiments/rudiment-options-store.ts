@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPersistentStore } from '@/features/storage/persistent-store';
+import { createPersistentStore } from '@/storage/persistent-store';
 
 export const MIN_BPM = 30;
 export const MAX_BPM = 240;

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/badge';
 import { navigateBack } from '@/components/ui/navigate-back';
-import { ResultsSheet } from '@/features/player/results/results-sheet';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { NewAchievements } from '@/features/progress/achievements/new-achievements';
-import type { RudimentOutcome } from '@/features/progress/record-runs';
 import { useColors } from '@/hooks/use-colors';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 import { BEST_TEMPO_MIN_HITS, BEST_TEMPO_MIN_ON_TIME_PCT } from '@/lib/progress/rudiment-progress';
+import { NewAchievements } from '@/player/results/new-achievements';
+import { ResultsSheet } from '@/player/results/results-sheet';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import type { RudimentOutcome } from '@/stores/progress/record-runs';
 
 type RudimentResultsProps = { session: PracticeSession; outcome: RudimentOutcome };
 

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NotFoundScreen } from '@/features/shell/not-found-screen';
+import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { RUDIMENTS } from '@/lib/rudiments/rudiments';
 
 import { RudimentPlayer } from './rudiment-player';

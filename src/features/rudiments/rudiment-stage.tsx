@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/layout';
-import { CountInOverlay } from '@/features/player/count-in-overlay';
-import { FinishRunChip } from '@/features/player/finish-run-chip';
-import { useIsKitConnected } from '@/features/player/input/active-kit-store';
-import { NotationStrip } from '@/features/player/notation/notation-strip';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { SessionKitControl } from '@/features/player/tools/kit-control';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useIsKitConnected } from '@/input/active-kit-store';
+import { CountInOverlay } from '@/player/count-in-overlay';
+import { FinishRunChip } from '@/player/finish-run-chip';
+import { NotationStrip } from '@/player/notation/notation-strip';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { SessionKitControl } from '@/player/tools/kit-control';
 
 import { CountersCard } from './counters-card';
 import { useRudimentOptionsStore } from './rudiment-options-store';

@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { emitTouchHit } from '@/features/player/input/emit-touch-hit';
-import type { Pad } from '@/features/player/pads/pad';
-import { PadView } from '@/features/player/pads/pad-view';
-import { useLaneFlashes } from '@/features/player/use-lane-flashes';
 import type { Size } from '@/hooks/use-measured-size';
+import { emitTouchHit } from '@/input/emit-touch-hit';
 import { LANE_LABELS } from '@/lib/score/lanes';
+import type { Pad } from '@/player/pads/pad';
+import { PadView } from '@/player/pads/pad-view';
+import { useLaneFlashes } from '@/player/use-lane-flashes';
 
 /** Leaves room for the hit glow. */
 const PAD_SIZE_RATIO = 0.88;

@@ -4,17 +4,17 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { AnimatedCanvas } from '@/components/ui/animated-canvas';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import { emitTouchHit } from '@/features/player/input/emit-touch-hit';
-import { TouchSurface } from '@/features/player/input/touch-surface';
-import { PadLabel } from '@/features/player/pads/pad-label';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { useFlashLevels } from '@/features/player/use-flash-levels';
 import { useColors } from '@/hooks/use-colors';
 import type { Size } from '@/hooks/use-measured-size';
+import { emitTouchHit } from '@/input/emit-touch-hit';
+import { TouchSurface } from '@/input/touch-surface';
 import { getStickLevels, listStickStrokes } from '@/lib/rudiments/stick-levels';
 import { getScoreDurationMs } from '@/lib/score/bars';
 import type { Hand } from '@/lib/score/score';
+import { PadLabel } from '@/player/pads/pad-label';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { useFlashLevels } from '@/player/use-flash-levels';
 
 import { createStickScene, drawSticks, layoutStickPanels } from './draw-sticks';
 

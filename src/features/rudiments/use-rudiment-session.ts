@@ -1,13 +1,13 @@
 import { useEffect, useMemo } from 'react';
 
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { usePracticeSession } from '@/features/player/session/use-practice-session';
-import { useMetronomeOptionsStore } from '@/features/player/tools/metronome-options-store';
-import { recordRudimentRun, type RudimentOutcome } from '@/features/progress/record-runs';
-import { useRunOutcome } from '@/features/progress/use-run-outcome';
-import { setResumeActivity } from '@/features/shell/resume-store';
 import { buildRudimentScore, RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
 import type { Rudiment } from '@/lib/rudiments/rudiments';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { usePracticeSession } from '@/player/session/use-practice-session';
+import { useRunOutcome } from '@/player/session/use-run-outcome';
+import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
+import { recordRudimentRun, type RudimentOutcome } from '@/stores/progress/record-runs';
+import { setResumeActivity } from '@/stores/resume-store';
 
 import { getLastBpm, setLastBpm, useRudimentOptionsStore } from './rudiment-options-store';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import type { SpeedTrainer } from '@/features/player/tools/use-speed-trainer';
 import { BEST_TEMPO_MIN_HITS } from '@/lib/progress/rudiment-progress';
+import type { SpeedTrainer } from '@/player/tools/use-speed-trainer';
 
 /**
  * A RudimentSession has the slowest tempo of its run, so a tempo change starts a new run: before a slower tempo

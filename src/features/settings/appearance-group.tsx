@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/icon';
@@ -11,8 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { ACCENT_COLORS, ACCENT_NAMES, type AccentName, type ThemeName } from '@/constants/colors';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-
-import { updateSettings, useSettingsStore } from './settings-store';
+import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 const THEME_OPTIONS: SegmentOption<ThemeName>[] = [
   { value: 'dark', label: 'Dark' },

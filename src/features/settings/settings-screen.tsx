@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
-import { DiagnosticsGroup } from '@/features/diagnostics/diagnostics-group';
 import { KitSoundsRow } from '@/features/kit/sounds/kit-sounds-row';
-import { useActiveKitStore } from '@/features/player/input/active-kit-store';
-import { PlayerOptionRows } from '@/features/player/tools/player-option-rows';
-import { SoundPackGroup } from '@/features/sound/sound-pack-group';
-import { VolumeGroup } from '@/features/sound/volume-group';
+import { useActiveKitStore } from '@/input/active-kit-store';
+import { PlayerOptionRows } from '@/player/tools/player-option-rows';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { AppearanceGroup } from './appearance-group';
+import { DiagnosticsGroup } from './diagnostics/diagnostics-group';
 import { COLUMNS_MAX_WIDTH, GroupColumns } from './group-columns';
-import { useSettingsStore } from './settings-store';
+import { SoundPackGroup } from './sound/sound-pack-group';
+import { VolumeGroup } from './sound/volume-group';
 
 export function SettingsScreen(): ReactElement {
   return (

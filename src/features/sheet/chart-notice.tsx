@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
-import { AudioStatus } from '@/features/game/audio/audio-status';
-import type { SongAudio } from '@/features/game/audio/use-song-audio';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { useSettingsStore } from '@/features/settings/settings-store';
+import { AudioStatus } from '@/player/recording/audio-status';
+import type { SongAudio } from '@/player/recording/use-song-audio';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { useSheetViewStore } from './sheet-view-store';
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { RowGroup } from '@/components/ui/row-group';
-import { useSongAudio } from '@/features/game/audio/use-song-audio';
-import type { SongDocument } from '@/features/game/song-document';
-import { SongOffsetRow } from '@/features/game/song-offset-row';
-import { usePlayableChart } from '@/features/game/use-playable-chart';
-import { useSongMix } from '@/features/game/use-song-mix';
-import { ItemStatusScreen } from '@/features/library/item-status-screen';
-import { useItemSong } from '@/features/library/use-item-content';
+import { ItemStatusScreen } from '@/player/item-status-screen';
+import type { SongDocument } from '@/player/recording/song-document';
+import { SongOffsetRow } from '@/player/recording/song-offset-row';
+import { usePlayableChart } from '@/player/recording/use-playable-chart';
+import { useSongAudio } from '@/player/recording/use-song-audio';
+import { useSongMix } from '@/player/recording/use-song-mix';
+import { useItemSong } from '@/stores/library/use-item-content';
 
 import { ChartNotice } from './chart-notice';
 import { SheetPlayer } from './sheet-player';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -8,10 +8,10 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
 import { SPACING } from '@/constants/layout';
-import type { PracticeSession } from '@/features/player/session/practice-session';
 import { formatBarRange } from '@/lib/score/bars';
 import type { BarRange } from '@/lib/score/score';
 import { getSections } from '@/lib/score/sections';
+import type { PracticeSession } from '@/player/session/practice-session';
 
 const DEFAULT_LOOP_BAR_COUNT = 2;
 /** The list is not virtualised, and only a generated file has more. */

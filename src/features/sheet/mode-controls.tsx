@@ -1,14 +1,14 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { Toolbar, type ToolbarItem } from '@/components/ui/toolbar';
 import { SPACING } from '@/constants/layout';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { getSpeedTrainerChipProps } from '@/features/player/tools/speed-trainer-chip';
-import type { SpeedTrainer } from '@/features/player/tools/use-speed-trainer';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { getSpeedTrainerChipProps } from '@/player/tools/speed-trainer-chip';
+import type { SpeedTrainer } from '@/player/tools/use-speed-trainer';
 
 import { updateSheetView, useSheetViewStore } from './sheet-view-store';
 import type { PadVisibility } from './use-pad-visibility';

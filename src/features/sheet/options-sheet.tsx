@@ -4,11 +4,11 @@ import { Row, SwitchRow } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
-import { MetronomeOptionRows } from '@/features/player/tools/metronome-option-rows';
-import { PlayerOptionRows } from '@/features/player/tools/player-option-rows';
-import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
 import { MAX_ZOOM, MIN_ZOOM } from '@/lib/notation/zoom';
 import type { DrumPart } from '@/lib/score/score';
+import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
+import { PlayerOptionRows } from '@/player/tools/player-option-rows';
+import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 import type { SheetDocument } from './sheet-document';
 import { updateSheetView, useSheetViewStore } from './sheet-view-store';

@@ -1,14 +1,14 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import { FinishRunChip } from '@/features/player/finish-run-chip';
-import { AccuracyStat, ComboStat } from '@/features/player/live-stats';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { TimingMeter } from '@/features/player/timing-meter';
 import { useColors } from '@/hooks/use-colors';
+import { FinishRunChip } from '@/player/finish-run-chip';
+import { AccuracyStat, ComboStat } from '@/player/live-stats';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { TimingMeter } from '@/player/timing-meter';
 
 const HEIGHT = 54;
 const SIDE_WIDTH = 72;

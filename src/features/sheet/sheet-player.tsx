@@ -1,26 +1,28 @@
 import { type ReactElement, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { KitDisconnectSheet } from '@/features/player/kit-disconnect-sheet';
-import { PlayerFrame } from '@/features/player/player-frame';
-import { PlayerHeader } from '@/features/player/player-header';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { SpeedTrainerSheet } from '@/features/player/tools/speed-trainer-sheet';
-import { PERCENT_TEMPO_SCALE, useSpeedTrainer } from '@/features/player/tools/use-speed-trainer';
-import { useOpenSheet } from '@/features/player/use-open-sheet';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { RecordingSettings } from '@/lib/engine/engine-settings';
+import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart, Score } from '@/lib/score/score';
+import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
+import { PlayerFrame } from '@/player/player-frame';
+import { PlayerHeader } from '@/player/player-header';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
+import { PERCENT_TEMPO_SCALE, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
+import { useOpenSheet } from '@/player/use-open-sheet';
+import { updateSheetFile, useSheetFile } from '@/stores/sheet-file-store';
 
 import { LoopSheet } from './loop-sheet';
 import { ModeControls } from './mode-controls';
 import { OptionsSheet } from './options-sheet';
-import { formatPartName, type SheetDocument } from './sheet-document';
-import { updateSheetFile, useSheetFile } from './sheet-file-store';
+import type { SheetDocument } from './sheet-document';
 import { SheetResults } from './sheet-results';
 import { SheetStage } from './sheet-stage';
 import { SheetTransport } from './sheet-transport';
 import { usePadVisibility } from './use-pad-visibility';
-import { type RecordingSettings, useSheetSession } from './use-sheet-session';
+import { useSheetSession } from './use-sheet-session';
 import { ScrollModeSwitch, ViewSwitch } from './view-switches';
 
 type SheetPlayerProps = {

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/badge';
 import { navigateBack } from '@/components/ui/navigate-back';
-import { useSongProgress } from '@/features/library/song-progress-store';
-import { ResultsSheet } from '@/features/player/results/results-sheet';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import type { SpeedTrainer } from '@/features/player/tools/use-speed-trainer';
-import { NewAchievements } from '@/features/progress/achievements/new-achievements';
 import { useColors } from '@/hooks/use-colors';
 import type { RunResult } from '@/lib/engine/run-result';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
 import type { BarRange, DrumPart } from '@/lib/score/score';
+import { NewAchievements } from '@/player/results/new-achievements';
+import { ResultsSheet } from '@/player/results/results-sheet';
+import { useSessionState } from '@/player/session/use-practice-session';
+import type { SpeedTrainer } from '@/player/tools/use-speed-trainer';
+import { useSongProgress } from '@/stores/progress/song-progress-store';
 
 import type { SheetOutcome } from './use-sheet-session';
 

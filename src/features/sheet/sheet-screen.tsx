@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
-import { ItemStatusScreen } from '@/features/library/item-status-screen';
-import { useLibraryItem } from '@/features/library/library-store';
-import { useItemScore } from '@/features/library/use-item-content';
+import { ItemStatusScreen } from '@/player/item-status-screen';
+import { useLibraryItem } from '@/stores/library/library-store';
+import { useItemScore } from '@/stores/library/use-item-content';
 
 import { ChartSheetScreen } from './chart-sheet-screen';
 import type { SheetDocument } from './sheet-document';

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/layout';
-import { CountInOverlay } from '@/features/player/count-in-overlay';
-import { Highway } from '@/features/player/highway/highway';
-import { NotationSheet } from '@/features/player/notation/notation-sheet';
-import { KitPads } from '@/features/player/pads/kit-pads';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { SessionKitControl } from '@/features/player/tools/kit-control';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { LANE_IDS } from '@/lib/score/lanes';
+import { CountInOverlay } from '@/player/count-in-overlay';
+import { Highway } from '@/player/highway/highway';
+import { NotationSheet } from '@/player/notation/notation-sheet';
+import { KitPads } from '@/player/pads/kit-pads';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { SessionKitControl } from '@/player/tools/kit-control';
 
 import { RunStatus } from './run-status';
 import { TRANSPORT_HEIGHT } from './sheet-transport';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
@@ -7,14 +7,14 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Slider } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { PlayButton } from '@/features/player/play-button';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { PERCENT_TEMPO_SCALE } from '@/features/player/tools/use-speed-trainer';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatBarRange } from '@/lib/score/bars';
 import { getTempoAtTick } from '@/lib/score/tempo-map';
+import { PlayButton } from '@/player/play-button';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { PERCENT_TEMPO_SCALE } from '@/player/tools/use-speed-trainer';
 
 export const TRANSPORT_HEIGHT = 72;
 const TEMPO_STEP_PERCENT = 5;

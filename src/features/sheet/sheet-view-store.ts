@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { createPersistentStore } from '@/features/storage/persistent-store';
 import { MAX_ZOOM, MIN_ZOOM } from '@/lib/notation/zoom';
+import { createPersistentStore } from '@/storage/persistent-store';
 
 const sheetViewSchema = z.object({
   view: z.enum(['notation', 'highway']),

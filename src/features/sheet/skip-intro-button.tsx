@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
 
 /** A shorter wait is not worth another count-in. */
 const MIN_REST_BAR_COUNT = 4;

@@ -1,17 +1,18 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SliderRow } from '@/components/ui/slider-row';
 import { SPACING } from '@/constants/layout';
-import { useSongProgress } from '@/features/library/song-progress-store';
 import { formatCount, formatPercent } from '@/lib/format-text';
+import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart } from '@/lib/score/score';
+import { useSongProgress } from '@/stores/progress/song-progress-store';
+import { DEFAULT_TRACK_MIX, type TrackMix, updateSheetFile, useSheetFile } from '@/stores/sheet-file-store';
 
-import { formatPartName, type SheetDocument } from './sheet-document';
-import { DEFAULT_TRACK_MIX, type TrackMix, updateSheetFile, useSheetFile } from './sheet-file-store';
+import type { SheetDocument } from './sheet-document';
 
 export function DrumPartGroup({
   sheet,

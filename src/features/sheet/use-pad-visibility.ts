@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useIsKitConnected } from '@/features/player/input/active-kit-store';
+import { useIsKitConnected } from '@/input/active-kit-store';
 
 export type PadVisibility = { isVisible: boolean; toggleVisibility: () => void };
 

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { setResumeActivity } from '@/features/shell/resume-store';
 import type { LibraryItem } from '@/lib/library/library-item';
 import { formatBarRange } from '@/lib/score/bars';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { setResumeActivity } from '@/stores/resume-store';
+import { getSheetFile, updateSheetFile } from '@/stores/sheet-file-store';
 
 import { getSheetPath, type SheetDocument } from './sheet-document';
-import { getSheetFile, updateSheetFile } from './sheet-file-store';
 
 /** Dragging the tempo slider changes the rate many times a second. */
 const SAVE_DELAY_MS = 500;

@@ -1,23 +1,21 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
-import { recordSongProgress } from '@/features/library/song-progress-store';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useFeedback } from '@/features/player/session/use-feedback';
-import { usePracticeSession } from '@/features/player/session/use-practice-session';
-import { useMetronomeOptionsStore } from '@/features/player/tools/metronome-options-store';
-import { recordSheetRun, type RunOutcome } from '@/features/progress/record-runs';
-import { useRunOutcome } from '@/features/progress/use-run-outcome';
 import { useServices } from '@/hooks/use-services';
-import type { EngineSettings } from '@/lib/engine/engine-settings';
+import type { RecordingSettings } from '@/lib/engine/engine-settings';
 import type { DrumPart } from '@/lib/score/score';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useFeedback } from '@/player/session/use-feedback';
+import { usePracticeSession } from '@/player/session/use-practice-session';
+import { useRunOutcome } from '@/player/session/use-run-outcome';
+import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
+import { recordSheetRun, type RunOutcome } from '@/stores/progress/record-runs';
+import { recordSongProgress } from '@/stores/progress/song-progress-store';
+import { useSheetFile } from '@/stores/sheet-file-store';
 
 import { getSheetPath, type SheetDocument } from './sheet-document';
-import { useSheetFile } from './sheet-file-store';
 import { useSheetViewStore } from './sheet-view-store';
 import { useRememberedPlayback } from './use-remembered-playback';
-
-export type RecordingSettings = Pick<EngineSettings, 'recordingDurationMs' | 'recordingOffsetMs'>;
 
 export type SheetOutcome = RunOutcome & { isNewBest: boolean };
 

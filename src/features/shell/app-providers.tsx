@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { announceToasts, ToastOutlet } from '@/components/ui/toast';
-import { NotationFontsProvider } from '@/features/player/notation/notation-fonts';
 import { ServicesContext } from '@/hooks/use-services';
+import { NotationFontsProvider } from '@/player/notation/notation-fonts';
 import type { Services } from '@/services/services';
 
 import { ErrorScreen } from './error-screen';

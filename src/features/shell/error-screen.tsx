@@ -3,8 +3,8 @@ import { type ReactElement, useEffect } from 'react';
 import { Button } from '@/components/ui/button';
 import { CenteredScreen } from '@/components/ui/centered-screen';
 import { EmptyState } from '@/components/ui/empty-state';
-import { writeLog } from '@/features/diagnostics/logger';
 import { getErrorMessage } from '@/lib/format-text';
+import { writeLog } from '@/logging/logger';
 
 type ErrorScreenProps = { error: unknown; retry: () => void };
 

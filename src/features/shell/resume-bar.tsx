@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { type Href, router } from 'expo-router';
 import type { ReactElement, RefObject } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Artwork } from '@/components/ui/artwork';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
@@ -10,8 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, RESUME_BAR, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-
-import type { ResumeActivity } from './resume-store';
+import type { ResumeActivity } from '@/stores/resume-store';
 
 type ResumeBarProps = { activity: ResumeActivity; blurTarget: RefObject<View | null> };
 

@@ -1,14 +1,14 @@
-import { startLogger } from '@/features/diagnostics/logger';
-import { startKit } from '@/features/kit/start-kit';
-import { startLibrary } from '@/features/library/start-library';
-import { startPlayer } from '@/features/player/start-player';
-import { startProgress } from '@/features/progress/start-progress';
-import { useSettingsStore } from '@/features/settings/settings-store';
-import { startSound } from '@/features/sound/start-sound';
-import { loadPersistentStores } from '@/features/storage/persistent-store';
+import { startSound } from '@/features/settings/sound/start-sound';
+import { startKit } from '@/input/kit/start-kit';
+import { startLogger } from '@/logging/logger';
+import { startPlayer } from '@/player/start-player';
+import type { StartFeature } from '@/services/start-feature';
+import { loadPersistentStores } from '@/storage/persistent-store';
+import { startLibrary } from '@/stores/library/start-library';
+import { startProgress } from '@/stores/progress/start-progress';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { loadFonts } from './load-fonts';
-import type { StartFeature } from './start-feature';
 
 const FEATURES = [startSound, startPlayer, startKit, startLibrary, startProgress];
 

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { RESUME_BAR, SPACING, TAB_CAPSULE } from '@/constants/layout';
 import { FloatingBarHeightContext } from '@/hooks/use-bottom-inset';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useResumeStore } from '@/stores/resume-store';
 
 import { ResumeBar } from './resume-bar';
-import { useResumeStore } from './resume-store';
 import { TabCapsule } from './tab-capsule';
 
 export function TabLayout(): ReactElement {

@@ -1,12 +1,12 @@
+import { TamaguiProvider } from '@tamagui/core';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
-import { TamaguiProvider } from 'tamagui';
 
 import { createThemeColors } from '@/constants/colors';
 import { tamaguiConfig } from '@/constants/tamagui-config';
-import { useSettingsStore } from '@/features/settings/settings-store';
 import { ColorsContext } from '@/hooks/use-colors';
+import { useSettingsStore } from '@/stores/settings-store';
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const theme = useSettingsStore((settings) => settings.theme);

@@ -36,3 +36,5 @@ export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
   laneSubstitutions: {},
   startsJudgingAtFirstHit: false,
 };
+
+export type RecordingSettings = Pick<EngineSettings, 'recordingDurationMs' | 'recordingOffsetMs'>;

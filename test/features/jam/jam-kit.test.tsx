@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { PadView } from '@/features/player/pads/pad-view';
-import * as recordRuns from '@/features/progress/record-runs';
-import { useResumeStore } from '@/features/shell/resume-store';
+import { PadView } from '@/player/pads/pad-view';
+import * as recordRuns from '@/stores/progress/record-runs';
+import { useResumeStore } from '@/stores/resume-store';
 
 import { hitKit, plugKit } from '../../support/kit';
 import { tapPads } from '../../support/play-pads';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { updateKnownKit } from '@/features/kit/known-kits-store';
-import { useSettingsStore } from '@/features/settings/settings-store';
+import { updateKnownKit } from '@/stores/kits/known-kits-store';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { plugKit, renderAppWithKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
 import { getActiveSession, playAllNotes } from '../../support/play-pads';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { KIT_DISCONNECT_MESSAGE, KitDisconnectSheet } from '@/features/player/kit-disconnect-sheet';
-import { PlayButton } from '@/features/player/play-button';
-import { usePracticeSession } from '@/features/player/session/use-practice-session';
 import { buildPatternScore } from '@/lib/score/pattern';
+import { KIT_DISCONNECT_MESSAGE, KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
+import { PlayButton } from '@/player/play-button';
+import { usePracticeSession } from '@/player/session/use-practice-session';
 
 import { plugKit, renderAppWithKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
 import { getActiveSession } from '../../support/play-pads';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { useKnownKitsStore } from '@/features/kit/known-kits-store';
 import { suggestProfile } from '@/lib/midi/built-in-profiles';
+import { useKnownKitsStore } from '@/stores/kits/known-kits-store';
 
 import { plugKit, renderAppWithKit, sendKitBytes, sendKitStroke, unplugKit } from '../../support/kit';
 import { advanceTime, pressButton, pressControl } from '../../support/render-app';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { useSettingsStore } from '@/features/settings/settings-store';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { DISCOVERY_DELAY_MS, SCAN_DURATION_MS } from '../../../dev/kit/fake-midi-input';
 import { createTestServices } from '../../support/create-test-services';

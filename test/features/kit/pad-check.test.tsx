@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { updateKnownKit } from '@/features/kit/known-kits-store';
-import { useActiveKitStore } from '@/features/player/input/active-kit-store';
+import { useActiveKitStore } from '@/input/active-kit-store';
+import { updateKnownKit } from '@/stores/kits/known-kits-store';
 
 import { renderAppWithKit, sendKitStroke } from '../../support/kit';
 import { pressButton } from '../../support/render-app';

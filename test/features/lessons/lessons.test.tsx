@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
-import { useProfileStore } from '@/features/progress/progress-stores';
-import { recordLessonRun } from '@/features/progress/record-runs';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
+import { useProfileStore } from '@/stores/progress/progress-stores';
+import { recordLessonRun } from '@/stores/progress/record-runs';
 
 import { bringAppToForeground, sendAppToBackground } from '../../support/app-state';
 import { plugKit, startKitReplay, waitForRunEnd } from '../../support/kit';

@@ -3,13 +3,13 @@ import { usePathname } from 'expo-router';
 import { Text } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { announceAchievements } from '@/features/progress/achievements/announce-achievements';
-import { NewAchievements } from '@/features/progress/achievements/new-achievements';
+import { announceAchievements } from '@/components/progress/announce-achievements';
 import { LevelChip } from '@/features/progress/level-chip';
-import { recordLessonRun } from '@/features/progress/record-runs';
 import { WeeklyCard } from '@/features/progress/weekly-card';
 import { ACHIEVEMENT_DEFINITIONS } from '@/lib/progress/achievement-definitions';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
+import { NewAchievements } from '@/player/results/new-achievements';
+import { recordLessonRun } from '@/stores/progress/record-runs';
 
 import { createTestServices } from '../../support/create-test-services';
 import { createRunResult, getStoreStates, INITIAL_PROGRESS } from '../../support/progress-state';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { useRudimentProgressStore } from '@/features/progress/progress-stores';
+import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 import { startKitReplay } from '../../support/kit';
 import { playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { usePlayerOptionsStore } from '@/features/player/player-options-store';
+import { usePlayerOptionsStore } from '@/stores/player-options-store';
 
 import { plugKit } from '../../support/kit';
 import { adjustSlider, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';

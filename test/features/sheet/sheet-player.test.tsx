@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { useHistoryStore } from '@/features/progress/progress-stores';
 import { buildBackingNotes } from '@/lib/score/accompaniment';
 import { buildPatternScore } from '@/lib/score/pattern';
+import { useHistoryStore } from '@/stores/progress/progress-stores';
 
 import { buildScoreMidi } from '../../../scripts/lib/build-score-midi';
 import { plugKit, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';

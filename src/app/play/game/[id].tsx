@@ -1,1 +1,1 @@
-export { GameScreen as default } from '@/features/game/play/game-screen';
+export { GameScreen as default } from '@/features/song/play/game-screen';

@@ -1,10 +1,10 @@
-import { writeLog } from '@/features/diagnostics/logger';
-import { describeLoadError } from '@/features/library/describe-load-error';
-import { readBackingTrack } from '@/features/library/load-item';
 import { getErrorMessage } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
+import { writeLog } from '@/logging/logger';
 import { MAX_RECORDING_DURATION_MS, type Recording } from '@/services/audio/audio-output';
 import type { Services } from '@/services/services';
+import { describeLoadError } from '@/stores/library/describe-load-error';
+import { readBackingTrack } from '@/stores/library/load-item';
 
 const FAILURE_MESSAGES = {
   undecodable: 'This track can’t be played. The file may be damaged.',

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/card';

@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
-import { useIsLibraryLoading } from '@/features/library/library-store';
-import { refreshLibrary } from '@/features/library/refresh-library';
 import { useServices } from '@/hooks/use-services';
 import type { LibraryItem } from '@/lib/library/library-item';
+import { useIsLibraryLoading } from '@/stores/library/library-store';
+import { refreshLibrary } from '@/stores/library/refresh-library';
 
 import { TrackControls } from './track-controls';
 import { useTrackPlayer } from './use-track-player';

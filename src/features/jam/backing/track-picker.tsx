@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { XStack } from 'tamagui';
 
 import { Artwork } from '@/components/ui/artwork';
 import { Button } from '@/components/ui/button';
@@ -9,11 +9,11 @@ import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/layout';
-import { refreshAndAnnounce } from '@/features/library/announce-refresh';
-import { importFiles } from '@/features/library/import-entries';
-import { useIsLibraryLoading, useLibraryItems, useLibraryStore } from '@/features/library/library-store';
 import { useServices } from '@/hooks/use-services';
 import { formatCount } from '@/lib/format-text';
+import { refreshAndAnnounce } from '@/stores/library/announce-refresh';
+import { importFiles } from '@/stores/library/import-entries';
+import { useIsLibraryLoading, useLibraryItems, useLibraryStore } from '@/stores/library/library-store';
 
 /** The sheet's list is not virtualised, so search reaches the rest of a large library. */
 const MAX_ROW_COUNT = 40;

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
 
-import { prepareAudio } from '@/features/player/session/prepare-audio';
 import { TrackPlayback } from '@/lib/jam/track-playback';
 import type { LibraryItem } from '@/lib/library/library-item';
+import { prepareAudio } from '@/player/session/prepare-audio';
 import type { Recording } from '@/services/audio/audio-output';
 import type { Services } from '@/services/services';
 

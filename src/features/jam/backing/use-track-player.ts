@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
-import { inputEvents } from '@/features/player/input/input-events';
 import { useServices } from '@/hooks/use-services';
+import { inputEvents } from '@/input/input-events';
 import type { LibraryItem } from '@/lib/library/library-item';
 
 import { useJamOptionsStore } from '../jam-stores';

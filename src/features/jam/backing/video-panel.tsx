@@ -1,16 +1,16 @@
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import { writeLog } from '@/features/diagnostics/logger';
 import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { writeLog } from '@/logging/logger';
 
 import { useSuspension } from '../use-suspension';
 

@@ -2,16 +2,16 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity } from '@/constants/colors';
-import { emitTouchHit } from '@/features/player/input/emit-touch-hit';
-import { useHits } from '@/features/player/input/use-hits';
-import type { Pad, PadStrike } from '@/features/player/pads/pad';
-import { PadView } from '@/features/player/pads/pad-view';
-import { useFlashLevels } from '@/features/player/use-flash-levels';
-import { getHitBrightness } from '@/features/player/use-lane-flashes';
 import { useColors } from '@/hooks/use-colors';
+import { emitTouchHit } from '@/input/emit-touch-hit';
+import { useHits } from '@/input/use-hits';
 import type { PlacedPad } from '@/lib/jam/pad-geometry';
 import { findPadsForVoice, getStrikeVelocity } from '@/lib/jam/pad-hits';
 import { VOICE_LANES } from '@/lib/score/voices';
+import type { Pad, PadStrike } from '@/player/pads/pad';
+import { PadView } from '@/player/pads/pad-view';
+import { useFlashLevels } from '@/player/use-flash-levels';
+import { getHitBrightness } from '@/player/use-lane-flashes';
 
 import { getCircleStyle } from './get-circle-style';
 import { getVoiceLabel } from './get-voice-label';

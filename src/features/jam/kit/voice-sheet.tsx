@@ -1,16 +1,16 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/layout';
-import { useSettingsStore } from '@/features/settings/settings-store';
 import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
 import { CYMBAL_LANES } from '@/lib/score/lanes';
 import { DRUM_VOICES, type DrumVoice, VOICE_LANES } from '@/lib/score/voices';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { getVoiceLabel } from './get-voice-label';
 import type { KitEditor } from './use-kit-editor';

@@ -1,13 +1,13 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { XStack } from 'tamagui';
 
 import { applyOpacity } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
-import type { PracticeSession } from '@/features/player/session/practice-session';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { PracticeSession } from '@/player/session/practice-session';
 
 import { BEAT_DURATION_MS, BEATS_PER_BAR } from './use-metronome-session';
 

@@ -2,11 +2,11 @@ import { type ReactElement, useRef } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { useSessionState } from '@/features/player/session/use-practice-session';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { isRunningStatus } from '@/lib/engine/engine-types';
 import { appendTap, getTappedBpm } from '@/lib/jam/tap-tempo';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
 
 import { ControlBar } from '../control-bar';
 import { updateJamOptions, useJamOptionsStore } from '../jam-stores';

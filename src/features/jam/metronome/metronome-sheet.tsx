@@ -1,13 +1,13 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Slider } from '@/components/ui/slider';
 import { SPACING } from '@/constants/layout';
-import { MetronomeOptionRows } from '@/features/player/tools/metronome-option-rows';
 import { JAM_BPM_RANGE } from '@/lib/jam/tap-tempo';
+import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
 
 import { updateJamOptions, useJamOptionsStore } from '../jam-stores';
 import { TempoStepper } from './tempo-stepper';

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { usePracticeSession } from '@/features/player/session/use-practice-session';
-import { useMetronomeOptionsStore } from '@/features/player/tools/metronome-options-store';
 import { buildPatternScore } from '@/lib/score/pattern';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { usePracticeSession } from '@/player/session/use-practice-session';
+import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
 
 import { useJamOptionsStore } from '../jam-stores';
 

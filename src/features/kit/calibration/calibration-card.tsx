@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';

@@ -1,17 +1,17 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { CountInOverlay } from '@/features/player/count-in-overlay';
-import { KitPads } from '@/features/player/pads/kit-pads';
-import { useSessionState } from '@/features/player/session/use-practice-session';
-import { MAX_LATENCY_MS, useSettingsStore } from '@/features/settings/settings-store';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { isRunningStatus } from '@/lib/engine/engine-types';
+import { CountInOverlay } from '@/player/count-in-overlay';
+import { KitPads } from '@/player/pads/kit-pads';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { MAX_LATENCY_MS, useSettingsStore } from '@/stores/settings-store';
 
 import { formatOffset } from '../format-offset';
 import { CalibrationCard } from './calibration-card';

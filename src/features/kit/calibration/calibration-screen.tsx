@@ -1,18 +1,18 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Glow } from '@/components/ui/glow';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { PlayerFrame } from '@/features/player/player-frame';
-import { PlayerHeader } from '@/features/player/player-header';
-import { usePracticeSession } from '@/features/player/session/use-practice-session';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useActiveKitSetup } from '@/input/kit/active-kit';
 import type { LaneHit } from '@/lib/engine/lane-hit';
 import { CALIBRATION_BPM, CALIBRATION_SCORE } from '@/lib/midi/calibration';
+import { PlayerFrame } from '@/player/player-frame';
+import { PlayerHeader } from '@/player/player-header';
+import { usePracticeSession } from '@/player/session/use-practice-session';
 
-import { useActiveKitSetup } from '../active-kit';
 import { CalibrationPanel } from './calibration-panel';
 import type { CalibrationMode } from './use-calibration';
 

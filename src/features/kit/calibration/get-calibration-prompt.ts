@@ -1,5 +1,5 @@
-import { MAX_LATENCY_MS } from '@/features/settings/settings-store';
 import { type CalibrationResult, CLICK_COUNT, MIN_PLAYED_CLICK_COUNT } from '@/lib/midi/calibration';
+import { MAX_LATENCY_MS } from '@/stores/settings-store';
 
 import type { CalibrationMode } from './use-calibration';
 

@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { writeLog } from '@/features/diagnostics/logger';
-import { useHits } from '@/features/player/input/use-hits';
-import type { PracticeSession } from '@/features/player/session/practice-session';
-import { MAX_LATENCY_MS, updateSettings, useSettingsStore } from '@/features/settings/settings-store';
+import { useKitNotes } from '@/input/kit/use-kit-notes';
+import { useHits } from '@/input/use-hits';
 import {
   type CalibrationResult,
   CLICK_COUNT,
@@ -12,9 +10,10 @@ import {
   getClickOffset,
 } from '@/lib/midi/calibration';
 import { getScoreDurationMs } from '@/lib/score/bars';
-
-import { useKitNotes } from '../input/use-kit-notes';
-import { type KitSetup, updateKnownKit } from '../known-kits-store';
+import { writeLog } from '@/logging/logger';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { type KitSetup, updateKnownKit } from '@/stores/kits/known-kits-store';
+import { MAX_LATENCY_MS, updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 /** `measure` plays the clicks once and saves the latency; `try` loops them and saves nothing. */
 export type CalibrationMode = 'measure' | 'try';

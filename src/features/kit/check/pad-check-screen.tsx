@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -11,10 +11,10 @@ import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getPadCheckSteps } from '@/lib/midi/pad-check';
 import { LANE_IDS, type LaneId } from '@/lib/score/lanes';
+import { type KitSetup, updateKnownKit } from '@/stores/kits/known-kits-store';
 
 import { KitPage } from '../kit-page';
 import { KitPicture } from '../kit-picture';
-import { type KitSetup, updateKnownKit } from '../known-kits-store';
 import { PadCheckStep } from './pad-check-step';
 import { PadCheckSummary } from './pad-check-summary';
 

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -8,15 +8,15 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useStruckNote } from '@/input/kit/use-struck-note';
 import type { DecodedNote } from '@/lib/midi/kit-decoder';
 import { matchStruckNote } from '@/lib/midi/pad-check';
 import { formatPadTarget, type PadTarget } from '@/lib/midi/pad-zones';
 import { LANE_IDS, LANE_LABELS } from '@/lib/score/lanes';
+import type { KitSetup } from '@/stores/kits/known-kits-store';
 
 import { assignKitNote } from '../custom-profiles';
 import { getStrikeInstruction } from '../get-strike-instruction';
-import { useStruckNote } from '../input/use-struck-note';
-import type { KitSetup } from '../known-kits-store';
 
 type PadCheckStepProps = {
   kit: KitSetup;

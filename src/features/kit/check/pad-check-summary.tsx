@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -10,8 +10,7 @@ import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { getLaneSubstitutions } from '@/lib/midi/lane-substitutions';
 import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
-
-import type { KitSetup } from '../known-kits-store';
+import type { KitSetup } from '@/stores/kits/known-kits-store';
 
 type PadCheckSummaryProps = { kit: KitSetup; confirmedLanes: readonly LaneId[]; onRestart: () => void };
 

@@ -1,23 +1,23 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { applyOpacity } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { useActiveKitStore } from '@/features/player/input/active-kit-store';
-import type { FlashLevels } from '@/features/player/use-flash-levels';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useActiveKitStore } from '@/input/active-kit-store';
 import { getLaneNotes } from '@/lib/midi/drum-module-profile';
 import { ZONE_LABELS } from '@/lib/midi/pad-zones';
 import { LANE_LABELS, type LaneId } from '@/lib/score/lanes';
+import type { FlashLevels } from '@/player/use-flash-levels';
+import type { KitSetup } from '@/stores/kits/known-kits-store';
 
 import { removeKitNote } from '../custom-profiles';
-import type { KitSetup } from '../known-kits-store';
 import { LaneMarker } from '../lane-marker';
 
 type LaneMappingRowProps = { kit: KitSetup; lane: LaneId; hitLevels: SharedValue<FlashLevels>; onLearn: () => void };

@@ -1,17 +1,17 @@
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useMemo, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useStruckNote } from '@/input/kit/use-struck-note';
 import { LANE_ZONES, ZONE_LABELS } from '@/lib/midi/pad-zones';
 import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
 
 import { assignKitNote } from '../custom-profiles';
 import { getStrikeInstruction } from '../get-strike-instruction';
-import { useStruckNote } from '../input/use-struck-note';
 import { KitPicture } from '../kit-picture';
 
 type LearnSheetProps = { kitName: string; lane: LaneId; onClose: () => void };

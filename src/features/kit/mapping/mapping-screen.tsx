@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { RowGroup } from '@/components/ui/row-group';
-import { useLaneFlashes } from '@/features/player/use-lane-flashes';
 import { LANE_IDS, type LaneId } from '@/lib/score/lanes';
+import { useLaneFlashes } from '@/player/use-lane-flashes';
+import type { KitSetup } from '@/stores/kits/known-kits-store';
 
 import { KitPage } from '../kit-page';
-import type { KitSetup } from '../known-kits-store';
 import { DeleteProfileButton } from './delete-profile-button';
 import { LaneMappingRow } from './lane-mapping-row';
 import { LearnSheet } from './learn-sheet';

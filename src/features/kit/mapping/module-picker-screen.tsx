@@ -6,11 +6,11 @@ import { RowGroup } from '@/components/ui/row-group';
 import { formatCount } from '@/lib/format-text';
 import { BUILT_IN_PROFILES, suggestProfile } from '@/lib/midi/built-in-profiles';
 import type { DrumModuleProfile } from '@/lib/midi/drum-module-profile';
+import { type KitSetup, updateKnownKit, useKnownKitsStore } from '@/stores/kits/known-kits-store';
 
 import { Columns } from '../columns';
 import { customizeKitProfile } from '../custom-profiles';
 import { KitPage } from '../kit-page';
-import { type KitSetup, updateKnownKit, useKnownKitsStore } from '../known-kits-store';
 
 const GROUPED_BRANDS = ['Alesis', 'Roland', 'Yamaha'];
 const OTHER_BRANDS = 'Other modules';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -9,11 +9,11 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { formatPadTarget, LANE_ZONES, type PadTarget, ZONE_LABELS } from '@/lib/midi/pad-zones';
 import { LANE_IDS, LANE_LABELS } from '@/lib/score/lanes';
+import type { KitSetup } from '@/stores/kits/known-kits-store';
+import { findActiveDevice, useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
 
 import { assignKitNote } from '../custom-profiles';
-import type { KitSetup } from '../known-kits-store';
 import { LaneMarker } from '../lane-marker';
-import { findActiveDevice, useMidiDevicesStore } from '../midi-devices-store';
 
 /** Offers the active kit's latest unmapped note for assignment, including one that it sent in a player. */
 export function UnmappedNoteNotice({ kit }: { kit: KitSetup }): ReactElement | null {

@@ -8,10 +8,9 @@ import { Row } from '@/components/ui/row';
 import { presentToast } from '@/components/ui/toast-store';
 import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
+import { refreshBluetoothState, scanForKits, stopKitScan } from '@/input/kit/bluetooth-scan';
 import type { BluetoothState } from '@/services/midi/midi-input';
-
-import { refreshBluetoothState, scanForKits, stopKitScan } from '../input/bluetooth-scan';
-import { useMidiDevicesStore } from '../midi-devices-store';
+import { useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
 
 const UNAVAILABLE_REASONS: Partial<Record<BluetoothState, string>> = {
   off: 'Switched off',

@@ -5,9 +5,9 @@ import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useServices } from '@/hooks/use-services';
+import { connectKit, disconnectKit } from '@/input/kit/device-connections';
+import { type MidiDevice, selectDevice, useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
 
-import { connectKit, disconnectKit } from '../input/device-connections';
-import { type MidiDevice, selectDevice, useMidiDevicesStore } from '../midi-devices-store';
 import { BluetoothNotice, BluetoothRow } from './bluetooth-row';
 
 const TRANSPORT_LABELS = { usb: 'USB', bluetooth: 'Bluetooth' } as const;

@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,10 +11,10 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { LANE_IDS } from '@/lib/score/lanes';
+import type { KitSetup } from '@/stores/kits/known-kits-store';
+import { findActiveDevice, selectDevice, useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
 
 import { KitPicture } from '../kit-picture';
-import type { KitSetup } from '../known-kits-store';
-import { findActiveDevice, selectDevice, useMidiDevicesStore } from '../midi-devices-store';
 
 type NextStep = { hint: string; action?: { label: string; href: Href } };
 

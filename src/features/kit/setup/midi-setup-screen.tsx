@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { Page } from '@/components/ui/page';
-import { useLiveVoices } from '@/features/player/input/use-live-voices';
-import { updateSettings } from '@/features/settings/settings-store';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useActiveKitSetup } from '@/input/kit/active-kit';
+import { useLiveVoices } from '@/player/session/use-live-voices';
+import { updateSettings } from '@/stores/settings-store';
 
-import { useActiveKitSetup } from '../active-kit';
 import { Columns } from '../columns';
 import { UnmappedNoteNotice } from '../mapping/unmapped-note-notice';
 import { MidiMonitor } from '../midi-monitor';

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
-import { useSettingsStore } from '@/features/settings/settings-store';
 import { formatCount } from '@/lib/format-text';
 import { LANE_IDS } from '@/lib/score/lanes';
+import type { KitSetup } from '@/stores/kits/known-kits-store';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { formatOffset } from '../format-offset';
-import type { KitSetup } from '../known-kits-store';
 import { KitSoundsRow } from '../sounds/kit-sounds-row';
 
 type SetupSummary = Partial<Record<'module' | 'padCheck' | 'latency' | 'mapping' | 'triggers', string>>;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/ui/row';
-import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
+import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 export function KitSoundsRow(): ReactElement {
   const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);

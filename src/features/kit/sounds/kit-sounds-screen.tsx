@@ -5,10 +5,10 @@ import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { FORM_MAX_WIDTH } from '@/constants/layout';
-import { useLiveVoices } from '@/features/player/input/use-live-voices';
-import { prepareAudio } from '@/features/player/session/prepare-audio';
 import { useServices } from '@/hooks/use-services';
 import { START_DELAY_MS } from '@/lib/engine/practice-engine';
+import { prepareAudio } from '@/player/session/prepare-audio';
+import { useLiveVoices } from '@/player/session/use-live-voices';
 import type { AudioOutput } from '@/services/audio/audio-output';
 
 import { KitSoundsRow } from './kit-sounds-row';

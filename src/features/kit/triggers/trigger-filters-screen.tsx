@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/row-group';
@@ -9,11 +9,11 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { MAX_DATA_VALUE } from '@/lib/midi/parse-midi-messages';
 import { getTriggerFilter, MAX_RETRIGGER_MS, type TriggerFilter } from '@/lib/midi/trigger-filters';
 import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
+import { type KitSetup, updateKnownKit } from '@/stores/kits/known-kits-store';
 
 import { Columns } from '../columns';
 import { setHihatClosedThreshold } from '../custom-profiles';
 import { KitPage } from '../kit-page';
-import { type KitSetup, updateKnownKit } from '../known-kits-store';
 import { MidiMonitor } from '../midi-monitor';
 import { LaneFilterTile } from './lane-filter-tile';
 

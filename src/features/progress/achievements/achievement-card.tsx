@@ -1,6 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
+import { AchievementBadge } from '@/components/progress/achievement-badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -10,7 +11,6 @@ import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { EvaluatedAchievement } from '@/lib/progress/evaluate-achievements';
 
-import { AchievementBadge } from './achievement-badge';
 import { formatAchievementStatus } from '../format-progress';
 
 type AchievementCardProps = { achievement: EvaluatedAchievement };

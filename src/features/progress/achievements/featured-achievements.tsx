@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { SectionTitle } from '@/components/ui/section-title';

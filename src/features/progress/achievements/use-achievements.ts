@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
 import { evaluateAchievements, type EvaluatedAchievement } from '@/lib/progress/evaluate-achievements';
-
-import { useHistoryStore, useProfileStore, useRudimentProgressStore } from '../progress-stores';
+import { useHistoryStore, useProfileStore, useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 export function useAchievements(): EvaluatedAchievement[] {
   const profile = useProfileStore();

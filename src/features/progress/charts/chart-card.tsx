@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useCallback } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { createStrokePaint, type Frame } from '@/components/ui/drawing';

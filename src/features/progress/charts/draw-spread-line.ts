@@ -1,11 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { parseSvgPath } from '@/components/progress/svg-paths';
 import { createFillPaint, createLinearGradientPaint, createStrokePaint, type Frame } from '@/components/ui/drawing';
 import { applyOpacity } from '@/constants/colors';
 import { hasReliableSpread, type Period } from '@/lib/progress/trends';
 
 import type { ChartData } from './chart-data';
-import { parseSvgPath } from '../svg-paths';
 
 const AXIS_STEP_MS = 10;
 

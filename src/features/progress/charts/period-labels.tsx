@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import type { Period } from '@/lib/progress/trends';

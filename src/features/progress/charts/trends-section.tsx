@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { format } from 'date-fns/format';
 import { type ReactElement, useMemo, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { SectionTitle } from '@/components/ui/section-title';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-control';
@@ -13,6 +13,8 @@ import {
   type Period,
   type TrendRange,
 } from '@/lib/progress/trends';
+import { useHistoryStore } from '@/stores/progress/progress-stores';
+import { useTodayKey } from '@/stores/progress/today-store';
 
 import { ChartCard } from './chart-card';
 import { RANGE_FORMATS } from './chart-data';
@@ -20,8 +22,6 @@ import { drawPracticeBars, getPracticeAxisMaxMs } from './draw-practice-bars';
 import { drawSpreadLine, getSpreadAxisMaxMs } from './draw-spread-line';
 import { ColumnPair } from '../column-pair';
 import { formatPracticeTime } from '../format-progress';
-import { useHistoryStore } from '../progress-stores';
-import { useTodayKey } from '../today-store';
 
 const RANGE_OPTIONS: SegmentOption<TrendRange>[] = [
   { value: 'week', label: 'Week' },

@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/row-group';

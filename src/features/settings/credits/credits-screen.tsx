@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import { chooseLibraryDirectory } from '@/stores/library/choose-library-directory';
+import { importDirectory, type ImportEntries, importFiles, importStarterSongs } from '@/stores/library/import-entries';
+import { useLibraryStore } from '@/stores/library/library-store';
+
+import { ImportNotice } from './scan-status-bar';
+
+type AddSheetProps = { onImport: (importEntries: ImportEntries) => void; onClose: () => void };
+
+export function AddSheet({ onImport, onClose }: AddSheetProps): ReactElement {
+  const location = useLibraryStore((state) => state.location);
+  const isImporting = useLibraryStore((state) => state.isImporting);
+  return (
+    <Sheet isOpen title="Add music" onClose={onClose}>
+      {isImporting && <ImportNotice />}
+      <RowGroup footer="Stickwork copies what you import into the app folder. Your own files are never changed.">
+        <Row
+          icon="document-text"
+          title="Import files"
+          subtitle="Guitar Pro, MIDI, .sng songs and backing tracks"
+          onPress={() => onImport(importFiles)}
+        />
+        <Row
+          icon="folder-open"
+          title="Import folder"
+          subtitle="One song folder or a whole collection"
+          onPress={() => onImport(importDirectory)}
+        />
+        <Row
+          icon="sparkles"
+          title="Add starter songs"
+          subtitle="Original music to play straight away"
+          onPress={() => onImport(importStarterSongs)}
+        />
+      </RowGroup>
+      {location.status === 'chosen' && (
+        <RowGroup>
+          <Row
+            icon="folder"
+            title="Change app folder"
+            subtitle="Play a collection without copying it"
+            value={location.directoryName}
+            onPress={() => onImport(chooseLibraryDirectory)}
+          />
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}

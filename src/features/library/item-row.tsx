@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import { formatInteger, formatPercent } from '@/lib/format-text';
+import type { LibraryItem } from '@/lib/library/library-item';
+import type { SongProgress } from '@/stores/progress/song-progress-store';
+
+import { ItemArtwork } from './item-artwork';
+import { ERROR_LABEL, useItemSummary } from './use-item-summary';
+
+type ItemRowProps = { item: LibraryItem; onPress: (item: LibraryItem) => void };
+
+export function ItemRow({ item, onPress }: ItemRowProps): ReactElement {
+  const colors = useColors();
+  const { best, compactDetails, accessibilityHint } = useItemSummary(item);
+  const hasError = item.parseError !== undefined;
+  return (
+    <Touchable
+      aria-label={item.title}
+      accessibilityHint={accessibilityHint}
+      onPress={() => onPress(item)}
+      style={[styles.row, { borderColor: colors.border, backgroundColor: hasError ? undefined : colors.surface }]}
+    >
+      <ItemArtwork item={item} size={48} radius={RADIUS.sm} />
+      <View style={styles.text}>
+        <Text weight="bold" isMuted={hasError} numberOfLines={1}>
+          {item.title}
+        </Text>
+        <Text variant="caption" isMuted numberOfLines={1}>
+          {compactDetails}
+        </Text>
+      </View>
+      {hasError && <Badge icon="alert-circle" label={ERROR_LABEL} color={colors.miss} />}
+      {best && <BestScore progress={best} />}
+      {!hasError && !best && <Icon name="chevron-forward" size={18} color={colors.labelMuted} />}
+    </Touchable>
+  );
+}
+
+function BestScore({ progress }: { progress: SongProgress }): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.best}>
+      <View style={styles.score}>
+        <Icon name="trophy" size={13} color={colors.good} />
+        <Text variant="caption" weight="bold" isNumeric>
+          {formatInteger(progress.bestScore)}
+        </Text>
+      </View>
+      <Text variant="label" isMuted isNumeric>
+        {formatPercent(progress.bestAccuracy)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: 10,
+    paddingRight: SPACING.md,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+  },
+  text: { flex: 1, gap: 2 },
+  best: { alignItems: 'flex-end', gap: 2 },
+  score: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,80 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import { formatInteger, formatPercent } from '@/lib/format-text';
+import type { LibraryItem } from '@/lib/library/library-item';
+import { useCoverUri } from '@/stores/library/use-cover-uri';
+
+import { GeneratedCover } from './generated-cover';
+import { ERROR_LABEL, useItemSummary } from './use-item-summary';
+
+type ItemTileProps = { item: LibraryItem; onPress: (item: LibraryItem) => void };
+
+/** The tablet's form of `ItemRow`: a large cover above the details. */
+export function ItemTile({ item, onPress }: ItemTileProps): ReactElement {
+  const colors = useColors();
+  const coverUri = useCoverUri(item);
+  const { best, details, accessibilityHint } = useItemSummary(item);
+  const hasError = item.parseError !== undefined;
+  return (
+    <Touchable
+      aria-label={item.title}
+      accessibilityHint={accessibilityHint}
+      onPress={() => onPress(item)}
+      style={[styles.tile, { borderColor: colors.border, backgroundColor: colors.surface }]}
+    >
+      <View style={[styles.cover, { backgroundColor: colors.surfaceRaised }]}>
+        {hasError ? (
+          <Icon name="document-outline" size={48} color={colors.labelMuted} />
+        ) : (
+          <GeneratedCover item={item} />
+        )}
+        {coverUri !== null && (
+          <Image
+            source={{ uri: coverUri }}
+            recyclingKey={coverUri}
+            contentFit="cover"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={[styles.status, { backgroundColor: colors.surface }]}>
+          {hasError && <Badge icon="alert-circle" label={ERROR_LABEL} color={colors.miss} />}
+          {best && (
+            <Badge
+              icon="trophy"
+              label={`${formatInteger(best.bestScore)} · ${formatPercent(best.bestAccuracy)}`}
+              color={colors.good}
+            />
+          )}
+        </View>
+      </View>
+      <View style={styles.text}>
+        <Text weight="bold" isMuted={hasError} numberOfLines={2}>
+          {item.title}
+        </Text>
+        {item.artist !== undefined && (
+          <Text variant="caption" numberOfLines={1}>
+            {item.artist}
+          </Text>
+        )}
+        <Text variant="caption" isMuted numberOfLines={1}>
+          {details}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, borderRadius: RADIUS.lg, borderWidth: 1, overflow: 'hidden' },
+  cover: { width: '100%', aspectRatio: 1.25, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  status: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm, borderRadius: RADIUS.pill },
+  text: { gap: 2, padding: SPACING.md },
+});

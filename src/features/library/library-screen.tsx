@@ -1,0 +1,107 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { type ReactElement, useCallback, useDeferredValue, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { Page } from '@/components/ui/page';
+import { useServices } from '@/hooks/use-services';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { LibraryItem } from '@/lib/library/library-item';
+import { refreshAndAnnounce } from '@/stores/library/announce-refresh';
+import { chooseLibraryDirectory } from '@/stores/library/choose-library-directory';
+import type { ImportEntries } from '@/stores/library/import-entries';
+import { formatKindCounts } from '@/stores/library/item-text';
+import { isLocationReadable, useIsLibraryLoading, useLibraryStore } from '@/stores/library/library-store';
+
+import { AddSheet } from './add-sheet';
+import { DirectoryChoiceState } from './directory-choice-state';
+import { ItemErrorSheet } from './item-error-sheet';
+import { ItemList } from './item-list';
+import { LibraryToolbar } from './library-toolbar';
+import { listedKindSchema, updateLibraryView, useLibraryViewStore } from './library-view-store';
+import { ListEmptyState } from './list-empty-state';
+import { ScanStatusBar } from './scan-status-bar';
+import { SortSheet } from './sort-sheet';
+
+type OpenSheet = { name: 'add' | 'sort' } | { name: 'error'; item: LibraryItem } | null;
+
+/** Selects the segment that the `kind` parameter names, then clears it, so that the same link works again. */
+function useKindParameter(): void {
+  const navigation = useNavigation<{ setParams(params: { kind: undefined }): void }>();
+  const { data: kind } = listedKindSchema.safeParse(useLocalSearchParams().kind);
+  useEffect(() => {
+    if (!kind) return;
+    updateLibraryView({ kind });
+    navigation.setParams({ kind: undefined });
+  }, [kind, navigation]);
+}
+
+/** Switches segment when everything that was added is in the other one. */
+function revealAddedItems(addedItems: readonly LibraryItem[]): void {
+  const kinds = listedKindSchema.options.filter((kind) => addedItems.some((item) => item.kind === kind));
+  if (kinds.length === 1) updateLibraryView({ kind: kinds[0] });
+}
+
+export function LibraryScreen(): ReactElement {
+  const { fileStore } = useServices();
+  const { isTablet } = useWindowLayout();
+  const items = useLibraryStore((state) => state.items);
+  const location = useLibraryStore((state) => state.location);
+  const kind = useLibraryViewStore((state) => state.kind);
+  const isLoading = useIsLibraryLoading();
+  const [query, setQuery] = useState('');
+  // Rendering a page of new rows takes several frames, and the search field must not wait for it.
+  const listQuery = useDeferredValue(query);
+  const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
+  useKindParameter();
+
+  const closeSheet = (): void => setOpenSheet(null);
+  const handleRefresh = (): void => void refreshAndAnnounce(fileStore);
+  // The sheet stays open under the picker, because iOS cannot present one from a modal that is being dismissed.
+  const handleImport = (importEntries: ImportEntries): void =>
+    void importEntries(fileStore, closeSheet).then(revealAddedItems);
+  const handleItemPress = useCallback((item: LibraryItem) => {
+    Keyboard.dismiss();
+    if (item.parseError) setOpenSheet({ name: 'error', item });
+    else router.navigate(item.kind === 'chart' ? `/song/${item.id}` : `/play/sheet/${item.id}`);
+  }, []);
+
+  if (!isLocationReadable(location)) {
+    return (
+      <Page title="Library">
+        <DirectoryChoiceState
+          location={location}
+          onChoose={() => handleImport(chooseLibraryDirectory)}
+          onRetry={handleRefresh}
+        />
+      </Page>
+    );
+  }
+
+  const actions = (
+    <>
+      <Chip icon="refresh" label="Refresh" isDisabled={isLoading} onPress={handleRefresh} />
+      <IconButton icon="add" label="Add music" variant="primary" onPress={() => setOpenSheet({ name: 'add' })} />
+    </>
+  );
+  const subtitle = isTablet ? formatKindCounts(items.filter((item) => !item.parseError)).join(' · ') : undefined;
+  return (
+    <Page title="Library" subtitle={subtitle} actions={actions} isScrollable={false}>
+      <LibraryToolbar query={query} onQueryChange={setQuery} onSortPress={() => setOpenSheet({ name: 'sort' })} />
+      <ScanStatusBar />
+      <ItemList
+        key={kind}
+        kind={kind}
+        query={listQuery}
+        onItemPress={handleItemPress}
+        emptyState={
+          <ListEmptyState kind={kind} query={listQuery} onClearSearch={() => setQuery('')} onImport={handleImport} />
+        }
+      />
+      {openSheet?.name === 'add' && <AddSheet onImport={handleImport} onClose={closeSheet} />}
+      {openSheet?.name === 'sort' && <SortSheet onClose={closeSheet} />}
+      {openSheet?.name === 'error' && <ItemErrorSheet item={openSheet.item} onClose={closeSheet} />}
+    </Page>
+  );
+}

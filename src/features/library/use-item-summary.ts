@@ -1,0 +1,40 @@
+import { formatDuration, formatInteger } from '@/lib/format-text';
+import type { LibraryItem } from '@/lib/library/library-item';
+import { getFormatLabel } from '@/stores/library/item-text';
+import { type SongProgress, useSongProgress } from '@/stores/progress/song-progress-store';
+
+export const ERROR_LABEL = 'Can’t open';
+
+type ItemSummary = {
+  /** The progress with the highest score. */
+  best: SongProgress | undefined;
+  /** The format, length and tempo. */
+  details: string;
+  /** Like `details`, with the artist instead of the tempo. */
+  compactDetails: string;
+  accessibilityHint: string;
+};
+
+function joinFacts(...facts: (string | false | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+function findBestProgress(progress: readonly SongProgress[]): SongProgress | undefined {
+  const scoredEntries = progress.filter((entry) => entry.bestScore > 0);
+  return scoredEntries.sort((first, second) => second.bestScore - first.bestScore).at(0);
+}
+
+export function useItemSummary(item: LibraryItem): ItemSummary {
+  const progress = useSongProgress(item);
+  const best = item.parseError ? undefined : findBestProgress(progress);
+  const duration = item.durationMs !== undefined && formatDuration(item.durationMs);
+  const tempo = item.bpm !== undefined && `${item.bpm} BPM`;
+  const format = getFormatLabel(item);
+  const status = item.parseError ? ERROR_LABEL : best && `Best score ${formatInteger(best.bestScore)}`;
+  return {
+    best,
+    details: joinFacts(format, duration, tempo),
+    compactDetails: joinFacts(format, item.artist ?? tempo, duration),
+    accessibilityHint: joinFacts(item.artist, format, status),
+  };
+}

@@ -1,0 +1,113 @@
+import { getErrorMessage } from '@/lib/format-text';
+import { ArchiveError } from '@/lib/sound-pack/archive-error';
+import { writeLog } from '@/logging/logger';
+import type { Services } from '@/services/services';
+import { type Settings, updateSettings, useSettingsStore } from '@/stores/settings-store';
+
+import { getAppConfig } from '../app-config';
+import {
+  ARCHIVE_PATH,
+  deleteTemporaryFiles,
+  hasCompletePack,
+  installArchive,
+  openPack,
+  uninstallPack,
+} from './sound-pack-files';
+import { type InstallProgress, type SoundPackProblem, useSoundPackStore } from './sound-pack-store';
+
+type Outcome = { state: Exclude<Settings['soundPackState'], 'downloading'>; problem?: SoundPackProblem };
+
+let activeDownload: AbortController | null = null;
+
+function logFailure(operation: string, error: unknown): void {
+  writeLog('error', 'sound-pack', `${operation} failed: ${getErrorMessage(error)}`);
+}
+
+function setProgress(progress: InstallProgress): void {
+  useSoundPackStore.setState({ progress });
+}
+
+/** Ends every operation: deletes the temporary files, publishes the state and selects the matching voices. */
+async function applyOutcome({ audioOutput, fileStore }: Services, { state, problem }: Outcome): Promise<void> {
+  await deleteTemporaryFiles(fileStore.privateDirectory).catch((error) => logFailure('deleteTemporaryFiles', error));
+  useSoundPackStore.setState({ progress: null, problem: problem ?? null });
+  if (state !== useSettingsStore.getState().soundPackState) {
+    updateSettings({ soundPackState: state });
+    writeLog('info', 'sound-pack', `soundPackState is ${state}`);
+  }
+  const soundPack = state === 'installed' ? openPack(fileStore.privateDirectory) : null;
+  await audioOutput.setSoundPack(soundPack).catch((error) => logFailure('setSoundPack', error));
+}
+
+function classifyError(error: unknown): SoundPackProblem {
+  if (error instanceof ArchiveError) return 'archive';
+  return useSoundPackStore.getState().progress?.phase === 'unpack' ? 'storage' : 'transfer';
+}
+
+async function runInstallation({ downloadSource, fileStore }: Services, signal: AbortSignal): Promise<Outcome> {
+  const directory = fileStore.privateDirectory;
+  useSoundPackStore.setState({ problem: null });
+  setProgress({ phase: 'transfer', receivedByteCount: 0, totalByteCount: null });
+  updateSettings({ soundPackState: 'downloading' });
+  try {
+    await downloadSource.downloadFile(getAppConfig().soundPackUrl, directory.getUri(ARCHIVE_PATH), {
+      signal,
+      onProgress: (progress) => setProgress({ phase: 'transfer', ...progress }),
+    });
+    setProgress({ phase: 'unpack', ratio: 0 });
+    await installArchive(directory, { signal, onProgress: (ratio) => setProgress({ phase: 'unpack', ratio }) });
+    return { state: 'installed' };
+  } catch (error) {
+    if (signal.aborted) return { state: 'none' };
+    logFailure('Installation', error);
+    return { state: 'failed', problem: classifyError(error) };
+  }
+}
+
+/** Downloads and installs the pack. The outcome goes to the stores, so it never rejects. */
+export async function downloadSoundPack(services: Services): Promise<void> {
+  const isOnline = await services.networkStatus.isOnline();
+  if (useSettingsStore.getState().soundPackState === 'downloading') return;
+  if (!isOnline) {
+    useSoundPackStore.setState({ problem: 'offline' });
+    return;
+  }
+  activeDownload = new AbortController();
+  await applyOutcome(services, await runInstallation(services, activeDownload.signal));
+}
+
+export function cancelSoundPackDownload(): void {
+  activeDownload?.abort();
+}
+
+/** Resolves to false when storage fails; the pack then stays installed. */
+export async function deleteSoundPack(services: Services): Promise<boolean> {
+  try {
+    await uninstallPack(services.fileStore.privateDirectory);
+  } catch (error) {
+    logFailure('uninstallPack', error);
+    return false;
+  }
+  await applyOutcome(services, { state: 'none' });
+  return true;
+}
+
+function getOutcomeWithoutPack(storedState: Settings['soundPackState']): Outcome {
+  if (storedState === 'downloading') return { state: 'failed', problem: 'interrupted' };
+  if (storedState === 'installed') return { state: 'none', problem: 'purged' };
+  return { state: storedState };
+}
+
+/** Corrects the stored state from the files, which differ after an app kill or a purge by the system. */
+export async function restoreSoundPack(services: Services): Promise<void> {
+  const directory = services.fileStore.privateDirectory;
+  let isInstalled = false;
+  try {
+    isInstalled = await hasCompletePack(directory);
+    if (!isInstalled) await uninstallPack(directory);
+  } catch (error) {
+    logFailure('restoreSoundPack', error);
+  }
+  const { soundPackState } = useSettingsStore.getState();
+  await applyOutcome(services, isInstalled ? { state: 'installed' } : getOutcomeWithoutPack(soundPackState));
+}

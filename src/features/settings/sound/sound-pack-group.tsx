@@ -1,0 +1,95 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import { type ReactElement, useState } from 'react';
+
+import { Artwork } from '@/components/ui/artwork';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
+import { presentToast } from '@/components/ui/toast-store';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import { useServices } from '@/hooks/use-services';
+import { useSettingsStore } from '@/stores/settings-store';
+
+import { InstallProgressRow } from './install-progress-row';
+import { deleteSoundPack, downloadSoundPack } from './sound-pack-actions';
+import { useSoundPackStore } from './sound-pack-store';
+
+const PROBLEM_NOTICES = {
+  offline: { tone: 'warning', icon: 'cloud-offline', message: 'Needs internet' },
+  transfer: { tone: 'error', message: 'The download didn’t finish. Check your connection and free space.' },
+  archive: { tone: 'error', message: 'The download was damaged, so nothing was installed.' },
+  storage: { tone: 'error', message: 'The sounds couldn’t be saved. Free up some space and try again.' },
+  interrupted: { tone: 'error', message: 'The app closed before the download finished.' },
+  purged: { tone: 'info', message: 'Your device removed these sounds to free up space. You can download them again.' },
+} as const;
+
+export function SoundPackGroup(): ReactElement {
+  const colors = useColors();
+  const isInstalled = useSettingsStore((settings) => settings.soundPackState === 'installed');
+  const progress = useSoundPackStore((details) => details.progress);
+  const controls = isInstalled ? <DeleteControls /> : <DownloadControls />;
+  return (
+    <RowGroup title="Sound pack">
+      <YStack gap={SPACING.md} padding={SPACING.lg}>
+        <XStack alignItems="center" gap={SPACING.md}>
+          <Artwork seed="Studio sounds" size={60} radius={RADIUS.md} />
+          <YStack flex={1} gap={2}>
+            <XStack flexWrap="wrap" alignItems="center" columnGap={SPACING.sm}>
+              <Text variant="card">Studio sounds</Text>
+              {isInstalled && <Badge label="Installed" icon="checkmark-circle" color={colors.perfect} />}
+            </XStack>
+            <Text variant="caption" isMuted>
+              A stereo acoustic kit and richer backing instruments, in place of the built-in sounds.
+            </Text>
+          </YStack>
+        </XStack>
+        {progress ? <InstallProgressRow progress={progress} /> : controls}
+      </YStack>
+    </RowGroup>
+  );
+}
+
+function DownloadControls(): ReactElement {
+  const services = useServices();
+  const hasFailed = useSettingsStore((settings) => settings.soundPackState === 'failed');
+  // The reason for a failure in an earlier launch is not stored.
+  const problem = useSoundPackStore((details) => details.problem) ?? (hasFailed ? 'transfer' : null);
+  const buttonProps =
+    hasFailed || problem === 'offline'
+      ? ({ label: 'Retry', icon: 'refresh' } as const)
+      : ({ label: 'Download sound pack', icon: 'cloud-download' } as const);
+  return (
+    <>
+      {problem && <Notice {...PROBLEM_NOTICES[problem]} />}
+      <Button {...buttonProps} onPress={() => void downloadSoundPack(services)} />
+    </>
+  );
+}
+
+function DeleteControls(): ReactElement {
+  const services = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function handleConfirm(): Promise<void> {
+    const isDeleted = await deleteSoundPack(services);
+    presentToast(isDeleted ? 'Back to the built-in sounds' : 'The sound pack couldn’t be deleted. Try again.');
+  }
+
+  return (
+    <>
+      <Button label="Delete sound pack" icon="trash" variant="destructive" onPress={() => setIsConfirming(true)} />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Delete the sound pack?"
+        message="Stickwork goes back to its built-in sounds. You can download the pack again at any time."
+        confirmLabel="Delete"
+        onConfirm={() => void handleConfirm()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

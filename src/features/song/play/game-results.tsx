@@ -1,0 +1,91 @@
+import { XStack } from '@tamagui/stacks';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { Badge } from '@/components/ui/badge';
+import { navigateBack } from '@/components/ui/navigate-back';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { getNoteCount, type RunResult } from '@/lib/engine/run-result';
+import { formatInteger } from '@/lib/format-text';
+import type { PracticeLoop } from '@/lib/practice/weak-bars';
+import { formatPartName } from '@/lib/score/format-part-name';
+import type { DrumPart } from '@/lib/score/score';
+import type { SongDocument } from '@/player/recording/song-document';
+import type { PlayableChart } from '@/player/recording/use-playable-chart';
+import { NewAchievements } from '@/player/results/new-achievements';
+import { ResultsSheet } from '@/player/results/results-sheet';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { updateSheetFile } from '@/stores/sheet-file-store';
+
+import type { GameOutcome } from './use-game-session';
+
+function getSubtitle(part: DrumPart, result: RunResult, { isNewBest, previousBestScore }: GameOutcome): string {
+  const difficultyLabel = formatPartName(part);
+  if (result.isStepMode || previousBestScore === 0) return difficultyLabel;
+  return `${difficultyLabel} · Your best ${isNewBest ? 'was' : 'is'} ${formatInteger(previousBestScore)}`;
+}
+
+type GameResultsProps = {
+  session: PracticeSession;
+  song: SongDocument;
+  chart: PlayableChart;
+  outcome: GameOutcome;
+  onRestart: () => void;
+};
+
+export function GameResults({ session, song, chart, outcome, onRestart }: GameResultsProps): ReactElement | null {
+  const { item, storageKey } = song;
+  const { score, part, partIndex } = chart;
+  const result = useSessionState(session, (state) => state.result);
+  if (!result) return null;
+
+  function openPracticeLoop({ range, rate }: PracticeLoop): void {
+    updateSheetFile(storageKey, { partIndex, loop: range, barIndex: range.startBar, rate });
+    router.replace(`/play/sheet/${item.id}`);
+  }
+
+  return (
+    <ResultsSheet
+      result={result}
+      onClose={navigateBack}
+      heading={!result.isStepMode && <FinalScore result={result} isNewBest={outcome.isNewBest} />}
+      title={item.title}
+      subtitle={getSubtitle(part, result, outcome)}
+      stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
+      weakBars={{ barCount: score.bars.length, onPractise: openPracticeLoop }}
+      primaryAction={{ label: 'Done', icon: 'checkmark', onPress: navigateBack }}
+      secondaryAction={{ label: 'Play again', icon: 'refresh', onPress: onRestart }}
+    >
+      <NewAchievements achievements={outcome.newAchievements} />
+    </ResultsSheet>
+  );
+}
+
+function FinalScore({ result, isNewBest }: { result: RunResult; isNewBest: boolean }): ReactElement {
+  const colors = useColors();
+  const { isShort } = useWindowLayout();
+  const scoreText = formatInteger(result.score);
+  const isFullCombo = result.maxCombo > 0 && result.maxCombo === getNoteCount(result.counts);
+  return (
+    <Animated.View entering={ZoomIn.duration(260)}>
+      <XStack justifyContent="center" gap={SPACING.sm}>
+        {isNewBest && <Badge label="New best" icon="trophy" color={colors.good} />}
+        {isFullCombo && <Badge label="Full combo" icon="flame" color={colors.perfect} />}
+      </XStack>
+      <Text
+        aria-label={`Score: ${scoreText}`}
+        variant={isShort ? 'page' : 'display'}
+        color={colors.primary}
+        align="center"
+        isNumeric
+      >
+        {scoreText}
+      </Text>
+    </Animated.View>
+  );
+}

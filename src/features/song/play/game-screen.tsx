@@ -1,0 +1,81 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { presentToast } from '@/components/ui/toast-store';
+import { useColors } from '@/hooks/use-colors';
+import { formatPartName } from '@/lib/score/format-part-name';
+import { ItemStatusScreen } from '@/player/item-status-screen';
+import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
+import { PlayerFrame } from '@/player/player-frame';
+import { AudioStatus } from '@/player/recording/audio-status';
+import { describeAudioProblem } from '@/player/recording/describe-audio-problem';
+import { type SongDocument, STEP_MODE_PARAMETER } from '@/player/recording/song-document';
+import { usePlayableChart } from '@/player/recording/use-playable-chart';
+import { useSongAudio } from '@/player/recording/use-song-audio';
+import { useSongMix } from '@/player/recording/use-song-mix';
+import { useCoverUri } from '@/stores/library/use-cover-uri';
+import { useItemSong } from '@/stores/library/use-item-content';
+
+import { GameHeader } from './game-header';
+import { GameResults } from './game-results';
+import { GameStage } from './game-stage';
+import { PauseMenu } from './pause-menu';
+import { SongProgressBar } from './song-progress-bar';
+import { useGameLifecycle } from './use-game-lifecycle';
+import { useGameSession } from './use-game-session';
+import { SongBackdrop } from '../song-backdrop';
+
+export function GameScreen(): ReactElement {
+  const { id, mode } = useLocalSearchParams<{ id: string; mode?: string }>();
+  const state = useItemSong(id);
+  if (state.status !== 'ready') return <ItemStatusScreen state={state} />;
+  return <HighwayGame song={state} isStepMode={mode === STEP_MODE_PARAMETER} />;
+}
+
+function HighwayGame({ song, isStepMode }: { song: SongDocument; isStepMode: boolean }): ReactElement {
+  const { item, storageKey } = song;
+  const colors = useColors();
+  const isFocused = useIsFocused();
+  const coverUri = useCoverUri(item);
+  const chart = usePlayableChart(song);
+  const audio = useSongAudio(song, useSongMix(storageKey).volumes);
+  const { recordingSettings } = audio;
+  const { session, outcome } = useGameSession({ item, chart, recordingSettings, isStepMode });
+  const { isPauseMenuOpen, pauseGame, resumeGame, restartGame } = useGameLifecycle(session, audio.isReady);
+
+  const audioProblem = describeAudioProblem(audio.state);
+  useEffect(() => {
+    if (audioProblem) presentToast(audioProblem);
+  }, [audioProblem]);
+
+  const header = (
+    <GameHeader
+      session={session}
+      title={item.title}
+      difficultyLabel={formatPartName(chart.part)}
+      coverUri={coverUri}
+      onPause={pauseGame}
+    />
+  );
+  const loadingIndicator =
+    audio.state.status === 'loading' ? (
+      <AudioStatus audio={audio} />
+    ) : (
+      <ActivityIndicator aria-label="Applying your mix" size="large" color={colors.primary} />
+    );
+
+  return (
+    <PlayerFrame background={<SongBackdrop title={item.title} coverUri={coverUri} />}>
+      <SongProgressBar session={session} recordingDurationMs={recordingSettings.recordingDurationMs} />
+      <GameStage session={session} header={header}>
+        {!audio.isReady && !isPauseMenuOpen && loadingIndicator}
+      </GameStage>
+      {isPauseMenuOpen && isFocused && (
+        <PauseMenu storageKey={storageKey} audio={audio} onResume={resumeGame} onRestart={restartGame} />
+      )}
+      <KitDisconnectSheet session={session} />
+      {outcome && <GameResults session={session} song={song} chart={chart} outcome={outcome} onRestart={restartGame} />}
+    </PlayerFrame>
+  );
+}

@@ -1,0 +1,52 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { navigateBack } from '@/components/ui/navigate-back';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import { SPACING } from '@/constants/layout';
+import { AudioStatus } from '@/player/recording/audio-status';
+import { SongOffsetRow } from '@/player/recording/song-offset-row';
+import type { SongAudio } from '@/player/recording/use-song-audio';
+import { KitControl } from '@/player/tools/kit-control';
+import { PlayerOptionRows } from '@/player/tools/player-option-rows';
+
+type PauseMenuProps = { storageKey: string; audio: SongAudio; onResume: () => void; onRestart: () => void };
+
+/** The options are a second page of the same sheet. Double kick is not among them, because it would end the run. */
+export function PauseMenu({ storageKey, audio, onResume, onRestart }: PauseMenuProps): ReactElement {
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  if (areOptionsOpen) {
+    return (
+      <Sheet isOpen onClose={() => setAreOptionsOpen(false)} title="Options">
+        <PlayerOptionRows names={['scrollSpeed', 'isLeftHanded', 'acceptsAnyCymbal', 'isKitControlEnabled']}>
+          {audio.state.status === 'loaded' && <SongOffsetRow storageKey={storageKey} />}
+        </PlayerOptionRows>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet isOpen onClose={onResume} onBackPress={navigateBack} title="Paused" ignoresBackdropPress maxWidth={460}>
+      <YStack gap={SPACING.md}>
+        <Button label="Resume" icon="play" onPress={onResume} />
+        <XStack gap={SPACING.md}>
+          <Button label="Restart" icon="refresh" variant="secondary" onPress={onRestart} style={styles.button} />
+          <Button label="Quit" icon="exit-outline" variant="destructive" onPress={navigateBack} style={styles.button} />
+        </XStack>
+        <RowGroup>
+          <Row title="Options" icon="options" onPress={() => setAreOptionsOpen(true)} />
+        </RowGroup>
+        <AudioStatus audio={audio} />
+        <KitControl
+          primary={{ label: 'Resume', onPress: onResume }}
+          secondary={{ label: 'Restart', onPress: onRestart }}
+        />
+      </YStack>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,0 +1,50 @@
+import { getErrorMessage } from '@/lib/format-text';
+import { writeLog } from '@/logging/logger';
+import type { BluetoothState, MidiInput } from '@/services/midi/midi-input';
+import { useKnownKitsStore } from '@/stores/kits/known-kits-store';
+import { useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
+
+/** Requests permission when needed, then scans. A failure is recorded in the store, so the promise never rejects. */
+export async function scanForKits(midiInput: MidiInput): Promise<void> {
+  if (useMidiDevicesStore.getState().scanStatus === 'scanning') return;
+  useMidiDevicesStore.setState({ scanStatus: 'scanning' });
+  try {
+    const bluetoothState = await midiInput.requestBluetoothAccess();
+    applyBluetoothState(midiInput, bluetoothState);
+    if (bluetoothState === 'ready') await midiInput.scanBluetooth();
+    useMidiDevicesStore.setState({ scanStatus: bluetoothState === 'ready' ? 'finished' : 'idle' });
+  } catch (error) {
+    writeLog('error', 'midi', `scanBluetooth failed: ${getErrorMessage(error)}`);
+    useMidiDevicesStore.setState({ scanStatus: 'failed' });
+  }
+}
+
+export async function stopKitScan(midiInput: MidiInput): Promise<void> {
+  try {
+    await midiInput.stopBluetoothScan();
+  } catch (error) {
+    writeLog('error', 'midi', `stopBluetoothScan failed: ${getErrorMessage(error)}`);
+  }
+}
+
+/** Android lists a known Bluetooth kit only after a scan. This scan shows no prompt and no picker. */
+function scanForKnownKits(midiInput: MidiInput): void {
+  const canScan = useMidiDevicesStore.getState().bluetoothState === 'ready' && !midiInput.hasSystemBluetoothPicker;
+  const hasBluetoothKit = useKnownKitsStore.getState().kits.some(({ transport }) => transport === 'bluetooth');
+  if (canScan && hasBluetoothKit) void scanForKits(midiInput);
+}
+
+export function applyBluetoothState(midiInput: MidiInput, bluetoothState: BluetoothState): void {
+  if (bluetoothState === useMidiDevicesStore.getState().bluetoothState) return;
+  writeLog('info', 'midi', `bluetoothState=${bluetoothState}`);
+  useMidiDevicesStore.setState({ bluetoothState });
+  scanForKnownKits(midiInput);
+}
+
+export async function refreshBluetoothState(midiInput: MidiInput): Promise<void> {
+  try {
+    applyBluetoothState(midiInput, await midiInput.getBluetoothState());
+  } catch (error) {
+    writeLog('error', 'midi', `getBluetoothState failed: ${getErrorMessage(error)}`);
+  }
+}

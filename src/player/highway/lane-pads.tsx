@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { emitTouchHit } from '@/input/emit-touch-hit';
+import { type SurfaceTouch, TouchSurface } from '@/input/touch-surface';
+import { findLaneAtPoint, getPadFrame, type HighwayLayout } from '@/lib/highway/highway-layout';
+import { LANE_LABELS, type LaneId } from '@/lib/score/lanes';
+
+import { PadLabel } from '../pads/pad-label';
+import { getTouchVoice } from '../session/get-touch-voice';
+import type { PracticeSession } from '../session/practice-session';
+
+const LARGE_PAD_SIZE = 72;
+
+type LanePadsProps = { session: PracticeSession; layout: HighwayLayout };
+
+/** The captions and touch input of the pads that the highway draws. A touch on a lane plays it too. */
+export function LanePads({ session, layout }: LanePadsProps): ReactElement {
+  function strikeLane(lane: LaneId, timestampMs: number): void {
+    emitTouchHit({ voice: getTouchVoice(session, lane), timestampMs });
+  }
+
+  function handleTouch({ x, y, timestampMs }: SurfaceTouch): void {
+    const lane = findLaneAtPoint(layout, x, y);
+    if (lane) strikeLane(lane, timestampMs);
+  }
+
+  return (
+    <>
+      {layout.lanes.map((lane) => {
+        const frame = getPadFrame(layout, lane);
+        const isLarge = Math.min(frame.width, frame.height) >= LARGE_PAD_SIZE;
+        return (
+          <PadLabel
+            key={lane}
+            name={LANE_LABELS[lane]}
+            frame={frame}
+            onActivate={() => strikeLane(lane, performance.now())}
+          >
+            <Text
+              variant={isLarge ? 'card' : 'label'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              allowFontScaling={isLarge}
+              style={styles.caption}
+            >
+              {LANE_LABELS[lane]}
+            </Text>
+          </PadLabel>
+        );
+      })}
+      <TouchSurface onTouch={handleTouch} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { letterSpacing: -0.4 } });

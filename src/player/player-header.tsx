@@ -1,0 +1,33 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import type { ReactElement, ReactNode } from 'react';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { navigateBack } from '@/components/ui/navigate-back';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+
+type PlayerHeaderProps = {
+  title: string;
+  subtitle?: string;
+  /** Controls after the title. */
+  children?: ReactNode;
+};
+
+export function PlayerHeader({ title, subtitle, children }: PlayerHeaderProps): ReactElement {
+  return (
+    <XStack alignItems="center" gap={SPACING.sm}>
+      <IconButton icon="chevron-down" label="Close player" onPress={navigateBack} />
+      <YStack flex={1} marginLeft={SPACING.xs}>
+        <Text role="heading" variant="card" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" isMuted numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </YStack>
+      {children}
+    </XStack>
+  );
+}

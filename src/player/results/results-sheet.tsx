@@ -1,0 +1,124 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Glow } from '@/components/ui/glow';
+import type { IconName } from '@/components/ui/icon';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { RunResult } from '@/lib/engine/run-result';
+import { analyzeTiming, type TimingGrouping } from '@/lib/practice/timing-analysis';
+
+import { type ResultStat, ResultStats } from './result-stats';
+import { TimingCard } from './timing-card';
+import { WeakBarsCard, type WeakBarsOptions } from './weak-bars-card';
+import { type KitAction, KitControl } from '../tools/kit-control';
+
+const SINGLE_COLUMN_WIDTH = 680;
+
+export type ResultAction = KitAction & { icon?: IconName };
+
+type ResultsSheetProps = {
+  /** Null closes the sheet. */
+  result: RunResult | null;
+  onClose: () => void;
+  /** Shown above the title: stars, a "New best" badge. */
+  heading?: ReactNode;
+  title: string;
+  subtitle?: string;
+  /** Shown between the accuracy and the grade counts, except in step mode. */
+  stats?: readonly ResultStat[];
+  /** Defaults to `lane`. */
+  timingGrouping?: TimingGrouping;
+  /** Adds the accuracy of each bar and "Practise weakest bars". */
+  weakBars?: WeakBarsOptions;
+  /** Both actions are also kit gestures. */
+  primaryAction: ResultAction;
+  secondaryAction?: ResultAction;
+  /** Rows below the statistics, such as new achievements. */
+  children?: ReactNode;
+};
+
+/** The results of every player. It hides while another screen, such as calibration, covers the player. */
+export function ResultsSheet({ result, ...props }: ResultsSheetProps): ReactElement | null {
+  const isFocused = useIsFocused();
+  return result && isFocused ? <OpenResultsSheet result={result} {...props} /> : null;
+}
+
+function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): ReactElement {
+  const { result, timingGrouping = 'lane', weakBars, primaryAction, secondaryAction } = props;
+  const colors = useColors();
+  const { isTablet, isShort, width, gutter } = useWindowLayout();
+  const analysis = useMemo(() => analyzeTiming(result.hitErrors, timingGrouping), [result, timingGrouping]);
+  const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
+  const hasColumns = isShort && (hasBarStrip || analysis !== null);
+
+  const summary = (
+    <>
+      <YStack alignItems="center" gap={isShort ? 0 : SPACING.xs} paddingHorizontal={hasColumns ? 0 : TOUCH_TARGET_SIZE}>
+        {props.heading}
+        <Text role="heading" variant={isTablet ? 'header' : 'section'} align="center" numberOfLines={2}>
+          {props.title}
+        </Text>
+        {props.subtitle ? (
+          <Text variant={isShort ? 'caption' : 'body'} isMuted align="center">
+            {props.subtitle}
+          </Text>
+        ) : null}
+      </YStack>
+      <ResultStats result={result} extraStats={props.stats} />
+      {props.children}
+    </>
+  );
+  const cards = (
+    <>
+      {hasBarStrip && <WeakBarsCard result={result} {...weakBars} />}
+      {analysis && <TimingCard analysis={analysis} />}
+    </>
+  );
+  const footer = (
+    <YStack flex={1} gap={SPACING.xs}>
+      <KitControl primary={primaryAction} secondary={secondaryAction} />
+      <XStack gap={SPACING.md}>
+        {secondaryAction && <Button {...secondaryAction} variant="secondary" style={styles.button} />}
+        <Button {...primaryAction} style={styles.button} />
+      </XStack>
+    </YStack>
+  );
+
+  return (
+    <Sheet
+      isOpen
+      onClose={props.onClose}
+      title="Results"
+      isTitleHidden
+      ignoresBackdropPress
+      maxWidth={hasColumns ? width - 2 * gutter : SINGLE_COLUMN_WIDTH}
+      background={<Glow color={colors.primary} opacity={0.2} x={hasColumns ? 0.25 : 0.5} y={0} radius={0.4} />}
+      footer={footer}
+    >
+      {hasColumns ? (
+        <XStack gap={SPACING.md} paddingRight={TOUCH_TARGET_SIZE + SPACING.xs}>
+          <YStack flex={1} flexBasis={0} gap={SPACING.sm}>
+            {summary}
+          </YStack>
+          <YStack flex={1} flexBasis={0} gap={SPACING.sm}>
+            {cards}
+          </YStack>
+        </XStack>
+      ) : (
+        <YStack gap={SPACING.md}>
+          {summary}
+          {cards}
+        </YStack>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { useActiveKitStore } from '@/input/active-kit-store';
+import type { NoteEvent } from '@/lib/score/score';
+
+import type { PracticeSession } from './practice-session';
+
+/** Returns the session's notes, in the same order, with those of a missing pad moved to the pad that plays them. */
+export function useDisplayedNotes({ notes }: PracticeSession): readonly NoteEvent[] {
+  const laneSubstitutions = useActiveKitStore((kit) => kit.laneSubstitutions);
+  return useMemo(() => {
+    if (Object.keys(laneSubstitutions).length === 0) return notes;
+    return notes.map((note) => {
+      const lane = laneSubstitutions[note.lane];
+      return lane && note.articulation !== 'pedal' ? { ...note, lane, articulation: undefined } : note;
+    });
+  }, [notes, laneSubstitutions]);
+}

@@ -1,0 +1,98 @@
+import { getErrorMessage } from '@/lib/format-text';
+import type { LibraryItem } from '@/lib/library/library-item';
+import { writeLog } from '@/logging/logger';
+import type { FileStore } from '@/services/files/file-store';
+
+import { readLibraryIndex, writeLibraryIndex } from './library-index';
+import { isLocationReadable, type ScanStatus, useLibraryStore } from './library-store';
+import { scanLibrary } from './scan/scan-library';
+import { createTimeSlicer } from './scan/time-slicer';
+import { updateStorageKeys } from './storage-keys-store';
+
+/** Runs the index read and the scans one at a time. It never rejects. */
+let queue: Promise<unknown> = Promise.resolve();
+let latestScan: AbortController | null = null;
+/** The items that the index file holds. */
+let savedItems: readonly LibraryItem[] | null = null;
+
+async function checkLocation(fileStore: FileStore): Promise<boolean> {
+  const location = await fileStore.getLibraryLocation();
+  useLibraryStore.setState({ location });
+  return isLocationReadable(location);
+}
+
+async function loadIndex(fileStore: FileStore): Promise<void> {
+  const yieldWhenDue = createTimeSlicer();
+  try {
+    await checkLocation(fileStore);
+    savedItems = await readLibraryIndex(fileStore.privateDirectory);
+  } catch (error) {
+    writeLog('error', 'library', `readLibraryIndex failed: ${getErrorMessage(error)}`);
+  }
+  // The index only caches what the files contain, so a missing one is rebuilt.
+  if (!savedItems && !latestScan) void refreshLibrary(fileStore);
+  useLibraryStore.setState({ items: savedItems ?? [], isIndexLoaded: true });
+  await yieldWhenDue();
+}
+
+/** A failure costs only a slower scan after the next start, and the next refresh tries again. */
+async function saveIndex(fileStore: FileStore, items: readonly LibraryItem[]): Promise<void> {
+  try {
+    await writeLibraryIndex(fileStore.privateDirectory, items);
+    savedItems = items;
+  } catch (error) {
+    writeLog('error', 'library', `writeLibraryIndex failed: ${getErrorMessage(error)}`);
+  }
+}
+
+async function runScan(fileStore: FileStore, signal: AbortSignal): Promise<ScanStatus> {
+  const yieldWhenDue = createTimeSlicer();
+  try {
+    if (!(await checkLocation(fileStore))) return 'failed';
+    const { status, items } = await scanLibrary(fileStore.libraryDirectory, useLibraryStore.getState().items, {
+      signal,
+      onProgress: (scanProgress, currentItems) => useLibraryStore.setState({ scanProgress, items: currentItems }),
+    });
+    // Android lists a directory as empty when access to it ends during the listing.
+    if (!(await checkLocation(fileStore))) return 'failed';
+    writeLog('info', 'library', `Scan ended with status ${status} and ${items.length} items`);
+    if (items !== savedItems) {
+      await yieldWhenDue();
+      updateStorageKeys(items);
+      await yieldWhenDue();
+      useLibraryStore.setState({ items });
+      await yieldWhenDue();
+      await saveIndex(fileStore, items);
+    }
+    return status;
+  } catch (error) {
+    writeLog('error', 'library', `scanLibrary failed: ${getErrorMessage(error)}`);
+    return 'failed';
+  }
+}
+
+/** Resets the library and reads its index in the background. */
+export function openLibrary(fileStore: FileStore): void {
+  useLibraryStore.setState(useLibraryStore.getInitialState());
+  latestScan = null;
+  savedItems = null;
+  queue = loadIndex(fileStore);
+}
+
+/** Stops the running scan. The items that it has found stay. */
+export function cancelRefresh(): void {
+  latestScan?.abort();
+}
+
+/** Rescans `libraryDirectory`, replacing a running scan, and saves the index. It never rejects. */
+export async function refreshLibrary(fileStore: FileStore): Promise<ScanStatus> {
+  cancelRefresh();
+  const scan = new AbortController();
+  latestScan = scan;
+  useLibraryStore.setState({ scanProgress: 0, scanStatus: null });
+  const scanEnded = queue.then(() => runScan(fileStore, scan.signal));
+  queue = scanEnded;
+  const scanStatus = await scanEnded;
+  if (latestScan === scan) useLibraryStore.setState({ scanProgress: null, scanStatus });
+  return scanStatus;
+}

@@ -1,0 +1,156 @@
+import { getBestBpm, getBestCleanBpm, getOverallBestBpm } from '@/lib/progress/rudiment-progress';
+import { loadPersistentStores } from '@/storage/persistent-store';
+import { useHistoryStore, useProfileStore, useRudimentProgressStore } from '@/stores/progress/progress-stores';
+import {
+  recordCleanTempo,
+  recordJamSession,
+  recordLessonRun,
+  recordRudimentRun,
+  recordSheetRun,
+  recordSongRun,
+} from '@/stores/progress/record-runs';
+
+import { createMemoryKeyValueStore } from '../../support/memory-key-value-store';
+import { createRunResult, createStepRunResult } from '../../support/progress-state';
+
+const LESSON = { id: 'hihat-1', title: 'The pulse' };
+const RUDIMENT = { id: 16, name: 'Single Paradiddle', scoreBpm: 100 };
+const SHEET = { title: 'Slow Burn', path: '/play/sheet/a', isSightReading: false };
+const SONG = { title: 'Night Drive', path: '/song/b', difficulty: 'hard' } as const;
+const TWO_STAR_RESULT = createRunResult({ perfect: 34, miss: 6 });
+
+let keyValueStore;
+
+function waitForWrites() {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+function getStates() {
+  return [useProfileStore, useHistoryStore, useRudimentProgressStore].map((store) => store.getState());
+}
+
+beforeEach(async () => {
+  keyValueStore = createMemoryKeyValueStore();
+  await loadPersistentStores(keyValueStore);
+});
+
+describe('recordLessonRun', () => {
+  test('a perfect first run earns 3 stars, 30 XP and two achievements', () => {
+    expect(recordLessonRun(LESSON, createRunResult())).toMatchObject({
+      isScored: true,
+      stars: 3,
+      xpGained: 30,
+      newLevel: null,
+      newAchievements: [{ id: 'first-lesson' }, { id: 'three-stars' }],
+    });
+  });
+
+  test('a worse replay reports its own stars and awards nothing', () => {
+    recordLessonRun(LESSON, createRunResult());
+    expect(recordLessonRun(LESSON, TWO_STAR_RESULT)).toMatchObject({ stars: 2, xpGained: 0, newAchievements: [] });
+    expect(useProfileStore.getState()).toMatchObject({ xp: 30, lessons: { 'hihat-1': { stars: 3, bestAccuracy: 1 } } });
+  });
+
+  test('a better replay earns XP only for the added star', () => {
+    recordLessonRun(LESSON, TWO_STAR_RESULT);
+    expect(recordLessonRun(LESSON, createRunResult()).xpGained).toBe(10);
+  });
+
+  test('only the run that passes 100 XP reports a level-up', () => {
+    const outcomes = [1, 2, 3, 4, 5].map((order) =>
+      recordLessonRun({ ...LESSON, id: `hihat-${order}` }, createRunResult()),
+    );
+    expect(outcomes.map(({ newLevel }) => newLevel)).toEqual([null, null, null, 2, null]);
+  });
+
+  test('the first write holds the stars, XP and achievements', async () => {
+    const writeValue = jest.spyOn(keyValueStore, 'writeValue');
+    recordLessonRun(LESSON, createRunResult());
+    await waitForWrites();
+    expect(writeValue.mock.calls.map(([key]) => key)).toEqual(['store/profile', 'store/practice-history']);
+    expect(JSON.parse(writeValue.mock.calls[0][1]).state).toMatchObject({
+      xp: 30,
+      lessons: { 'hihat-1': { stars: 3 } },
+      achievementIds: ['first-lesson', 'three-stars'],
+    });
+  });
+
+  test.each([
+    ['a slowed', createRunResult({ minRate: 0.75 })],
+    ['an abandoned', createRunResult({ isComplete: false })],
+    ['a step-mode', createStepRunResult()],
+    ['an abandoned step-mode', createStepRunResult({ isComplete: false })],
+  ])('%s run adds practice time and no score', (_, result) => {
+    expect(recordLessonRun(LESSON, result)).toMatchObject({ isScored: false, stars: 0, xpGained: 0 });
+    expect(useProfileStore.getState().lessons).toEqual({});
+    expect(useHistoryStore.getState().practiceMsByKind.lesson).toBe(60_000);
+  });
+});
+
+describe('recordRudimentRun', () => {
+  test('stores a session at the slowest tempo of the run', () => {
+    recordRudimentRun(RUDIMENT, createRunResult({ perfect: 45, good: 3, miss: 2, maxCombo: 30, minRate: 1.12 }));
+    expect(useRudimentProgressStore.getState().sessions).toEqual([
+      { rudimentId: 16, bpm: 112, hits: 48, onTimePct: 90, bestStreak: 30, date: expect.any(String) },
+    ]);
+  });
+
+  test.each([
+    { perfect: 32, good: 0, expectedBpm: 100 },
+    { perfect: 31, good: 0, expectedBpm: null },
+    { perfect: 80, good: 20, expectedBpm: 100 },
+    { perfect: 79, good: 21, expectedBpm: null },
+  ])('$perfect Perfect and $good Good hits give a best tempo of $expectedBpm', ({ perfect, good, expectedBpm }) => {
+    recordRudimentRun(RUDIMENT, createRunResult({ perfect, good }));
+    expect(getBestBpm(useRudimentProgressStore.getState(), RUDIMENT.id)).toBe(expectedBpm);
+  });
+
+  test('only a faster session is a new best tempo', () => {
+    const outcomes = [1, 1, 0.9, 1.1].map((minRate) => recordRudimentRun(RUDIMENT, createRunResult({ minRate })));
+    expect(outcomes.map(({ isNewBestTempo }) => isNewBestTempo)).toEqual([true, false, false, true]);
+  });
+
+  test('the overall best tempo is that of the fastest rudiment', () => {
+    recordRudimentRun({ id: 20, name: 'Flam', scoreBpm: 140 }, createRunResult());
+    recordRudimentRun(RUDIMENT, createRunResult());
+    expect(getOverallBestBpm(useRudimentProgressStore.getState())).toBe(140);
+  });
+
+  test('reports the achievement of a clean pass during the run', () => {
+    recordCleanTempo(RUDIMENT, 140);
+    expect(recordRudimentRun(RUDIMENT, createRunResult()).newAchievements.map(({ id }) => id)).toContain(
+      'speed-trainer',
+    );
+  });
+});
+
+test('recordCleanTempo keeps the fastest pass', () => {
+  for (const bpm of [100, 110, 105]) recordCleanTempo(RUDIMENT, bpm);
+  expect(getBestCleanBpm(useRudimentProgressStore.getState(), RUDIMENT.id)).toBe(110);
+});
+
+test.each([
+  ['a lesson', () => recordLessonRun(LESSON, createRunResult({ perfect: 0, miss: 40 }))],
+  ['a rudiment', () => recordRudimentRun(RUDIMENT, createRunResult({ perfect: 0 }))],
+  ['a step-mode piece', () => recordSheetRun(SHEET, createStepRunResult({ stepHitCount: 0, isComplete: false }))],
+  ['a song', () => recordSongRun(SONG, createRunResult({ perfect: 0, miss: 400 }))],
+  ['a jam', () => recordJamSession({ durationMs: 600_000, hitCount: 0 })],
+])('%s without a hit stores nothing', async (_, recordRun) => {
+  recordRun();
+  await waitForWrites();
+  expect(keyValueStore.entries.size).toBe(0);
+});
+
+test('runs of every kind survive a restart', async () => {
+  const result = createRunResult({ perfect: 35, good: 3, miss: 1, durationMs: 61_234.567 });
+  recordLessonRun(LESSON, result);
+  recordRudimentRun(RUDIMENT, { ...result, minRate: 4 / 3 });
+  recordCleanTempo(RUDIMENT, 400 / 3);
+  recordSheetRun(SHEET, result);
+  recordSongRun(SONG, result);
+  recordJamSession({ durationMs: 1234.5, hitCount: 3 });
+  const expectedStates = getStates();
+  await waitForWrites();
+  await loadPersistentStores(keyValueStore);
+  expect(getStates()).toEqual(expectedStates);
+});
