@@ -1,15 +1,21 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app-root';
+import { StaticSurfaceContext } from '@/components/ui/static-canvas';
 
 import { ControlPanel } from './control-panel';
 import { createDevServices } from './create-dev-services';
+import { TransientCanvas } from './transient-canvas';
+
+const STATIC_SURFACE = { Surface: TransientCanvas };
 
 export function registerDevApp(): void {
   const services = createDevServices();
   registerRootComponent(() => (
-    <App services={services}>
-      <ControlPanel services={services} />
-    </App>
+    <StaticSurfaceContext value={STATIC_SURFACE}>
+      <App services={services}>
+        <ControlPanel services={services} />
+      </App>
+    </StaticSurfaceContext>
   ));
 }

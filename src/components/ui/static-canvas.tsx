@@ -1,10 +1,13 @@
-import { Canvas, Picture, type SkCanvas } from '@shopify/react-native-skia';
-import { type ReactElement, useMemo } from 'react';
+import { Canvas, type CanvasProps, Picture, type SkCanvas } from '@shopify/react-native-skia';
+import { type ComponentType, createContext, type ReactElement, useContext, useMemo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type Size, useMeasuredSize } from '@/hooks/use-measured-size';
 
 import { recordPicture } from './drawing';
+
+/** The component that presents a static picture. An entry point can provide another one. */
+export const StaticSurfaceContext = createContext<{ Surface: ComponentType<CanvasProps> }>({ Surface: Canvas });
 
 type StaticCanvasProps = {
   /** Runs on the JavaScript thread whenever its identity or the measured size changes. */
@@ -17,6 +20,7 @@ type StaticCanvasProps = {
 
 /** An illustration, chart or preview that does not animate. */
 export function StaticCanvas({ draw, style, label }: StaticCanvasProps): ReactElement {
+  const { Surface } = useContext(StaticSurfaceContext);
   const [size, handleLayout] = useMeasuredSize();
   const picture = useMemo(() => size && recordPicture((canvas) => draw(canvas, size)), [draw, size]);
   return (
@@ -28,9 +32,9 @@ export function StaticCanvas({ draw, style, label }: StaticCanvasProps): ReactEl
       style={[styles.container, style]}
     >
       {picture && (
-        <Canvas __destroyWebGLContextAfterRender style={StyleSheet.absoluteFill}>
+        <Surface style={StyleSheet.absoluteFill}>
           <Picture picture={picture} />
-        </Canvas>
+        </Surface>
       )}
     </View>
   );
