@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
+  setupFilesAfterEnv: ['<rootDir>/test/support/mock-event-loop.ts'],
   modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/dist', '<rootDir>/bench/node_modules'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
@@ -48,7 +49,11 @@ const screenConfig = {
   testEnvironment: '<rootDir>/test/support/screen-environment.js',
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/support/setup-screen-tests.ts'],
+  setupFilesAfterEnv: [
+    ...sharedConfig.setupFilesAfterEnv,
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/test/support/setup-screen-tests.ts',
+  ],
 };
 
 /** Runs the production entry as Metro compiles it for `platform`, with React Compiler. */

@@ -1,5 +1,13 @@
-import { encodePath, getBaseName, getParentPath, isWithinPath } from '@/lib/file-path';
-import type { EntryInfo, LibraryDirectory, PrivateDirectory } from '@/services/files/file-store';
+import { concatBytes } from '@noble/hashes/utils.js';
+
+import { encodePath, getBaseName, getParentPath, isWithinPath, joinPath } from '@/lib/file-path';
+import type {
+  ChunkProducer,
+  DirectoryEntry,
+  EntryInfo,
+  LibraryDirectory,
+  PrivateDirectory,
+} from '@/services/files/file-store';
 
 export type MemoryFile = { bytes: Uint8Array<ArrayBuffer>; modifiedAtMs: number };
 
@@ -53,11 +61,13 @@ export class MemoryDirectory implements LibraryDirectory, PrivateDirectory {
     return [...names];
   }
 
+  async listEntries(path: string): Promise<DirectoryEntry[]> {
+    return (await this.listDirectory(path)).map((name) => ({ name, ...this.describeEntry(joinPath(path, name)) }));
+  }
+
   async getEntryInfo(path: string): Promise<EntryInfo | null> {
     await this.checkAccess(path);
-    const file = this.files.get(path);
-    if (file) return { isDirectory: false, size: file.bytes.length, modifiedAtMs: file.modifiedAtMs };
-    return this.entryNamesByDirectory.has(path) ? { isDirectory: true, size: 0, modifiedAtMs: 0 } : null;
+    return this.files.has(path) || this.entryNamesByDirectory.has(path) ? this.describeEntry(path) : null;
   }
 
   async readFile(path: string): Promise<Uint8Array> {
@@ -78,6 +88,18 @@ export class MemoryDirectory implements LibraryDirectory, PrivateDirectory {
     await this.writeFile(path, bytes);
   }
 
+  async createFileFromChunks(path: string, produceChunks: ChunkProducer): Promise<void> {
+    const chunks: Uint8Array[] = [];
+    await produceChunks(async (bytes) => {
+      chunks.push(bytes.slice());
+    });
+    await this.createFile(path, concatBytes(...chunks));
+  }
+
+  replaceFile(path: string, bytes: Uint8Array): Promise<void> {
+    return this.writeFile(path, bytes);
+  }
+
   async writeFile(path: string, bytes: Uint8Array): Promise<void> {
     await this.checkAccess(path);
     // Strictly increasing, so that an edit is detectable under a frozen clock.
@@ -90,10 +112,7 @@ export class MemoryDirectory implements LibraryDirectory, PrivateDirectory {
   async appendFile(path: string, bytes: Uint8Array): Promise<void> {
     await this.checkAccess(path);
     const previousBytes = this.files.get(path)?.bytes ?? new Uint8Array();
-    const joinedBytes = new Uint8Array(previousBytes.length + bytes.length);
-    joinedBytes.set(previousBytes);
-    joinedBytes.set(bytes, previousBytes.length);
-    await this.writeFile(path, joinedBytes);
+    await this.writeFile(path, concatBytes(previousBytes, bytes));
   }
 
   async moveEntry(sourcePath: string, targetPath: string): Promise<void> {
@@ -132,6 +151,11 @@ export class MemoryDirectory implements LibraryDirectory, PrivateDirectory {
     const file = this.files.get(path);
     if (!file) throw new Error(`File "${path}" does not exist`);
     return file;
+  }
+
+  private describeEntry(path: string): EntryInfo {
+    const file = this.files.get(path);
+    return { isDirectory: !file, size: file?.bytes.length ?? 0, modifiedAtMs: file?.modifiedAtMs ?? 0 };
   }
 
   private addFile(path: string, file: MemoryFile): void {

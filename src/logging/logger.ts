@@ -1,5 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 
+import { createPromiseQueue } from '@/lib/promise-queue';
 import type { KeyValueStore } from '@/services/key-value-store';
 
 import {
@@ -22,8 +23,8 @@ const logEvents = createNanoEvents<{ stored: (entries: readonly LogEntry[]) => v
 let destination: LogDestination | null = null;
 let unsavedEntries: LogEntry[] = [];
 let flushTimeout: ReturnType<typeof setTimeout> | undefined;
-/** Serialises the operations on the stored rows. It never rejects. */
-let storageQueue: Promise<unknown> = Promise.resolve();
+/** Serialises the operations on the stored rows. */
+const enqueueOperation = createPromiseQueue();
 
 /** Directs the log to `keyValueStore`. Returns the function that flushes and stops it. */
 export function startLogger(keyValueStore: KeyValueStore, isEnabled: () => boolean): () => void {
@@ -73,7 +74,5 @@ function flushLog(): void {
 function queueOperation<Result>(operation: (keyValueStore: KeyValueStore) => Promise<Result>): Promise<Result> | null {
   if (!destination) return null;
   const { keyValueStore } = destination;
-  const result = storageQueue.then(() => operation(keyValueStore));
-  storageQueue = result.catch(() => undefined);
-  return result;
+  return enqueueOperation(() => operation(keyValueStore));
 }

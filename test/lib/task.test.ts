@@ -4,7 +4,7 @@ jest.useFakeTimers({ advanceTimers: true });
 
 function* createSlowTask() {
   for (const progress of [0.25, 0.5, 0.75, 1]) {
-    jest.advanceTimersByTime(15);
+    jest.advanceTimersByTime(6);
     yield progress;
   }
   return 'result';

@@ -1,5 +1,6 @@
-import { type AudioTiming, hasSignature } from './audio-header';
+import type { AudioTiming } from './audio-header';
 import { readMp3Timing } from './mp3-timing';
+import { hasSignature } from '../formats/signature';
 
 const RIFF_HEADER_LENGTH = 12;
 const RIFF_CHUNK_HEADER_LENGTH = 8;
@@ -18,9 +19,9 @@ const LENGTH_TOLERANCE_MS = 2;
 export function readAudioTiming(bytes: Uint8Array): AudioTiming | null {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   try {
-    if (hasSignature(view, 0, 'RIFF')) return readWavTiming(view);
-    if (hasSignature(view, 0, 'OggS')) return readOggTiming(view);
-    return readMp3Timing(view);
+    if (hasSignature(bytes, 'RIFF')) return readWavTiming(bytes, view);
+    if (hasSignature(bytes, 'OggS')) return readOggTiming(bytes, view);
+    return readMp3Timing(bytes, view);
   } catch (error) {
     // A truncated header makes DataView read out of bounds.
     if (error instanceof RangeError) return null;
@@ -38,34 +39,34 @@ function createTiming(unitCount: number, unitsPerSecond: number): AudioTiming | 
   return unitsPerSecond > 0 ? { durationMs: (unitCount * 1000) / unitsPerSecond, delayMs: 0 } : null;
 }
 
-function readWavTiming(view: DataView): AudioTiming | null {
+function readWavTiming(bytes: Uint8Array, view: DataView): AudioTiming | null {
   let byteRate = 0;
   let offset = RIFF_HEADER_LENGTH;
   while (offset < view.byteLength) {
     const bodyOffset = offset + RIFF_CHUNK_HEADER_LENGTH;
     // A streamed or truncated file declares more bytes than it has.
     const bodyLength = Math.min(view.getUint32(offset + 4, true), view.byteLength - bodyOffset);
-    if (hasSignature(view, offset, 'data')) return createTiming(bodyLength, byteRate);
-    if (hasSignature(view, offset, 'fmt ')) byteRate = view.getUint32(bodyOffset + WAV_BYTE_RATE_OFFSET, true);
+    if (hasSignature(bytes, 'data', offset)) return createTiming(bodyLength, byteRate);
+    if (hasSignature(bytes, 'fmt ', offset)) byteRate = view.getUint32(bodyOffset + WAV_BYTE_RATE_OFFSET, true);
     offset = bodyOffset + bodyLength + (bodyLength % 2);
   }
   return null;
 }
 
-function readOggGranuleRate(view: DataView): number {
+function readOggGranuleRate(bytes: Uint8Array, view: DataView): number {
   const packetOffset = OGG_PAGE_HEADER_LENGTH + view.getUint8(OGG_PAGE_HEADER_LENGTH - 1);
-  if (hasSignature(view, packetOffset, 'OpusHead')) return OPUS_GRANULE_RATE;
-  if (!hasSignature(view, packetOffset, '\x01vorbis')) return 0;
+  if (hasSignature(bytes, 'OpusHead', packetOffset)) return OPUS_GRANULE_RATE;
+  if (!hasSignature(bytes, '\x01vorbis', packetOffset)) return 0;
   return view.getUint32(packetOffset + VORBIS_SAMPLE_RATE_OFFSET, true);
 }
 
 /** The granule position of the last page is the stream's length in frames. */
-function readOggTiming(view: DataView): AudioTiming | null {
+function readOggTiming(bytes: Uint8Array, view: DataView): AudioTiming | null {
   const minOffset = Math.max(0, view.byteLength - MAX_OGG_PAGE_LENGTH);
   for (let offset = view.byteLength - OGG_PAGE_HEADER_LENGTH; offset >= minOffset; offset--) {
     // The high word is non-zero on a page that completes no packet.
-    if (hasSignature(view, offset, 'OggS\0') && view.getUint32(offset + OGG_GRANULE_OFFSET + 4) === 0) {
-      return createTiming(view.getUint32(offset + OGG_GRANULE_OFFSET, true), readOggGranuleRate(view));
+    if (hasSignature(bytes, 'OggS\0', offset) && view.getUint32(offset + OGG_GRANULE_OFFSET + 4) === 0) {
+      return createTiming(view.getUint32(offset + OGG_GRANULE_OFFSET, true), readOggGranuleRate(bytes, view));
     }
   }
   return null;

@@ -1,4 +1,5 @@
-import { type AudioTiming, hasSignature } from './audio-header';
+import type { AudioTiming } from './audio-header';
+import { hasSignature } from '../formats/signature';
 
 const ID3_HEADER_LENGTH = 10;
 const ID3_SIZE_OFFSET = 6;
@@ -37,8 +38,8 @@ const VERSIONS = [
 type Mp3Frame = { sampleRate: number; sampleCount: number; dataOffset: number; endOffset: number };
 
 /** Counts the frames, which is exact for any bitrate mode, and reads the delay from the Xing/LAME header. */
-export function readMp3Timing(view: DataView): AudioTiming | null {
-  const firstFrame = findFirstFrame(view);
+export function readMp3Timing(bytes: Uint8Array, view: DataView): AudioTiming | null {
+  const firstFrame = findFirstFrame(bytes, view);
   if (!firstFrame) return null;
   let sampleCount = 0;
   for (let frame: Mp3Frame | null = firstFrame; frame; frame = readFrame(view, frame.endOffset)) {
@@ -47,16 +48,16 @@ export function readMp3Timing(view: DataView): AudioTiming | null {
   const sampleDurationMs = 1000 / firstFrame.sampleRate;
   return {
     durationMs: sampleCount * sampleDurationMs,
-    delayMs: readDelaySampleCount(view, firstFrame) * sampleDurationMs,
+    delayMs: readDelaySampleCount(bytes, view, firstFrame) * sampleDurationMs,
   };
 }
 
-function skipId3Tags(view: DataView): number {
+function skipId3Tags(bytes: Uint8Array): number {
   let offset = 0;
-  while (hasSignature(view, offset, 'ID3')) {
+  while (hasSignature(bytes, 'ID3', offset)) {
     let tagLength = 0;
     for (let index = ID3_SIZE_OFFSET; index < ID3_HEADER_LENGTH; index++) {
-      tagLength = (tagLength << 7) | (view.getUint8(offset + index) & 0x7f);
+      tagLength = (tagLength << 7) | (bytes[offset + index] & 0x7f);
     }
     offset += ID3_HEADER_LENGTH + tagLength;
   }
@@ -64,8 +65,8 @@ function skipId3Tags(view: DataView): number {
 }
 
 /** A sync word counts only when a second frame follows it. */
-function findFirstFrame(view: DataView): Mp3Frame | null {
-  const startOffset = skipId3Tags(view);
+function findFirstFrame(bytes: Uint8Array, view: DataView): Mp3Frame | null {
+  const startOffset = skipId3Tags(bytes);
   for (let offset = startOffset; offset < startOffset + MAX_SYNC_SEARCH_LENGTH; offset++) {
     const frame = readFrame(view, offset);
     if (frame && readFrame(view, frame.endOffset)) return frame;
@@ -93,8 +94,8 @@ function readFrame(view: DataView, offset: number): Mp3Frame | null {
 }
 
 /** The Xing frame itself decodes to silence, so it is part of the delay. Without one the delay is unknown. */
-function readDelaySampleCount(view: DataView, { dataOffset, sampleCount }: Mp3Frame): number {
-  if (!hasSignature(view, dataOffset, 'Xing') && !hasSignature(view, dataOffset, 'Info')) return 0;
+function readDelaySampleCount(bytes: Uint8Array, view: DataView, { dataOffset, sampleCount }: Mp3Frame): number {
+  if (!hasSignature(bytes, 'Xing', dataOffset) && !hasSignature(bytes, 'Info', dataOffset)) return 0;
   const flags = view.getUint32(dataOffset + 4);
   const fieldsLength = XING_FIELD_LENGTHS.reduce((sum, length, bit) => sum + ((flags >>> bit) & 1) * length, 0);
   const lameOffset = dataOffset + XING_HEADER_LENGTH + fieldsLength;

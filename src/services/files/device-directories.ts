@@ -1,10 +1,10 @@
-import { Directory, File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readDirectoryAsync, StorageAccessFramework } from 'expo-file-system/legacy';
 
-import { encodePath, getBaseName, getParentPath } from '@/lib/file-path';
+import { encodePath, getBaseName, getParentPath, joinPath } from '@/lib/file-path';
 
 import { getDocumentName } from './document-tree';
-import type { LibraryDirectory, PrivateDirectory, ReadableDirectory } from './file-store';
+import type { ChunkProducer, LibraryDirectory, PrivateDirectory, ReadableDirectory } from './file-store';
 
 /** With any other type, Android's storage provider can append that type's extension to the name. */
 const BINARY_MIME_TYPE = 'application/octet-stream';
@@ -49,6 +49,11 @@ function createReadableDirectory(getUri: GetUri): ReadableDirectory {
       if (!isContentUri(uri)) return readDirectoryAsync(uri);
       return (await StorageAccessFramework.readDirectoryAsync(uri)).map(getDocumentName);
     },
+    async listEntries(path) {
+      const names = await this.listDirectory(path);
+      const infos = await Promise.all(names.map((name) => this.getEntryInfo(joinPath(path, name))));
+      return infos.flatMap((info, index) => (info ? [{ name: names[index], ...info }] : []));
+    },
     async getEntryInfo(path) {
       const entry = findEntry(getUri(path));
       if (entry instanceof File) return { isDirectory: false, size: entry.size, modifiedAtMs: entry.lastModified ?? 0 };
@@ -70,8 +75,27 @@ function createReadableDirectory(getUri: GetUri): ReadableDirectory {
 }
 
 export function createLibraryDirectory(getUri: GetUri): LibraryDirectory {
+  let writeCount = 0;
+
+  /** Writes the content to the cache and moves it to `path` when it is complete. */
+  async function writeThroughCache(path: string, produceChunks: ChunkProducer, overwrite: boolean): Promise<void> {
+    const container = new Directory(Paths.cache, 'write', String(writeCount++));
+    if (container.exists) container.delete();
+    container.create({ intermediates: true });
+    try {
+      const file = new File(getFileUri(container, getBaseName(path)));
+      file.create();
+      await produceChunks(async (bytes) => file.write(bytes, { append: true }));
+      await file.move(ensureDirectory(getUri, getParentPath(path)), { overwrite });
+    } finally {
+      container.delete();
+    }
+  }
+
   return {
     ...createReadableDirectory(getUri),
+    createFileFromChunks: (path, produceChunks) => writeThroughCache(path, produceChunks, false),
+    replaceFile: (path, bytes) => writeThroughCache(path, (appendChunk) => appendChunk(bytes), true),
     async createFile(path, bytes) {
       const uri = getUri(path);
       if (findEntry(uri)) throw new Error(`path "${path}" already exists`);

@@ -1,9 +1,13 @@
 export type EntryInfo = { isDirectory: boolean; size: number; modifiedAtMs: number };
 
+export type DirectoryEntry = EntryInfo & { name: string };
+
 /** Paths are relative to the directory, `/`-separated and not encoded. The empty string is the directory itself. */
 export type ReadableDirectory = {
   /** Returns the entry names in no particular order. Rejects when `path` is missing or unreadable. */
   listDirectory(path: string): Promise<string[]>;
+  /** Like `listDirectory`, with the `EntryInfo` of each name. Prefer it to calling `getEntryInfo` per entry. */
+  listEntries(path: string): Promise<DirectoryEntry[]>;
   /** Returns null when `path` is missing or inaccessible. */
   getEntryInfo(path: string): Promise<EntryInfo | null>;
   readFile(path: string): Promise<Uint8Array>;
@@ -26,10 +30,17 @@ export type PrivateDirectory = ReadableDirectory & {
   deleteEntry(path: string): Promise<void>;
 };
 
-/** The user's files. It has no operation that changes or deletes one. */
+/** Supplies a file's content by awaiting `appendChunk` for each chunk in order. */
+export type ChunkProducer = (appendChunk: (bytes: Uint8Array) => Promise<void>) => Promise<void>;
+
+/** The user's files. Each write creates the parent directories, and a failed one leaves `path` as it was. */
 export type LibraryDirectory = ReadableDirectory & {
-  /** Creates the file and its parent directories. Rejects when `path` exists. */
+  /** Rejects when `path` exists. */
   createFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Like `createFile`, without holding the content in memory. The file appears once `produceChunks` resolves. */
+  createFileFromChunks(path: string, produceChunks: ChunkProducer): Promise<void>;
+  /** Creates or replaces a file that the app itself wrote. `path` never holds partial content. */
+  replaceFile(path: string, bytes: Uint8Array): Promise<void>;
 };
 
 /** `builtIn` is iOS's Documents directory. The other states are Android's, where the user chooses the directory. */

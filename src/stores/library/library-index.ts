@@ -4,10 +4,9 @@ import { z } from 'zod';
 import { getErrorMessage } from '@/lib/format-text';
 import { createLibraryItem, type LibraryItem, storedItemSchema } from '@/lib/library/library-item';
 import { splitIntoChunks } from '@/lib/split-into-chunks';
+import { createTimeSlicer } from '@/lib/task';
 import { writeLog } from '@/logging/logger';
 import type { PrivateDirectory } from '@/services/files/file-store';
-
-import { createTimeSlicer } from './scan/time-slicer';
 
 // JSON Lines, so that it can be read and written in time slices: a header, then the items in title order.
 const INDEX_PATH = 'library-index.jsonl';

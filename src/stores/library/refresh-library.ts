@@ -1,16 +1,17 @@
 import { getErrorMessage } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
+import { createPromiseQueue } from '@/lib/promise-queue';
+import { createTimeSlicer } from '@/lib/task';
 import { writeLog } from '@/logging/logger';
 import type { FileStore } from '@/services/files/file-store';
 
 import { readLibraryIndex, writeLibraryIndex } from './library-index';
 import { isLocationReadable, type ScanStatus, useLibraryStore } from './library-store';
 import { scanLibrary } from './scan/scan-library';
-import { createTimeSlicer } from './scan/time-slicer';
 import { updateStorageKeys } from './storage-keys-store';
 
-/** Runs the index read and the scans one at a time. It never rejects. */
-let queue: Promise<unknown> = Promise.resolve();
+/** Runs the index read and the scans one at a time. */
+let enqueueOperation = createPromiseQueue();
 let latestScan: AbortController | null = null;
 /** The items that the index file holds. */
 let savedItems: readonly LibraryItem[] | null = null;
@@ -76,7 +77,8 @@ export function openLibrary(fileStore: FileStore): void {
   useLibraryStore.setState(useLibraryStore.getInitialState());
   latestScan = null;
   savedItems = null;
-  queue = loadIndex(fileStore);
+  enqueueOperation = createPromiseQueue();
+  void enqueueOperation(() => loadIndex(fileStore));
 }
 
 /** Stops the running scan. The items that it has found stay. */
@@ -90,9 +92,7 @@ export async function refreshLibrary(fileStore: FileStore): Promise<ScanStatus> 
   const scan = new AbortController();
   latestScan = scan;
   useLibraryStore.setState({ scanProgress: 0, scanStatus: null });
-  const scanEnded = queue.then(() => runScan(fileStore, scan.signal));
-  queue = scanEnded;
-  const scanStatus = await scanEnded;
+  const scanStatus = await enqueueOperation(() => runScan(fileStore, scan.signal));
   if (latestScan === scan) useLibraryStore.setState({ scanProgress: null, scanStatus });
   return scanStatus;
 }

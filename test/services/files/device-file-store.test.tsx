@@ -64,6 +64,31 @@ describe('libraryDirectory on iOS', () => {
     await expect(libraryDirectory.createFile('a.mid', encodeText('new'))).rejects.toThrow('already exists');
     expect(file.textSync()).toBe('original');
   });
+
+  test('replaceFile replaces the content', async () => {
+    const file = createFile(`${Paths.document.uri}backup.json`, 'the old content');
+    await createDeviceFileStore().libraryDirectory.replaceFile('backup.json', encodeText('new'));
+    expect(file.textSync()).toBe('new');
+  });
+
+  test('createFileFromChunks joins the chunks', async () => {
+    const { libraryDirectory } = createDeviceFileStore();
+    await libraryDirectory.createFileFromChunks('Song/song.ogg', async (appendChunk) => {
+      await appendChunk(encodeText('one'));
+      await appendChunk(encodeText('two'));
+    });
+    expect(decodeText(await libraryDirectory.readFile('Song/song.ogg'))).toBe('onetwo');
+  });
+
+  test('createFileFromChunks leaves no file when the producer rejects', async () => {
+    const { libraryDirectory } = createDeviceFileStore();
+    const result = libraryDirectory.createFileFromChunks('song.ogg', async (appendChunk) => {
+      await appendChunk(encodeText('one'));
+      throw new Error('Archive is truncated');
+    });
+    await expect(result).rejects.toThrow('Archive is truncated');
+    expect(await libraryDirectory.getEntryInfo('song.ogg')).toBeNull();
+  });
 });
 
 describe('privateDirectory', () => {

@@ -1,7 +1,8 @@
+import { yieldToEventLoop } from '@/lib/event-loop';
 import { joinPath } from '@/lib/file-path';
 import { ArchiveError } from '@/lib/sound-pack/archive-error';
 import { MAX_SOUND_PACK_BYTE_COUNT, unpackSoundPack } from '@/lib/sound-pack/unpack-sound-pack';
-import { assertNotAborted, runTaskInSlices, type TaskOptions, yieldToEventLoop } from '@/lib/task';
+import { assertNotAborted, runTaskInSlices, type TaskOptions } from '@/lib/task';
 import type { SoundPack } from '@/services/audio/audio-output';
 import type { PrivateDirectory } from '@/services/files/file-store';
 

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../task';
+import { yieldToEventLoop } from '../../event-loop';
 import { ByteReader } from '../byte-reader';
 import { ParseError } from '../parse-error';
 import { hasSignature } from '../signature';

@@ -1,5 +1,6 @@
 import type { AudioNode } from 'react-native-audio-api';
 
+import { createPromiseQueue } from '@/lib/promise-queue';
 import type { TaskOptions } from '@/lib/task';
 
 import { DurationLimitError } from './decode-stem';
@@ -19,7 +20,8 @@ export class RecordingController {
   private readonly reportWarning: ReportWarning;
   private mixer: StemMixer | null = null;
   private volume = 1;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  /** A native decode cannot be cancelled, so operations run in sequence to stay within the memory budget. */
+  private readonly enqueueOperation = createPromiseQueue();
 
   constructor(host: AudioHost, destination: AudioNode, reportWarning: ReportWarning) {
     this.host = host;
@@ -86,12 +88,5 @@ export class RecordingController {
     this.independentPlayer.stopSpans();
     mixer.releaseBuffers();
     this.mixer = null;
-  }
-
-  /** A native decode cannot be cancelled, so operations run in sequence to stay within the memory budget. */
-  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = Promise.allSettled([result]);
-    return result;
   }
 }

@@ -3,11 +3,11 @@ import { getErrorMessage } from '@/lib/format-text';
 import { ParseError } from '@/lib/formats/parse-error';
 import { createLibraryItem, getItemId, LIBRARY_LIMITS, type LibraryItem } from '@/lib/library/library-item';
 import { mergeByTitle } from '@/lib/library/query-items';
+import { createTimeSlicer } from '@/lib/task';
 import { writeLog } from '@/logging/logger';
 import type { ReadableDirectory } from '@/services/files/file-store';
 
 import { type ItemDetails, readItemDetails } from './read-item-details';
-import { createTimeSlicer } from './time-slicer';
 import { type Candidate, walkLibrary } from './walk-library';
 import { describeLoadError, LIBRARY_MESSAGES } from '../describe-load-error';
 
