@@ -1,78 +1,67 @@
-import { z } from 'zod';
-import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import type { StoreApi, UseBoundStore } from 'zustand';
 
-import { getErrorMessage } from '@/lib/format-text';
+import { presentToast } from '@/components/ui/toast-store';
 import type { KeyValueStore } from '@/services/key-value-store';
 
+import { KeyedStore } from './keyed-store';
 import { RecordStorage } from './record-storage';
+import { RecordStore } from './record-store';
+import type { KeyedDefinition, RecordDefinition, StoreDefinition } from './store-definition';
+import { STORE_DEFINITIONS } from './store-list';
 
-type PersistentStoreOptions<State> = {
-  /** The record is stored under `store/<name>`. */
-  name: string;
-  /** The format version. A record with any other version is unreadable. */
-  version: number;
-  schema: z.ZodType<State>;
-  initialState: NoInfer<State>;
-};
-
-const hydrators: (() => void)[] = [];
-const stores: StoreApi<object>[] = [];
+const stores = STORE_DEFINITIONS.map((definition) =>
+  definition.kind === 'keyed' ? new KeyedStore(definition) : new RecordStore(definition),
+);
 let storage: RecordStorage | null = null;
 
-/**
- * Creates a store of JSON data that is saved, in one write, after each change.
- * Actions are plain functions beside the store that call `setState`.
- */
-export function createPersistentStore<State extends object>(
-  options: PersistentStoreOptions<State>,
-): UseBoundStore<StoreApi<State>> {
-  const { name, version, schema, initialState } = options;
-  const recordSchema = z.object({ version: z.literal(version), state: z.unknown() });
-  const store = create<State>(() => initialState);
-  let hydratedState = initialState;
-
-  function readState(): State {
-    const text = storage?.getRecord(name);
-    if (text === undefined) return initialState;
-    try {
-      return schema.parse(recordSchema.parse(JSON.parse(text)).state);
-    } catch (error) {
-      storage?.backUpRecord(name, getErrorMessage(error));
-      saveState(initialState);
-      return initialState;
-    }
-  }
-
-  function saveState(state: State): void {
-    storage?.saveRecord(name, () => JSON.stringify({ version, state }));
-  }
-
-  function hydrateStore(): void {
-    hydratedState = { ...readState() };
-    store.setState(hydratedState, true);
-  }
-
-  store.subscribe((state) => {
-    if (state !== hydratedState) saveState(state);
-  });
-  hydrators.push(hydrateStore);
-  stores.push(store);
-  // Routes load lazily, so a store can be created after `loadPersistentStores`.
-  hydrateStore();
+function findStore(definition: StoreDefinition): KeyedStore | RecordStore {
+  const store = stores.find((candidate) => candidate.definition === definition);
+  if (!store) throw new Error(`STORE_DEFINITIONS does not list ${definition.name}`);
   return store;
 }
 
-/** Reads every record and hydrates the stores. Rejects when storage cannot be read, and then saves nothing. */
-export async function loadPersistentStores(keyValueStore: KeyValueStore): Promise<void> {
-  storage?.closeStorage();
-  storage = null;
-  storage = await RecordStorage.openStorage(keyValueStore);
-  for (const hydrateStore of hydrators) hydrateStore();
+/** Returns the zustand store of `definition`. Actions are plain functions beside it that call `setState`. */
+export function getPersistentStore<State extends object>(
+  definition: RecordDefinition<State>,
+): UseBoundStore<StoreApi<State>> {
+  return (findStore(definition) as unknown as RecordStore<State>).useStore;
 }
 
-/** Runs `applyChange` and returns the function that restores the stores that it changed. */
+export function getKeyedStore<Value>(definition: KeyedDefinition<Value>): KeyedStore<Value> {
+  return findStore(definition) as KeyedStore<Value>;
+}
+
+function listLabels(recordNames: ReadonlySet<string>): string {
+  const storeNames = new Set([...recordNames].map((recordName) => recordName.split('/')[0]));
+  const labels = STORE_DEFINITIONS.filter(({ name }) => storeNames.has(name)).map(({ label }) => label);
+  return [...new Set(labels)].join(', ');
+}
+
+function reportProblems({ unreadableNames, damagedNames }: RecordStorage): void {
+  const unreadableLabels = listLabels(unreadableNames);
+  const damagedLabels = listLabels(damagedNames);
+  if (unreadableLabels) presentToast(`Your ${unreadableLabels} couldn’t be read. Reopen Stickwork to try again.`);
+  else if (damagedLabels)
+    presentToast(`Some of your ${damagedLabels} couldn’t be read. A copy is kept on this device.`);
+}
+
+/** Reads every record and hydrates the stores. Rejects when the keys cannot be listed, and then saves nothing. */
+export async function loadPersistentStores(keyValueStore: KeyValueStore): Promise<void> {
+  storage?.writeQueue.closeQueue();
+  storage = await RecordStorage.openStorage(keyValueStore);
+  for (const store of stores) store.hydrateStore(storage);
+  reportProblems(storage);
+}
+
+/** Resolves after each change so far has been written or has failed, to true when all were written. */
+export async function waitForWrites(): Promise<boolean> {
+  return storage ? storage.writeQueue.waitForWrites() : false;
+}
+
+/** Runs `applyChange` and returns the function that restores the record stores that it changed. */
 export function applyReversibleChange(applyChange: () => void): () => void {
-  const snapshots = stores.map((store) => ({ store, state: store.getState() }));
+  const recordStores = stores.flatMap((store) => (store instanceof RecordStore ? [store.useStore] : []));
+  const snapshots = recordStores.map((store) => ({ store, state: store.getState() }));
   applyChange();
   const changedSnapshots = snapshots.filter(({ store, state }) => store.getState() !== state);
   return () => changedSnapshots.forEach(({ store, state }) => store.setState(state));

@@ -1,83 +1,110 @@
-import { presentToast } from '@/components/ui/toast-store';
 import { getErrorMessage } from '@/lib/format-text';
 import { writeLog } from '@/logging/logger';
-import { type KeyValueStore, readEntries } from '@/services/key-value-store';
+import type { KeyValueStore } from '@/services/key-value-store';
+
+import { decodeRecord, type FindState, type RecordFormat, recordSchema, type StoredRecord } from './decode-record';
+import { WriteQueue } from './write-queue';
 
 const RECORD_PREFIX = 'store/';
-const BACKUP_PREFIX = 'backup/';
-const RETRY_DELAY_MS = 5000;
+/** The original of a record that was damaged. */
+const SET_ASIDE_PREFIX = 'set-aside/';
+/** The original of a record that was migrated, which the migrations of other stores can still need. */
+const SUPERSEDED_PREFIX = 'superseded/';
 
-/** The stored records of all persistent stores, with an ordered, coalescing write queue that retries. */
+function parseRecord(text: string): StoredRecord {
+  return recordSchema.parse(JSON.parse(text));
+}
+
+/** The stored records by name: a store's name, or `<name>/<index>` for a shard. */
 export class RecordStorage {
-  private readonly keyValueStore: KeyValueStore;
-  private readonly records: Map<string, string>;
-  /** Written in insertion order, so a backup is stored before the record that it protects is replaced. */
-  private readonly pendingWrites = new Map<string, () => string>();
-  private isWriting = false;
-  private hasReportedFailure = false;
-  private retryTimeout: ReturnType<typeof setTimeout> | undefined;
+  /** The records that could not be read. They are never written. */
+  readonly unreadableNames = new Set<string>();
+  /** The records that were set aside in whole or in part. */
+  readonly damagedNames = new Set<string>();
+  readonly writeQueue: WriteQueue;
+  private readonly textsByKey = new Map<string, string>();
 
-  private constructor(keyValueStore: KeyValueStore, records: Map<string, string>) {
-    this.keyValueStore = keyValueStore;
-    this.records = records;
+  private constructor(keyValueStore: KeyValueStore) {
+    this.writeQueue = new WriteQueue(keyValueStore);
   }
 
+  /** Rejects only when the keys cannot be listed. */
   static async openStorage(keyValueStore: KeyValueStore): Promise<RecordStorage> {
-    return new RecordStorage(keyValueStore, await readEntries(keyValueStore, RECORD_PREFIX));
+    const storage = new RecordStorage(keyValueStore);
+    const keys = await keyValueStore.listKeys();
+    await storage.readKeys(keyValueStore, keys, RECORD_PREFIX);
+    await storage.readKeys(keyValueStore, keys, SUPERSEDED_PREFIX);
+    return storage;
   }
 
-  closeStorage(): void {
-    clearTimeout(this.retryTimeout);
+  /** Returns the names of the records that existed when the storage was opened. */
+  listRecordNames(): string[] {
+    const keys = [...this.textsByKey.keys()].filter((key) => key.startsWith(RECORD_PREFIX));
+    return [...keys.map((key) => key.slice(RECORD_PREFIX.length)), ...this.unreadableNames];
   }
 
-  /** Returns the record as it was when the storage was opened. */
-  getRecord(name: string): string | undefined {
-    return this.records.get(RECORD_PREFIX + name);
-  }
-
-  saveRecord(name: string, serializeRecord: () => string): void {
-    this.queueWrite(RECORD_PREFIX + name, serializeRecord);
-  }
-
-  /** Copies an unreadable record to a backup key and reports it. */
-  backUpRecord(name: string, reason: string): void {
-    const backupKey = `${BACKUP_PREFIX}${name}/${Date.now()}`;
-    this.queueWrite(backupKey, () => this.getRecord(name) ?? '');
-    writeLog('error', 'storage', `Record ${name} is unreadable and is kept as ${backupKey}: ${reason}`);
-    // A store can hydrate during a render, which must not update the toast.
-    queueMicrotask(() => presentToast('Some saved data couldn’t be read. A copy of it is kept on this device.'));
-  }
-
-  private queueWrite(key: string, serializeValue: () => string): void {
-    this.pendingWrites.set(key, serializeValue);
-    void this.flushWrites();
-  }
-
-  private async flushWrites(): Promise<void> {
-    if (this.isWriting) return;
-    this.isWriting = true;
-    clearTimeout(this.retryTimeout);
+  /** Returns the state that the record had when the storage was opened, and saves it if it was migrated or repaired. */
+  loadRecord<State>(name: string, format: RecordFormat<State>): State {
+    const text = this.textsByKey.get(RECORD_PREFIX + name);
+    if (text === undefined) return format.initialState;
+    let state = format.initialState;
+    let copyKey = `${SET_ASIDE_PREFIX}${name}/${Date.now()}`;
     try {
-      // A Map iterator also visits the entries that are added while it waits.
-      for (const [key, serializeValue] of this.pendingWrites) {
-        await this.keyValueStore.writeValue(key, serializeValue());
-        const latest = this.pendingWrites.get(key);
-        this.pendingWrites.delete(key);
-        if (latest && latest !== serializeValue) this.pendingWrites.set(key, latest);
-      }
-      this.hasReportedFailure = false;
+      const record = parseRecord(text);
+      const decoded = decodeRecord(format, record, this.findState);
+      state = decoded.state;
+      if (decoded.isWhole && record.version === format.version) return state;
+      if (decoded.isWhole) copyKey = `${SUPERSEDED_PREFIX}${name}/${record.version}`;
+      else this.reportDamage(name, `Invalid entries are kept in ${copyKey}`);
     } catch (error) {
-      this.reportFailure(error);
-      this.retryTimeout = setTimeout(() => void this.flushWrites(), RETRY_DELAY_MS);
-    } finally {
-      this.isWriting = false;
+      this.reportDamage(name, `It is kept as ${copyKey}: ${getErrorMessage(error)}`);
     }
+    this.writeQueue.queueWrite(copyKey, () => text);
+    this.writeQueue.queueWrite(RECORD_PREFIX + name, () => JSON.stringify({ version: format.version, state }), [
+      copyKey,
+    ]);
+    return state;
   }
 
-  private reportFailure(error: unknown): void {
-    if (this.hasReportedFailure) return;
-    this.hasReportedFailure = true;
-    writeLog('error', 'storage', `writeValue failed: ${getErrorMessage(error)}`);
-    presentToast('Couldn’t save. Free up some storage, and Stickwork will try again.');
+  saveRecord(name: string, getRecord: () => StoredRecord): void {
+    if (this.unreadableNames.has(name)) return;
+    this.writeQueue.queueWrite(RECORD_PREFIX + name, () => JSON.stringify(getRecord()));
+  }
+
+  /** Removes the record after the records in `replacementNames` are saved. */
+  removeRecord(name: string, replacementNames: readonly string[]): void {
+    if (!this.textsByKey.has(RECORD_PREFIX + name)) return;
+    const replacementKeys = replacementNames.map((replacementName) => RECORD_PREFIX + replacementName);
+    this.writeQueue.queueWrite(RECORD_PREFIX + name, () => null, replacementKeys);
+  }
+
+  private readonly findState: FindState = (name, version) => {
+    const text =
+      this.textsByKey.get(`${SUPERSEDED_PREFIX}${name}/${version}`) ?? this.textsByKey.get(RECORD_PREFIX + name);
+    try {
+      const record = parseRecord(text ?? '');
+      return record.version === version ? record.state : undefined;
+    } catch {
+      // The store that owns an invalid record reports it.
+      return undefined;
+    }
+  };
+
+  private async readKeys(keyValueStore: KeyValueStore, keys: readonly string[], prefix: string): Promise<void> {
+    const readKey = async (key: string): Promise<void> => {
+      try {
+        const text = await keyValueStore.readValue(key);
+        if (text !== null) this.textsByKey.set(key, text);
+      } catch (error) {
+        if (prefix === RECORD_PREFIX) this.unreadableNames.add(key.slice(prefix.length));
+        writeLog('error', 'storage', `readValue failed for key ${key}: ${getErrorMessage(error)}`);
+      }
+    };
+    await Promise.all(keys.filter((key) => key.startsWith(prefix)).map(readKey));
+  }
+
+  private reportDamage(name: string, detail: string): void {
+    this.damagedNames.add(name);
+    writeLog('error', 'storage', `Record ${name} is invalid. ${detail}`);
   }
 }

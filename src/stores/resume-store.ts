@@ -1,23 +1,7 @@
-import { z } from 'zod';
+import { resumeDefinition, type ResumeActivity } from '@/storage/definitions/resume';
+import { getPersistentStore } from '@/storage/persistent-store';
 
-import { createPersistentStore } from '@/storage/persistent-store';
-
-const activitySchema = z.object({
-  title: z.string(),
-  /** For example "Sheet music · bars 3–4 · 80 %". */
-  subtitle: z.string(),
-  /** The route that reopens the activity. */
-  path: z.string(),
-});
-
-export type ResumeActivity = z.infer<typeof activitySchema>;
-
-export const useResumeStore = createPersistentStore({
-  name: 'resume',
-  version: 1,
-  schema: z.object({ activity: activitySchema.nullable() }),
-  initialState: { activity: null },
-});
+export const useResumeStore = getPersistentStore(resumeDefinition);
 
 /** Sets what the resume bar offers. */
 export function setResumeActivity(activity: ResumeActivity): void {

@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 
 import { useToastStore } from '@/components/ui/toast-store';
 import { AppProviders } from '@/features/shell/app-providers';
-import { loadPersistentStores } from '@/storage/persistent-store';
+import { loadPersistentStores, waitForWrites } from '@/storage/persistent-store';
 
 import { createTestServices } from './create-test-services';
 import { createMemoryKeyValueStore } from './memory-key-value-store';
@@ -53,12 +53,13 @@ async function stopApp() {
   await jest.advanceTimersByTimeAsync(SCREEN_TRANSITION_MS);
 }
 
-/** A record that fails its own schema would reset its whole store at the next start. */
+/** A record that fails its own schema would be set aside at the next start. */
 async function expectReadableRecords() {
   const records = [...storedEntries].filter(([key]) => key.startsWith('store/'));
   const keyValueStore = createMemoryKeyValueStore(Object.fromEntries(records));
   await loadPersistentStores(keyValueStore);
-  expect([...keyValueStore.entries].filter(([key]) => key.startsWith('backup/'))).toEqual([]);
+  await waitForWrites();
+  expect([...keyValueStore.entries].filter(([key]) => key.startsWith('set-aside/'))).toEqual([]);
 }
 
 afterEach(async () => {

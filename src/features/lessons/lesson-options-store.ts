@@ -1,13 +1,7 @@
-import { z } from 'zod';
+import { lessonOptionsDefinition } from '@/storage/definitions/lesson-options';
+import { getPersistentStore } from '@/storage/persistent-store';
 
-import { createPersistentStore } from '@/storage/persistent-store';
-
-export const useLessonOptionsStore = createPersistentStore({
-  name: 'lesson-options',
-  version: 1,
-  schema: z.object({ listensFirst: z.boolean() }),
-  initialState: { listensFirst: false },
-});
+export const useLessonOptionsStore = getPersistentStore(lessonOptionsDefinition);
 
 export function toggleListenFirst(): void {
   useLessonOptionsStore.setState(({ listensFirst }) => ({ listensFirst: !listensFirst }));

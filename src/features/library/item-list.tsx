@@ -6,12 +6,13 @@ import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { LibraryItem } from '@/lib/library/library-item';
 import { searchItems, sortItems } from '@/lib/library/query-items';
+import type { ListedKind } from '@/storage/definitions/library-view';
 import { useLibraryItems } from '@/stores/library/library-store';
 import { useSongProgressLookup } from '@/stores/progress/song-progress-store';
 
 import { ItemRow } from './item-row';
 import { ItemTile } from './item-tile';
-import { type ListedKind, useLibraryViewStore } from './library-view-store';
+import { useLibraryViewStore } from './library-view-store';
 import { RecentItems } from './recent-items';
 
 const ROW_MIN_WIDTH = 350;

@@ -9,7 +9,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
-import type { SongProgress } from '@/stores/progress/song-progress-store';
+import type { SongProgress } from '@/storage/definitions/song-progress';
 
 import { ItemArtwork } from './item-artwork';
 import { ERROR_LABEL, useItemSummary } from './use-item-summary';

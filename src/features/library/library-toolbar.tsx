@@ -6,8 +6,9 @@ import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { ListedKind } from '@/storage/definitions/library-view';
 
-import { type ListedKind, updateLibraryView, useLibraryViewStore } from './library-view-store';
+import { updateLibraryView, useLibraryViewStore } from './library-view-store';
 import { SORT_OPTIONS } from './sort-sheet';
 
 const WIDE_SEGMENTS_MIN_WIDTH = 270;

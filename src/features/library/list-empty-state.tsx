@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SPACING } from '@/constants/layout';
+import type { ListedKind } from '@/storage/definitions/library-view';
 import { importDirectory, type ImportEntries, importFiles, importStarterSongs } from '@/stores/library/import-entries';
 import { useIsLibraryLoading, useLibraryStore } from '@/stores/library/library-store';
 
 import { FormatGuide } from './format-guide';
-import type { ListedKind } from './library-view-store';
 import { StatePanel } from './state-panel';
 
 type ListEmptyStateProps = {

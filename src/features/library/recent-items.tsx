@@ -9,10 +9,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import type { LibraryItem } from '@/lib/library/library-item';
+import type { ListedKind } from '@/storage/definitions/library-view';
 import { getFormatLabel } from '@/stores/library/item-text';
 
 import { ItemArtwork } from './item-artwork';
-import type { ListedKind } from './library-view-store';
 
 type RecentItemsProps = { kind: ListedKind; items: readonly LibraryItem[]; onItemPress: (item: LibraryItem) => void };
 

@@ -1,7 +1,8 @@
 import { formatDuration, formatInteger } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
+import type { SongProgress } from '@/storage/definitions/song-progress';
 import { getFormatLabel } from '@/stores/library/item-text';
-import { type SongProgress, useSongProgress } from '@/stores/progress/song-progress-store';
+import { useSongProgress } from '@/stores/progress/song-progress-store';
 
 export const ERROR_LABEL = 'Can’t open';
 

@@ -12,8 +12,9 @@ import { PlayButton } from '@/player/play-button';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { SpeedTrainerChip } from '@/player/tools/speed-trainer-chip';
 import type { SpeedTrainer } from '@/player/tools/use-speed-trainer';
+import { MAX_BPM, MIN_BPM } from '@/storage/definitions/rudiment-options';
 
-import { MAX_BPM, MIN_BPM, updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
+import { updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
 import { convertRateToBpm } from './use-rudiment-session';
 
 const LABELLED_CHIPS_MIN_WIDTH = 960;

@@ -1,28 +1,11 @@
-import { z } from 'zod';
+import { rudimentOptionsDefinition, type RudimentOptions } from '@/storage/definitions/rudiment-options';
+import { getPersistentStore } from '@/storage/persistent-store';
 
-import { createPersistentStore } from '@/storage/persistent-store';
-
-export const MIN_BPM = 30;
-export const MAX_BPM = 240;
 const DEFAULT_BPM = 70;
 
-const rudimentOptionsSchema = z.object({
-  view: z.enum(['pad', 'sticks']),
-  isMetronomeEnabled: z.boolean(),
-  isPatternAudible: z.boolean(),
-  isLeftLead: z.boolean(),
-  /** The last tempo of each rudiment, by id. */
-  tempos: z.record(z.string(), z.int().min(MIN_BPM).max(MAX_BPM)),
-});
+export const useRudimentOptionsStore = getPersistentStore(rudimentOptionsDefinition);
 
-export const useRudimentOptionsStore = createPersistentStore({
-  name: 'rudiment-options',
-  version: 1,
-  schema: rudimentOptionsSchema,
-  initialState: { view: 'sticks', isMetronomeEnabled: true, isPatternAudible: true, isLeftLead: false, tempos: {} },
-});
-
-export function updateRudimentOptions(changes: Partial<z.infer<typeof rudimentOptionsSchema>>): void {
+export function updateRudimentOptions(changes: Partial<RudimentOptions>): void {
   useRudimentOptionsStore.setState(changes);
 }
 

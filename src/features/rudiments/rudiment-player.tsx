@@ -17,11 +17,12 @@ import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
 import { type TempoScale, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
 import { useOpenSheet } from '@/player/use-open-sheet';
+import { MAX_BPM, MIN_BPM } from '@/storage/definitions/rudiment-options';
 import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 import { recordCleanTempo } from '@/stores/progress/record-runs';
 
 import { RudimentControls } from './rudiment-controls';
-import { MAX_BPM, MIN_BPM, updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
+import { updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
 import { RudimentResults } from './rudiment-results';
 import { RudimentStage } from './rudiment-stage';
 import { useRudimentSession } from './use-rudiment-session';

@@ -9,8 +9,9 @@ import { SPACING } from '@/constants/layout';
 import { formatCount, formatPercent } from '@/lib/format-text';
 import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart } from '@/lib/score/score';
+import type { TrackMix } from '@/storage/definitions/sheet-files';
 import { useSongProgress } from '@/stores/progress/song-progress-store';
-import { DEFAULT_TRACK_MIX, type TrackMix, updateSheetFile, useSheetFile } from '@/stores/sheet-file-store';
+import { DEFAULT_TRACK_MIX, updateSheetFile, useSheetFile } from '@/stores/sheet-file-store';
 
 import type { SheetDocument } from './sheet-document';
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, RESUME_BAR, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import type { ResumeActivity } from '@/stores/resume-store';
+import type { ResumeActivity } from '@/storage/definitions/resume';
 
 type ResumeBarProps = { activity: ResumeActivity; blurTarget: RefObject<View | null> };
 

@@ -7,8 +7,9 @@ import { getErrorMessage } from '@/lib/format-text';
 import type { StemName } from '@/lib/formats/song/song';
 import { writeLog } from '@/logging/logger';
 import type { Recording, StemFile } from '@/services/audio/audio-output';
+import { MAX_STEM_VOLUME, type StemVolumes } from '@/storage/definitions/song-preferences';
 import type { LoadedSong } from '@/stores/library/load-item';
-import { MAX_STEM_VOLUME, type StemVolumes, useSongPreferences } from '@/stores/song-preferences-store';
+import { useSongPreferences } from '@/stores/song-preferences-store';
 
 import {
   INITIAL_AUDIO_STATE,

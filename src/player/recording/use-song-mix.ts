@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
 import type { StemName } from '@/lib/formats/song/song';
+import type { StemVolumes } from '@/storage/definitions/song-preferences';
 import { useSettingsStore } from '@/stores/settings-store';
-import { type StemVolumes, updateSongPreferences, useSongPreferences } from '@/stores/song-preferences-store';
+import { updateSongPreferences, useSongPreferences } from '@/stores/song-preferences-store';
 
 export type SongMix = { volumes: StemVolumes; setVolume: (stemName: StemName, volume: number) => void };
 

@@ -7,8 +7,9 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Stepper } from '@/components/ui/stepper';
 import { SPACING } from '@/constants/layout';
 import { formatCount } from '@/lib/format-text';
+import { MAX_CYCLE_BAR_COUNT } from '@/storage/definitions/metronome-options';
 
-import { MAX_CYCLE_BAR_COUNT, updateMetronomeOptions, useMetronomeOptionsStore } from './metronome-options-store';
+import { updateMetronomeOptions, useMetronomeOptionsStore } from './metronome-options-store';
 
 const SUBDIVISION_OPTIONS = [
   { value: 1, label: 'Beats' },

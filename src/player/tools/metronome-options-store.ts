@@ -1,24 +1,9 @@
-import { z } from 'zod';
-
-import { createPersistentStore } from '@/storage/persistent-store';
-
-export const MAX_CYCLE_BAR_COUNT = 8;
-
-const barCountSchema = z.int().min(1).max(MAX_CYCLE_BAR_COUNT);
-
-const metronomeOptionsSchema = z.object({
-  metronomeSubdivision: z.int().min(1).max(4),
-  silentBars: z.object({ audibleCount: barCountSchema, silentCount: barCountSchema }).nullable(),
-});
+import { metronomeOptionsDefinition, type MetronomeOptions } from '@/storage/definitions/metronome-options';
+import { getPersistentStore } from '@/storage/persistent-store';
 
 /** The state is a subset of `EngineSettings`, so a player spreads it into its session's settings. */
-export const useMetronomeOptionsStore = createPersistentStore({
-  name: 'metronome-options',
-  version: 1,
-  schema: metronomeOptionsSchema,
-  initialState: { metronomeSubdivision: 1, silentBars: null },
-});
+export const useMetronomeOptionsStore = getPersistentStore(metronomeOptionsDefinition);
 
-export function updateMetronomeOptions(changes: Partial<z.infer<typeof metronomeOptionsSchema>>): void {
+export function updateMetronomeOptions(changes: Partial<MetronomeOptions>): void {
   useMetronomeOptionsStore.setState(changes);
 }

@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { SwitchRow } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SliderRow } from '@/components/ui/slider-row';
-import { SCROLL_SPEED_RANGE, updatePlayerOptions, usePlayerOptionsStore } from '@/stores/player-options-store';
+import { SCROLL_SPEED_RANGE } from '@/storage/definitions/player-options';
+import { updatePlayerOptions, usePlayerOptionsStore } from '@/stores/player-options-store';
 
 const SWITCH_ROWS = {
   isLeftHanded: { title: 'Left-handed', subtitle: 'Mirrors the lanes and pads', icon: 'swap-horizontal' },

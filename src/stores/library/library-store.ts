@@ -3,9 +3,10 @@ import { create } from 'zustand';
 
 import type { ItemKind, LibraryItem } from '@/lib/library/library-item';
 import type { LibraryLocation } from '@/services/files/file-store';
+import type { StorageKeys } from '@/storage/definitions/storage-keys';
 
 import type { ScanResult } from './scan/scan-library';
-import { getStorageKey, registerStorageKey, type StorageKeys, useStorageKeysStore } from './storage-keys-store';
+import { getStorageKey, registerStorageKey, useStorageKeysStore } from './storage-keys-store';
 
 export type ScanStatus = ScanResult['status'] | 'failed';
 

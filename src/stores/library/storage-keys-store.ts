@@ -1,29 +1,8 @@
-import { z } from 'zod';
-
 import type { LibraryItem } from '@/lib/library/library-item';
-import { createPersistentStore } from '@/storage/persistent-store';
+import { storageKeysDefinition, type StorageKeys } from '@/storage/definitions/storage-keys';
+import { getPersistentStore } from '@/storage/persistent-store';
 
-const keysSchema = z.record(z.string(), z.string());
-
-/**
- * Scores and per-file preferences are stored under a storage key: the fingerprint that the file had when it was
- * first opened. A renamed file finds its key by content, and an edited file by path. Only opened files have entries.
- */
-const storageKeysSchema = z.object({
-  keysByFingerprint: keysSchema,
-  keysByItemId: keysSchema,
-  /** The ids that moved files had. They redirect stored links, and a new file at such a path inherits nothing. */
-  keysByFormerItemId: keysSchema,
-});
-
-export type StorageKeys = z.infer<typeof storageKeysSchema>;
-
-export const useStorageKeysStore = createPersistentStore({
-  name: 'storage-keys',
-  version: 1,
-  schema: storageKeysSchema,
-  initialState: { keysByFingerprint: {}, keysByItemId: {}, keysByFormerItemId: {} },
-});
+export const useStorageKeysStore = getPersistentStore(storageKeysDefinition);
 
 function findStorageKey(item: LibraryItem, keys: StorageKeys): string | undefined {
   return keys.keysByFingerprint[item.fingerprint] ?? keys.keysByItemId[item.id];

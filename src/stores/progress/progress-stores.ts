@@ -1,25 +1,10 @@
-import { historySchema, INITIAL_HISTORY } from '@/lib/progress/history';
-import { INITIAL_PROFILE, profileSchema } from '@/lib/progress/profile';
-import { INITIAL_RUDIMENT_PROGRESS, rudimentProgressSchema } from '@/lib/progress/rudiment-progress';
-import { createPersistentStore } from '@/storage/persistent-store';
+import { practiceHistoryDefinition } from '@/storage/definitions/practice-history';
+import { profileDefinition } from '@/storage/definitions/profile';
+import { rudimentProgressDefinition } from '@/storage/definitions/rudiment-progress';
+import { getPersistentStore } from '@/storage/persistent-store';
 
-export const useProfileStore = createPersistentStore({
-  name: 'profile',
-  version: 1,
-  schema: profileSchema,
-  initialState: INITIAL_PROFILE,
-});
+export const useProfileStore = getPersistentStore(profileDefinition);
 
-export const useHistoryStore = createPersistentStore({
-  name: 'practice-history',
-  version: 1,
-  schema: historySchema,
-  initialState: INITIAL_HISTORY,
-});
+export const useHistoryStore = getPersistentStore(practiceHistoryDefinition);
 
-export const useRudimentProgressStore = createPersistentStore({
-  name: 'rudiment-progress',
-  version: 1,
-  schema: rudimentProgressSchema,
-  initialState: INITIAL_RUDIMENT_PROGRESS,
-});
+export const useRudimentProgressStore = getPersistentStore(rudimentProgressDefinition);

@@ -1,37 +1,16 @@
 import { useCallback } from 'react';
-import { z } from 'zod';
 
 import type { RunResult } from '@/lib/engine/run-result';
 import type { LibraryItem } from '@/lib/library/library-item';
-import { createPersistentStore } from '@/storage/persistent-store';
+import { songProgressDefinition, type SongProgress } from '@/storage/definitions/song-progress';
+import { getPersistentStore } from '@/storage/persistent-store';
 
 import { getStorageKey, registerStorageKey, useStorageKeysStore } from '../library/storage-keys-store';
-
-const songProgressSchema = z.object({
-  /** The item's id at its latest run. */
-  itemId: z.string(),
-  /** A chart difficulty, or the name of a drum part in sheet music. */
-  difficulty: z.string(),
-  bestScore: z.int().min(0),
-  bestAccuracy: z.number().min(0).max(1),
-  maxCombo: z.int().min(0),
-  playCount: z.int().min(0),
-  lastPlayedAt: z.iso.datetime(),
-  isStepModeCompleted: z.boolean(),
-});
-
-export type SongProgress = z.infer<typeof songProgressSchema>;
 
 const NO_PROGRESS: readonly SongProgress[] = [];
 const UNPLAYED = { bestScore: 0, bestAccuracy: 0, maxCombo: 0, playCount: 0, isStepModeCompleted: false };
 
-const useSongProgressStore = createPersistentStore({
-  name: 'song-progress',
-  version: 1,
-  // Each list has one entry per difficulty, the most recently played first.
-  schema: z.object({ progressByStorageKey: z.record(z.string(), z.array(songProgressSchema)) }),
-  initialState: { progressByStorageKey: {} },
-});
+const useSongProgressStore = getPersistentStore(songProgressDefinition);
 
 /** Counts a play. Only a complete, timed run at full tempo or faster can set a best. */
 export function recordSongProgress(

@@ -11,7 +11,8 @@ import { isRunningStatus } from '@/lib/engine/engine-types';
 import { CountInOverlay } from '@/player/count-in-overlay';
 import { KitPads } from '@/player/pads/kit-pads';
 import { useSessionState } from '@/player/session/use-practice-session';
-import { MAX_LATENCY_MS, useSettingsStore } from '@/stores/settings-store';
+import { MAX_LATENCY_MS } from '@/storage/definitions/settings';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { formatOffset } from '../format-offset';
 import { CalibrationCard } from './calibration-card';

@@ -1,5 +1,5 @@
 import { type CalibrationResult, CLICK_COUNT, MIN_PLAYED_CLICK_COUNT } from '@/lib/midi/calibration';
-import { MAX_LATENCY_MS } from '@/stores/settings-store';
+import { MAX_LATENCY_MS } from '@/storage/definitions/settings';
 
 import type { CalibrationMode } from './use-calibration';
 

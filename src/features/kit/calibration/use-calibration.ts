@@ -12,8 +12,9 @@ import {
 import { getScoreDurationMs } from '@/lib/score/bars';
 import { writeLog } from '@/logging/logger';
 import type { PracticeSession } from '@/player/session/practice-session';
+import { MAX_LATENCY_MS } from '@/storage/definitions/settings';
 import { type KitSetup, updateKnownKit } from '@/stores/kits/known-kits-store';
-import { MAX_LATENCY_MS, updateSettings, useSettingsStore } from '@/stores/settings-store';
+import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 /** `measure` plays the clicks once and saves the latency; `try` loops them and saves nothing. */
 export type CalibrationMode = 'measure' | 'try';

@@ -2,7 +2,8 @@ import { getErrorMessage } from '@/lib/format-text';
 import { ArchiveError } from '@/lib/sound-pack/archive-error';
 import { writeLog } from '@/logging/logger';
 import type { Services } from '@/services/services';
-import { type Settings, updateSettings, useSettingsStore } from '@/stores/settings-store';
+import type { Settings } from '@/storage/definitions/settings';
+import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 import { getAppConfig } from '../app-config';
 import {

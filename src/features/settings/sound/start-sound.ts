@@ -1,6 +1,7 @@
 import { writeLog } from '@/logging/logger';
 import type { StartFeature } from '@/services/start-feature';
-import { type Settings, useSettingsStore } from '@/stores/settings-store';
+import type { Settings } from '@/storage/definitions/settings';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { cancelSoundPackDownload, restoreSoundPack } from './sound-pack-actions';
 

@@ -14,7 +14,8 @@ import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart } from '@/lib/score/score';
 import type { SongDocument } from '@/player/recording/song-document';
 import type { PlayableChart } from '@/player/recording/use-playable-chart';
-import { type SongProgress, useSongProgress } from '@/stores/progress/song-progress-store';
+import type { SongProgress } from '@/storage/definitions/song-progress';
+import { useSongProgress } from '@/stores/progress/song-progress-store';
 import { updateSongPreferences } from '@/stores/song-preferences-store';
 
 type DifficultyPickerProps = { song: SongDocument; chart: PlayableChart };

@@ -12,8 +12,8 @@ import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { type Song, STEM_NAMES, type StemName } from '@/lib/formats/song/song';
 import type { SongMix } from '@/player/recording/use-song-mix';
+import { MAX_STEM_VOLUME } from '@/storage/definitions/song-preferences';
 import { useSettingsStore } from '@/stores/settings-store';
-import { MAX_STEM_VOLUME } from '@/stores/song-preferences-store';
 
 const VOLUME_STEP = 5;
 

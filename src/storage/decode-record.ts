@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { type SalvagedState, salvageState } from './salvage-state';
+import type { ReadOtherState, StoreDefinition } from './store-definition';
+
+export const recordSchema = z.object({ version: z.int().min(1), state: z.unknown() });
+
+export type StoredRecord = z.infer<typeof recordSchema>;
+
+/** Returns the state that the store `name` had at `version`, or undefined. */
+export type FindState = (name: string, version: number) => unknown;
+
+export type RecordFormat<State> = Pick<StoreDefinition, 'name' | 'version' | 'migrations'> & {
+  schema: z.ZodType<State>;
+  initialState: State;
+};
+
+/** Migrates and validates `record`, without its invalid entries. Throws when no part of it is usable. */
+export function decodeRecord<State>(
+  { name, version, migrations, schema, initialState }: RecordFormat<State>,
+  record: StoredRecord,
+  findState: FindState,
+): SalvagedState<State> {
+  if (record.version > version) throw new Error(`version ${record.version} of ${name} exceeds ${version}`);
+  let { state } = record;
+  let isWhole = true;
+  for (let fromVersion = record.version; fromVersion < version; fromVersion++) {
+    const migration = migrations?.find((candidate) => candidate.fromVersion === fromVersion);
+    if (!migration) throw new Error(`${name} has no migration with fromVersion ${fromVersion}`);
+    const readOtherState: ReadOtherState = (otherName, otherSchema) =>
+      otherSchema.safeParse(findState(otherName, fromVersion)).data;
+    const salvaged = salvageState(migration.schema, state, initialState);
+    isWhole &&= salvaged.isWhole;
+    state = migration.migrateState(salvaged.state, readOtherState);
+  }
+  const salvaged = salvageState(schema, state, initialState);
+  return { state: salvaged.state, isWhole: isWhole && salvaged.isWhole };
+}

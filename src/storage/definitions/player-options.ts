@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { defineStore } from '../store-definition';
+
+export const SCROLL_SPEED_RANGE = { minimum: 0.5, maximum: 2 } as const;
+
+const playerOptionsSchema = z.object({
+  /** Mirrors the lanes and the pads. */
+  isLeftHanded: z.boolean(),
+  /** Highway speed relative to the default. */
+  scrollSpeed: z.number().min(SCROLL_SPEED_RANGE.minimum).max(SCROLL_SPEED_RANGE.maximum),
+  acceptsAnyCymbal: z.boolean(),
+  playsDoubleKick: z.boolean(),
+  isKitControlEnabled: z.boolean(),
+});
+
+export type PlayerOptions = z.infer<typeof playerOptionsSchema>;
+
+export const playerOptionsDefinition = defineStore({
+  name: 'player-options',
+  label: 'player settings',
+  version: 1,
+  schema: playerOptionsSchema,
+  initialState: {
+    isLeftHanded: false,
+    scrollSpeed: 1,
+    acceptsAnyCymbal: false,
+    playsDoubleKick: false,
+    isKitControlEnabled: true,
+  },
+});

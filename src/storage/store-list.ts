@@ -1,0 +1,41 @@
+import { jamLayoutDefinition } from './definitions/jam-layout';
+import { jamOptionsDefinition } from './definitions/jam-options';
+import { kitsDefinition } from './definitions/kits';
+import { lessonOptionsDefinition } from './definitions/lesson-options';
+import { libraryViewDefinition } from './definitions/library-view';
+import { metronomeOptionsDefinition } from './definitions/metronome-options';
+import { playerOptionsDefinition } from './definitions/player-options';
+import { practiceHistoryDefinition } from './definitions/practice-history';
+import { profileDefinition } from './definitions/profile';
+import { resumeDefinition } from './definitions/resume';
+import { rudimentOptionsDefinition } from './definitions/rudiment-options';
+import { rudimentProgressDefinition } from './definitions/rudiment-progress';
+import { settingsDefinition } from './definitions/settings';
+import { sheetFilesDefinition } from './definitions/sheet-files';
+import { sheetViewDefinition } from './definitions/sheet-view';
+import { songPreferencesDefinition } from './definitions/song-preferences';
+import { songProgressDefinition } from './definitions/song-progress';
+import { storageKeysDefinition } from './definitions/storage-keys';
+import type { StoreDefinition } from './store-definition';
+
+/** Every persistent store, in alphabetical order. */
+export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
+  jamLayoutDefinition,
+  jamOptionsDefinition,
+  kitsDefinition,
+  lessonOptionsDefinition,
+  libraryViewDefinition,
+  metronomeOptionsDefinition,
+  playerOptionsDefinition,
+  practiceHistoryDefinition,
+  profileDefinition,
+  resumeDefinition,
+  rudimentOptionsDefinition,
+  rudimentProgressDefinition,
+  settingsDefinition,
+  sheetFilesDefinition,
+  sheetViewDefinition,
+  songPreferencesDefinition,
+  songProgressDefinition,
+  storageKeysDefinition,
+];
