@@ -100,6 +100,10 @@ export class MemoryDirectory implements LibraryDirectory, PrivateDirectory {
     return this.writeFile(path, bytes);
   }
 
+  deleteFile(path: string): Promise<void> {
+    return this.deleteEntry(path);
+  }
+
   async writeFile(path: string, bytes: Uint8Array): Promise<void> {
     await this.checkAccess(path);
     // Strictly increasing, so that an edit is detectable under a frozen clock.

@@ -96,6 +96,10 @@ export function createLibraryDirectory(getUri: GetUri): LibraryDirectory {
     ...createReadableDirectory(getUri),
     createFileFromChunks: (path, produceChunks) => writeThroughCache(path, produceChunks, false),
     replaceFile: (path, bytes) => writeThroughCache(path, (appendChunk) => appendChunk(bytes), true),
+    async deleteFile(path) {
+      const file = new File(getUri(path));
+      if (file.exists) file.delete();
+    },
     async createFile(path, bytes) {
       const uri = getUri(path);
       if (findEntry(uri)) throw new Error(`path "${path}" already exists`);

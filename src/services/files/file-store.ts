@@ -41,6 +41,8 @@ export type LibraryDirectory = ReadableDirectory & {
   createFileFromChunks(path: string, produceChunks: ChunkProducer): Promise<void>;
   /** Creates or replaces a file that the app itself wrote. `path` never holds partial content. */
   replaceFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Deletes a file that the app itself wrote. A missing `path` is not an error. */
+  deleteFile(path: string): Promise<void>;
 };
 
 /** `builtIn` is iOS's Documents directory. The other states are Android's, where the user chooses the directory. */
