@@ -10,7 +10,7 @@ export function replayActiveSession(midiInput: FakeMidiInput, options?: ReplayOp
   function restartReplay(): void {
     const { session } = useActiveSessionStore.getState();
     stopReplay?.();
-    stopReplay = session ? replayNotes(midiInput, session.engine, options) : undefined;
+    stopReplay = session ? replayNotes(midiInput, session, options) : undefined;
   }
 
   restartReplay();

@@ -1,11 +1,11 @@
-import { getDueTimeMs } from '@/lib/engine/aligned-notes';
+import { alignNotesToBars, getDueTimeMs } from '@/lib/engine/aligned-notes';
 import { findChordIndex, groupChords } from '@/lib/engine/chords';
-import type { PracticeEngine } from '@/lib/engine/practice-engine';
 import { getScheduleWindows, visitEvents } from '@/lib/engine/schedule-sounds';
 import { getStrokes, type Stroke } from '@/lib/engine/strokes';
 import { convertToAudioTimeMs, type Segment } from '@/lib/engine/timeline';
 import { DEFAULT_TRIGGER_FILTER } from '@/lib/midi/trigger-filters';
 import type { LaneId } from '@/lib/score/lanes';
+import type { PracticeSession } from '@/player/session/practice-session';
 
 import type { FakeMidiInput } from './fake-midi-input';
 
@@ -27,15 +27,15 @@ function getJitterFactor(noteKey: number): number {
 }
 
 /**
- * Plays the notes of `engine` on the fake kit whenever it runs. Returns the function that stops it.
- * The engine's own updates drive it, so however late a timer is, a stroke is sent before its note can expire.
+ * Plays the notes of `session` on the fake kit whenever it runs. Returns the function that stops it.
+ * The session's own updates drive it, so however late a timer is, a stroke is sent before its note can expire.
  */
 export function replayNotes(
   midiInput: FakeMidiInput,
-  engine: PracticeEngine,
+  session: PracticeSession,
   { offsetMs = 0, offsetLane, jitterMs = 0 }: ReplayOptions = {},
 ): () => void {
-  const { notes } = engine;
+  const notes = alignNotesToBars(session.score, session.notes);
   const chords = groupChords(notes);
   const marginMs = Math.abs(offsetMs) + Math.abs(jitterMs) + GRACE_MARGIN_MS;
   const queuedNoteKeys = new Set<number>();
@@ -45,7 +45,7 @@ export function replayNotes(
   let earliestStrokeMs = previousUpdateMs;
 
   function getAudioTimeMs(): number {
-    return performance.now() + engine.getClockOffsetMs();
+    return performance.now() + session.getClockOffsetMs();
   }
 
   function getNoteKey({ passIndex }: Segment, noteIndex: number): number {
@@ -90,19 +90,19 @@ export function replayNotes(
       midiInput.playVoice(voice, {
         // Recorded files have notes that are softer than the crosstalk filter allows.
         velocity: Math.max(Math.round(velocity), DEFAULT_TRIGGER_FILTER.minVelocity),
-        timestampMs: audioTimeMs - engine.getClockOffsetMs(),
+        timestampMs: audioTimeMs - session.getClockOffsetMs(),
       });
     }
   }
 
-  return engine.events.on('update', () => {
-    const { segments } = engine.getTimeline();
+  return session.events.on('update', () => {
+    const { segments } = session.getTimeline();
     const nowMs = getAudioTimeMs();
     if (segments.length === 0) {
       queue = [];
       queuedNoteKeys.clear();
       earliestStrokeMs = -Infinity;
-    } else if (engine.getState().isStepMode) {
+    } else if (session.getState().isStepMode) {
       queueAwaitedChord(segments[0], nowMs);
     } else {
       queueTimedNotes(segments, nowMs);

@@ -14,5 +14,5 @@ type FinishRunChipProps = {
 /** Offers the results of a paused run, which may be an endless loop. */
 export function FinishRunChip({ session, fallback }: FinishRunChipProps): ReactNode {
   const canFinish = useSessionState(session, (state) => state.status === 'paused' && state.stats.maxCombo > 0);
-  return canFinish ? <Chip icon="flag" label="Finish" onPress={() => session.engine.finishRun()} /> : fallback;
+  return canFinish ? <Chip icon="flag" label="Finish" onPress={() => session.finishRun()} /> : fallback;
 }

@@ -19,7 +19,7 @@ export function getHitBrightness(velocity: number): number {
 export function useLaneFlashes(session?: PracticeSession): LaneFlashes {
   const hits = useFlashLevels();
   const errors = useFlashLevels(ERROR_DECAY_MS);
-  useHits(({ lane, velocity }) => hits.startFlash(lane, getHitBrightness(velocity)));
+  useHits(({ lane, velocity }) => hits.startFlash(lane, getHitBrightness(velocity)), session?.hitSource);
   useFeedback(session, ({ lane, grade }) => {
     if (grade === 'wrongLane') errors.startFlash(lane);
   });

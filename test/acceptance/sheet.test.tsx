@@ -39,7 +39,7 @@ test('acceptance 6: a loop over bars 3–4 returns from bar 4 to bar 3 repeatedl
   const barNumbers = [];
   for (let barCount = 0; barCount < 6; barCount++) {
     await advanceTime(2000);
-    barNumbers.push(getActiveSession().engine.getState().barIndex + 1);
+    barNumbers.push(getActiveSession().getState().barIndex + 1);
   }
   expect(barNumbers).toEqual([3, 4, 3, 4, 3, 4]);
 });

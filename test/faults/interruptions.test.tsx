@@ -29,11 +29,11 @@ async function playOpening(player, options = {}) {
 
 test.each(TIMED_PLAYERS)('the $name player keeps playing the same run through a rotation', async (player) => {
   await playOpening(player, { window: PHONE_WINDOW });
-  const stats = getActiveSession().engine.getStats();
+  const stats = getActiveSession().store.getState().stats;
   const window = { ...PHONE_WINDOW, width: PHONE_WINDOW.height, height: PHONE_WINDOW.width };
   act(() => Dimensions.set({ window, screen: window }));
   await advanceTime(0);
-  expect([getSessionStatus(), getActiveSession().engine.getStats()]).toEqual(['playing', stats]);
+  expect([getSessionStatus(), getActiveSession().store.getState().stats]).toEqual(['playing', stats]);
 });
 
 describe.each(PLAYERS)('the $name player', (player) => {
@@ -52,13 +52,13 @@ describe.each(PLAYERS)('the $name player', (player) => {
 
 test.each(SCORED_PLAYERS)('the $name player continues its run without a miss after backgrounding', async (player) => {
   await playOpening(player);
-  const { combo } = getActiveSession().engine.getStats();
+  const { combo } = getActiveSession().store.getState().stats;
   await sendAppToBackground();
   await bringAppToForeground();
   await pressButton(player.resumeButton);
   const { audioStartMs } = await waitForPlaySegment();
   await advanceTime(audioStartMs + 1200 - performance.now());
-  expect(getActiveSession().engine.getStats()).toMatchObject({ combo, strayCount: 0, counts: { miss: 0 } });
+  expect(getActiveSession().store.getState().stats).toMatchObject({ combo, strayCount: 0, counts: { miss: 0 } });
 });
 
 describe.each(FILE_PLAYERS)('when the file of the open $name player is deleted', (player) => {
@@ -66,7 +66,7 @@ describe.each(FILE_PLAYERS)('when the file of the open $name player is deleted',
     const { fileStore } = await playOpening(player);
     await fileStore.libraryDirectory.deleteEntry(player.filePath);
     await waitForRunEnd();
-    expect(getActiveSession().engine.getResult()).toMatchObject({ isComplete: true, accuracy: 1 });
+    expect(getActiveSession().getResult()).toMatchObject({ isComplete: true, accuracy: 1 });
   });
 
   test('a scan silences the player and offers a way back', async () => {

@@ -55,7 +55,7 @@ test('the lane pads play every note, chords included', async () => {
   await renderHighway();
   await pressButton('Play');
   await playAllNotes();
-  expect(getActiveSession().engine.getResult()).toMatchObject({ accuracy: 1, strayCount: 0 });
+  expect(getActiveSession().getResult()).toMatchObject({ accuracy: 1, strayCount: 0 });
 });
 
 test('frames and hits are drawn without a React render', async () => {
@@ -77,7 +77,7 @@ test('a Perfect hit starts a burst in its lane', async () => {
 
 test('a wrong lane flashes in step mode', async () => {
   await renderHighway();
-  act(() => getActiveSession().engine.setStepMode(true));
+  act(() => getActiveSession().setStepMode(true));
   await pressButton('Play');
   tapPads('Tom 2');
   await advanceTime(150);

@@ -43,7 +43,7 @@ async function renderPlayer(options = {}) {
 }
 
 function getStatus() {
-  return getActiveSession().engine.getState().status;
+  return getActiveSession().getState().status;
 }
 
 test('on-time taps finish the run with full accuracy', async () => {

@@ -13,13 +13,13 @@ import { getActiveSession, playAllNotes } from '../support/play-pads';
 import { adjustSlider, advanceTime, pressButton, pressControl } from '../support/render-app';
 
 function getEngineState() {
-  return getActiveSession().engine.getState();
+  return getActiveSession().getState();
 }
 
 describe('speed trainer', () => {
   async function openTrainer() {
     const player = await renderToolsPlayer();
-    act(() => getActiveSession().engine.setLoop({ startBar: 0, endBar: 1 }));
+    act(() => getActiveSession().setLoop({ startBar: 0, endBar: 1 }));
     await pressButton('Speed trainer');
     return player;
   }

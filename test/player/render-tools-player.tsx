@@ -32,8 +32,8 @@ export async function renderToolsPlayer({ rows = { snare: 'xx' }, barCount = 1, 
     const [isTrainerOpen, setIsTrainerOpen] = useState(false);
 
     function startPracticeLoop({ range, rate }) {
-      session.engine.setLoop(range);
-      session.engine.setRate(rate);
+      session.setLoop(range);
+      session.setRate(rate);
       void session.startPlayback();
     }
 

@@ -50,7 +50,7 @@ test('missing bars 9–10 leads in one tap to a slower loop of those bars', asyn
   await playPiece({ barCount: 12 }, ({ bar }) => (bar === 8 || bar === 9 ? null : 0));
   expect(screen.getByText('Bars 9–10 could use some work')).toBeOnTheScreen();
   await pressButton('Practise weakest bars');
-  expect(getActiveSession().engine.getState()).toMatchObject({
+  expect(getActiveSession().getState()).toMatchObject({
     status: 'countIn',
     loop: { startBar: 8, endBar: 10 },
     rate: 0.75,
@@ -65,7 +65,7 @@ test('a clean run has no weakest bars', async () => {
 
 test('a step-mode result shows completion and no score', async () => {
   await renderToolsPlayer({ rows: { snare: 'x' } });
-  act(() => getActiveSession().engine.setStepMode(true));
+  act(() => getActiveSession().setStepMode(true));
   await pressButton('Play');
   tapPads('Snare');
   await advanceTime(100);

@@ -30,7 +30,7 @@ export function createHits(score, errorMs = 0) {
 /** Runs a `PracticeEngine` on a simulated clock. Every time is on the audio clock. */
 export function createSimulation(
   score,
-  { settings = {}, frameMs = 16, audioBufferMs = 0, isStalled = () => false } = {},
+  { settings = {}, initialPlayback = {}, frameMs = 16, audioBufferMs = 0, isStalled = () => false } = {},
 ) {
   let nowMs = -START_DELAY_MS;
   let systemOffsetMs = SYSTEM_CLOCK_OFFSET_MS;
@@ -42,6 +42,7 @@ export function createSimulation(
     notes: score.drumParts[0].notes,
     output,
     settings,
+    initialPlayback,
     getSystemTimeMs: () => nowMs + systemOffsetMs,
   });
   const feedback = [];
@@ -62,7 +63,7 @@ export function createSimulation(
   }
 
   function sendPedal(timeMs = nowMs) {
-    engine.handlePedal(timeMs + systemOffsetMs);
+    engine.handlePedal({ timestampMs: timeMs + systemOffsetMs, latencyMs: 0 });
   }
 
   /** Keeps updating while only the system clock advances. */

@@ -63,7 +63,7 @@ export async function renderLoadingSong(url: string) {
 }
 
 export function getSessionStatus() {
-  return getActiveSession().engine.getState().status;
+  return getActiveSession().getState().status;
 }
 
 /** Returns the value of each slider on the screen by its label. */

@@ -74,16 +74,16 @@ export async function startKitSimulation({
       notes: score.drumParts[0].notes,
       output: createFakePlaybackOutput(() => performance.now()),
       getSystemTimeMs: () => performance.now(),
+      initialPlayback: { isStepMode, loop },
       settings: {
-        latencyMs: useSettingsStore.getState().latencyMs,
+        displayLatencyMs: useSettingsStore.getState().latencyMs,
         laneSubstitutions: useActiveKitStore.getState().laneSubstitutions,
       },
     });
     const interval = setInterval(() => engine.updatePlayback(), updateIntervalMs);
     stopFunctions.push(() => clearInterval(interval));
     stopFunctions.push(inputEvents.on('hit', (hit) => engine.handleHit(hit)));
-    engine.setStepMode(isStepMode);
-    engine.setLoop(loop);
+    stopFunctions.push(inputEvents.on('pedal', (stroke) => engine.handlePedal(stroke)));
     engine.startPlayback({ countInBeatCount: 0 });
     originMs = performance.now() + START_DELAY_MS;
     return engine;

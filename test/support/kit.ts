@@ -66,7 +66,7 @@ afterEach(stopKitReplay);
 /** Advances the clock until running playback finishes or pauses. */
 export async function waitForRunEnd(timeoutMs = 300_000) {
   const deadlineMs = performance.now() + timeoutMs;
-  while (isRunningStatus(getActiveSession().engine.getState().status)) {
+  while (isRunningStatus(getActiveSession().getState().status)) {
     if (performance.now() > deadlineMs) throw new Error(`Playback is still running after timeoutMs ${timeoutMs}`);
     await advanceTime(POLL_INTERVAL_MS);
   }

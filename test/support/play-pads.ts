@@ -29,9 +29,9 @@ function advanceToTime(timeMs) {
 
 /** Waits out the demo and the count-in of running playback, and returns the segment that follows them. */
 export async function waitForPlaySegment() {
-  const { engine } = getActiveSession();
+  const session = getActiveSession();
   for (;;) {
-    const { segments } = engine.getTimeline();
+    const { segments } = session.getTimeline();
     if (segments.length === 0) throw new Error('Playback is not running');
     const segment = segments.find(({ kind }) => kind === 'play');
     if (segment) return segment;

@@ -99,7 +99,7 @@ export function createScenarioArbitrary(actions) {
 export function playScenario({ eighths, tempoEvents, latencyMs, loop, steps }) {
   const score = buildHumanScore(eighths, tempoEvents);
   const { notes } = score.drumParts[0];
-  const simulation = createSimulation(score, { settings: { latencyMs }, frameMs: FRAME_MS });
+  const simulation = createSimulation(score, { settings: { displayLatencyMs: latencyMs }, frameMs: FRAME_MS });
   const { engine, output, sendHit } = simulation;
   const passes = [];
   const runs = [];

@@ -7,10 +7,9 @@ import { inputEvents } from '@/input/input-events';
 import { useHits } from '@/input/use-hits';
 import { addJamHit, NO_JAM_ACTIVITY } from '@/lib/jam/jam-activity';
 import { KIT_DISCONNECT_MESSAGE } from '@/player/kit-disconnect-sheet';
+import { useSuspension } from '@/player/session/use-suspension';
 import { recordJamSession } from '@/stores/progress/record-runs';
 import { setResumeActivity } from '@/stores/resume-store';
-
-import { useSuspension } from './use-suspension';
 
 /** Counts hits and playing time. A suspension also ends the session, because the app may be killed afterwards. */
 export function useJamSession(subtitle: string): void {

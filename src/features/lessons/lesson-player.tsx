@@ -54,7 +54,7 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
   );
 
   function startLesson(): void {
-    const hasDemo = listensFirst && session.engine.getState().status !== 'paused';
+    const hasDemo = listensFirst && session.getState().status !== 'paused';
     void session.startPlayback({ countInBeatCount: COUNT_IN_BEAT_COUNT, demo: hasDemo ? lesson.demo : undefined });
   }
 

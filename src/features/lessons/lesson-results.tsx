@@ -44,8 +44,8 @@ export function LessonResults({ lessonId, session, outcome, onPlay }: LessonResu
   }
 
   function retryAtRate(rate: number): void {
-    session.engine.setStepMode(false);
-    session.engine.setRate(rate);
+    session.setStepMode(false);
+    session.setRate(rate);
     retryLesson();
   }
 

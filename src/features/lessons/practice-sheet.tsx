@@ -17,12 +17,12 @@ export function PracticeSheet({ session, lessonBpm, isOpen, onClose }: PracticeS
   // Each change starts the lesson over, so that a run is either scored or practice from its first note.
   function setTempoPercent(percent: number): void {
     session.resetPlayback();
-    session.engine.setRate(percent / 100);
+    session.setRate(percent / 100);
   }
 
   function setStepMode(value: boolean): void {
     session.resetPlayback();
-    session.engine.setStepMode(value);
+    session.setStepMode(value);
   }
 
   return (

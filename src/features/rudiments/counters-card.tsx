@@ -67,12 +67,11 @@ function LiveCounters({ session, isCompact }: { session: PracticeSession; isComp
 
 /** Compares the hands after each pass. */
 function HandBalance({ session }: { session: PracticeSession }): ReactElement {
-  const { engine } = session;
   const hasHits = useSessionState(session, (state) => state.stats.maxCombo > 0);
   const [description, setDescription] = useState<string | null>(null);
   useEffect(
-    () => engine.events.on('pass', () => setDescription(describeHandBalance(engine.getResult().hitErrors))),
-    [engine],
+    () => session.events.on('pass', () => setDescription(describeHandBalance(session.getResult().hitErrors))),
+    [session],
   );
   return (
     <Text variant="caption" isMuted numberOfLines={1}>

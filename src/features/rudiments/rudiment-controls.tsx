@@ -36,7 +36,7 @@ export function RudimentControls({
     value: bpm,
     minimum: MIN_BPM,
     maximum: MAX_BPM,
-    onChange: (value: number) => session.engine.setRate(value / RUDIMENT_SCORE_BPM),
+    onChange: (value: number) => session.setRate(value / RUDIMENT_SCORE_BPM),
   };
   const isSingleRow = isTablet || isShort;
   const slider = (

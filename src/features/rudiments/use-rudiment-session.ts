@@ -15,8 +15,8 @@ export function convertRateToBpm(rate: number): number {
   return Math.round(rate * RUDIMENT_SCORE_BPM);
 }
 
-function rememberTempo({ id, name }: Rudiment, { engine }: PracticeSession): void {
-  const bpm = convertRateToBpm(engine.getState().rate);
+function saveTempo({ id, name }: Rudiment, session: PracticeSession): void {
+  const bpm = convertRateToBpm(session.getState().rate);
   setLastBpm(id, bpm);
   setResumeActivity({ title: name, subtitle: `Rudiment ${id} · ${bpm} BPM`, path: `/play/rudiment/${id}` });
 }
@@ -33,17 +33,24 @@ export function useRudimentSession(rudiment: Rudiment): { session: PracticeSessi
   const [outcome, handleRunEnd] = useRunOutcome((result) =>
     recordRudimentRun({ id: rudiment.id, name: rudiment.name, scoreBpm: RUDIMENT_SCORE_BPM }, result),
   );
-  const session = usePracticeSession({ score, notes: score.drumParts[0].notes, settings, onRunEnd: handleRunEnd });
+  const session = usePracticeSession({
+    score,
+    notes: score.drumParts[0].notes,
+    initialPlayback: {
+      loop: { startBar: 0, endBar: score.bars.length },
+      rate: getLastBpm(rudiment.id) / RUDIMENT_SCORE_BPM,
+    },
+    settings,
+    onRunEnd: handleRunEnd,
+  });
 
   useEffect(() => {
-    session.engine.setLoop({ startBar: 0, endBar: session.score.bars.length });
-    session.engine.setRate(getLastBpm(rudiment.id) / RUDIMENT_SCORE_BPM);
     const unsubscribe = session.store.subscribe((state, previous) => {
-      if (state.status !== previous.status) rememberTempo(rudiment, session);
+      if (state.status !== previous.status) saveTempo(rudiment, session);
     });
     return () => {
       unsubscribe();
-      rememberTempo(rudiment, session);
+      saveTempo(rudiment, session);
     };
   }, [rudiment, session]);
 

@@ -17,8 +17,9 @@ const DEFAULT_LOOP_BAR_COUNT = 2;
 /** The list is not virtualised, and only a generated file has more. */
 const MAX_LISTED_SECTION_COUNT = 200;
 
-function getInitialRange({ engine, score }: PracticeSession): BarRange {
-  const { loop, barIndex } = engine.getState();
+function getInitialRange(session: PracticeSession): BarRange {
+  const { score } = session;
+  const { loop, barIndex } = session.getState();
   return loop ?? { startBar: barIndex, endBar: Math.min(score.bars.length, barIndex + DEFAULT_LOOP_BAR_COUNT) };
 }
 
@@ -26,19 +27,19 @@ type LoopSheetProps = { session: PracticeSession; onClose: () => void };
 
 /** Sets the loop by bar number or by section, and jumps to a section. */
 export function LoopSheet({ session, onClose }: LoopSheetProps): ReactElement {
-  const { engine, score } = session;
+  const { score } = session;
   const [range, setRange] = useState(() => getInitialRange(session));
   const sections = getSections(score.bars).slice(0, MAX_LISTED_SECTION_COUNT);
 
   function applyLoop({ startBar, endBar }: BarRange): void {
     onClose();
-    engine.setLoop({ startBar, endBar });
+    session.setLoop({ startBar, endBar });
   }
 
   function jumpToBar(barIndex: number): void {
     onClose();
-    engine.setLoop(null);
-    engine.seekToBar(barIndex);
+    session.setLoop(null);
+    session.seekToBar(barIndex);
   }
 
   function renderBarRow(title: string, barNumber: number, onChange: (barNumber: number) => void): ReactElement {

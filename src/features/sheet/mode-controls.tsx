@@ -27,7 +27,7 @@ export function ModeControls({ trainer, padVisibility, onOpenTrainer }: ModeCont
 
   function toggleStepMode(): void {
     session.pausePlayback();
-    session.engine.setStepMode(!isStepMode);
+    session.setStepMode(!isStepMode);
     // Step mode only waits for a hit, so it needs no Play.
     if (!isStepMode) void session.startPlayback();
   }

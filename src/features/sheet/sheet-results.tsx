@@ -42,7 +42,7 @@ export function SheetResults({ trainer, item, part, outcome }: SheetResultsProps
 
   function practiseBars({ range, rate }: { range: BarRange; rate: number }): void {
     const startTempo = Math.round(rate * 100);
-    session.engine.setLoop(range);
+    session.setLoop(range);
     trainer.startTrainer({ startTempo, targetTempo: Math.max(100, startTempo), tempoStep: WEAK_BARS_TEMPO_STEP });
   }
 

@@ -25,19 +25,9 @@ export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): Re
   const { isTablet, isShort } = useWindowLayout();
   const buttons = (
     <XStack alignItems="center" gap={isTablet ? SPACING.sm : 0}>
-      <IconButton
-        variant="plain"
-        icon="play-skip-back"
-        label="Previous note"
-        onPress={() => session.engine.stepToNote(-1)}
-      />
+      <IconButton variant="plain" icon="play-skip-back" label="Previous note" onPress={() => session.stepToNote(-1)} />
       <PlayButton session={session} size={isTablet ? undefined : TOUCH_TARGET_SIZE} />
-      <IconButton
-        variant="plain"
-        icon="play-skip-forward"
-        label="Next note"
-        onPress={() => session.engine.stepToNote(1)}
-      />
+      <IconButton variant="plain" icon="play-skip-forward" label="Next note" onPress={() => session.stepToNote(1)} />
     </XStack>
   );
   const loopControl = <LoopControl session={session} onOpenLoop={onOpenLoop} />;
@@ -90,7 +80,7 @@ export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): Re
 }
 
 function TempoControl({ session }: { session: PracticeSession }): ReactElement {
-  const { score, engine } = session;
+  const { score } = session;
   const rate = useSessionState(session, (state) => state.rate);
   const writtenBpm = useSessionState(
     session,
@@ -110,7 +100,7 @@ function TempoControl({ session }: { session: PracticeSession }): ReactElement {
         minimum={minimum}
         maximum={maximum}
         step={TEMPO_STEP_PERCENT}
-        onChange={(value) => engine.setRate(value / 100)}
+        onChange={(value) => session.setRate(value / 100)}
         style={{ flex: 1 }}
       />
     </XStack>
@@ -130,9 +120,7 @@ function LoopControl({ session, onOpenLoop }: SheetTransportProps): ReactElement
         isIconOnly={isShort}
         onPress={onOpenLoop}
       />
-      {loop && (
-        <IconButton variant="plain" icon="close" label="Clear loop" onPress={() => session.engine.setLoop(null)} />
-      )}
+      {loop && <IconButton variant="plain" icon="close" label="Clear loop" onPress={() => session.setLoop(null)} />}
     </XStack>
   );
 }

@@ -23,7 +23,7 @@ export function SkipIntroButton({ session, style }: SkipIntroButtonProps): React
       <Button
         icon="play-forward"
         label={`Skip to the drums at bar ${entryBarIndex + 1}`}
-        onPress={() => session.engine.seekToBar(entryBarIndex - 1)}
+        onPress={() => session.seekToBar(entryBarIndex - 1)}
       />
     </View>
   );

@@ -4,22 +4,15 @@ import type { LibraryItem } from '@/lib/library/library-item';
 import { formatBarRange } from '@/lib/score/bars';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { setResumeActivity } from '@/stores/resume-store';
-import { getSheetFile, updateSheetFile } from '@/stores/sheet-file-store';
+import { updateSheetFile } from '@/stores/sheet-file-store';
 
 import { getSheetPath, type SheetDocument } from './sheet-document';
 
 /** Dragging the tempo slider changes the rate many times a second. */
 const SAVE_DELAY_MS = 500;
 
-function restorePlayback({ engine }: PracticeSession, storageKey: string): void {
-  const { rate, loop, barIndex } = getSheetFile(storageKey);
-  engine.setRate(rate);
-  engine.setLoop(loop);
-  engine.seekToBar(barIndex);
-}
-
-function savePlayback({ engine }: PracticeSession, storageKey: string, item: LibraryItem): void {
-  const state = engine.getState();
+function savePlayback(session: PracticeSession, storageKey: string, item: LibraryItem): void {
+  const state = session.getState();
   const { rate, loop } = state;
   const barIndex = state.status === 'finished' ? 0 : state.barIndex;
   updateSheetFile(storageKey, { rate, loop, barIndex });
@@ -28,14 +21,13 @@ function savePlayback({ engine }: PracticeSession, storageKey: string, item: Lib
   setResumeActivity({ title: item.title, subtitle, path: getSheetPath(item) });
 }
 
-/** Restores the file's position, tempo and loop into `session`, and saves them as they change. */
+/** Saves the position, tempo and loop of `session` for its file as they change. */
 export function useRememberedPlayback(session: PracticeSession, { item, storageKey }: SheetDocument): void {
   // A rescan can replace `item`, which must not move the playhead.
   const getItem = useEffectEvent(() => item);
   useEffect(() => {
     const saveState = (): void => savePlayback(session, storageKey, getItem());
     let saveTimeout: ReturnType<typeof setTimeout> | undefined;
-    restorePlayback(session, storageKey);
     const unsubscribe = session.store.subscribe((state, previous) => {
       // Backgrounding pauses playback, and timers may not run after that.
       if (state.status !== previous.status) saveState();

@@ -11,7 +11,7 @@ import { useRunOutcome } from '@/player/session/use-run-outcome';
 import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
 import { recordSheetRun, type RunOutcome } from '@/stores/progress/record-runs';
 import { recordSongProgress } from '@/stores/progress/song-progress-store';
-import { useSheetFile } from '@/stores/sheet-file-store';
+import { getSheetFile, useSheetFile } from '@/stores/sheet-file-store';
 
 import { getSheetPath, type SheetDocument } from './sheet-document';
 import { useSheetViewStore } from './sheet-view-store';
@@ -38,11 +38,17 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
     // A chart's best scores belong to the game.
     isNewBest: item.kind === 'sheet' && isFinished && recordSongProgress(item, part.name, result).isNewBest,
   }));
-  const session = usePracticeSession({ score, notes: part.notes, settings, onRunEnd: handleRunEnd });
+  const session = usePracticeSession({
+    score,
+    notes: part.notes,
+    initialPlayback: getSheetFile(storageKey),
+    settings,
+    onRunEnd: handleRunEnd,
+  });
   useFeedback(session, () => {
     if (!isSightReading) isRunSightRead.current = false;
   });
-  useEffect(() => session.engine.events.on('reset', () => void (isRunSightRead.current = true)), [session]);
+  useEffect(() => session.events.on('reset', () => void (isRunSightRead.current = true)), [session]);
   useRememberedPlayback(session, sheet);
   useTrackVolumes(storageKey);
   return { session, part, outcome };

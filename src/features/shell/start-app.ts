@@ -1,7 +1,6 @@
 import { startSound } from '@/features/settings/sound/start-sound';
 import { startKit } from '@/input/kit/start-kit';
 import { startLogger } from '@/logging/logger';
-import { startPlayer } from '@/player/start-player';
 import type { StartFeature } from '@/services/start-feature';
 import { loadPersistentStores } from '@/storage/persistent-store';
 import { startLibrary } from '@/stores/library/start-library';
@@ -10,7 +9,7 @@ import { useSettingsStore } from '@/stores/settings-store';
 
 import { loadFonts } from './load-fonts';
 
-const FEATURES = [startSound, startPlayer, startKit, startLibrary, startProgress];
+const FEATURES = [startSound, startKit, startLibrary, startProgress];
 
 export const startApp: StartFeature = async (services) => {
   const stopLogger = startLogger(services.keyValueStore, () => useSettingsStore.getState().loggingEnabled);

@@ -47,7 +47,7 @@ function emitInputEvent(event: KitEvent, latencyMs: number): void {
     const { lane } = target;
     inputEvents.emit('hit', { lane, voice, velocity, timestampMs, latencyMs, isPenaltyExempt, source: 'kit' });
   } else if (event.kind === 'pedal') {
-    inputEvents.emit('pedal', event.velocity, event.timestampMs);
+    inputEvents.emit('pedal', { velocity: event.velocity, timestampMs: event.timestampMs, latencyMs });
   } else if (event.kind === 'choke') {
     inputEvents.emit('choke', event.lane);
   }

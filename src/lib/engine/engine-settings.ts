@@ -15,8 +15,8 @@ export type EngineSettings = {
   recordingDurationMs: number;
   /** The player's correction, added to `Score.offsetMs`. */
   recordingOffsetMs: number;
-  /** Offset of the active input. It delays miss detection and the displayed position. */
-  latencyMs: number;
+  /** Delays the displayed position, and the miss deadline with it. Each hit is judged with its own `latencyMs`. */
+  displayLatencyMs: number;
   acceptsAnyCymbal: boolean;
   laneSubstitutions: LaneSubstitutions;
   /** Notes that pass before the first hit after a start, or after the last hit before a stop, do not count. */
@@ -31,7 +31,7 @@ export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
   useKitSounds: false,
   recordingDurationMs: 0,
   recordingOffsetMs: 0,
-  latencyMs: 0,
+  displayLatencyMs: 0,
   acceptsAnyCymbal: false,
   laneSubstitutions: {},
   startsJudgingAtFirstHit: false,

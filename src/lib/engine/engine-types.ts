@@ -4,6 +4,9 @@ import type { PlaybackOutput } from './playback-output';
 import type { PassResult, RunResult } from './run-result';
 import type { BarRange, NoteEvent, Score } from '../score/score';
 
+/** The transport settings with which an engine starts. An invalid `loop` or `barIndex` is ignored or limited. */
+export type InitialPlayback = Partial<Pick<EngineState, 'rate' | 'loop' | 'barIndex' | 'isStepMode'>>;
+
 export type EngineOptions = {
   score: Score;
   /** The drum part to play and judge, sorted by `timeMs`. */
@@ -12,6 +15,7 @@ export type EngineOptions = {
   /** Reads the clock of `LaneHit.timestampMs`. */
   getSystemTimeMs: () => number;
   settings?: Partial<EngineSettings>;
+  initialPlayback?: InitialPlayback;
 };
 
 export type PlayOptions = {
@@ -38,12 +42,14 @@ export type EngineState = {
 export type EngineEvents = {
   /** State, timeline or clock offset may have changed. */
   update: () => void;
+  /** `replaceNotes` was called. A `reset` precedes it. */
+  edit: (piece: Pick<EngineOptions, 'score' | 'notes'>) => void;
   feedback: (feedback: Feedback) => void;
   /** Every note of a loop pass has been judged. */
   pass: (result: PassResult) => void;
   /** Playback reached the end of the piece, or `finishRun` was called. */
   finish: (result: RunResult) => void;
-  /** A seek, restart, loop or mode change cleared the statistics. Carries the unfinished run, if any. */
+  /** A seek, restart, edit, loop or mode change cleared the statistics. Carries the unfinished run, if any. */
   reset: (abandonedResult: RunResult | null) => void;
 };
 

@@ -76,8 +76,13 @@ export class Judge {
     this.targets = this.targets.filter((target) => target.timeMs < timeMs || target.grade !== null);
   }
 
+  /** Call when the notes are replaced. The remaining targets still take their hits, but are not scored. */
+  detachTargets(): void {
+    this.targets = this.targets.map((target) => ({ ...target, noteIndices: [], isScored: false }));
+  }
+
   findFirstUnjudgedTarget(): Target | undefined {
-    return this.targets.find((target) => target.grade === null);
+    return this.targets.find((target) => target.grade === null && target.noteIndices.length > 0);
   }
 
   /** Returns the ornaments that a hit at `timeMs` or later can regrade. */

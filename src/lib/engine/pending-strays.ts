@@ -9,7 +9,7 @@ export class PendingStrays {
     this.hits.push(hit);
   }
 
-  excuseHits(pedalTimeMs: number): void {
+  exemptCrosstalk(pedalTimeMs: number): void {
     this.hits = this.hits.filter((hit) => Math.abs(pedalTimeMs - hit.timeMs) > PEDAL_CROSSTALK_MS);
   }
 

@@ -36,6 +36,8 @@ export type Playback = {
   handlePedal?(timeMs: number): void;
   changeRate(rate: number, afterMs: number): void;
   applySettings(nowMs: number): void;
+  /** Continues without a break in the context's new score and notes. */
+  replaceNotes?(nowMs: number): void;
   /** Completes the current scorer and returns the one with which playback continues. */
   splitScorer?(): Scorer;
   isFinished(settledMs: number): boolean;

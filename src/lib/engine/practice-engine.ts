@@ -8,19 +8,20 @@ import { DEFAULT_ENGINE_SETTINGS, type EngineSettings } from './engine-settings'
 import type { EngineEvents, EngineOptions, EngineState, PlayOptions } from './engine-types';
 import type { NoteGrades } from './grades';
 import { InputWatermark } from './input-watermark';
-import type { LaneHit } from './lane-hit';
+import type { InputTime, LaneHit } from './lane-hit';
 import { getPlayableSpan, isPlayableLoop } from './playable-span';
 import type { Playback, PlaybackHost } from './playback';
 import { Run } from './run';
 import { type RunResult, type RunStats } from './run-result';
 import type { ScheduleContext } from './schedule-sounds';
+import { convertLoop, convertPositionMs } from './score-edit';
 import { Scorer } from './scorer';
 import { StepPlayback } from './step-playback';
 import { TimedPlayback } from './timed-playback';
 import { getPlaybackPosition, type PlaybackPosition, type Timeline } from './timeline';
 import { Transport, type TransportPlan } from './transport';
 import { getBarIndexAtMs, getBeatCount } from '../score/bars';
-import type { BarRange } from '../score/score';
+import type { BarRange, NoteEvent, Score } from '../score/score';
 
 /** Time from `startPlayback` to the first sound. */
 export const START_DELAY_MS = 100;
@@ -33,29 +34,36 @@ type ActivePlayback = { playback: Playback; watermark: InputWatermark; updateTim
 /** The one transport and judge behind every player. Call `updatePlayback` at least ten times a second. */
 export class PracticeEngine {
   readonly events = createNanoEvents<EngineEvents>();
-  readonly notes: readonly AlignedNote[];
+  score: Score;
+  notes: readonly AlignedNote[];
 
   private readonly options: EngineOptions;
   private readonly clock = new AudioClock();
-  private readonly transport: Transport;
-  private readonly chords: Chord[];
+  private transport: Transport;
+  private chords: Chord[];
   private settings: EngineSettings;
   private run: Run;
   private active: ActivePlayback | null = null;
   private stoppedStatus: 'ready' | 'paused' | 'finished' = 'ready';
   private stoppedPosition: PlaybackPosition = { timeMs: 0, scrollTimeMs: 0, passIndex: 0 };
-  private rate = 1;
+  private rate: number;
   private loop: BarRange | null = null;
-  private isStepMode = false;
+  private isStepMode: boolean;
   private lastHitLatencyMs = -Infinity;
 
   constructor(options: EngineOptions) {
     this.options = options;
+    this.score = options.score;
     this.settings = { ...DEFAULT_ENGINE_SETTINGS, ...options.settings };
     this.transport = new Transport(options.score);
     this.notes = alignNotesToBars(options.score, options.notes);
     this.chords = groupChords(this.notes);
     this.run = new Run(new Scorer(this.notes.length));
+    const { rate = 1, loop = null, barIndex = 0, isStepMode = false } = options.initialPlayback ?? {};
+    this.rate = rate;
+    this.isStepMode = isStepMode;
+    this.setLoop(loop);
+    this.seekToBar(barIndex);
     this.readAudioTimeMs();
   }
 
@@ -104,7 +112,7 @@ export class PracticeEngine {
   }
 
   seekToBar(barIndex: number): void {
-    const { bars } = this.options.score;
+    const { bars } = this.score;
     this.seekToTime(bars[clamp(barIndex, 0, bars.length - 1)].startMs);
   }
 
@@ -120,7 +128,7 @@ export class PracticeEngine {
   /** Sets or clears the loop and starts a new run. An invalid range clears it. */
   setLoop(loop: BarRange | null): void {
     this.restartRun(() => {
-      this.loop = loop && isPlayableLoop(this.options.score, loop) ? loop : null;
+      this.loop = loop && isPlayableLoop(this.score, loop) ? loop : null;
       this.resetRun(this.loop ? 0 : this.stoppedPosition.timeMs);
     });
   }
@@ -138,9 +146,31 @@ export class PracticeEngine {
     this.rate = rate;
     const passStartMs = this.transport.segments.find((segment) => segment.passIndex === fromPassIndex)?.audioStartMs;
     // With a negative latency, the display and the player are ahead of the audio clock.
-    const earliestMs = this.readAudioTimeMs() + RATE_CHANGE_DELAY_MS - Math.min(0, this.settings.latencyMs);
+    const earliestMs = this.readAudioTimeMs() + RATE_CHANGE_DELAY_MS - Math.min(0, this.settings.displayLatencyMs);
     this.active?.playback.changeRate(rate, Math.max(earliestMs, (passStartMs ?? -Infinity) - 1));
     this.updatePlayback();
+  }
+
+  /** Starts a new run in an edited piece, on the same bar and beat. Timed playback continues without a break. */
+  replaceNotes(score: Score, notes: readonly NoteEvent[]): void {
+    const playback = this.active?.playback;
+    if (playback?.replaceNotes) {
+      const abandonedResult = this.getResult();
+      this.loadNotes(score, notes);
+      this.run = new Run(new Scorer(notes.length));
+      playback.replaceNotes(this.readAudioTimeMs());
+      this.events.emit('reset', abandonedResult);
+      this.events.emit('edit', { score, notes });
+      this.updatePlayback();
+      return;
+    }
+    this.restartRun(() => {
+      const previousScore = this.score;
+      this.loadNotes(score, notes);
+      this.transport = new Transport(score);
+      this.resetRun(convertPositionMs(this.stoppedPosition.timeMs, previousScore, score, this.loop));
+      this.events.emit('edit', { score, notes });
+    });
   }
 
   updateSettings(changes: Partial<EngineSettings>): void {
@@ -161,9 +191,9 @@ export class PracticeEngine {
     if (this.isStepMode) this.updatePlayback();
   }
 
-  /** Excuses the stray hi-hat hits that the kit sent just before its pedal note at `timestampMs`. */
-  handlePedal(timestampMs: number): void {
-    this.active?.playback.handlePedal?.(this.clock.convertToAudioTimeMs(timestampMs) - this.lastHitLatencyMs);
+  /** Exempts the stray hi-hat hits that the kit sent just before this pedal note. */
+  handlePedal({ timestampMs, latencyMs }: InputTime): void {
+    this.active?.playback.handlePedal?.(this.clock.convertToAudioTimeMs(timestampMs) - latencyMs);
   }
 
   /** Samples the clock, schedules sounds, finalises misses and detects the end of the piece. */
@@ -173,7 +203,7 @@ export class PracticeEngine {
     if (active) {
       this.run.countPlayingTime(this.transport.getSegment(nowMs), nowMs - active.updateTimeMs);
       active.updateTimeMs = nowMs;
-      const latencyMs = Math.max(this.settings.latencyMs, this.lastHitLatencyMs);
+      const latencyMs = Math.max(this.settings.displayLatencyMs, this.lastHitLatencyMs);
       const settledMs = active.watermark.advanceWatermark(nowMs) - latencyMs;
       active.playback.advanceTime(nowMs, settledMs);
       this.transport.discardSegmentsBefore(settledMs - SEGMENT_RETENTION_MS);
@@ -193,7 +223,7 @@ export class PracticeEngine {
     return {
       status: segmentStatus ?? this.stoppedStatus,
       countInBeat: segment?.countIn?.beat ?? 0,
-      barIndex: getBarIndexAtMs(this.options.score.bars, this.getPosition().timeMs),
+      barIndex: getBarIndexAtMs(this.score.bars, this.getPosition().timeMs),
       rate: this.rate,
       loop: this.loop,
       isStepMode: this.isStepMode,
@@ -211,7 +241,7 @@ export class PracticeEngine {
 
   /** Returns what to add to a `performance.now()` time to get the timeline time that is heard and shown. */
   getDisplayOffsetMs(): number {
-    return this.clock.offsetMs - (this.isStepMode ? 0 : this.settings.latencyMs);
+    return this.clock.offsetMs - (this.isStepMode ? 0 : this.settings.displayLatencyMs);
   }
 
   getPosition(): PlaybackPosition {
@@ -231,6 +261,13 @@ export class PracticeEngine {
     return this.run.getResult(this.rate, this.isStepMode);
   }
 
+  private loadNotes(score: Score, notes: readonly NoteEvent[]): void {
+    this.loop = this.loop && convertLoop(this.loop, this.score, score);
+    this.score = score;
+    this.notes = alignNotesToBars(score, notes);
+    this.chords = groupChords(this.notes);
+  }
+
   private readAudioTimeMs(): number {
     const audioTimeMs = this.options.output.getCurrentTimeMs();
     const systemTimeMs = this.options.getSystemTimeMs();
@@ -243,7 +280,7 @@ export class PracticeEngine {
   }
 
   private createPlan(audioStartMs: number, { countInBeatCount, demo }: PlayOptions): TransportPlan {
-    const { bars } = this.options.score;
+    const { bars } = this.score;
     const { timeMs, passIndex } = this.stoppedPosition;
     const bar = bars[getBarIndexAtMs(bars, timeMs)];
     const startMs = this.isStepMode ? timeMs : bar.startMs;
@@ -253,8 +290,8 @@ export class PracticeEngine {
   }
 
   private getContext(): ScheduleContext {
-    const { score, output } = this.options;
-    return { score, output, notes: this.notes, settings: this.settings, loop: this.loop };
+    const { output } = this.options;
+    return { score: this.score, output, notes: this.notes, settings: this.settings, loop: this.loop };
   }
 
   private createHost(): PlaybackHost {
@@ -270,7 +307,7 @@ export class PracticeEngine {
   private stopPlayback(status: 'paused' | 'finished'): void {
     const playback = this.active?.playback;
     this.active = null;
-    if (playback) this.stoppedPosition = playback.stopPlayback(this.readAudioTimeMs() - this.settings.latencyMs);
+    if (playback) this.stoppedPosition = playback.stopPlayback(this.readAudioTimeMs() - this.settings.displayLatencyMs);
     this.transport.clearPlan();
     this.stoppedStatus = status;
   }

@@ -38,7 +38,14 @@ export type RunResult = RunStats & {
 };
 
 /** The outcome of one pass through a loop. */
-export type PassResult = { passIndex: number; counts: GradeCounts; strayCount: number; accuracy: number };
+export type PassResult = {
+  passIndex: number;
+  counts: GradeCounts;
+  strayCount: number;
+  accuracy: number;
+  /** False for a pass that the player joined after its first note. */
+  isWhole: boolean;
+};
 
 export function createGradeCounts(): GradeCounts {
   return { perfect: 0, good: 0, miss: 0 };

@@ -15,7 +15,7 @@ export class Scheduler {
 
   private readonly host: PlaybackHost;
   private readonly onWindow?: (window: ScheduleWindow) => void;
-  private readonly drumScheduler = new DrumScheduler();
+  private drumScheduler = new DrumScheduler();
   private recordingUntilMs = -Infinity;
 
   constructor(host: PlaybackHost, onWindow?: (window: ScheduleWindow) => void) {
@@ -53,5 +53,10 @@ export class Scheduler {
     this.drumScheduler.handleCancellation(output, audioTimeMs - CANCEL_EPSILON_MS);
     this.scheduledUntilMs = Math.min(this.scheduledUntilMs, audioTimeMs);
     this.recordingUntilMs = Math.min(this.recordingUntilMs, audioTimeMs);
+  }
+
+  /** Call when the notes are replaced, because sent strokes are tracked by note index. */
+  discardSentStrokes(): void {
+    this.drumScheduler = new DrumScheduler();
   }
 }

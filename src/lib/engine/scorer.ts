@@ -76,7 +76,7 @@ export class Scorer {
   }
 
   /** Returns the result of `openPassIndex`, releases its tally and opens the next pass. */
-  closePass(): PassResult {
+  closePass(): Omit<PassResult, 'isWhole'> {
     const passIndex = this.openPassIndex++;
     const { counts, strayCount } = this.getPassTally(passIndex);
     for (const index of this.passTallies.keys()) {

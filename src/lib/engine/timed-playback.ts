@@ -3,6 +3,7 @@ import { getDueTimeMs } from './aligned-notes';
 import { GOOD_WINDOW_MS, isNoteJudged } from './grades';
 import { Judge, type Judgement, STRAY_LOOKAHEAD_MS, type TimedHit } from './judge';
 import { PendingStrays } from './pending-strays';
+import { getPlayableSpan } from './playable-span';
 import type { Playback, PlaybackHost } from './playback';
 import { type ScheduleWindow, visitEvents } from './schedule-sounds';
 import { CANCEL_EPSILON_MS, Scheduler } from './scheduler';
@@ -56,7 +57,7 @@ export class TimedPlayback implements Playback {
   }
 
   handlePedal(timeMs: number): void {
-    this.pendingStrays.excuseHits(timeMs);
+    this.pendingStrays.exemptCrosstalk(timeMs);
   }
 
   changeRate(rate: number, afterMs: number): void {
@@ -65,6 +66,18 @@ export class TimedPlayback implements Playback {
 
   applySettings(nowMs: number): void {
     this.cancelFrom(nowMs + SETTINGS_DELAY_MS);
+  }
+
+  replaceNotes(nowMs: number): void {
+    const context = this.host.getContext();
+    const { transport } = this.host;
+    const audioTimeMs = nowMs + SETTINGS_DELAY_MS;
+    const { rate, passIndex } = transport.getSegment(audioTimeMs);
+    this.cancelFrom(audioTimeMs);
+    this.scheduler.discardSentStrokes();
+    this.judge.detachTargets();
+    this.host.getScorer().openPassIndex = passIndex;
+    transport.changeRange({ ...context, endMs: getPlayableSpan(context, rate).endMs }, audioTimeMs);
   }
 
   splitScorer(): Scorer {
@@ -146,8 +159,15 @@ export class TimedPlayback implements Playback {
   /** Reports each loop pass as soon as its last note is judged, which is usually before the loop point. */
   private closePasses(): void {
     while (this.isPassJudged(this.host.getScorer().openPassIndex)) {
-      this.host.reportPass(this.host.getScorer().closePass());
+      const pass = this.host.getScorer().closePass();
+      this.host.reportPass({ ...pass, isWhole: this.isFirstNoteJudged(pass.passIndex) });
     }
+  }
+
+  private isFirstNoteJudged(passIndex: number): boolean {
+    const { notes, loop } = this.host.getContext();
+    const noteIndex = notes.findIndex((note) => note.bar >= (loop?.startBar ?? 0) && isJudgedNote(note));
+    return isNoteJudged(this.host.getScorer().noteGrades, noteIndex, passIndex);
   }
 
   private isPassJudged(passIndex: number): boolean {

@@ -1,4 +1,5 @@
 import { getBarSpan, type TimeSpan } from './playable-span';
+import { convertPositionMs } from './score-edit';
 import { convertToAudioTimeMs, convertToScoreTimeMs, findSegment, type Segment } from './timeline';
 import { getBarIndexAtMs, getBeatCount, getMeterTicks, getOmittedBeatCount, getPulseTimesMs } from '../score/bars';
 import type { BarRange, Score } from '../score/score';
@@ -6,6 +7,9 @@ import { getTempoAtTick } from '../score/tempo-map';
 
 /** A span of score time that waits for its audio time and rate. */
 type Span = Pick<Segment, 'kind' | 'countIn'> & TimeSpan;
+
+/** What plays after the lead-in: `score` up to `endMs`, then `loop`, if any. */
+export type PlayedRange = { score: Score; endMs: number; loop: BarRange | null };
 
 export type TransportPlan = {
   audioStartMs: number;
@@ -25,7 +29,7 @@ export class Transport {
   /** Replaced, never mutated, so reference equality detects a change. */
   segments: readonly Segment[] = [];
 
-  private readonly score: Score;
+  private score: Score;
   private queuedSpans: Span[] = [];
   private loopSpan: Span | null = null;
   private rate = 1;
@@ -80,11 +84,31 @@ export class Transport {
   /** Applies `rate` from the first beat after `audioTimeMs` and returns that beat's audio time. */
   changeRate(rate: number, audioTimeMs: number): number {
     const segment = this.getSegment(audioTimeMs);
+    this.rate = rate;
+    return this.splitSegment(segment, this.getNextBeatMs(segment, convertToScoreTimeMs(segment, audioTimeMs)));
+  }
+
+  /** Plays `range` from `audioTimeMs`, or from the end of the lead-in, on the same bar and beat. */
+  changeRange({ score, endMs, loop }: PlayedRange, audioTimeMs: number): void {
+    const previousScore = this.score;
+    this.score = score;
+    const segment = this.getSegment(audioTimeMs);
+    const splitMs = segment.kind === 'play' ? convertToScoreTimeMs(segment, audioTimeMs) : segment.scoreEndMs;
+    this.splitSegment(segment, splitMs);
+    const previousStartMs = this.queuedSpans.find(({ kind }) => kind === 'play')?.startMs ?? splitMs;
+    const startMs =
+      score === previousScore ? previousStartMs : convertPositionMs(previousStartMs, previousScore, score, loop);
+    const leadInSpans = this.queuedSpans.filter(({ kind }) => kind !== 'play');
+    this.queuedSpans = [...leadInSpans, { kind: 'play', startMs, endMs: Math.max(startMs, endMs) }];
+    this.loopSpan = loop ? { kind: 'play', ...getBarSpan(score, loop) } : null;
+  }
+
+  /** Ends `segment` at `scoreTimeMs`, requeues the rest of its pass and returns the audio time of the split. */
+  private splitSegment(segment: Segment, scoreTimeMs: number): number {
     const segmentIndex = this.segments.indexOf(segment);
-    const beatMs = this.getNextBeatMs(segment, convertToScoreTimeMs(segment, audioTimeMs));
-    const beatAudioMs = convertToAudioTimeMs(segment, beatMs);
+    const audioTimeMs = convertToAudioTimeMs(segment, scoreTimeMs);
     // Later passes are not requeued, because the loop generates them again.
-    const remainingSpans = [{ ...segment, scoreStartMs: beatMs }, ...this.segments.slice(segmentIndex + 1)]
+    const remainingSpans = [{ ...segment, scoreStartMs: scoreTimeMs }, ...this.segments.slice(segmentIndex + 1)]
       .filter((later) => later.passIndex === segment.passIndex && later.scoreStartMs < later.scoreEndMs)
       .map(({ kind, scoreStartMs, scoreEndMs, countIn }) => ({
         kind,
@@ -95,10 +119,9 @@ export class Transport {
     this.queuedSpans = [...remainingSpans, ...this.queuedSpans];
     this.segments = [
       ...this.segments.slice(0, segmentIndex),
-      { ...segment, scoreEndMs: beatMs, audioEndMs: beatAudioMs },
+      { ...segment, scoreEndMs: scoreTimeMs, audioEndMs: audioTimeMs },
     ];
-    this.rate = rate;
-    return beatAudioMs;
+    return audioTimeMs;
   }
 
   private getNextBeatMs(segment: Segment, scoreTimeMs: number): number {

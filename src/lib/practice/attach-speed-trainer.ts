@@ -1,13 +1,11 @@
 import { applyPass, createTrainerState, type TrainerPlan, type TrainerState } from './speed-trainer';
-import { isJudgedNote } from '../engine/accepted-lanes';
-import { getNoteGrade } from '../engine/grades';
+import type { EngineEvents } from '../engine/engine-types';
 import type { PracticeEngine } from '../engine/practice-engine';
 import type { PassResult } from '../engine/run-result';
-import type { Score } from '../score/score';
+import type { Subscribable } from '../subscribable';
 
 type SpeedTrainerOptions = {
-  engine: PracticeEngine;
-  score: Score;
+  playback: Pick<PracticeEngine, 'getState' | 'setRate'> & { events: Subscribable<EngineEvents> };
   plan: TrainerPlan;
   /** The tempo, in the unit of `plan`, that plays at rate 1. */
   writtenTempo: number;
@@ -17,33 +15,26 @@ type SpeedTrainerOptions = {
 };
 
 /**
- * Drives the rate of the engine's current loop and returns the function that detaches the trainer.
+ * Drives the rate of the current loop of `playback` and returns the function that detaches the trainer.
  * It also detaches when anything else changes the rate or the loop, or enables step mode.
  */
 export function attachSpeedTrainer(options: SpeedTrainerOptions): () => void {
-  const { engine, score, plan, writtenTempo, onChange, onBestCleanTempo } = options;
-  const { loop } = engine.getState();
-  const loopStartMs = score.bars[loop?.startBar ?? 0].startMs;
-  const firstNoteIndex = engine.notes.findIndex((note) => note.timeMs >= loopStartMs && isJudgedNote(note));
+  const { playback, plan, writtenTempo, onChange, onBestCleanTempo } = options;
+  const { loop } = playback.getState();
   let state = createTrainerState(plan);
 
-  /** False for a pass that the player joined after its first note. The next pass may have regraded that note. */
-  function isWholePass(passIndex: number): boolean {
-    return [passIndex, passIndex + 1].some((index) => getNoteGrade(engine.getNoteGrades(), firstNoteIndex, index));
-  }
-
   function handlePass(pass: PassResult): void {
-    if (!isWholePass(pass.passIndex)) return;
+    if (!pass.isWhole) return;
     const previous = state;
     state = applyPass(previous, pass);
     onChange(state);
     const { tempo, bestCleanTempo } = state;
-    if (tempo !== previous.tempo) engine.setRate(tempo / writtenTempo, pass.passIndex + 1);
+    if (tempo !== previous.tempo) playback.setRate(tempo / writtenTempo, pass.passIndex + 1);
     if (bestCleanTempo !== null && bestCleanTempo !== previous.bestCleanTempo) onBestCleanTempo(bestCleanTempo);
   }
 
   function handleUpdate(): void {
-    const current = engine.getState();
+    const current = playback.getState();
     if (current.rate !== state.tempo / writtenTempo || current.loop !== loop || current.isStepMode) detachTrainer();
   }
 
@@ -52,8 +43,8 @@ export function attachSpeedTrainer(options: SpeedTrainerOptions): () => void {
     onChange(null);
   }
 
-  engine.setRate(state.tempo / writtenTempo);
-  const subscriptions = [engine.events.on('pass', handlePass), engine.events.on('update', handleUpdate)];
+  playback.setRate(state.tempo / writtenTempo);
+  const subscriptions = [playback.events.on('pass', handlePass), playback.events.on('update', handleUpdate)];
   onChange(state);
   return detachTrainer;
 }

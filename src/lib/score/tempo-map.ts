@@ -27,6 +27,12 @@ export function getTempoAtTick({ tempoChanges }: TempoMap, tick: number): TempoC
   return tempoChanges[findFloorIndex(tempoChanges, tick, (change) => change.tick)];
 }
 
+/** The result is fractional between ticks. */
+export function convertMsToTick({ tempoChanges, ticksPerQuarter }: TempoMap, timeMs: number): number {
+  const tempo = tempoChanges[findFloorIndex(tempoChanges, timeMs, (change) => change.timeMs)];
+  return tempo.tick + ((timeMs - tempo.timeMs) * tempo.bpm * ticksPerQuarter) / 60000;
+}
+
 export function convertTickToMs(tempoMap: TempoMap, tick: number): number {
   const tempo = getTempoAtTick(tempoMap, tick);
   return tempo.timeMs + ((tick - tempo.tick) * 60000) / (tempo.bpm * tempoMap.ticksPerQuarter);

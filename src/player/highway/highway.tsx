@@ -16,6 +16,7 @@ import { LanePads } from './lane-pads';
 import { useHighwayFrame } from './use-highway-frame';
 import type { PracticeSession } from '../session/practice-session';
 import { useDisplayedNotes } from '../session/use-displayed-notes';
+import { useSessionState } from '../session/use-practice-session';
 
 type HighwayProps = {
   session: PracticeSession;
@@ -33,7 +34,8 @@ export function Highway({ session, isSightReading = false, style }: HighwayProps
   const arePadsCollapsed = useIsKitConnected();
   const [size, handleLayout] = useMeasuredSize();
   const notes = useDisplayedNotes(session);
-  const track = useMemo(() => buildHighwayTrack(session.score, notes), [session, notes]);
+  const score = useSessionState(session, (state) => state.score);
+  const track = useMemo(() => buildHighwayTrack(score, notes), [score, notes]);
   const scene = useMemo(() => {
     if (!size) return null;
     const layout = layoutHighway({ ...size, isLeftHanded, arePadsCollapsed });

@@ -14,7 +14,8 @@ const BURST_DECAY_MS = 340;
 
 /** Combines everything that changes the picture into one value on the UI thread. */
 export function useHighwayFrame(session: PracticeSession, isSightReading: boolean): DerivedValue<HighwayFrame> {
-  const { position, noteGrades, score } = session;
+  const { position, noteGrades } = session;
+  const score = useSessionState(session, (state) => state.score);
   const scrollSpeed = usePlayerOptionsStore((options) => options.scrollSpeed);
   const range = useSessionState(session, (state) => state.loop);
   const loop = useMemo(

@@ -9,6 +9,7 @@ import { type SheetOptions, SheetPage } from './sheet-page';
 import { useMeasuredScore } from './use-measured-score';
 import { useNotationStyle } from './use-notation-style';
 import { useDisplayedNotes } from '../session/use-displayed-notes';
+import { useSessionState } from '../session/use-practice-session';
 
 type NotationSheetProps = SheetOptions & {
   labels?: NoteLabels;
@@ -21,7 +22,8 @@ export function NotationSheet({ labels, style, ...options }: NotationSheetProps)
   const colors = useColors();
   const [size, handleLayout] = useMeasuredSize();
   const notationStyle = useNotationStyle();
-  const measured = useMeasuredScore(options.session.score, useDisplayedNotes(options.session), labels);
+  const score = useSessionState(options.session, (state) => state.score);
+  const measured = useMeasuredScore(score, useDisplayedNotes(options.session), labels);
   return (
     <View accessible role="img" aria-label="Sheet music" aria-busy={!measured} onLayout={handleLayout} style={style}>
       {size && notationStyle && measured ? (

@@ -25,7 +25,8 @@ type NotationStripProps = {
 
 /** A short piece on one line, with playhead and judgements. It scrolls when the piece does not fit. */
 export function NotationStrip({ session, labels, style }: NotationStripProps): ReactElement {
-  const { score, position, noteGrades } = session;
+  const { position, noteGrades } = session;
+  const score = useSessionState(session, (state) => state.score);
   const [size, handleLayout] = useMeasuredSize();
   const notationStyle = useNotationStyle();
   const notes = useDisplayedNotes(session);

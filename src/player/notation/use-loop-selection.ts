@@ -18,11 +18,7 @@ export type LoopSelection = {
 };
 
 /** Turns drags and taps on the page into the loop and the position of `session`. */
-export function useLoopSelection(
-  { engine }: PracticeSession,
-  layout: SheetLayout,
-  loop: BarRange | null,
-): LoopSelection {
+export function useLoopSelection(session: PracticeSession, layout: SheetLayout, loop: BarRange | null): LoopSelection {
   const [draftLoop, setDraftLoop] = useState<BarRange | null>(null);
   const displayedLoop = draftLoop ?? loop;
   const loopHandles = useMemo(
@@ -41,20 +37,20 @@ export function useLoopSelection(
   const finishDrag = useCallback(
     (drag: LoopDrag | null) => {
       const nextLoop = drag ? getDraggedLoop(layout, loop, drag) : loop;
-      if (!shallow(nextLoop, loop)) engine.setLoop(nextLoop);
+      if (!shallow(nextLoop, loop)) session.setLoop(nextLoop);
       setDraftLoop(null);
     },
-    [engine, layout, loop],
+    [session, layout, loop],
   );
 
   const seekToPoint = useCallback(
     (point: PagePoint) => {
       const { barIndex } = findBarAtPoint(layout, point);
       // The engine keeps the playhead inside the loop.
-      if (loop && (barIndex < loop.startBar || barIndex >= loop.endBar)) engine.setLoop(null);
-      engine.seekToBar(barIndex);
+      if (loop && (barIndex < loop.startBar || barIndex >= loop.endBar)) session.setLoop(null);
+      session.seekToBar(barIndex);
     },
-    [engine, layout, loop],
+    [session, layout, loop],
   );
 
   return { displayedLoop, loopHandles, updateDrag, finishDrag, seekToPoint };

@@ -34,7 +34,7 @@ export type SheetScroll = {
 export function useSheetScroll(session: PracticeSession, viewport: SheetViewport, mode: ScrollMode): SheetScroll {
   const { position, timeline } = session;
   const isMotionReduced = useReducedMotion();
-  const [initialY] = useState(() => getFollowScrollY(viewport, 'page', session.engine.getPosition().timeMs, 0));
+  const [initialY] = useState(() => getFollowScrollY(viewport, 'page', session.getPosition().timeMs, 0));
   const scrollY = useSharedValue(initialY);
   const targetY = useSharedValue(initialY);
   const followDelayMs = useSharedValue(0);
@@ -77,7 +77,7 @@ export function useSheetScroll(session: PracticeSession, viewport: SheetViewport
   }, [systems, maxScrollY, scrollY, targetY]);
 
   useEffect(() => {
-    const unsubscribeReset = session.engine.events.on('reset', () => followDelayMs.set(0));
+    const unsubscribeReset = session.events.on('reset', () => followDelayMs.set(0));
     const unsubscribeStart = session.store.subscribe(({ isStarting }) => {
       if (isStarting) followDelayMs.set(0);
     });

@@ -11,6 +11,7 @@ import { usePlayerOptionsStore } from '@/stores/player-options-store';
 
 import { getTouchVoice } from '../session/get-touch-voice';
 import type { PracticeSession } from '../session/practice-session';
+import { useSessionState } from '../session/use-practice-session';
 import { useLaneFlashes } from '../use-lane-flashes';
 import { layoutKitPads } from './layout-kit-pads';
 import { PadView } from './pad-view';
@@ -32,14 +33,15 @@ export function KitPads({ session, style }: KitPadsProps): ReactElement {
   const isLeftHanded = usePlayerOptionsStore((options) => options.isLeftHanded);
   const [size, handleLayout] = useMeasuredSize();
   const flashes = useLaneFlashes(session);
+  const notes = useSessionState(session, (state) => state.notes);
   const pads = useMemo(() => {
     if (!size) return null;
-    const playedLanes = getPlayedLanes(session.notes);
+    const playedLanes = getPlayedLanes(notes);
     return layoutKitPads(isTablet ? LANE_IDS : playedLanes, size, isLeftHanded).map((pad) => ({
       ...pad,
       isDimmed: !playedLanes.includes(pad.lane),
     }));
-  }, [session, size, isTablet, isLeftHanded]);
+  }, [notes, size, isTablet, isLeftHanded]);
 
   return (
     <View onLayout={handleLayout} style={style}>

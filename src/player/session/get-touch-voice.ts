@@ -9,8 +9,9 @@ import type { PracticeSession } from './practice-session';
 const SEARCH_RADIUS_MS = 150;
 
 /** A touch pad has one zone, so it takes the voice of the nearest written note: an open hi-hat sounds open. */
-export function getTouchVoice({ engine, notes }: PracticeSession, lane: LaneId): DrumVoice {
-  const { timeMs } = engine.getPosition();
+export function getTouchVoice(session: PracticeSession, lane: LaneId): DrumVoice {
+  const { notes } = session;
+  const { timeMs } = session.getPosition();
   const findNoteIndex = (searchMs: number): number => findLowerBound(notes, searchMs, (note) => note.timeMs);
   const nearest: NoteEvent | undefined = notes
     .slice(findNoteIndex(timeMs - SEARCH_RADIUS_MS), findNoteIndex(timeMs + SEARCH_RADIUS_MS))

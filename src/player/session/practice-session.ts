@@ -2,21 +2,39 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { type EngineState, isRunningStatus, type PlayOptions } from '@/lib/engine/engine-types';
+import type { EngineSettings } from '@/lib/engine/engine-settings';
+import {
+  type EngineEvents,
+  type EngineOptions,
+  type EngineState,
+  isRunningStatus,
+  type PlayOptions,
+} from '@/lib/engine/engine-types';
 import type { NoteGrades } from '@/lib/engine/grades';
+import type { HitSource } from '@/lib/engine/hit-source';
 import type { Feedback } from '@/lib/engine/playback';
 import { PracticeEngine } from '@/lib/engine/practice-engine';
 import type { PassResult, RunResult, RunStats } from '@/lib/engine/run-result';
 import type { PlaybackPosition, Timeline } from '@/lib/engine/timeline';
-import type { NoteEvent, Score } from '@/lib/score/score';
+import type { BarRange, NoteEvent, Score } from '@/lib/score/score';
+import type { Subscribable } from '@/lib/subscribable';
 import type { AudioOutput } from '@/services/audio/audio-output';
 
 import { prepareAudio } from './prepare-audio';
 
 /** A smaller change of the clock offset is not worth a message to the UI thread. */
 const OFFSET_TOLERANCE_MS = 1;
+const UPDATE_INTERVAL_MS = 25;
+
+export type SessionOptions = Pick<EngineOptions, 'score' | 'notes' | 'initialPlayback'> & {
+  audioOutput: AudioOutput;
+  hitSource: HitSource;
+};
 
 export type SessionState = EngineState & {
+  /** `replaceNotes` changes these two. */
+  score: Score;
+  notes: readonly NoteEvent[];
   stats: RunStats;
   feedback: Feedback | null;
   lastPass: PassResult | null;
@@ -30,9 +48,8 @@ export type SessionState = EngineState & {
 
 /** Connects one `PracticeEngine` to React, through `store`, and to the UI thread, through shared values. */
 export class PracticeSession {
-  readonly score: Score;
-  readonly notes: readonly NoteEvent[];
-  readonly engine: PracticeEngine;
+  readonly events: Subscribable<EngineEvents>;
+  readonly hitSource: HitSource;
   readonly store: StoreApi<SessionState>;
   /** Updated on the UI thread in each frame in which it changes. */
   readonly position: SharedValue<PlaybackPosition>;
@@ -40,15 +57,17 @@ export class PracticeSession {
   readonly noteGrades: SharedValue<NoteGrades>;
   readonly timeline: SharedValue<Timeline & { offsetMs: number }>;
 
+  private readonly engine: PracticeEngine;
   private readonly audioOutput: AudioOutput;
   private publishedTimeline: Timeline;
   private publishedOffsetMs = 0;
   private latestStartId = 0;
 
-  constructor(score: Score, notes: readonly NoteEvent[], audioOutput: AudioOutput) {
-    const engine = new PracticeEngine({ score, notes, output: audioOutput, getSystemTimeMs: () => performance.now() });
-    this.score = score;
-    this.notes = notes;
+  constructor({ audioOutput, hitSource, ...options }: SessionOptions) {
+    const { score, notes } = options;
+    const engine = new PracticeEngine({ ...options, output: audioOutput, getSystemTimeMs: () => performance.now() });
+    this.events = engine.events;
+    this.hitSource = hitSource;
     this.engine = engine;
     this.audioOutput = audioOutput;
     this.publishedTimeline = engine.getTimeline();
@@ -58,18 +77,45 @@ export class PracticeSession {
     this.store = createStore<SessionState>(() => ({
       ...engine.getState(),
       ...this.getEmptyRunState(),
+      score,
+      notes,
       isStarting: false,
       isKitLost: false,
     }));
 
+    engine.events.on('edit', (piece) => this.store.setState({ ...piece, ...engine.getState() }));
     engine.events.on('update', () => this.publishState());
     engine.events.on('feedback', (feedback) => this.publishFeedback(feedback));
     engine.events.on('pass', (lastPass) => this.store.setState({ lastPass }));
     engine.events.on('finish', (result) => this.store.setState({ result }));
     engine.events.on('reset', () => {
-      this.noteGrades.set(new Uint32Array(notes.length));
+      this.noteGrades.set(new Uint32Array(engine.notes.length));
       this.store.setState(this.getEmptyRunState());
     });
+  }
+
+  get score(): Score {
+    return this.store.getState().score;
+  }
+
+  get notes(): readonly NoteEvent[] {
+    return this.store.getState().notes;
+  }
+
+  /** Drives the engine and judges the hits of `hitSource`. Returns the function that pauses and disconnects. */
+  connectInput(): () => void {
+    const { engine, hitSource } = this;
+    const interval = setInterval(() => engine.updatePlayback(), UPDATE_INTERVAL_MS);
+    const subscriptions = [
+      hitSource.on('hit', (hit) => engine.handleHit(hit)),
+      hitSource.on('pedal', (stroke) => engine.handlePedal(stroke)),
+      hitSource.on('kitDisconnect', () => this.handleKitDisconnect()),
+    ];
+    return () => {
+      clearInterval(interval);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      this.pausePlayback();
+    };
   }
 
   /** Loads the sounds that the score needs, then starts or resumes with a count-in. */
@@ -103,15 +149,73 @@ export class PracticeSession {
     this.engine.seekToTime(0);
   }
 
-  handleKitDisconnect(): void {
+  dismissKitLoss(): void {
+    this.store.setState({ isKitLost: false });
+  }
+
+  // The methods from here to `getClockOffsetMs` are documented on `PracticeEngine`.
+
+  finishRun(): void {
+    this.engine.finishRun();
+  }
+
+  splitRun(): void {
+    this.engine.splitRun();
+  }
+
+  seekToBar(barIndex: number): void {
+    this.engine.seekToBar(barIndex);
+  }
+
+  stepToNote(direction: 1 | -1): void {
+    this.engine.stepToNote(direction);
+  }
+
+  setLoop(loop: BarRange | null): void {
+    this.engine.setLoop(loop);
+  }
+
+  setStepMode(isStepMode: boolean): void {
+    this.engine.setStepMode(isStepMode);
+  }
+
+  setRate(rate: number, fromPassIndex?: number): void {
+    this.engine.setRate(rate, fromPassIndex);
+  }
+
+  replaceNotes(score: Score, notes: readonly NoteEvent[]): void {
+    this.engine.replaceNotes(score, notes);
+  }
+
+  updateSettings(changes: Partial<EngineSettings>): void {
+    this.engine.updateSettings(changes);
+  }
+
+  getState(): EngineState {
+    return this.engine.getState();
+  }
+
+  getPosition(): PlaybackPosition {
+    return this.engine.getPosition();
+  }
+
+  getResult(): RunResult {
+    return this.engine.getResult();
+  }
+
+  getTimeline(): Timeline {
+    return this.engine.getTimeline();
+  }
+
+  getClockOffsetMs(): number {
+    return this.engine.getClockOffsetMs();
+  }
+
+  private handleKitDisconnect(): void {
     const { status, isStarting } = this.store.getState();
     if (!isRunningStatus(status) && !isStarting) return;
     this.store.setState({ isKitLost: true });
     this.pausePlayback();
-  }
-
-  dismissKitLoss(): void {
-    this.store.setState({ isKitLost: false });
   }
 
   private getEmptyRunState(): Pick<SessionState, 'stats' | 'feedback' | 'lastPass' | 'result'> {

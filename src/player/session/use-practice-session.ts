@@ -1,28 +1,37 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { type FrameInfo, useFrameCallback } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/use-services';
 import { useActiveKitStore } from '@/input/active-kit-store';
+import { inputEvents } from '@/input/input-events';
 import type { EngineSettings } from '@/lib/engine/engine-settings';
+import type { InitialPlayback } from '@/lib/engine/engine-types';
+import type { HitSource } from '@/lib/engine/hit-source';
 import { getPlaybackPosition } from '@/lib/engine/timeline';
 import type { NoteEvent, Score } from '@/lib/score/score';
 import { usePlayerOptionsStore } from '@/stores/player-options-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { useActiveSessionStore } from './active-session';
-import { PracticeSession, type SessionState } from './practice-session';
+import { PracticeSession, type SessionOptions, type SessionState } from './practice-session';
 import { prepareAudio } from './prepare-audio';
 import { useLiveVoices } from './use-live-voices';
 import { type RunEndHandler, useRunEnd } from './use-run-end';
-
-const UPDATE_INTERVAL_MS = 25;
+import { useSuspension } from './use-suspension';
 
 type PracticeSessionOptions = {
-  /** A new `score` or `notes` identity creates a new session, so memoise both. */
+  /**
+   * A new `score`, `notes` or `hitSource` identity creates a new, stopped session with the same tempo, loop, bar and
+   * mode, so memoise them and key the player by its piece. `replaceNotes` edits a session while it plays.
+   */
   score: Score;
   notes: readonly NoteEvent[];
+  /** Defaults to the live kits and touch pads. */
+  hitSource?: HitSource;
+  /** Read on the first render only. */
+  initialPlayback?: InitialPlayback;
   /** Added to the app-wide latency, kit and cymbal settings. Object values need a stable identity. */
   settings?: Partial<EngineSettings>;
   /** Records a run that finished, or that a seek, a restart or leaving abandoned. See `useRunEnd`. */
@@ -30,12 +39,14 @@ type PracticeSessionOptions = {
 };
 
 /** Creates the session of a player screen. While the screen is focused, it sounds and judges every hit. */
-export function usePracticeSession({ score, notes, settings, onRunEnd }: PracticeSessionOptions): PracticeSession {
+export function usePracticeSession(options: PracticeSessionOptions): PracticeSession {
+  const { score, notes, hitSource = inputEvents, initialPlayback, settings, onRunEnd } = options;
   const { audioOutput } = useServices();
-  const session = useMemo(() => new PracticeSession(score, notes, audioOutput), [score, notes, audioOutput]);
-  useLiveVoices();
+  const session = useSessionInstance({ score, notes, hitSource, initialPlayback, audioOutput });
+  useLiveVoices(hitSource);
   useEngineSettings(session, settings);
   useActivation(session);
+  useSuspension(() => session.pausePlayback());
   usePositionUpdates(session);
   useEffect(() => void prepareAudio(audioOutput, score.backingTracks), [audioOutput, score]);
   useRunEnd(session, onRunEnd);
@@ -50,20 +61,31 @@ export function useSessionState<Selection>(
   return useStore(session.store, select);
 }
 
-function useEngineSettings({ engine }: PracticeSession, overrides: Partial<EngineSettings> | undefined): void {
+function useSessionInstance(options: SessionOptions): PracticeSession {
+  const [instance, setInstance] = useState(() => ({ ...options, session: new PracticeSession(options) }));
+  const { score, notes, hitSource } = instance;
+  if (score === options.score && notes === options.notes && hitSource === options.hitSource) return instance.session;
+  const { status, barIndex, ...playback } = instance.session.getState();
+  const initialPlayback = { ...playback, barIndex: status === 'finished' ? 0 : barIndex };
+  const session = new PracticeSession({ ...options, initialPlayback });
+  setInstance({ ...options, session });
+  return session;
+}
+
+function useEngineSettings(session: PracticeSession, overrides: Partial<EngineSettings> | undefined): void {
   const latencyMs = useSettingsStore((settings) => settings.latencyMs);
   const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
   const acceptsAnyCymbal = usePlayerOptionsStore((options) => options.acceptsAnyCymbal);
   const laneSubstitutions = useActiveKitStore((kit) => kit.laneSubstitutions);
   useEffect(() => {
-    engine.updateSettings({
-      latencyMs,
+    session.updateSettings({
+      displayLatencyMs: latencyMs,
       useKitSounds: hasOwnKitSounds,
       acceptsAnyCymbal,
       laneSubstitutions,
       ...overrides,
     });
-  }, [engine, latencyMs, hasOwnKitSounds, acceptsAnyCymbal, laneSubstitutions, overrides]);
+  }, [session, latencyMs, hasOwnKitSounds, acceptsAnyCymbal, laneSubstitutions, overrides]);
 }
 
 function useActivation(session: PracticeSession): void {
@@ -71,13 +93,12 @@ function useActivation(session: PracticeSession): void {
   useEffect(() => (isFocused ? activateSession(session) : undefined), [isFocused, session]);
 }
 
-/** Makes `session` the active one and drives its engine. Returns the function that pauses and releases it. */
+/** Makes `session` the active one and connects it. Returns the function that pauses and releases it. */
 function activateSession(session: PracticeSession): () => void {
   useActiveSessionStore.setState({ session });
-  const interval = setInterval(() => session.engine.updatePlayback(), UPDATE_INTERVAL_MS);
+  const disconnectInput = session.connectInput();
   return () => {
-    clearInterval(interval);
-    session.pausePlayback();
+    disconnectInput();
     if (useActiveSessionStore.getState().session === session) useActiveSessionStore.setState({ session: null });
   };
 }

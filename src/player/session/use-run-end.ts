@@ -19,21 +19,20 @@ export function useRunEnd(session: PracticeSession, onRunEnd: RunEndHandler | un
 }
 
 function subscribeToRunEnds(session: PracticeSession, onRunEnd: RunEndHandler): () => void {
-  const { engine } = session;
   /** Set while the paused run is already recorded. */
   let checkpoint: { rollBackRecord: () => void; dayKey: DayKey } | null = null;
 
   function reportPausedRun(): void {
     session.pausePlayback();
-    if (checkpoint || engine.getState().status !== 'paused') return;
-    const rollBackRecord = applyReversibleChange(() => onRunEnd(engine.getResult(), false));
+    if (checkpoint || session.getState().status !== 'paused') return;
+    const rollBackRecord = applyReversibleChange(() => onRunEnd(session.getResult(), false));
     checkpoint = { rollBackRecord, dayKey: getDayKey(Date.now()) };
   }
 
   function reopenPausedRun(): void {
     if (!checkpoint) return;
     // A loop's practice stays on the day on which it happened. A piece stays one run, so that it can be scored.
-    if (engine.getState().loop && checkpoint.dayKey !== getDayKey(Date.now())) engine.splitRun();
+    if (session.getState().loop && checkpoint.dayKey !== getDayKey(Date.now())) session.splitRun();
     else checkpoint.rollBackRecord();
     checkpoint = null;
   }
@@ -47,8 +46,8 @@ function subscribeToRunEnds(session: PracticeSession, onRunEnd: RunEndHandler): 
     session.store.subscribe(({ isStarting }) => {
       if (isStarting) reopenPausedRun();
     }),
-    engine.events.on('finish', (result) => onRunEnd(result, true)),
-    engine.events.on('reset', (result) => {
+    session.events.on('finish', (result) => onRunEnd(result, true)),
+    session.events.on('reset', (result) => {
       if (result && !checkpoint) onRunEnd(result, false);
       checkpoint = null;
     }),

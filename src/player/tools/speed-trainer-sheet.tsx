@@ -35,7 +35,7 @@ type SpeedTrainerSheetProps = {
 /** A piece works up to its written tempo; a rudiment, or a piece already above it, works up from the current one. */
 function createDefaultPlan({ session, scale }: SpeedTrainer): TrainerPlan {
   const { unit, writtenTempo, minimum, maximum } = scale;
-  const tempo = clamp(Math.round(session.engine.getState().rate * writtenTempo), minimum, maximum);
+  const tempo = clamp(Math.round(session.getState().rate * writtenTempo), minimum, maximum);
   const tempoStep = DEFAULT_TEMPO_STEP;
   if (unit === 'BPM' || tempo > writtenTempo) {
     return { startTempo: tempo, targetTempo: Math.min(maximum, tempo + DEFAULT_TEMPO_RANGE), tempoStep };

@@ -33,10 +33,8 @@ export function useSpeedTrainer(
   const { writtenTempo } = scale;
   useEffect(() => {
     if (request?.session !== session) return undefined;
-    const { engine, score } = session;
     return attachSpeedTrainer({
-      engine,
-      score,
+      playback: session,
       plan: request.plan,
       writtenTempo,
       onChange: setState,
@@ -46,9 +44,9 @@ export function useSpeedTrainer(
 
   function startTrainer(plan: TrainerPlan): void {
     session.resetPlayback();
-    session.engine.setStepMode(false);
+    session.setStepMode(false);
     // Playback can start before the effect runs, and the count-in must already have the new tempo.
-    session.engine.setRate(plan.startTempo / writtenTempo);
+    session.setRate(plan.startTempo / writtenTempo);
     setRequest({ session, plan });
     void session.startPlayback();
   }

@@ -60,7 +60,7 @@ test('with +40 ms stored, a hit 40 ms after its note has no error', async () => 
   const services = await renderCalibration(40);
   await pressControl('radio', 'Try it');
   await playClicks(services, [40]);
-  expect(getActiveSession().engine.getResult().hitErrors).toMatchObject([{ errorMs: 0 }]);
+  expect(getActiveSession().getResult().hitErrors).toMatchObject([{ errorMs: 0 }]);
 });
 
 test.each([-250, 250])('an offset of %d ms, outside the hit windows, is measured', async (offsetMs) => {

@@ -37,7 +37,7 @@ test('an on-time kit reaches full accuracy', async () => {
   await startKitReplay(await renderPlayer());
   await pressButton('Play');
   await waitForRunEnd();
-  expect(getActiveSession().engine.getResult().accuracy).toBe(1);
+  expect(getActiveSession().getResult().accuracy).toBe(1);
 });
 
 test('unplugging the kit pauses the run', async () => {
@@ -63,5 +63,5 @@ test('a hi-hat note just before its pedal note is not penalised', async () => {
   await advanceTime(20);
   await sendKitBytes(services, '99 2C 50');
   await advanceTime(200);
-  expect(getActiveSession().engine.getStats().strayCount).toBe(0);
+  expect(getActiveSession().store.getState().stats.strayCount).toBe(0);
 });

@@ -44,14 +44,14 @@ test('Listen first sounds the pattern once', async () => {
 
 test('hits during Listen first change nothing', async () => {
   await renderApp('/play/lesson/hihat-1');
-  const initialStats = getActiveSession().engine.getStats();
+  const initialStats = getActiveSession().store.getState().stats;
   await pressControl('switch', 'Listen first');
   await pressButton('Play');
   for (const delayMs of [100, 400, 600]) {
     await advanceTime(delayMs);
     tapPads('Hi-hat');
   }
-  expect(getActiveSession().engine.getStats()).toEqual(initialStats);
+  expect(getActiveSession().store.getState().stats).toEqual(initialStats);
 });
 
 test('a lesson in 3/4 still counts in four', async () => {
@@ -81,7 +81,7 @@ test('after step mode, "Play for stars" starts a timed run', async () => {
   await pressButton('Play');
   for (let noteCount = 0; noteCount < 24; noteCount++) tapPads('Hi-hat');
   await pressButton('Play for stars');
-  expect(getActiveSession().engine.getState()).toMatchObject({ status: 'countIn', isStepMode: false, barIndex: 0 });
+  expect(getActiveSession().getState()).toMatchObject({ status: 'countIn', isStepMode: false, barIndex: 0 });
 });
 
 test('a run without a star offers no Next', async () => {

@@ -11,7 +11,7 @@ import { getActiveSession, playAllNotes } from '../../support/play-pads';
 import { adjustSlider, advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
 import { buildBackbeatMidi, renderSheetPlayer, SHEET_URL } from '../../support/sheet';
 
-const getEngineState = () => getActiveSession().engine.getState();
+const getEngineState = () => getActiveSession().getState();
 
 /** Four bars with two drum tracks, a bass track and a chorus from bar 3. */
 function buildBandMidi() {
@@ -110,7 +110,7 @@ describe('navigation', () => {
   test('Next note and Previous note move the playhead by one note', async () => {
     await renderSheetPlayer();
     for (const name of ['Next note', 'Next note', 'Previous note']) await pressButton(name);
-    expect(getActiveSession().engine.getPosition().timeMs).toBe(500);
+    expect(getActiveSession().getPosition().timeMs).toBe(500);
   });
 
   test('a section row jumps to its first bar', async () => {

@@ -12,7 +12,7 @@ function renderIntro(restBarCount: number) {
 test('skipping the intro seeks to the bar before the first note', async () => {
   await renderIntro(8);
   await pressButton('Skip to the drums at bar 9');
-  expect(getActiveSession().engine.getState().barIndex).toBe(7);
+  expect(getActiveSession().getState().barIndex).toBe(7);
 });
 
 test('a run that skips the intro can set a best', async () => {

@@ -152,7 +152,7 @@ describe('results', () => {
     await playAllNotes((note) => (note.bar === 1 ? null : 0));
     await pressButton('Practise weakest bars');
     expect(screen.getByText('Expert · 4/4 · 120 BPM')).toBeOnTheScreen();
-    expect(getActiveSession().engine.getState()).toMatchObject({ loop: { startBar: 1, endBar: 2 }, rate: 0.75 });
+    expect(getActiveSession().getState()).toMatchObject({ loop: { startBar: 1, endBar: 2 }, rate: 0.75 });
   });
 });
 

@@ -22,7 +22,7 @@ test('each hit keeps its signed error', () => {
 
 test.each([300, -300])('latencyMs %d is subtracted from the hit time', (latencyMs) => {
   const result = playScore(createScore(createEvents(1000)), [{ timeMs: 1000 + latencyMs, latencyMs }], {
-    settings: { latencyMs },
+    settings: { displayLatencyMs: latencyMs },
   });
   expect(getErrorsMs(result)).toEqual([0]);
 });

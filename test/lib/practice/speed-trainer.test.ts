@@ -45,7 +45,7 @@ describe('attachSpeedTrainer', () => {
     const { engine } = simulation;
     const listeners = { onChange: jest.fn(), onBestCleanTempo: jest.fn() };
     engine.setLoop({ startBar: 8, endBar: 10 });
-    attachSpeedTrainer({ engine, score, plan, writtenTempo: 100, ...listeners });
+    attachSpeedTrainer({ playback: engine, plan, writtenTempo: 100, ...listeners });
     simulation.startWithoutCountIn();
     return { ...simulation, ...listeners };
   }

@@ -36,7 +36,7 @@ async function renderSheet(barCount = 40) {
   }
   await renderApp('/play/pattern', { routes: { 'play/pattern': Player } });
   await advanceTime(100);
-  return { onRender, engine: getActiveSession().engine };
+  return { onRender, session: getActiveSession() };
 }
 
 function dragUp(distance: number, velocityY = 0) {
@@ -54,9 +54,9 @@ function getScrollPoints() {
 }
 
 test('a tap seeks to the bar', async () => {
-  const { engine } = await renderSheet();
+  const { session } = await renderSheet();
   await tapBar(6);
-  expect(engine.getState().barIndex).toBe(5);
+  expect(session.getState().barIndex).toBe(5);
 });
 
 test.each([
@@ -64,33 +64,33 @@ test.each([
   ['within a bar', 2, 2, { startBar: 1, endBar: 2 }],
   ['backwards across lines', 6, 3, { startBar: 2, endBar: 6 }],
 ])('a drag %s sets the loop', async (_, firstBarNumber, lastBarNumber, expected) => {
-  const { engine } = await renderSheet();
+  const { session } = await renderSheet();
   await dragLoop(firstBarNumber, lastBarNumber);
-  expect(engine.getState().loop).toEqual(expected);
+  expect(session.getState().loop).toEqual(expected);
 });
 
 test('dragging the B handle down extends the loop by a line', async () => {
-  const { engine } = await renderSheet();
+  const { session } = await renderSheet();
   await dragLoop(1, 2);
   const handle = convertToViewPoint(getSheetDrawing().scene.loopHandles[1]);
   const lineHeight = getBarCenter(1 + getBarsPerLine()).y - getBarCenter(1).y;
   await dragOnSheet(handle, { x: handle.x, y: handle.y + 12 }, { x: handle.x, y: handle.y + lineHeight });
-  expect(engine.getState().loop).toEqual({ startBar: 0, endBar: 2 + getBarsPerLine() });
+  expect(session.getState().loop).toEqual({ startBar: 0, endBar: 2 + getBarsPerLine() });
 });
 
 test('a tap outside the loop clears it and seeks', async () => {
-  const { engine } = await renderSheet();
+  const { session } = await renderSheet();
   await dragLoop(1, 2);
   await tapBar(4);
-  expect(engine.getState()).toMatchObject({ loop: null, barIndex: 3 });
+  expect(session.getState()).toMatchObject({ loop: null, barIndex: 3 });
 });
 
 test('a drag that starts vertically scrolls and sets no loop', async () => {
-  const { engine } = await renderSheet();
+  const { session } = await renderSheet();
   await dragUp(200);
   await advanceTime(5000);
   expect(getScrollPoints()).toBeCloseTo(200);
-  expect(engine.getState().loop).toBeNull();
+  expect(session.getState().loop).toBeNull();
 });
 
 test('a fling keeps scrolling after the release', async () => {
@@ -128,8 +128,8 @@ test('a reflow keeps the bar at the top of the view', async () => {
 });
 
 test('a far seek in a long score records only the lines near the playhead', async () => {
-  const { engine } = await renderSheet(500);
-  act(() => engine.seekToBar(400));
+  const { session } = await renderSheet(500);
+  act(() => session.seekToBar(400));
   await advanceTime(1500);
   expect(getBarCenter(401).y).toBeGreaterThan(0);
   expect(getBarCenter(401).y).toBeLessThan(100);

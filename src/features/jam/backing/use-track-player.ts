@@ -3,9 +3,9 @@ import { useEffect, useMemo } from 'react';
 import { useServices } from '@/hooks/use-services';
 import { inputEvents } from '@/input/input-events';
 import type { LibraryItem } from '@/lib/library/library-item';
+import { useSuspension } from '@/player/session/use-suspension';
 
 import { useJamOptionsStore } from '../jam-stores';
-import { useSuspension } from '../use-suspension';
 import { TrackPlayer } from './track-player';
 
 /** Loads `item` into a player that follows the stored volume and loop options. */

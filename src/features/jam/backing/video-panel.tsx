@@ -11,8 +11,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { writeLog } from '@/logging/logger';
-
-import { useSuspension } from '../use-suspension';
+import { useSuspension } from '@/player/session/use-suspension';
 
 const ASPECT_RATIO = 16 / 9;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.42;

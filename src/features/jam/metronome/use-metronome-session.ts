@@ -22,8 +22,12 @@ const EMPTY_SCORE = buildPatternScore({
 export function useMetronomeSession(): PracticeSession {
   const bpm = useJamOptionsStore((options) => options.bpm);
   const settings = useMetronomeOptionsStore();
-  const session = usePracticeSession({ score: EMPTY_SCORE, notes: EMPTY_SCORE.drumParts[0].notes, settings });
-  useEffect(() => session.engine.setLoop({ startBar: 0, endBar: 1 }), [session]);
-  useEffect(() => session.engine.setRate(bpm / SCORE_BPM), [session, bpm]);
+  const session = usePracticeSession({
+    score: EMPTY_SCORE,
+    notes: EMPTY_SCORE.drumParts[0].notes,
+    initialPlayback: { loop: { startBar: 0, endBar: 1 }, rate: bpm / SCORE_BPM },
+    settings,
+  });
+  useEffect(() => session.setRate(bpm / SCORE_BPM), [session, bpm]);
   return session;
 }

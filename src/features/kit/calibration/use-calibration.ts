@@ -33,11 +33,11 @@ type Calibration = {
 };
 
 /** Returns null while playback is stopped and for a hit in the count-in. */
-function findClickOffset({ engine, score }: PracticeSession, timestampMs: number): ClickOffset | null {
-  const segment = engine.getTimeline().segments.find(({ kind }) => kind === 'play');
+function findClickOffset(session: PracticeSession, timestampMs: number): ClickOffset | null {
+  const segment = session.getTimeline().segments.find(({ kind }) => kind === 'play');
   if (!segment) return null;
-  const firstClickMs = segment.audioStartMs - segment.passIndex * getScoreDurationMs(score);
-  const offset = getClickOffset(timestampMs + engine.getClockOffsetMs() - firstClickMs);
+  const firstClickMs = segment.audioStartMs - segment.passIndex * getScoreDurationMs(session.score);
+  const offset = getClickOffset(timestampMs + session.getClockOffsetMs() - firstClickMs);
   return offset.clickIndex >= 0 ? offset : null;
 }
 
@@ -67,7 +67,7 @@ export function useCalibration({ session, mode, kit }: CalibrationOptions): Cali
   function startRun(): void {
     setOffsets([]);
     setResult(null);
-    session.engine.setLoop(mode === 'try' ? { startBar: 0, endBar: session.score.bars.length } : null);
+    session.setLoop(mode === 'try' ? { startBar: 0, endBar: session.score.bars.length } : null);
     void session.restartPlayback();
   }
 
@@ -89,7 +89,7 @@ export function useCalibration({ session, mode, kit }: CalibrationOptions): Cali
     if (runResult.status === 'measured') saveLatency(runResult.latencyMs);
   });
   useEffect(() => {
-    const unsubscribe = session.engine.events.on('finish', () => finishRun());
+    const unsubscribe = session.events.on('finish', () => finishRun());
     return () => {
       unsubscribe();
       session.resetPlayback();

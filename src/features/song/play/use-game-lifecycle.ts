@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { PracticeSession, SessionState } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
+import { useSuspension } from '@/player/session/use-suspension';
 
 type GameLifecycle = {
   isPauseMenuOpen: boolean;
@@ -42,13 +42,8 @@ export function useGameLifecycle(session: PracticeSession, isAudioReady: boolean
       if (isStartPending && isAudioReady) void session.startPlayback();
     }, [session, isStartPending, isAudioReady]),
   );
-  // `startPlayer` pauses running playback in the background, but not a start that is waiting for the audio.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') pauseGame();
-    });
-    return () => subscription.remove();
-  }, [pauseGame]);
+  // The session pauses running playback, but not a start that is waiting for the audio.
+  useSuspension(pauseGame);
   // The Android back button pauses a run instead of discarding it.
   usePreventRemove(!isPauseMenuOpen && !isFinished, pauseGame);
 

@@ -37,8 +37,13 @@ export function useGameSession({ item, chart, recordingSettings, isStepMode }: G
     ...recordSongProgress(item, difficulty, result),
     ...recordSongRun({ title, path, difficulty }, result),
   }));
-  const session = usePracticeSession({ score, notes: part.notes, settings, onRunEnd: handleRunEnd });
-  useEffect(() => session.engine.setStepMode(isStepMode), [session, isStepMode]);
+  const session = usePracticeSession({
+    score,
+    notes: part.notes,
+    initialPlayback: { isStepMode },
+    settings,
+    onRunEnd: handleRunEnd,
+  });
   useEffect(
     () => setResumeActivity({ title, subtitle: `Rhythm Game · ${formatPartName(part)}`, path }),
     [title, part, path],

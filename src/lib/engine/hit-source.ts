@@ -1,0 +1,15 @@
+import type { Subscribable } from '../subscribable';
+import type { InputTime, LaneHit } from './lane-hit';
+import type { LaneId } from '../score/lanes';
+
+export type HitEvents = {
+  hit: (hit: LaneHit) => void;
+  /** The hi-hat pedal closed. It is sounded, but it is never a hit. */
+  pedal: (stroke: InputTime & { velocity: number }) => void;
+  choke: (lane: LaneId) => void;
+  /** A connected kit was unplugged or lost. */
+  kitDisconnect: () => void;
+};
+
+/** Everything that a player plays: the live kits and touch pads, or a replay. */
+export type HitSource = Subscribable<HitEvents>;
