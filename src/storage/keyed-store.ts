@@ -8,11 +8,17 @@ type Shard<Value> = { name: string; entries: Set<Entry<Value>> };
 
 export type EntryLookup<Value> = (key: string) => Value | undefined;
 
+type KeyedState<Value> = {
+  /** It gets a new identity at each change, so it can be a dependency of a memo. */
+  getValue: EntryLookup<Value>;
+  /** The key of the latest change, or null when all entries were loaded. */
+  changedKey: string | null;
+};
+
 /** A bounded map that is saved in shards, so that a change serialises one shard and no stored value grows large. */
 export class KeyedStore<Value = unknown> {
   readonly definition: KeyedDefinition<Value>;
-  /** `getValue` gets a new identity at each change, so it can be a dependency of a memo. */
-  readonly zustandStore = createStore<{ getValue: EntryLookup<Value> }>(() => ({ getValue: () => undefined }));
+  readonly zustandStore = createStore<KeyedState<Value>>(() => ({ getValue: () => undefined, changedKey: null }));
   /** In the order of `sequence`: the least recently changed first. */
   private readonly locationsByKey = new Map<string, { entry: Entry<Value>; shard: Shard<Value> }>();
   private shards: Shard<Value>[] = [];
@@ -35,14 +41,14 @@ export class KeyedStore<Value = unknown> {
 
   setValue(key: string, value: Value): void {
     this.insertEntry(key, value);
-    this.notifySubscribers();
+    this.notifySubscribers(key);
   }
 
   removeValue(key: string): void {
     const shard = this.detachEntry(key);
     if (!shard) return;
     this.saveShard(shard);
-    this.notifySubscribers();
+    this.notifySubscribers(key);
   }
 
   hydrateStore(storage: RecordStorage): void {
@@ -55,7 +61,7 @@ export class KeyedStore<Value = unknown> {
     }
     const shardNames = this.shards.map((shard) => shard.name);
     storage.removeRecord(name, shardNames);
-    this.notifySubscribers();
+    this.notifySubscribers(null);
   }
 
   exportState(): KeyedEntry<Value>[] {
@@ -114,11 +120,11 @@ export class KeyedStore<Value = unknown> {
   }
 
   private saveShard({ name, entries }: Shard<Value>): void {
-    this.storage?.saveRecord(name, () => ({ version: this.definition.version, state: [...entries] }));
+    this.storage?.saveRecord(name, this.definition.version, () => [...entries]);
   }
 
-  private notifySubscribers(): void {
-    this.zustandStore.setState({ getValue: (key) => this.getValue(key) });
+  private notifySubscribers(changedKey: string | null): void {
+    this.zustandStore.setState({ getValue: (key) => this.getValue(key), changedKey });
   }
 }
 

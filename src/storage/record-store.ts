@@ -15,7 +15,7 @@ export class RecordStore<State extends object = object> {
     this.definition = definition;
     this.useStore = create<State>(() => initialState);
     this.useStore.subscribe((state) => {
-      if (state !== this.hydratedState) this.storage?.saveRecord(name, () => ({ version, state }));
+      if (state !== this.hydratedState) this.storage?.saveRecord(name, version, () => state);
     });
   }
 

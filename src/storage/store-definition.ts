@@ -36,7 +36,7 @@ type KeyedOptions<Value> = CommonOptions & {
   valueSchema: z.ZodType<Value>;
   /** Beyond it, the entry that was changed least recently is removed. */
   maxEntryCount: number;
-  /** The default suits values of up to 5 KB. A shard must stay under `MAX_VALUE_BYTE_COUNT`. */
+  /** The default suits values of up to 5 KB. A shard over 1.5 MB is not saved. */
   entriesPerShard?: number;
 };
 

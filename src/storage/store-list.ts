@@ -1,3 +1,4 @@
+import { backupStatusDefinition } from './definitions/backup-status';
 import { jamLayoutDefinition } from './definitions/jam-layout';
 import { jamOptionsDefinition } from './definitions/jam-options';
 import { kitsDefinition } from './definitions/kits';
@@ -20,6 +21,7 @@ import type { StoreDefinition } from './store-definition';
 
 /** Every persistent store, in alphabetical order. */
 export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
+  backupStatusDefinition,
   jamLayoutDefinition,
   jamOptionsDefinition,
   kitsDefinition,
