@@ -10,8 +10,8 @@ export const backupStatusDefinition = defineStore({
   schema: z.object({
     /** Written into each backup. Null until the first one. */
     installationId: z.string().nullable(),
-    /** The file that the next backup replaces. Null makes it create a new file. */
-    fileName: z.string().nullable(),
+    /** The backup that the next one replaces. Null keeps every existing file. */
+    filePath: z.string().nullable(),
     lastBackup: z.object({ createdAt: z.iso.datetime(), practiceMs: z.int().min(0) }).nullable(),
     /** The stores that were unreadable or damaged at the last start. */
     affectedStoreNames: z.array(z.string()),
@@ -19,7 +19,7 @@ export const backupStatusDefinition = defineStore({
   }),
   initialState: {
     installationId: null,
-    fileName: null,
+    filePath: null,
     lastBackup: null,
     affectedStoreNames: [],
     isOfferDismissed: false,

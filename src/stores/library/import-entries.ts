@@ -11,6 +11,7 @@ import { refreshAndAnnounce } from './announce-refresh';
 import { isLocationReadable, useLibraryStore } from './library-store';
 import { refreshLibrary } from './refresh-library';
 import { STARTER_FILES } from './starter-files';
+import { releaseItemPath } from './storage-keys-store';
 
 const IMPORTED_SONG_NAME = 'Imported song';
 
@@ -30,6 +31,7 @@ const copyPickedFiles: CopyEntries = async (fileStore) => {
   const isSong = entries.some((entry) => isStandardChartName(entry.name));
   const directoryPath = isSong ? getAvailableName(IMPORTED_SONG_NAME, 'directory', takenNames) : '';
   const siblingNames = isSong ? [] : takenNames;
+  if (isSong) releaseItemPath(directoryPath);
   for (const entry of entries) {
     const name = getAvailableName(entry.name, 'file', siblingNames);
     await entry.copyToLibrary(joinPath(directoryPath, name));

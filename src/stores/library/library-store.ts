@@ -3,10 +3,9 @@ import { create } from 'zustand';
 
 import type { ItemKind, LibraryItem } from '@/lib/library/library-item';
 import type { LibraryLocation } from '@/services/files/file-store';
-import type { StorageKeys } from '@/storage/definitions/storage-keys';
 
 import type { ScanResult } from './scan/scan-library';
-import { getStorageKey, registerStorageKey, useStorageKeysStore } from './storage-keys-store';
+import { getStorageKey, registerStorageKey, type StorageKeys, useStorageKeysStore } from './storage-keys-store';
 
 export type ScanStatus = ScanResult['status'] | 'failed';
 
@@ -50,7 +49,7 @@ export function useLibraryItems(kind: ItemKind): LibraryItem[] {
 function findItem(items: readonly LibraryItem[], keys: StorageKeys, id: string): LibraryItem | null {
   const currentItem = items.find((item) => item.id === id);
   if (currentItem) return currentItem;
-  const storageKey = keys.keysByFormerItemId[id];
+  const storageKey = keys.keysByItemId.get(id);
   return items.find((item) => getStorageKey(item, keys) === storageKey) ?? null;
 }
 

@@ -34,6 +34,8 @@ async function loadIndex(fileStore: FileStore): Promise<void> {
   if (!savedItems && !latestScan) void refreshLibrary(fileStore);
   useLibraryStore.setState({ items: savedItems ?? [], isIndexLoaded: true });
   await yieldWhenDue();
+  // Migrated storage keys can still claim the paths of deleted files.
+  if (savedItems) updateStorageKeys(savedItems);
 }
 
 /** A failure costs only a slower scan after the next start, and the next refresh tries again. */
