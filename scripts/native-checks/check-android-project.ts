@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { listChildElements, readXmlElements } from './read-xml';
@@ -70,4 +70,6 @@ export function checkAndroidProject(projectDirectory: string): void {
   assert.deepEqual(readDeclarations(manifestPath, 'service'), {});
   assert.equal(readDeclarations(manifestPath, 'meta-data')['expo.modules.updates.ENABLED']['android:value'], 'false');
   checkBackupDisabled(sourceDirectory);
+  const gradleProperties = readFileSync(path.join(projectDirectory, 'android/gradle.properties'), 'utf8');
+  assert.match(gradleProperties, /^AsyncStorage_db_size_in_MB=256$/m);
 }

@@ -67,9 +67,7 @@ export class RecordStorage {
       this.reportDamage(name, `It is kept as ${copyKey}: ${getErrorMessage(error)}`);
     }
     this.writeQueue.queueWrite(copyKey, () => text);
-    this.writeQueue.queueWrite(RECORD_PREFIX + name, () => encodeRecord(format.version, state), [
-      copyKey,
-    ]);
+    this.writeQueue.queueWrite(RECORD_PREFIX + name, () => encodeRecord(format.version, state), [copyKey]);
     return state;
   }
 

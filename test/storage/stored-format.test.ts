@@ -1,8 +1,10 @@
 import { loadPersistentStores, waitForWrites } from '@/storage/persistent-store';
 import { STORE_DEFINITIONS } from '@/storage/store-list';
 
-import { createMemoryKeyValueStore } from '../support/memory-key-value-store';
+import { createMemoryKeyValueStore, failKeys } from '../support/memory-key-value-store';
 import { getStoreState, readCurrentFixtures, readFixtures, toStoredEntries } from '../support/storage-fixtures';
+
+jest.useFakeTimers();
 
 const version1Fixtures = readFixtures(1);
 const currentFixtures = readCurrentFixtures();
@@ -40,9 +42,7 @@ describe('the version 1 fixtures', () => {
 
   test.each(Object.keys(version1Fixtures))('migrate the same after the first write of %s is lost', async (name) => {
     const keyValueStore = createMemoryKeyValueStore(toStoredEntries(version1Fixtures));
-    const { writeValue } = keyValueStore;
-    keyValueStore.writeValue = (key, value) =>
-      key.startsWith(`store/${name}`) ? Promise.reject(new Error('disk is full')) : writeValue(key, value);
+    failKeys(keyValueStore, 'writeValue', new RegExp(`^store/${name}`));
     await loadPersistentStores(keyValueStore);
     await waitForWrites();
     await loadEntries(Object.fromEntries(keyValueStore.entries));

@@ -8,3 +8,10 @@ export function createMemoryKeyValueStore(initialEntries: Record<string, string>
     removeValue: async (key) => void entries.delete(key),
   };
 }
+
+/** Makes `methodName` reject for the keys that match `pattern`. */
+export function failKeys(keyValueStore, methodName, pattern) {
+  const method = keyValueStore[methodName];
+  keyValueStore[methodName] = (key, value) =>
+    pattern.test(key) ? Promise.reject(new Error(`Simulated I/O error at key ${key}`)) : method(key, value);
+}

@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/layout';
 import { NextLessonCard } from '@/features/lessons/next-lesson-card';
 import { LevelChip } from '@/features/progress/level-chip';
 import { WeeklyCard } from '@/features/progress/weekly-card';
+import { RestoreOfferCard } from '@/features/settings/backup/restore-offer-card';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { InputStatusChip } from './input-status-chip';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
   );
   return (
     <Page title="Practice" actions={actions}>
+      <RestoreOfferCard />
       {!isShort && <SetupCard />}
       {hasCardRow ? (
         <XStack gap={SPACING.md}>

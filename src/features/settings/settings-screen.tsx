@@ -10,6 +10,7 @@ import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { AppearanceGroup } from './appearance-group';
+import { BackupGroup } from './backup/backup-group';
 import { DiagnosticsGroup } from './diagnostics/diagnostics-group';
 import { COLUMNS_MAX_WIDTH, GroupColumns } from './group-columns';
 import { SoundPackGroup } from './sound/sound-pack-group';
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactElement {
           <>
             <KitGroup />
             <AppearanceGroup />
+            <BackupGroup />
             <DiagnosticsGroup />
             <AboutGroup />
           </>

@@ -1,3 +1,4 @@
+import { startBackup } from '@/features/settings/backup/start-backup';
 import { startSound } from '@/features/settings/sound/start-sound';
 import { startKit } from '@/input/kit/start-kit';
 import { startLogger } from '@/logging/logger';
@@ -9,7 +10,7 @@ import { useSettingsStore } from '@/stores/settings-store';
 
 import { loadFonts } from './load-fonts';
 
-const FEATURES = [startSound, startKit, startLibrary, startProgress];
+const FEATURES = [startSound, startKit, startLibrary, startProgress, startBackup];
 
 export const startApp: StartFeature = async (services) => {
   const stopLogger = startLogger(services.keyValueStore, () => useSettingsStore.getState().loggingEnabled);

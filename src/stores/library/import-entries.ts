@@ -5,7 +5,7 @@ import { isStandardChartName } from '@/lib/library/file-types';
 import { getAvailableName } from '@/lib/library/get-available-name';
 import type { LibraryItem } from '@/lib/library/library-item';
 import { writeLog } from '@/logging/logger';
-import type { FileStore } from '@/services/files/file-store';
+import type { FileStore, PickedEntry } from '@/services/files/file-store';
 
 import { refreshAndAnnounce } from './announce-refresh';
 import { isLocationReadable, useLibraryStore } from './library-store';
@@ -24,6 +24,12 @@ type CopyEntries = (fileStore: FileStore) => Promise<boolean>;
  */
 export type ImportEntries = (fileStore: FileStore, onCopyEnd?: () => void) => Promise<LibraryItem[]>;
 
+/** `path` is vacant, although the library can still list a deleted file there. */
+function copyEntry(entry: PickedEntry, path: string): Promise<void> {
+  releaseItemPath(path);
+  return entry.copyToLibrary(path);
+}
+
 const copyPickedFiles: CopyEntries = async (fileStore) => {
   const entries = await fileStore.pickFiles();
   const takenNames = await fileStore.libraryDirectory.listDirectory('');
@@ -34,7 +40,7 @@ const copyPickedFiles: CopyEntries = async (fileStore) => {
   if (isSong) releaseItemPath(directoryPath);
   for (const entry of entries) {
     const name = getAvailableName(entry.name, 'file', siblingNames);
-    await entry.copyToLibrary(joinPath(directoryPath, name));
+    await copyEntry(entry, joinPath(directoryPath, name));
     siblingNames.push(name);
   }
   return entries.length > 0;
@@ -45,7 +51,7 @@ const copyPickedDirectory: CopyEntries = async (fileStore) => {
   if (entry === 'cancelled') return false;
   if (entry === 'alreadyInLibrary') return true;
   const takenNames = await fileStore.libraryDirectory.listDirectory('');
-  await entry.copyToLibrary(getAvailableName(entry.name, 'directory', takenNames));
+  await copyEntry(entry, getAvailableName(entry.name, 'directory', takenNames));
   return true;
 };
 

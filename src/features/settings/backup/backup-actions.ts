@@ -30,8 +30,15 @@ function captureBackup({ isRestorePoint }: { isRestorePoint: boolean }): Backup 
 }
 
 function keepLocalFields(definition: StoreDefinition, state: object): object {
-  const localEntries = Object.entries(exportState(definition)).filter(([name]) => definition.localFields?.includes(name));
-  return definition.localFields ? { ...state, ...Object.fromEntries(localEntries) } : state;
+  if (!definition.localFields) return state;
+  const localEntries = Object.entries(exportState(definition)).filter(([name]) =>
+    definition.localFields?.includes(name),
+  );
+  return { ...state, ...Object.fromEntries(localEntries) };
+}
+
+function logBackupError(error: unknown): void {
+  writeLog('error', 'storage', `writeBackup failed: ${getErrorMessage(error)}`);
 }
 
 /** Writes a backup, and only then deletes this installation's previous one. Resolves to false when it fails. */
@@ -42,14 +49,15 @@ export function writeBackup({ libraryDirectory }: FileStore): Promise<boolean> {
     const previousPath = useBackupStatusStore.getState().filePath;
     try {
       const filePath = await createBackupFile(libraryDirectory, backup);
-      useBackupStatusStore.setState({ filePath, lastBackup });
       if (previousPath !== null && previousPath !== filePath) {
-        await deleteOwnBackupFile(libraryDirectory, previousPath, backup.installationId);
+        await deleteOwnBackupFile(libraryDirectory, previousPath, backup.installationId).catch(logBackupError);
       }
+      useBackupStatusStore.setState({ filePath, lastBackup });
+      return true;
     } catch (error) {
-      writeLog('error', 'storage', `writeBackup failed: ${getErrorMessage(error)}`);
+      logBackupError(error);
+      return false;
     }
-    return useBackupStatusStore.getState().lastBackup === lastBackup;
   });
 }
 
@@ -58,7 +66,9 @@ export function restoreBackup({ fileStore, keyValueStore }: Services, path: stri
   return enqueueOperation(async () => {
     const backup = await readBackupFile(fileStore.libraryDirectory, path);
     await createBackupFile(fileStore.libraryDirectory, captureBackup({ isRestorePoint: true }));
-    const states = new Map([...backup.states].map(([definition, state]) => [definition, keepLocalFields(definition, state)]));
+    const states = new Map(
+      [...backup.states].map(([definition, state]) => [definition, keepLocalFields(definition, state)]),
+    );
     // The earlier backup describes the replaced state, so the next one must keep it.
     const status = { ...useBackupStatusStore.getState(), filePath: null, lastBackup: null, isOfferDismissed: true };
     await replaceStates(keyValueStore, states.set(backupStatusDefinition, status));

@@ -31,10 +31,7 @@ export function BackupScreen(): ReactElement {
 function BackupColumns(): ReactElement {
   const { listState, reloadList } = useBackupList();
   const unreadableLabels = useBackupStatusStore(() => formatStoreLabels(getAffectedStores().unreadable));
-  const isFileMissing =
-    listState.status === 'ready' &&
-    listState.lastBackup !== null &&
-    !listState.backups.some(({ createdAt }) => createdAt === listState.lastBackup?.createdAt);
+  const isFileMissing = listState.status === 'ready' && listState.isLastBackupMissing;
   return (
     <>
       {unreadableLabels !== '' && (
@@ -44,7 +41,7 @@ function BackupColumns(): ReactElement {
         />
       )}
       <GroupColumns
-        first={<BackupStatusCard isFileMissing={isFileMissing} onBackupEnd={reloadList} />}
+        first={<BackupStatusCard isFileMissing={isFileMissing} />}
         second={<RestoreGroup listState={listState} reloadList={reloadList} />}
       />
     </>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -14,10 +14,9 @@ const SCHEDULE_MESSAGE = 'Stickwork backs up your progress, settings, kits and l
 type BackupStatusCardProps = {
   /** The file of the last backup is no longer among the usable backups. */
   isFileMissing: boolean;
-  onBackupEnd: () => void;
 };
 
-export function BackupStatusCard({ isFileMissing, onBackupEnd }: BackupStatusCardProps): ReactElement {
+export function BackupStatusCard({ isFileMissing }: BackupStatusCardProps): ReactElement {
   const { fileStore } = useServices();
   const lastBackup = useBackupStatusStore((status) => status.lastBackup);
   const [writeStatus, setWriteStatus] = useState<'idle' | 'writing' | 'failed'>('idle');
@@ -27,10 +26,9 @@ export function BackupStatusCard({ isFileMissing, onBackupEnd }: BackupStatusCar
     const isWritten = await writeBackup(fileStore);
     setWriteStatus(isWritten ? 'idle' : 'failed');
     if (isWritten) presentToast('Backup saved in the app folder.');
-    onBackupEnd();
   }
 
-  function getContent(): Parameters<typeof EmptyState>[0] {
+  function getContent(): ComponentProps<typeof EmptyState> {
     if (writeStatus === 'failed') {
       const message = 'Free up some storage, then try again. Your earlier backups are unchanged.';
       return { icon: 'alert-circle', title: 'Couldn’t back up', message, isError: true };

@@ -50,7 +50,9 @@ export function RestoreGroup({ listState, reloadList }: RestoreGroupProps): Reac
         {listState.status === 'failed' && (
           <Row title="Try again" subtitle="The app folder couldn’t be read." icon="refresh" onPress={reloadList} />
         )}
-        {isEmpty && <Row title="No backups found" subtitle="Have one from another device? Add it below." icon="search" />}
+        {isEmpty && (
+          <Row title="No backups found" subtitle="Have one from another device? Add it below." icon="search" />
+        )}
         {backups.map((backup) => (
           <Row
             key={backup.path}

@@ -9,7 +9,8 @@ import { isLocationReadable, useLibraryStore } from '@/stores/library/library-st
 import { useBackupStatusStore } from './backup-actions';
 import { type BackupList, listBackups } from './list-backups';
 
-export type BackupListState = { status: 'loading' } | { status: 'failed' } | ({ status: 'ready' } & BackupList);
+export type BackupListState =
+  { status: 'loading' } | { status: 'failed' } | ({ status: 'ready'; isLastBackupMissing: boolean } & BackupList);
 
 /** Lists the backups, and again after a backup, a library scan or a return from the file manager. */
 export function useBackupList(): { listState: BackupListState; reloadList: () => void } {
@@ -23,7 +24,11 @@ export function useBackupList(): { listState: BackupListState; reloadList: () =>
     if (!isLocationReadable(location)) return undefined;
     let isCurrent = true;
     listBackups(fileStore.libraryDirectory).then(
-      (list) => isCurrent && setListState({ status: 'ready', ...list }),
+      (list) => {
+        const isLastBackupMissing = !list.backups.some(({ createdAt }) => createdAt === lastBackup?.createdAt);
+        if (isCurrent)
+          setListState({ status: 'ready', isLastBackupMissing: lastBackup !== null && isLastBackupMissing, ...list });
+      },
       (error: unknown) => {
         writeLog('error', 'storage', `listBackups failed: ${getErrorMessage(error)}`);
         if (isCurrent) setListState({ status: 'failed' });
