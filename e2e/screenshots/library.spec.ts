@@ -73,12 +73,12 @@ async function seedScores(page) {
 }
 
 defineScreenshotTour('library', async (page, captureScreen) => {
-  await seedScores(page);
   await page.goto('/library');
   await getButton(page, 'Add starter songs').waitFor();
   await captureScreen('library-empty');
 
   await addLibraryFiles(page, buildFiles());
+  await seedScores(page);
   await page.reload();
   await getButton(page, 'Slow Blues').waitFor();
   await captureScreen('library-sheet-music');
