@@ -26,12 +26,12 @@ export function getButton(page: Page, name: string | RegExp) {
 }
 
 /** Stores `state` as the record of a persistent store before the app starts, unless one exists. */
-export async function seedStore(page: Page, name: string, state: object) {
+export async function seedStore(page: Page, name: string, state: object, version = 1) {
   await page.addInitScript(
     ([key, record]) => {
       if (window === window.top && localStorage.getItem(key) === null) localStorage.setItem(key, record);
     },
-    [`store/${name}`, JSON.stringify({ version: 1, state })],
+    [`store/${name}`, JSON.stringify({ version, state })],
   );
 }
 

@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { applyLessonRun } from '@/lib/progress/apply-runs';
 import type { ProgressState } from '@/lib/progress/progress-state';
 
 import { seedStore } from './preview-test';
-import { createRunResult, getStoreStates, INITIAL_PROGRESS } from '../../test/support/progress-state';
+import { createLessonActivity } from '../../test/support/activities';
+import { applyResult, createRunResult, INITIAL_PROGRESS, listProgressRecords } from '../../test/support/progress-state';
 import { simulatePracticeMonth } from '../../test/support/simulate-practice';
 
 async function seedProgressState(page: Page, progress: ProgressState) {
-  for (const [name, state] of Object.entries(getStoreStates(progress))) await seedStore(page, name, state);
+  for (const { name, state, version } of listProgressRecords(progress)) await seedStore(page, name, state, version);
 }
 
 /** Seeds a month of practice that ends today, in which the first `passedLessonCount` lessons were passed. */
@@ -18,6 +18,5 @@ export function seedProgress(page: Page, passedLessonCount?: number) {
 
 /** Seeds one three-star run of the first lesson. */
 export function seedFirstLesson(page: Page) {
-  const lesson = { id: 'hihat-1', title: 'Lesson 1' };
-  return seedProgressState(page, applyLessonRun(INITIAL_PROGRESS, lesson, createRunResult(), new Date()));
+  return seedProgressState(page, applyResult(INITIAL_PROGRESS, createLessonActivity(), createRunResult(), new Date()));
 }

@@ -90,12 +90,3 @@ export async function replaceStates(
 export async function waitForWrites(): Promise<boolean> {
   return storage ? storage.writeQueue.waitForWrites() : false;
 }
-
-/** Runs `applyChange` and returns the function that restores the record stores that it changed. */
-export function applyReversibleChange(applyChange: () => void): () => void {
-  const recordStores = stores.flatMap((store) => (store instanceof RecordStore ? [store.useStore] : []));
-  const snapshots = recordStores.map((store) => ({ store, state: store.getState() }));
-  applyChange();
-  const changedSnapshots = snapshots.filter(({ store, state }) => store.getState() !== state);
-  return () => changedSnapshots.forEach(({ store, state }) => store.setState(state));
-}

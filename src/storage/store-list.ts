@@ -5,6 +5,7 @@ import { kitsDefinition } from './definitions/kits';
 import { lessonOptionsDefinition } from './definitions/lesson-options';
 import { libraryViewDefinition } from './definitions/library-view';
 import { metronomeOptionsDefinition } from './definitions/metronome-options';
+import { pendingRunDefinition } from './definitions/pending-run';
 import { playerOptionsDefinition } from './definitions/player-options';
 import { practiceHistoryDefinition } from './definitions/practice-history';
 import { profileDefinition } from './definitions/profile';
@@ -28,6 +29,7 @@ export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   lessonOptionsDefinition,
   libraryViewDefinition,
   metronomeOptionsDefinition,
+  pendingRunDefinition,
   playerOptionsDefinition,
   practiceHistoryDefinition,
   profileDefinition,

@@ -1,13 +1,20 @@
 import { getAccuracy, type RunResult } from '@/lib/engine/run-result';
+import type { Activity } from '@/lib/progress/activity';
+import { applyRun, getNextRunNumber } from '@/lib/progress/apply-run';
 import { INITIAL_HISTORY } from '@/lib/progress/history';
 import { INITIAL_PROFILE } from '@/lib/progress/profile';
 import type { ProgressState } from '@/lib/progress/progress-state';
 import { INITIAL_RUDIMENT_PROGRESS } from '@/lib/progress/rudiment-progress';
+import { createRunRecord, type FreePlayResult, type RunContext } from '@/lib/progress/run-record';
+import { practiceHistoryDefinition } from '@/storage/definitions/practice-history';
+import { profileDefinition } from '@/storage/definitions/profile';
+import { rudimentProgressDefinition } from '@/storage/definitions/rudiment-progress';
 
 export const INITIAL_PROGRESS: ProgressState = {
   profile: INITIAL_PROFILE,
   history: INITIAL_HISTORY,
   rudiments: INITIAL_RUDIMENT_PROGRESS,
+  fileProgress: [],
 };
 
 type RunOptions = Partial<RunResult> & { perfect?: number; good?: number; miss?: number; spreadMs?: number };
@@ -48,7 +55,22 @@ export function createStepRunResult(overrides: Partial<RunResult> = {}): RunResu
   return createRunResult({ perfect: 0, isStepMode: true, stepHitCount: 40, ...overrides });
 }
 
-/** Returns the parts of `state` by store name. */
-export function getStoreStates(state: ProgressState) {
-  return { profile: state.profile, 'practice-history': state.history, 'rudiment-progress': state.rudiments };
+/** Returns `state` after a run that ends at `now`. */
+export function applyResult(
+  state: ProgressState,
+  activity: Activity,
+  result: RunResult | FreePlayResult,
+  now: Date,
+  context: RunContext = {},
+): ProgressState {
+  return applyRun(state, createRunRecord(activity, result, { ...context, now, runNumber: getNextRunNumber(state) }));
+}
+
+/** Returns the stored records that hold `state`. */
+export function listProgressRecords({ profile, history, rudiments }: ProgressState) {
+  return [
+    { name: profileDefinition.name, version: profileDefinition.version, state: profile },
+    { name: practiceHistoryDefinition.name, version: practiceHistoryDefinition.version, state: history },
+    { name: rudimentProgressDefinition.name, version: rudimentProgressDefinition.version, state: rudiments },
+  ];
 }

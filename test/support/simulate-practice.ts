@@ -1,17 +1,17 @@
 import { subDays } from 'date-fns/subDays';
 
-import {
-  applyJamSession,
-  applyLessonRun,
-  applyRudimentRun,
-  applySheetRun,
-  applySongRun,
-} from '@/lib/progress/apply-runs';
+import { getItemId } from '@/lib/library/library-item';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import type { ProgressState } from '@/lib/progress/progress-state';
-import { raiseTempo } from '@/lib/progress/rudiment-progress';
 
-import { createRunResult, INITIAL_PROGRESS } from './progress-state';
+import {
+  createLessonActivity,
+  createRudimentActivity,
+  createSheetActivity,
+  createSongActivity,
+  JAM_ACTIVITY,
+} from './activities';
+import { applyResult, createRunResult, INITIAL_PROGRESS } from './progress-state';
 
 /** Minutes of practice per day, oldest first. The last entry is today. */
 const DAILY_MINUTES = [
@@ -19,26 +19,40 @@ const DAILY_MINUTES = [
 ];
 const LESSON_PERFECT_COUNTS = [40, 38, 30, 39, 28, 37, 40, 18, 38];
 const RUDIMENTS = [
-  { id: 1, name: 'Single Stroke Roll', startBpm: 115 },
-  { id: 6, name: 'Double Stroke Open Roll', startBpm: 84 },
-  { id: 20, name: 'Flam', startBpm: 63 },
-  { id: 7, name: 'Five Stroke Roll', startBpm: 48 },
-  { id: 16, name: 'Single Paradiddle', startBpm: 75 },
+  { id: 1, startBpm: 115 },
+  { id: 6, startBpm: 84 },
+  { id: 20, startBpm: 63 },
+  { id: 7, startBpm: 48 },
+  { id: 16, startBpm: 75 },
 ];
-const SHEET = { title: 'Slow Burn', path: '/play/sheet/5f2c9a1e', isSightReading: false };
-const SONG = { title: 'Night Drive', path: '/song/b81d07c4', difficulty: 'hard' } as const;
+const CLEAN_TEMPOS_BY_RUDIMENT_ID = { 16: 116 };
+
+/** The paths of two starter songs. Their runs are listed while the library has files at these paths. */
+export const PRACTISED_PATHS = { sheet: 'Starter songs/Slow Tide.mid', song: 'Starter songs/Night Drive.sng' };
+
+const SHEET = createSheetActivity({ itemId: getItemId(PRACTISED_PATHS.sheet) });
+const SONG = createSongActivity('hard', { itemId: getItemId(PRACTISED_PATHS.song) });
 
 function simulateDay(previousState: ProgressState, dayIndex: number, date: Date) {
   const durationMs = (DAILY_MINUTES[dayIndex] * 60_000) / 3;
   const spreadMs = 29 - 0.4 * dayIndex + 2 * Math.sin(dayIndex * 1.7);
   const run = { durationMs, spreadMs, perfect: 150 + 2 * dayIndex, good: 22, miss: 8, maxCombo: 30 + 2 * dayIndex };
-  const { startBpm, ...rudiment } = RUDIMENTS[dayIndex % RUDIMENTS.length];
+  const { id, startBpm } = RUDIMENTS[dayIndex % RUDIMENTS.length];
   let state =
     dayIndex % 26 === 0
-      ? applyJamSession(previousState, { durationMs, hitCount: 500 }, date)
-      : applySheetRun(previousState, SHEET, createRunResult({ ...run, miss: 52, minRate: 0.8 }), date);
-  state = applySongRun(state, SONG, createRunResult({ ...run, miss: 19 }), date);
-  return applyRudimentRun(state, { ...rudiment, scoreBpm: startBpm + dayIndex }, createRunResult(run), date);
+      ? applyResult(previousState, JAM_ACTIVITY, { durationMs, hitCount: 500 }, date)
+      : applyResult(previousState, SHEET, createRunResult({ ...run, miss: 52, minRate: 0.8 }), date);
+  state = applyResult(state, SONG, createRunResult({ ...run, miss: 19 }), date);
+  const context = { cleanTempo: CLEAN_TEMPOS_BY_RUDIMENT_ID[id] };
+  return applyResult(state, createRudimentActivity(id, startBpm + dayIndex), createRunResult(run), date, context);
+}
+
+/** Without its storage key, a reference finds its file by path, whatever the content. */
+function removeStorageKeys(state: ProgressState): ProgressState {
+  const recentRuns = state.history.recentRuns.map((run) =>
+    'storageKey' in run.activity ? { ...run, activity: { ...run.activity, storageKey: null } } : run,
+  );
+  return { ...state, history: { ...state.history, recentRuns } };
 }
 
 /** Returns a learner's state after 30 days that end at `now` with a four-day streak. */
@@ -52,9 +66,9 @@ export function simulatePracticeMonth(now: Date, passedLessonCount = 9) {
     const dueLessonCount = Math.floor((passedLessonCount * (dayIndex + 1)) / DAILY_MINUTES.length);
     for (; lessonIndex < dueLessonCount; lessonIndex++) {
       const perfect = LESSON_PERFECT_COUNTS[lessonIndex % LESSON_PERFECT_COUNTS.length];
-      const lesson = { id: COURSE_OUTLINE[lessonIndex].id, title: `Lesson ${lessonIndex + 1}` };
-      state = applyLessonRun(state, lesson, createRunResult({ perfect, good: 40 - perfect, spreadMs: 20 }), date);
+      const lesson = createLessonActivity(COURSE_OUTLINE[lessonIndex].id);
+      state = applyResult(state, lesson, createRunResult({ perfect, good: 40 - perfect, spreadMs: 20 }), date);
     }
   }
-  return { ...state, rudiments: raiseTempo(state.rudiments, RUDIMENTS[4], 'bestCleanBpm', 116) };
+  return removeStorageKeys(state);
 }

@@ -37,7 +37,7 @@ export function JamScreen(): ReactElement {
   const videoUrl = useJamLayoutStore((layout) => (backingSource === 'video' ? layout.videoUrl : undefined));
   const track = useLibraryItem(trackId);
   const subtitle = videoUrl ? 'Playing along to a video' : (track?.title ?? 'Free play');
-  useJamSession(subtitle);
+  useJamSession(videoUrl || track ? backingSource : 'none');
   const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
   const playingHint = hasOwnKitSounds ? 'Own kit sounds: pads are silent' : subtitle;
 

@@ -8,11 +8,11 @@ import { useHits } from '@/input/use-hits';
 import { addJamHit, NO_JAM_ACTIVITY } from '@/lib/jam/jam-activity';
 import { KIT_DISCONNECT_MESSAGE } from '@/player/kit-disconnect-sheet';
 import { useSuspension } from '@/player/session/use-suspension';
-import { recordJamSession } from '@/stores/progress/record-runs';
+import { recordRun } from '@/stores/progress/record-run';
 import { setResumeActivity } from '@/stores/resume-store';
 
 /** Counts hits and playing time. A suspension also ends the session, because the app may be killed afterwards. */
-export function useJamSession(subtitle: string): void {
+export function useJamSession(backingSource: 'none' | 'audio' | 'video'): void {
   const { audioOutput } = useServices();
   const activityRef = useRef(NO_JAM_ACTIVITY);
   useHits(({ timestampMs }) => {
@@ -23,11 +23,11 @@ export function useJamSession(subtitle: string): void {
     audioOutput.stopLiveDrums();
     const { durationMs, hitCount } = activityRef.current;
     activityRef.current = NO_JAM_ACTIVITY;
-    announceAchievements(recordJamSession({ durationMs, hitCount }).newAchievements);
+    announceAchievements(recordRun({ kind: 'jam' }, { durationMs, hitCount }).newAchievements);
   }, [audioOutput]);
   useSuspension(endSession);
   useEffect(() => endSession, [endSession]);
 
-  useEffect(() => setResumeActivity({ title: 'Jam', subtitle, path: '/play/jam' }), [subtitle]);
+  useEffect(() => setResumeActivity({ kind: 'jam', backingSource }), [backingSource]);
   useEffect(() => inputEvents.on('kitDisconnect', () => presentToast(KIT_DISCONNECT_MESSAGE)), []);
 }

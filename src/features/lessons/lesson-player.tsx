@@ -14,10 +14,9 @@ import { PlayButton } from '@/player/play-button';
 import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
 import { usePracticeSession, useSessionState } from '@/player/session/use-practice-session';
-import { useRunOutcome } from '@/player/session/use-run-outcome';
+import { useRunRecorder } from '@/player/session/use-run-recorder';
 import { SessionKitControl } from '@/player/tools/kit-control';
 import { useOpenSheet } from '@/player/use-open-sheet';
-import { recordLessonRun } from '@/stores/progress/record-runs';
 import { setResumeActivity } from '@/stores/resume-store';
 
 import { LessonKitStage } from './lesson-kit-stage';
@@ -35,23 +34,19 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
   const { isTablet, isShort } = useWindowLayout();
   const isKitConnected = useIsKitConnected();
   const listensFirst = useLessonOptionsStore((options) => options.listensFirst);
-  const [outcome, handleRunEnd] = useRunOutcome((result) => recordLessonRun({ id, title }, result));
   const session = usePracticeSession({
     score: lesson.score,
     notes: lesson.notation,
     settings: { isDrumless: true },
-    onRunEnd: handleRunEnd,
   });
+  const { outcome } = useRunRecorder(session, () => ({ kind: 'lesson', lessonId: id }));
   const [openSheet, setOpenSheet] = useOpenSheet<'practice'>(session);
   const subtitle = useSessionState(session, ({ isStepMode, rate }) => {
     if (isStepMode) return 'Practice · step mode';
     return rate < 1 ? `Practice · ${Math.round(bpm * rate)} BPM` : `${unitTitle} · Lesson ${order} · ${bpm} BPM`;
   });
 
-  useEffect(
-    () => setResumeActivity({ title, subtitle: `${unitTitle} · Lesson ${order}`, path: `/play/lesson/${id}` }),
-    [id, title, unitTitle, order],
-  );
+  useEffect(() => setResumeActivity({ kind: 'lesson', lessonId: id }), [id]);
 
   function startLesson(): void {
     const hasDemo = listensFirst && session.getState().status !== 'paused';

@@ -10,12 +10,13 @@ import { formatPercent } from '@/lib/format-text';
 import { getFollowingLessonId } from '@/lib/lessons/lessons';
 import { MAX_LESSON_STARS, STAR_THRESHOLDS } from '@/lib/progress/lesson-rewards';
 import { getLessonStars } from '@/lib/progress/profile';
+import type { RunOutcome } from '@/lib/progress/run-outcome';
+import { isScoredRun } from '@/lib/progress/run-record';
 import { NewAchievements } from '@/player/results/new-achievements';
 import { type ResultAction, ResultsSheet } from '@/player/results/results-sheet';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { useProfileStore } from '@/stores/progress/progress-stores';
-import type { LessonOutcome } from '@/stores/progress/record-runs';
 
 import { Stars } from './stars';
 
@@ -23,16 +24,17 @@ const TITLES_BY_STARS = ['Keep at it', 'Good start', 'Solid groove', 'Nailed it'
 const STAR_ORDINALS = ['first', 'second', 'third'];
 const SLOW_PRACTICE_RATE = 0.75;
 
-function getSubtitle({ isScored, stars }: LessonOutcome): string {
-  if (!isScored) return 'Practice isn’t scored. Play at full tempo to earn stars.';
+function getSubtitle({ run, stars }: RunOutcome): string {
+  if (!isScoredRun(run)) return 'Practice isn’t scored. Play at full tempo to earn stars.';
   if (stars === MAX_LESSON_STARS) return 'That’s all three stars.';
   return `Reach ${formatPercent(STAR_THRESHOLDS[stars])} for the ${STAR_ORDINALS[stars]} star.`;
 }
 
-type LessonResultsProps = { lessonId: string; session: PracticeSession; outcome: LessonOutcome; onPlay: () => void };
+type LessonResultsProps = { lessonId: string; session: PracticeSession; outcome: RunOutcome; onPlay: () => void };
 
 export function LessonResults({ lessonId, session, outcome, onPlay }: LessonResultsProps): ReactElement {
-  const { isScored, stars, xpGained, newLevel, newAchievements } = outcome;
+  const { run, stars, xpGained, newLevel, newAchievements } = outcome;
+  const isScored = isScoredRun(run);
   const colors = useColors();
   const { isShort } = useWindowLayout();
   const result = useSessionState(session, (state) => state.result);

@@ -7,29 +7,31 @@ import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { formatDuration, formatPercent } from '@/lib/format-text';
-import type { ActivityKind, RecentRun } from '@/lib/progress/history';
-import { useHistoryStore } from '@/stores/progress/progress-stores';
+import type { ActivityKind } from '@/lib/progress/activity';
 import { useTodayKey } from '@/stores/progress/today-store';
 
 import { ExpandableSection } from './expandable-section';
 import { formatRelativeDay } from './format-progress';
+import { formatRunConditions } from './format-recent-run';
+import { type ListedRun, useRecentRuns } from './use-recent-runs';
 
-const ACTIVITY_STYLES: Record<ActivityKind, { label: string; icon: IconName }> = {
-  lesson: { label: 'Lesson', icon: 'school' },
-  rudiment: { label: 'Rudiment', icon: 'repeat' },
-  sheet: { label: 'Sheet music', icon: 'musical-notes' },
-  song: { label: 'Song', icon: 'game-controller' },
-  jam: { label: 'Jam', icon: 'headset' },
+const ACTIVITY_ICONS: Record<ActivityKind, IconName> = {
+  lesson: 'school',
+  rudiment: 'repeat',
+  sheet: 'musical-notes',
+  song: 'game-controller',
+  jam: 'headset',
 };
 
 export function RecentRunsSection(): ReactElement {
-  const recentRuns = useHistoryStore((history) => history.recentRuns);
+  const recentRuns = useRecentRuns();
   return (
     <ExpandableSection title="Recent runs" subtitle="Tap one to play it again" items={recentRuns}>
       {(runs) => (
         <RowGroup>
+          {runs.length === 0 && <EmptyRunsRow />}
           {runs.map((run) => (
-            <RecentRunRow key={run.path} run={run} />
+            <RecentRunRow key={`${run.path}/${run.endedAt}`} run={run} />
           ))}
         </RowGroup>
       )}
@@ -37,22 +39,31 @@ export function RecentRunsSection(): ReactElement {
   );
 }
 
-function RecentRunRow({ run }: { run: RecentRun }): ReactElement {
+function RecentRunRow({ run }: { run: ListedRun }): ReactElement {
   const todayKey = useTodayKey();
-  const { label, icon } = ACTIVITY_STYLES[run.kind];
+  const facts = [formatRelativeDay(run.endedAt, todayKey), formatRunConditions(run), formatDuration(run.durationMs)];
   return (
     <Row
       title={run.title}
-      subtitle={[formatRelativeDay(run.endedAt, todayKey), run.detail ?? label, formatDuration(run.durationMs)].join(
-        ' · ',
-      )}
+      subtitle={facts.join(' · ')}
       leading={
         <YStack paddingVertical={2}>
-          <Artwork seed={run.title} icon={icon} />
+          <Artwork seed={run.title} icon={ACTIVITY_ICONS[run.activity.kind]} />
         </YStack>
       }
       value={run.accuracy === null ? undefined : formatPercent(run.accuracy)}
       onPress={() => router.navigate(run.path as Href)}
+    />
+  );
+}
+
+function EmptyRunsRow(): ReactElement {
+  return (
+    <Row
+      icon="albums"
+      title="Find something to play"
+      subtitle="The music you played last isn’t in your library now."
+      onPress={() => router.navigate('/library')}
     />
   );
 }

@@ -17,6 +17,7 @@ import {
   listRudimentTempos,
   type RudimentTempo,
 } from '@/lib/progress/rudiment-progress';
+import { RUDIMENTS } from '@/lib/rudiments/rudiments';
 import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 import { ExpandableSection } from './expandable-section';
@@ -40,8 +41,9 @@ export function RudimentTemposSection(): ReactElement {
   );
 }
 
-function TempoRow({ tempo: { rudimentId, name, bestBpm, bestCleanBpm } }: { tempo: RudimentTempo }): ReactElement {
+function TempoRow({ tempo: { rudimentId, bestBpm, bestCleanBpm } }: { tempo: RudimentTempo }): ReactElement {
   const colors = useColors();
+  const name = RUDIMENTS.find(({ id }) => id === rudimentId)?.name ?? `Rudiment ${rudimentId}`;
   const labelParts = [name, bestBpm && `best ${bestBpm} BPM`, bestCleanBpm && `speed trainer ${bestCleanBpm} BPM`];
   return (
     <Touchable

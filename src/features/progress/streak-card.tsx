@@ -5,6 +5,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Card } from '@/components/ui/card';
 import { Glow } from '@/components/ui/glow';
 import { Icon } from '@/components/ui/icon';
+import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { applyOpacity } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -15,6 +16,7 @@ import type { Period } from '@/lib/progress/trends';
 import { useHistoryStore } from '@/stores/progress/progress-stores';
 
 import { PeriodLabels } from './charts/period-labels';
+import { formatPracticeTime } from './format-progress';
 import { useCurrentWeek } from './use-current-week';
 
 function getStreakHint(streak: number, hasPractisedToday: boolean): string {
@@ -24,7 +26,7 @@ function getStreakHint(streak: number, hasPractisedToday: boolean): string {
 
 export function StreakCard(): ReactElement {
   const colors = useColors();
-  const { weekDays, streak, hasPractisedToday } = useCurrentWeek();
+  const { weekDays, streak, todayPracticeMs } = useCurrentWeek();
   const days = useHistoryStore((history) => history.days);
   const longestStreak = useMemo(() => getLongestStreak(Object.keys(days)), [days]);
   const color = streak > 0 ? colors.lanes.kick : colors.labelMuted;
@@ -45,7 +47,7 @@ export function StreakCard(): ReactElement {
         <YStack flex={1} gap={2}>
           <Text variant="header">{streak > 0 ? `${formatInteger(streak)}-day streak` : 'Start a streak'}</Text>
           <Text variant="caption" isMuted>
-            {getStreakHint(streak, hasPractisedToday)}
+            {getStreakHint(streak, todayPracticeMs > 0)}
           </Text>
           {longestStreak > 1 && (
             <Text
@@ -55,6 +57,7 @@ export function StreakCard(): ReactElement {
             >{`Best: ${formatCount(longestStreak, 'day')}`}</Text>
           )}
         </YStack>
+        <Stat value={formatPracticeTime(todayPracticeMs)} label="Today" align="right" isCompact />
       </XStack>
       <YStack gap={6}>
         <XStack justifyContent="space-around">

@@ -5,7 +5,7 @@ import { listCurrentWeek, type Period } from '@/lib/progress/trends';
 import { useHistoryStore } from '@/stores/progress/progress-stores';
 import { useTodayKey } from '@/stores/progress/today-store';
 
-type CurrentWeek = { weekDays: Period[]; streak: number; hasPractisedToday: boolean };
+type CurrentWeek = { weekDays: Period[]; streak: number; todayPracticeMs: number };
 
 export function useCurrentWeek(): CurrentWeek {
   const days = useHistoryStore((history) => history.days);
@@ -14,7 +14,7 @@ export function useCurrentWeek(): CurrentWeek {
     () => ({
       weekDays: listCurrentWeek(days, todayKey),
       streak: getCurrentStreak(Object.keys(days), todayKey),
-      hasPractisedToday: todayKey in days,
+      todayPracticeMs: days[todayKey]?.practiceMs ?? 0,
     }),
     [days, todayKey],
   );

@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getBestCleanBpm } from '@/lib/progress/rudiment-progress';
+import { getFasterTempo } from '@/lib/progress/run-record';
 import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
 import { RUDIMENT_FAMILIES } from '@/lib/rudiments/rudiment-patterns';
 import type { Rudiment } from '@/lib/rudiments/rudiments';
@@ -19,7 +20,6 @@ import { type TempoScale, useSpeedTrainer } from '@/player/tools/use-speed-train
 import { useOpenSheet } from '@/player/use-open-sheet';
 import { MAX_BPM, MIN_BPM } from '@/storage/definitions/rudiment-options';
 import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
-import { recordCleanTempo } from '@/stores/progress/record-runs';
 
 import { RudimentControls } from './rudiment-controls';
 import { updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
@@ -38,9 +38,10 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
   const { id, name, family } = rudiment;
   const { isTablet, isShort } = useWindowLayout();
   const { view, isLeftLead, isPatternAudible } = useRudimentOptionsStore();
-  const { session, outcome } = useRudimentSession(rudiment);
+  const { session, recorder } = useRudimentSession(rudiment);
+  const { outcome } = recorder;
   const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'trainer'>(session);
-  const trainer = useSpeedTrainer(session, TEMPO_SCALE, (bpm) => recordCleanTempo({ id, name }, bpm));
+  const trainer = useSpeedTrainer(session, TEMPO_SCALE, recorder.addCleanTempo);
   useRunPerTempo(trainer);
   const bestCleanBpm = useRudimentProgressStore((progress) => getBestCleanBpm(progress, id));
   const closeSheet = (): void => setOpenSheet(null);
@@ -90,7 +91,7 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
         trainer={trainer}
         isOpen={openSheet === 'trainer'}
         onClose={closeSheet}
-        bestCleanTempo={bestCleanBpm}
+        bestCleanTempo={getFasterTempo(bestCleanBpm, recorder.cleanTempo)}
       />
       <KitDisconnectSheet session={session} />
       {outcome && <RudimentResults session={session} outcome={outcome} />}

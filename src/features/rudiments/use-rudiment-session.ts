@@ -4,9 +4,8 @@ import { buildRudimentScore, RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-ru
 import type { Rudiment } from '@/lib/rudiments/rudiments';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { usePracticeSession } from '@/player/session/use-practice-session';
-import { useRunOutcome } from '@/player/session/use-run-outcome';
+import { type RunRecorder, useRunRecorder } from '@/player/session/use-run-recorder';
 import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
-import { recordRudimentRun, type RudimentOutcome } from '@/stores/progress/record-runs';
 import { setResumeActivity } from '@/stores/resume-store';
 
 import { getLastBpm, setLastBpm, useRudimentOptionsStore } from './rudiment-options-store';
@@ -15,23 +14,20 @@ export function convertRateToBpm(rate: number): number {
   return Math.round(rate * RUDIMENT_SCORE_BPM);
 }
 
-function saveTempo({ id, name }: Rudiment, session: PracticeSession): void {
+function saveTempo({ id }: Rudiment, session: PracticeSession): void {
   const bpm = convertRateToBpm(session.getState().rate);
   setLastBpm(id, bpm);
-  setResumeActivity({ title: name, subtitle: `Rudiment ${id} · ${bpm} BPM`, path: `/play/rudiment/${id}` });
+  setResumeActivity({ kind: 'rudiment', rudimentId: id, bpm });
 }
 
 /** Creates the endlessly looping session of `rudiment` and records each of its runs. */
-export function useRudimentSession(rudiment: Rudiment): { session: PracticeSession; outcome: RudimentOutcome | null } {
+export function useRudimentSession(rudiment: Rudiment): { session: PracticeSession; recorder: RunRecorder } {
   const { isLeftLead, isMetronomeEnabled, isPatternAudible } = useRudimentOptionsStore();
   const metronomeOptions = useMetronomeOptionsStore();
   const score = useMemo(() => buildRudimentScore(rudiment, isLeftLead), [rudiment, isLeftLead]);
   const settings = useMemo(
     () => ({ ...metronomeOptions, isMetronomeEnabled, isDrumless: !isPatternAudible, startsJudgingAtFirstHit: true }),
     [metronomeOptions, isMetronomeEnabled, isPatternAudible],
-  );
-  const [outcome, handleRunEnd] = useRunOutcome((result) =>
-    recordRudimentRun({ id: rudiment.id, name: rudiment.name, scoreBpm: RUDIMENT_SCORE_BPM }, result),
   );
   const session = usePracticeSession({
     score,
@@ -41,8 +37,12 @@ export function useRudimentSession(rudiment: Rudiment): { session: PracticeSessi
       rate: getLastBpm(rudiment.id) / RUDIMENT_SCORE_BPM,
     },
     settings,
-    onRunEnd: handleRunEnd,
   });
+  const recorder = useRunRecorder(session, () => ({
+    kind: 'rudiment',
+    rudimentId: rudiment.id,
+    scoreBpm: RUDIMENT_SCORE_BPM,
+  }));
 
   useEffect(() => {
     const unsubscribe = session.store.subscribe((state, previous) => {
@@ -54,5 +54,5 @@ export function useRudimentSession(rudiment: Rudiment): { session: PracticeSessi
     };
   }, [rudiment, session]);
 
-  return { session, outcome };
+  return { session, recorder };
 }

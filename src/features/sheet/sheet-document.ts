@@ -3,7 +3,3 @@ import type { Score } from '@/lib/score/score';
 
 /** A library item that is open in the sheet player. */
 export type SheetDocument = { item: LibraryItem; storageKey: string; score: Score };
-
-export function getSheetPath({ id }: LibraryItem): string {
-  return `/play/sheet/${id}`;
-}

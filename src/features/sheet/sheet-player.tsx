@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
+import { getFasterTempo } from '@/lib/progress/run-record';
 import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart, Score } from '@/lib/score/score';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
@@ -12,7 +13,7 @@ import type { PracticeSession } from '@/player/session/practice-session';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
 import { PERCENT_TEMPO_SCALE, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
 import { useOpenSheet } from '@/player/use-open-sheet';
-import { updateSheetFile, useSheetFile } from '@/stores/sheet-file-store';
+import { useSheetFile } from '@/stores/sheet-file-store';
 
 import { LoopSheet } from './loop-sheet';
 import { ModeControls } from './mode-controls';
@@ -42,13 +43,12 @@ function describePart({ bars: [firstBar], tempoChanges: [tempo] }: Score, part: 
 export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }: SheetPlayerProps): ReactElement {
   const { item, storageKey, score } = sheet;
   const { isTablet, isShort } = useWindowLayout();
-  const { session, part, outcome } = useSheetSession(sheet, recordingSettings);
+  const { session, part, recorder } = useSheetSession(sheet, recordingSettings);
+  const { outcome } = recorder;
   const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'loop' | 'trainer'>(session);
   const padVisibility = usePadVisibility();
   const bestCleanTempo = useSheetFile(storageKey, (file) => file.bestCleanTempo);
-  const trainer = useSpeedTrainer(session, PERCENT_TEMPO_SCALE, (tempo) => {
-    if (tempo > (bestCleanTempo ?? 0)) updateSheetFile(storageKey, { bestCleanTempo: tempo });
-  });
+  const trainer = useSpeedTrainer(session, PERCENT_TEMPO_SCALE, recorder.addCleanTempo);
   const closeSheet = (): void => setOpenSheet(null);
 
   const transport = <SheetTransport session={session} onOpenLoop={() => setOpenSheet('loop')} />;
@@ -83,10 +83,10 @@ export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }:
         trainer={trainer}
         isOpen={openSheet === 'trainer'}
         onClose={closeSheet}
-        bestCleanTempo={bestCleanTempo}
+        bestCleanTempo={getFasterTempo(bestCleanTempo, recorder.cleanTempo)}
       />
       <KitDisconnectSheet session={session} />
-      {outcome && <SheetResults trainer={trainer} item={item} part={part} outcome={outcome} />}
+      {outcome && <SheetResults trainer={trainer} item={item} outcome={outcome} />}
     </PlayerFrame>
   );
 }

@@ -6,14 +6,13 @@ import { useColors } from '@/hooks/use-colors';
 import type { RunResult } from '@/lib/engine/run-result';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
-import type { BarRange, DrumPart } from '@/lib/score/score';
+import type { RunOutcome } from '@/lib/progress/run-outcome';
+import { isScoredRun } from '@/lib/progress/run-record';
+import type { BarRange } from '@/lib/score/score';
 import { NewAchievements } from '@/player/results/new-achievements';
 import { ResultsSheet } from '@/player/results/results-sheet';
 import { useSessionState } from '@/player/session/use-practice-session';
 import type { SpeedTrainer } from '@/player/tools/use-speed-trainer';
-import { useSongProgress } from '@/stores/progress/song-progress-store';
-
-import type { SheetOutcome } from './use-sheet-session';
 
 const WEAK_BARS_TEMPO_STEP = 5;
 
@@ -25,19 +24,19 @@ function getTitle({ isStepMode, accuracy, maxCombo }: RunResult): string {
   return accuracy >= 0.6 ? 'Getting there' : 'Try it a little slower';
 }
 
-function getSubtitle(result: RunResult, item: LibraryItem, bestAccuracy: number | undefined): string {
-  if (item.kind === 'chart' || result.isStepMode) return item.title;
-  if (!result.isComplete || result.minRate < 1) return 'Play the whole piece at full tempo to set a best.';
-  return bestAccuracy ? `Your best is ${formatPercent(bestAccuracy)}.` : item.title;
+function getSubtitle({ run, previousBest }: RunOutcome, item: LibraryItem): string {
+  if (item.kind === 'chart' || run.isStepMode) return item.title;
+  if (!isScoredRun(run)) return 'Play the whole piece at full tempo to set a best.';
+  const bestAccuracy = Math.max(previousBest, run.accuracy);
+  return bestAccuracy > 0 ? `Your best is ${formatPercent(bestAccuracy)}.` : item.title;
 }
 
-type SheetResultsProps = { trainer: SpeedTrainer; item: LibraryItem; part: DrumPart; outcome: SheetOutcome };
+type SheetResultsProps = { trainer: SpeedTrainer; item: LibraryItem; outcome: RunOutcome };
 
-export function SheetResults({ trainer, item, part, outcome }: SheetResultsProps): ReactElement | null {
+export function SheetResults({ trainer, item, outcome }: SheetResultsProps): ReactElement | null {
   const { session } = trainer;
   const colors = useColors();
   const result = useSessionState(session, (state) => state.result);
-  const bestAccuracy = useSongProgress(item).find(({ difficulty }) => difficulty === part.name)?.bestAccuracy;
   if (!result) return null;
 
   function practiseBars({ range, rate }: { range: BarRange; rate: number }): void {
@@ -52,7 +51,7 @@ export function SheetResults({ trainer, item, part, outcome }: SheetResultsProps
       onClose={() => session.resetPlayback()}
       heading={outcome.isNewBest && <Badge label="New best" icon="trophy" color={colors.good} />}
       title={getTitle(result)}
-      subtitle={getSubtitle(result, item, bestAccuracy)}
+      subtitle={getSubtitle(outcome, item)}
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
       weakBars={{ barCount: session.score.bars.length, onPractise: practiseBars }}
       primaryAction={{ label: 'Play again', icon: 'refresh', onPress: () => void session.restartPlayback() }}

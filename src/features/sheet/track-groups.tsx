@@ -7,6 +7,8 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SliderRow } from '@/components/ui/slider-row';
 import { SPACING } from '@/constants/layout';
 import { formatCount, formatPercent } from '@/lib/format-text';
+import { getPartReference } from '@/lib/progress/part-reference';
+import { findPartProgress } from '@/lib/progress/song-progress';
 import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart } from '@/lib/score/score';
 import type { TrackMix } from '@/storage/definitions/sheet-files';
@@ -28,7 +30,7 @@ export function DrumPartGroup({
   return (
     <RowGroup title={item.kind === 'chart' ? 'Difficulty' : 'Drum track'}>
       {score.drumParts.map((part, partIndex) => {
-        const bestAccuracy = progress.find(({ difficulty }) => difficulty === part.name)?.bestAccuracy;
+        const bestAccuracy = findPartProgress(progress, getPartReference(score, part))?.bestAccuracy;
         return (
           <Row
             key={partIndex}

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { LibraryItem } from '@/lib/library/library-item';
-import { formatBarRange } from '@/lib/score/bars';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { setResumeActivity } from '@/stores/resume-store';
 import { updateSheetFile } from '@/stores/sheet-file-store';
 
-import { getSheetPath, type SheetDocument } from './sheet-document';
+import type { SheetDocument } from './sheet-document';
 
 /** Dragging the tempo slider changes the rate many times a second. */
 const SAVE_DELAY_MS = 500;
@@ -16,9 +15,8 @@ function savePlayback(session: PracticeSession, storageKey: string, item: Librar
   const { rate, loop } = state;
   const barIndex = state.status === 'finished' ? 0 : state.barIndex;
   updateSheetFile(storageKey, { rate, loop, barIndex });
-  const bars = formatBarRange(loop ?? { startBar: barIndex, endBar: barIndex + 1 }).toLowerCase();
-  const subtitle = `Sheet music · ${bars} · ${Math.round(rate * 100)} %`;
-  setResumeActivity({ title: item.title, subtitle, path: getSheetPath(item) });
+  const bars = loop ?? { startBar: barIndex, endBar: barIndex + 1 };
+  setResumeActivity({ kind: 'sheet', itemId: item.id, storageKey, bars, rate });
 }
 
 /** Saves the position, tempo and loop of `session` for its file as they change. */

@@ -3,23 +3,20 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 
 import { useServices } from '@/hooks/use-services';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
+import { getPartReference } from '@/lib/progress/part-reference';
 import type { DrumPart } from '@/lib/score/score';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useFeedback } from '@/player/session/use-feedback';
 import { usePracticeSession } from '@/player/session/use-practice-session';
-import { useRunOutcome } from '@/player/session/use-run-outcome';
+import { type RunRecorder, useRunRecorder } from '@/player/session/use-run-recorder';
 import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
-import { recordSheetRun, type RunOutcome } from '@/stores/progress/record-runs';
-import { recordSongProgress } from '@/stores/progress/song-progress-store';
 import { getSheetFile, useSheetFile } from '@/stores/sheet-file-store';
 
-import { getSheetPath, type SheetDocument } from './sheet-document';
+import type { SheetDocument } from './sheet-document';
 import { useSheetViewStore } from './sheet-view-store';
 import { useRememberedPlayback } from './use-remembered-playback';
 
-export type SheetOutcome = RunOutcome & { isNewBest: boolean };
-
-type SheetSession = { session: PracticeSession; part: DrumPart; outcome: SheetOutcome | null };
+type SheetSession = { session: PracticeSession; part: DrumPart; recorder: RunRecorder };
 
 /** Creates the session for the selected drum part of `sheet` and records each of its runs. */
 export function useSheetSession(sheet: SheetDocument, recordingSettings?: RecordingSettings): SheetSession {
@@ -33,25 +30,31 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
   );
   // A run is sight-read only when the mode was on for every note of it.
   const isRunSightRead = useRef(true);
-  const [outcome, handleRunEnd] = useRunOutcome((result, isFinished) => ({
-    ...recordSheetRun({ title: item.title, path: getSheetPath(item), isSightReading: isRunSightRead.current }, result),
-    // A chart's best scores belong to the game.
-    isNewBest: item.kind === 'sheet' && isFinished && recordSongProgress(item, part.name, result).isNewBest,
-  }));
   const session = usePracticeSession({
     score,
     notes: part.notes,
     initialPlayback: getSheetFile(storageKey),
     settings,
-    onRunEnd: handleRunEnd,
   });
+  const recorder = useRunRecorder(session, () => ({
+    kind: 'sheet',
+    itemId: item.id,
+    storageKey,
+    part: getPartReference(score, part),
+    isChart: item.kind === 'chart',
+    isSightReading: isRunSightRead.current,
+  }));
   useFeedback(session, () => {
     if (!isSightReading) isRunSightRead.current = false;
   });
-  useEffect(() => session.events.on('reset', () => void (isRunSightRead.current = true)), [session]);
+  useEffect(() => {
+    const resetSightReading = (): void => void (isRunSightRead.current = true);
+    resetSightReading();
+    return session.events.on('reset', resetSightReading);
+  }, [session]);
   useRememberedPlayback(session, sheet);
   useTrackVolumes(storageKey);
-  return { session, part, outcome };
+  return { session, part, recorder };
 }
 
 function useTrackVolumes(storageKey: string): void {

@@ -10,17 +10,18 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, RESUME_BAR, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import type { ResumeActivity } from '@/storage/definitions/resume';
 
-type ResumeBarProps = { activity: ResumeActivity; blurTarget: RefObject<View | null> };
+import type { ResumeOffer } from './use-resume-offer';
 
-export function ResumeBar({ activity, blurTarget }: ResumeBarProps): ReactElement {
+type ResumeBarProps = { offer: ResumeOffer; blurTarget: RefObject<View | null> };
+
+export function ResumeBar({ offer, blurTarget }: ResumeBarProps): ReactElement {
   const colors = useColors();
   return (
     <Touchable
-      aria-label={`Resume ${activity.title}`}
-      accessibilityHint={activity.subtitle}
-      onPress={() => router.navigate(activity.path as Href)}
+      aria-label={`Resume ${offer.title}`}
+      accessibilityHint={offer.subtitle}
+      onPress={() => router.navigate(offer.path as Href)}
       style={styles.bar}
     >
       <FrostedPanel
@@ -30,13 +31,13 @@ export function ResumeBar({ activity, blurTarget }: ResumeBarProps): ReactElemen
         paddingHorizontal={9}
         borderRadius={RESUME_BAR.height / 2}
       >
-        <Artwork seed={activity.title} size={40} radius={20} />
+        <Artwork seed={offer.title} size={40} radius={20} />
         <YStack flex={1}>
           <Text weight="semibold" numberOfLines={1}>
-            {activity.title}
+            {offer.title}
           </Text>
           <Text variant="label" weight="medium" isMuted numberOfLines={1}>
-            {activity.subtitle}
+            {offer.subtitle}
           </Text>
         </YStack>
         <YStack

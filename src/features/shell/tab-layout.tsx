@@ -6,18 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import { RESUME_BAR, SPACING, TAB_CAPSULE } from '@/constants/layout';
 import { FloatingBarHeightContext } from '@/hooks/use-bottom-inset';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { useResumeStore } from '@/stores/resume-store';
 
 import { ResumeBar } from './resume-bar';
 import { TabCapsule } from './tab-capsule';
+import { useResumeOffer } from './use-resume-offer';
 
 export function TabLayout(): ReactElement {
   const { insets, gutter, isShort } = useWindowLayout();
   const blurTarget = useRef<View>(null);
-  const activity = useResumeStore((state) => state.activity);
+  const resumeOffer = useResumeOffer();
   const bottomMargin = isShort ? SPACING.sm : TAB_CAPSULE.bottomMargin;
   // A phone in landscape has no height to spare, so its two bars share one row.
-  const resumeBarHeight = activity && !isShort ? RESUME_BAR.height + RESUME_BAR.bottomMargin : 0;
+  const resumeBarHeight = resumeOffer && !isShort ? RESUME_BAR.height + RESUME_BAR.bottomMargin : 0;
   return (
     <FloatingBarHeightContext value={bottomMargin + TAB_CAPSULE.height + resumeBarHeight}>
       <BlurTargetView ref={blurTarget} style={styles.content}>
@@ -34,7 +34,7 @@ export function TabLayout(): ReactElement {
           },
         ]}
       >
-        {activity && <ResumeBar activity={activity} blurTarget={blurTarget} />}
+        {resumeOffer && <ResumeBar offer={resumeOffer} blurTarget={blurTarget} />}
         <TabCapsule blurTarget={blurTarget} />
       </View>
     </FloatingBarHeightContext>

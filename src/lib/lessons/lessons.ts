@@ -74,6 +74,11 @@ export function buildLesson(lessonId: string): Lesson | null {
   };
 }
 
+export function findLessonTitle(lessonId: string): string | undefined {
+  const outline = COURSE_OUTLINE.find(({ id }) => id === lessonId);
+  return outline && LESSON_SOURCES[outline.unit][outline.order - 1].title;
+}
+
 /** Returns the id of the lesson after `lessonId`, or undefined after the last. */
 export function getFollowingLessonId(lessonId: string): string | undefined {
   return COURSE_OUTLINE[COURSE_OUTLINE.findIndex(({ id }) => id === lessonId) + 1]?.id;

@@ -1,10 +1,14 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import type { ActivityKind } from './activity';
 import { getLongestStreak } from './calendar-days';
-import { ACTIVITY_KINDS, getTotalPracticeMs } from './history';
+import { getPracticeMs, getTotalPracticeMs } from './history';
 import { countPassedLessons, countStars } from './profile';
-import type { ProgressState } from './progress-state';
+import type { OverallProgress } from './progress-state';
 import { getOverallBestBpm } from './rudiment-progress';
+
+/** The kinds that the rule of the `all-activities` achievement names. */
+const ALL_ROUNDER_KINDS: readonly ActivityKind[] = ['lesson', 'rudiment', 'sheet', 'song', 'jam'];
 
 function getMaximum<Item>(record: Record<string, Item>, getValue: (item: Item) => number | null): number {
   return Object.values(record).reduce((maximum, item) => Math.max(maximum, getValue(item) ?? 0), 0);
@@ -29,7 +33,7 @@ export const ACHIEVEMENT_METRICS = {
   completedSheetCount: ({ history }) => history.lifetimeStats.completedSheetCount,
   bestSheetPercent: ({ history }) => history.lifetimeStats.bestSheetAccuracy * 100,
   bestSightReadingPercent: ({ history }) => history.lifetimeStats.bestSightReadingAccuracy * 100,
-  sheetMinutes: ({ history }) => history.practiceMsByKind.sheet / millisecondsInMinute,
+  sheetMinutes: ({ history }) => getPracticeMs(history, 'sheet') / millisecondsInMinute,
 
   completedSongCount: ({ history }) => history.lifetimeStats.completedSongCount,
   bestSongCombo: ({ history }) => history.lifetimeStats.bestSongCombo,
@@ -40,8 +44,8 @@ export const ACHIEVEMENT_METRICS = {
   practiceDayCount: ({ history }) => Object.keys(history.days).length,
   bestDayMinutes: ({ history }) => getMaximum(history.days, ({ practiceMs }) => practiceMs) / millisecondsInMinute,
   practiceHours: ({ history }) => getTotalPracticeMs(history) / millisecondsInHour,
-  jamMinutes: ({ history }) => history.practiceMsByKind.jam / millisecondsInMinute,
-  activityKindCount: ({ history }) => ACTIVITY_KINDS.filter((kind) => history.practiceMsByKind[kind] > 0).length,
-} satisfies Record<string, (state: ProgressState) => number>;
+  jamMinutes: ({ history }) => getPracticeMs(history, 'jam') / millisecondsInMinute,
+  activityKindCount: ({ history }) => ALL_ROUNDER_KINDS.filter((kind) => getPracticeMs(history, kind) > 0).length,
+} satisfies Record<string, (state: OverallProgress) => number>;
 
 export type AchievementMetric = keyof typeof ACHIEVEMENT_METRICS;

@@ -1,7 +1,7 @@
 import { ACHIEVEMENT_DEFINITIONS, type AchievementDefinition, type AchievementId } from './achievement-definitions';
 import { ACHIEVEMENT_METRICS } from './achievement-metrics';
 import type { Profile } from './profile';
-import type { ProgressState } from './progress-state';
+import type { OverallProgress } from './progress-state';
 
 /** `earnedAt` is absent while the achievement is locked. */
 export type Achievement = AchievementDefinition & { id: AchievementId; earnedAt?: string };
@@ -19,7 +19,7 @@ function listAchievements(profile: Profile): Achievement[] {
   }));
 }
 
-export function evaluateAchievements(state: ProgressState): EvaluatedAchievement[] {
+export function evaluateAchievements(state: OverallProgress): EvaluatedAchievement[] {
   return listAchievements(state.profile).map((achievement) => {
     const { earnedAt, metric, target } = achievement;
     const value = earnedAt ? target : Math.floor(ACHIEVEMENT_METRICS[metric](state) + ROUNDING_EPSILON);
@@ -27,19 +27,18 @@ export function evaluateAchievements(state: ProgressState): EvaluatedAchievement
   });
 }
 
-/** Adds each locked achievement that has reached its target to the profile. */
-export function awardAchievements(state: ProgressState, earnedAt: Date): ProgressState {
+/** Returns the profile with each locked achievement that has reached its target added. */
+export function awardAchievements(state: OverallProgress, earnedAt: Date): Profile {
   const newIds = evaluateAchievements(state)
     .filter((achievement) => !achievement.earnedAt && achievement.value === achievement.target)
     .map(({ id }) => id);
-  if (newIds.length === 0) return state;
+  if (newIds.length === 0) return state.profile;
   const newDates = Object.fromEntries(newIds.map((id) => [id, earnedAt.toISOString()]));
-  const profile = {
+  return {
     ...state.profile,
     achievementIds: [...state.profile.achievementIds, ...newIds],
     earnedAtByAchievementId: { ...state.profile.earnedAtByAchievementId, ...newDates },
   };
-  return { ...state, profile };
 }
 
 export function listNewAchievements(previousProfile: Profile, profile: Profile): Achievement[] {

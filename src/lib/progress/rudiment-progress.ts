@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { getFasterTempo, getOnTimeRatio, getRunTempo, type RunRecord } from './run-record';
+
 export const MAX_RUDIMENT_SESSION_COUNT = 200;
 /** A session sets a best tempo only with at least these hits and this on-time percentage. */
 export const BEST_TEMPO_MIN_HITS = 32;
@@ -18,7 +20,6 @@ const rudimentSessionSchema = z.object({
 
 const rudimentTempoSchema = z.object({
   rudimentId: z.int(),
-  name: z.string(),
   bestBpm: countSchema.nullable(),
   /** The fastest clean pass in the speed trainer. */
   bestCleanBpm: countSchema.nullable(),
@@ -31,18 +32,19 @@ export const rudimentProgressSchema = z.object({
   tempos: z.record(z.string(), rudimentTempoSchema),
   totalHitCount: countSchema,
   bestStreak: countSchema,
+  lastRunNumber: countSchema,
 });
 
 export type RudimentProgress = z.infer<typeof rudimentProgressSchema>;
-export type RudimentSession = z.infer<typeof rudimentSessionSchema>;
+type RudimentSession = z.infer<typeof rudimentSessionSchema>;
 export type RudimentTempo = z.infer<typeof rudimentTempoSchema>;
-export type RudimentReference = { id: number; name: string };
 
 export const INITIAL_RUDIMENT_PROGRESS: RudimentProgress = {
   sessions: [],
   tempos: {},
   totalHitCount: 0,
   bestStreak: 0,
+  lastRunNumber: 0,
 };
 
 export function getBestBpm(progress: RudimentProgress, rudimentId: number): number | null {
@@ -63,29 +65,29 @@ export function getOverallBestBpm(progress: RudimentProgress): number | null {
   return listRudimentTempos(progress).at(0)?.bestBpm ?? null;
 }
 
-/** Returns `progress` itself when `bpm` does not exceed the stored value of `field`. */
-export function raiseTempo(
-  progress: RudimentProgress,
-  { id, name }: RudimentReference,
-  field: 'bestBpm' | 'bestCleanBpm',
-  bpm: number,
-): RudimentProgress {
-  const tempo = progress.tempos[id] ?? { rudimentId: id, name, bestBpm: null, bestCleanBpm: null };
-  if (bpm <= (tempo[field] ?? 0)) return progress;
-  return { ...progress, tempos: { ...progress.tempos, [id]: { ...tempo, name, [field]: bpm } } };
-}
-
-export function addRudimentSession(
-  progress: RudimentProgress,
-  rudiment: RudimentReference,
-  session: RudimentSession,
-): RudimentProgress {
-  const nextProgress = {
-    ...progress,
-    sessions: [session, ...progress.sessions].slice(0, MAX_RUDIMENT_SESSION_COUNT),
-    totalHitCount: progress.totalHitCount + session.hits,
-    bestStreak: Math.max(progress.bestStreak, session.bestStreak),
+/** The session's tempo is the slowest of the run, so raising the tempo at the end sets no record. */
+export function addRudimentRun(progress: RudimentProgress, rudimentId: number, run: RunRecord): RudimentProgress {
+  if (run.runNumber <= progress.lastRunNumber) return progress;
+  const session: RudimentSession = {
+    rudimentId,
+    bpm: getRunTempo(run),
+    hits: run.hitCount,
+    onTimePct: 100 * getOnTimeRatio(run),
+    bestStreak: run.maxCombo,
+    date: run.endedAt,
   };
   const isQualifying = session.hits >= BEST_TEMPO_MIN_HITS && session.onTimePct >= BEST_TEMPO_MIN_ON_TIME_PCT;
-  return isQualifying ? raiseTempo(nextProgress, rudiment, 'bestBpm', session.bpm) : nextProgress;
+  const bestBpm = getFasterTempo(getBestBpm(progress, rudimentId), isQualifying ? session.bpm : null);
+  const bestCleanBpm = getFasterTempo(
+    getBestCleanBpm(progress, rudimentId),
+    run.cleanTempo && Math.round(run.cleanTempo),
+  );
+  const hasTempo = bestBpm !== null || bestCleanBpm !== null;
+  return {
+    sessions: [session, ...progress.sessions].slice(0, MAX_RUDIMENT_SESSION_COUNT),
+    tempos: hasTempo ? { ...progress.tempos, [rudimentId]: { rudimentId, bestBpm, bestCleanBpm } } : progress.tempos,
+    totalHitCount: progress.totalHitCount + session.hits,
+    bestStreak: Math.max(progress.bestStreak, session.bestStreak),
+    lastRunNumber: run.runNumber,
+  };
 }

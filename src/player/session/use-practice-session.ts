@@ -18,7 +18,6 @@ import { useActiveSessionStore } from './active-session';
 import { PracticeSession, type SessionOptions, type SessionState } from './practice-session';
 import { prepareAudio } from './prepare-audio';
 import { useLiveVoices } from './use-live-voices';
-import { type RunEndHandler, useRunEnd } from './use-run-end';
 import { useSuspension } from './use-suspension';
 
 type PracticeSessionOptions = {
@@ -34,13 +33,11 @@ type PracticeSessionOptions = {
   initialPlayback?: InitialPlayback;
   /** Added to the app-wide latency, kit and cymbal settings. Object values need a stable identity. */
   settings?: Partial<EngineSettings>;
-  /** Records a run that finished, or that a seek, a restart or leaving abandoned. See `useRunEnd`. */
-  onRunEnd?: RunEndHandler;
 };
 
 /** Creates the session of a player screen. While the screen is focused, it sounds and judges every hit. */
 export function usePracticeSession(options: PracticeSessionOptions): PracticeSession {
-  const { score, notes, hitSource = inputEvents, initialPlayback, settings, onRunEnd } = options;
+  const { score, notes, hitSource = inputEvents, initialPlayback, settings } = options;
   const { audioOutput } = useServices();
   const session = useSessionInstance({ score, notes, hitSource, initialPlayback, audioOutput });
   useLiveVoices(hitSource);
@@ -49,7 +46,6 @@ export function usePracticeSession(options: PracticeSessionOptions): PracticeSes
   useSuspension(() => session.pausePlayback());
   usePositionUpdates(session);
   useEffect(() => void prepareAudio(audioOutput, score.backingTracks), [audioOutput, score]);
-  useRunEnd(session, onRunEnd);
   return session;
 }
 

@@ -1,21 +1,64 @@
 import { z } from 'zod';
 
-import { defineStore } from '../store-definition';
+import { REFERENCE_SCHEMAS } from '@/lib/progress/activity';
+import type { BarRange } from '@/lib/score/score';
 
-const activitySchema = z.object({
-  title: z.string(),
-  /** For example "Sheet music · bars 3–4 · 80 %". */
-  subtitle: z.string(),
-  /** The route that reopens the activity. */
-  path: z.string(),
-});
+import { parseActivityV1, parseTempoV1, routeV1Schema } from './activity-v1';
+import { defineMigration, defineStore, type ReadOtherState } from '../store-definition';
 
-export type ResumeActivity = z.infer<typeof activitySchema>;
+const { lesson, rudiment, sheet, song, jam } = REFERENCE_SCHEMAS;
+
+const resumeActivitySchema = z.discriminatedUnion('kind', [
+  lesson,
+  rudiment.extend({ bpm: z.int() }),
+  /** `bars` is the loop, or the bar at the playhead. */
+  sheet.extend({ bars: z.object({ startBar: z.int(), endBar: z.int() }), rate: z.number().positive() }),
+  song,
+  jam.extend({ backingSource: z.enum(['none', 'audio', 'video']) }),
+]);
+
+/** An `ActivityReference` with where it was left. */
+export type ResumeActivity = z.infer<typeof resumeActivitySchema>;
+
+const activityV1Schema = z.object({ path: routeV1Schema, subtitle: z.string() });
+
+/** Reads "bar 3" or "bars 3–4". */
+function parseBarsV1(subtitle: string): BarRange {
+  const [, firstBar = '1', lastBar = firstBar] = /bars? (\d+)(?:–(\d+))?/.exec(subtitle) ?? [];
+  return { startBar: Number(firstBar) - 1, endBar: Number(lastBar) };
+}
+
+function migrateActivity(
+  { path, subtitle }: z.infer<typeof activityV1Schema>,
+  readOtherState: ReadOtherState,
+): ResumeActivity {
+  const activity = parseActivityV1(path, subtitle, readOtherState);
+  switch (activity.kind) {
+    case 'rudiment':
+      return { ...activity, bpm: parseTempoV1(subtitle) };
+    case 'sheet':
+      return { ...activity, bars: parseBarsV1(subtitle), rate: parseTempoV1(subtitle) / 100 };
+    case 'jam':
+      if (subtitle === 'Free play') return { ...activity, backingSource: 'none' };
+      return { ...activity, backingSource: subtitle === 'Playing along to a video' ? 'video' : 'audio' };
+    default:
+      return activity;
+  }
+}
 
 export const resumeDefinition = defineStore({
   name: 'resume',
   label: 'last activity',
-  version: 1,
-  schema: z.object({ activity: activitySchema.nullable() }),
+  version: 2,
+  schema: z.object({ activity: resumeActivitySchema.nullable() }),
   initialState: { activity: null },
+  migrations: [
+    defineMigration({
+      fromVersion: 1,
+      schema: z.object({ activity: activityV1Schema.nullable() }),
+      migrateState: ({ activity }, readOtherState) => ({
+        activity: activity && migrateActivity(activity, readOtherState),
+      }),
+    }),
+  ],
 });

@@ -1,27 +1,39 @@
 import { z } from 'zod';
 
-import { defineStore } from '../store-definition';
+import { LIBRARY_LIMITS } from '@/lib/library/library-item';
+import { type SongProgress, songProgressSchema } from '@/lib/progress/song-progress';
 
-const songProgressSchema = z.object({
-  /** The item's id at its latest run. */
-  itemId: z.string(),
-  /** A chart difficulty, or the name of a drum part in sheet music. */
-  difficulty: z.string(),
-  bestScore: z.int().min(0),
-  bestAccuracy: z.number().min(0).max(1),
-  maxCombo: z.int().min(0),
-  playCount: z.int().min(0),
-  lastPlayedAt: z.iso.datetime(),
-  isStepModeCompleted: z.boolean(),
+import { defineKeyedStore, defineMigration } from '../store-definition';
+
+export type { SongProgress };
+
+const songProgressV1Schema = songProgressSchema.omit({
+  duplicateIndex: true,
+  variants: true,
+  bestScoreAccuracy: true,
+  lastRunNumber: true,
 });
 
-export type SongProgress = z.infer<typeof songProgressSchema>;
+/** The entry goes to the first part with its name, played without double kick, which was the default. */
+function migrateProgress(progress: z.infer<typeof songProgressV1Schema>): SongProgress {
+  const isFromOneRun = progress.bestScore > 0 && progress.playCount === 1;
+  const bestScoreAccuracy = isFromOneRun ? progress.bestAccuracy : null;
+  return { ...progress, duplicateIndex: 0, variants: [], bestScoreAccuracy, lastRunNumber: 0 };
+}
 
-export const songProgressDefinition = defineStore({
+/** Keyed by storage key. Each list has one entry per played part, the most recently played first. */
+export const songProgressDefinition = defineKeyedStore<readonly SongProgress[]>({
   name: 'song-progress',
   label: 'best scores',
-  version: 1,
-  // Each list has one entry per difficulty, the most recently played first.
-  schema: z.object({ progressByStorageKey: z.record(z.string(), z.array(songProgressSchema)) }),
-  initialState: { progressByStorageKey: {} },
+  version: 2,
+  valueSchema: z.array(songProgressSchema),
+  maxEntryCount: LIBRARY_LIMITS.itemCount,
+  migrations: [
+    defineMigration({
+      fromVersion: 1,
+      schema: z.object({ progressByStorageKey: z.record(z.string(), z.array(songProgressV1Schema)) }),
+      migrateState: ({ progressByStorageKey }) =>
+        Object.entries(progressByStorageKey).map(([key, entries]) => ({ key, value: entries.map(migrateProgress) })),
+    }),
+  ],
 });

@@ -3,8 +3,9 @@ import { addDays } from 'date-fns/addDays';
 
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { useProfileStore } from '@/stores/progress/progress-stores';
-import { recordLessonRun } from '@/stores/progress/record-runs';
+import { recordRun } from '@/stores/progress/record-run';
 
+import { createLessonActivity } from '../../support/activities';
 import { bringAppToForeground, sendAppToBackground } from '../../support/app-state';
 import { plugKit, startKitReplay, waitForRunEnd } from '../../support/kit';
 import { getActiveSession, playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';
@@ -12,7 +13,7 @@ import { createRunResult } from '../../support/progress-state';
 import { adjustSlider, advanceTime, pressButton, pressControl, renderApp } from '../../support/render-app';
 
 async function passLessons(count) {
-  act(() => COURSE_OUTLINE.slice(0, count).forEach(({ id }) => recordLessonRun({ id, title: id }, createRunResult())));
+  act(() => COURSE_OUTLINE.slice(0, count).forEach(({ id }) => recordRun(createLessonActivity(id), createRunResult())));
   await advanceTime(0);
 }
 

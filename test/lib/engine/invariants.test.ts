@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
 import { getNoteCount } from '@/lib/engine/run-result';
-import { isScoredRun } from '@/lib/progress/apply-runs';
 
 import {
   createScenarioArbitrary,
@@ -43,7 +42,8 @@ describe('with long stalls and stray hits', () => {
 
   test('a run that can earn stars never judges a note at a reduced rate', () => {
     assertForScenarios(actions, ({ runs }) => {
-      for (const run of runs.filter(isScoredRun)) expect(run.wasSlowed).toBe(false);
+      for (const run of runs.filter(({ isComplete, isStepMode, minRate }) => isComplete && !isStepMode && minRate >= 1))
+        expect(run.wasSlowed).toBe(false);
     });
   });
 

@@ -1,37 +1,37 @@
 import { addDays } from 'date-fns/addDays';
 
+import type { Difficulty } from '@/lib/formats/song/song';
 import { ACHIEVEMENT_DEFINITIONS } from '@/lib/progress/achievement-definitions';
-import {
-  applyJamSession,
-  applyLessonRun,
-  applyRudimentRun,
-  applySheetRun,
-  applySongRun,
-} from '@/lib/progress/apply-runs';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { evaluateAchievements, selectFeaturedAchievements } from '@/lib/progress/evaluate-achievements';
-import { raiseTempo } from '@/lib/progress/rudiment-progress';
 
-import { createRunResult, createStepRunResult, INITIAL_PROGRESS } from '../../support/progress-state';
+import {
+  createLessonActivity,
+  createRudimentActivity,
+  createSheetActivity,
+  createSongActivity,
+  JAM_ACTIVITY,
+} from '../../support/activities';
+import { applyResult, createRunResult, createStepRunResult, INITIAL_PROGRESS } from '../../support/progress-state';
 
 const NOON = new Date('2027-01-10T12:00');
-const SHEET = { title: 'Slow Burn', path: '/play/sheet/a', isSightReading: true };
-const SONG = { title: 'Night Drive', path: '/song/b', difficulty: 'expert' } as const;
+const SHEET = createSheetActivity({ isSightReading: true });
+const SONG = createSongActivity();
 
 /** Passes one lesson a day with three stars. */
 function passLessons(lessonCount: number) {
   return COURSE_OUTLINE.slice(0, lessonCount).reduce(
-    (state, { id }, index) => applyLessonRun(state, { id, title: id }, createRunResult(), addDays(NOON, index)),
+    (state, { id }, index) => applyResult(state, createLessonActivity(id), createRunResult(), addDays(NOON, index)),
     INITIAL_PROGRESS,
   );
 }
 
 function getSheetAchievementIds(result, sheet = SHEET) {
-  return applySheetRun(INITIAL_PROGRESS, sheet, result, NOON).profile.achievementIds;
+  return applyResult(INITIAL_PROGRESS, sheet, result, NOON).profile.achievementIds;
 }
 
-function getSongAchievementIds(result, difficulty = 'expert') {
-  return applySongRun(INITIAL_PROGRESS, { ...SONG, difficulty }, result, NOON).profile.achievementIds;
+function getSongAchievementIds(result, difficulty: Difficulty = 'expert') {
+  return applyResult(INITIAL_PROGRESS, createSongActivity(difficulty), result, NOON).profile.achievementIds;
 }
 
 test('achievement ids are unique', () => {
@@ -47,12 +47,10 @@ test('100 days of perfect play earn every achievement exactly once', () => {
   let state = passLessons(40);
   for (let dayIndex = 0; dayIndex < 100; dayIndex++) {
     const date = addDays(NOON, dayIndex);
-    const rudiment = { id: 1 + (dayIndex % 40), name: 'Rudiment', scoreBpm: 180 };
-    state = { ...state, rudiments: raiseTempo(state.rudiments, rudiment, 'bestCleanBpm', 180) };
-    state = applyRudimentRun(state, rudiment, result, date);
-    state = applySheetRun(state, SHEET, result, date);
-    state = applySongRun(state, SONG, result, date);
-    state = applyJamSession(state, { durationMs: 60_000, hitCount: 100 }, date);
+    state = applyResult(state, createRudimentActivity(1 + (dayIndex % 40), 180), result, date, { cleanTempo: 180 });
+    state = applyResult(state, SHEET, result, date);
+    state = applyResult(state, SONG, result, date);
+    state = applyResult(state, JAM_ACTIVITY, { durationMs: 60_000, hitCount: 100 }, date);
   }
   expect([...state.profile.achievementIds].sort()).toEqual(ACHIEVEMENT_DEFINITIONS.map(({ id }) => id).sort());
 });
@@ -97,6 +95,10 @@ test('an abandoned song earns only its combo', () => {
 
 test('a combo broken by a stray hit is not a full combo', () => {
   expect(getSongAchievementIds(createRunResult({ strayCount: 1, maxCombo: 25 }))).not.toContain('full-combo');
+});
+
+test('a slowed song is not a full combo', () => {
+  expect(getSongAchievementIds(createRunResult({ minRate: 0.9 }))).toEqual(['first-song']);
 });
 
 test('a perfect Hard song does not earn the Expert achievement', () => {

@@ -1,9 +1,9 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
-import { applyJamSession } from '@/lib/progress/apply-runs';
 import { getCurrentStreak, getDayKey, getLongestStreak, splitDurationByDay } from '@/lib/progress/calendar-days';
 import { listCurrentWeek } from '@/lib/progress/trends';
 
-import { INITIAL_PROGRESS } from '../../support/progress-state';
+import { JAM_ACTIVITY } from '../../support/activities';
+import { applyResult, INITIAL_PROGRESS } from '../../support/progress-state';
 
 declare function setTimeZone(timeZone: string): void;
 
@@ -13,7 +13,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 function recordDays(endTimestamps: string[], durationMs = MINUTE_MS) {
   const session = { durationMs, hitCount: 50 };
   return endTimestamps.reduce(
-    (state, timestamp) => applyJamSession(state, session, new Date(timestamp)),
+    (state, timestamp) => applyResult(state, JAM_ACTIVITY, session, new Date(timestamp)),
     INITIAL_PROGRESS,
   ).history.days;
 }
@@ -37,6 +37,16 @@ test('runs at both ends of one local day make a one-day streak', () => {
   setTimeZone('America/Los_Angeles');
   const days = recordDays(['2027-06-01T00:05:00-07:00', '2027-06-01T23:55:00-07:00']);
   expect(getLongestStreak(Object.keys(days))).toBe(1);
+});
+
+test('a jam of one hit makes a practice day', () => {
+  const { history } = applyResult(
+    INITIAL_PROGRESS,
+    JAM_ACTIVITY,
+    { durationMs: 0, hitCount: 1 },
+    new Date('2027-06-01T12:00'),
+  );
+  expect(getCurrentStreak(Object.keys(history.days), '2027-06-01')).toBe(1);
 });
 
 test('a run across midnight adds its time to both days', () => {

@@ -9,9 +9,10 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { getNoteCount, type RunResult } from '@/lib/engine/run-result';
 import { formatInteger } from '@/lib/format-text';
 import type { PracticeLoop } from '@/lib/practice/weak-bars';
+import type { RunOutcome } from '@/lib/progress/run-outcome';
+import { isFullCombo } from '@/lib/progress/run-record';
 import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart } from '@/lib/score/score';
 import type { SongDocument } from '@/player/recording/song-document';
@@ -22,19 +23,17 @@ import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { updateSheetFile } from '@/stores/sheet-file-store';
 
-import type { GameOutcome } from './use-game-session';
-
-function getSubtitle(part: DrumPart, result: RunResult, { isNewBest, previousBestScore }: GameOutcome): string {
+function getSubtitle(part: DrumPart, { run, isNewBest, previousBest }: RunOutcome): string {
   const difficultyLabel = formatPartName(part);
-  if (result.isStepMode || previousBestScore === 0) return difficultyLabel;
-  return `${difficultyLabel} · Your best ${isNewBest ? 'was' : 'is'} ${formatInteger(previousBestScore)}`;
+  if (run.isStepMode || previousBest === 0) return difficultyLabel;
+  return `${difficultyLabel} · Your best ${isNewBest ? 'was' : 'is'} ${formatInteger(previousBest)}`;
 }
 
 type GameResultsProps = {
   session: PracticeSession;
   song: SongDocument;
   chart: PlayableChart;
-  outcome: GameOutcome;
+  outcome: RunOutcome;
   onRestart: () => void;
 };
 
@@ -53,9 +52,9 @@ export function GameResults({ session, song, chart, outcome, onRestart }: GameRe
     <ResultsSheet
       result={result}
       onClose={navigateBack}
-      heading={!result.isStepMode && <FinalScore result={result} isNewBest={outcome.isNewBest} />}
+      heading={!result.isStepMode && <FinalScore outcome={outcome} />}
       title={item.title}
-      subtitle={getSubtitle(part, result, outcome)}
+      subtitle={getSubtitle(part, outcome)}
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
       weakBars={{ barCount: score.bars.length, onPractise: openPracticeLoop }}
       primaryAction={{ label: 'Done', icon: 'checkmark', onPress: navigateBack }}
@@ -66,16 +65,15 @@ export function GameResults({ session, song, chart, outcome, onRestart }: GameRe
   );
 }
 
-function FinalScore({ result, isNewBest }: { result: RunResult; isNewBest: boolean }): ReactElement {
+function FinalScore({ outcome: { run, isNewBest } }: { outcome: RunOutcome }): ReactElement {
   const colors = useColors();
   const { isShort } = useWindowLayout();
-  const scoreText = formatInteger(result.score);
-  const isFullCombo = result.maxCombo > 0 && result.maxCombo === getNoteCount(result.counts);
+  const scoreText = formatInteger(run.score);
   return (
     <Animated.View entering={ZoomIn.duration(260)}>
       <XStack justifyContent="center" gap={SPACING.sm}>
         {isNewBest && <Badge label="New best" icon="trophy" color={colors.good} />}
-        {isFullCombo && <Badge label="Full combo" icon="flame" color={colors.perfect} />}
+        {isFullCombo(run) && <Badge label="Full combo" icon="flame" color={colors.perfect} />}
       </XStack>
       <Text
         aria-label={`Score: ${scoreText}`}

@@ -41,7 +41,7 @@ function HighwayGame({ song, isStepMode }: { song: SongDocument; isStepMode: boo
   const chart = usePlayableChart(song);
   const audio = useSongAudio(song, useSongMix(storageKey).volumes);
   const { recordingSettings } = audio;
-  const { session, outcome } = useGameSession({ item, chart, recordingSettings, isStepMode });
+  const { session, outcome } = useGameSession({ song, chart, recordingSettings, isStepMode });
   const { isPauseMenuOpen, pauseGame, resumeGame, restartGame } = useGameLifecycle(session, audio.isReady);
 
   const audioProblem = describeAudioProblem(audio.state);

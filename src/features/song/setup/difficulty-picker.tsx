@@ -8,13 +8,15 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatCount, formatInteger, formatPercent } from '@/lib/format-text';
+import { formatCount, formatInteger } from '@/lib/format-text';
 import { DIFFICULTIES } from '@/lib/formats/song/song';
+import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
+import { getPartReference } from '@/lib/progress/part-reference';
+import { findPartProgress, type SongProgress } from '@/lib/progress/song-progress';
 import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart } from '@/lib/score/score';
 import type { SongDocument } from '@/player/recording/song-document';
 import type { PlayableChart } from '@/player/recording/use-playable-chart';
-import type { SongProgress } from '@/storage/definitions/song-progress';
 import { useSongProgress } from '@/stores/progress/song-progress-store';
 import { updateSongPreferences } from '@/stores/song-preferences-store';
 
@@ -29,7 +31,7 @@ export function DifficultyPicker({ song: { item, storageKey }, chart }: Difficul
         <DifficultyTile
           key={part.name}
           part={part}
-          progress={progressEntries.find(({ difficulty }) => difficulty === part.name)}
+          progress={findPartProgress(progressEntries, getPartReference(chart.score, part))}
           isSelected={part === chart.part}
           onPress={() => updateSongPreferences(storageKey, { difficulty: chart.difficulties[index] })}
         />
@@ -45,7 +47,7 @@ function DifficultyTile({ part, progress, isSelected, onPress }: DifficultyTileP
   const { isTablet } = useWindowLayout();
   const best = progress?.bestScore ? progress : null;
   const scoreText = best ? formatInteger(best.bestScore) : 'No score';
-  const detail = best ? `Best ${formatPercent(best.bestAccuracy)}` : formatCount(part.notes.length, 'note');
+  const detail = best ? formatBestScoreAccuracy(best) : formatCount(part.notes.length, 'note');
   const isStepModeCompleted = progress?.isStepModeCompleted ?? false;
   const tileStyle = {
     paddingHorizontal: isTablet ? SPACING.lg : 6,

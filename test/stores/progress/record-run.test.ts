@@ -1,32 +1,30 @@
 import { getBestBpm, getBestCleanBpm, getOverallBestBpm } from '@/lib/progress/rudiment-progress';
-import { loadPersistentStores } from '@/storage/persistent-store';
+import { loadPersistentStores, waitForWrites } from '@/storage/persistent-store';
 import { useHistoryStore, useProfileStore, useRudimentProgressStore } from '@/stores/progress/progress-stores';
-import {
-  recordCleanTempo,
-  recordJamSession,
-  recordLessonRun,
-  recordRudimentRun,
-  recordSheetRun,
-  recordSongRun,
-} from '@/stores/progress/record-runs';
+import { recordRun } from '@/stores/progress/record-run';
+import { getFileProgress } from '@/stores/progress/song-progress-store';
 
+import {
+  createLessonActivity,
+  createRudimentActivity,
+  createSheetActivity,
+  createSongActivity,
+  JAM_ACTIVITY,
+} from '../../support/activities';
 import { createMemoryKeyValueStore } from '../../support/memory-key-value-store';
 import { createRunResult, createStepRunResult } from '../../support/progress-state';
 
-const LESSON = { id: 'hihat-1', title: 'The pulse' };
-const RUDIMENT = { id: 16, name: 'Single Paradiddle', scoreBpm: 100 };
-const SHEET = { title: 'Slow Burn', path: '/play/sheet/a', isSightReading: false };
-const SONG = { title: 'Night Drive', path: '/song/b', difficulty: 'hard' } as const;
+const LESSON = createLessonActivity();
+const RUDIMENT = createRudimentActivity();
+const SHEET = createSheetActivity();
+const SONG = createSongActivity('hard');
 const TWO_STAR_RESULT = createRunResult({ perfect: 34, miss: 6 });
 
 let keyValueStore;
 
-function waitForWrites() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
-
 function getStates() {
-  return [useProfileStore, useHistoryStore, useRudimentProgressStore].map((store) => store.getState());
+  const states = [useProfileStore, useHistoryStore, useRudimentProgressStore].map((store) => store.getState());
+  return [...states, getFileProgress(SHEET.storageKey), getFileProgress(SONG.storageKey)];
 }
 
 beforeEach(async () => {
@@ -34,10 +32,9 @@ beforeEach(async () => {
   await loadPersistentStores(keyValueStore);
 });
 
-describe('recordLessonRun', () => {
+describe('a lesson', () => {
   test('a perfect first run earns 3 stars, 30 XP and two achievements', () => {
-    expect(recordLessonRun(LESSON, createRunResult())).toMatchObject({
-      isScored: true,
+    expect(recordRun(LESSON, createRunResult())).toMatchObject({
       stars: 3,
       xpGained: 30,
       newLevel: null,
@@ -46,26 +43,26 @@ describe('recordLessonRun', () => {
   });
 
   test('a worse replay reports its own stars and awards nothing', () => {
-    recordLessonRun(LESSON, createRunResult());
-    expect(recordLessonRun(LESSON, TWO_STAR_RESULT)).toMatchObject({ stars: 2, xpGained: 0, newAchievements: [] });
+    recordRun(LESSON, createRunResult());
+    expect(recordRun(LESSON, TWO_STAR_RESULT)).toMatchObject({ stars: 2, xpGained: 0, newAchievements: [] });
     expect(useProfileStore.getState()).toMatchObject({ xp: 30, lessons: { 'hihat-1': { stars: 3, bestAccuracy: 1 } } });
   });
 
   test('a better replay earns XP only for the added star', () => {
-    recordLessonRun(LESSON, TWO_STAR_RESULT);
-    expect(recordLessonRun(LESSON, createRunResult()).xpGained).toBe(10);
+    recordRun(LESSON, TWO_STAR_RESULT);
+    expect(recordRun(LESSON, createRunResult()).xpGained).toBe(10);
   });
 
   test('only the run that passes 100 XP reports a level-up', () => {
     const outcomes = [1, 2, 3, 4, 5].map((order) =>
-      recordLessonRun({ ...LESSON, id: `hihat-${order}` }, createRunResult()),
+      recordRun(createLessonActivity(`hihat-${order}`), createRunResult()),
     );
     expect(outcomes.map(({ newLevel }) => newLevel)).toEqual([null, null, null, 2, null]);
   });
 
   test('the first write holds the stars, XP and achievements', async () => {
     const writeValue = jest.spyOn(keyValueStore, 'writeValue');
-    recordLessonRun(LESSON, createRunResult());
+    recordRun(LESSON, createRunResult());
     await waitForWrites();
     expect(writeValue.mock.calls.map(([key]) => key)).toEqual(['store/profile', 'store/practice-history']);
     expect(JSON.parse(writeValue.mock.calls[0][1]).state).toMatchObject({
@@ -81,15 +78,15 @@ describe('recordLessonRun', () => {
     ['a step-mode', createStepRunResult()],
     ['an abandoned step-mode', createStepRunResult({ isComplete: false })],
   ])('%s run adds practice time and no score', (_, result) => {
-    expect(recordLessonRun(LESSON, result)).toMatchObject({ isScored: false, stars: 0, xpGained: 0 });
+    expect(recordRun(LESSON, result)).toMatchObject({ stars: 0, xpGained: 0 });
     expect(useProfileStore.getState().lessons).toEqual({});
     expect(useHistoryStore.getState().practiceMsByKind.lesson).toBe(60_000);
   });
 });
 
-describe('recordRudimentRun', () => {
+describe('a rudiment', () => {
   test('stores a session at the slowest tempo of the run', () => {
-    recordRudimentRun(RUDIMENT, createRunResult({ perfect: 45, good: 3, miss: 2, maxCombo: 30, minRate: 1.12 }));
+    recordRun(RUDIMENT, createRunResult({ perfect: 45, good: 3, miss: 2, maxCombo: 30, minRate: 1.12 }));
     expect(useRudimentProgressStore.getState().sessions).toEqual([
       { rudimentId: 16, bpm: 112, hits: 48, onTimePct: 90, bestStreak: 30, date: expect.any(String) },
     ]);
@@ -101,54 +98,52 @@ describe('recordRudimentRun', () => {
     { perfect: 80, good: 20, expectedBpm: 100 },
     { perfect: 79, good: 21, expectedBpm: null },
   ])('$perfect Perfect and $good Good hits give a best tempo of $expectedBpm', ({ perfect, good, expectedBpm }) => {
-    recordRudimentRun(RUDIMENT, createRunResult({ perfect, good }));
-    expect(getBestBpm(useRudimentProgressStore.getState(), RUDIMENT.id)).toBe(expectedBpm);
+    recordRun(RUDIMENT, createRunResult({ perfect, good }));
+    expect(getBestBpm(useRudimentProgressStore.getState(), RUDIMENT.rudimentId)).toBe(expectedBpm);
   });
 
   test('only a faster session is a new best tempo', () => {
-    const outcomes = [1, 1, 0.9, 1.1].map((minRate) => recordRudimentRun(RUDIMENT, createRunResult({ minRate })));
-    expect(outcomes.map(({ isNewBestTempo }) => isNewBestTempo)).toEqual([true, false, false, true]);
+    const outcomes = [1, 1, 0.9, 1.1].map((minRate) => recordRun(RUDIMENT, createRunResult({ minRate })));
+    expect(outcomes.map(({ isNewBest }) => isNewBest)).toEqual([true, false, false, true]);
   });
 
   test('the overall best tempo is that of the fastest rudiment', () => {
-    recordRudimentRun({ id: 20, name: 'Flam', scoreBpm: 140 }, createRunResult());
-    recordRudimentRun(RUDIMENT, createRunResult());
+    recordRun(createRudimentActivity(20, 140), createRunResult());
+    recordRun(RUDIMENT, createRunResult());
     expect(getOverallBestBpm(useRudimentProgressStore.getState())).toBe(140);
   });
 
   test('reports the achievement of a clean pass during the run', () => {
-    recordCleanTempo(RUDIMENT, 140);
-    expect(recordRudimentRun(RUDIMENT, createRunResult()).newAchievements.map(({ id }) => id)).toContain(
+    expect(recordRun(RUDIMENT, createRunResult(), { cleanTempo: 140 }).newAchievements.map(({ id }) => id)).toContain(
       'speed-trainer',
     );
   });
 });
 
-test('recordCleanTempo keeps the fastest pass', () => {
-  for (const bpm of [100, 110, 105]) recordCleanTempo(RUDIMENT, bpm);
-  expect(getBestCleanBpm(useRudimentProgressStore.getState(), RUDIMENT.id)).toBe(110);
+test('a rudiment keeps its fastest clean tempo', () => {
+  for (const cleanTempo of [100, 110, 105]) recordRun(RUDIMENT, createRunResult(), { cleanTempo });
+  expect(getBestCleanBpm(useRudimentProgressStore.getState(), RUDIMENT.rudimentId)).toBe(110);
 });
 
 test.each([
-  ['a lesson', () => recordLessonRun(LESSON, createRunResult({ perfect: 0, miss: 40 }))],
-  ['a rudiment', () => recordRudimentRun(RUDIMENT, createRunResult({ perfect: 0 }))],
-  ['a step-mode piece', () => recordSheetRun(SHEET, createStepRunResult({ stepHitCount: 0, isComplete: false }))],
-  ['a song', () => recordSongRun(SONG, createRunResult({ perfect: 0, miss: 400 }))],
-  ['a jam', () => recordJamSession({ durationMs: 600_000, hitCount: 0 })],
-])('%s without a hit stores nothing', async (_, recordRun) => {
-  recordRun();
+  ['a lesson', LESSON, createRunResult({ perfect: 0, miss: 40 })],
+  ['a rudiment', RUDIMENT, createRunResult({ perfect: 0 })],
+  ['a step-mode piece', SHEET, createStepRunResult({ stepHitCount: 0, isComplete: false })],
+  ['a song', SONG, createRunResult({ perfect: 0, miss: 400 })],
+  ['a jam', JAM_ACTIVITY, { durationMs: 600_000, hitCount: 0 }],
+])('%s without a hit stores nothing', async (_, activity, result) => {
+  recordRun(activity, result);
   await waitForWrites();
   expect(keyValueStore.entries.size).toBe(0);
 });
 
 test('runs of every kind survive a restart', async () => {
   const result = createRunResult({ perfect: 35, good: 3, miss: 1, durationMs: 61_234.567 });
-  recordLessonRun(LESSON, result);
-  recordRudimentRun(RUDIMENT, { ...result, minRate: 4 / 3 });
-  recordCleanTempo(RUDIMENT, 400 / 3);
-  recordSheetRun(SHEET, result);
-  recordSongRun(SONG, result);
-  recordJamSession({ durationMs: 1234.5, hitCount: 3 });
+  recordRun(LESSON, result);
+  recordRun(RUDIMENT, { ...result, minRate: 4 / 3 }, { cleanTempo: 400 / 3 });
+  recordRun(SHEET, result);
+  recordRun(SONG, result);
+  recordRun(JAM_ACTIVITY, { durationMs: 1234.5, hitCount: 3 });
   const expectedStates = getStates();
   await waitForWrites();
   await loadPersistentStores(keyValueStore);

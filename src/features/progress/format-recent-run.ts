@@ -1,0 +1,30 @@
+import { capitalizeFirstLetter, formatCount } from '@/lib/format-text';
+import { getStars } from '@/lib/progress/lesson-rewards';
+import type { RecentRun } from '@/lib/progress/recent-runs';
+
+function listConditions({ activity, isPartial, isStepMode, tempo, accuracy }: RecentRun): string[] {
+  const tempoText = `${tempo} % tempo`;
+  switch (activity.kind) {
+    case 'lesson':
+      if (isStepMode) return ['Step mode'];
+      if (tempo < 100) return [tempoText];
+      if (isPartial) return [];
+      return [accuracy === null ? 'Practice' : formatCount(getStars(accuracy), 'star')];
+    case 'rudiment':
+      return [`${tempo} BPM`];
+    case 'sheet':
+      return [isStepMode ? 'Step mode' : tempoText];
+    case 'song': {
+      const difficulty = activity.difficulty ? [capitalizeFirstLetter(activity.difficulty)] : [];
+      if (isStepMode) return [...difficulty, 'Note-by-note'];
+      return tempo === 100 ? difficulty : [...difficulty, tempoText];
+    }
+    case 'jam':
+      return ['Free play'];
+  }
+}
+
+/** Says how the run was played: "Partial run · 80 % tempo", "3 stars" or "Expert". */
+export function formatRunConditions(run: RecentRun): string {
+  return [...(run.isPartial ? ['Partial run'] : []), ...listConditions(run)].join(' · ');
+}

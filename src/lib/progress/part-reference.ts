@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import type { DrumPart, Score } from '../score/score';
+
+/** Ways of playing a part that change its notes. Each combination keeps its own bests. */
+const PART_VARIANTS = ['doubleKick'] as const;
+
+export const partReferenceSchema = z.object({
+  /** A chart difficulty, or the name of a drum part in sheet music. */
+  difficulty: z.string(),
+  /** The number of earlier parts in the score that have the same name. */
+  duplicateIndex: z.int().min(0),
+  variants: z.array(z.enum(PART_VARIANTS)),
+});
+
+/** Identifies the notes of a file to which a best belongs. */
+export type PartReference = z.infer<typeof partReferenceSchema>;
+
+/** `part` is an element of `score.drumParts`. A chart without double kicks has one best with that option on or off. */
+export function getPartReference(score: Score, part: DrumPart): PartReference {
+  const hasDoubleKick = part.notes.some(({ articulation }) => articulation === 'doubleKick');
+  return {
+    difficulty: part.name,
+    duplicateIndex: score.drumParts.filter(({ name }) => name === part.name).indexOf(part),
+    variants: hasDoubleKick ? ['doubleKick'] : [],
+  };
+}
+
+export function isSamePart(first: PartReference, second: PartReference): boolean {
+  return (
+    first.difficulty === second.difficulty &&
+    first.duplicateIndex === second.duplicateIndex &&
+    PART_VARIANTS.every((variant) => first.variants.includes(variant) === second.variants.includes(variant))
+  );
+}
