@@ -1,13 +1,13 @@
 import type { StoreApi, UseBoundStore } from 'zustand';
 
-import { presentToast } from '@/components/ui/toast-store';
 import type { KeyValueStore } from '@/services/key-value-store';
 
+import { reportAffectedStores } from './affected-stores';
 import { encodeStore } from './encode-record';
 import { KeyedStore } from './keyed-store';
 import { RecordStorage } from './record-storage';
 import { RecordStore } from './record-store';
-import { getStoreName, stageRecords } from './staged-records';
+import { stageRecords } from './staged-records';
 import type { KeyedDefinition, RecordDefinition, StoreDefinition } from './store-definition';
 import { STORE_DEFINITIONS } from './store-list';
 
@@ -33,36 +33,12 @@ export function getKeyedStore<Value>(definition: KeyedDefinition<Value>): KeyedS
   return findStore(definition) as KeyedStore<Value>;
 }
 
-function findDefinitions(recordNames: ReadonlySet<string> = new Set()): StoreDefinition[] {
-  const storeNames = [...recordNames].map(getStoreName);
-  return STORE_DEFINITIONS.filter(({ name }) => storeNames.includes(name));
-}
-
-/** Returns the stores with a record that the latest load could not read, and those with one that it set aside. */
-export function getAffectedStores(): { unreadable: StoreDefinition[]; damaged: StoreDefinition[] } {
-  return { unreadable: findDefinitions(storage?.unreadableNames), damaged: findDefinitions(storage?.damagedNames) };
-}
-
-export function formatStoreLabels(definitions: readonly StoreDefinition[]): string {
-  return definitions.map(({ label }) => label).join(', ');
-}
-
-function reportAffectedStores(): void {
-  const { unreadable, damaged } = getAffectedStores();
-  const messages = [
-    unreadable.length > 0 &&
-      `Your ${formatStoreLabels(unreadable)} couldn’t be read, so changes there may not be saved. Reopen Stickwork to try again.`,
-    damaged.length > 0 && `Some of your ${formatStoreLabels(damaged)} couldn’t be read. A copy is kept on this device.`,
-  ].filter(Boolean);
-  if (messages.length > 0) presentToast(messages.join(' '));
-}
-
 /** Reads every record and hydrates the stores. Rejects when the keys cannot be listed, and then saves nothing. */
 export async function loadPersistentStores(keyValueStore: KeyValueStore): Promise<void> {
   storage?.writeQueue.closeQueue();
   storage = await RecordStorage.openStorage(keyValueStore);
   for (const store of stores) store.hydrateStore(storage);
-  reportAffectedStores();
+  reportAffectedStores(storage);
 }
 
 /** Returns the present state of a store. That of a keyed store is its list of entries. */

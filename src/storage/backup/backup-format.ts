@@ -6,6 +6,7 @@ import { splitIntoChunks } from '@/lib/split-into-chunks';
 
 import { decodeRecord, recordSchema } from '../decode-record';
 import { encodeStore } from '../encode-record';
+import { salvageState } from '../salvage-state';
 import type { StoreDefinition } from '../store-definition';
 import { STORE_DEFINITIONS } from '../store-list';
 
@@ -41,14 +42,18 @@ function indentLines(text: string, spaceCount: number): string {
   return text.replaceAll('\n', `\n${' '.repeat(spaceCount)}`);
 }
 
-function* serializeState(state: object): Generator<string> {
-  if (!Array.isArray(state)) {
-    yield indentLines(JSON.stringify(state, null, 2), 4);
+/** Omits invalid entries, because one of them would make `parseBackup` reject the whole file. */
+function* serializeState(definition: StoreDefinition, state: object): Generator<string> {
+  if (definition.kind === 'record') {
+    const validState = salvageState(definition.schema, state, definition.initialState).state;
+    yield indentLines(JSON.stringify(validState, null, 2), 4);
     return;
   }
+  let entryCount = 0;
   yield '[';
-  for (const [index, entries] of splitIntoChunks(state, ENTRIES_PER_CHUNK).entries()) {
-    yield (index > 0 ? ',' : '') + entries.map((entry) => `\n      ${JSON.stringify(entry)}`).join(',');
+  for (const entries of splitIntoChunks(state as object[], ENTRIES_PER_CHUNK)) {
+    const validEntries = salvageState(definition.schema, entries, []).state;
+    yield validEntries.map((entry) => `${entryCount++ > 0 ? ',' : ''}\n      ${JSON.stringify(entry)}`).join('');
   }
   yield '\n    ]';
 }
@@ -57,9 +62,9 @@ function* serializeState(state: object): Generator<string> {
 export function* serializeBackup({ states, ...header }: Backup): Generator<string> {
   const fields = Object.entries({ format: FORMAT_NAME, version: FORMAT_VERSION, ...header });
   yield `{\n${fields.map(([name, value]) => `  "${name}": ${JSON.stringify(value)},\n`).join('')}  "stores": {`;
-  for (const [index, [{ name, version }, state]] of [...states].entries()) {
-    yield `${index > 0 ? ',' : ''}\n    "${name}": { "version": ${version}, "state": `;
-    yield* serializeState(state);
+  for (const [index, [definition, state]] of [...states].entries()) {
+    yield `${index > 0 ? ',' : ''}\n    "${definition.name}": { "version": ${definition.version}, "state": `;
+    yield* serializeState(definition, state);
     yield ' }';
   }
   yield '\n  }\n}\n';

@@ -5,12 +5,13 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { useServices } from '@/hooks/use-services';
-import { formatStoreLabels, getAffectedStores } from '@/storage/persistent-store';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatStoreLabels, useAffectedStores } from '@/storage/affected-stores';
 import { chooseLibraryDirectory } from '@/stores/library/choose-library-directory';
 import { isLocationReadable, useLibraryStore } from '@/stores/library/library-store';
 
-import { useBackupStatusStore } from './backup-actions';
 import { BackupStatusCard } from './backup-status-card';
+import { NewDeviceGroup } from './new-device-group';
 import { RestoreGroup } from './restore-group';
 import { useBackupList } from './use-backup-list';
 import { COLUMNS_MAX_WIDTH, GroupColumns } from '../group-columns';
@@ -29,8 +30,9 @@ export function BackupScreen(): ReactElement {
 }
 
 function BackupColumns(): ReactElement {
+  const { isWide } = useWindowLayout();
   const { listState, reloadList } = useBackupList();
-  const unreadableLabels = useBackupStatusStore(() => formatStoreLabels(getAffectedStores().unreadable));
+  const unreadableLabels = useAffectedStores(({ unreadable }) => formatStoreLabels(unreadable));
   const isFileMissing = listState.status === 'ready' && listState.isLastBackupMissing;
   return (
     <>
@@ -41,8 +43,18 @@ function BackupColumns(): ReactElement {
         />
       )}
       <GroupColumns
-        first={<BackupStatusCard isFileMissing={isFileMissing} />}
-        second={<RestoreGroup listState={listState} reloadList={reloadList} />}
+        first={
+          <>
+            <BackupStatusCard isFileMissing={isFileMissing} />
+            {isWide && <NewDeviceGroup />}
+          </>
+        }
+        second={
+          <>
+            <RestoreGroup listState={listState} reloadList={reloadList} />
+            {!isWide && <NewDeviceGroup />}
+          </>
+        }
       />
     </>
   );

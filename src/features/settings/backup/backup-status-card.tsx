@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/use-services';
 import { useBackupStatusStore, writeBackup } from './backup-actions';
 import { formatBackupTime } from './backup-text';
 
-const SCHEDULE_MESSAGE = 'Stickwork backs up your progress, settings, kits and layouts after each day you practise.';
+const SCHEDULE_MESSAGE = 'Your progress, settings, kits and layouts are backed up after each day you practise.';
 
 type BackupStatusCardProps = {
   /** The file of the last backup is no longer among the usable backups. */
@@ -30,7 +30,7 @@ export function BackupStatusCard({ isFileMissing }: BackupStatusCardProps): Reac
 
   function getContent(): ComponentProps<typeof EmptyState> {
     if (writeStatus === 'failed') {
-      const message = 'Free up some storage, then try again. Your earlier backups are unchanged.';
+      const message = 'Check your free storage and the app folder, then try again. Your earlier backups are unchanged.';
       return { icon: 'alert-circle', title: 'Couldn’t back up', message, isError: true };
     }
     if (!lastBackup) return { icon: 'shield-outline', title: 'Not backed up yet', message: SCHEDULE_MESSAGE };
@@ -38,8 +38,8 @@ export function BackupStatusCard({ isFileMissing }: BackupStatusCardProps): Reac
       const message = `The backup of ${formatBackupTime(lastBackup.createdAt)} was moved, changed or deleted.`;
       return { icon: 'shield-outline', title: 'Time for a new backup', message };
     }
-    const title = `Backed up ${formatBackupTime(lastBackup.createdAt)}`;
-    return { icon: 'shield-checkmark', title, message: SCHEDULE_MESSAGE };
+    const message = `Last backup: ${formatBackupTime(lastBackup.createdAt)}.\n${SCHEDULE_MESSAGE}`;
+    return { icon: 'shield-checkmark', title: 'Backed up', message };
   }
 
   return (

@@ -7,7 +7,6 @@ import { RowGroup } from '@/components/ui/row-group';
 import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
 import { getBaseName } from '@/lib/file-path';
-import { BACKUP_DIRECTORY } from '@/storage/backup/backup-files';
 
 import { useBackupStatusStore } from './backup-actions';
 import { BACKUP_ERROR_MESSAGES, formatBackupTime, formatProgressSummary } from './backup-text';
@@ -15,8 +14,6 @@ import { importBackupFiles } from './import-backup-files';
 import type { BackupSummary } from './list-backups';
 import { RestoreSheet } from './restore-sheet';
 import type { BackupListState } from './use-backup-list';
-
-const FOOTER = `Backups are in “${BACKUP_DIRECTORY}” in the app folder. They leave this device only if you copy them, so keep a copy somewhere else. Songs aren’t included: copy them to your new device too.`;
 
 type RestoreGroupProps = { listState: BackupListState; reloadList: () => void };
 
@@ -45,7 +42,7 @@ export function RestoreGroup({ listState, reloadList }: RestoreGroupProps): Reac
 
   return (
     <>
-      <RowGroup title="Restore" footer={FOOTER}>
+      <RowGroup title="Restore" footer="Restoring saves what you have now first, so you can go back.">
         {listState.status === 'loading' && <Row title="Looking for backups…" icon="search" trailing={spinner} />}
         {listState.status === 'failed' && (
           <Row title="Try again" subtitle="The app folder couldn’t be read." icon="refresh" onPress={reloadList} />

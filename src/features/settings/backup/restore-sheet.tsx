@@ -11,6 +11,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { formatPracticeTime } from '@/features/progress/format-progress';
 import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getErrorMessage } from '@/lib/format-text';
 import { getTotalPracticeMs } from '@/lib/progress/history';
 import { writeLog } from '@/logging/logger';
@@ -80,6 +81,7 @@ type SummaryPanelProps = { title: string; summary: ProgressSummary; isHighlighte
 
 function SummaryPanel({ title, summary, isHighlighted }: SummaryPanelProps): ReactElement {
   const colors = useColors();
+  const { isWide } = useWindowLayout();
   return (
     <YStack
       flex={1}
@@ -92,7 +94,7 @@ function SummaryPanel({ title, summary, isHighlighted }: SummaryPanelProps): Rea
       <Text variant="caption" weight="semibold" color={isHighlighted ? colors.primary : colors.labelMuted}>
         {title}
       </Text>
-      <XStack flexWrap="wrap" columnGap={SPACING.xl} rowGap={SPACING.sm}>
+      <XStack flexDirection={isWide ? 'row' : 'column'} gap={isWide ? SPACING.xl : SPACING.sm}>
         <Stat label="Level" value={String(summary.level)} isCompact />
         <Stat label="Practice" value={formatPracticeTime(summary.practiceMs)} isCompact />
       </XStack>

@@ -1,12 +1,11 @@
 import { AppState } from 'react-native';
 
-import { getErrorMessage } from '@/lib/format-text';
+import { presentToast } from '@/components/ui/toast-store';
 import { getTotalPracticeMs } from '@/lib/progress/history';
-import { writeLog } from '@/logging/logger';
 import type { FileStore } from '@/services/files/file-store';
 import type { StartFeature } from '@/services/start-feature';
-import { getAffectedStores } from '@/storage/persistent-store';
-import { isLocationReadable } from '@/stores/library/library-store';
+import { useAffectedStores } from '@/storage/affected-stores';
+import { isLocationReadable, useLibraryStore } from '@/stores/library/library-store';
 import { useHistoryStore } from '@/stores/progress/progress-stores';
 
 import { useBackupStatusStore, writeBackup } from './backup-actions';
@@ -16,7 +15,7 @@ const START_DELAY_MS = 2000;
 
 /** The last backup can hold what a store has just lost, so later ones must not replace it. */
 function keepBackupAfterDataLoss(): void {
-  const { unreadable, damaged } = getAffectedStores();
+  const { unreadable, damaged } = useAffectedStores.getState();
   const affectedStoreNames = [...unreadable, ...damaged].map(({ name }) => name);
   const previousNames = useBackupStatusStore.getState().affectedStoreNames;
   if (affectedStoreNames.some((name) => !previousNames.includes(name))) {
@@ -29,11 +28,9 @@ function keepBackupAfterDataLoss(): void {
 async function writeBackupAfterPractice(fileStore: FileStore): Promise<void> {
   const practiceMs = getTotalPracticeMs(useHistoryStore.getState());
   if (practiceMs === 0 || practiceMs === useBackupStatusStore.getState().lastBackup?.practiceMs) return;
-  try {
-    if (isLocationReadable(await fileStore.getLibraryLocation())) await writeBackup(fileStore);
-  } catch (error) {
-    writeLog('error', 'storage', `getLibraryLocation failed: ${getErrorMessage(error)}`);
-  }
+  if (!isLocationReadable(useLibraryStore.getState().location)) return;
+  const isWritten = await writeBackup(fileStore);
+  if (!isWritten) presentToast('Couldn’t back up your progress. Open Backup in Settings to try again.');
 }
 
 /** Backs up new practice when the app goes to the background, or at the next start if it was killed first. */

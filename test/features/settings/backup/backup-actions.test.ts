@@ -54,6 +54,14 @@ describe('writeBackup', () => {
     expect(stores['song-preferences'].state).toHaveLength(201);
   });
 
+  test('omits an invalid entry, so that the file stays usable', async () => {
+    const { fileStore, directory } = await startInstallation({ records: fixtures });
+    updateSongPreferences('invalid', { recordingOffsetMs: NaN });
+    await writeBackup(fileStore);
+    await restoreBackup(await startInstallation({ fileStore }), directory.listFilePaths()[0]);
+    expect(getStates()).toEqual(FIXTURE_STATES);
+  });
+
   test('replaces the previous backup of this installation', async () => {
     const { fileStore, directory } = await startInstallation();
     await writeBackup(fileStore);

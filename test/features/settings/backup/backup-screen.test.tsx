@@ -55,7 +55,7 @@ describe('the automatic backup', () => {
     const services = await renderWithPractice();
     await sendAppToBackground();
     expect(listFilePaths(services)).toEqual([expect.stringMatching(/^Stickwork Backups\/Stickwork backup .*\.json$/)]);
-    expect(screen.getByText(/^Backed up /)).toBeOnTheScreen();
+    expect(screen.getByText(/^Last backup: /)).toBeOnTheScreen();
   });
 
   test('is not repeated without new practice', async () => {
@@ -64,6 +64,13 @@ describe('the automatic backup', () => {
     const createFile = jest.spyOn(services.fileStore.libraryDirectory, 'createFileFromChunks');
     await sendAppToBackground();
     expect(createFile).not.toHaveBeenCalled();
+  });
+
+  test('reports a failure', async () => {
+    const { fileStore } = await renderWithPractice();
+    jest.spyOn(fileStore.libraryDirectory, 'createFileFromChunks').mockRejectedValue(new Error('disk is full'));
+    await advanceTime(START_DELAY_MS);
+    expect(screen.getByText(/^Couldn’t back up your progress/)).toBeOnTheScreen();
   });
 
   test('is not written before any practice', async () => {
