@@ -8,7 +8,7 @@ export function NewDeviceGroup(): ReactElement {
   return (
     <RowGroup
       title="Moving to a new device"
-      footer="A backup leaves this device only if you copy it. Keep a copy somewhere else in case you lose the device."
+      footer="A backup leaves this device only if you copy it. Keep a copy somewhere else in case you lose the device or delete the app."
     >
       <Row
         title="Copy the app folder"
@@ -17,7 +17,7 @@ export function NewDeviceGroup(): ReactElement {
       />
       <Row
         title="Open Stickwork there"
-        subtitle="It finds the backup and offers to restore it"
+        subtitle="It offers the backup once it’s in the app folder"
         icon="tablet-landscape"
       />
     </RowGroup>
