@@ -31,8 +31,9 @@ export type FakeMidiInput = MidiInput & {
   store: StoreApi<FakeMidiState>;
   /** Lists the device under a new ID, as the operating system does. */
   plugDevice(name?: string, transport?: MidiTransport): void;
-  unplugDevice(name?: string): void;
-  /** Bytes of a device that the app has not connected are dropped. */
+  /** Without `transport`, removes the device from every transport. */
+  unplugDevice(name?: string, transport?: MidiTransport): void;
+  /** Sends on each transport of the device that the app has connected. */
   sendBytes(bytes: readonly number[], options?: SendOptions): void;
   playVoice(voice: DrumVoice, options?: SendOptions & { velocity?: number }): void;
 };
@@ -56,15 +57,19 @@ export function createFakeMidiInput(): FakeMidiInput {
     store.setState({ devices: [...devices, { id: `port-${++plugCount}`, name, transport }] });
   }
 
-  function unplugDevice(name = USB_KIT_NAME): void {
-    store.setState(({ devices }) => ({ devices: devices.filter((device) => device.name !== name) }));
+  function unplugDevice(name = USB_KIT_NAME, transport?: MidiTransport): void {
+    const isUnplugged = (device: MidiSource): boolean =>
+      device.name === name && (transport === undefined || device.transport === transport);
+    store.setState(({ devices }) => ({ devices: devices.filter((device) => !isUnplugged(device)) }));
   }
 
   function sendBytes(bytes: readonly number[], options: SendOptions = {}): void {
-    const { deviceName, timestampMs = performance.now(), receivedAtMs = timestampMs } = options;
-    const device = store.getState().devices.find(({ name }) => deviceName === undefined || name === deviceName);
-    if (!device || !connectedIds.has(device.id)) return;
-    events.emit('packet', { deviceId: device.id, bytes, timestampMs, receivedAtMs });
+    const { devices } = store.getState();
+    const { deviceName = devices.at(0)?.name, timestampMs = performance.now(), receivedAtMs = timestampMs } = options;
+    for (const { id, name } of devices) {
+      if (name === deviceName && connectedIds.has(id))
+        events.emit('packet', { deviceId: id, bytes, timestampMs, receivedAtMs });
+    }
   }
 
   async function scanBluetooth(): Promise<void> {

@@ -6,13 +6,16 @@ type ActiveKit = {
   /** Null while touch pads are the only input. */
   kitName: string | null;
   laneSubstitutions: LaneSubstitutions;
+  /** Set when a kit is lost, until any device connects. `touch` means that the user chose the touch pads meanwhile. */
+  lossStatus: 'lost' | 'touch' | null;
 };
 
-export const NO_ACTIVE_KIT: ActiveKit = { kitName: null, laneSubstitutions: {} };
+export const NO_ACTIVE_KIT: ActiveKit = { kitName: null, laneSubstitutions: {}, lossStatus: null };
 
 /** What players need to know about the connected kit. The kit feature keeps it current. */
 export const useActiveKitStore = create<ActiveKit>(() => NO_ACTIVE_KIT);
 
+/** False while the user plays on touch pads in place of a lost kit, even if another device is connected. */
 export function useIsKitConnected(): boolean {
-  return useActiveKitStore((kit) => kit.kitName !== null);
+  return useActiveKitStore((kit) => kit.kitName !== null && kit.lossStatus !== 'touch');
 }

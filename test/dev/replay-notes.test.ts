@@ -1,5 +1,5 @@
 import { buildPatternScore } from '@/lib/score/pattern';
-import { updateKnownKit } from '@/stores/kits/known-kits-store';
+import { updateKitTiming } from '@/stores/kits/known-kits-store';
 
 import { replayNotes } from '../../dev/kit/replay-notes';
 import { createScore } from '../support/engine-simulation';
@@ -10,7 +10,7 @@ const JUDGED_NOTE_COUNT = 22;
 
 async function startReplay(replayOptions = {}, { score = GROOVE, latencyMs = 0, ...engineOptions } = {}) {
   const kit = await startKitSimulation();
-  updateKnownKit('TD-17', { latencyMs });
+  updateKitTiming({ name: 'TD-17', transport: 'usb' }, { latencyMs });
   const engine = kit.startEngine(score, engineOptions);
   replayNotes(kit.midiInput, engine, replayOptions);
   return { ...kit, engine };

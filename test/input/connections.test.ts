@@ -2,7 +2,7 @@ import { useActiveKitStore } from '@/input/active-kit-store';
 import { describeActiveKit } from '@/input/kit/active-kit';
 import { scanForKits } from '@/input/kit/bluetooth-scan';
 import { readLog } from '@/logging/logger';
-import { registerKit, updateKnownKit } from '@/stores/kits/known-kits-store';
+import { registerKit, updateKitTiming } from '@/stores/kits/known-kits-store';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 import { BLUETOOTH_KIT_NAME, createFakeMidiInput, DISCOVERY_DELAY_MS } from '../../dev/kit/fake-midi-input';
@@ -19,7 +19,7 @@ test('a new USB kit connects with its suggested profile', async () => {
 
 test('Settings.latencyMs follows the active input', async () => {
   const { midiInput } = await startKitSimulation();
-  updateKnownKit('TD-17', { latencyMs: 24 });
+  updateKitTiming({ name: 'TD-17', transport: 'usb' }, { latencyMs: 24 });
   updateSettings({ touchLatencyMs: 70 });
   expect(useSettingsStore.getState().latencyMs).toBe(24);
   midiInput.unplugDevice();
@@ -28,7 +28,7 @@ test('Settings.latencyMs follows the active input', async () => {
 
 test('a restart without the kit returns to the touch latency', async () => {
   const { keyValueStore } = await startKitSimulation();
-  updateKnownKit('TD-17', { latencyMs: 24 });
+  updateKitTiming({ name: 'TD-17', transport: 'usb' }, { latencyMs: 24 });
   await startKitSimulation({ keyValueStore, deviceNames: [] });
   expect(useSettingsStore.getState().latencyMs).toBe(0);
 });
@@ -63,7 +63,7 @@ describe('two devices', () => {
 
   test('each use their own profile and latency', async () => {
     const kit = await startKitSimulation({ deviceNames });
-    updateKnownKit('DTX502', { latencyMs: 30 });
+    updateKitTiming({ name: 'DTX502', transport: 'usb' }, { latencyMs: 30 });
     const hits = recordInputEvents('hit');
     for (const deviceName of deviceNames) kit.sendAt(0, '99 3B 64', { deviceName });
     expect(hits).toMatchObject([

@@ -1,7 +1,7 @@
-import { assignKitNote } from '@/features/kit/custom-profiles';
+import { assignKitNote } from '@/features/kit/edit-kit';
 import { getDrumVoice } from '@/lib/score/voices';
 import { readLog } from '@/logging/logger';
-import { updateKnownKit } from '@/stores/kits/known-kits-store';
+import { updateKitTiming, updateKnownKit } from '@/stores/kits/known-kits-store';
 
 import { createFakeMidiInput } from '../../dev/kit/fake-midi-input';
 import { createScore } from '../support/engine-simulation';
@@ -32,6 +32,11 @@ describe('hi-hat edge notes outside General MIDI', () => {
       'hihatOpen',
     ]);
   });
+});
+
+test('the floor tom rim of a Roland module without a profile is tom3', async () => {
+  const { result } = await playBytes({ 0: '99 3A 64' }, { notes: [{ timeMs: 0, lane: 'tom3' }], deviceName: 'TD-11' });
+  expect(result.accuracy).toBe(1);
 });
 
 describe('closing the pedal', () => {
@@ -155,7 +160,7 @@ test('a ghost note at velocity 58 is Perfect', async () => {
 test('a kit keeps its mapping and latency after a restart on another port', async () => {
   const { keyValueStore } = await startKitSimulation();
   assignKitNote('TD-17', 27, { lane: 'crash', zone: 'bow' });
-  updateKnownKit('TD-17', { latencyMs: 24 });
+  updateKitTiming({ name: 'TD-17', transport: 'usb' }, { latencyMs: 24 });
 
   const midiInput = createFakeMidiInput();
   midiInput.store.setState({ devices: [{ id: '28:0', name: 'TD-17', transport: 'usb' }] });

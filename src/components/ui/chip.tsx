@@ -11,6 +11,8 @@ import { Touchable } from './touchable';
 
 type ChipProps = {
   label: string;
+  /** A small line above `label`. */
+  caption?: string;
   onPress: () => void;
   icon?: IconName;
   iconColor?: string;
@@ -24,7 +26,7 @@ type ChipProps = {
 };
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, onPress, icon, iconColor, trailingIcon, isSelected, isDisabled, isIconOnly } = props;
+  const { label, caption, onPress, icon, iconColor, trailingIcon, isSelected, isDisabled, isIconOnly } = props;
   const colors = useColors();
   const color = isSelected ? colors.primary : colors.label;
   return (
@@ -43,15 +45,22 @@ export function Chip(props: ChipProps): ReactElement {
       {isSelected && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.primaryTint }]} />}
       {icon && <Icon name={icon} size={isIconOnly ? 20 : 17} color={iconColor ?? color} />}
       {!isIconOnly && (
-        <Text
-          weight="semibold"
-          color={color}
-          numberOfLines={1}
-          style={styles.label}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {label}
-        </Text>
+        <View style={styles.label}>
+          {caption && (
+            <Text variant="label" weight="medium" isMuted numberOfLines={1} maxFontSizeMultiplier={1}>
+              {caption}
+            </Text>
+          )}
+          <Text
+            variant={caption ? 'caption' : 'body'}
+            weight="semibold"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {label}
+          </Text>
+        </View>
       )}
       {trailingIcon && <Icon name={trailingIcon} size={17} color={color} />}
     </Touchable>

@@ -8,7 +8,8 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { TextField } from '@/components/ui/text-field';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { RUDIMENT_FAMILIES } from '@/lib/rudiments/rudiment-patterns';
-import { type Rudiment, searchRudiments } from '@/lib/rudiments/rudiments';
+import type { Rudiment } from '@/lib/rudiments/rudiments';
+import { searchRudiments } from '@/lib/rudiments/search-rudiments';
 
 import { RudimentCard } from './rudiment-card';
 

@@ -10,14 +10,15 @@ import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 import { useActiveKitStore } from '../active-kit-store';
 
 function getActiveKitSetup(): KitSetup | null {
-  return findKitSetup(useKnownKitsStore.getState(), findActiveDevice(useMidiDevicesStore.getState())?.name ?? null);
+  const device = findActiveDevice(useMidiDevicesStore.getState());
+  return device ? findKitSetup(useKnownKitsStore.getState(), device) : null;
 }
 
 /** Returns the settings of the active kit, or null while no kit is connected. */
 export function useActiveKitSetup(): KitSetup | null {
-  const kitName = useActiveKitStore((kit) => kit.kitName);
+  const device = useMidiDevicesStore(findActiveDevice);
   const knownKits = useKnownKitsStore();
-  return useMemo(() => findKitSetup(knownKits, kitName), [knownKits, kitName]);
+  return useMemo(() => (device ? findKitSetup(knownKits, device) : null), [knownKits, device]);
 }
 
 /** Describes the active input, its profile and its latency in one line, for the log. */

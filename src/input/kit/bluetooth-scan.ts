@@ -12,7 +12,10 @@ export async function scanForKits(midiInput: MidiInput): Promise<void> {
     const bluetoothState = await midiInput.requestBluetoothAccess();
     applyBluetoothState(midiInput, bluetoothState);
     if (bluetoothState === 'ready') await midiInput.scanBluetooth();
-    useMidiDevicesStore.setState({ scanStatus: bluetoothState === 'ready' ? 'finished' : 'idle' });
+    // `stopKitScan` resets the status, and the user can close the system picker at any time.
+    const isScanning = useMidiDevicesStore.getState().scanStatus === 'scanning';
+    const hasTimedOut = isScanning && bluetoothState === 'ready' && !midiInput.hasSystemBluetoothPicker;
+    useMidiDevicesStore.setState({ scanStatus: hasTimedOut ? 'finished' : 'idle' });
   } catch (error) {
     writeLog('error', 'midi', `scanBluetooth failed: ${getErrorMessage(error)}`);
     useMidiDevicesStore.setState({ scanStatus: 'failed' });
@@ -20,6 +23,7 @@ export async function scanForKits(midiInput: MidiInput): Promise<void> {
 }
 
 export async function stopKitScan(midiInput: MidiInput): Promise<void> {
+  useMidiDevicesStore.setState({ scanStatus: 'idle' });
   try {
     await midiInput.stopBluetoothScan();
   } catch (error) {
@@ -28,10 +32,14 @@ export async function stopKitScan(midiInput: MidiInput): Promise<void> {
 }
 
 /** Android lists a known Bluetooth kit only after a scan. This scan shows no prompt and no picker. */
-function scanForKnownKits(midiInput: MidiInput): void {
-  const canScan = useMidiDevicesStore.getState().bluetoothState === 'ready' && !midiInput.hasSystemBluetoothPicker;
-  const hasBluetoothKit = useKnownKitsStore.getState().kits.some(({ transport }) => transport === 'bluetooth');
-  if (canScan && hasBluetoothKit) void scanForKits(midiInput);
+export function scanForKnownKits(midiInput: MidiInput): void {
+  const { bluetoothState, devices } = useMidiDevicesStore.getState();
+  const canScan = bluetoothState === 'ready' && !midiInput.hasSystemBluetoothPicker;
+  const listedNames = devices.filter(({ transport }) => transport === 'bluetooth').map(({ name }) => name);
+  const hasUnlistedKit = useKnownKitsStore
+    .getState()
+    .kits.some((kit) => kit.isAutoConnectEnabled && kit.timings.bluetooth && !listedNames.includes(kit.name));
+  if (canScan && hasUnlistedKit) void scanForKits(midiInput);
 }
 
 export function applyBluetoothState(midiInput: MidiInput, bluetoothState: BluetoothState): void {

@@ -14,7 +14,7 @@ export function routePackets(midiInput: MidiInput): () => void {
 
   function handlePacket(packet: MidiPacket): void {
     const device = findDevice(packet.deviceId);
-    const kit = device?.connected ? findKitSetup(useKnownKitsStore.getState(), device.name) : null;
+    const kit = device?.connected ? findKitSetup(useKnownKitsStore.getState(), device) : null;
     if (!kit) return;
     const decoder = decoders.get(packet.deviceId) ?? new KitDecoder();
     decoders.set(packet.deviceId, decoder);

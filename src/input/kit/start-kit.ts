@@ -3,7 +3,7 @@ import { useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
 
 import { publishActiveKit } from './active-kit';
 import { applyBluetoothState, refreshBluetoothState, stopKitScan } from './bluetooth-scan';
-import { applyDeviceList, disconnectKit, refreshDevices } from './device-connections';
+import { applyDeviceList, closeDevice, refreshDevices } from './device-connections';
 import { routePackets } from './route-packets';
 
 /** The `StartFeature` that connects kits as they appear and sends their hits to the players. */
@@ -21,7 +21,7 @@ export async function startKit({ midiInput }: Pick<Services, 'midiInput'>): Prom
     subscriptions.forEach((unsubscribe) => unsubscribe());
     void stopKitScan(midiInput);
     for (const device of useMidiDevicesStore.getState().devices) {
-      if (device.connected) void disconnectKit(midiInput, device);
+      if (device.connected) void closeDevice(midiInput, device);
     }
   };
 }

@@ -1,10 +1,12 @@
 import { clamp } from '../math';
-import type { JamPad } from './jam-layout';
+import type { JamPad, PadFrame } from './jam-layout';
 import { type DrumVoice, VOICE_LANES } from '../score/voices';
 
 export const MIN_PAD_DIAMETER = 44;
 /** Points between the pads and the edge of the stage. */
 const STAGE_MARGIN = 10;
+/** The relative difference below which two aspect ratios are one stage shape. */
+const SHAPE_TOLERANCE = 0.01;
 
 export type StageSize = { width: number; height: number };
 
@@ -31,17 +33,27 @@ export function constrainPad(pad: PlacedPad, stage: StageSize): PlacedPad {
   };
 }
 
-export function convertToRelativePad(pad: PlacedPad, stage: StageSize): JamPad {
+export function convertToPadFrame(pad: PlacedPad, stage: StageSize): PadFrame {
   const { width, height } = getInnerSize(stage);
-  const { voice, x, y, diameter } = constrainPad(pad, stage);
-  return {
-    lane: VOICE_LANES[voice],
-    voice,
-    x: (x - STAGE_MARGIN) / width,
-    y: (y - STAGE_MARGIN) / height,
-    w: diameter / width,
-    h: diameter / height,
-  };
+  const { x, y, diameter } = constrainPad(pad, stage);
+  return { x: (x - STAGE_MARGIN) / width, y: (y - STAGE_MARGIN) / height, w: diameter / width, h: diameter / height };
+}
+
+export function convertToRelativePad(pad: PlacedPad, stage: StageSize): JamPad {
+  return { lane: VOICE_LANES[pad.voice], voice: pad.voice, ...convertToPadFrame(pad, stage) };
+}
+
+/** Returns whether `frame` is round on `stage`, as it was on the stage where it was stored. */
+export function hasStageShape({ w, h }: PadFrame, stage: StageSize): boolean {
+  const { width, height } = getInnerSize(stage);
+  return Math.abs((w * width) / (h * height) - 1) < SHAPE_TOLERANCE;
+}
+
+/** Returns a round pad with the relative position and the relative area of `frame`. */
+export function placePadFrame(voice: DrumVoice, { x, y, w, h }: PadFrame, stage: StageSize): PlacedPad {
+  const { width, height } = getInnerSize(stage);
+  const diameter = Math.sqrt(w * width * h * height);
+  return constrainPad({ voice, x: STAGE_MARGIN + x * width, y: STAGE_MARGIN + y * height, diameter }, stage);
 }
 
 /** Returns the distance between two rims; negative means an overlap. */

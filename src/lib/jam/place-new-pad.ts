@@ -4,6 +4,8 @@ import type { DrumVoice } from '../score/voices';
 
 const GRID_STEP_COUNT = 24;
 const SHRINK_FACTOR = 0.85;
+/** Losing one point of diameter costs as much as moving this many points. */
+const SHRINK_COST = 5;
 
 /** Returns the distance from the rim of `pad` to the nearest other rim; negative means an overlap. */
 function getClearance(pad: PlacedPad, others: readonly PlacedPad[]): number {
@@ -25,4 +27,25 @@ export function placeNewPad(voice: DrumVoice, pads: readonly PlacedPad[], stage:
     );
     if (getClearance(pad, pads) > 0 || diameter <= MIN_PAD_DIAMETER) return pad;
   }
+}
+
+/**
+ * Returns the pad most like `pad` that overlaps none of `others`, or `pad` when the stage is full.
+ * `slots` are further positions to try, for gaps that fit a pad too tightly for the grid to find.
+ */
+export function placePadNear(
+  pad: PlacedPad,
+  others: readonly PlacedPad[],
+  slots: readonly PlacedPad[],
+  stage: StageSize,
+): PlacedPad {
+  const { voice } = pad;
+  const candidates = slots.map((slot) => ({ ...slot, voice, diameter: Math.min(slot.diameter, pad.diameter) }));
+  for (let diameter = pad.diameter; diameter >= MIN_PAD_DIAMETER * SHRINK_FACTOR; diameter *= SHRINK_FACTOR) {
+    candidates.push(constrainPad({ ...pad, diameter }, stage), ...createCandidates(voice, diameter, stage));
+  }
+  const getCost = ({ x, y, diameter }: PlacedPad): number =>
+    Math.hypot(x - pad.x, y - pad.y) + SHRINK_COST * (pad.diameter - diameter);
+  candidates.sort((first, second) => getCost(first) - getCost(second));
+  return candidates.find((candidate) => others.every((other) => getPadGap(candidate, other) >= 0)) ?? pad;
 }

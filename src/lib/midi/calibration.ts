@@ -6,6 +6,8 @@ export const CLICK_COUNT = 16;
 export const MIN_PLAYED_CLICK_COUNT = 10;
 /** A beginner on touch pads stays below this; random hits spread about five times as far. */
 const MAX_SPREAD_MS = 35;
+/** Drummers anticipate a click by less than this. */
+const MAX_ANTICIPATION_MS = 100;
 const CLICK_INTERVAL_MS = 60_000 / CALIBRATION_BPM;
 
 export const CALIBRATION_SCORE = buildPatternScore({
@@ -39,10 +41,21 @@ export function summarizeOffsets(offsets: readonly ClickOffset[]): OffsetSummary
   return { medianMs, spreadMs: getMedian(offsets.map(({ offsetMs }) => Math.abs(offsetMs - medianMs))) };
 }
 
+/**
+ * A hit more than half an interval late is paired with the following click, and so looks very early.
+ * Such a run leaves the first click unplayed or has a hit after the last one.
+ */
+function isPairedWithFollowingClicks(offsets: readonly ClickOffset[], medianMs: number): boolean {
+  const clickIndices = offsets.map(({ clickIndex }) => clickIndex);
+  return medianMs < -MAX_ANTICIPATION_MS && (!clickIndices.includes(0) || clickIndices.includes(CLICK_COUNT));
+}
+
+/** `offsets` includes any hit at `clickIndex` `CLICK_COUNT`, one interval after the last click. */
 export function evaluateCalibration(offsets: readonly ClickOffset[], maxLatencyMs: number): CalibrationResult {
   const summary = summarizeOffsets(offsets);
   if (!summary || countPlayedClicks(offsets) < MIN_PLAYED_CLICK_COUNT) return { status: 'tooFewHits' };
   if (summary.spreadMs > MAX_SPREAD_MS) return { status: 'erratic' };
+  if (isPairedWithFollowingClicks(offsets, summary.medianMs)) return { status: 'outOfRange' };
   const latencyMs = Math.round(summary.medianMs);
   return Math.abs(latencyMs) > maxLatencyMs ? { status: 'outOfRange' } : { status: 'measured', latencyMs };
 }

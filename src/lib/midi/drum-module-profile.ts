@@ -44,3 +44,15 @@ export function removeProfileNote(profile: DrumModuleProfile, note: number): Dru
   delete zones[note];
   return { ...profile, mapping, zones };
 }
+
+/** Returns an editable copy of `source`, named after `kitName`, whose ID is not in `existingProfiles`. */
+export function copyProfile(
+  source: DrumModuleProfile,
+  kitName: string,
+  existingProfiles: readonly DrumModuleProfile[],
+): DrumModuleProfile {
+  let number = 1;
+  while (existingProfiles.some(({ id }) => id === `custom-${number}`)) number++;
+  const suffix = number === 1 ? '' : ` (${number})`;
+  return { ...source, id: `custom-${number}`, name: `Custom ${kitName}${suffix}`, builtIn: false };
+}

@@ -184,3 +184,21 @@ export const DRUM_MODULES: readonly DrumModule[] = [
     },
   },
 ];
+
+/** A maker's usual map, for a model that `DRUM_MODULES` lacks. `namePattern` matches its device names. */
+export type DrumMaker = Omit<DrumModule, 'nameHints'> & { namePattern: RegExp };
+
+export const DRUM_MAKERS: readonly DrumMaker[] = [
+  {
+    id: 'roland',
+    name: 'Roland (other models)',
+    namePattern: /Roland|V-?Drums|\b(TD|VAD)[- ]?\d/i,
+    notes: { ...ROLAND_NOTES, tom3: { head: [41, 43], rim: [39, 58] } },
+    hihatClosedThreshold: ROLAND_CLOSED_THRESHOLD,
+  },
+  { id: 'yamaha', name: 'Yamaha (other models)', namePattern: /Yamaha|DTX/i, notes: YAMAHA_NOTES },
+  { id: 'alesis', name: 'Alesis (other models)', namePattern: /Alesis/i, notes: ALESIS_NOTES },
+];
+
+/** The makers also sell MIDI adapters, whose names say nothing about the module behind them. */
+export const ADAPTER_NAME_PATTERN = /\b(UM-|UX\d|[MU]D-BT|WM-1)|interface/i;

@@ -2,6 +2,7 @@ import { type DrumModuleProfile, getLaneNotes } from './drum-module-profile';
 import type { DecodedNote } from './kit-decoder';
 import { getTargetVoice, PAD_ZONES, type PadTarget, type PadZone } from './pad-zones';
 import { DEFAULT_TRIGGER_FILTER } from './trigger-filters';
+import { GENERAL_MIDI_KIT } from '../score/general-midi';
 import type { LaneId } from '../score/lanes';
 
 /** The zones that every kit has. The pedal comes first, because closing the hi-hat also sends its note. */
@@ -25,12 +26,17 @@ export function getPadCheckSteps(profile: DrumModuleProfile): PadTarget[] {
   });
 }
 
+/** A note that General MIDI gives to a stick is not trusted as the pedal, so a wrong assignment can be replaced. */
+export function isPedalClosing({ kind, note }: DecodedNote): boolean {
+  const standardNote = GENERAL_MIDI_KIT[note];
+  return kind === 'pedal' && (!standardNote || standardNote.articulation === 'pedal');
+}
+
 /** Returns the note that the user meant for `expected` among the simultaneous `notes` of one stroke, if any. */
 export function selectStruckNote(notes: readonly DecodedNote[], expected: PadTarget): DecodedNote | undefined {
-  const pedalNote = notes.find(({ kind }) => kind === 'pedal');
-  if (expected.zone === 'pedal') return pedalNote ?? notes[0];
+  if (expected.zone === 'pedal') return notes.find(({ kind }) => kind === 'pedal') ?? notes[0];
   // The user is closing the hi-hat before the stroke.
-  if (expected.lane === 'hihat' && pedalNote) return undefined;
+  if (expected.lane === 'hihat' && notes.some(isPedalClosing)) return undefined;
   return notes
     .filter(({ kind, velocity }) => kind === 'hit' || velocity >= DEFAULT_TRIGGER_FILTER.minVelocity)
     .sort((first, second) => second.velocity - first.velocity)[0];

@@ -34,11 +34,3 @@ export const RUDIMENTS: readonly Rudiment[] = RUDIMENT_PATTERNS.map(([name, fami
   };
 });
 
-/** Returns the rudiments that match every word of `query`, by number, name or sticking. */
-export function searchRudiments(query: string): Rudiment[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return RUDIMENTS.filter(({ id, name, sticking }) => {
-    const text = `${name} ${sticking.join('')}`.toLowerCase();
-    return words.every((word) => word === String(id) || text.includes(word));
-  });
-}

@@ -1,5 +1,6 @@
 import type { MidiPacket } from '@/lib/midi/midi-packet';
 
+/** In order of preference. */
 export const MIDI_TRANSPORTS = ['usb', 'bluetooth'] as const;
 
 export type MidiTransport = (typeof MIDI_TRANSPORTS)[number];

@@ -1,11 +1,18 @@
 import { jamLayoutSchema } from '@/lib/jam/jam-layout';
 
-import { defineStore } from '../store-definition';
+import { defineMigration, defineStore } from '../store-definition';
 
 export const jamLayoutDefinition = defineStore({
   name: 'jam-layout',
   label: 'Jam layout',
-  version: 1,
+  version: 2,
   schema: jamLayoutSchema,
-  initialState: { id: 'standard', pads: [] },
+  initialState: { id: 'standard', pads: [], padEdits: [] },
+  migrations: [
+    defineMigration({
+      fromVersion: 1,
+      schema: jamLayoutSchema.omit({ padEdits: true }),
+      migrateState: (layout) => ({ ...layout, padEdits: [] }),
+    }),
+  ],
 });

@@ -15,6 +15,7 @@ type MidiDevicesState = {
   /** The user's choice among several connected devices. */
   selectedDeviceId: string | null;
   bluetoothState: BluetoothState;
+  /** `finished` means that the scan ran its full time. */
   scanStatus: 'idle' | 'scanning' | 'finished' | 'failed';
 };
 

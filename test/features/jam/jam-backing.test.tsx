@@ -62,6 +62,14 @@ describe('backing track', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  test('playback continues while the user looks at the video tab', async () => {
+    await openTrack();
+    await pressButton('Play track');
+    await chooseSource('Video link');
+    await pressButton('Close');
+    expect(screen.getByRole('button', { name: 'Pause track' })).toBeOnTheScreen();
+  });
+
   test('a deleted file is reported as missing', async () => {
     const services = await openTrack();
     await services.fileStore.libraryDirectory.deleteEntry('Blues.mp3');

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { updateKnownKit } from '@/stores/kits/known-kits-store';
+import { updateKitTiming } from '@/stores/kits/known-kits-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { plugKit, renderAppWithKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
@@ -18,7 +18,7 @@ function getLatencyMs() {
 
 async function renderCalibration(latencyMs = 0) {
   const services = await renderAppWithKit('/play/calibration');
-  act(() => updateKnownKit('TD-17', { latencyMs }));
+  act(() => updateKitTiming({ name: 'TD-17', transport: 'usb' }, { latencyMs }));
   return services;
 }
 

@@ -7,7 +7,7 @@ import { usePracticeSession } from '@/player/session/use-practice-session';
 
 import { plugKit, renderAppWithKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
 import { getActiveSession } from '../../support/play-pads';
-import { advanceTime, pressButton, renderApp } from '../../support/render-app';
+import { advanceTime, PHONE_WINDOW, pressButton, renderApp } from '../../support/render-app';
 
 const score = buildPatternScore({ bpm: 120, rows: { hihat: 'xxxx', snare: '-x-x' } });
 
@@ -33,6 +33,11 @@ test('the status chip on Home follows the kit', async () => {
   expect(screen.getByRole('button', { name: 'Touch pads' })).toBeOnTheScreen();
 });
 
+test('a phone gives the name of the kit a line of its own', async () => {
+  await renderAppWithKit('/', { window: PHONE_WINDOW });
+  expect(screen.getByText('TD-17')).toBeOnTheScreen();
+});
+
 test('an on-time kit reaches full accuracy', async () => {
   await startKitReplay(await renderPlayer());
   await pressButton('Play');
@@ -42,6 +47,15 @@ test('an on-time kit reaches full accuracy', async () => {
 
 test('unplugging the kit pauses the run', async () => {
   const services = await renderPlayer();
+  await pressButton('Play');
+  await advanceTime(500);
+  await unplugKit(services);
+  expect(screen.getByText(KIT_DISCONNECT_MESSAGE)).toBeOnTheScreen();
+});
+
+test('unplugging the kit in use is reported while another device is connected', async () => {
+  const services = await renderPlayer();
+  await plugKit(services, 'DTX502');
   await pressButton('Play');
   await advanceTime(500);
   await unplugKit(services);

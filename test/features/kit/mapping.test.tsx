@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { assignKitNote, markKitPadMissing } from '@/features/kit/edit-kit';
 import { suggestProfile } from '@/lib/midi/built-in-profiles';
-import { useKnownKitsStore } from '@/stores/kits/known-kits-store';
+import { findKnownKit, getKitProfile } from '@/stores/kits/known-kits-store';
 
 import { plugKit, renderAppWithKit, sendKitBytes, sendKitStroke, unplugKit } from '../../support/kit';
 import { advanceTime, pressButton, pressControl } from '../../support/render-app';
@@ -20,10 +21,33 @@ async function startLearning(laneLabel) {
 }
 
 describe('module picker', () => {
-  test('offers 15 profiles and Custom, with the suggested one selected', async () => {
+  test('offers 18 profiles and Custom, with the suggested one selected', async () => {
     await renderAppWithKit('/kit/module');
-    expect(screen.getAllByRole('radio')).toHaveLength(16);
+    expect(screen.getAllByRole('radio')).toHaveLength(19);
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Roland TD-17');
+  });
+
+  test('a second kit gets a custom profile of its own', async () => {
+    const services = await renderAppWithKit('/kit/module');
+    await pressControl('radio', 'Custom');
+    await unplugKit(services);
+    await plugKit(services, 'DTX502');
+    await pressControl('radio', 'Custom');
+    act(() => assignKitNote('DTX502', 38, { lane: 'ride', zone: 'bow' }));
+    const profiles = ['TD-17', 'DTX502'].map((name) => getKitProfile(findKnownKit(name)));
+    expect(profiles.map(({ name, mapping }) => [name, mapping[38]])).toEqual([
+      ['Custom TD-17', 'snare'],
+      ['Custom DTX502', 'ride'],
+    ]);
+  });
+
+  test('a custom profile can be renamed', async () => {
+    await renderAppWithKit('/kit/module');
+    await pressControl('radio', 'Custom');
+    await pressButton('Rename this profile');
+    fireEvent.changeText(screen.getByLabelText('Profile name'), ' Garage ');
+    await pressButton('Save');
+    expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Garage');
   });
 
   test('a selected profile maps the next hit', async () => {
@@ -42,7 +66,7 @@ describe('Learn', () => {
 
   test('edits a custom copy of a built-in profile', async () => {
     await sendKitStroke(await startLearning('Snare'), '99 1B 64');
-    expect(screen.getByText('TD-17 · Custom profile')).toBeOnTheScreen();
+    expect(screen.getByText('TD-17 · Custom TD-17 profile')).toBeOnTheScreen();
     expect(suggestProfile('TD-17').mapping[27]).toBeUndefined();
   });
 
@@ -66,6 +90,26 @@ describe('Learn', () => {
     await pressControl('radio', 'Pedal');
     await sendKitStroke(services, '99 15 50');
     expect(screen.getByText('21 · Pedal')).toBeOnTheScreen();
+  });
+
+  test('reassigns a stick note that was learned as the pedal', async () => {
+    const services = await startLearning('Hi-hat');
+    act(() => assignKitNote('TD-17', 42, { lane: 'hihat', zone: 'pedal' }));
+    await sendKitStroke(services, '99 2A 64');
+    expect(screen.getByText('42 · Closed')).toBeOnTheScreen();
+  });
+
+  test('offers to reassign any other pedal note', async () => {
+    await sendKitStroke(await startLearning('Hi-hat'), '99 2C 64');
+    await pressButton('Assign note 44');
+    expect(screen.getByText('44 · Closed')).toBeOnTheScreen();
+  });
+
+  test('restores a pad that was marked as missing', async () => {
+    const services = await startLearning('Tom 3');
+    act(() => markKitPadMissing('TD-17', { lane: 'tom3' }));
+    await sendKitStroke(services, '99 2B 64');
+    expect(screen.queryByText('Played on Tom 2')).toBeNull();
   });
 
   test('ignores a second device', async () => {
@@ -96,6 +140,21 @@ test('a removed note no longer plays', async () => {
   expect(services.audioOutput.playDrum).not.toHaveBeenCalled();
 });
 
+test('a double tap removes one note', async () => {
+  await renderAppWithKit('/kit/mapping');
+  await pressButton('Remove note 37 from Snare');
+  await advanceTime(200);
+  await pressButton('Remove note 38 from Snare');
+  expect(getListedNotes('Snare')).toEqual([38, 40]);
+});
+
+test('Undo restores a removed note', async () => {
+  await renderAppWithKit('/kit/mapping');
+  await pressButton('Remove note 37 from Snare');
+  await pressButton('Undo');
+  expect(getListedNotes('Snare')).toEqual(SNARE_NOTES);
+});
+
 test('an unmapped note is offered for assignment', async () => {
   await sendKitBytes(await renderAppWithKit('/kit/mapping'), '99 1B 64');
   await pressButton('Assign note 27');
@@ -112,10 +171,10 @@ test('editing a second built-in profile keeps the first custom copy', async () =
   await pressButton('Back');
   await pressButton('Pad mapping');
   await pressButton('Remove note 40 from Snare');
-  const { customProfiles } = useKnownKitsStore.getState();
+  const { customProfiles } = findKnownKit('TD-17');
   expect(customProfiles.map(({ name, mapping }) => [name, mapping[40]])).toEqual([
-    ['Custom', 'snare'],
-    ['Custom 2', undefined],
+    ['Custom TD-17', 'snare'],
+    ['Custom TD-17 (2)', undefined],
   ]);
 });
 
@@ -123,6 +182,5 @@ test('deleting a custom profile returns to the suggested one', async () => {
   await renderAppWithKit('/kit/mapping');
   await pressButton('Remove note 40 from Snare');
   await pressButton('Delete this profile');
-  await pressButton('Delete');
   expect(getListedNotes('Snare')).toEqual(SNARE_NOTES);
 });

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { LANE_IDS } from '@/lib/score/lanes';
+import { findKnownKit, updateKitTiming, updateKnownKit } from '@/stores/kits/known-kits-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { DISCOVERY_DELAY_MS, SCAN_DURATION_MS } from '../../../dev/kit/fake-midi-input';
@@ -44,7 +46,7 @@ describe('inputs', () => {
   test('the user chooses which of two kits to set up', async () => {
     await plugKit(await renderAppWithKit('/kit'), 'DTX502');
     await pressControl('radio', 'DTX502');
-    expect(screen.getByText('Yamaha DTX502')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Drum module' })).toHaveTextContent(/Yamaha DTX502/);
   });
 
   test('the setup card leaves Home once MIDI Setup has shown a kit', async () => {
@@ -57,6 +59,55 @@ describe('inputs', () => {
   test('the setup card names a kit that is already connected', async () => {
     await renderAppWithKit('/');
     expect(screen.getByText('TD-17 is connected')).toBeOnTheScreen();
+  });
+});
+
+describe('forgetting a kit', () => {
+  async function forgetAdjustedKit() {
+    await renderAppWithKit('/kit');
+    act(() => updateKnownKit('TD-17', { missingLanes: ['tom3'] }));
+    await pressButton('Forget TD-17');
+  }
+
+  test('clears its settings', async () => {
+    await forgetAdjustedKit();
+    await pressButton('Connect TD-17');
+    expect(findKnownKit('TD-17').missingLanes).toEqual([]);
+  });
+
+  test('can be undone', async () => {
+    await forgetAdjustedKit();
+    await pressButton('Undo');
+    expect(screen.getByText('USB · Connected')).toBeOnTheScreen();
+    expect(findKnownKit('TD-17').missingLanes).toEqual(['tom3']);
+  });
+});
+
+describe('status', () => {
+  const READY_TEXT = 'Checked, calibrated and ready to play.';
+
+  async function renderCheckedKit() {
+    await renderAppWithKit('/kit');
+    act(() => updateKnownKit('TD-17', { checkedLanes: [...LANE_IDS] }));
+  }
+
+  test('a nudged offset is not called a calibration', async () => {
+    await renderCheckedKit();
+    await pressButton('Calibrate');
+    await pressButton('Increase offset');
+    await pressButton('Close player');
+    expect(screen.getByText('+1 ms by hand')).toBeOnTheScreen();
+    expect(screen.queryByText(READY_TEXT)).toBeNull();
+  });
+
+  test('a new module asks for a new pad check', async () => {
+    await renderCheckedKit();
+    act(() => updateKitTiming({ name: 'TD-17', transport: 'usb' }, { isCalibrated: true }));
+    expect(screen.getByText(READY_TEXT)).toBeOnTheScreen();
+    await pressButton('Drum module');
+    await pressControl('radio', 'Yamaha DTX502');
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: 'Check my pads' })).toBeOnTheScreen();
   });
 });
 
@@ -75,6 +126,7 @@ describe('Bluetooth', () => {
     await pressButton(SCAN_BUTTON);
     await pressButton('Stop scanning');
     expect(screen.getByRole('button', { name: SCAN_BUTTON })).toBeEnabled();
+    expect(screen.queryByText(/No Bluetooth kit found/)).toBeNull();
   });
 
   test.each([
@@ -143,6 +195,14 @@ describe('monitor and trigger filters', () => {
     expect(screen.getByText('17 ms')).toBeOnTheScreen();
     await pressButton('Reset all filters');
     expect(screen.getByText('15 ms')).toBeOnTheScreen();
+  });
+
+  test('a reset restores the closed pedal position', async () => {
+    await renderAppWithKit('/kit/triggers');
+    await pressControl('radio', 'Hi-hat');
+    await adjustSlider('Closed pedal position', -2);
+    await pressButton('Reset all filters');
+    expect(screen.getByText('75')).toBeOnTheScreen();
   });
 
   test('the closed pedal position changes the hi-hat voice', async () => {

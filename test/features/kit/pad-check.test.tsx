@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useActiveKitStore } from '@/input/active-kit-store';
 import { updateKnownKit } from '@/stores/kits/known-kits-store';
 
-import { renderAppWithKit, sendKitStroke } from '../../support/kit';
+import { plugKit, renderAppWithKit, sendKitStroke, unplugKit } from '../../support/kit';
 import { pressButton } from '../../support/render-app';
 
 /** The TD-17's note for each step. */
@@ -86,4 +86,24 @@ test('the previous step can be repeated', async () => {
   await passSteps(1);
   await pressButton('Previous step');
   expect(screen.getByText('Play the kick')).toBeOnTheScreen();
+});
+
+test('the previous step after a missing pad asks about that pad again', async () => {
+  await passSteps(STEP_NOTES.indexOf('2D'));
+  await pressButton('I have no tom 2');
+  await pressButton('Previous step');
+  expect(screen.getByRole('button', { name: 'I have no tom 2' })).toBeOnTheScreen();
+});
+
+test('the check continues after a brief unplug', async () => {
+  const services = await passSteps(3);
+  await unplugKit(services);
+  await plugKit(services);
+  expect(screen.getByText('Step 4 of 20')).toBeOnTheScreen();
+});
+
+test('skipped pads are not counted as checked', async () => {
+  await passSteps(1);
+  while (screen.queryByRole('button', { name: 'Skip' })) await pressButton('Skip');
+  expect(screen.getByText('1 of 8 pads checked')).toBeOnTheScreen();
 });

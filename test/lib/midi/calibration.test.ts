@@ -12,6 +12,20 @@ test.each([
   expect(getClickOffset(timeMs)).toEqual({ clickIndex, offsetMs });
 });
 
+test.each([
+  ['every click', 0, 16],
+  ['the count-in too', -1, 17],
+  ['the first twelve clicks', 0, 12],
+])('playing 460 ms late on %s is out of range', (_title, firstClickIndex, length) => {
+  const offsets = Array.from({ length }, (_, index) => getClickOffset((firstClickIndex + index) * 750 + 460));
+  expect(evaluateCalibration(offsets, 300)).toEqual({ status: 'outOfRange' });
+});
+
+test('entering one click late and 20 ms early is measured', () => {
+  const offsets = Array.from({ length: 16 }, (_, index) => getClickOffset((index + 1) * 750 - 20));
+  expect(evaluateCalibration(offsets, 300)).toEqual({ status: 'measured', latencyMs: -20 });
+});
+
 test('the spread is the median distance from the median', () => {
   const offsets = createOffsets(5, (index) => [30, 35, 40, 48, 250][index]);
   expect(summarizeOffsets(offsets)).toEqual({ medianMs: 40, spreadMs: 8 });

@@ -7,8 +7,8 @@ import { GENERAL_MIDI_KIT } from '@/lib/score/general-midi';
 import { LANE_IDS } from '@/lib/score/lanes';
 import { getDrumVoice } from '@/lib/score/voices';
 
-test('there are 15 distinct built-in profiles', () => {
-  expect(new Set(BUILT_IN_PROFILES.map(({ id }) => id)).size).toBe(15);
+test('there are 18 distinct built-in profiles', () => {
+  expect(new Set(BUILT_IN_PROFILES.map(({ id }) => id)).size).toBe(18);
 });
 
 test.each(BUILT_IN_PROFILES)('$name maps every lane and the pedal', (profile) => {
@@ -31,6 +31,10 @@ test('the General MIDI profile sounds the same voices as a file', () => {
   expect(liveVoices).toEqual(fileVoices);
 });
 
+test('a maker profile keeps the General MIDI notes that the maker does not use', () => {
+  expect(findPadTarget(suggestProfile('Alesis Crimson II'), 53)).toEqual({ lane: 'ride', zone: 'bell' });
+});
+
 test('note 59 is a ride on Roland and a crash on Yamaha', () => {
   expect(['TD-17', 'DTX502'].map((name) => suggestProfile(name).mapping[59])).toEqual(['ride', 'crash']);
 });
@@ -41,6 +45,12 @@ test.each([
   ['DTX Drums', 'yamaha-dtx502'],
   ['Alesis Nitro', 'alesis-nitro'],
   ['Alesis Nitro Max', 'alesis-nitro-max'],
+  ['TD-11', 'roland'],
+  ['VAD103', 'roland'],
+  ['DTX700', 'yamaha'],
+  ['Alesis Crimson II', 'alesis'],
+  ['Yamaha MD-BT01', 'general-midi'],
+  ['Acme Ltd 2', 'general-midi'],
   ['USB MIDI Interface', 'general-midi'],
 ])('the device name %s suggests %s', (deviceName, profileId) => {
   expect(suggestProfile(deviceName).id).toBe(profileId);

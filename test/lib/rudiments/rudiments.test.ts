@@ -1,6 +1,7 @@
 import { getStrokes } from '@/lib/engine/strokes';
 import { buildRudimentScore, RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
-import { RUDIMENTS, searchRudiments } from '@/lib/rudiments/rudiments';
+import { RUDIMENTS } from '@/lib/rudiments/rudiments';
+import { searchRudiments } from '@/lib/rudiments/search-rudiments';
 import { getStickLevels, listStickStrokes } from '@/lib/rudiments/stick-levels';
 import { getScoreDurationMs } from '@/lib/score/bars';
 import { getOtherHand } from '@/lib/score/hands';
@@ -59,6 +60,15 @@ test.each([
   ['16', [16]],
   ['rrrlll', [5]],
   ['polka', []],
+  ['5 stroke roll', [7]],
+  ['7-stroke', [9]],
+  ['5', [5, 7]],
+  ['16 paradiddle', [16]],
+  ['lesson 25', [34]],
+  ['double stroke r', [6]],
+  ['R R R L', [5]],
+  ['R L R R  L R L L', [16, 24, 36, 37]],
+  ['flam R L R R', [24, 26]],
 ])('searching "%s" finds %j', (query, expectedIds) => {
   expect(searchRudiments(query).map(({ id }) => id)).toEqual(expectedIds);
 });

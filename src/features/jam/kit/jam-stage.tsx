@@ -44,7 +44,7 @@ function StageContent({ editor, isEditing }: { editor: KitEditor; isEditing: boo
             isSelected={index === editor.selectedIndex}
             onSelect={() => editor.selectPad(index)}
             onDraft={(draft) => setDrafts((current) => ({ ...current, [index]: draft && constrainPad(draft, stage) }))}
-            onCommit={(editedPad) => editor.updatePad(index, editedPad)}
+            onCommit={(editedPad) => editor.movePad(index, editedPad)}
           />
         ))}
     </>

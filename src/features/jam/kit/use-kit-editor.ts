@@ -1,14 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import type { JamLayout, PresetId } from '@/lib/jam/jam-layout';
-import { convertToRelativePad, type PlacedPad, type StageSize } from '@/lib/jam/pad-geometry';
-import { placeNewPad } from '@/lib/jam/place-new-pad';
-import { placeLayout } from '@/lib/jam/presets';
+import type { JamKit, PresetId } from '@/lib/jam/jam-layout';
+import { addKitPad, moveKitPad, placeKit, removeKitPad, setKitPadVoice } from '@/lib/jam/pad-edits';
+import type { PlacedPad, StageSize } from '@/lib/jam/pad-geometry';
 import type { DrumVoice } from '@/lib/score/voices';
 
 import { updateJamLayout, useJamLayoutStore } from '../jam-stores';
-
-type KitSnapshot = Pick<JamLayout, 'id' | 'pads'>;
 
 export type KitEditor = {
   stage: StageSize;
@@ -18,7 +15,9 @@ export type KitEditor = {
   canUndo: boolean;
   selectedIndex: number | null;
   selectPad: (index: number) => void;
-  updatePad: (index: number, changes: Partial<PlacedPad>) => void;
+  /** Stores the position and size of `pad`. */
+  movePad: (index: number, pad: PlacedPad) => void;
+  setPadVoice: (index: number, voice: DrumVoice) => void;
   addPad: (voice: DrumVoice) => void;
   removePad: (index: number) => void;
   applyPreset: (presetId: PresetId) => void;
@@ -27,47 +26,41 @@ export type KitEditor = {
 
 /** Places the stored layout on `stage` and edits it. Each edit is saved at once. Null until `stage` is measured. */
 export function useKitEditor(stage: StageSize | null): KitEditor | null {
-  const { id, pads: storedPads } = useJamLayoutStore();
-  const [undoStack, setUndoStack] = useState<KitSnapshot[]>([]);
+  const { id, pads: basePads, padEdits } = useJamLayoutStore();
+  const [undoStack, setUndoStack] = useState<JamKit[]>([]);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const pads = useMemo(() => stage && placeLayout({ id, pads: storedPads }, stage), [id, storedPads, stage]);
+  const pads = useMemo(() => stage && placeKit({ id, pads: basePads, padEdits }, stage), [id, basePads, padEdits, stage]);
   if (!stage || !pads) return null;
 
-  const commitSnapshot = (snapshot: KitSnapshot): void => {
-    setUndoStack((stack) => [...stack, { id, pads: storedPads }]);
-    updateJamLayout(snapshot);
-  };
-
-  // Two fingers can end their drags before the next render, so the current pads come from the store.
-  const editPads = (edit: (currentPads: PlacedPad[]) => PlacedPad[]): void => {
-    const editedPads = edit(placeLayout(useJamLayoutStore.getState(), stage));
-    commitSnapshot({ id, pads: editedPads.map((pad) => convertToRelativePad(pad, stage)) });
+  // Two fingers can end their drags before the next render, so the current kit comes from the store.
+  const editKit = (edit: (kit: JamKit) => JamKit): void => {
+    const layout = useJamLayoutStore.getState();
+    const kit = { id: layout.id, pads: layout.pads, padEdits: layout.padEdits };
+    setUndoStack((stack) => [...stack, kit]);
+    updateJamLayout(edit(kit));
   };
 
   return {
     stage,
     pads,
     presetId: id,
-    isEdited: storedPads.length > 0,
+    isEdited: basePads.length > 0 || padEdits.length > 0,
     canUndo: undoStack.length > 0,
     selectedIndex,
     selectPad: setSelectedIndex,
-    updatePad: (index, changes) => {
-      editPads((currentPads) =>
-        currentPads.map((pad, padIndex) => (padIndex === index ? { ...pad, ...changes } : pad)),
-      );
-    },
+    movePad: (index, pad) => editKit((kit) => moveKitPad(kit, index, pad, stage)),
+    setPadVoice: (index, voice) => editKit((kit) => setKitPadVoice(kit, index, voice, stage)),
     addPad: (voice) => {
-      editPads((currentPads) => [...currentPads, placeNewPad(voice, currentPads, stage)]);
+      editKit((kit) => addKitPad(kit, voice, stage));
       setSelectedIndex(pads.length);
     },
     removePad: (index) => {
       setSelectedIndex(null);
-      editPads((currentPads) => currentPads.filter((_, padIndex) => padIndex !== index));
+      editKit((kit) => removeKitPad(kit, index, stage));
     },
     applyPreset: (presetId) => {
       setSelectedIndex(null);
-      commitSnapshot({ id: presetId, pads: [] });
+      editKit(() => ({ id: presetId, pads: [], padEdits: [] }));
     },
     undoEdit: () => {
       setSelectedIndex(null);

@@ -37,7 +37,7 @@ export function VoiceSheet({ editor, padIndex, onClose }: VoiceSheetProps): Reac
   function chooseVoice(voice: DrumVoice): void {
     if (!hasOwnKitSounds) audioOutput.playDrum(voice, PREVIEW_VELOCITY);
     if (padIndex === null) editor.addPad(voice);
-    else editor.updatePad(padIndex, { voice });
+    else editor.setPadVoice(padIndex, voice);
     onClose();
   }
 

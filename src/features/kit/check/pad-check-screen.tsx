@@ -10,47 +10,68 @@ import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getPadCheckSteps } from '@/lib/midi/pad-check';
-import { LANE_IDS, type LaneId } from '@/lib/score/lanes';
-import { type KitSetup, updateKnownKit } from '@/stores/kits/known-kits-store';
+import type { PadTarget } from '@/lib/midi/pad-zones';
+import { LANE_IDS } from '@/lib/score/lanes';
+import type { KitSetup } from '@/stores/kits/known-kits-store';
 
+import { confirmKitPad, markKitPadMissing } from '../edit-kit';
 import { KitPage } from '../kit-page';
 import { KitPicture } from '../kit-picture';
 import { PadCheckStep } from './pad-check-step';
 import { PadCheckSummary } from './pad-check-summary';
 
+type CheckProgress = {
+  /** Fixed at the first answer, because an assignment changes the profile. */
+  steps: readonly PadTarget[];
+  /** The indices of the steps that were shown, ending with the current one. */
+  stepHistory: readonly number[];
+};
+
 export function PadCheckScreen(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return <KitPage title="Pad check" isScrollable={false} renderContent={(kit) => <PadCheck kit={kit} />} />;
+  // Held outside `KitPage`, which unmounts its content while the kit is unplugged.
+  const [progressByKitName, setProgressByKitName] = useState(new Map<string, CheckProgress>());
+  return (
+    <KitPage
+      title="Pad check"
+      isScrollable={false}
+      renderContent={(kit) => (
+        <PadCheck
+          kit={kit}
+          progress={progressByKitName.get(kit.name) ?? { steps: getPadCheckSteps(kit.profile), stepHistory: [0] }}
+          onProgress={(progress) => setProgressByKitName(new Map(progressByKitName).set(kit.name, progress))}
+        />
+      )}
+    />
+  );
 }
 
-function PadCheck({ kit }: { kit: KitSetup }): ReactElement {
+type PadCheckProps = { kit: KitSetup; progress: CheckProgress; onProgress: (progress: CheckProgress) => void };
+
+function PadCheck({ kit, progress: { steps, stepHistory }, onProgress }: PadCheckProps): ReactElement {
   const colors = useColors();
   const { isShort, isTablet } = useWindowLayout();
   const paddingBottom = useBottomInset();
-  // The steps stay fixed when an assignment changes the profile.
-  const [steps] = useState(() => getPadCheckSteps(kit.profile));
-  const [stepIndex, setStepIndex] = useState(0);
-  const [confirmedLanes, setConfirmedLanes] = useState<readonly LaneId[]>([]);
+  const stepIndex = stepHistory[stepHistory.length - 1];
   const step = steps.at(stepIndex);
+  const stepLane = step?.lane;
   const dimmedLanes = useMemo(
-    () => (step ? LANE_IDS.filter((lane) => lane !== step.lane) : kit.missingLanes),
-    [step, kit.missingLanes],
+    () => (stepLane ? LANE_IDS.filter((lane) => lane !== stepLane) : kit.missingLanes),
+    [stepLane, kit.missingLanes],
   );
 
   function goToStep(index: number): void {
-    setStepIndex(index);
-    if (index === steps.length) updateKnownKit(kit.name, { hasCheckedPads: true });
+    onProgress({ steps, stepHistory: [...stepHistory, index] });
   }
 
-  function confirmLane(lane: LaneId): void {
-    setConfirmedLanes([...confirmedLanes, lane]);
-    updateKnownKit(kit.name, { missingLanes: kit.missingLanes.filter((other) => other !== lane) });
+  function confirmPad(target: PadTarget): void {
+    confirmKitPad(kit.name, target);
     goToStep(stepIndex + 1);
   }
 
-  function markLaneMissing(lane: LaneId): void {
-    updateKnownKit(kit.name, { missingLanes: [...new Set([...kit.missingLanes, lane])] });
-    goToStep(steps.map((other) => other.lane).lastIndexOf(lane) + 1);
+  function markPadMissing(target: PadTarget): void {
+    markKitPadMissing(kit.name, target);
+    goToStep(steps.map(({ lane }) => lane).lastIndexOf(target.lane) + 1);
   }
 
   return (
@@ -68,13 +89,13 @@ function PadCheck({ kit }: { kit: KitSetup }): ReactElement {
               kit={kit}
               target={step}
               caption={`Step ${stepIndex + 1} of ${steps.length}`}
-              onConfirm={() => confirmLane(step.lane)}
-              onMarkMissing={steps[stepIndex - 1]?.lane === step.lane ? undefined : () => markLaneMissing(step.lane)}
+              onConfirm={() => confirmPad(step)}
+              onMarkMissing={steps[stepIndex - 1]?.lane === step.lane ? undefined : () => markPadMissing(step)}
               onSkip={() => goToStep(stepIndex + 1)}
-              onBack={stepIndex > 0 ? () => goToStep(stepIndex - 1) : undefined}
+              onBack={stepIndex > 0 ? () => onProgress({ steps, stepHistory: stepHistory.slice(0, -1) }) : undefined}
             />
           ) : (
-            <PadCheckSummary kit={kit} confirmedLanes={confirmedLanes} onRestart={() => goToStep(0)} />
+            <PadCheckSummary kit={kit} onRestart={() => onProgress({ steps, stepHistory: [0] })} />
           )}
         </ScrollView>
       </Card>

@@ -15,7 +15,7 @@ import { formatPadTarget, type PadTarget } from '@/lib/midi/pad-zones';
 import { LANE_IDS, LANE_LABELS } from '@/lib/score/lanes';
 import type { KitSetup } from '@/stores/kits/known-kits-store';
 
-import { assignKitNote } from '../custom-profiles';
+import { assignKitNote } from '../edit-kit';
 import { getStrikeInstruction } from '../get-strike-instruction';
 
 type PadCheckStepProps = {

@@ -12,9 +12,11 @@ import { getLaneSubstitutions } from '@/lib/midi/lane-substitutions';
 import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
 import type { KitSetup } from '@/stores/kits/known-kits-store';
 
-type PadCheckSummaryProps = { kit: KitSetup; confirmedLanes: readonly LaneId[]; onRestart: () => void };
+import { formatCheckedPads, hasCheckedAllPads } from '../kit-status';
 
-export function PadCheckSummary({ kit, confirmedLanes, onRestart }: PadCheckSummaryProps): ReactElement {
+type PadCheckSummaryProps = { kit: KitSetup; onRestart: () => void };
+
+export function PadCheckSummary({ kit, onRestart }: PadCheckSummaryProps): ReactElement {
   const colors = useColors();
   const substitutions = getLaneSubstitutions(kit.missingLanes);
 
@@ -30,7 +32,7 @@ export function PadCheckSummary({ kit, confirmedLanes, onRestart }: PadCheckSumm
           label={`${label} notes move to ${LANE_LABELS[substitute]}`}
         />
       );
-    if (confirmedLanes.includes(lane))
+    if (kit.checkedLanes.includes(lane))
       return <Badge key={lane} icon="checkmark" color={colors.perfect} label={label} />;
     return <Badge key={lane} label={`${label} skipped`} />;
   }
@@ -38,7 +40,7 @@ export function PadCheckSummary({ kit, confirmedLanes, onRestart }: PadCheckSumm
   return (
     <>
       <Text role="heading" variant="header" align="center">
-        Pad check done
+        {hasCheckedAllPads(kit) ? 'Pad check done' : `${formatCheckedPads(kit)} checked`}
       </Text>
       <XStack flexWrap="wrap" justifyContent="center" gap={SPACING.sm}>
         {LANE_IDS.map(renderLaneBadge)}

@@ -17,13 +17,12 @@ import { LANE_LABELS, type LaneId } from '@/lib/score/lanes';
 import type { FlashLevels } from '@/player/use-flash-levels';
 import type { KitSetup } from '@/stores/kits/known-kits-store';
 
-import { removeKitNote } from '../custom-profiles';
 import { LaneMarker } from '../lane-marker';
 
-type LaneMappingRowProps = { kit: KitSetup; lane: LaneId; hitLevels: SharedValue<FlashLevels>; onLearn: () => void };
+type LaneMappingRowProps = { kit: KitSetup; lane: LaneId; hitLevels: SharedValue<FlashLevels>; onLearn: () => void; onRemoveNote: (note: number) => void };
 
 /** One lane and its note numbers. The row lights up when the lane is hit. */
-export function LaneMappingRow({ kit, lane, hitLevels, onLearn }: LaneMappingRowProps): ReactElement {
+export function LaneMappingRow({ kit, lane, hitLevels, onLearn, onRemoveNote }: LaneMappingRowProps): ReactElement {
   const colors = useColors();
   const { isWide } = useWindowLayout();
   const substituteLane = useActiveKitStore(({ laneSubstitutions }) => laneSubstitutions[lane]);
@@ -39,7 +38,7 @@ export function LaneMappingRow({ kit, lane, hitLevels, onLearn }: LaneMappingRow
           label={`${note} · ${ZONE_LABELS[zone]}`}
           accessibilityLabel={`Remove note ${note} from ${laneLabel}`}
           trailingIcon="close"
-          onPress={() => removeKitNote(kit.name, note)}
+          onPress={() => onRemoveNote(note)}
         />
       ))}
       {laneNotes.length === 0 && <Text isMuted>No notes yet. Tap Learn and hit the pad.</Text>}

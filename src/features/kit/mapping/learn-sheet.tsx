@@ -1,16 +1,20 @@
 import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useKitNotes } from '@/input/kit/use-kit-notes';
 import { useStruckNote } from '@/input/kit/use-struck-note';
+import { isPedalClosing } from '@/lib/midi/pad-check';
 import { LANE_ZONES, ZONE_LABELS } from '@/lib/midi/pad-zones';
 import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
 
-import { assignKitNote } from '../custom-profiles';
+import { assignKitNote } from '../edit-kit';
 import { getStrikeInstruction } from '../get-strike-instruction';
 import { KitPicture } from '../kit-picture';
 
@@ -22,10 +26,17 @@ export function LearnSheet({ kitName, lane, onClose }: LearnSheetProps): ReactEl
   const zones = LANE_ZONES[lane];
   const [zone, setZone] = useState(zones[0]);
   const otherLanes = useMemo(() => LANE_IDS.filter((other) => other !== lane), [lane]);
+  const [pedalNote, setPedalNote] = useState<number | null>(null);
   const target = { lane, zone };
-  useStruckNote(kitName, target, ({ note }) => {
+
+  function assignNote(note: number): void {
     assignKitNote(kitName, note, target);
     onClose();
+  }
+
+  useStruckNote(kitName, target, ({ note }) => assignNote(note));
+  useKitNotes((note, sourceName) => {
+    if (sourceName === kitName && lane === 'hihat' && isPedalClosing(note)) setPedalNote(note.note);
   });
 
   return (
@@ -47,6 +58,16 @@ export function LearnSheet({ kitName, lane, onClose }: LearnSheetProps): ReactEl
           Listening to {kitName}…
         </Text>
       </YStack>
+      {pedalNote !== null && zone !== 'pedal' && (
+        <Notice message={`Note ${pedalNote} is the pedal, so it was ignored. Assign it if your stick sent it.`}>
+          <Button
+            label="Assign"
+            accessibilityLabel={`Assign note ${pedalNote}`}
+            variant="secondary"
+            onPress={() => assignNote(pedalNote)}
+          />
+        </Notice>
+      )}
     </Sheet>
   );
 }

@@ -1,14 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
 import { RowGroup } from '@/components/ui/row-group';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { LANE_IDS, type LaneId } from '@/lib/score/lanes';
 import { useLaneFlashes } from '@/player/use-lane-flashes';
 import type { KitSetup } from '@/stores/kits/known-kits-store';
 
+import { removeKitNote } from '../edit-kit';
 import { KitPage } from '../kit-page';
-import { DeleteProfileButton } from './delete-profile-button';
 import { LaneMappingRow } from './lane-mapping-row';
 import { LearnSheet } from './learn-sheet';
+import { ProfileActions } from './profile-actions';
 import { UnmappedNoteNotice } from './unmapped-note-notice';
 
 export function MappingScreen(): ReactElement {
@@ -18,6 +20,7 @@ export function MappingScreen(): ReactElement {
 function MappingTable({ kit }: { kit: KitSetup }): ReactElement {
   const [learningLane, setLearningLane] = useState<LaneId | null>(null);
   const { hitLevels } = useLaneFlashes();
+  const guardTap = useDoubleTapGuard();
   const { profile } = kit;
   const copyHint = profile.builtIn ? ` Your changes go into a custom copy of ${profile.name}.` : '';
   return (
@@ -31,10 +34,11 @@ function MappingTable({ kit }: { kit: KitSetup }): ReactElement {
             lane={lane}
             hitLevels={hitLevels}
             onLearn={() => setLearningLane(lane)}
+            onRemoveNote={(note) => guardTap(() => removeKitNote(kit.name, note))}
           />
         ))}
       </RowGroup>
-      {!profile.builtIn && <DeleteProfileButton profile={profile} />}
+      <ProfileActions kit={kit} />
       {learningLane && <LearnSheet kitName={kit.name} lane={learningLane} onClose={() => setLearningLane(null)} />}
     </>
   );

@@ -6,11 +6,12 @@ import { RowGroup } from '@/components/ui/row-group';
 import { formatCount } from '@/lib/format-text';
 import { BUILT_IN_PROFILES, suggestProfile } from '@/lib/midi/built-in-profiles';
 import type { DrumModuleProfile } from '@/lib/midi/drum-module-profile';
-import { type KitSetup, updateKnownKit, useKnownKitsStore } from '@/stores/kits/known-kits-store';
+import { type KitSetup, useKnownKitsStore } from '@/stores/kits/known-kits-store';
 
 import { Columns } from '../columns';
-import { customizeKitProfile } from '../custom-profiles';
+import { createKitProfile, selectKitProfile } from '../edit-kit';
 import { KitPage } from '../kit-page';
+import { ProfileActions } from './profile-actions';
 
 const GROUPED_BRANDS = ['Alesis', 'Roland', 'Yamaha'];
 const OTHER_BRANDS = 'Other modules';
@@ -24,7 +25,8 @@ export function ModulePickerScreen(): ReactElement {
 }
 
 function ModulePicker({ kit }: { kit: KitSetup }): ReactElement {
-  const customProfiles = useKnownKitsStore((knownKits) => knownKits.customProfiles);
+  const { customProfiles } = kit;
+  const otherKits = useKnownKitsStore((knownKits) => knownKits.kits).filter(({ name }) => name !== kit.name);
   const suggestedProfile = suggestProfile(kit.name);
 
   function renderProfileRow(profile: DrumModuleProfile): ReactElement {
@@ -38,7 +40,7 @@ function ModulePicker({ kit }: { kit: KitSetup }): ReactElement {
         }
         subtitle={formatCount(Object.keys(profile.mapping).length, 'note')}
         isSelected={profile.id === kit.profile.id}
-        onPress={() => updateKnownKit(kit.name, { profileId: profile.id })}
+        onPress={() => selectKitProfile(kit.name, profile.id)}
       />
     );
   }
@@ -56,7 +58,7 @@ function ModulePicker({ kit }: { kit: KitSetup }): ReactElement {
         <>
           <RowGroup
             title={`Suggested for ${kit.name}`}
-            footer="Module not listed? Choose General MIDI, then run the pad check."
+            footer="Module not listed? Choose its maker’s other models or General MIDI, then run the pad check."
           >
             {renderProfileRow(suggestedProfile)}
           </RowGroup>
@@ -68,10 +70,22 @@ function ModulePicker({ kit }: { kit: KitSetup }): ReactElement {
                 title="Custom"
                 subtitle={`Starts as a copy of ${kit.profile.name}`}
                 isSelected={false}
-                onPress={() => customizeKitProfile(kit.name)}
+                onPress={() => createKitProfile(kit.name)}
               />
             )}
+            {otherKits.flatMap((otherKit) =>
+              otherKit.customProfiles.map((profile) => (
+                <Row
+                  key={`${otherKit.name}/${profile.id}`}
+                  icon="copy"
+                  title={`Copy ${profile.name}`}
+                  subtitle={`From ${otherKit.name}, which keeps its own`}
+                  onPress={() => createKitProfile(kit.name, profile)}
+                />
+              )),
+            )}
           </RowGroup>
+          <ProfileActions kit={kit} />
           {brandGroups.slice(0, 2)}
         </>
       }

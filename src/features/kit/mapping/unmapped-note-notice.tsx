@@ -12,7 +12,7 @@ import { LANE_IDS, LANE_LABELS } from '@/lib/score/lanes';
 import type { KitSetup } from '@/stores/kits/known-kits-store';
 import { findActiveDevice, useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
 
-import { assignKitNote } from '../custom-profiles';
+import { assignKitNote } from '../edit-kit';
 import { LaneMarker } from '../lane-marker';
 
 /** Offers the active kit's latest unmapped note for assignment, including one that it sent in a player. */

@@ -8,9 +8,9 @@ import { useServices } from '@/hooks/use-services';
 import { connectKit, disconnectKit } from '@/input/kit/device-connections';
 import { type MidiDevice, selectDevice, useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
 
+import { TRANSPORT_LABELS } from '../kit-status';
 import { BluetoothNotice, BluetoothRow } from './bluetooth-row';
 
-const TRANSPORT_LABELS = { usb: 'USB', bluetooth: 'Bluetooth' } as const;
 const TRANSPORT_ICONS = { usb: 'hardware-chip', bluetooth: 'bluetooth' } as const;
 const ATTEMPT_LABELS = { pending: 'Connecting…', failed: 'Couldn’t connect' } as const;
 
@@ -46,8 +46,12 @@ export function InputList(): ReactElement {
 function DeviceRow({ device }: { device: MidiDevice }): ReactElement {
   const { midiInput } = useServices();
   const { id, name, transport, connected, attempt } = device;
+  const isOnOtherTransport = useMidiDevicesStore(({ devices }) =>
+    devices.some((other) => other.connected && other.name === name && other.transport !== transport),
+  );
   const connectionLabel = connected ? 'Connected' : 'Not connected';
-  const actionLabel = connected ? 'Disconnect' : 'Connect';
+  const connectLabel = isOnOtherTransport ? 'Switch' : 'Connect';
+  const actionLabel = connected ? 'Disconnect' : connectLabel;
 
   function toggleConnection(): void {
     if (connected) {
@@ -67,7 +71,7 @@ function DeviceRow({ device }: { device: MidiDevice }): ReactElement {
         <Button
           label={actionLabel}
           accessibilityLabel={`${actionLabel} ${name}`}
-          variant={connected ? 'secondary' : 'primary'}
+          variant={connected || isOnOtherTransport ? 'secondary' : 'primary'}
           isLoading={attempt === 'pending'}
           onPress={toggleConnection}
         />

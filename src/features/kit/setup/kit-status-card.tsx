@@ -15,13 +15,15 @@ import type { KitSetup } from '@/stores/kits/known-kits-store';
 import { findActiveDevice, selectDevice, useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
 
 import { KitPicture } from '../kit-picture';
+import { formatCheckedPads, hasCheckedAllPads } from '../kit-status';
 
 type NextStep = { hint: string; action?: { label: string; href: Href } };
 
 function getNextStep(kit: KitSetup | null): NextStep {
   if (!kit) return { hint: 'Plug your drum module in by USB, or scan for it by Bluetooth.' };
-  if (!kit.hasCheckedPads) {
-    return { hint: 'Hit a pad and watch it light up.', action: { label: 'Check my pads', href: '/kit/check' } };
+  if (!hasCheckedAllPads(kit)) {
+    const hint = kit.checkedLanes.length > 0 ? `${formatCheckedPads(kit)} checked.` : 'Hit a pad and watch it light up.';
+    return { hint, action: { label: 'Check my pads', href: '/kit/check' } };
   }
   if (!kit.isCalibrated) {
     return { hint: 'One step left: line up the timing.', action: { label: 'Calibrate', href: '/play/calibration' } };

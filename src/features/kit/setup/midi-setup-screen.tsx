@@ -11,6 +11,7 @@ import { UnmappedNoteNotice } from '../mapping/unmapped-note-notice';
 import { MidiMonitor } from '../midi-monitor';
 import { InputList } from './input-list';
 import { KitStatusCard } from './kit-status-card';
+import { KnownKitList } from './known-kit-list';
 import { SetupRows } from './setup-rows';
 
 export function MidiSetupScreen(): ReactElement {
@@ -41,6 +42,7 @@ export function MidiSetupScreen(): ReactElement {
           <>
             {isPortrait ? inputs : statusCard}
             {isWide && monitor}
+            {isWide && <KnownKitList />}
           </>
         }
         right={
@@ -48,6 +50,7 @@ export function MidiSetupScreen(): ReactElement {
             {!isPortrait && inputs}
             <SetupRows kit={kit} />
             {!isWide && monitor}
+            {!isWide && <KnownKitList />}
           </>
         }
       />

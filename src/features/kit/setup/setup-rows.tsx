@@ -4,22 +4,27 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { formatCount } from '@/lib/format-text';
-import { LANE_IDS } from '@/lib/score/lanes';
 import type { KitSetup } from '@/stores/kits/known-kits-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { formatOffset } from '../format-offset';
+import { formatCheckedPads, hasAdjustedFilters } from '../kit-status';
 import { KitSoundsRow } from '../sounds/kit-sounds-row';
 
 type SetupSummary = Partial<Record<'module' | 'padCheck' | 'latency' | 'mapping' | 'triggers', string>>;
 
+function describeLatency({ isCalibrated, latencyMs }: KitSetup): string {
+  if (isCalibrated) return formatOffset(latencyMs);
+  return latencyMs === 0 ? 'Not done' : `${formatOffset(latencyMs)} by hand`;
+}
+
 function summarizeSetup(kit: KitSetup): SetupSummary {
   return {
     module: kit.profile.name,
-    padCheck: kit.hasCheckedPads ? formatCount(LANE_IDS.length - kit.missingLanes.length, 'pad') : 'Not done',
-    latency: kit.isCalibrated ? formatOffset(kit.latencyMs) : 'Not done',
+    padCheck: kit.checkedLanes.length > 0 ? formatCheckedPads(kit) : 'Not done',
+    latency: describeLatency(kit),
     mapping: formatCount(Object.keys(kit.profile.mapping).length, 'note'),
-    triggers: Object.keys(kit.triggerFilters).length > 0 ? 'Adjusted' : 'Default',
+    triggers: hasAdjustedFilters(kit) ? 'Adjusted' : 'Default',
   };
 }
 

@@ -12,8 +12,9 @@ import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
 import { type KitSetup, updateKnownKit } from '@/stores/kits/known-kits-store';
 
 import { Columns } from '../columns';
-import { setHihatClosedThreshold } from '../custom-profiles';
+import { resetKitFilters } from '../edit-kit';
 import { KitPage } from '../kit-page';
+import { hasAdjustedFilters } from '../kit-status';
 import { MidiMonitor } from '../midi-monitor';
 import { LaneFilterTile } from './lane-filter-tile';
 
@@ -74,12 +75,12 @@ function TriggerFilterEditor({ kit }: { kit: KitSetup }): ReactElement {
         {selectedLane === 'hihat' && (
           <SliderRow
             title="Closed pedal position"
-            subtitle="Lower it if a closed hi-hat sounds open. It’s saved in a custom profile."
+            subtitle="Lower it if a closed hi-hat sounds open."
             value={profile.hihatClosedThreshold}
             valueText={String(profile.hihatClosedThreshold)}
             minimum={1}
             maximum={MAX_DATA_VALUE}
-            onChange={(threshold) => setHihatClosedThreshold(name, threshold)}
+            onChange={(hihatClosedThreshold) => updateKnownKit(name, { hihatClosedThreshold })}
           />
         )}
       </RowGroup>
@@ -87,8 +88,8 @@ function TriggerFilterEditor({ kit }: { kit: KitSetup }): ReactElement {
         label="Reset all filters"
         icon="refresh"
         variant="secondary"
-        isDisabled={Object.keys(triggerFilters).length === 0}
-        onPress={() => updateKnownKit(name, { triggerFilters: {} })}
+        isDisabled={!hasAdjustedFilters(kit)}
+        onPress={() => resetKitFilters(name)}
       />
     </>
   );
