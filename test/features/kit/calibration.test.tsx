@@ -90,6 +90,18 @@ test.each([
   expect(getLatencyMs()).toBe(12);
 });
 
+test('hits 460 ms late are refused, also when the count-in is played', async () => {
+  const offsetsMs = Array(17).fill(460 - CLICK_INTERVAL_MS);
+  await runCalibration(await renderCalibration(12), offsetsMs);
+  expect(screen.getByText('More than 300 ms out')).toBeOnTheScreen();
+  expect(getLatencyMs()).toBe(12);
+});
+
+test('no touch pad is shown while the kit is the input', async () => {
+  await renderCalibration();
+  expect(screen.queryByLabelText('Playing surface')).toBeNull();
+});
+
 test('the hits of a second device are not measured', async () => {
   const services = await renderCalibration();
   await plugKit(services, 'DTX502');

@@ -33,14 +33,14 @@ export function CalibrationPanel(options: CalibrationOptions): ReactElement {
   return (
     <YStack flex={1} flexDirection={isShort ? 'row' : 'column'} gap={SPACING.md}>
       <CalibrationCard
-        prompt={getCalibrationPrompt({ mode, result, isKitLost, isClickMuted })}
+        prompt={getCalibrationPrompt({ mode, isKitInput: kit !== null, result, isKitLost, isClickMuted })}
         offsets={plottedOffsets}
         isGraded={mode === 'try'}
       >
         <CountInOverlay session={session} />
       </CalibrationCard>
-      <YStack gap={SPACING.sm} {...(!isShort && { flexGrow: 1, flexBasis: 0 })}>
-        <KitPads session={session} style={{ flex: 1 }} />
+      <YStack justifyContent="center" gap={SPACING.sm} {...(!isShort && !kit && { flexGrow: 1, flexBasis: 0 })}>
+        {!kit && <KitPads session={session} style={{ flex: 1 }} />}
         <FrostedPanel
           alignSelf="center"
           gap={isTablet ? SPACING.lg : SPACING.sm}

@@ -13,6 +13,7 @@ import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
 import { usePracticeSession } from '@/player/session/use-practice-session';
 
+import { TRANSPORT_LABELS } from '../kit-status';
 import { CalibrationPanel } from './calibration-panel';
 import type { CalibrationMode } from './use-calibration';
 
@@ -39,6 +40,7 @@ export function CalibrationScreen(): ReactElement {
   const [preferredSource, setPreferredSource] = useState<LaneHit['source']>('kit');
   const activeKit = useActiveKitSetup();
   const kit = preferredSource === 'kit' ? activeKit : null;
+  const inputName = kit ? `${kit.name} · ${TRANSPORT_LABELS[kit.transport]}` : 'Touch pads';
 
   const selectors = (
     <XStack height={TOUCH_TARGET_SIZE} gap={SPACING.sm}>
@@ -57,12 +59,12 @@ export function CalibrationScreen(): ReactElement {
   );
   return (
     <PlayerFrame background={<Glow color={colors.primary} opacity={0.2} x={0.5} y={1} radius={0.7} />}>
-      <PlayerHeader title="Latency Calibration" subtitle={`${kit?.name ?? 'Touch pads'} · ${CALIBRATION_BPM} BPM`}>
+      <PlayerHeader title="Latency Calibration" subtitle={`${inputName} · ${CALIBRATION_BPM} BPM`}>
         {isWide && selectors}
       </PlayerHeader>
       {!isWide && selectors}
       {/* A run belongs to one mode and one input, so a change of either discards it. */}
-      <CalibrationPanel key={`${mode}/${kit?.name}`} session={session} mode={mode} kit={kit} />
+      <CalibrationPanel key={`${mode}/${inputName}`} session={session} mode={mode} kit={kit} />
     </PlayerFrame>
   );
 }

@@ -41,14 +41,18 @@ const MODE_PROMPTS: Record<CalibrationMode, CalibrationPrompt> = {
   },
 };
 
+const KIT_MEASURE_TITLE = 'Hit your kit’s snare on every click';
+
 type PromptState = {
   mode: CalibrationMode;
+  isKitInput: boolean;
   result: CalibrationResult | null;
   isKitLost: boolean;
   isClickMuted: boolean;
 };
 
-export function getCalibrationPrompt({ mode, result, isKitLost, isClickMuted }: PromptState): CalibrationPrompt {
+export function getCalibrationPrompt(state: PromptState): CalibrationPrompt {
+  const { mode, isKitInput, result, isKitLost, isClickMuted } = state;
   if (isKitLost)
     return {
       tone: 'warning',
@@ -61,5 +65,6 @@ export function getCalibrationPrompt({ mode, result, isKitLost, isClickMuted }: 
       title: 'The click is muted',
       message: 'Turn up the master and metronome volumes in Settings first.',
     };
-  return result ? RESULT_PROMPTS[result.status] : MODE_PROMPTS[mode];
+  if (result) return RESULT_PROMPTS[result.status];
+  return mode === 'measure' && isKitInput ? { ...MODE_PROMPTS.measure, title: KIT_MEASURE_TITLE } : MODE_PROMPTS[mode];
 }
