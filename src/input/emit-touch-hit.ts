@@ -1,5 +1,6 @@
 import type { LaneHit } from '@/lib/engine/lane-hit';
 import { VOICE_LANES } from '@/lib/score/voices';
+import { writeLog } from '@/logging/logger';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { inputEvents } from './input-events';
@@ -10,5 +11,8 @@ type TouchHit = Pick<LaneHit, 'voice' | 'timestampMs' | 'hand'> & { velocity?: n
 
 export function emitTouchHit({ velocity = DEFAULT_TOUCH_VELOCITY, ...hit }: TouchHit): void {
   const latencyMs = useSettingsStore.getState().touchLatencyMs;
-  inputEvents.emit('hit', { ...hit, velocity, latencyMs, lane: VOICE_LANES[hit.voice], source: 'touch' });
+  const lane = VOICE_LANES[hit.voice];
+  const clockAgeMs = Math.round(performance.now() - hit.timestampMs);
+  inputEvents.emit('hit', { ...hit, velocity, latencyMs, lane, source: 'touch' });
+  writeLog('info', 'touch', `hit lane=${lane} voice=${hit.voice} velocity=${velocity} clockAgeMs=${clockAgeMs}`);
 }

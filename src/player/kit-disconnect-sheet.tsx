@@ -7,6 +7,7 @@ import { useActiveKitStore } from '@/input/active-kit-store';
 
 import type { PracticeSession } from './session/practice-session';
 import { useSessionState } from './session/use-practice-session';
+import { KitControl } from './tools/kit-control';
 
 export const KIT_DISCONNECT_MESSAGE = 'Kit disconnected — reconnect or continue with touch pads.';
 
@@ -19,8 +20,14 @@ type KitDisconnectSheetProps = {
 /** Opens while `isKitLost` is set. The player must keep its other sheets closed meanwhile. */
 export function KitDisconnectSheet({ session, onResume }: KitDisconnectSheetProps): ReactElement {
   const isKitLost = useSessionState(session, (state) => state.isKitLost);
-  const kitName = useActiveKitStore((kit) => kit.kitName);
+  const { kitName, lossStatus } = useActiveKitStore();
   const resumePlayback = onResume ?? (() => void session.startPlayback());
+
+  function resumeWithTouchPads(): void {
+    useActiveKitStore.setState({ lossStatus: 'touch' });
+    resumePlayback();
+  }
+
   return (
     <Sheet
       isOpen={isKitLost}
@@ -30,14 +37,18 @@ export function KitDisconnectSheet({ session, onResume }: KitDisconnectSheetProp
       ignoresBackdropPress
       maxWidth={460}
     >
-      {kitName === null ? (
+      {lossStatus !== null ? (
         <EmptyState isError icon="flash-off" title="Paused" message={KIT_DISCONNECT_MESSAGE}>
-          <Button label="Continue with touch pads" icon="hand-left" onPress={resumePlayback} />
+          <Button label="Continue with touch pads" icon="hand-left" onPress={resumeWithTouchPads} />
+          {kitName !== null && <Button label={`Continue with ${kitName}`} variant="secondary" onPress={resumePlayback} />}
         </EmptyState>
       ) : (
+        <>
         <EmptyState icon="flash" title="Ready when you are" message={`Kit connected: ${kitName}`}>
           <Button label="Resume" icon="play" onPress={resumePlayback} />
         </EmptyState>
+        <KitControl actions={[{ label: 'Resume', gesture: 'continue', onPress: resumePlayback }]} />
+        </>
       )}
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import { useActiveKitStore } from '@/input/active-kit-store';
+import { emitTouchHit } from '@/input/emit-touch-hit';
 import { describeActiveKit } from '@/input/kit/active-kit';
 import { scanForKits } from '@/input/kit/bluetooth-scan';
 import { readLog } from '@/logging/logger';
@@ -54,7 +55,23 @@ test('an unmapped note is logged and ignored', async () => {
   expect(hits).toEqual([]);
   expect((await readLog()).at(-1)).toMatchObject({
     level: 'warn',
-    message: 'unmapped note=27 velocity=100 channel=10 timestampAgeMs=0 device="TD-17"',
+    message: 'unmapped note=27 velocity=100 channel=10 timestampAgeMs=0 clockAgeMs=0 device="TD-17"',
+  });
+});
+
+test('the log reveals a native clock that differs from performance.now()', async () => {
+  const { midiInput } = await startKitSimulation();
+  const nativeNowMs = performance.now() - 5000;
+  midiInput.playVoice('snare', { timestampMs: nativeNowMs - 3, receivedAtMs: nativeNowMs });
+  expect((await readLog()).at(-1).message).toContain('timestampAgeMs=3 clockAgeMs=5003');
+});
+
+test('a touch hit is logged', async () => {
+  await startKitSimulation();
+  emitTouchHit({ voice: 'hihatOpen', timestampMs: performance.now() - 8 });
+  expect((await readLog()).at(-1)).toMatchObject({
+    source: 'touch',
+    message: 'hit lane=hihat voice=hihatOpen velocity=100 clockAgeMs=8',
   });
 });
 

@@ -58,7 +58,7 @@ describe('speed trainer', () => {
 });
 
 describe('kit control', () => {
-  const PRIMARY_LANES = ['crash', 'tom1', 'crash', 'tom1'];
+  const CONTINUE_LANES = ['crash', 'tom1', 'crash', 'tom1'];
 
   async function renderWithKit(options) {
     const player = await renderToolsPlayer(options);
@@ -84,20 +84,20 @@ describe('kit control', () => {
   test('the gesture shown in the hint starts playback', async () => {
     await renderWithKit();
     expect(screen.getByLabelText('Start: play Crash, Tom 1, Crash, Tom 1')).toBeOnTheScreen();
-    await playGesture(PRIMARY_LANES);
+    await playGesture(CONTINUE_LANES);
     expect(getEngineState().status).toBe('countIn');
   });
 
   test('a fifth hit cancels the gesture', async () => {
     await renderWithKit();
-    await playGesture([...PRIMARY_LANES, 'crash']);
+    await playGesture([...CONTINUE_LANES, 'crash']);
     expect(getEngineState().status).toBe('ready');
   });
 
   test('gestures are ignored with the option off', async () => {
     await renderWithKit();
     act(() => updatePlayerOptions({ isKitControlEnabled: false }));
-    await playGesture(PRIMARY_LANES);
+    await playGesture(CONTINUE_LANES);
     expect(getEngineState().status).toBe('ready');
   });
 
@@ -108,15 +108,15 @@ describe('kit control', () => {
     expect(getEngineState().status).toBe('playing');
   });
 
-  test('the primary gesture continues from the results', async () => {
+  test('the continue gesture continues from the results', async () => {
     const { onNext } = await renderWithKit();
     await pressButton('Play');
     await playAllNotes();
-    await playGesture(PRIMARY_LANES);
+    await playGesture(CONTINUE_LANES);
     expect(onNext).toHaveBeenCalledTimes(1);
   });
 
-  test('the secondary gesture retries from the results', async () => {
+  test('the retry gesture retries from the results', async () => {
     await renderWithKit();
     await pressButton('Play');
     await playAllNotes();

@@ -51,8 +51,8 @@ export async function renderToolsPlayer({ rows = { snare: 'xx' }, barCount = 1, 
           title="Finished"
           stats={[{ label: 'Score', value: String(result?.score) }]}
           weakBars={{ barCount, onPractise: startPracticeLoop }}
-          primaryAction={{ label: 'Next', onPress: onNext }}
-          secondaryAction={{ label: 'Retry', onPress: () => void session.restartPlayback() }}
+          primaryAction={{ label: 'Next', gesture: 'continue', onPress: onNext }}
+          secondaryAction={{ label: 'Retry', gesture: 'retry', onPress: () => void session.restartPlayback() }}
         />
       </>
     );

@@ -2,7 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { STROKE_DURATION_MS } from '@/input/kit/use-struck-note';
 import { isRunningStatus } from '@/lib/engine/engine-types';
-import type { DrumVoice } from '@/lib/score/voices';
+import { getGestureLanes, type KitGesture } from '@/lib/practice/kit-gestures';
+import { type DrumVoice, getDrumVoice } from '@/lib/score/voices';
 
 import { getActiveSession } from './play-pads';
 import { advanceTime, renderApp } from './render-app';
@@ -72,4 +73,14 @@ export async function waitForRunEnd(timeoutMs = 300_000) {
   }
   // Worklets queued in the last fake tick are due 1 ms later, and must run before those of an unmount.
   await advanceTime(1);
+}
+
+/** Rests, plays the four pads of `gesture` and rests until it takes effect. */
+export async function playKitGesture(services, gesture: KitGesture) {
+  await advanceTime(1000);
+  for (const lane of getGestureLanes(gesture, {})) {
+    await hitKit(services, getDrumVoice(lane));
+    await advanceTime(300);
+  }
+  await advanceTime(400);
 }

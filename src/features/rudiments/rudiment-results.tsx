@@ -28,8 +28,8 @@ export function RudimentResults({ session, outcome }: RudimentResultsProps): Rea
       subtitle={isNewBest ? session.score.title : bestTempoRule}
       stats={[{ label: 'Best streak', value: formatInteger(run.maxCombo) }]}
       timingGrouping="hand"
-      primaryAction={{ label: 'Go again', icon: 'refresh', onPress: () => void session.restartPlayback() }}
-      secondaryAction={{ label: 'Done', onPress: navigateBack }}
+      primaryAction={{ label: 'Go again', gesture: 'retry', icon: 'refresh', onPress: () => void session.restartPlayback() }}
+      secondaryAction={{ label: 'Done', gesture: 'continue', onPress: navigateBack }}
     >
       <NewAchievements achievements={outcome.newAchievements} />
     </ResultsSheet>

@@ -54,8 +54,8 @@ export function SheetResults({ trainer, item, outcome }: SheetResultsProps): Rea
       subtitle={getSubtitle(outcome, item)}
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
       weakBars={{ barCount: session.score.bars.length, onPractise: practiseBars }}
-      primaryAction={{ label: 'Play again', icon: 'refresh', onPress: () => void session.restartPlayback() }}
-      secondaryAction={{ label: 'Done', onPress: navigateBack }}
+      primaryAction={{ label: 'Play again', gesture: 'retry', icon: 'refresh', onPress: () => void session.restartPlayback() }}
+      secondaryAction={{ label: 'Done', gesture: 'continue', onPress: navigateBack }}
     >
       <NewAchievements achievements={outcome.newAchievements} />
     </ResultsSheet>

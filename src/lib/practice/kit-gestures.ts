@@ -1,12 +1,12 @@
 import type { LaneId, LaneSubstitutions } from '../score/lanes';
 
-export const KIT_GESTURES = ['primary', 'secondary'] as const;
+export const KIT_GESTURES = ['continue', 'retry'] as const;
 export type KitGesture = (typeof KIT_GESTURES)[number];
 
 /** Neither sequence has a kick or snare or ends on a cymbal, unlike grooves, fills and endings. */
 const GESTURE_LANES: Record<KitGesture, readonly LaneId[]> = {
-  primary: ['crash', 'tom1', 'crash', 'tom1'],
-  secondary: ['tom1', 'hihat', 'hihat', 'tom1'],
+  continue: ['crash', 'tom1', 'crash', 'tom1'],
+  retry: ['tom1', 'hihat', 'hihat', 'tom1'],
 };
 const GESTURE_HIT_COUNT = 4;
 

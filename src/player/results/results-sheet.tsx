@@ -37,7 +37,6 @@ type ResultsSheetProps = {
   timingGrouping?: TimingGrouping;
   /** Adds the accuracy of each bar and "Practise weakest bars". */
   weakBars?: WeakBarsOptions;
-  /** Both actions are also kit gestures. */
   primaryAction: ResultAction;
   secondaryAction?: ResultAction;
   /** Rows below the statistics, such as new achievements. */
@@ -83,7 +82,7 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   );
   const footer = (
     <YStack flex={1} gap={SPACING.xs}>
-      <KitControl primary={primaryAction} secondary={secondaryAction} />
+      <KitControl actions={secondaryAction ? [secondaryAction, primaryAction] : [primaryAction]} />
       <XStack gap={SPACING.md}>
         {secondaryAction && <Button {...secondaryAction} variant="secondary" style={styles.button} />}
         <Button {...primaryAction} style={styles.button} />

@@ -15,15 +15,16 @@ import { useKitGestures } from './use-kit-gestures';
 import type { PracticeSession } from '../session/practice-session';
 import { useSessionState } from '../session/use-practice-session';
 
-export type KitAction = { label: string; onPress: () => void };
+/** `continue` starts, resumes or moves on; `retry` plays the same thing again. Any other action has no gesture. */
+export type KitAction = { label: string; gesture: KitGesture | null; onPress: () => void };
 
-type KitControlProps = { primary: KitAction; secondary?: KitAction };
+type KitControlProps = { actions: readonly KitAction[] };
 
 /** Shows each action's pad gesture and listens for it. It does neither without a kit or with the option off. */
-export function KitControl(actions: KitControlProps): ReactElement | null {
+export function KitControl({ actions }: KitControlProps): ReactElement | null {
   const isKitConnected = useIsKitConnected();
   const isEnabled = usePlayerOptionsStore((options) => options.isKitControlEnabled);
-  return isKitConnected && isEnabled ? <ActiveKitControl {...actions} /> : null;
+  return isKitConnected && isEnabled ? <ActiveKitControl actions={actions} /> : null;
 }
 
 type SessionKitControlProps = {
@@ -34,32 +35,33 @@ type SessionKitControlProps = {
   onRestart?: () => void;
 };
 
-/** Offers Start while `session` is ready, and Resume and Restart while it is paused. */
+/** Offers Start while `session` is ready, and Resume and Restart while it is paused, except behind `KitDisconnectSheet`. */
 export function SessionKitControl({ session, onPlay, onRestart }: SessionKitControlProps): ReactElement | null {
-  const status = useSessionState(session, (state) => state.status);
+  const status = useSessionState(session, (state) => (state.isKitLost ? null : state.status));
   const startPlayback = onPlay ?? (() => void session.startPlayback());
   const restartPlayback = onRestart ?? (() => void session.restartPlayback());
-  if (status === 'ready') return <KitControl primary={{ label: 'Start', onPress: startPlayback }} />;
+  if (status === 'ready') return <KitControl actions={[{ label: 'Start', gesture: 'continue', onPress: startPlayback }]} />;
   if (status !== 'paused') return null;
   return (
     <KitControl
-      primary={{ label: 'Resume', onPress: startPlayback }}
-      secondary={{ label: 'Restart', onPress: restartPlayback }}
+      actions={[
+        { label: 'Restart', gesture: 'retry', onPress: restartPlayback },
+        { label: 'Resume', gesture: 'continue', onPress: startPlayback },
+      ]}
     />
   );
 }
 
-function ActiveKitControl(actions: KitControlProps): ReactElement {
+function ActiveKitControl({ actions }: KitControlProps): ReactElement {
   const colors = useColors();
-  useKitGestures((gesture) => actions[gesture]?.onPress());
+  useKitGestures((gesture) => actions.find((action) => action.gesture === gesture)?.onPress());
   return (
     <View style={[styles.panel, { borderColor: colors.border, backgroundColor: colors.surface }]}>
       <Text variant="label" weight="medium" isMuted align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         From your kit: rest, play the four pads, rest
       </Text>
       <View style={styles.hints}>
-        {actions.secondary && <GestureHint gesture="secondary" label={actions.secondary.label} />}
-        <GestureHint gesture="primary" label={actions.primary.label} />
+        {actions.map(({ gesture, label }) => gesture && <GestureHint key={gesture} gesture={gesture} label={label} />)}
       </View>
     </View>
   );

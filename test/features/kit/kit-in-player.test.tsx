@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { LESSONS } from '@/lib/lessons/lessons';
 import { buildPatternScore } from '@/lib/score/pattern';
 import { KIT_DISCONNECT_MESSAGE, KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
 import { PlayButton } from '@/player/play-button';
 import { usePracticeSession } from '@/player/session/use-practice-session';
 
-import { plugKit, renderAppWithKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
+import { playKitGesture, plugKit, renderAppWithKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
 import { getActiveSession } from '../../support/play-pads';
 import { advanceTime, PHONE_WINDOW, pressButton, renderApp } from '../../support/render-app';
 
@@ -60,6 +61,33 @@ test('unplugging the kit in use is reported while another device is connected', 
   await advanceTime(500);
   await unplugKit(services);
   expect(screen.getByText(KIT_DISCONNECT_MESSAGE)).toBeOnTheScreen();
+});
+
+test('the continue gesture resumes after a replug', async () => {
+  const services = await renderPlayer();
+  await pressButton('Play');
+  await advanceTime(500);
+  await unplugKit(services);
+  await plugKit(services);
+  await playKitGesture(services, 'continue');
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('a lesson shows touch pads when they replace a lost kit while another device is connected', async () => {
+  const services = await renderAppWithKit(`/play/lesson/${LESSONS[0].id}`);
+  await plugKit(services, 'DTX502');
+  await pressButton('Play');
+  await unplugKit(services);
+  await pressButton('Continue with touch pads');
+  expect(screen.getByLabelText('Playing surface')).toBeOnTheScreen();
+});
+
+test('the retry gesture repeats a failed lesson at its own tempo', async () => {
+  const services = await renderAppWithKit(`/play/lesson/${LESSONS[0].id}`);
+  await pressButton('Play');
+  await waitForRunEnd();
+  await playKitGesture(services, 'retry');
+  expect(getActiveSession().store.getState()).toMatchObject({ result: null, rate: 1 });
 });
 
 test('aftertouch chokes the cymbal voice', async () => {

@@ -2,37 +2,37 @@ import { buildPatternScore } from '@/lib/score/pattern';
 
 import { detectKitGestures } from '../../support/detect-kit-gestures';
 
-const PRIMARY_LANES = ['crash', 'tom1', 'crash', 'tom1'];
+const CONTINUE_LANES = ['crash', 'tom1', 'crash', 'tom1'];
 const TEMPOS = Array.from({ length: 43 }, (_, index) => 30 + 5 * index);
 
 function createStrokes(lanes, intervalMs = 350) {
   return lanes.map((lane, index) => ({ lane, timeMs: index * intervalMs }));
 }
 
-test.each([120, 350, 800])('the primary gesture is detected with %i ms between strokes', (intervalMs) => {
-  expect(detectKitGestures(createStrokes(PRIMARY_LANES, intervalMs))).toEqual(['primary']);
+test.each([120, 350, 800])('the continue gesture is detected with %i ms between strokes', (intervalMs) => {
+  expect(detectKitGestures(createStrokes(CONTINUE_LANES, intervalMs))).toEqual(['continue']);
 });
 
-test('the secondary gesture is detected', () => {
-  expect(detectKitGestures(createStrokes(['tom1', 'hihat', 'hihat', 'tom1']))).toEqual(['secondary']);
+test('the retry gesture is detected', () => {
+  expect(detectKitGestures(createStrokes(['tom1', 'hihat', 'hihat', 'tom1']))).toEqual(['retry']);
 });
 
 test('a kit without a crash uses the substituted pad', () => {
   const hits = createStrokes(['ride', 'tom1', 'ride', 'tom1']);
-  expect(detectKitGestures(hits, { laneSubstitutions: { crash: 'ride' } })).toEqual(['primary']);
+  expect(detectKitGestures(hits, { laneSubstitutions: { crash: 'ride' } })).toEqual(['continue']);
 });
 
 test.each([
-  ['directly after another hit', createStrokes(['snare', ...PRIMARY_LANES])],
-  ['directly before another hit', createStrokes([...PRIMARY_LANES, 'kick'])],
-  ['at fill speed', createStrokes(PRIMARY_LANES, 119)],
-  ['as isolated hits', createStrokes(PRIMARY_LANES, 801)],
+  ['directly after another hit', createStrokes(['snare', ...CONTINUE_LANES])],
+  ['directly before another hit', createStrokes([...CONTINUE_LANES, 'kick'])],
+  ['at fill speed', createStrokes(CONTINUE_LANES, 119)],
+  ['as isolated hits', createStrokes(CONTINUE_LANES, 801)],
 ])('the sequence is ignored %s', (_, hits) => {
   expect(detectKitGestures(hits)).toEqual([]);
 });
 
 test('the sequence is ignored when the detector has just started', () => {
-  expect(detectKitGestures(createStrokes(PRIMARY_LANES), { startTimeMs: -500 })).toEqual([]);
+  expect(detectKitGestures(createStrokes(CONTINUE_LANES), { startTimeMs: -500 })).toEqual([]);
 });
 
 test.each([

@@ -57,8 +57,8 @@ export function GameResults({ session, song, chart, outcome, onRestart }: GameRe
       subtitle={getSubtitle(part, outcome)}
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
       weakBars={{ barCount: score.bars.length, onPractise: openPracticeLoop }}
-      primaryAction={{ label: 'Done', icon: 'checkmark', onPress: navigateBack }}
-      secondaryAction={{ label: 'Play again', icon: 'refresh', onPress: onRestart }}
+      primaryAction={{ label: 'Done', gesture: 'continue', icon: 'checkmark', onPress: navigateBack }}
+      secondaryAction={{ label: 'Play again', gesture: 'retry', icon: 'refresh', onPress: onRestart }}
     >
       <NewAchievements achievements={outcome.newAchievements} />
     </ResultsSheet>

@@ -41,8 +41,10 @@ export function PauseMenu({ storageKey, audio, onResume, onRestart }: PauseMenuP
         </RowGroup>
         <AudioStatus audio={audio} />
         <KitControl
-          primary={{ label: 'Resume', onPress: onResume }}
-          secondary={{ label: 'Restart', onPress: onRestart }}
+          actions={[
+            { label: 'Restart', gesture: 'retry', onPress: onRestart },
+            { label: 'Resume', gesture: 'continue', onPress: onResume },
+          ]}
         />
       </YStack>
     </Sheet>
