@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { LESSONS } from '@/lib/lessons/lessons';
 import { buildPatternScore } from '@/lib/score/pattern';
 import { KIT_DISCONNECT_MESSAGE, KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
 import { PlayButton } from '@/player/play-button';
@@ -74,7 +73,7 @@ test('the continue gesture resumes after a replug', async () => {
 });
 
 test('a lesson shows touch pads when they replace a lost kit while another device is connected', async () => {
-  const services = await renderAppWithKit(`/play/lesson/${LESSONS[0].id}`);
+  const services = await renderAppWithKit('/play/lesson/hihat-1');
   await plugKit(services, 'DTX502');
   await pressButton('Play');
   await unplugKit(services);
@@ -83,7 +82,7 @@ test('a lesson shows touch pads when they replace a lost kit while another devic
 });
 
 test('the retry gesture repeats a failed lesson at its own tempo', async () => {
-  const services = await renderAppWithKit(`/play/lesson/${LESSONS[0].id}`);
+  const services = await renderAppWithKit('/play/lesson/hihat-1');
   await pressButton('Play');
   await waitForRunEnd();
   await playKitGesture(services, 'retry');
