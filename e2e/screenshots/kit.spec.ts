@@ -24,6 +24,8 @@ defineScreenshotTour('kit inputs', async (page, captureScreen) => {
   await setKitSwitch(page, 'Second USB kit', true);
   await setKitSwitch(page, 'Bluetooth state denied', true);
   await captureScreen('kit-two-devices-and-denied');
+  await getButton(page, 'Forget Alesis Nitro').click();
+  await captureScreen('kit-forgotten');
 });
 
 defineScreenshotTour('kit mapping', async (page, captureScreen) => {
@@ -32,6 +34,10 @@ defineScreenshotTour('kit mapping', async (page, captureScreen) => {
   await captureScreen('kit-required');
   await plugKit(page);
   await captureScreen('kit-module');
+  await page.getByRole('radio', { name: 'Custom', exact: true }).click();
+  await captureScreen('kit-module-custom');
+  await getButton(page, 'Rename this profile').click();
+  await captureScreen('kit-rename-profile');
 
   await page.goto('/kit/mapping');
   await plugKit(page);

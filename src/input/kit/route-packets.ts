@@ -53,13 +53,15 @@ function emitInputEvent(event: KitEvent, latencyMs: number): void {
   }
 }
 
+/** `timestampAgeMs` compares two native times; `clockAgeMs` compares the hit's time with the JavaScript clock. */
 function describeEvent(event: KitEvent, { timestampMs, receivedAtMs }: MidiPacket): string {
   if (event.kind === 'choke') return `choke note=${event.note} lane=${event.lane}`;
   const { kind, note, velocity, channel, target } = event;
   const mapping = target ? ` lane=${target.lane} zone=${target.zone}` : '';
   const voice = event.kind === 'hit' ? ` voice=${event.voice}` : '';
   const timestampAgeMs = Math.round(receivedAtMs - timestampMs);
-  return `${kind} note=${note} velocity=${velocity} channel=${channel}${mapping}${voice} timestampAgeMs=${timestampAgeMs}`;
+  const ages = `timestampAgeMs=${timestampAgeMs} clockAgeMs=${Math.round(performance.now() - event.timestampMs)}`;
+  return `${kind} note=${note} velocity=${velocity} channel=${channel}${mapping}${voice} ${ages}`;
 }
 
 function recordUnmappedNote(deviceId: string, note: number): void {

@@ -31,6 +31,11 @@ export function getClickOffset(timeMs: number): ClickOffset {
   return { clickIndex, offsetMs: timeMs - clickIndex * CLICK_INTERVAL_MS };
 }
 
+/** False for a hit that is paired with the beat after the last click. */
+export function isOnClick({ clickIndex }: ClickOffset): boolean {
+  return clickIndex < CLICK_COUNT;
+}
+
 export function countPlayedClicks(offsets: readonly ClickOffset[]): number {
   return new Set(offsets.map(({ clickIndex }) => clickIndex)).size;
 }
@@ -46,14 +51,15 @@ export function summarizeOffsets(offsets: readonly ClickOffset[]): OffsetSummary
  * Such a run leaves the first click unplayed or has a hit after the last one.
  */
 function isPairedWithFollowingClicks(offsets: readonly ClickOffset[], medianMs: number): boolean {
-  const clickIndices = offsets.map(({ clickIndex }) => clickIndex);
-  return medianMs < -MAX_ANTICIPATION_MS && (!clickIndices.includes(0) || clickIndices.includes(CLICK_COUNT));
+  const isFirstClickPlayed = offsets.some(({ clickIndex }) => clickIndex === 0);
+  return medianMs < -MAX_ANTICIPATION_MS && (!isFirstClickPlayed || !offsets.every(isOnClick));
 }
 
-/** `offsets` includes any hit at `clickIndex` `CLICK_COUNT`, one interval after the last click. */
+/** `offsets` includes the hits after the last click, which are not measured. */
 export function evaluateCalibration(offsets: readonly ClickOffset[], maxLatencyMs: number): CalibrationResult {
-  const summary = summarizeOffsets(offsets);
-  if (!summary || countPlayedClicks(offsets) < MIN_PLAYED_CLICK_COUNT) return { status: 'tooFewHits' };
+  const clickOffsets = offsets.filter(isOnClick);
+  const summary = summarizeOffsets(clickOffsets);
+  if (!summary || countPlayedClicks(clickOffsets) < MIN_PLAYED_CLICK_COUNT) return { status: 'tooFewHits' };
   if (summary.spreadMs > MAX_SPREAD_MS) return { status: 'erratic' };
   if (isPairedWithFollowingClicks(offsets, summary.medianMs)) return { status: 'outOfRange' };
   const latencyMs = Math.round(summary.medianMs);

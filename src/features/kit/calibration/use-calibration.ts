@@ -8,12 +8,13 @@ import {
   type ClickOffset,
   evaluateCalibration,
   getClickOffset,
+  isOnClick,
 } from '@/lib/midi/calibration';
 import { getScoreDurationMs } from '@/lib/score/bars';
 import { writeLog } from '@/logging/logger';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { MAX_LATENCY_MS } from '@/storage/definitions/settings';
-import { type KitSetup, updateKnownKit } from '@/stores/kits/known-kits-store';
+import { type KitSetup, updateKitTiming } from '@/stores/kits/known-kits-store';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 /** `measure` plays the clicks once and saves the latency; `try` loops them and saves nothing. */
@@ -48,16 +49,14 @@ export function useCalibration({ session, mode, kit }: CalibrationOptions): Cali
 
   function recordHit(timestampMs: number): void {
     const offset = findClickOffset(session, timestampMs);
-    if (!offset || (mode === 'measure' && offset.clickIndex >= CLICK_COUNT)) return;
-    setOffsets((previous) => [
-      ...previous.filter(({ clickIndex }) => clickIndex > offset.clickIndex - CLICK_COUNT),
-      offset,
-    ]);
+    if (!offset) return;
+    const firstClickIndex = mode === 'try' ? offset.clickIndex - CLICK_COUNT + 1 : 0;
+    setOffsets((previous) => [...previous.filter(({ clickIndex }) => clickIndex >= firstClickIndex), offset]);
   }
 
   function saveLatency(latencyMs: number): void {
     if (kit) {
-      updateKnownKit(kit.name, { latencyMs, isCalibrated: true });
+      updateKitTiming(kit, { latencyMs });
       updateSettings({ setupDismissed: true });
     } else {
       updateSettings({ touchLatencyMs: latencyMs });
@@ -86,7 +85,9 @@ export function useCalibration({ session, mode, kit }: CalibrationOptions): Cali
       `status=${runResult.status} offsetsMs=${offsets.map(({ offsetMs }) => Math.round(offsetMs)).join()}`,
     );
     setResult(runResult);
-    if (runResult.status === 'measured') saveLatency(runResult.latencyMs);
+    if (runResult.status !== 'measured') return;
+    saveLatency(runResult.latencyMs);
+    if (kit) updateKitTiming(kit, { isCalibrated: true });
   });
   useEffect(() => {
     const unsubscribe = session.events.on('finish', () => finishRun());
@@ -96,5 +97,6 @@ export function useCalibration({ session, mode, kit }: CalibrationOptions): Cali
     };
   }, [session]);
 
-  return { offsets, result, latencyMs: kit?.latencyMs ?? touchLatencyMs, saveLatency, startRun };
+  const clickOffsets = mode === 'measure' ? offsets.filter(isOnClick) : offsets;
+  return { offsets: clickOffsets, result, latencyMs: kit?.latencyMs ?? touchLatencyMs, saveLatency, startRun };
 }
