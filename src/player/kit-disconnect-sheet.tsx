@@ -40,14 +40,16 @@ export function KitDisconnectSheet({ session, onResume }: KitDisconnectSheetProp
       {lossStatus !== null ? (
         <EmptyState isError icon="flash-off" title="Paused" message={KIT_DISCONNECT_MESSAGE}>
           <Button label="Continue with touch pads" icon="hand-left" onPress={resumeWithTouchPads} />
-          {kitName !== null && <Button label={`Continue with ${kitName}`} variant="secondary" onPress={resumePlayback} />}
+          {kitName !== null && (
+            <Button label={`Continue with ${kitName}`} variant="secondary" onPress={resumePlayback} />
+          )}
         </EmptyState>
       ) : (
         <>
-        <EmptyState icon="flash" title="Ready when you are" message={`Kit connected: ${kitName}`}>
-          <Button label="Resume" icon="play" onPress={resumePlayback} />
-        </EmptyState>
-        <KitControl actions={[{ label: 'Resume', gesture: 'continue', onPress: resumePlayback }]} />
+          <EmptyState icon="flash" title="Ready when you are" message={`Kit connected: ${kitName}`}>
+            <Button label="Resume" icon="play" onPress={resumePlayback} />
+          </EmptyState>
+          <KitControl actions={[{ label: 'Resume', gesture: 'continue', onPress: resumePlayback }]} />
         </>
       )}
     </Sheet>

@@ -1,11 +1,6 @@
 import { presentToast, presentUndoToast } from '@/components/ui/toast-store';
 import { suggestProfile } from '@/lib/midi/built-in-profiles';
-import {
-  addProfileNote,
-  copyProfile,
-  type DrumModuleProfile,
-  removeProfileNote,
-} from '@/lib/midi/drum-module-profile';
+import { addProfileNote, copyProfile, type DrumModuleProfile, removeProfileNote } from '@/lib/midi/drum-module-profile';
 import { formatPadTarget, type PadTarget } from '@/lib/midi/pad-zones';
 import { writeLog } from '@/logging/logger';
 import type { KnownKit } from '@/storage/definitions/kits';

@@ -53,11 +53,22 @@ export function LessonResults({ lessonId, session, outcome, onPlay }: LessonResu
 
   function getActions(): [primary: ResultAction, secondary: ResultAction] {
     const retry: ResultAction = { label: 'Retry', gesture: 'retry', icon: 'refresh', onPress: retryLesson };
-    if (!isScored) return [{ label: 'Play for stars', gesture: 'continue', icon: 'star', onPress: () => retryAtRate(1) }, retry];
-    if (!isPassed) return [retry, { label: 'Try it slower', gesture: null, onPress: () => retryAtRate(SLOW_PRACTICE_RATE) }];
+    if (!isScored)
+      return [{ label: 'Play for stars', gesture: 'continue', icon: 'star', onPress: () => retryAtRate(1) }, retry];
+    if (!isPassed)
+      return [retry, { label: 'Try it slower', gesture: null, onPress: () => retryAtRate(SLOW_PRACTICE_RATE) }];
     const nextLessonId = getFollowingLessonId(lessonId);
-    if (!nextLessonId) return [{ label: 'Finish', gesture: 'continue', icon: 'checkmark', onPress: navigateBack }, retry];
-    return [{ label: 'Next', gesture: 'continue', icon: 'arrow-forward', onPress: () => router.setParams({ id: nextLessonId }) }, retry];
+    if (!nextLessonId)
+      return [{ label: 'Finish', gesture: 'continue', icon: 'checkmark', onPress: navigateBack }, retry];
+    return [
+      {
+        label: 'Next',
+        gesture: 'continue',
+        icon: 'arrow-forward',
+        onPress: () => router.setParams({ id: nextLessonId }),
+      },
+      retry,
+    ];
   }
 
   const [primaryAction, secondaryAction] = getActions();

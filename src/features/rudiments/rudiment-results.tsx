@@ -28,7 +28,12 @@ export function RudimentResults({ session, outcome }: RudimentResultsProps): Rea
       subtitle={isNewBest ? session.score.title : bestTempoRule}
       stats={[{ label: 'Best streak', value: formatInteger(run.maxCombo) }]}
       timingGrouping="hand"
-      primaryAction={{ label: 'Go again', gesture: 'retry', icon: 'refresh', onPress: () => void session.restartPlayback() }}
+      primaryAction={{
+        label: 'Go again',
+        gesture: 'retry',
+        icon: 'refresh',
+        onPress: () => void session.restartPlayback(),
+      }}
       secondaryAction={{ label: 'Done', gesture: 'continue', onPress: navigateBack }}
     >
       <NewAchievements achievements={outcome.newAchievements} />

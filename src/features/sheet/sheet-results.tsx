@@ -54,7 +54,12 @@ export function SheetResults({ trainer, item, outcome }: SheetResultsProps): Rea
       subtitle={getSubtitle(outcome, item)}
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
       weakBars={{ barCount: session.score.bars.length, onPractise: practiseBars }}
-      primaryAction={{ label: 'Play again', gesture: 'retry', icon: 'refresh', onPress: () => void session.restartPlayback() }}
+      primaryAction={{
+        label: 'Play again',
+        gesture: 'retry',
+        icon: 'refresh',
+        onPress: () => void session.restartPlayback(),
+      }}
       secondaryAction={{ label: 'Done', gesture: 'continue', onPress: navigateBack }}
     >
       <NewAchievements achievements={outcome.newAchievements} />

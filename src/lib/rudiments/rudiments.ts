@@ -33,4 +33,3 @@ export const RUDIMENTS: readonly Rudiment[] = RUDIMENT_PATTERNS.map(([name, fami
     stepIndices: steps.flatMap((step, stepIndex) => (step === '-' ? [] : [stepIndex])),
   };
 });
-

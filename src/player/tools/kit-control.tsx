@@ -40,7 +40,8 @@ export function SessionKitControl({ session, onPlay, onRestart }: SessionKitCont
   const status = useSessionState(session, (state) => (state.isKitLost ? null : state.status));
   const startPlayback = onPlay ?? (() => void session.startPlayback());
   const restartPlayback = onRestart ?? (() => void session.restartPlayback());
-  if (status === 'ready') return <KitControl actions={[{ label: 'Start', gesture: 'continue', onPress: startPlayback }]} />;
+  if (status === 'ready')
+    return <KitControl actions={[{ label: 'Start', gesture: 'continue', onPress: startPlayback }]} />;
   if (status !== 'paused') return null;
   return (
     <KitControl

@@ -5,7 +5,15 @@ import { KIT_DISCONNECT_MESSAGE, KitDisconnectSheet } from '@/player/kit-disconn
 import { PlayButton } from '@/player/play-button';
 import { usePracticeSession } from '@/player/session/use-practice-session';
 
-import { playKitGesture, plugKit, renderAppWithKit, sendKitBytes, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
+import {
+  playKitGesture,
+  plugKit,
+  renderAppWithKit,
+  sendKitBytes,
+  startKitReplay,
+  unplugKit,
+  waitForRunEnd,
+} from '../../support/kit';
 import { getActiveSession } from '../../support/play-pads';
 import { advanceTime, PHONE_WINDOW, pressButton, renderApp } from '../../support/render-app';
 

@@ -44,12 +44,7 @@ export function BackingSheet({ isOpen, onClose }: { isOpen: boolean; onClose: ()
 
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet} title="Backing">
-      <SegmentedControl
-        label="Backing source"
-        options={SOURCE_OPTIONS}
-        value={source}
-        onChange={viewSource}
-      />
+      <SegmentedControl label="Backing source" options={SOURCE_OPTIONS} value={source} onChange={viewSource} />
       {source === 'none' && (
         <EmptyState
           icon="hand-left"
@@ -58,7 +53,10 @@ export function BackingSheet({ isOpen, onClose }: { isOpen: boolean; onClose: ()
         />
       )}
       {source === 'audio' && (
-        <TrackPicker selectedId={backingSource === 'audio' ? backingItemId : undefined} onChoose={(id) => chooseBacking({ backingItemId: id })} />
+        <TrackPicker
+          selectedId={backingSource === 'audio' ? backingItemId : undefined}
+          onChoose={(id) => chooseBacking({ backingItemId: id })}
+        />
       )}
       {source === 'video' && (
         <VideoLinkForm

@@ -29,7 +29,10 @@ export function useKitEditor(stage: StageSize | null): KitEditor | null {
   const { id, pads: basePads, padEdits } = useJamLayoutStore();
   const [undoStack, setUndoStack] = useState<JamKit[]>([]);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const pads = useMemo(() => stage && placeKit({ id, pads: basePads, padEdits }, stage), [id, basePads, padEdits, stage]);
+  const pads = useMemo(
+    () => stage && placeKit({ id, pads: basePads, padEdits }, stage),
+    [id, basePads, padEdits, stage],
+  );
   if (!stage || !pads) return null;
 
   // Two fingers can end their drags before the next render, so the current kit comes from the store.

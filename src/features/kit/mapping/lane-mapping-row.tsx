@@ -19,7 +19,13 @@ import type { KitSetup } from '@/stores/kits/known-kits-store';
 
 import { LaneMarker } from '../lane-marker';
 
-type LaneMappingRowProps = { kit: KitSetup; lane: LaneId; hitLevels: SharedValue<FlashLevels>; onLearn: () => void; onRemoveNote: (note: number) => void };
+type LaneMappingRowProps = {
+  kit: KitSetup;
+  lane: LaneId;
+  hitLevels: SharedValue<FlashLevels>;
+  onLearn: () => void;
+  onRemoveNote: (note: number) => void;
+};
 
 /** One lane and its note numbers. The row lights up when the lane is hit. */
 export function LaneMappingRow({ kit, lane, hitLevels, onLearn, onRemoveNote }: LaneMappingRowProps): ReactElement {

@@ -22,7 +22,8 @@ type NextStep = { hint: string; action?: { label: string; href: Href } };
 function getNextStep(kit: KitSetup | null): NextStep {
   if (!kit) return { hint: 'Plug your drum module in by USB, or scan for it by Bluetooth.' };
   if (!hasCheckedAllPads(kit)) {
-    const hint = kit.checkedLanes.length > 0 ? `${formatCheckedPads(kit)} checked.` : 'Hit a pad and watch it light up.';
+    const hint =
+      kit.checkedLanes.length > 0 ? `${formatCheckedPads(kit)} checked.` : 'Hit a pad and watch it light up.';
     return { hint, action: { label: 'Check my pads', href: '/kit/check' } };
   }
   if (!kit.isCalibrated) {
