@@ -1,4 +1,5 @@
-import type { FileStore, LibraryLocation, PickedEntry } from '@/services/files/file-store';
+import { isWithinPath, joinPath } from '@/lib/file-path';
+import { type FileStore, type LibraryLocation, STAGING_PATH } from '@/services/files/file-store';
 
 import { type DirectoryMirror, MemoryDirectory } from './memory-directory';
 
@@ -19,6 +20,7 @@ export type MemoryFileStore = FileStore & {
 };
 
 export const CHOSEN_DIRECTORY_NAME = 'Drums';
+const SELECTION_PATH = `${STAGING_PATH}/0`;
 
 function encodeContent(content: Uint8Array | string): Uint8Array {
   return typeof content === 'string' ? new TextEncoder().encode(content) : content;
@@ -26,6 +28,7 @@ function encodeContent(content: Uint8Array | string): Uint8Array {
 
 export function createMemoryFileStore(createMirror?: (directoryName: string) => DirectoryMirror): MemoryFileStore {
   const libraryDirectory = new MemoryDirectory('library', createMirror?.('library'));
+  const privateDirectory = new MemoryDirectory('private', createMirror?.('private'));
   const assets = new Map<number, Uint8Array>();
   let libraryLocation: LibraryLocation = { status: 'builtIn' };
   let pickerSelection: FileContents = {};
@@ -36,35 +39,41 @@ export function createMemoryFileStore(createMirror?: (directoryName: string) => 
     else libraryDirectory.restorePath('');
   }
 
-  /** Returns one entry per top-level name in the selection. */
-  function takePickedEntries(): PickedEntry[] {
-    const files = Object.entries(pickerSelection).map(([path, content]) => ({
-      name: path.split('/')[0],
-      path,
-      content,
-    }));
+  /** Returns one path per top-level name in the selection. */
+  async function stageSelection(): Promise<string[]> {
+    const files = Object.entries(pickerSelection);
     pickerSelection = {};
-    return [...new Set(files.map((file) => file.name))].map((name) => ({
-      name,
-      async copyToLibrary(targetPath) {
-        if (await libraryDirectory.getEntryInfo(targetPath)) throw new Error(`path "${targetPath}" already exists`);
-        for (const { path, content } of files.filter((file) => file.name === name)) {
-          await libraryDirectory.createFile(targetPath + path.slice(name.length), encodeContent(content));
-        }
-      },
-    }));
+    await privateDirectory.deleteEntry(STAGING_PATH);
+    for (const [path, content] of files) {
+      await privateDirectory.writeFile(joinPath(SELECTION_PATH, path), encodeContent(content));
+    }
+    return [...new Set(files.map(([path]) => joinPath(SELECTION_PATH, path.split('/')[0])))];
   }
 
   return {
     libraryDirectory,
-    privateDirectory: new MemoryDirectory('private', createMirror?.('private')),
+    privateDirectory,
     getLibraryLocation: async () => libraryLocation,
     async chooseLibraryDirectory() {
       setLibraryLocation({ status: 'chosen', directoryName: CHOSEN_DIRECTORY_NAME });
       return 'chosen';
     },
-    pickFiles: async () => takePickedEntries(),
-    pickDirectory: async () => takePickedEntries().at(0) ?? 'cancelled',
+    pickFiles: stageSelection,
+    async pickDirectory() {
+      const [stagedPath] = await stageSelection();
+      return stagedPath ? { stagedPath } : 'cancelled';
+    },
+    async moveToLibrary(stagedPath, path) {
+      if (await libraryDirectory.getEntryInfo(path)) throw new Error(`path "${path}" already exists`);
+      for (const filePath of privateDirectory.listFilePaths()) {
+        if (!isWithinPath(filePath, stagedPath)) continue;
+        await libraryDirectory.writeFile(
+          path + filePath.slice(stagedPath.length),
+          await privateDirectory.readFile(filePath),
+        );
+      }
+      await privateDirectory.deleteEntry(stagedPath);
+    },
     readAsset: async (moduleId) => assets.get(moduleId)?.slice() ?? new Uint8Array(),
     async addFiles(files) {
       await Promise.all(

@@ -34,3 +34,20 @@ test('the starter songs are listed with their cover art', async ({ page }) => {
   await expect(getButton(page, 'Night Drive').locator('img')).toBeVisible();
   await expect(page.getByText('Can’t open')).toHaveCount(0);
 });
+
+test('an import that starts while the search is being cleared raises no error', async ({ page }) => {
+  const names = Array.from({ length: 60 }, (_, index) => `Groove ${index}`);
+  await addLibraryFiles(page, Object.fromEntries(names.map((name) => [`${name}.mid`, buildGrooveMidi()])));
+  await page.getByRole('textbox', { name: 'Search' }).fill('Groove 59');
+  await expect(getButton(page, 'Groove 0')).toBeHidden();
+  await getButton(page, 'Add music').click();
+  await getButton(page, 'Add starter songs').waitFor();
+  // On a slow device, the second tap interrupts any concurrent render of the list.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 3 });
+  await page.evaluate(() => {
+    document.querySelector('[aria-label="Clear text"]').click();
+    setTimeout(() => document.querySelector('[aria-label="Add starter songs"]').click(), 10);
+  });
+  await expect(page.getByText(/^Added 6 scores/)).toBeVisible();
+});

@@ -1,10 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useMemo } from 'react';
 
 import { SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { splitIntoChunks } from '@/lib/split-into-chunks';
+
+import { VirtualList } from './virtual-list';
 
 /** A row near the top is visible without scrolling the list header away. */
 const MIN_INITIAL_ROW_INDEX = 3;
@@ -50,7 +52,7 @@ export function SectionGrid<Section, Item>(props: SectionGridProps<Section, Item
   }
 
   return (
-    <FlashList
+    <VirtualList
       key={columnCount}
       data={rows}
       renderItem={renderRow}

@@ -1,9 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { labelVersions } from '@/lib/library/label-versions';
 import type { LibraryItem } from '@/lib/library/library-item';
 import { searchItems, sortItems } from '@/lib/library/query-items';
 import type { ListedKind } from '@/storage/definitions/library-view';
@@ -42,6 +44,7 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
   );
   const sortedItems = useMemo(() => sortItems(items, sortOrder, getLastPlayedAt), [items, sortOrder, getLastPlayedAt]);
   const matchingItems = useMemo(() => searchItems(sortedItems, query), [sortedItems, query]);
+  const versionLabels = useMemo(() => labelVersions(items), [items]);
   const recentItems = useMemo(() => {
     const playedItems = items.filter((item) => !item.parseError && getLastPlayedAt(item) !== '');
     return sortItems(playedItems, 'recentlyPlayed', getLastPlayedAt).slice(0, MAX_RECENT_COUNT);
@@ -56,7 +59,7 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
   const columnCount = Math.max(1, Math.floor((width - 2 * gutter) / (isTablet ? TILE_MIN_WIDTH : ROW_MIN_WIDTH)));
   return (
     <View style={styles.container}>
-      <FlashList
+      <VirtualList
         ref={list}
         key={columnCount}
         data={matchingItems}
@@ -64,7 +67,7 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <View style={styles.cell}>
-            <ItemCell item={item} onPress={onItemPress} />
+            <ItemCell item={item} versionLabel={versionLabels.get(item.id)} onPress={onItemPress} />
           </View>
         )}
         ListHeaderComponent={

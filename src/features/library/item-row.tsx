@@ -8,17 +8,16 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { formatInteger, formatPercent } from '@/lib/format-text';
-import type { LibraryItem } from '@/lib/library/library-item';
 import type { SongProgress } from '@/storage/definitions/song-progress';
 
 import { ItemArtwork } from './item-artwork';
-import { ERROR_LABEL, useItemSummary } from './use-item-summary';
+import { ERROR_LABEL, type ItemCellProps, useItemSummary } from './use-item-summary';
+import { VersionLabel } from './version-label';
 
-type ItemRowProps = { item: LibraryItem; onPress: (item: LibraryItem) => void };
-
-export function ItemRow({ item, onPress }: ItemRowProps): ReactElement {
+export function ItemRow(props: ItemCellProps): ReactElement {
+  const { item, versionLabel, onPress } = props;
   const colors = useColors();
-  const { best, compactDetails, accessibilityHint } = useItemSummary(item);
+  const { best, compactDetails, accessibilityHint } = useItemSummary(props);
   const hasError = item.parseError !== undefined;
   return (
     <Touchable
@@ -35,6 +34,7 @@ export function ItemRow({ item, onPress }: ItemRowProps): ReactElement {
         <Text variant="caption" isMuted numberOfLines={1}>
           {compactDetails}
         </Text>
+        {versionLabel !== undefined && <VersionLabel label={versionLabel} />}
       </View>
       {hasError && <Badge icon="alert-circle" label={ERROR_LABEL} color={colors.miss} />}
       {best && <BestScore progress={best} />}

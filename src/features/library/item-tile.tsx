@@ -9,19 +9,18 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { formatInteger, formatPercent } from '@/lib/format-text';
-import type { LibraryItem } from '@/lib/library/library-item';
 import { useCoverUri } from '@/stores/library/use-cover-uri';
 
 import { GeneratedCover } from './generated-cover';
-import { ERROR_LABEL, useItemSummary } from './use-item-summary';
-
-type ItemTileProps = { item: LibraryItem; onPress: (item: LibraryItem) => void };
+import { ERROR_LABEL, type ItemCellProps, useItemSummary } from './use-item-summary';
+import { VersionLabel } from './version-label';
 
 /** The tablet's form of `ItemRow`: a large cover above the details. */
-export function ItemTile({ item, onPress }: ItemTileProps): ReactElement {
+export function ItemTile(props: ItemCellProps): ReactElement {
+  const { item, versionLabel, onPress } = props;
   const colors = useColors();
   const coverUri = useCoverUri(item);
-  const { best, details, accessibilityHint } = useItemSummary(item);
+  const { best, details, accessibilityHint } = useItemSummary(props);
   const hasError = item.parseError !== undefined;
   return (
     <Touchable
@@ -67,6 +66,7 @@ export function ItemTile({ item, onPress }: ItemTileProps): ReactElement {
         <Text variant="caption" isMuted numberOfLines={1}>
           {details}
         </Text>
+        {versionLabel !== undefined && <VersionLabel label={versionLabel} />}
       </View>
     </Touchable>
   );

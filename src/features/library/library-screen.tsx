@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { type ReactElement, useCallback, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
@@ -24,6 +24,7 @@ import { updateLibraryView, useLibraryViewStore } from './library-view-store';
 import { ListEmptyState } from './list-empty-state';
 import { ScanStatusBar } from './scan-status-bar';
 import { SortSheet } from './sort-sheet';
+import { useDebouncedQuery } from './use-debounced-query';
 
 type OpenSheet = { name: 'add' | 'sort' } | { name: 'error'; item: LibraryItem } | null;
 
@@ -52,8 +53,7 @@ export function LibraryScreen(): ReactElement {
   const kind = useLibraryViewStore((state) => state.kind);
   const isLoading = useIsLibraryLoading();
   const [query, setQuery] = useState('');
-  // Rendering a page of new rows takes several frames, and the search field must not wait for it.
-  const listQuery = useDeferredValue(query);
+  const listQuery = useDebouncedQuery(query);
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   useKindParameter();
 

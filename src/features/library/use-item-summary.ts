@@ -6,6 +6,13 @@ import { useSongProgress } from '@/stores/progress/song-progress-store';
 
 export const ERROR_LABEL = 'Can’t open';
 
+export type ItemCellProps = {
+  item: LibraryItem;
+  /** Tells `item` apart from others with its title. */
+  versionLabel?: string;
+  onPress: (item: LibraryItem) => void;
+};
+
 type ItemSummary = {
   /** The progress with the highest score. */
   best: SongProgress | undefined;
@@ -25,7 +32,7 @@ function findBestProgress(progress: readonly SongProgress[]): SongProgress | und
   return scoredEntries.sort((first, second) => second.bestScore - first.bestScore).at(0);
 }
 
-export function useItemSummary(item: LibraryItem): ItemSummary {
+export function useItemSummary({ item, versionLabel }: ItemCellProps): ItemSummary {
   const progress = useSongProgress(item);
   const best = item.parseError ? undefined : findBestProgress(progress);
   const duration = item.durationMs !== undefined && formatDuration(item.durationMs);
@@ -36,6 +43,6 @@ export function useItemSummary(item: LibraryItem): ItemSummary {
     best,
     details: joinFacts(format, duration, tempo),
     compactDetails: joinFacts(format, item.artist ?? tempo, duration),
-    accessibilityHint: joinFacts(item.artist, format, status),
+    accessibilityHint: joinFacts(item.artist, versionLabel, format, status),
   };
 }

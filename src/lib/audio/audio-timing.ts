@@ -8,18 +8,21 @@ const WAV_BYTE_RATE_OFFSET = 8;
 
 const OGG_PAGE_HEADER_LENGTH = 27;
 const OGG_GRANULE_OFFSET = 6;
-const MAX_OGG_PAGE_LENGTH = 65_307;
+export const MAX_OGG_PAGE_LENGTH = 65_307;
 const VORBIS_SAMPLE_RATE_OFFSET = 12;
 const OPUS_GRANULE_RATE = 48_000;
 
 /** Resampling changes a decoded length by less than this. */
 const LENGTH_TOLERANCE_MS = 2;
 
-/** Reads the timing of a WAV, Ogg Vorbis, Ogg Opus or MP3 file without decoding. Returns null for other bytes. */
-export function readAudioTiming(bytes: Uint8Array): AudioTiming | null {
+/**
+ * Reads the timing of a WAV, Ogg Vorbis, Ogg Opus or MP3 file without decoding. Returns null for other bytes.
+ * For a WAV file of `fileSize`, `bytes` can end after the header.
+ */
+export function readAudioTiming(bytes: Uint8Array, fileSize = bytes.length): AudioTiming | null {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   try {
-    if (hasSignature(bytes, 'RIFF')) return readWavTiming(bytes, view);
+    if (hasSignature(bytes, 'RIFF')) return readWavTiming(bytes, view, fileSize);
     if (hasSignature(bytes, 'OggS')) return readOggTiming(bytes, view);
     return readMp3Timing(bytes, view);
   } catch (error) {
@@ -39,13 +42,13 @@ function createTiming(unitCount: number, unitsPerSecond: number): AudioTiming | 
   return unitsPerSecond > 0 ? { durationMs: (unitCount * 1000) / unitsPerSecond, delayMs: 0 } : null;
 }
 
-function readWavTiming(bytes: Uint8Array, view: DataView): AudioTiming | null {
+function readWavTiming(bytes: Uint8Array, view: DataView, fileSize: number): AudioTiming | null {
   let byteRate = 0;
   let offset = RIFF_HEADER_LENGTH;
   while (offset < view.byteLength) {
     const bodyOffset = offset + RIFF_CHUNK_HEADER_LENGTH;
     // A streamed or truncated file declares more bytes than it has.
-    const bodyLength = Math.min(view.getUint32(offset + 4, true), view.byteLength - bodyOffset);
+    const bodyLength = Math.min(view.getUint32(offset + 4, true), fileSize - bodyOffset);
     if (hasSignature(bytes, 'data', offset)) return createTiming(bodyLength, byteRate);
     if (hasSignature(bytes, 'fmt ', offset)) byteRate = view.getUint32(bodyOffset + WAV_BYTE_RATE_OFFSET, true);
     offset = bodyOffset + bodyLength + (bodyLength % 2);

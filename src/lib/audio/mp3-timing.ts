@@ -52,7 +52,36 @@ export function readMp3Timing(bytes: Uint8Array, view: DataView): AudioTiming | 
   };
 }
 
-function skipId3Tags(bytes: Uint8Array): number {
+/**
+ * Estimates the duration of `audioLength` bytes of frames from their start, `bytes`: by the Xing header's frame count,
+ * or else by the average bitrate of those frames.
+ */
+export function estimateMp3DurationMs(bytes: Uint8Array, audioLength: number): number | null {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const firstFrame = findFirstFrame(bytes, view);
+  if (!firstFrame) return null;
+  const { dataOffset, sampleCount, sampleRate } = firstFrame;
+  const frameDurationMs = (sampleCount * 1000) / sampleRate;
+  const countOffset = dataOffset + XING_HEADER_LENGTH;
+  const hasFrameCount = hasXingHeader(bytes, dataOffset) && (bytes[countOffset - 1] & 1) === 1;
+  if (hasFrameCount && countOffset + XING_FIELD_LENGTHS[0] <= bytes.length) {
+    return view.getUint32(countOffset) * frameDurationMs;
+  }
+  let frameCount = 0;
+  let endOffset = firstFrame.endOffset;
+  for (let frame = readFrame(view, endOffset); frame; frame = readFrame(view, endOffset)) {
+    frameCount++;
+    endOffset = frame.endOffset;
+  }
+  return (audioLength / (endOffset - firstFrame.endOffset)) * frameCount * frameDurationMs;
+}
+
+function hasXingHeader(bytes: Uint8Array, dataOffset: number): boolean {
+  return hasSignature(bytes, 'Xing', dataOffset) || hasSignature(bytes, 'Info', dataOffset);
+}
+
+/** Returns the offset after the leading ID3 tags. */
+export function skipId3Tags(bytes: Uint8Array): number {
   let offset = 0;
   while (hasSignature(bytes, 'ID3', offset)) {
     let tagLength = 0;
@@ -95,7 +124,7 @@ function readFrame(view: DataView, offset: number): Mp3Frame | null {
 
 /** The Xing frame itself decodes to silence, so it is part of the delay. Without one the delay is unknown. */
 function readDelaySampleCount(bytes: Uint8Array, view: DataView, { dataOffset, sampleCount }: Mp3Frame): number {
-  if (!hasSignature(bytes, 'Xing', dataOffset) && !hasSignature(bytes, 'Info', dataOffset)) return 0;
+  if (!hasXingHeader(bytes, dataOffset)) return 0;
   const flags = view.getUint32(dataOffset + 4);
   const fieldsLength = XING_FIELD_LENGTHS.reduce((sum, length, bit) => sum + ((flags >>> bit) & 1) * length, 0);
   const lameOffset = dataOffset + XING_HEADER_LENGTH + fieldsLength;

@@ -1,5 +1,8 @@
 import { ParseError } from './parse-error';
 
+/** Resolves with up to `length` bytes of a file, starting at `offset`. */
+export type ReadRange = (offset: number, length: number) => Promise<Uint8Array>;
+
 /** Reads little-endian values in sequence. A read past the end throws a `truncated` ParseError. */
 export class ByteReader {
   offset = 0;

@@ -26,14 +26,25 @@ const TYPES_BY_EXTENSION = new Map(
   ),
 );
 
-/** Returns null for a song's companions (art, video and text), which the library does not list. */
+const SYSTEM_NAME_PATTERN = new RegExp(
+  [
+    '^\\.(_|trashed-|pending-|trash-\\d|spotlight-v|documentrevisions-v)',
+    '^\\.(ds_store|trash|trashes|temporaryitems|fseventsd|thumbnails|stfolder|stversions|git)$',
+    '^(__macosx|\\$recycle\\.bin|system volume information|lost\\.dir)$',
+  ].join('|'),
+  'i',
+);
+
+/** Returns null for a file that the library does not list: art, video, text, and a dotfile that is not music. */
 export function getFileType(name: string): FileType | null {
   const fileType = TYPES_BY_EXTENSION.get(getExtension(name));
-  return fileType === undefined ? UNKNOWN_FILE_TYPE : fileType;
+  if (fileType !== undefined) return fileType;
+  return name.startsWith('.') ? null : UNKNOWN_FILE_TYPE;
 }
 
-export function isHiddenName(name: string): boolean {
-  return name.startsWith('.') || name.toUpperCase() === '__MACOSX';
+/** Returns true for a file or directory that an operating system or a synchronisation tool keeps for itself. */
+export function isSystemName(name: string): boolean {
+  return SYSTEM_NAME_PATTERN.test(name);
 }
 
 export function isStandardChartName(name: string): boolean {

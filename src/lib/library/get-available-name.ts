@@ -1,8 +1,20 @@
 import { removeExtension } from '../file-path';
 
+const NUMBER_SUFFIX = / \(\d+\)(?=(\.[a-z0-9]+)?$)/;
+
+/** File systems can ignore letter case and Unicode normalisation. */
+function foldName(name: string): string {
+  return name.normalize().toLowerCase();
+}
+
+/** Returns true when `getAvailableName` can give `candidate` for `name`. */
+export function isVariantOfName(candidate: string, name: string): boolean {
+  const foldedCandidate = foldName(candidate);
+  return [foldedCandidate, foldedCandidate.replace(NUMBER_SUFFIX, '')].includes(foldName(name));
+}
+
 /** Returns `name`, numbered as "Groove (2).mid" when `takenNames` has it in any letter case. */
 export function getAvailableName(name: string, entryType: 'file' | 'directory', takenNames: readonly string[]): string {
-  const foldName = (text: string): string => text.normalize().toLowerCase();
   const foldedNames = new Set(takenNames.map(foldName));
   const baseName = entryType === 'file' ? removeExtension(name) : name;
   let availableName = name;

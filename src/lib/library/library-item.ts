@@ -19,12 +19,16 @@ export const storedItemSchema = z.object({
   /** Why the item cannot be opened, in the user's words. */
   parseError: z.string().optional(),
   addedAt: z.string(),
+  /** Of a song's recording, or of the music when there is none. */
   durationMs: z.number().optional(),
   /** The tempo at the first drum note. */
   bpm: z.number().optional(),
   /** In `libraryDirectory`, or inside the container when `format` is `sng`. */
   coverPath: z.string().optional(),
-  /** Derived from names, sizes and modification times. An item is parsed again only when it changes. */
+  /**
+   * Derived from the reader's version and the files' names, sizes and modification times.
+   * An item is parsed again only when it changes.
+   */
   revision: z.string(),
   /** Derived from the content, so that it survives a rename. */
   fingerprint: z.string(),

@@ -20,7 +20,7 @@ function isContentUri(uri: string): boolean {
   return uri.startsWith('content://');
 }
 
-function findEntry(uri: string): File | Directory | null {
+export function findEntry(uri: string): File | Directory | null {
   const file = new File(uri);
   if (file.exists) return file;
   const directory = new Directory(uri);

@@ -52,12 +52,8 @@ export type LibraryLocation =
 /** `unsupported` means that the directory belongs to a provider other than local storage, such as a cloud drive. */
 export type DirectoryChoice = 'chosen' | 'cancelled' | 'unsupported';
 
-/** A file or directory that the user selected in a picker. */
-export type PickedEntry = {
-  name: string;
-  /** Copies the entry to `path` in `libraryDirectory`, at most once. Rejects when `path` exists. */
-  copyToLibrary(path: string): Promise<void>;
-};
+/** Where the pickers put copies of what the user selects, in `privateDirectory`. Opening a picker clears it. */
+export const STAGING_PATH = 'import';
 
 export type FileStore = {
   libraryDirectory: LibraryDirectory;
@@ -65,9 +61,11 @@ export type FileStore = {
   getLibraryLocation(): Promise<LibraryLocation>;
   /** Opens the directory picker and makes the selection `libraryDirectory`, also after a restart. */
   chooseLibraryDirectory(): Promise<DirectoryChoice>;
-  /** Resolves to an empty list when the user cancels. Opening a picker invalidates earlier entries. */
-  pickFiles(): Promise<PickedEntry[]>;
-  pickDirectory(): Promise<PickedEntry | 'cancelled' | 'alreadyInLibrary'>;
+  /** Resolves to the paths of the staged copies, which keep their names, or to none when the user cancels. */
+  pickFiles(): Promise<string[]>;
+  pickDirectory(): Promise<{ stagedPath: string } | 'cancelled' | 'alreadyInLibrary'>;
+  /** Moves a staged file or directory to `path` in `libraryDirectory`. Rejects when `path` exists. */
+  moveToLibrary(stagedPath: string, path: string): Promise<void>;
   /** Reads a bundled asset by the module id that importing it yields. */
   readAsset(moduleId: number): Promise<Uint8Array>;
 };

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { getExtension, joinPath } from '@/lib/file-path';
 import { getErrorMessage } from '@/lib/format-text';
-import { isHiddenName } from '@/lib/library/file-types';
+import { isSystemName } from '@/lib/library/file-types';
 import { getAvailableName } from '@/lib/library/get-available-name';
 import { createTimeSlicer } from '@/lib/task';
 import type { LibraryDirectory } from '@/services/files/file-store';
@@ -32,7 +32,7 @@ export async function listBackupPaths(directory: LibraryDirectory): Promise<stri
   const topLevelNames = await directory.listDirectory('');
   const names = await listBackupDirectory(directory);
   return [
-    ...names.filter((name) => !isHiddenName(name)).map((name) => joinPath(BACKUP_DIRECTORY, name)),
+    ...names.filter((name) => !isSystemName(name)).map((name) => joinPath(BACKUP_DIRECTORY, name)),
     ...topLevelNames.filter((name) => name.toLowerCase().startsWith(FILE_NAME_PREFIX.toLowerCase())),
   ].filter((path) => getExtension(path) === 'json');
 }

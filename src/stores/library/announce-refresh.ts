@@ -1,5 +1,6 @@
 import { presentToast } from '@/components/ui/toast-store';
-import { formatCount } from '@/lib/format-text';
+import { formatCount, formatInteger } from '@/lib/format-text';
+import { compareItems, type ItemChanges } from '@/lib/library/compare-items';
 import type { LibraryItem } from '@/lib/library/library-item';
 import type { FileStore } from '@/services/files/file-store';
 
@@ -7,21 +8,37 @@ import { formatKindCounts } from './item-text';
 import { useLibraryStore } from './library-store';
 import { refreshLibrary } from './refresh-library';
 
-function describeAdditions(addedItems: readonly LibraryItem[]): string {
-  const playableItems = addedItems.filter((item) => !item.parseError);
-  const failedCount = addedItems.length - playableItems.length;
-  const sentences = [];
-  if (playableItems.length > 0) sentences.push(`Added ${formatKindCounts(playableItems).join(', ')}.`);
-  if (playableItems.some((item) => item.kind === 'backing')) sentences.push('Backing tracks are in Jam.');
-  if (failedCount > 0) sentences.push(`${formatCount(failedCount, 'file')} can’t be opened.`);
-  return sentences.join(' ') || 'Your library is up to date.';
+function describeItems(verb: string, items: readonly LibraryItem[]): string {
+  return items.length > 0 ? `${verb} ${formatKindCounts(items).join(', ')}.` : '';
 }
 
-/** Refreshes the library, says in a toast what is new, and resolves to the added items. */
-export async function refreshAndAnnounce(fileStore: FileStore): Promise<LibraryItem[]> {
-  const previousIds = new Set(useLibraryStore.getState().items.map((item) => item.id));
+function describeCopies(copyCount: number): string {
+  if (copyCount === 0) return '';
+  return copyCount === 1 ? '1 is a copy of one you had.' : `${formatInteger(copyCount)} are copies of ones you had.`;
+}
+
+function describeChanges({ addedItems, copiedItems, movedItems, updatedItems, removedItems }: ItemChanges): string[] {
+  const isPlayable = (item: LibraryItem): boolean => !item.parseError;
+  const playableItems = addedItems.filter(isPlayable);
+  const failedCount = [...addedItems, ...updatedItems].filter((item) => !isPlayable(item)).length;
+  return [
+    describeItems('Added', playableItems),
+    describeCopies(copiedItems.length),
+    playableItems.some((item) => item.kind === 'backing') ? 'Backing tracks are in Jam.' : '',
+    describeItems('Updated', updatedItems.filter(isPlayable)),
+    movedItems.length > 0 ? `Found ${formatKindCounts(movedItems).join(', ')} renamed or moved.` : '',
+    describeItems('Removed', removedItems),
+    failedCount > 0 ? `${formatCount(failedCount, 'file')} can’t be opened.` : '',
+  ].filter(Boolean);
+}
+
+/** Refreshes the library, says in a toast what changed, followed by `notes`, and resolves to the added items. */
+export async function refreshAndAnnounce(fileStore: FileStore, notes: readonly string[] = []): Promise<LibraryItem[]> {
+  const previousItems = useLibraryStore.getState().items;
   const status = await refreshLibrary(fileStore);
-  const addedItems = useLibraryStore.getState().items.filter((item) => !previousIds.has(item.id));
-  if (status === 'complete' || addedItems.length > 0) presentToast(describeAdditions(addedItems));
-  return addedItems;
+  const changes = compareItems(previousItems, useLibraryStore.getState().items);
+  const sentences = [...describeChanges(changes), ...notes];
+  if (sentences.length > 0) presentToast(sentences.join(' '));
+  else if (status === 'complete') presentToast('Your library is up to date.');
+  return changes.addedItems;
 }

@@ -8,13 +8,13 @@ import type { FileStore } from '@/services/files/file-store';
 import { openSongSource } from './item-files';
 
 /** An image view cannot read inside a .sng container, so covers are extracted here when they are first shown. */
-const CACHE_PATH = 'covers';
+export const COVER_CACHE_PATH = 'covers';
 
 /** Returns the URI of the cover inside a .sng item, or null when it has none or it cannot be read. */
 export async function extractCover(fileStore: FileStore, item: LibraryItem): Promise<string | null> {
   if (!item.coverPath) return null;
   const { libraryDirectory, privateDirectory } = fileStore;
-  const path = `${CACHE_PATH}/${hashText(item.id + item.revision)}.${getExtension(item.coverPath)}`;
+  const path = `${COVER_CACHE_PATH}/${hashText(item.id + item.revision)}.${getExtension(item.coverPath)}`;
   try {
     if (!(await privateDirectory.getEntryInfo(path))) {
       const source = await openSongSource(libraryDirectory, item);
@@ -24,14 +24,5 @@ export async function extractCover(fileStore: FileStore, item: LibraryItem): Pro
   } catch (error) {
     writeLog('warn', 'library', `Extracting the cover of "${item.path}" failed: ${getErrorMessage(error)}`);
     return null;
-  }
-}
-
-/** Limits the cache to the covers of one session. */
-export async function clearCoverCache({ privateDirectory }: FileStore): Promise<void> {
-  try {
-    await privateDirectory.deleteEntry(CACHE_PATH);
-  } catch (error) {
-    writeLog('warn', 'library', `Deleting "${CACHE_PATH}" failed: ${getErrorMessage(error)}`);
   }
 }

@@ -12,6 +12,8 @@ export class MissingFileError extends Error {
 export const LIBRARY_MESSAGES = {
   missing: 'This file is no longer in the app folder. Put it back and your scores will still be here.',
   unreadable: 'This file couldn’t be read. Check that it has finished copying, then try again.',
+  unknownType:
+    'Stickwork can’t open this kind of file. It reads Guitar Pro and MIDI files, song folders and .sng songs, and MP3, WAV, Ogg and Opus audio.',
   archive: 'This is a compressed archive. Unpack it with the Files app, then tap Refresh.',
   directoryDepth: `This folder is nested more than ${LIBRARY_LIMITS.directoryDepth} folders deep. Move it nearer the top of the app folder.`,
   itemCount: `The library is full at ${formatInteger(LIBRARY_LIMITS.itemCount)} items, so some files are left out. Remove some, then tap Refresh.`,
@@ -19,8 +21,7 @@ export const LIBRARY_MESSAGES = {
 
 const PARSE_MESSAGES: Record<ParseErrorCode, string> = {
   empty: 'This file is empty. Copy it again.',
-  unsupported:
-    'Stickwork can’t open this kind of file. It reads Guitar Pro and MIDI files, song folders and .sng songs, and MP3, WAV, Ogg and Opus audio.',
+  unsupported: 'This file is damaged, or in a version that Stickwork can’t read. Download or export it again.',
   truncated: 'This file is incomplete. Copy it again.',
   corrupt: 'This file is damaged. Download or export it again.',
   passwordProtected: 'This file is locked with a password. Save an unlocked copy in Guitar Pro.',

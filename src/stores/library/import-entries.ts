@@ -1,22 +1,17 @@
 import { presentToast } from '@/components/ui/toast-store';
-import { joinPath } from '@/lib/file-path';
 import { getErrorMessage } from '@/lib/format-text';
-import { isStandardChartName } from '@/lib/library/file-types';
-import { getAvailableName } from '@/lib/library/get-available-name';
 import type { LibraryItem } from '@/lib/library/library-item';
 import { writeLog } from '@/logging/logger';
-import type { FileStore, PickedEntry } from '@/services/files/file-store';
+import { type FileStore, STAGING_PATH } from '@/services/files/file-store';
 
 import { refreshAndAnnounce } from './announce-refresh';
+import { deleteTemporaryEntry } from './delete-temporary-entry';
+import { addStagedEntries } from './import/add-staged-entries';
 import { isLocationReadable, useLibraryStore } from './library-store';
-import { refreshLibrary } from './refresh-library';
 import { STARTER_FILES } from './starter-files';
-import { releaseItemPath } from './storage-keys-store';
 
-const IMPORTED_SONG_NAME = 'Imported song';
-
-/** Resolves to false when the user cancels. */
-type CopyEntries = (fileStore: FileStore) => Promise<boolean>;
+/** Resolves to sentences for the user about what was left out, or to null when the user cancels. */
+type CopyEntries = (fileStore: FileStore) => Promise<string[] | null>;
 
 /**
  * Copies entries into `libraryDirectory`, refreshes, and resolves to the added items. It reports in a toast and
@@ -24,35 +19,22 @@ type CopyEntries = (fileStore: FileStore) => Promise<boolean>;
  */
 export type ImportEntries = (fileStore: FileStore, onCopyEnd?: () => void) => Promise<LibraryItem[]>;
 
-/** `path` is vacant, although the library can still list a deleted file there. */
-function copyEntry(entry: PickedEntry, path: string): Promise<void> {
-  releaseItemPath(path);
-  return entry.copyToLibrary(path);
+async function addEntries(fileStore: FileStore, stagedPaths: readonly string[]): Promise<string[]> {
+  const duplicateNames = await addStagedEntries(fileStore, stagedPaths);
+  if (duplicateNames.length === 0) return [];
+  const subject = duplicateNames.length === 1 ? `“${duplicateNames[0]}” is` : `${duplicateNames.length} files are`;
+  return [`${subject} already in the app folder.`];
 }
 
 const copyPickedFiles: CopyEntries = async (fileStore) => {
-  const entries = await fileStore.pickFiles();
-  const takenNames = await fileStore.libraryDirectory.listDirectory('');
-  // The files of one song need their exact names, so they get a directory of their own.
-  const isSong = entries.some((entry) => isStandardChartName(entry.name));
-  const directoryPath = isSong ? getAvailableName(IMPORTED_SONG_NAME, 'directory', takenNames) : '';
-  const siblingNames = isSong ? [] : takenNames;
-  if (isSong) releaseItemPath(directoryPath);
-  for (const entry of entries) {
-    const name = getAvailableName(entry.name, 'file', siblingNames);
-    await copyEntry(entry, joinPath(directoryPath, name));
-    siblingNames.push(name);
-  }
-  return entries.length > 0;
+  const stagedPaths = await fileStore.pickFiles();
+  return stagedPaths.length > 0 ? addEntries(fileStore, stagedPaths) : null;
 };
 
 const copyPickedDirectory: CopyEntries = async (fileStore) => {
-  const entry = await fileStore.pickDirectory();
-  if (entry === 'cancelled') return false;
-  if (entry === 'alreadyInLibrary') return true;
-  const takenNames = await fileStore.libraryDirectory.listDirectory('');
-  await copyEntry(entry, getAvailableName(entry.name, 'directory', takenNames));
-  return true;
+  const selection = await fileStore.pickDirectory();
+  if (selection === 'cancelled') return null;
+  return selection === 'alreadyInLibrary' ? [] : addEntries(fileStore, [selection.stagedPath]);
 };
 
 const copyStarterFiles: CopyEntries = async (fileStore) => {
@@ -60,7 +42,7 @@ const copyStarterFiles: CopyEntries = async (fileStore) => {
     if (await fileStore.libraryDirectory.getEntryInfo(path)) continue;
     await fileStore.libraryDirectory.createFile(path, await fileStore.readAsset(moduleId));
   }
-  return true;
+  return [];
 };
 
 function createImport(copyEntries: CopyEntries): ImportEntries {
@@ -72,19 +54,17 @@ function createImport(copyEntries: CopyEntries): ImportEntries {
       return [];
     }
     useLibraryStore.setState({ isImporting: true });
+    let notes: string[] | null;
     try {
-      if (!(await copyEntries(fileStore))) return [];
+      notes = await copyEntries(fileStore);
     } catch (error) {
       writeLog('error', 'library', `Import failed: ${getErrorMessage(error)}`);
-      presentToast('Some files couldn’t be copied. Check your free storage, then try again.');
-      // Lists the files that were copied before the failure.
-      void refreshLibrary(fileStore);
-      return [];
-    } finally {
-      useLibraryStore.setState({ isImporting: false });
-      onCopyEnd?.();
+      notes = ['Some files couldn’t be copied. Check your free storage, then try again.'];
     }
-    return refreshAndAnnounce(fileStore);
+    await deleteTemporaryEntry(fileStore, STAGING_PATH);
+    useLibraryStore.setState({ isImporting: false });
+    onCopyEnd?.();
+    return notes ? refreshAndAnnounce(fileStore, notes) : [];
   };
 }
 

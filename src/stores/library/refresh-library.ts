@@ -1,5 +1,6 @@
 import { getErrorMessage } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
+import { isOutdatedRevision } from '@/lib/library/revision';
 import { createPromiseQueue } from '@/lib/promise-queue';
 import { createTimeSlicer } from '@/lib/task';
 import { writeLog } from '@/logging/logger';
@@ -30,8 +31,9 @@ async function loadIndex(fileStore: FileStore): Promise<void> {
   } catch (error) {
     writeLog('error', 'library', `readLibraryIndex failed: ${getErrorMessage(error)}`);
   }
-  // The index only caches what the files contain, so a missing one is rebuilt.
-  if (!savedItems && !latestScan) void refreshLibrary(fileStore);
+  // The index only caches what the files contain, so a missing or outdated one is rebuilt.
+  const needsScan = !savedItems || savedItems.some((item) => isOutdatedRevision(item.revision));
+  if (needsScan && !latestScan) void refreshLibrary(fileStore);
   useLibraryStore.setState({ items: savedItems ?? [], isIndexLoaded: true });
   await yieldWhenDue();
   // Migrated storage keys can still claim the paths of deleted files.

@@ -16,6 +16,8 @@ const FILES = {
   ...buildSongDirectory('Songs/Sun', { title: 'Sunrise', artist: 'Backbeat' }),
 };
 
+const TYPING_PAUSE_MS = 200;
+
 const queryRow = (title) => screen.queryByRole('button', { name: title });
 
 function getSongTitles() {
@@ -24,7 +26,7 @@ function getSongTitles() {
 
 async function searchFor(query) {
   fireEvent.changeText(screen.getByLabelText('Search'), query);
-  await advanceTime(0);
+  await advanceTime(TYPING_PAUSE_MS);
 }
 
 /** Stalls the next file read, and returns the function that lets it continue. */
@@ -94,6 +96,13 @@ describe('browsing', () => {
     expect(getSongTitles()).toEqual(['Sunrise', 'Night Drive']);
   });
 
+  test('songs with one title show their directories', async () => {
+    await renderAppWithFiles('/library?kind=chart', { ...buildSongDirectory('Studio'), ...buildSongDirectory('Live') });
+    const [firstRow, secondRow] = screen.getAllByRole('button', { name: 'Night Drive' });
+    expect(firstRow).toHaveTextContent(/Live/);
+    expect(secondRow).toHaveTextContent(/Studio/);
+  });
+
   test('a corrupt file has an error badge, and its row gives the reason', async () => {
     await renderAppWithFiles('/library', { 'cut.mid': FILES['rock.mid'].slice(0, 10) });
     expect(within(queryRow('cut')).getByText('Can’t open')).toBeOnTheScreen();
@@ -112,12 +121,25 @@ describe('refreshing', () => {
     expect(queryRow('Rock Beat')).toBeNull();
   });
 
+  test.each([
+    ['Removed 1 score.', (directory) => directory.deleteEntry('rock.mid')],
+    ['Found 1 score renamed or moved.', (directory) => directory.moveEntry('rock.mid', 'Old/beat.mid')],
+    ['Updated 1 score.', (directory) => directory.writeFile('rock.mid', buildGrooveMidi('Rock Beat', { bpm: 90 }))],
+    ['Added 1 score. 1 is a copy of one you had.', (directory) => directory.writeFile('b.mid', FILES['rock.mid'])],
+    ['Your library is up to date.', () => undefined],
+  ])('Refresh reports "%s"', async (expected, changeFiles) => {
+    const { fileStore } = await renderAppWithFiles('/library', FILES);
+    await changeFiles(fileStore.libraryDirectory);
+    await pressButton('Refresh');
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   test('a restart shows the rows without scanning', async () => {
     const services = await renderAppWithFiles('/library', FILES);
-    const listDirectory = jest.spyOn(services.fileStore.libraryDirectory, 'listDirectory');
+    const listEntries = jest.spyOn(services.fileStore.libraryDirectory, 'listEntries');
     await restartApp(services, '/library');
     expect(queryRow('Rock Beat')).toBeOnTheScreen();
-    expect(listDirectory).not.toHaveBeenCalled();
+    expect(listEntries).not.toHaveBeenCalled();
   });
 
   test('a restart rebuilds an index that the system purged', async () => {

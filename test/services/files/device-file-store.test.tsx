@@ -128,18 +128,19 @@ describe('pickers', () => {
   test('a picked file is copied under another name and its original stays', async () => {
     const original = pickFileAt('file:///picked/groove.mid', 'notes');
     const fileStore = createDeviceFileStore();
-    const [entry] = await fileStore.pickFiles();
-    await entry.copyToLibrary('Imports/groove-2.mid');
-    expect(entry.name).toBe('groove.mid');
+    const [stagedPath] = await fileStore.pickFiles();
+    await fileStore.moveToLibrary(stagedPath, 'Imports/groove-2.mid');
+    expect(stagedPath).toBe('import/0/groove.mid');
     expect(decodeText(await fileStore.libraryDirectory.readFile('Imports/groove-2.mid'))).toBe('notes');
     expect([original.uri, original.exists]).toEqual(['file:///picked/groove.mid', true]);
   });
 
-  test('copyToLibrary rejects an existing path', async () => {
+  test('moveToLibrary rejects an existing path', async () => {
     const existingFile = createFile(`${Paths.document.uri}groove.mid`, 'original');
     pickFileAt('file:///picked/groove.mid', 'new');
-    const [entry] = await createDeviceFileStore().pickFiles();
-    await expect(entry.copyToLibrary('groove.mid')).rejects.toThrow('already exists');
+    const fileStore = createDeviceFileStore();
+    const [stagedPath] = await fileStore.pickFiles();
+    await expect(fileStore.moveToLibrary(stagedPath, 'groove.mid')).rejects.toThrow('already exists');
     expect(existingFile.textSync()).toBe('original');
   });
 
@@ -147,9 +148,22 @@ describe('pickers', () => {
     createFile('file:///picked/Pack/Song/notes.chart', 'chart');
     pickDirectoryAt('file:///picked/Pack/');
     const fileStore = createDeviceFileStore();
-    const entry = await fileStore.pickDirectory();
-    await entry.copyToLibrary(entry.name);
+    const { stagedPath } = await fileStore.pickDirectory();
+    await fileStore.moveToLibrary(stagedPath, 'Pack');
     expect(decodeText(await fileStore.libraryDirectory.readFile('Pack/Song/notes.chart'))).toBe('chart');
+  });
+
+  test('a move that fails midway leaves nothing in the library', async () => {
+    createFile('file:///picked/Pack/a.mid', 'notes');
+    pickDirectoryAt('file:///picked/Pack/');
+    const fileStore = createDeviceFileStore();
+    const { stagedPath } = await fileStore.pickDirectory();
+    jest.spyOn(Directory.prototype, 'move').mockImplementationOnce(async () => {
+      createFile(`${Paths.document.uri}Pack/a.mid`, 'no');
+      throw new Error('No space left');
+    });
+    await expect(fileStore.moveToLibrary(stagedPath, 'Pack')).rejects.toThrow('No space left');
+    expect(await fileStore.libraryDirectory.getEntryInfo('Pack')).toBeNull();
   });
 
   test('a directory inside Documents is not copied', async () => {

@@ -36,6 +36,12 @@ test('an import never overwrites a file with the same name', async () => {
   expect(await directory.readFile('groove (2).mid')).toEqual(FUNK);
 });
 
+test('importing the same file again copies nothing and says so', async () => {
+  const directory = await importSelection('Import files', { 'groove.mid': ROCK });
+  expect(directory.listFilePaths()).toEqual(['groove.mid']);
+  expect(screen.getByText('“groove.mid” is already in the app folder.')).toBeOnTheScreen();
+});
+
 test('the picked files of one song get a directory of their own', async () => {
   const directory = await importSelection('Import files', { 'notes.chart': buildGrooveChart(), 'song.ogg': 'audio' });
   expect(await directory.listDirectory('Imported song')).toEqual(['notes.chart', 'song.ogg']);

@@ -2,12 +2,16 @@ import { INPUT_LIMITS } from '@/lib/formats/parse-error';
 import { getItemId, LIBRARY_LIMITS } from '@/lib/library/library-item';
 import { scanLibrary } from '@/stores/library/scan/scan-library';
 
+import { buildWavFile } from '../../../dev/build-wav-file';
 import { createMemoryFileStore } from '../../../dev/files/memory-file-store';
 import { buildSngFile } from '../../../scripts/lib/build-sng-file';
 import { buildGrooveChart, buildGrooveMidi, buildSongDirectory } from '../../support/library-files';
 
 const GROOVE = buildGrooveMidi();
 const CHART = buildGrooveChart();
+const GUITAR_CHART = CHART.replaceAll('Drums', 'Single');
+const AUDIO_HEAD_LENGTH = 16 * 1024;
+const RECORDING = buildWavFile(95_000, () => 0, 100);
 
 async function createDirectory(files) {
   const fileStore = createMemoryFileStore();
@@ -75,7 +79,7 @@ describe('finding items', () => {
     ]);
   });
 
-  test('a .sng container is read without its audio', async () => {
+  test('a .sng container is read without more of its audio than the header', async () => {
     const audio = new Uint8Array(1_000_000);
     const directory = await createDirectory({
       'a.sng': buildSngFile({ name: 'Packed' }, { 'notes.chart': CHART, 'song.opus': audio }),
@@ -83,7 +87,8 @@ describe('finding items', () => {
     const { mock } = jest.spyOn(directory, 'readFileRange');
     const { items } = await scanLibrary(directory, []);
     expect(items).toMatchObject([{ kind: 'chart', format: 'sng', title: 'Packed', stems: ['song'] }]);
-    expect(mock.calls.reduce((byteCount, [, , length]) => byteCount + length, 0)).toBeLessThan(2000);
+    const readByteCount = mock.calls.reduce((byteCount, [, , length]) => byteCount + length, 0);
+    expect(readByteCount).toBeLessThan(2000 + AUDIO_HEAD_LENGTH);
   });
 
   test('audio outside a song directory is a backing track', async () => {
@@ -91,8 +96,49 @@ describe('finding items', () => {
     expect(items).toMatchObject([{ kind: 'backing', format: 'wav', title: 'Funk' }]);
   });
 
-  test('hidden files and companions are skipped', async () => {
-    const paths = ['.DS_Store', '._a.mid', '__MACOSX/a.mid', '.Trash/a.mid', 'Cover.JPG', 'video.mp4', 'readme.txt'];
+  test.each(['...And Justice for All.mid', '.38 Special - Hold On Loosely/a.mid', 'Live.txt/a.mid'])(
+    '%s is listed',
+    async (path) => {
+      expect(getPaths((await scanFiles({ [path]: GROOVE })).items)).toEqual([path]);
+    },
+  );
+
+  test.each(['song.chart', 'notes.chart'])('%s leaves the other music in its directory listed', async (chartName) => {
+    const paths = ['Mix/a.mid', 'Mix/b.mid', 'Mix/c.mp3', 'Mix/d.mp3'];
+    const files = Object.fromEntries(paths.map((path) => [path, GROOVE]));
+    const { items } = await scanFiles({ ...files, [`Mix/${chartName}`]: CHART });
+    expect(getPaths(items)).toEqual([...paths, 'Mix']);
+  });
+
+  test('a whole song among other scores claims only its own files', async () => {
+    const { items } = await scanFiles({ ...buildSongDirectory('Mix'), 'Mix/a.mid': GROOVE, 'Mix/b.mid': GROOVE });
+    expect(getPaths(items)).toEqual(['Mix/a.mid', 'Mix/b.mid', 'Mix']);
+  });
+
+  test('the only recording in a song directory is its audio, whatever its name', async () => {
+    const { items } = await scanFiles({ 'Song/notes.chart': CHART, 'Song/Named Audio.ogg': 'audio' });
+    expect(items).toMatchObject([{ path: 'Song', stems: ['song'] }]);
+  });
+
+  test('a chart among other scores does not take an unrelated recording', async () => {
+    const { items } = await scanFiles({ 'Mix/song.chart': CHART, 'Mix/a.mid': GROOVE, 'Mix/b.mp3': 'audio' });
+    expect(items).toMatchObject([{ path: 'Mix/a.mid' }, { path: 'Mix/b.mp3' }, { path: 'Mix', stems: [] }]);
+  });
+
+  test.each([
+    ['directory', { 'Song/notes.chart': CHART, 'Song/song.wav': RECORDING }],
+    ['container', { 'a.sng': buildSngFile({}, { 'notes.chart': CHART, 'song.wav': RECORDING }) }],
+  ])('a song %s has the length of its recording', async (_, files) => {
+    expect((await scanFiles(files)).items[0].durationMs).toBe(95_000);
+  });
+
+  test('a song without audio has the length of its chart', async () => {
+    expect((await scanFiles({ 'Song/notes.chart': CHART })).items[0].durationMs).toBe(4000);
+  });
+
+  test('system files and companions are skipped', async () => {
+    const systemPaths = ['.DS_Store', '._a.mid', '__MACOSX/a.mid', '.Trash/a.mid', '.trashed-17-a.mid', '.nomedia'];
+    const paths = [...systemPaths, '$RECYCLE.BIN/a.mid', 'Cover.JPG', 'video.mp4', 'readme.txt'];
     expect((await scanFiles(Object.fromEntries(paths.map((path) => [path, GROOVE])))).items).toEqual([]);
   });
 });
@@ -102,9 +148,11 @@ describe('bad files', () => {
     ['an empty file', 'a.mid', '', 'This file is empty. Copy it again.'],
     ['an empty backing track', 'a.mp3', '', 'This file is empty. Copy it again.'],
     ['a truncated file', 'a.mid', GROOVE.slice(0, 10), 'This file is incomplete. Copy it again.'],
+    ['a damaged header', 'a.mid', GROOVE.with(0, 0), 'This file is damaged'],
+    ['a damaged container', 'a.sng', 'x'.repeat(100), 'This file is damaged'],
     ['an unsupported file', 'a.pdf', '%PDF', 'Stickwork can’t open this kind of file.'],
     ['an archive', 'a.zip', 'PK', 'Unpack it with the Files app'],
-    ['a song without drums', 'a/notes.chart', CHART.replaceAll('Drums', 'Single'), 'This music has no drum part.'],
+    ['a song without drums', 'a/notes.chart', GUITAR_CHART, 'This music has no drum part.'],
   ])('%s gets its reason and the scan continues', async (_, path, content, expected) => {
     const { items, status } = await scanFiles({ [path]: content, 'z.mid': GROOVE });
     expect(items.map((item) => item.parseError)).toEqual([expect.stringContaining(expected), undefined]);
@@ -120,6 +168,16 @@ describe('bad files', () => {
     jest.spyOn(directory, 'readFile');
     expect((await scanLibrary(directory, [])).items[0].parseError).toContain(expected);
     expect(directory.readFile).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['song.ini', { 'a/notes.chart': GUITAR_CHART, 'a/song.ini': '[song]\nname = Sleep\nartist = Quiet' }],
+    [
+      'the chart',
+      { 'a/notes.chart': GUITAR_CHART.replace('Resolution', 'Name = "Sleep"\nArtist = Quiet\nResolution') },
+    ],
+  ])('a song without drums keeps the title and artist from %s', async (_, files) => {
+    expect((await scanFiles(files)).items).toMatchObject([{ title: 'Sleep', artist: 'Quiet' }]);
   });
 
   test('a directory past the depth limit becomes a row that names the limit', async () => {
@@ -146,6 +204,13 @@ describe('rescanning', () => {
     jest.spyOn(directory, 'readFile');
     expect((await scanLibrary(directory, items)).items).toBe(items);
     expect(directory.readFile).not.toHaveBeenCalled();
+  });
+
+  test('an unchanged library takes one query per directory', async () => {
+    const { directory, items } = await scanFiles({ 'a.mid': GROOVE, ...buildSongDirectory('Pack/Song') });
+    const { mock } = jest.spyOn(directory, 'listEntries');
+    await scanLibrary(directory, items);
+    expect(mock.calls).toEqual([[''], ['Pack'], ['Pack/Song']]);
   });
 
   test('only an edited file is read again', async () => {

@@ -1,5 +1,5 @@
 import { presentToast } from '@/components/ui/toast-store';
-import { getExtension } from '@/lib/file-path';
+import { getBaseName, getExtension } from '@/lib/file-path';
 import { getErrorMessage } from '@/lib/format-text';
 import { writeLog } from '@/logging/logger';
 import type { FileStore } from '@/services/files/file-store';
@@ -8,9 +8,10 @@ import { getAvailableBackupPath } from '@/storage/backup/backup-files';
 /** Copies the files that the user picks to the backup directory. It reports in a toast and never rejects. */
 export async function importBackupFiles(fileStore: FileStore): Promise<void> {
   try {
-    for (const entry of await fileStore.pickFiles()) {
-      if (getExtension(entry.name) === 'json') {
-        await entry.copyToLibrary(await getAvailableBackupPath(fileStore.libraryDirectory, entry.name));
+    for (const stagedPath of await fileStore.pickFiles()) {
+      if (getExtension(stagedPath) === 'json') {
+        const path = await getAvailableBackupPath(fileStore.libraryDirectory, getBaseName(stagedPath));
+        await fileStore.moveToLibrary(stagedPath, path);
       } else {
         presentToast('That isn’t a backup. Look for a file named “Stickwork backup … .json”.');
       }

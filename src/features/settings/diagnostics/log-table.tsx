@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
@@ -49,7 +49,7 @@ export function LogTable({ entries }: { entries: readonly ListedLogEntry[] }): R
         </Text>
         {isWide && <Text variant="label">Message</Text>}
       </View>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => <LogRow entry={item} widths={widths} isWide={isWide} />}

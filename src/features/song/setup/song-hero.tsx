@@ -67,7 +67,11 @@ export function SongHero({ song: { item, content }, coverUri, children }: SongHe
             </Text>
           ) : null}
           <XStack flexWrap="wrap" gap={6} marginTop={SPACING.xs} marginBottom={isTablet ? SPACING.lg : 0}>
-            <Badge icon="time-outline" label={formatDuration(getScoreDurationMs(score))} color={colors.label} />
+            <Badge
+              icon="time-outline"
+              label={formatDuration(item.durationMs ?? getScoreDurationMs(score))}
+              color={colors.label}
+            />
             <Badge
               icon="pulse"
               label={`${Math.round(item.bpm ?? score.tempoChanges[0].bpm)} BPM`}

@@ -1,9 +1,10 @@
+import { getExtension } from '../../file-path';
 import { assertNotAborted, runTaskInSlices, type Task, type TaskOptions } from '../../task';
-import { assertWithinLimit, ParseError } from '../parse-error';
+import { assertWithinLimit, INPUT_LIMITS, ParseError } from '../parse-error';
 import { scaleProgress } from '../task-steps';
 import { buildDrumParts } from './build-drum-parts';
 import type { Chart } from './chart';
-import { getNumber, getText, parseSongIni, type Metadata } from './metadata';
+import { decodeText, getNumber, getText, parseSongIni, parseSongSection, type Metadata } from './metadata';
 import { readMidiChart } from './read-midi-chart';
 import { readTextChart } from './read-text-chart';
 import type { Song, SongSource } from './song';
@@ -26,13 +27,31 @@ export async function loadSong(source: SongSource, options: TaskOptions = {}): P
   return runTaskInSlices(buildSong(source, ini, isMidiChart ? readMidiChart(bytes) : readTextChart(bytes)), options);
 }
 
+/** Reads only the title and artist, which a song that `loadSong` rejects can still have. */
+export async function readSongNames(source: SongSource): Promise<{ title?: string; artist?: string }> {
+  const ini = source.metadata ?? (await readSongIni(source));
+  const metadata = ini.has('name') ? ini : await readChartMetadata(source);
+  return { title: getText(metadata, 'name'), artist: getText(metadata, 'artist') };
+}
+
+async function readChartMetadata(source: SongSource): Promise<Metadata> {
+  const fileName = findChartFileName(source.fileNames) ?? '';
+  if (getExtension(fileName) !== 'chart' || (await source.getFileSize(fileName)) > INPUT_LIMITS.chartBytes) {
+    return new Map();
+  }
+  // `[Song]` is the first section.
+  const text = decodeText((await source.readFile(fileName)).subarray(0, MAXIMUM_INI_BYTES));
+  return parseSongSection(text.split(/^[ \t]*\}/m, 1)[0]);
+}
+
 async function readSongIni(source: SongSource): Promise<Metadata> {
   const fileName = findFileName(source.fileNames, ['song.ini']);
   if (!fileName || (await source.getFileSize(fileName)) > MAXIMUM_INI_BYTES) return new Map();
   return parseSongIni(await source.readFile(fileName));
 }
 
-function* buildSong({ name, fileNames }: SongSource, ini: Metadata, chartTask: Task<Chart>): Task<Song> {
+function* buildSong(source: SongSource, ini: Metadata, chartTask: Task<Chart>): Task<Song> {
+  const { name, fileNames } = source;
   const chart = yield* scaleProgress(chartTask, 0, 0.7);
   const parts = yield* scaleProgress(buildDrumParts(chart, ini), 0.7, 1);
   const getField = (key: string): string | undefined => getText(ini, key) ?? getText(chart.metadata, key);
@@ -49,7 +68,7 @@ function* buildSong({ name, fileNames }: SongSource, ini: Metadata, chartTask: T
     year: getField('year')?.replace(/^,\s*/, '') || undefined,
     charter: getText(ini, 'charter') ?? getText(ini, 'frets') ?? getText(chart.metadata, 'charter'),
     coverFileName: findCoverFileName(fileNames, ini),
-    stemFileNames: findStemFileNames(fileNames, chart.metadata),
+    stemFileNames: findStemFileNames(fileNames, chart.metadata, source),
   };
 }
 

@@ -1,5 +1,5 @@
 import { yieldToEventLoop } from '../../event-loop';
-import { ByteReader } from '../byte-reader';
+import { ByteReader, type ReadRange } from '../byte-reader';
 import { ParseError } from '../parse-error';
 import { hasSignature } from '../signature';
 import { decodeText, type Metadata } from './metadata';
@@ -17,13 +17,15 @@ const WORD_BYTES = Int32Array.BYTES_PER_ELEMENT;
 /** A multiple of `KEY_BYTES` that an interpreter unmasks in about 10 ms. */
 const BLOCK_BYTES = 512 * 1024;
 
-/** Resolves with `length` bytes of the container, starting at `offset`. */
-export type ReadRange = (offset: number, length: number) => Promise<Uint8Array>;
+export type SngSource = SongSource & {
+  /** Returns fewer than `length` bytes at the end of the file. */
+  readFileRange(fileName: string, offset: number, length: number): Promise<Uint8Array>;
+};
 
 type FileEntry = { offset: number; size: number };
 
 /** Opens the .sng container `name` of `size` bytes. It reads the header now and each contained file on request. */
-export async function openSngSource(name: string, size: number, readRange: ReadRange): Promise<SongSource> {
+export async function openSngSource(name: string, size: number, readRange: ReadRange): Promise<SngSource> {
   if (size === 0) throw new ParseError('empty', 'size is 0');
   const readExactRange: ReadRange = async (offset, length) => {
     assertInsideContainer(offset + length, size);
@@ -48,6 +50,13 @@ export async function openSngSource(name: string, size: number, readRange: ReadR
     metadata: parseMetadata(metadataSection),
     getFileSize: async (fileName) => getEntry(fileName).size,
     readFile: async (fileName) => readEntry(readExactRange, getEntry(fileName), key),
+    async readFileRange(fileName, offset, length) {
+      const entry = getEntry(fileName);
+      // Unmasking starts where the key does.
+      const start = offset - (offset % KEY_BYTES);
+      const range = { offset: entry.offset + start, size: Math.max(0, Math.min(entry.size, offset + length) - start) };
+      return (await readEntry(readExactRange, range, key)).subarray(offset - start);
+    },
   };
 }
 

@@ -1,8 +1,11 @@
 import type { Metadata } from './metadata';
-import { STEM_NAMES, type Song, type StemName } from './song';
+import { STEM_NAMES, type Song, type SongSource, type StemName } from './song';
+import { getExtension, removeExtension } from '../../file-path';
 
 /** In order of preference. */
 const AUDIO_EXTENSIONS = ['opus', 'ogg', 'mp3', 'wav'];
+const RESERVED_AUDIO_NAME =
+  /^(song|keys|guitar|rhythm|bass|drums(_[1-4])?|vocals(_explicit)?(_[12])?|preview|crowd)\.(opus|ogg|mp3|wav)$/i;
 const COVER_FILE_NAMES = ['album.png', 'album.jpg', 'album.jpeg'];
 
 /** The `[Song]` key of a .chart that can name the file of each reserved stem. */
@@ -26,11 +29,11 @@ export function findFileName(fileNames: readonly string[], candidates: readonly 
   return match === undefined ? undefined : fileNames[lowerCaseNames.indexOf(match)];
 }
 
-/** Prefers notes.mid, then notes.chart, then a .chart of any name that is not hidden. */
+/** Prefers notes.mid, then notes.chart, then a .chart of any name but that of an AppleDouble file. */
 export function findChartFileName(fileNames: readonly string[]): string | undefined {
   return (
     findFileName(fileNames, ['notes.mid', 'notes.chart']) ??
-    fileNames.filter((fileName) => /^[^.].*\.chart$/i.test(fileName)).sort()[0]
+    fileNames.filter((fileName) => /^(?!\._).*\.chart$/i.test(fileName)).sort()[0]
   );
 }
 
@@ -38,23 +41,41 @@ export function isSongDirectory(fileNames: readonly string[]): boolean {
   return findChartFileName(fileNames) !== undefined;
 }
 
+/** Returns true for the name of a stem, a preview or crowd noise. */
+export function isReservedAudioName(fileName: string): boolean {
+  return RESERVED_AUDIO_NAME.test(fileName);
+}
+
 export function findCoverFileName(fileNames: readonly string[], ini: Metadata): string | undefined {
   return findFileName(fileNames, [getBaseName(ini.get('cover')), ...COVER_FILE_NAMES]);
 }
 
 /** Groups the audio files by slider. The stream keys of a .chart are often stale, so reserved names come first. */
-export function findStemFileNames(fileNames: readonly string[], chartMetadata: Metadata): Song['stemFileNames'] {
-  const audioFileNames = fileNames.filter((fileName) =>
-    AUDIO_EXTENSIONS.some((extension) => fileName.toLowerCase().endsWith(`.${extension}`)),
-  );
-  const reservedStems = groupStems((stem) =>
+export function findStemFileNames(
+  fileNames: readonly string[],
+  chartMetadata: Metadata,
+  { isShared }: Pick<SongSource, 'isShared'> = {},
+): Song['stemFileNames'] {
+  const audioFileNames = fileNames.filter((fileName) => AUDIO_EXTENSIONS.includes(getExtension(fileName)));
+  if (audioFileNames.length === 0) return {};
+  const findAudioFileName = (stem: string): string | undefined =>
     findFileName(
       audioFileNames,
       AUDIO_EXTENSIONS.map((extension) => `${stem}.${extension}`),
-    ),
-  );
+    );
+  const reservedStems = groupStems(findAudioFileName);
   if (Object.keys(reservedStems).length > 0) return reservedStems;
-  return groupStems((stem) => findFileName(audioFileNames, [getBaseName(chartMetadata.get(STREAM_KEYS[stem] ?? ''))]));
+
+  const streamStems = groupStems((stem) =>
+    findFileName(audioFileNames, [getBaseName(chartMetadata.get(STREAM_KEYS[stem] ?? ''))]),
+  );
+  if (Object.keys(streamStems).length > 0) return streamStems;
+
+  // The full mix is otherwise the file that is named like the chart, or the song's only recording.
+  const namesake = findAudioFileName(removeExtension(findChartFileName(fileNames) ?? '').toLowerCase());
+  if (namesake) return { song: [namesake] };
+  const recordingNames = audioFileNames.filter((name) => !isReservedAudioName(name) && !name.startsWith('._'));
+  return !isShared && recordingNames.length === 1 ? { song: recordingNames } : {};
 }
 
 function groupStems(findStemFileName: (stem: string) => string | undefined): Song['stemFileNames'] {

@@ -13,6 +13,8 @@ export type SongSource = {
   name: string;
   /** In their stored spelling. */
   fileNames: readonly string[];
+  /** True when `fileNames` includes unrelated music. */
+  isShared?: boolean;
   /** The values by lower-case key that a .sng container stores in place of song.ini. */
   metadata?: ReadonlyMap<string, string>;
   getFileSize(fileName: string): Promise<number>;

@@ -1,17 +1,25 @@
+import { readAudioDurationMs } from '@/lib/audio/read-audio-duration';
 import { joinPath } from '@/lib/file-path';
 import { ParseError } from '@/lib/formats/parse-error';
 import { createScoreTask } from '@/lib/formats/parse-score';
-import { loadSong } from '@/lib/formats/song/load-song';
-import { DIFFICULTIES, STEM_NAMES } from '@/lib/formats/song/song';
+import { loadSong, readSongNames } from '@/lib/formats/song/load-song';
+import { DIFFICULTIES, type Song, STEM_NAMES } from '@/lib/formats/song/song';
 import { getFingerprint, SAMPLE_BYTE_COUNT } from '@/lib/library/hash';
 import type { StoredItem } from '@/lib/library/library-item';
 import type { Score } from '@/lib/score/score';
 import { runTaskInSlices, type TaskOptions } from '@/lib/task';
+import { writeLog } from '@/logging/logger';
 import type { ReadableDirectory } from '@/services/files/file-store';
 
 import type { Candidate } from './walk-library';
-import { LIBRARY_MESSAGES } from '../describe-load-error';
-import { openSongSource, readSheetBytes, requireEntryInfo } from '../item-files';
+import { describeLoadError, LIBRARY_MESSAGES } from '../describe-load-error';
+import {
+  createDirectorySource,
+  type LibrarySongSource,
+  openSongSource,
+  readSheetBytes,
+  requireEntryInfo,
+} from '../item-files';
 
 /** The fields of an item that come from its content. */
 export type ItemDetails = Partial<Omit<StoredItem, 'id' | 'kind' | 'path' | 'format' | 'addedAt' | 'revision'>>;
@@ -35,8 +43,15 @@ const readSheetDetails: ReadDetails = async (directory, candidate, options) => {
   return { ...getScoreDetails(score), fingerprint: getFingerprint([bytes]) };
 };
 
-const readSongDetails: ReadDetails = async (directory, candidate, options) => {
-  const source = await openSongSource(directory, candidate);
+/** Stems start together and nearly always end together, so one of them is measured. */
+async function readRecordingDurationMs(source: LibrarySongSource, { stemFileNames }: Song): Promise<number | null> {
+  const fileName = (stemFileNames.song ?? Object.values(stemFileNames).flat()).at(0);
+  if (fileName === undefined) return null;
+  const size = await source.getFileSize(fileName);
+  return readAudioDurationMs(size, (offset, length) => source.readFileRange(fileName, offset, length));
+}
+
+async function readSourceDetails(source: LibrarySongSource, options: TaskOptions): Promise<ItemDetails> {
   // A song is identified by a container's metadata and the files that `loadSong` reads: the chart and song.ini.
   const contents: Uint8Array[] = source.metadata ? [new TextEncoder().encode([...source.metadata].join())] : [];
   async function readFile(fileName: string): Promise<Uint8Array> {
@@ -44,14 +59,35 @@ const readSongDetails: ReadDetails = async (directory, candidate, options) => {
     contents.push(bytes);
     return bytes;
   }
-  const { score, stemFileNames, coverFileName } = await loadSong({ ...source, readFile }, options);
+  const song = await loadSong({ ...source, readFile }, options);
+  const { score, stemFileNames, coverFileName } = song;
+  const recordingDurationMs = await readRecordingDurationMs(source, song);
   return {
     ...getScoreDetails(score),
+    ...(recordingDurationMs && { durationMs: Math.round(recordingDurationMs) }),
     stems: STEM_NAMES.filter((stemName) => stemFileNames[stemName]),
     difficulties: DIFFICULTIES.filter((difficulty) => score.drumParts.some((part) => part.name === difficulty)),
     coverPath: coverFileName && joinPath(source.directoryPath, coverFileName),
     fingerprint: getFingerprint(contents),
   };
+}
+
+/** Returns the details of a candidate whose content is invalid. Rethrows any other `error`. */
+function describeParseError({ path }: Candidate, error: unknown): ItemDetails {
+  if (!(error instanceof ParseError)) throw error;
+  writeLog('warn', 'library', `Parsing "${path}" failed with ${error.code}: ${error.message}`);
+  return { parseError: describeLoadError(error) };
+}
+
+const readSongDetails: ReadDetails = async (directory, candidate, options) => {
+  const source = candidate.songFiles
+    ? createDirectorySource(directory, candidate.path, candidate.songFiles)
+    : await openSongSource(directory, candidate);
+  try {
+    return await readSourceDetails(source, options);
+  } catch (error) {
+    return { ...describeParseError(candidate, error), ...(await readSongNames(source)) };
+  }
 };
 
 const readBackingDetails: ReadDetails = async (directory, { path }) => {
@@ -61,12 +97,11 @@ const readBackingDetails: ReadDetails = async (directory, { path }) => {
   return { fingerprint: `${getFingerprint([sample])}-${size}` };
 };
 
-/** Parses `candidate`. Rejects with a `ParseError` for bad content, and with another error for a failed read. */
+/** Parses `candidate`. Invalid content gives a `parseError`; only a failed or aborted read rejects. */
 export const readItemDetails: ReadDetails = async (directory, candidate, options) => {
-  const { kind, format, path, parseError } = candidate;
+  const { kind, format, parseError } = candidate;
   if (parseError) return { parseError };
-  if (format === 'unknown' && kind === 'chart') return { parseError: LIBRARY_MESSAGES.archive };
-  if (format === 'unknown') throw new ParseError('unsupported', `The extension of path "${path}" is unknown`);
+  if (format === 'unknown') return { parseError: LIBRARY_MESSAGES[kind === 'chart' ? 'archive' : 'unknownType'] };
   const readDetails = { sheet: readSheetDetails, chart: readSongDetails, backing: readBackingDetails }[kind];
-  return readDetails(directory, candidate, options);
+  return readDetails(directory, candidate, options).catch((error) => describeParseError(candidate, error));
 };

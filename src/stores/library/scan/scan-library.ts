@@ -1,8 +1,8 @@
 import { getBaseName, getParentPath, removeExtension } from '@/lib/file-path';
 import { getErrorMessage } from '@/lib/format-text';
-import { ParseError } from '@/lib/formats/parse-error';
 import { createLibraryItem, getItemId, LIBRARY_LIMITS, type LibraryItem } from '@/lib/library/library-item';
 import { mergeByTitle } from '@/lib/library/query-items';
+import { RETRY_REVISION } from '@/lib/library/revision';
 import { createTimeSlicer } from '@/lib/task';
 import { writeLog } from '@/logging/logger';
 import type { ReadableDirectory } from '@/services/files/file-store';
@@ -14,8 +14,6 @@ import { describeLoadError, LIBRARY_MESSAGES } from '../describe-load-error';
 const REPORT_INTERVAL_MS = 250;
 /** New items are reported once they are this share of the list, so that sorting stays a fixed share of the scan. */
 const REPORT_GROWTH_RATIO = 0.05;
-/** Matches no file, so the next scan reads the item again. */
-const RETRY_REVISION = '';
 
 export type ScanOptions = {
   signal?: AbortSignal;
@@ -81,14 +79,9 @@ class LibraryScan {
       this.addItem(candidate, await readItemDetails(this.directory, candidate, { signal }));
     } catch (error) {
       if (signal?.aborted) return;
-      const details = { parseError: describeLoadError(error) };
-      if (error instanceof ParseError) {
-        writeLog('warn', 'library', `Parsing "${candidate.path}" failed with ${error.code}: ${error.message}`);
-        this.addItem(candidate, details);
-      } else {
-        this.markUnreadable(candidate.path, error);
-        if (!previousItem) this.addItem({ ...candidate, revision: RETRY_REVISION }, details);
-      }
+      this.markUnreadable(candidate.path, error);
+      if (previousItem) return;
+      this.addItem({ ...candidate, revision: RETRY_REVISION }, { parseError: describeLoadError(error) });
     }
   }
 

@@ -10,6 +10,7 @@ describe('charts', () => {
     [['a.chart', 'notes.chart', 'Notes.MID'], 'Notes.MID'],
     [['a.chart', 'notes.chart'], 'notes.chart'],
     [['._My Song.chart', 'My Song.Chart'], 'My Song.Chart'],
+    [['...And Justice.chart'], '...And Justice.chart'],
   ])('the chart among %j is %s', (fileNames, expected) => {
     expect(findChartFileName(fileNames)).toBe(expected);
   });
@@ -54,6 +55,9 @@ describe('stems', () => {
       ['vocals.ogg', 'vocals_explicit.ogg'],
       { vocals: ['vocals.ogg', 'vocals_explicit.ogg'] },
     ],
+    ['the only recording is the full mix', ['Named Audio.ogg', 'preview.ogg'], { song: ['Named Audio.ogg'] }],
+    ['a recording named like the chart is the full mix', ['One.chart', 'one.mp3', 'two.mp3'], { song: ['one.mp3'] }],
+    ['none of several unrelated recordings is chosen', ['notes.chart', 'one.mp3', 'two.mp3'], {}],
     ['a chart without audio has no stems', ['notes.chart'], {}],
   ])('%s', (_description, fileNames, expected) => {
     expect(findStemFileNames(fileNames, new Map())).toEqual(expected);
