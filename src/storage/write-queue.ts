@@ -26,6 +26,8 @@ export class WriteQueue {
 
   /** Until this write succeeds, no write of `key` starts while one of `prerequisiteKeys` is pending. */
   queueWrite(key: string, serializeValue: SerializeValue, prerequisiteKeys: readonly string[] = []): void {
+    // Deleting first moves the key to the end, so that writes follow the order of the latest changes.
+    this.pendingWrites.delete(key);
     // The wrapper gives each write an identity, by which `writeKey` detects a newer one.
     this.pendingWrites.set(key, () => serializeValue());
     this.prerequisitesByKey.set(key, [...(this.prerequisitesByKey.get(key) ?? []), ...prerequisiteKeys]);
@@ -80,11 +82,9 @@ export class WriteQueue {
       this.reportFailure(key, error);
       return;
     }
-    const latest = this.pendingWrites.get(key);
+    if (this.pendingWrites.get(key) !== serializeValue) return;
     this.pendingWrites.delete(key);
-    // A key that changed during its write moves to the end, so that it cannot starve the others.
-    if (latest && latest !== serializeValue) this.pendingWrites.set(key, latest);
-    else this.prerequisitesByKey.delete(key);
+    this.prerequisitesByKey.delete(key);
   }
 
   private reportFailure(key: string, error: unknown): void {

@@ -72,6 +72,15 @@ describe('a failed write', () => {
   });
 });
 
+test('records are written in the order of their latest changes', async () => {
+  const writeValue = jest.spyOn(await loadStores(), 'writeValue');
+  store.setState({ bpm: 81 });
+  getPersistentStore(profileDefinition).setState({ xp: 30 });
+  store.setState({ bpm: 82 });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(writeValue.mock.calls.map(([key]) => key)).toEqual(['store/profile', 'store/jam-options']);
+});
+
 test('a key that keeps failing does not delay the other records', async () => {
   const keyValueStore = await loadStores();
   failKeys(keyValueStore, 'writeValue', /jam-options/);
