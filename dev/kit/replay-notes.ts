@@ -3,7 +3,6 @@ import { findChordIndex, groupChords } from '@/lib/engine/chords';
 import { getScheduleWindows, visitEvents } from '@/lib/engine/schedule-sounds';
 import { getStrokes, type Stroke } from '@/lib/engine/strokes';
 import { convertToAudioTimeMs, type Segment } from '@/lib/engine/timeline';
-import { DEFAULT_TRIGGER_FILTER } from '@/lib/midi/trigger-filters';
 import type { LaneId } from '@/lib/score/lanes';
 import type { PracticeSession } from '@/player/session/practice-session';
 
@@ -88,8 +87,7 @@ export function replayNotes(
     dueStrokes.sort((first, second) => first.audioTimeMs - second.audioTimeMs);
     for (const { voice, velocity, audioTimeMs } of dueStrokes) {
       midiInput.playVoice(voice, {
-        // Recorded files have notes that are softer than the crosstalk filter allows.
-        velocity: Math.max(Math.round(velocity), DEFAULT_TRIGGER_FILTER.minVelocity),
+        velocity: Math.ceil(velocity),
         timestampMs: audioTimeMs - session.getClockOffsetMs(),
       });
     }

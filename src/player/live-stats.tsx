@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Stat } from '@/components/ui/stat';
-import { getAccuracy, getNoteCount } from '@/lib/engine/run-result';
+import { getNoteCount } from '@/lib/engine/run-result';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 
 import type { PracticeSession } from './session/practice-session';
@@ -13,8 +13,8 @@ type LiveStatProps = { session: PracticeSession; isCompact: boolean };
 export function AccuracyStat({ session, isCompact }: LiveStatProps): ReactElement {
   const hasPass = useSessionState(session, (state) => state.lastPass !== null);
   const value = useSessionState(session, ({ lastPass, stats }) => {
-    const { counts } = lastPass ?? stats;
-    return getNoteCount(counts) === 0 ? '–' : formatPercent(getAccuracy(counts));
+    const { counts, accuracy } = lastPass ?? stats;
+    return getNoteCount(counts) === 0 ? '–' : formatPercent(accuracy);
   });
   return <Stat isCompact={isCompact} label={hasPass ? 'Last pass' : 'Accuracy'} value={value} />;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -6,11 +6,10 @@ import { applyOpacity } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { GOOD_WINDOW_MS, PERFECT_WINDOW_MS } from '@/lib/engine/grades';
+import { addTimingMark, type TimingMark } from '@/lib/practice/timing-marks';
 
 import type { PracticeSession } from './session/practice-session';
 import { useFeedback } from './session/use-feedback';
-
-const MARK_COUNT = 8;
 
 function getMeterOffset(errorMs: number): DimensionValue {
   return `${50 + (50 * errorMs) / GOOD_WINDOW_MS}%`;
@@ -21,10 +20,15 @@ type TimingMeterProps = { session: PracticeSession; style?: StyleProp<ViewStyle>
 /** Marks the latest hits between early and late. The green band is the Perfect window. */
 export function TimingMeter({ session, style }: TimingMeterProps): ReactElement {
   const colors = useColors();
-  const [errorsMs, setErrorsMs] = useState<number[]>([]);
-  useFeedback(session, ({ errorMs }) => {
-    if (errorMs !== null) setErrorsMs((previous) => [errorMs, ...previous.slice(0, MARK_COUNT - 1)]);
-  });
+  const [marks, setMarks] = useState<readonly TimingMark[]>([]);
+  useFeedback(session, (feedback) => setMarks((previous) => addTimingMark(previous, feedback)));
+  useEffect(() => {
+    const unsubscribe = session.events.on('reset', () => setMarks([]));
+    return () => {
+      unsubscribe();
+      setMarks([]);
+    };
+  }, [session]);
   const bandInset = getMeterOffset(-PERFECT_WINDOW_MS);
 
   return (
@@ -37,7 +41,7 @@ export function TimingMeter({ session, style }: TimingMeterProps): ReactElement 
             { left: bandInset, right: bandInset, backgroundColor: applyOpacity(colors.perfect, 0.8) },
           ]}
         />
-        {errorsMs.map((errorMs, age) => (
+        {marks.map(({ errorMs }, age) => (
           <View
             key={age}
             style={[

@@ -1,3 +1,5 @@
+import { createNanoEvents } from 'nanoevents';
+
 import { isJudgedNote } from '@/lib/engine/accepted-lanes';
 import { PracticeEngine, START_DELAY_MS } from '@/lib/engine/practice-engine';
 import { getScoreDurationMs } from '@/lib/score/bars';
@@ -45,13 +47,15 @@ export function createSimulation(
     initialPlayback,
     getSystemTimeMs: () => nowMs + systemOffsetMs,
   });
+  const hitSource = createNanoEvents();
+  engine.connectHitSource(hitSource);
   const feedback = [];
   const passes = [];
   engine.events.on('feedback', (event) => feedback.push(event));
   engine.events.on('pass', (result) => passes.push(result));
 
-  function sendHit({ lane = 'snare', timeMs = nowMs, ...hit }) {
-    engine.handleHit({
+  function sendHit({ lane = 'snare', timeMs = nowMs, kind = 'hit', ...hit }) {
+    hitSource.emit(kind, {
       lane,
       voice: getDrumVoice(lane),
       velocity: 100,
@@ -63,7 +67,7 @@ export function createSimulation(
   }
 
   function sendPedal(timeMs = nowMs) {
-    engine.handlePedal({ timestampMs: timeMs + systemOffsetMs, latencyMs: 0 });
+    hitSource.emit('pedal', { velocity: 100, timestampMs: timeMs + systemOffsetMs, latencyMs: 0 });
   }
 
   /** Keeps updating while only the system clock advances. */

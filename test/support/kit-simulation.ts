@@ -82,8 +82,7 @@ export async function startKitSimulation({
     });
     const interval = setInterval(() => engine.updatePlayback(), updateIntervalMs);
     stopFunctions.push(() => clearInterval(interval));
-    stopFunctions.push(inputEvents.on('hit', (hit) => engine.handleHit(hit)));
-    stopFunctions.push(inputEvents.on('pedal', (stroke) => engine.handlePedal(stroke)));
+    stopFunctions.push(engine.connectHitSource(inputEvents));
     engine.startPlayback({ countInBeatCount: 0 });
     originMs = performance.now() + START_DELAY_MS;
     return engine;

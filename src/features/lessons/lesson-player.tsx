@@ -37,7 +37,7 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
   const session = usePracticeSession({
     score: lesson.score,
     notes: lesson.notation,
-    settings: { isDrumless: true },
+    settings: { isDrumless: true, countsStraysAsMisses: true },
   });
   const { outcome } = useRunRecorder(session, () => ({ kind: 'lesson', lessonId: id }));
   const [openSheet, setOpenSheet] = useOpenSheet<'practice'>(session);

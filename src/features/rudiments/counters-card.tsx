@@ -70,7 +70,8 @@ function HandBalance({ session }: { session: PracticeSession }): ReactElement {
   const hasHits = useSessionState(session, (state) => state.stats.maxCombo > 0);
   const [description, setDescription] = useState<string | null>(null);
   useEffect(
-    () => session.events.on('pass', () => setDescription(describeHandBalance(session.getResult().hitErrors))),
+    () =>
+      session.events.on('pass', () => setDescription(describeHandBalance(session.getResult().performance.judgements))),
     [session],
   );
   return (

@@ -1,3 +1,4 @@
+import { emitKitEvent } from '@/lib/midi/emit-kit-event';
 import { KitDecoder, type KitEvent } from '@/lib/midi/kit-decoder';
 import type { MidiPacket } from '@/lib/midi/midi-packet';
 import { writeLog } from '@/logging/logger';
@@ -20,7 +21,7 @@ export function routePackets(midiInput: MidiInput): () => void {
     decoders.set(packet.deviceId, decoder);
     for (const event of decoder.decodePacket(packet, kit)) {
       // Sound and judgement come first; the rest is diagnostics.
-      emitInputEvent(event, kit.latencyMs);
+      emitKitEvent(inputEvents, event, kit.latencyMs);
       writeLog(
         event.kind === 'unmapped' ? 'warn' : 'info',
         'midi',
@@ -39,18 +40,6 @@ export function routePackets(midiInput: MidiInput): () => void {
 
   const subscriptions = [midiInput.subscribeToPackets(handlePacket), useMidiDevicesStore.subscribe(releaseDecoders)];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-}
-
-function emitInputEvent(event: KitEvent, latencyMs: number): void {
-  if (event.kind === 'hit') {
-    const { target, voice, velocity, timestampMs, isPenaltyExempt } = event;
-    const { lane } = target;
-    inputEvents.emit('hit', { lane, voice, velocity, timestampMs, latencyMs, isPenaltyExempt, source: 'kit' });
-  } else if (event.kind === 'pedal') {
-    inputEvents.emit('pedal', { velocity: event.velocity, timestampMs: event.timestampMs, latencyMs });
-  } else if (event.kind === 'choke') {
-    inputEvents.emit('choke', event.lane);
-  }
 }
 
 /** `timestampAgeMs` compares two native times; `clockAgeMs` compares the hit's time with the JavaScript clock. */

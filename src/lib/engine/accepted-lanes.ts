@@ -2,9 +2,16 @@ import type { EngineSettings } from './engine-settings';
 import { CYMBAL_LANES, type LaneId } from '../score/lanes';
 import type { NoteEvent } from '../score/score';
 
-/** Written pedal notes are drawn and sounded, but not judged. */
+/** Softer than this, a written note can be played under the trigger filter's minimum velocity. */
+const SOFT_NOTE_VELOCITY = 50;
+
+export function isSoftNote({ dynamic, velocity }: NoteEvent): boolean {
+  return dynamic === 'ghost' || velocity < SOFT_NOTE_VELOCITY;
+}
+
+/** Written pedal notes and the notes of a free-play passage are drawn and sounded, but not judged. */
 export function isJudgedNote(note: NoteEvent): boolean {
-  return note.articulation !== 'pedal';
+  return note.articulation !== 'pedal' && !note.isFreePlay;
 }
 
 /** Returns the lanes whose hits satisfy `note`. The first is the lane in which the note is played. */

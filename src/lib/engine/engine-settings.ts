@@ -19,8 +19,10 @@ export type EngineSettings = {
   displayLatencyMs: number;
   acceptsAnyCymbal: boolean;
   laneSubstitutions: LaneSubstitutions;
-  /** Notes that pass before the first hit after a start, or after the last hit before a stop, do not count. */
+  /** Notes that pass before the first hit after a start do not count. */
   startsJudgingAtFirstHit: boolean;
+  /** Each penalised stray hit also counts as one missed note in the accuracy. */
+  countsStraysAsMisses: boolean;
 };
 
 export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
@@ -35,6 +37,7 @@ export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
   acceptsAnyCymbal: false,
   laneSubstitutions: {},
   startsJudgingAtFirstHit: false,
+  countsStraysAsMisses: false,
 };
 
 export type RecordingSettings = Pick<EngineSettings, 'recordingDurationMs' | 'recordingOffsetMs'>;

@@ -37,6 +37,8 @@ export type EngineState = {
   rate: number;
   loop: BarRange | null;
   isStepMode: boolean;
+  /** The run is whole and a long outro remains, which `finishRun` skips. */
+  isOutro: boolean;
 };
 
 export type EngineEvents = {
@@ -45,6 +47,8 @@ export type EngineEvents = {
   /** `replaceNotes` was called. A `reset` precedes it. */
   edit: (piece: Pick<EngineOptions, 'score' | 'notes'>) => void;
   feedback: (feedback: Feedback) => void;
+  /** Grades were withdrawn: those after the last hit of a stopped loop, or of a chord that step mode returned to. */
+  gradesClear: () => void;
   /** Every note of a loop pass has been judged. */
   pass: (result: PassResult) => void;
   /** Playback reached the end of the piece, or `finishRun` was called. */

@@ -4,6 +4,8 @@ import type { LaneId } from '../score/lanes';
 
 export type HitEvents = {
   hit: (hit: LaneHit) => void;
+  /** A stroke under the trigger filter's minimum velocity. It can match a written soft note, and has no other effect. */
+  softHit: (hit: LaneHit) => void;
   /** The hi-hat pedal closed. It is sounded, but it is never a hit. */
   pedal: (stroke: InputTime & { velocity: number }) => void;
   choke: (lane: LaneId) => void;

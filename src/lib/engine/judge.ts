@@ -1,53 +1,44 @@
-import { getHitGrade, GOOD_WINDOW_MS, type HitGrade } from './grades';
-import type { LaneHit } from './lane-hit';
+import { type ExemptSpan, isInsideSpan } from './exempt-spans';
+import { getHitGrade, GOOD_WINDOW_MS, PERFECT_WINDOW_MS } from './grades';
+import type { NoteJudgement, RecordedHit } from './performance';
+import { getBiasMs, selectProvisionalTarget, selectUnjudgedTarget } from './select-target';
+import {
+  findNearestTarget,
+  getDistanceMs,
+  getGradedErrorMs,
+  isInWindow,
+  isWrongHand,
+  SIMULTANEOUS_MS,
+  type Target,
+  type TargetNote,
+} from './target';
 import type { LaneId } from '../score/lanes';
-import type { Hand } from '../score/score';
 
-/** Past this distance, the earliest note yields to a nearer one. */
-const EARLIEST_NOTE_PRIORITY_MS = 65;
-/** A stray hit turns an unjudged note at most this far ahead into a Miss. */
+/** A stray hit was meant for the nearest note of its lane when that is at most this far away. */
 export const STRAY_LOOKAHEAD_MS = 200;
-/** Notes of one lane that are closer than the default retrigger interval cannot be played separately. */
-const SIMULTANEOUS_MS = 15;
 /** Grace strokes can precede their note by this much without a penalty. */
 const GRACE_WINDOW_MS = 160;
+/** One stroke satisfies the written strokes of a roll for this long. */
+const ROLL_STROKE_SPAN_MS = 250;
 /** Judged targets stay this long, for the nearest-note rule and for late input. */
 const RETENTION_MS = 1000;
 
-/** One occurrence of a note, on the audio clock. */
-export type TargetNote = {
-  noteIndex: number;
-  passIndex: number;
-  bar: number;
-  timeMs: number;
-  /** The first entry is the note's own lane. */
-  acceptedLanes: readonly LaneId[];
-  hand?: Hand;
-  graceCount: number;
-  graceLane: LaneId;
-  /** Equals `timeMs` for a note that is not a roll. */
-  rollEndMs: number;
-  /** False for a note that was judged before a pause and is replayed after it. */
-  isScored: boolean;
-};
+/** `previous` is the judgement of the same note that `judgement` replaces. */
+export type JudgementChange = { judgement: NoteJudgement; previous: NoteJudgement | null; isScored: boolean };
 
-export type Target = TargetNote & {
-  /** `noteIndex` and the simultaneous notes of the same lane. */
-  noteIndices: number[];
-  grade: HitGrade | null;
-  /** Signed error of the graded hit; null without one. */
-  errorMs: number | null;
-  remainingHitCount: number;
-};
-
-export type TimedHit = Pick<LaneHit, 'lane' | 'source' | 'hand' | 'isPenaltyExempt'> & { timeMs: number };
-
-/** A `regrade` means that a later stroke of an ornament was nearer to the note than the graded one. */
-export type Judgement = { kind: 'note' | 'regrade'; target: Target; grade: HitGrade };
+/** `strayHit` belongs to no note. It is the judged hit, or the earlier one that it displaced. */
+type HitOutcome = { changes: JudgementChange[]; strayHit: RecordedHit | null };
 
 /** Matches hits to the notes near the playhead. Its memory and work do not depend on the score's length. */
 export class Judge {
   private targets: Target[] = [];
+  private exemptSpans: ExemptSpan[] = [];
+  private readonly lastHitTimesMs: Partial<Record<LaneId, number>> = {};
+
+  /** Spans must be added before the notes inside them. */
+  addExemptSpans(spans: readonly ExemptSpan[]): void {
+    this.exemptSpans.push(...spans);
+  }
 
   /** Notes must be added in time order. */
   addTarget(note: TargetNote): void {
@@ -58,22 +49,25 @@ export class Judge {
       (target) => target.passIndex === note.passIndex && target.noteIndices.includes(note.noteIndex),
     );
     if (isAdded) return;
+    // Roll strokes fall inside the window of the next note, which must grade the nearest of them.
+    const hitCount = note.rollRole || this.isExempt(lane, note.timeMs) ? Infinity : 1 + note.graceCount;
     const simultaneous = laneTargets.find((target) => Math.abs(note.timeMs - target.timeMs) < SIMULTANEOUS_MS);
     if (simultaneous) {
-      simultaneous.noteIndices.push(note.noteIndex);
-      simultaneous.remainingHitCount += 1 + note.graceCount;
-      simultaneous.rollEndMs = isRoll(note) ? note.rollEndMs : simultaneous.rollEndMs;
+      simultaneous.noteIndices = [...simultaneous.noteIndices, note.noteIndex];
+      simultaneous.remainingHitCount += hitCount;
+      simultaneous.isSoft ||= note.isSoft;
       return;
     }
-    // Roll strokes fall inside the window of the next note, which must grade the nearest of them.
-    const followsRoll = laneTargets.some((target) => isInsideRoll(target, note.timeMs));
-    const remainingHitCount = followsRoll || isRoll(note) ? Infinity : 1 + note.graceCount;
-    this.targets.push({ ...note, noteIndices: [note.noteIndex], grade: null, errorMs: null, remainingHitCount });
+    const noteIndices = [note.noteIndex];
+    this.targets.push({ ...note, noteIndices, judgement: null, remainingHitCount: hitCount, isProvisional: false });
   }
 
-  /** Removes the unjudged targets at or after `timeMs`. */
+  /** Removes the unjudged targets and the exempt spans at or after `timeMs`. */
   removeTargetsFrom(timeMs: number): void {
-    this.targets = this.targets.filter((target) => target.timeMs < timeMs || target.grade !== null);
+    this.targets = this.targets.filter((target) => target.timeMs < timeMs || target.judgement !== null);
+    this.exemptSpans = this.exemptSpans
+      .filter((span) => span.startMs < timeMs)
+      .map((span) => ({ ...span, endMs: Math.min(span.endMs, timeMs) }));
   }
 
   /** Call when the notes are replaced. The remaining targets still take their hits, but are not scored. */
@@ -81,143 +75,156 @@ export class Judge {
     this.targets = this.targets.map((target) => ({ ...target, noteIndices: [], isScored: false }));
   }
 
-  findFirstUnjudgedTarget(): Target | undefined {
-    return this.targets.find((target) => target.grade === null && target.noteIndices.length > 0);
+  findFirstUnjudgedTarget(): Readonly<TargetNote> | undefined {
+    return this.targets.find((target) => target.judgement === null && target.isScored);
   }
 
-  /** Returns the ornaments that a hit at `timeMs` or later can regrade. */
-  findRegradableTargets(timeMs: number): Target[] {
-    return this.targets.filter((target) => isRegradable(target, timeMs));
+  /** Returns the judgements that a hit at `timeMs` or later can replace with a better one. */
+  findRegradableJudgements(timeMs: number): NoteJudgement[] {
+    return this.targets
+      .filter((target) => acceptsFurtherHit(target) && timeMs <= target.timeMs + GOOD_WINDOW_MS)
+      .flatMap(({ judgement }) => judgement ?? []);
   }
 
   /** Returns true while a hit at `timeMs` or later can still set or improve a grade in `passIndex`. */
   hasOpenTargets(passIndex: number, timeMs: number): boolean {
-    const canImprove = (target: Target): boolean => target.grade === 'good' && isRegradable(target, timeMs);
-    return this.targets.some(
-      (target) => target.passIndex === passIndex && (target.grade === null || canImprove(target)),
-    );
+    return this.targets.some((target) => {
+      if (target.passIndex !== passIndex || target.judgement?.grade === 'perfect') return false;
+      const isRegradable = acceptsFurtherHit(target) || target.isProvisional;
+      return target.judgement === null || (isRegradable && timeMs <= target.timeMs + GOOD_WINDOW_MS);
+    });
   }
 
-  /** Judges as Miss every note that a hit at `timeMs` or later can no longer reach. */
-  expireTargets(timeMs: number): Judgement[] {
-    const judgements: Judgement[] = [];
+  /** Judges every note that a hit at `timeMs` or later can no longer reach. */
+  expireTargets(timeMs: number): JudgementChange[] {
+    const changes: JudgementChange[] = [];
     for (const target of this.targets) {
       if (target.timeMs >= timeMs) break;
-      if (target.grade === null && getHitGrade(timeMs - target.timeMs) === 'miss') judgements.push(markMiss(target));
+      if (target.judgement !== null || getHitGrade(timeMs - target.timeMs) !== 'miss') continue;
+      changes.push(setJudgement(target, { grade: this.isRolled(target) ? 'perfect' : 'miss' }));
     }
     if (this.targets.length > 0 && this.targets[0].timeMs < timeMs - 2 * RETENTION_MS) {
-      this.targets = this.targets.filter((target) => target.rollEndMs >= timeMs - RETENTION_MS);
+      this.targets = this.targets.filter((target) => target.timeMs >= timeMs - RETENTION_MS);
     }
-    return judgements;
+    while (this.exemptSpans.length > 0 && this.exemptSpans[0].endMs < timeMs - RETENTION_MS) this.exemptSpans.shift();
+    return changes;
   }
 
-  /**
-   * Returns null for a stray hit, which belongs to no note.
-   * Call `expireTargets(hit.timeMs)` first, so that misses and hits are scored in time order.
-   */
-  judgeHit(hit: TimedHit): Judgement[] | null {
-    const reachable = this.findNearbyTargets(hit).filter(
-      (target) => getHitGrade(hit.timeMs - target.timeMs) !== 'miss',
-    );
-    const match = selectMatch(
-      reachable.filter((target) => target.grade === null),
+  /** Call `expireTargets(hit.audioTimeMs)` first, so that misses and hits are scored in time order. */
+  judgeHit(hit: RecordedHit): HitOutcome {
+    const laneTargets = this.findLaneTargets(hit).filter((target) => hit.kind === 'hit' || target.isSoft);
+    if (hit.kind === 'hit') this.lastHitTimesMs[hit.lane] = hit.audioTimeMs;
+    const { changes, strayHit } = this.matchHit(
+      laneTargets.filter((target) => target.rollRole !== 'stroke'),
       hit,
     );
-    const ornament = findNearest(reachable.filter(canAbsorbHit), hit);
-    if (ornament && (!match || getDistanceMs(ornament, hit) < getDistanceMs(match, hit))) {
-      return absorbHit(ornament, hit);
+    for (const target of laneTargets) {
+      const isDue = target.timeMs <= hit.audioTimeMs + PERFECT_WINDOW_MS;
+      if (target.rollRole === 'stroke' && target.judgement === null && isDue) {
+        changes.push(setJudgement(target, { grade: 'perfect', hit }));
+      }
     }
-    if (match && !isWrongHand(match, hit)) return gradeMatch(match, hit);
-    if (this.targets.some((target) => isOrnamentStroke(target, hit))) return [];
-    return match ? judgeWrongHand(match) : null;
+    return { changes, strayHit };
   }
 
-  /** Judges as Miss the note that the stray `hit` anticipated, if any. */
-  judgeStray(hit: TimedHit): Judgement[] {
-    const nearest = findNearest(this.findNearbyTargets(hit), hit);
-    return nearest?.grade === null && nearest.timeMs > hit.timeMs ? [markMiss(nearest)] : [];
+  /** Attributes the stray `hit` to the note that it was meant for, if any. A note that it anticipated is a Miss. */
+  judgeStray(hit: RecordedHit): JudgementChange[] {
+    const nearest = findNearestTarget(this.findLaneTargets(hit), hit);
+    if (!nearest || getDistanceMs(nearest, hit) > STRAY_LOOKAHEAD_MS) return [];
+    const { judgement, timeMs } = nearest;
+    const isUnplayed = judgement ? judgement.grade === 'miss' && !judgement.hit : timeMs > hit.audioTimeMs;
+    return isUnplayed ? [setJudgement(nearest, { grade: 'miss', hit, errorMs: hit.audioTimeMs - timeMs })] : [];
   }
 
-  private findNearbyTargets(hit: TimedHit): Target[] {
+  /** Omits the targets that may have been discarded, because the frame rate decides when that happens. */
+  private findLaneTargets({ lane, audioTimeMs }: RecordedHit): Target[] {
     return this.targets.filter(
-      (target) => getDistanceMs(target, hit) <= STRAY_LOOKAHEAD_MS && target.acceptedLanes.includes(hit.lane),
+      (target) => target.timeMs >= audioTimeMs - RETENTION_MS && target.acceptedLanes.includes(lane),
     );
   }
-}
 
-function getDistanceMs(target: Target, hit: TimedHit): number {
-  return Math.abs(hit.timeMs - target.timeMs);
-}
+  private matchHit(laneTargets: readonly Target[], hit: RecordedHit): HitOutcome {
+    const reachable = laneTargets.filter((target) => isInWindow(target, hit));
+    const biasMs = reachable.length > 1 ? getBiasMs(laneTargets) : 0;
+    const unjudged = reachable.filter((target) => target.judgement === null);
+    const match = selectUnjudgedTarget(unjudged, hit, biasMs);
 
-function findNearest(targets: readonly Target[], hit: TimedHit): Target | undefined {
-  let nearest: Target | undefined;
-  for (const target of targets) {
-    if (!nearest || getDistanceMs(target, hit) < getDistanceMs(nearest, hit)) nearest = target;
+    const ornament = findNearestTarget(reachable.filter(acceptsFurtherHit), hit);
+    if (ornament && (!match || getDistanceMs(ornament, hit) < getDistanceMs(match, hit))) {
+      return { changes: judgeFurtherHit(ornament, hit), strayHit: null };
+    }
+    const provisional = reachable.filter((target) => target.isProvisional && !isWrongHand(target, hit));
+    const reclaimed = selectProvisionalTarget(provisional, match, { hit, biasMs });
+    if (reclaimed) {
+      const strayHit = reclaimed.judgement?.hit ?? null;
+      return { changes: [gradeHit(reclaimed, hit)], strayHit: hit.kind === 'hit' ? strayHit : null };
+    }
+    if ((!match || isWrongHand(match, hit)) && this.isOrnamentStroke(hit)) return { changes: [], strayHit: null };
+    if (!match) return { changes: [], strayHit: hit };
+    const changes = judgeFirstHit(match, hit);
+    match.isProvisional =
+      changes.length > 0 && reachable.some((target) => target.timeMs < match.timeMs && target.judgement?.hit);
+    return { changes, strayHit: null };
   }
-  return nearest;
+
+  private isExempt(lane: LaneId, timeMs: number): boolean {
+    return this.exemptSpans.some((span) => isInsideSpan(span, lane, timeMs));
+  }
+
+  /** Returns true for a roll or free-play stroke, and for a grace stroke outside the window or lane of its note. */
+  private isOrnamentStroke(hit: RecordedHit): boolean {
+    return this.isExempt(hit.lane, hit.audioTimeMs) || this.targets.some((target) => isGraceStroke(target, hit));
+  }
+
+  private isRolled({ rollRole, acceptedLanes, timeMs }: Target): boolean {
+    const isRecentlyHit = (lane: LaneId): boolean =>
+      timeMs - (this.lastHitTimesMs[lane] ?? -Infinity) <= ROLL_STROKE_SPAN_MS;
+    return rollRole === 'stroke' && acceptedLanes.some(isRecentlyHit);
+  }
 }
 
-function selectMatch(candidates: readonly Target[], hit: TimedHit): Target | undefined {
-  const earliest: Target | undefined = candidates[0];
-  const isEarliestNear = earliest && getDistanceMs(earliest, hit) <= EARLIEST_NOTE_PRIORITY_MS;
-  const match = isEarliestNear ? earliest : findNearest(candidates, hit);
-  // Within a chord, the note of the hit's own lane wins over one that only accepts that lane.
-  return candidates.find((target) => target.timeMs === match?.timeMs && target.acceptedLanes[0] === hit.lane) ?? match;
-}
-
-function isRoll(note: TargetNote): boolean {
-  return note.rollEndMs > note.timeMs;
-}
-
-function isInsideRoll(target: Target, timeMs: number): boolean {
-  return isRoll(target) && timeMs >= target.timeMs && timeMs <= target.rollEndMs + GOOD_WINDOW_MS;
-}
-
-/** Returns true for a roll stroke, and for a grace stroke that its note cannot absorb as a graded hit. */
-function isOrnamentStroke(target: Target, hit: TimedHit): boolean {
-  const isAcceptedLane = target.acceptedLanes.includes(hit.lane);
-  if (isAcceptedLane && isInsideRoll(target, hit.timeMs)) return true;
+function isGraceStroke(target: Target, hit: RecordedHit): boolean {
   if (target.graceCount === 0 || target.graceLane !== hit.lane) return false;
-  const leadMs = target.timeMs - hit.timeMs;
-  return leadMs <= GRACE_WINDOW_MS && leadMs >= (isAcceptedLane ? GOOD_WINDOW_MS : -GOOD_WINDOW_MS);
+  const leadMs = target.timeMs - hit.audioTimeMs;
+  const minLeadMs = target.acceptedLanes.includes(hit.lane) ? GOOD_WINDOW_MS : -GOOD_WINDOW_MS;
+  return leadMs <= GRACE_WINDOW_MS && leadMs >= minLeadMs;
 }
 
-function isWrongHand(target: Target, hit: TimedHit): boolean {
-  return hit.hand !== undefined && target.hand !== undefined && hit.hand !== target.hand;
+function acceptsFurtherHit(target: Target): boolean {
+  return getGradedErrorMs(target) !== null && target.remainingHitCount > 0;
 }
 
-function canAbsorbHit(target: Target): boolean {
-  return target.errorMs !== null && target.remainingHitCount > 0;
+function setJudgement(
+  target: Target,
+  { grade, hit = null, errorMs = null }: Pick<NoteJudgement, 'grade'> & Partial<NoteJudgement>,
+): JudgementChange {
+  const { noteIndices, passIndex, bar, hand, acceptedLanes, timeMs, isScored, judgement: previous } = target;
+  const lane = acceptedLanes[0];
+  const judgement = { noteIndices, passIndex, bar, lane, hand, audioTimeMs: timeMs, grade, hit, errorMs };
+  target.judgement = judgement;
+  return { judgement, previous, isScored };
 }
 
-function isRegradable(target: Target, timeMs: number): boolean {
-  return canAbsorbHit(target) && timeMs <= target.timeMs + GOOD_WINDOW_MS;
+function gradeHit(target: Target, hit: RecordedHit): JudgementChange {
+  const errorMs = hit.audioTimeMs - target.timeMs;
+  return setJudgement(target, { grade: getHitGrade(errorMs), hit, errorMs });
 }
 
-function markMiss(target: Target): Judgement {
-  target.grade = 'miss';
-  return { kind: 'note', target, grade: 'miss' };
+/** An exempt hit may be crosstalk, so the note still accepts the player's own stroke. */
+function countHit(target: Target, hit: RecordedHit): void {
+  if (!hit.isPenaltyExempt) target.remainingHitCount--;
 }
 
-function judgeWrongHand(target: Target): Judgement[] {
-  target.remainingHitCount--;
+function judgeFirstHit(target: Target, hit: RecordedHit): JudgementChange[] {
+  countHit(target, hit);
+  if (!isWrongHand(target, hit)) return [gradeHit(target, hit)];
   // Grace strokes use the opposite hand, so the note keeps waiting for its main stroke.
-  return target.graceCount > 0 && target.remainingHitCount > 0 ? [] : [markMiss(target)];
+  return target.graceCount > 0 && target.remainingHitCount > 0 ? [] : [setJudgement(target, { grade: 'miss', hit })];
 }
 
-function gradeMatch(target: Target, hit: TimedHit): Judgement[] {
-  target.remainingHitCount--;
-  target.errorMs = hit.timeMs - target.timeMs;
-  target.grade = getHitGrade(target.errorMs);
-  return [{ kind: 'note', target, grade: target.grade }];
-}
-
-function absorbHit(target: Target, hit: TimedHit): Judgement[] {
-  target.remainingHitCount--;
-  const previousErrorMs = target.errorMs;
-  if (previousErrorMs === null || isWrongHand(target, hit)) return [];
-  if (getDistanceMs(target, hit) >= Math.abs(previousErrorMs)) return [];
-  target.errorMs = hit.timeMs - target.timeMs;
-  target.grade = getHitGrade(target.errorMs);
-  return [{ kind: 'regrade', target, grade: target.grade }];
+/** Of the hits on one note, the nearest is graded. */
+function judgeFurtherHit(target: Target, hit: RecordedHit): JudgementChange[] {
+  countHit(target, hit);
+  const isNearer = getDistanceMs(target, hit) < Math.abs(getGradedErrorMs(target) ?? 0);
+  return isNearer && !isWrongHand(target, hit) ? [gradeHit(target, hit)] : [];
 }

@@ -1,11 +1,9 @@
 import { isRecordingAudible, type ScheduleContext } from './schedule-sounds';
 import { getScoreDurationMs, isValidBarRange } from '../score/bars';
-import type { BarRange, Score } from '../score/score';
+import type { BarRange, Score, TimeSpan } from '../score/score';
 
 /** A shorter loop, possible only with a corrupt tempo, would need unbounded work per update. */
 const MIN_LOOP_DURATION_MS = 20;
-
-export type TimeSpan = { startMs: number; endMs: number };
 
 export function getBarSpan({ bars }: Score, { startBar, endBar }: BarRange): TimeSpan {
   return { startMs: bars[startBar].startMs, endMs: bars[endBar - 1].endMs };

@@ -1,5 +1,5 @@
 import type { HitGrade } from './grades';
-import type { TimedHit } from './judge';
+import type { RecordedHit } from './performance';
 import type { PassResult } from './run-result';
 import type { ScheduleContext } from './schedule-sounds';
 import type { Scorer } from './scorer';
@@ -12,10 +12,12 @@ export type Feedback = {
   lane: LaneId;
   /** `wrongLane` occurs only in step mode. */
   grade: HitGrade | 'wrongLane';
-  /** Negative when early; null for a missed note, a stray hit and step mode. */
+  /** Negative when early; null for a missed note, a stray hit, a roll stroke and step mode. */
   errorMs: number | null;
   /** The notes whose entry in `noteGrades` changed; empty for a stray hit or a wrong lane. */
   noteIndices: readonly number[];
+  /** A nearer hit replaces the earlier feedback for the same notes. */
+  isRegrade?: boolean;
 };
 
 /** What a playback mode reads from the engine and reports to it. */
@@ -31,9 +33,7 @@ export type PlaybackHost = {
 export type Playback = {
   /** Schedules ahead of `nowMs`. Every hit up to `settledMs` has been delivered. */
   advanceTime(nowMs: number, settledMs: number): void;
-  handleHit(hit: TimedHit, nowMs: number): void;
-  /** Reports a hi-hat pedal note, which excuses the crosstalk just before it. */
-  handlePedal?(timeMs: number): void;
+  handleHit(hit: RecordedHit, nowMs: number): void;
   changeRate(rate: number, afterMs: number): void;
   applySettings(nowMs: number): void;
   /** Continues without a break in the context's new score and notes. */

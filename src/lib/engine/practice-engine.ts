@@ -3,12 +3,14 @@ import { createNanoEvents } from 'nanoevents';
 import { clamp } from '../math';
 import { type AlignedNote, alignNotesToBars } from './aligned-notes';
 import { AudioClock } from './audio-clock';
-import { type Chord, findAdjacentChord, findChordIndex, groupChords } from './chords';
+import { type Chord, findAdjacentChord, groupChords } from './chords';
 import { DEFAULT_ENGINE_SETTINGS, type EngineSettings } from './engine-settings';
 import type { EngineEvents, EngineOptions, EngineState, PlayOptions } from './engine-types';
-import type { NoteGrades } from './grades';
+import { GOOD_WINDOW_MS, type NoteGrades } from './grades';
+import type { HitSource } from './hit-source';
 import { InputWatermark } from './input-watermark';
-import type { InputTime, LaneHit } from './lane-hit';
+import type { LaneHit } from './lane-hit';
+import type { RecordedHit } from './performance';
 import { getPlayableSpan, isPlayableLoop } from './playable-span';
 import type { Playback, PlaybackHost } from './playback';
 import { Run } from './run';
@@ -28,19 +30,22 @@ export const START_DELAY_MS = 100;
 /** A beat that is nearer than this is already committed to the audio thread. */
 const RATE_CHANGE_DELAY_MS = 10;
 const SEGMENT_RETENTION_MS = 1500;
+/** A shorter wait after the last note is not worth skipping. */
+const MIN_OUTRO_MS = 5000;
 
-type ActivePlayback = { playback: Playback; watermark: InputWatermark; updateTimeMs: number };
+type ActivePlayback = { playback: Playback; watermark: InputWatermark; updateTimeMs: number; settledMs: number };
 
 /** The one transport and judge behind every player. Call `updatePlayback` at least ten times a second. */
 export class PracticeEngine {
   readonly events = createNanoEvents<EngineEvents>();
   score: Score;
-  notes: readonly AlignedNote[];
+  notes: readonly AlignedNote[] = [];
 
   private readonly options: EngineOptions;
   private readonly clock = new AudioClock();
   private transport: Transport;
-  private chords: Chord[];
+  private chords: Chord[] = [];
+  private judgedNoteCount = 0;
   private settings: EngineSettings;
   private run: Run;
   private active: ActivePlayback | null = null;
@@ -56,8 +61,7 @@ export class PracticeEngine {
     this.score = options.score;
     this.settings = { ...DEFAULT_ENGINE_SETTINGS, ...options.settings };
     this.transport = new Transport(options.score);
-    this.notes = alignNotesToBars(options.score, options.notes);
-    this.chords = groupChords(this.notes);
+    this.loadNotes(options.score, options.notes);
     this.run = new Run(new Scorer(this.notes.length));
     const { rate = 1, loop = null, barIndex = 0, isStepMode = false } = options.initialPlayback ?? {};
     this.rate = rate;
@@ -67,17 +71,17 @@ export class PracticeEngine {
     this.readAudioTimeMs();
   }
 
-  /** Starts or resumes. Timed playback counts in to the start of the current bar. */
+  /** Starts or resumes. Timed playback counts in to the start of the current bar, except in the outro. */
   startPlayback(playOptions: PlayOptions = {}): void {
     if (this.active) return;
     if (this.stoppedStatus === 'finished') this.resetRun(0);
     this.clock.resetEstimate();
     const nowMs = this.readAudioTimeMs();
     const plan = this.createPlan(nowMs + START_DELAY_MS, playOptions);
-    if (findChordIndex(this.chords, plan.startMs) === 0) this.run.hasPlayedFirstNote = true;
     const host = this.createHost();
+    this.run.recordTransportEvent({ kind: 'start', plan });
     const playback = this.isStepMode ? new StepPlayback(host, plan, this.chords) : new TimedPlayback(host, plan);
-    this.active = { playback, watermark: new InputWatermark(nowMs), updateTimeMs: nowMs };
+    this.active = { playback, watermark: new InputWatermark(nowMs), updateTimeMs: nowMs, settledMs: -Infinity };
     this.updatePlayback();
   }
 
@@ -88,7 +92,7 @@ export class PracticeEngine {
     this.events.emit('update');
   }
 
-  /** Ends the run where it is, which is the only way for a loop to finish. */
+  /** Ends the run where it is, which finishes a loop or skips an outro. */
   finishRun(): void {
     this.pausePlayback();
     if (this.stoppedStatus !== 'paused') return;
@@ -101,8 +105,9 @@ export class PracticeEngine {
   splitRun(): void {
     if (!this.active && this.stoppedStatus !== 'paused') return;
     const scorer = this.active?.playback.splitScorer?.() ?? this.run.scorer.splitScorer([]);
+    if (this.loop) this.run.scorer.discardTrailingMisses();
     const result = this.getResult();
-    this.run = new Run(scorer);
+    this.run = new Run(scorer, { startsDuringPlayback: true });
     this.events.emit('reset', result);
   }
 
@@ -116,12 +121,16 @@ export class PracticeEngine {
     this.seekToTime(bars[clamp(barIndex, 0, bars.length - 1)].startMs);
   }
 
-  /** Moves the playhead to the next or previous chord. Timed playback pauses first. */
+  /** Moves the playhead to the next or previous chord. Timed playback pauses first; step mode keeps its run. */
   stepToNote(direction: 1 | -1): void {
     if (!this.isStepMode) this.pausePlayback();
     this.restartRun(() => {
-      const { timeMs } = this.stoppedPosition;
-      this.resetRun(findAdjacentChord(this.chords, timeMs, direction)?.timeMs ?? timeMs);
+      const chord = findAdjacentChord(this.chords, this.stoppedPosition.timeMs, direction);
+      const timeMs = this.limitToPlayableSpan(chord?.timeMs ?? this.stoppedPosition.timeMs);
+      if (!this.isStepMode || this.stoppedStatus !== 'paused') return this.resetRun(timeMs);
+      this.stoppedPosition = { ...this.stoppedPosition, timeMs, scrollTimeMs: timeMs };
+      this.run.scorer.clearGrades(chord?.noteIndices ?? []);
+      this.events.emit('gradesClear');
     });
   }
 
@@ -147,7 +156,11 @@ export class PracticeEngine {
     const passStartMs = this.transport.segments.find((segment) => segment.passIndex === fromPassIndex)?.audioStartMs;
     // With a negative latency, the display and the player are ahead of the audio clock.
     const earliestMs = this.readAudioTimeMs() + RATE_CHANGE_DELAY_MS - Math.min(0, this.settings.displayLatencyMs);
-    this.active?.playback.changeRate(rate, Math.max(earliestMs, (passStartMs ?? -Infinity) - 1));
+    if (this.active) {
+      const afterMs = Math.max(earliestMs, (passStartMs ?? -Infinity) - 1);
+      this.run.recordTransportEvent({ kind: 'rateChange', rate, afterMs });
+      this.active.playback.changeRate(rate, afterMs);
+    }
     this.updatePlayback();
   }
 
@@ -157,7 +170,7 @@ export class PracticeEngine {
     if (playback?.replaceNotes) {
       const abandonedResult = this.getResult();
       this.loadNotes(score, notes);
-      this.run = new Run(new Scorer(notes.length));
+      this.run = new Run(new Scorer(notes.length), { startsDuringPlayback: true });
       playback.replaceNotes(this.readAudioTimeMs());
       this.events.emit('reset', abandonedResult);
       this.events.emit('edit', { score, notes });
@@ -181,19 +194,31 @@ export class PracticeEngine {
     this.updatePlayback();
   }
 
-  handleHit({ lane, source, hand, isPenaltyExempt, timestampMs, latencyMs }: LaneHit): void {
-    if (!this.active) return;
-    const nowMs = this.readAudioTimeMs();
-    const timeMs = this.clock.convertToAudioTimeMs(timestampMs) - latencyMs;
-    this.lastHitLatencyMs = latencyMs;
-    this.run.resetIdleTime();
-    this.active.playback.handleHit({ lane, source, hand, isPenaltyExempt, timeMs }, nowMs);
-    if (this.isStepMode) this.updatePlayback();
+  /** Records and judges the strokes of `hitSource` during playback. Returns the function that stops it. */
+  connectHitSource(hitSource: HitSource): () => void {
+    const subscriptions = [
+      hitSource.on('hit', (hit) => this.handleHit(hit)),
+      hitSource.on('softHit', (hit) => this.handleHit(hit, 'softHit')),
+      hitSource.on('pedal', (stroke) =>
+        this.handleHit({ ...stroke, lane: 'hihat', voice: 'hihatPedal', source: 'kit' }, 'pedal'),
+      ),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  /** Exempts the stray hi-hat hits that the kit sent just before this pedal note. */
-  handlePedal({ timestampMs, latencyMs }: InputTime): void {
-    this.active?.playback.handlePedal?.(this.clock.convertToAudioTimeMs(timestampMs) - latencyMs);
+  handleHit({ timestampMs, latencyMs, ...stroke }: LaneHit, kind: RecordedHit['kind'] = 'hit'): void {
+    if (!this.active) return;
+    const { run, transport } = this;
+    const nowMs = this.readAudioTimeMs();
+    const audioTimeMs = this.clock.convertToAudioTimeMs(timestampMs) - latencyMs;
+    const { scoreStartMs, audioStartMs, rate, passIndex } = transport.getSegment(audioTimeMs);
+    const timeMs = scoreStartMs + (audioTimeMs - audioStartMs) * rate;
+    const hit = { ...stroke, kind, timeMs, passIndex, audioTimeMs };
+    this.lastHitLatencyMs = latencyMs;
+    run.recordHit(hit);
+    if (kind === 'hit' && transport.getSegment(audioTimeMs + GOOD_WINDOW_MS).kind === 'play') run.resetIdleTime();
+    this.active.playback.handleHit(hit, nowMs);
+    if (this.isStepMode) this.updatePlayback();
   }
 
   /** Samples the clock, schedules sounds, finalises misses and detects the end of the piece. */
@@ -205,11 +230,11 @@ export class PracticeEngine {
       active.updateTimeMs = nowMs;
       const latencyMs = Math.max(this.settings.displayLatencyMs, this.lastHitLatencyMs);
       const settledMs = active.watermark.advanceWatermark(nowMs) - latencyMs;
+      active.settledMs = Math.max(active.settledMs, settledMs);
       active.playback.advanceTime(nowMs, settledMs);
       this.transport.discardSegmentsBefore(settledMs - SEGMENT_RETENTION_MS);
       // A listener may have paused or restarted playback during `advanceTime`.
       if (this.active === active && active.playback.isFinished(settledMs)) {
-        this.run.hasReachedEnd = !this.loop;
         this.stopPlayback('finished');
         this.events.emit('finish', this.getResult());
       }
@@ -227,6 +252,7 @@ export class PracticeEngine {
       rate: this.rate,
       loop: this.loop,
       isStepMode: this.isStepMode,
+      isOutro: (this.active !== null || this.stoppedStatus === 'paused') && this.isWhole() && this.hasOutro(),
     };
   }
 
@@ -253,12 +279,22 @@ export class PracticeEngine {
   }
 
   getStats(): RunStats {
-    return this.run.scorer.getStats();
+    return this.run.getStats(this.settings);
   }
 
   /** Returns a snapshot of the current run, finished or not. */
   getResult(): RunResult {
-    return this.run.getResult(this.rate, this.isStepMode);
+    const { rate, isStepMode, settings } = this;
+    return this.run.getResult({ rate, isStepMode, settings, isComplete: this.isWhole() });
+  }
+
+  private isWhole(): boolean {
+    return !this.loop && this.judgedNoteCount > 0 && this.run.scorer.gradedNoteCount === this.judgedNoteCount;
+  }
+
+  private hasOutro(): boolean {
+    const { endMs } = getPlayableSpan(this.getContext(), this.rate);
+    return (endMs - this.chords[this.chords.length - 1].timeMs) / this.rate >= MIN_OUTRO_MS;
   }
 
   private loadNotes(score: Score, notes: readonly NoteEvent[]): void {
@@ -266,6 +302,7 @@ export class PracticeEngine {
     this.score = score;
     this.notes = alignNotesToBars(score, notes);
     this.chords = groupChords(this.notes);
+    this.judgedNoteCount = this.chords.reduce((count, chord) => count + chord.noteIndices.length, 0);
   }
 
   private readAudioTimeMs(): number {
@@ -283,10 +320,10 @@ export class PracticeEngine {
     const { bars } = this.score;
     const { timeMs, passIndex } = this.stoppedPosition;
     const bar = bars[getBarIndexAtMs(bars, timeMs)];
-    const startMs = this.isStepMode ? timeMs : bar.startMs;
     const { endMs } = getPlayableSpan(this.getContext(), this.rate);
-    const plan = { audioStartMs, startMs, endMs, passIndex, rate: this.rate, loop: this.loop };
-    return { ...plan, demo, countInBeatCount: countInBeatCount ?? getBeatCount(bar) };
+    const plan = { audioStartMs, endMs, passIndex, rate: this.rate, loop: this.loop };
+    if (this.isStepMode || this.isWhole()) return { ...plan, startMs: Math.min(timeMs, endMs) };
+    return { ...plan, startMs: bar.startMs, demo, countInBeatCount: countInBeatCount ?? getBeatCount(bar) };
   }
 
   private getContext(): ScheduleContext {
@@ -305,11 +342,17 @@ export class PracticeEngine {
   }
 
   private stopPlayback(status: 'paused' | 'finished'): void {
-    const playback = this.active?.playback;
+    if (!this.active) return;
+    const { playback, settledMs } = this.active;
     this.active = null;
-    if (playback) this.stoppedPosition = playback.stopPlayback(this.readAudioTimeMs() - this.settings.displayLatencyMs);
-    this.transport.clearPlan();
     this.stoppedStatus = status;
+    this.stoppedPosition = playback.stopPlayback(this.readAudioTimeMs() - this.settings.displayLatencyMs);
+    this.run.recordTransportEvent({ kind: 'stop', settledMs });
+    this.transport.clearPlan();
+    if (!this.loop) return;
+    const { timeMs, passIndex } = this.stoppedPosition;
+    this.run.scorer.discardTrailingMisses({ passIndex, bar: getBarIndexAtMs(this.score.bars, timeMs) });
+    this.events.emit('gradesClear');
   }
 
   /** Runs `applyChange` while paused, then continues when playback was running. */
@@ -321,9 +364,14 @@ export class PracticeEngine {
     else this.events.emit('update');
   }
 
-  private resetRun(requestedMs: number): void {
+  /** Returns `timeMs`, or the start of the loop or the piece when it lies outside. */
+  private limitToPlayableSpan(timeMs: number): number {
     const { startMs, endMs } = getPlayableSpan(this.getContext(), this.rate);
-    const timeMs = requestedMs >= startMs && requestedMs < endMs ? requestedMs : startMs;
+    return timeMs >= startMs && timeMs < endMs ? timeMs : startMs;
+  }
+
+  private resetRun(requestedMs: number): void {
+    const timeMs = this.limitToPlayableSpan(requestedMs);
     const abandonedResult = this.stoppedStatus === 'paused' ? this.getResult() : null;
     this.run = new Run(new Scorer(this.notes.length));
     this.stoppedPosition = { timeMs, scrollTimeMs: timeMs, passIndex: 0 };

@@ -1,11 +1,13 @@
+import type { EngineSettings } from './engine-settings';
 import type { HitGrade } from './grades';
+import type { Performance } from './performance';
 import type { LaneId } from '../score/lanes';
 import type { Hand } from '../score/score';
 
 /** Number of notes per grade. Stray hits are not notes. */
 export type GradeCounts = Record<HitGrade, number>;
 
-export type RunStats = {
+export type RunTally = {
   counts: GradeCounts;
   /** Hits that matched no note. */
   strayCount: number;
@@ -14,17 +16,19 @@ export type RunStats = {
   maxCombo: number;
 };
 
+/** `accuracy` is 0 to 1, over the judged notes and, with `countsStraysAsMisses`, the stray hits. */
+export type RunStats = RunTally & { accuracy: number };
+
 /** `errorMs` is negative for an early hit. `hand` is the written sticking. */
 export type HitError = { lane: LaneId; hand?: Hand; errorMs: number };
 
 export type RunResult = RunStats & {
-  /** 0 to 1, over the judged notes. */
-  accuracy: number;
+  performance: Performance;
   /** One entry per hit note. A looping run keeps the most recent ones. */
   hitErrors: readonly HitError[];
   /** Keyed by bar index; bars without a judged note are absent. */
   barCounts: ReadonlyMap<number, GradeCounts>;
-  /** Real playing time, without pauses, demos, count-ins and long spans without a hit. */
+  /** Real playing time, from the first hit, without pauses, demos, count-ins and long spans without a hit. */
   durationMs: number;
   /** The slowest and the fastest playback rate of the run. */
   minRate: number;
@@ -33,7 +37,7 @@ export type RunResult = RunStats & {
   isStepMode: boolean;
   /** Correct hits in step mode, which `counts` excludes. */
   stepHitCount: number;
-  /** The run went from the first note to the end of the piece. */
+  /** Every note of the piece was judged, without a loop. The intro and the outro need not have been heard. */
   isComplete: boolean;
 };
 
@@ -59,6 +63,13 @@ export function getNoteCount({ perfect, good, miss }: GradeCounts): number {
 export function getAccuracy(counts: GradeCounts): number {
   const noteCount = getNoteCount(counts);
   return noteCount === 0 ? 0 : (counts.perfect + 0.5 * counts.good) / noteCount;
+}
+
+export function getRunAccuracy(
+  { counts, strayCount }: Pick<RunTally, 'counts' | 'strayCount'>,
+  { countsStraysAsMisses }: Pick<EngineSettings, 'countsStraysAsMisses'>,
+): number {
+  return getAccuracy(countsStraysAsMisses ? { ...counts, miss: counts.miss + strayCount } : counts);
 }
 
 export const COMBO_PER_MULTIPLIER = 10;

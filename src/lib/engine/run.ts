@@ -1,23 +1,53 @@
-import { getAccuracy, type RunResult } from './run-result';
+import { BoundedList } from './bounded-list';
+import type { EngineSettings } from './engine-settings';
+import {
+  getRecordCapacity,
+  type Performance,
+  type RecordedHit,
+  type RecordedTransportEvent,
+  type TransportEvent,
+} from './performance';
+import { getRunAccuracy, type RunResult, type RunStats } from './run-result';
 import type { Scorer } from './scorer';
 import type { Segment } from './timeline';
 
-/** Playback that continues for longer than this without a hit is not practice time. */
+/** Playback counts as practice time from a hit until this long after it. */
 const MAX_COUNTED_IDLE_MS = 10_000;
+
+/** The engine's state when a result is taken. `rate` stands for both rates of a run that has not played yet. */
+type ResultContext = Pick<RunResult, 'isStepMode' | 'isComplete'> & {
+  rate: number;
+  settings: EngineSettings;
+};
 
 /** One attempt at a piece or a loop, across its pauses. */
 export class Run {
   readonly scorer: Scorer;
-  hasPlayedFirstNote = false;
-  hasReachedEnd = false;
 
+  private readonly startsDuringPlayback: boolean;
+  private readonly hits: BoundedList<RecordedHit>;
+  private readonly transportEvents: BoundedList<RecordedTransportEvent>;
+  private hitCount = 0;
   private durationMs = 0;
-  private idleMs = 0;
+  private idleMs = MAX_COUNTED_IDLE_MS;
   private minRate = Infinity;
   private maxRate = 0;
 
-  constructor(scorer: Scorer) {
+  constructor(scorer: Scorer, { startsDuringPlayback = false } = {}) {
+    const capacity = getRecordCapacity(scorer.noteGrades.length);
     this.scorer = scorer;
+    this.startsDuringPlayback = startsDuringPlayback;
+    this.hits = new BoundedList(capacity);
+    this.transportEvents = new BoundedList(capacity);
+  }
+
+  recordHit(hit: RecordedHit): void {
+    this.hits.addEntry(hit);
+    this.hitCount++;
+  }
+
+  recordTransportEvent(event: TransportEvent): void {
+    this.transportEvents.addEntry({ ...event, hitCount: this.hitCount });
   }
 
   resetIdleTime(): void {
@@ -34,22 +64,40 @@ export class Run {
     this.maxRate = Math.max(this.maxRate, segment.rate);
   }
 
-  /** `currentRate` stands for both rates of a run that has not played yet. */
-  getResult(currentRate: number, isStepMode: boolean): RunResult {
+  getStats(settings: EngineSettings): RunStats {
+    const tally = this.scorer.getTally();
+    return { ...tally, accuracy: getRunAccuracy(tally, settings) };
+  }
+
+  getResult({ rate, isStepMode, isComplete, settings }: ResultContext): RunResult {
     const { scorer, durationMs } = this;
-    const stats = scorer.getStats();
+    const performance = this.getPerformance(settings);
     const hasPlayed = this.maxRate > 0;
     return {
-      ...stats,
+      ...this.getStats(settings),
       durationMs,
       isStepMode,
-      accuracy: getAccuracy(stats.counts),
-      hitErrors: [...scorer.hitErrors],
+      isComplete,
+      performance,
+      hitErrors: performance.judgements.flatMap(({ lane, hand, grade, errorMs }) =>
+        grade === 'miss' || errorMs === null ? [] : { lane, hand, errorMs },
+      ),
       barCounts: new Map([...scorer.barCounts].map(([bar, counts]) => [bar, { ...counts }])),
-      minRate: hasPlayed ? this.minRate : currentRate,
-      maxRate: hasPlayed ? this.maxRate : currentRate,
+      minRate: hasPlayed ? this.minRate : rate,
+      maxRate: hasPlayed ? this.maxRate : rate,
       stepHitCount: scorer.stepHitCount,
-      isComplete: this.hasPlayedFirstNote && this.hasReachedEnd,
+    };
+  }
+
+  private getPerformance(settings: EngineSettings): Performance {
+    const { scorer, hits, transportEvents } = this;
+    return {
+      hits: [...hits.entries],
+      strayHits: [...scorer.strayHits.entries],
+      judgements: scorer.getJudgements(),
+      transportEvents: [...transportEvents.entries],
+      settings,
+      isPartial: this.startsDuringPlayback || [scorer, hits, transportEvents].some((list) => list.isTruncated),
     };
   }
 }

@@ -1,10 +1,10 @@
-import { getAcceptedLanes } from './accepted-lanes';
+import { getAcceptedLanes, isSoftNote } from './accepted-lanes';
 import { type Chord, findChordIndex } from './chords';
-import type { TimedHit } from './judge';
+import type { RecordedHit } from './performance';
 import type { Playback, PlaybackHost } from './playback';
 import { Scheduler } from './scheduler';
 import { getGraceCount, getStrokes } from './strokes';
-import type { PlaybackPosition } from './timeline';
+import { convertToScoreTimeMs, type PlaybackPosition } from './timeline';
 import type { TransportPlan } from './transport';
 import type { LaneId } from '../score/lanes';
 import type { NoteEvent } from '../score/score';
@@ -48,16 +48,16 @@ export class StepPlayback implements Playback {
         return { ...context, settings: { ...context.settings, isDrumless: true, isMetronomeEnabled: false } };
       },
     });
-    this.approachChord(findChordIndex(chords, plan.startMs), plan.startMs, plan.audioStartMs);
+    this.playToChord(findChordIndex(chords, plan.startMs), plan.startMs, plan.audioStartMs);
   }
 
   advanceTime(nowMs: number): void {
     this.scheduler.scheduleAhead(nowMs);
   }
 
-  handleHit(hit: TimedHit, nowMs: number): void {
-    if (this.pendingNoteIndices.length === 0) return;
-    if (hit.timeMs < (this.ornamentEndTimesMs[hit.lane] ?? -Infinity)) return;
+  handleHit(hit: RecordedHit, nowMs: number): void {
+    if (hit.kind === 'pedal' || this.pendingNoteIndices.length === 0 || !this.isChordNear(hit)) return;
+    if (hit.audioTimeMs < (this.ornamentEndTimesMs[hit.lane] ?? -Infinity)) return;
     const noteIndices = this.findPlayedNotes(hit);
     if (noteIndices.length === 0) {
       if (!hit.isPenaltyExempt)
@@ -66,13 +66,13 @@ export class StepPlayback implements Playback {
     }
     const { notes } = this.host.getContext();
     const ornamentDurationMs = Math.max(...noteIndices.map((index) => getOrnamentDurationMs(notes[index], this.rate)));
-    if (ornamentDurationMs > 0) this.ornamentEndTimesMs[hit.lane] = hit.timeMs + ornamentDurationMs;
+    if (ornamentDurationMs > 0) this.ornamentEndTimesMs[hit.lane] = hit.audioTimeMs + ornamentDurationMs;
     this.host.getScorer().scoreStepHit(noteIndices, this.passIndex);
     this.pendingNoteIndices = this.pendingNoteIndices.filter((index) => !noteIndices.includes(index));
     if (this.pendingNoteIndices.length === 0) {
       const audioStartMs = nowMs + RESTART_DELAY_MS;
       this.scheduler.cancelFrom(audioStartMs);
-      this.approachChord(this.chordIndex + 1, this.chords[this.chordIndex].timeMs, audioStartMs);
+      this.playToChord(this.chordIndex + 1, this.chords[this.chordIndex].timeMs, audioStartMs);
       this.scheduler.scheduleAhead(nowMs);
     }
     this.host.reportFeedback({ lane: hit.lane, grade: 'perfect', errorMs: null, noteIndices });
@@ -88,29 +88,40 @@ export class StepPlayback implements Playback {
   }
 
   isFinished(): boolean {
-    return this.pendingNoteIndices.length === 0;
+    return this.pendingNoteIndices.length === 0 && !this.plan.loop;
   }
 
   stopPlayback(): PlaybackPosition {
-    const timeMs = this.isFinished() ? this.plan.endMs : this.chords[this.chordIndex].timeMs;
+    const hasChord = this.pendingNoteIndices.length > 0;
+    const restMs = this.plan.loop ? this.plan.startMs : this.plan.endMs;
+    const timeMs = hasChord ? this.chords[this.chordIndex].timeMs : restMs;
     return { timeMs, scrollTimeMs: timeMs, passIndex: this.passIndex };
   }
 
   /** Returns the pending notes of the one lane that `hit` satisfies, preferring the hit's own lane. */
-  private findPlayedNotes(hit: TimedHit): number[] {
+  private findPlayedNotes(hit: RecordedHit): number[] {
     const { notes, settings } = this.host.getContext();
     const candidates = this.pendingNoteIndices
+      .filter((index) => hit.kind === 'hit' || isSoftNote(notes[index]))
       .map((index) => ({ index, lanes: getAcceptedLanes(notes[index], settings) }))
       .filter(({ lanes }) => lanes.includes(hit.lane));
     const match = candidates.find(({ lanes }) => lanes[0] === hit.lane) ?? candidates[0];
     return candidates.filter(({ lanes }) => lanes[0] === match.lanes[0]).map(({ index }) => index);
   }
 
+  /** A player may run ahead of the tempo, but a hit more than one bar before the chord is not meant for it. */
+  private isChordNear(hit: RecordedHit): boolean {
+    const { score, notes } = this.host.getContext();
+    const { timeMs, bar } = notes[this.pendingNoteIndices[0]];
+    const positionMs = convertToScoreTimeMs(this.host.transport.getSegment(hit.audioTimeMs), hit.audioTimeMs);
+    return timeMs - positionMs <= score.bars[bar].endMs - score.bars[bar].startMs;
+  }
+
   private isPlayableChord(chordIndex: number): boolean {
     return chordIndex < findChordIndex(this.chords, this.plan.endMs);
   }
 
-  private approachChord(chordIndex: number, fromMs: number, audioStartMs: number): void {
+  private playToChord(chordIndex: number, fromMs: number, audioStartMs: number): void {
     let startMs = fromMs;
     this.chordIndex = chordIndex;
     if (this.plan.loop && !this.isPlayableChord(chordIndex)) {
@@ -121,6 +132,9 @@ export class StepPlayback implements Playback {
     const chord = this.isPlayableChord(this.chordIndex) ? this.chords[this.chordIndex] : null;
     this.pendingNoteIndices = chord?.noteIndices ?? [];
     const { rate, passIndex } = this;
-    this.host.transport.startPlan({ audioStartMs, startMs, endMs: chord?.timeMs ?? startMs, rate, passIndex });
+    const plan = { audioStartMs, startMs, endMs: chord?.timeMs ?? startMs, rate, passIndex };
+    // A loop of rests has no chord to wait for, so it repeats in tempo.
+    const { loop, endMs } = this.plan;
+    this.host.transport.startPlan(loop && !chord ? { ...plan, loop, endMs } : plan);
   }
 }

@@ -1,8 +1,8 @@
-import { getBarSpan, type TimeSpan } from './playable-span';
+import { getBarSpan } from './playable-span';
 import { convertPositionMs } from './score-edit';
 import { convertToAudioTimeMs, convertToScoreTimeMs, findSegment, type Segment } from './timeline';
 import { getBarIndexAtMs, getBeatCount, getMeterTicks, getOmittedBeatCount, getPulseTimesMs } from '../score/bars';
-import type { BarRange, Score } from '../score/score';
+import type { BarRange, Score, TimeSpan } from '../score/score';
 import { getTempoAtTick } from '../score/tempo-map';
 
 /** A span of score time that waits for its audio time and rate. */
@@ -28,6 +28,8 @@ export type TransportPlan = {
 export class Transport {
   /** Replaced, never mutated, so reference equality detects a change. */
   segments: readonly Segment[] = [];
+  /** The score time at which playback starts after the lead-in. */
+  entryMs = 0;
 
   private score: Score;
   private queuedSpans: Span[] = [];
@@ -45,6 +47,7 @@ export class Transport {
       { kind: 'play' as const, startMs: plan.startMs, endMs: plan.endMs },
     ];
     this.rate = plan.rate;
+    this.entryMs = plan.startMs;
     this.queuedSpans = rest;
     this.loopSpan = plan.loop ? { kind: 'play', ...getBarSpan(this.score, plan.loop) } : null;
     this.segments = [this.createSegment(first, plan.audioStartMs, plan.passIndex)];
@@ -99,7 +102,8 @@ export class Transport {
     const startMs =
       score === previousScore ? previousStartMs : convertPositionMs(previousStartMs, previousScore, score, loop);
     const leadInSpans = this.queuedSpans.filter(({ kind }) => kind !== 'play');
-    this.queuedSpans = [...leadInSpans, { kind: 'play', startMs, endMs: Math.max(startMs, endMs) }];
+    this.queuedSpans = startMs < endMs ? [...leadInSpans, { kind: 'play', startMs, endMs }] : leadInSpans;
+    if (segment.kind !== 'play') this.entryMs = startMs;
     this.loopSpan = loop ? { kind: 'play', ...getBarSpan(score, loop) } : null;
   }
 
@@ -128,7 +132,8 @@ export class Transport {
     if (segment.kind === 'countIn') return segment.scoreEndMs;
     const bar = this.score.bars[getBarIndexAtMs(this.score.bars, scoreTimeMs)];
     const beatMs = [...getPulseTimesMs(this.score, bar), bar.endMs].find((timeMs) => timeMs > scoreTimeMs);
-    return Math.min(beatMs ?? Infinity, segment.scoreEndMs);
+    // A recording's tail has no beats.
+    return Math.min(beatMs ?? scoreTimeMs, segment.scoreEndMs);
   }
 
   private getLastSegment(): Segment {

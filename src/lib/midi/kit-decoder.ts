@@ -13,11 +13,11 @@ type DecoderSettings = { profile: DrumModuleProfile; triggerFilters: TriggerFilt
 
 type TimedNote = { channel: number; note: number; velocity: number; timestampMs: number };
 
-/** A note-on and its classification. Only `hit` is judged. */
+/** A note-on and its classification. A note below the minimum velocity is judged only against soft notes. */
 export type DecodedNote = TimedNote &
   (
-    | { kind: 'hit'; target: PadTarget; voice: DrumVoice; isPenaltyExempt: boolean }
-    | { kind: 'pedal' | 'belowMinVelocity' | 'retrigger'; target: PadTarget }
+    | { kind: 'hit' | 'belowMinVelocity'; target: PadTarget; voice: DrumVoice; isPenaltyExempt: boolean }
+    | { kind: 'pedal' | 'retrigger'; target: PadTarget }
     | { kind: 'unmapped'; target: null }
   );
 
@@ -64,13 +64,14 @@ export class KitDecoder {
 
     const { lane } = target;
     const { minVelocity, retriggerMs } = getTriggerFilter(triggerFilters, lane);
-    if (velocity < minVelocity) return { ...timedNote, kind: 'belowMinVelocity', target };
     const intervalMs = Math.abs(timestampMs - (this.lastHitTimesMs[lane] ?? -Infinity));
     if (intervalMs < retriggerMs) return { ...timedNote, kind: 'retrigger', target };
+    const voice = this.selectVoice(target, profile);
+    if (velocity < minVelocity) return { ...timedNote, kind: 'belowMinVelocity', target, voice, isPenaltyExempt: true };
 
     this.lastHitTimesMs[lane] = timestampMs;
     const isPenaltyExempt = lane === 'hihat' && Math.abs(timestampMs - this.lastPedalTimeMs) <= PEDAL_CROSSTALK_MS;
-    return { ...timedNote, kind: 'hit', target, voice: this.selectVoice(target, profile), isPenaltyExempt };
+    return { ...timedNote, kind: 'hit', target, voice, isPenaltyExempt };
   }
 
   private selectVoice(target: PadTarget, { hihatClosedThreshold }: DrumModuleProfile): DrumVoice {

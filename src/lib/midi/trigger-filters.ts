@@ -1,7 +1,7 @@
 import type { LaneId } from '../score/lanes';
 
 export type TriggerFilter = {
-  /** A softer note is crosstalk. */
+  /** A softer note is crosstalk, unless it matches a written soft note. */
   minVelocity: number;
   /** A note that follows the lane's previous hit sooner than this is a double trigger. */
   retriggerMs: number;

@@ -5,7 +5,7 @@ import type { PassResult } from '../engine/run-result';
 import type { Subscribable } from '../subscribable';
 
 type SpeedTrainerOptions = {
-  playback: Pick<PracticeEngine, 'getState' | 'setRate'> & { events: Subscribable<EngineEvents> };
+  playback: Pick<PracticeEngine, 'getState' | 'setRate' | 'updateSettings'> & { events: Subscribable<EngineEvents> };
   plan: TrainerPlan;
   /** The tempo, in the unit of `plan`, that plays at rate 1. */
   writtenTempo: number;
@@ -40,9 +40,11 @@ export function attachSpeedTrainer(options: SpeedTrainerOptions): () => void {
 
   function detachTrainer(): void {
     subscriptions.forEach((unsubscribe) => unsubscribe());
+    playback.updateSettings({ countsStraysAsMisses: false });
     onChange(null);
   }
 
+  playback.updateSettings({ countsStraysAsMisses: true });
   playback.setRate(state.tempo / writtenTempo);
   const subscriptions = [playback.events.on('pass', handlePass), playback.events.on('update', handleUpdate)];
   onChange(state);

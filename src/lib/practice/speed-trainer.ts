@@ -1,4 +1,4 @@
-import { getAccuracy, getNoteCount, type PassResult } from '../engine/run-result';
+import { getNoteCount, getRunAccuracy, type PassResult } from '../engine/run-result';
 
 export const CLEAN_PASS_ACCURACY = 0.9;
 export const POOR_PASS_ACCURACY = 0.7;
@@ -27,7 +27,7 @@ export function applyPass(
 ): TrainerState {
   if (getNoteCount(counts) === 0) return state;
   const { plan, tempo } = state;
-  const accuracy = getAccuracy({ ...counts, miss: counts.miss + strayCount });
+  const accuracy = getRunAccuracy({ counts, strayCount }, { countsStraysAsMisses: true });
   if (accuracy >= CLEAN_PASS_ACCURACY) {
     const bestCleanTempo = Math.max(tempo, state.bestCleanTempo ?? tempo);
     return { plan, tempo: Math.min(plan.targetTempo, tempo + plan.tempoStep), poorPassCount: 0, bestCleanTempo };

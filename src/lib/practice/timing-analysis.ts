@@ -1,4 +1,4 @@
-import type { HitError } from '../engine/run-result';
+import type { NoteJudgement } from '../engine/performance';
 import { getMean, getStandardDeviation } from '../math';
 import { LANE_IDS, type LaneId } from '../score/lanes';
 import type { Hand } from '../score/score';
@@ -15,7 +15,14 @@ const MAX_UNIFORM_RANGE_MS = 20;
 /** 99.7 % confidence, because up to eight lanes are tested at once. */
 const Z_SCORE = 3;
 
+/** A group is being missed from this share of its notes, and this many. */
+const MIN_MISSED_RATIO = 0.25;
+const MIN_MISSED_COUNT = 3;
+
 const HANDS: readonly Hand[] = ['L', 'R'];
+
+/** A Miss has an `errorMs` when a stray hit was meant for it, so a lane that is far off still shows its bias. */
+export type NoteTiming = Pick<NoteJudgement, 'lane' | 'hand' | 'grade' | 'errorMs'>;
 
 export type TimingGrouping = 'lane' | 'hand';
 export type TimingGroupId = LaneId | Hand;
@@ -28,6 +35,7 @@ export type TimingFinding =
   | { kind: 'groupBias'; groupId: TimingGroupId; biasMs: number }
   | { kind: 'uniformBias'; biasMs: number }
   | { kind: 'handDifference'; leftDelayMs: number }
+  | { kind: 'missedGroup'; groupId: TimingGroupId; missCount: number; noteCount: number }
   | { kind: 'evenHands' }
   | { kind: 'noBias' };
 
@@ -41,8 +49,11 @@ export type TimingAnalysis = {
   hasSharedBias: boolean;
 };
 
-function summarizeErrors(hitErrors: readonly HitError[]): TimingSummary {
-  const errorsMs = hitErrors.map(({ errorMs }) => errorMs);
+function getErrorsMs(notes: readonly NoteTiming[]): number[] {
+  return notes.map(({ errorMs }) => errorMs).filter((errorMs) => errorMs !== null);
+}
+
+function summarizeErrors(errorsMs: number[]): TimingSummary {
   const spreadMs = getStandardDeviation(errorsMs);
   const degreesOfFreedom = errorsMs.length - 1;
   // First-order expansion of Student's t quantile, which widens the interval of a small sample.
@@ -51,12 +62,29 @@ function summarizeErrors(hitErrors: readonly HitError[]): TimingSummary {
   return { errorsMs, biasMs: getMean(errorsMs), spreadMs, marginMs };
 }
 
-function groupErrors(hitErrors: readonly HitError[], grouping: TimingGrouping): TimingGroup[] {
+function groupNotes(notes: readonly NoteTiming[], grouping: TimingGrouping): [TimingGroupId, NoteTiming[]][] {
   const ids: readonly TimingGroupId[] = grouping === 'lane' ? LANE_IDS : HANDS;
-  return ids.flatMap((id) => {
-    const members = hitErrors.filter((hitError) => hitError[grouping] === id);
-    return members.length > 0 ? [{ id, ...summarizeErrors(members) }] : [];
+  return ids.map((id) => [id, notes.filter((note) => note[grouping] === id)]);
+}
+
+function groupErrors(notes: readonly NoteTiming[], grouping: TimingGrouping): TimingGroup[] {
+  return groupNotes(notes, grouping).flatMap(([id, members]) => {
+    const errorsMs = getErrorsMs(members);
+    return errorsMs.length > 0 ? [{ id, ...summarizeErrors(errorsMs) }] : [];
   });
+}
+
+/** Returns the group with the most misses among those that are being missed. It rules out any praise. */
+function findMissedGroup(notes: readonly NoteTiming[], grouping: TimingGrouping): TimingFinding | null {
+  const [worst] = groupNotes(notes, grouping)
+    .map(([groupId, members]) => ({
+      groupId,
+      noteCount: members.length,
+      missCount: members.filter(({ grade }) => grade === 'miss').length,
+    }))
+    .filter(({ missCount, noteCount }) => missCount >= Math.max(MIN_MISSED_COUNT, MIN_MISSED_RATIO * noteCount))
+    .sort((first, second) => second.missCount - first.missCount);
+  return worst ? { kind: 'missedGroup', ...worst } : null;
 }
 
 function isBiased({ biasMs, marginMs }: TimingSummary): boolean {
@@ -64,13 +92,15 @@ function isBiased({ biasMs, marginMs }: TimingSummary): boolean {
 }
 
 /** Compares the notes written for each hand. Returns null when the hits support no statement. */
-export function compareHands(hitErrors: readonly HitError[]): TimingFinding | null {
-  const groups = groupErrors(hitErrors, 'hand');
+export function compareHands(notes: readonly NoteTiming[]): TimingFinding | null {
+  const groups = groupErrors(notes, 'hand');
   if (groups.length < HANDS.length) return null;
   const [left, right] = groups;
   const leftDelayMs = left.biasMs - right.biasMs;
   const marginMs = Math.hypot(left.marginMs, right.marginMs);
-  if (Math.abs(leftDelayMs) < MIN_HAND_DIFFERENCE_MS) return marginMs <= MIN_BIAS_MS ? { kind: 'evenHands' } : null;
+  if (Math.abs(leftDelayMs) < MIN_HAND_DIFFERENCE_MS) {
+    return findMissedGroup(notes, 'hand') ?? (marginMs <= MIN_BIAS_MS ? { kind: 'evenHands' } : null);
+  }
   return Math.abs(leftDelayMs) >= marginMs ? { kind: 'handDifference', leftDelayMs } : null;
 }
 
@@ -86,15 +116,18 @@ function findBias(overall: TimingSummary, groups: TimingGroup[], hasSharedBias: 
 }
 
 /** Returns null for a run without hits. */
-export function analyzeTiming(hitErrors: readonly HitError[], grouping: TimingGrouping): TimingAnalysis | null {
-  if (hitErrors.length === 0) return null;
-  const overall = summarizeErrors(hitErrors);
-  const groups = groupErrors(hitErrors, grouping);
-  const comparedGroups = groups.filter(({ errorsMs }) => errorsMs.length >= MIN_COMPARED_HIT_COUNT);
+export function analyzeTiming(notes: readonly NoteTiming[], grouping: TimingGrouping): TimingAnalysis | null {
+  const errorsMs = getErrorsMs(notes);
+  if (errorsMs.length === 0) return null;
+  const overall = summarizeErrors(errorsMs);
+  const groups = groupErrors(notes, grouping);
+  const comparedGroups = groups.filter((group) => group.errorsMs.length >= MIN_COMPARED_HIT_COUNT);
   const hasSharedBias =
     isBiased(overall) && comparedGroups.every(({ biasMs }) => biasMs * Math.sign(overall.biasMs) >= MIN_BIAS_MS);
-  const handFinding = grouping === 'hand' ? compareHands(hitErrors) : null;
-  const finding =
+  const handFinding = grouping === 'hand' ? compareHands(notes) : null;
+  const biasFinding =
     handFinding?.kind === 'handDifference' ? handFinding : findBias(overall, comparedGroups, hasSharedBias);
+  const hasFault = biasFinding !== null && biasFinding.kind !== 'noBias';
+  const finding = hasFault ? biasFinding : (findMissedGroup(notes, grouping) ?? biasFinding);
   return { overall, groups, finding, hasSharedBias };
 }

@@ -1,5 +1,4 @@
-import { compareHands, type TimingFinding, type TimingGroupId } from './timing-analysis';
-import type { HitError } from '../engine/run-result';
+import { compareHands, type NoteTiming, type TimingFinding, type TimingGroupId } from './timing-analysis';
 import { LANE_LABELS } from '../score/lanes';
 
 export const TIMING_GROUP_LABELS: Record<TimingGroupId, string> = { ...LANE_LABELS, L: 'Left', R: 'Right' };
@@ -12,12 +11,15 @@ export function formatBias(biasMs: number): string {
   return distanceMs === 0 ? 'on time' : `${distanceMs} ms ${biasMs > 0 ? 'late' : 'early'}`;
 }
 
-function describeGroupBias(groupId: TimingGroupId, biasMs: number): TimingText {
+function formatGroup(groupId: TimingGroupId): string {
   const label = TIMING_GROUP_LABELS[groupId].toLowerCase();
-  const subject = groupId === 'L' || groupId === 'R' ? `${label} hand` : label;
+  return groupId === 'L' || groupId === 'R' ? `${label} hand` : label;
+}
+
+function describeGroupBias(groupId: TimingGroupId, biasMs: number): TimingText {
   const movement = groupId === 'kick' ? 'foot' : 'stroke';
   return {
-    sentence: `Your ${subject} lands ${formatBias(biasMs)}`,
+    sentence: `Your ${formatGroup(groupId)} lands ${formatBias(biasMs)}`,
     advice: biasMs > 0 ? `Start the ${movement} a little sooner.` : 'Relax and let the beat come to you.',
   };
 }
@@ -38,6 +40,11 @@ export function describeFinding(finding: TimingFinding): TimingText {
         advice: 'Slow down and lift both sticks to the same height.',
       };
     }
+    case 'missedGroup':
+      return {
+        sentence: `You missed ${finding.missCount} of ${finding.noteCount} ${formatGroup(finding.groupId)} notes`,
+        advice: 'Slow down until you can play every note.',
+      };
     case 'evenHands':
       return { sentence: 'Your hands are even', advice: 'Try it a little faster.' };
     case 'noBias':
@@ -45,8 +52,8 @@ export function describeFinding(finding: TimingFinding): TimingText {
   }
 }
 
-/** Returns the left-against-right sentence, or null when `hitErrors` supports none. */
-export function describeHandBalance(hitErrors: readonly HitError[]): string | null {
-  const finding = compareHands(hitErrors);
+/** Returns the left-against-right sentence, or null when `notes` supports none. */
+export function describeHandBalance(notes: readonly NoteTiming[]): string | null {
+  const finding = compareHands(notes);
   return finding && describeFinding(finding).sentence;
 }

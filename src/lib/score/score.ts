@@ -29,6 +29,8 @@ export type NoteEvent = {
   /** A second lane that also satisfies this note. */
   alternativeLane?: LaneId;
   hand?: Hand;
+  /** The note lies in one of `Score.freePlaySpans`, so it is drawn and sounded but not judged. */
+  isFreePlay?: boolean;
 };
 
 export type DrumPart = {
@@ -65,6 +67,8 @@ export type Bar = Meter & {
 /** Zero-based bar indices; `endBar` is exclusive, so a valid range has `startBar < endBar`. */
 export type BarRange = { startBar: number; endBar: number };
 
+export type TimeSpan = { startMs: number; endMs: number };
+
 export type TempoMap = {
   ticksPerQuarter: number;
   /** Sorted by tick; the first entry is at tick 0. */
@@ -83,4 +87,6 @@ export type Score = TempoMap & {
   /** Never empty. Sheet formats put the default part first; charts have one part per difficulty. */
   drumParts: DrumPart[];
   backingTracks: BackingTrack[];
+  /** Passages in which the player may play anything, such as a big rock ending. */
+  freePlaySpans?: TimeSpan[];
 };

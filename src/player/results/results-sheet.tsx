@@ -53,7 +53,10 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   const { result, timingGrouping = 'lane', weakBars, primaryAction, secondaryAction } = props;
   const colors = useColors();
   const { isTablet, isShort, width, gutter } = useWindowLayout();
-  const analysis = useMemo(() => analyzeTiming(result.hitErrors, timingGrouping), [result, timingGrouping]);
+  const analysis = useMemo(
+    () => analyzeTiming(result.performance.judgements, timingGrouping),
+    [result, timingGrouping],
+  );
   const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
   const hasColumns = isShort && (hasBarStrip || analysis !== null);
 

@@ -33,7 +33,8 @@ function drawPlot(
   groups: readonly TimingGroup[],
   colors: ThemeColors,
 ): void {
-  const getX = (errorMs: number): number => width / 2 + (errorMs / GOOD_WINDOW_MS) * (width / 2 - DOT_RADIUS);
+  const getX = (errorMs: number): number =>
+    width / 2 + clamp(errorMs / GOOD_WINDOW_MS, -1, 1) * (width / 2 - DOT_RADIUS);
   const bandX = getX(-PERFECT_WINDOW_MS);
   const bandPaint = createFillPaint(applyOpacity(colors.perfect, 0.12));
   drawRoundedRect(canvas, { x: bandX, y: 0, width: width - 2 * bandX, height }, 6, bandPaint);

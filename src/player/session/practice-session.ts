@@ -86,6 +86,10 @@ export class PracticeSession {
     engine.events.on('edit', (piece) => this.store.setState({ ...piece, ...engine.getState() }));
     engine.events.on('update', () => this.publishState());
     engine.events.on('feedback', (feedback) => this.publishFeedback(feedback));
+    engine.events.on('gradesClear', () => {
+      this.noteGrades.set(engine.getNoteGrades().slice());
+      this.store.setState({ stats: engine.getStats() });
+    });
     engine.events.on('pass', (lastPass) => this.store.setState({ lastPass }));
     engine.events.on('finish', (result) => this.store.setState({ result }));
     engine.events.on('reset', () => {
@@ -107,8 +111,7 @@ export class PracticeSession {
     const { engine, hitSource } = this;
     const interval = setInterval(() => engine.updatePlayback(), UPDATE_INTERVAL_MS);
     const subscriptions = [
-      hitSource.on('hit', (hit) => engine.handleHit(hit)),
-      hitSource.on('pedal', (stroke) => engine.handlePedal(stroke)),
+      engine.connectHitSource(hitSource),
       hitSource.on('kitDisconnect', () => this.handleKitDisconnect()),
     ];
     return () => {
@@ -133,8 +136,6 @@ export class PracticeSession {
   pausePlayback(): void {
     this.store.setState({ isStarting: false });
     this.engine.pausePlayback();
-    // A pause can remove the misses that followed the last hit.
-    this.store.setState({ stats: this.engine.getStats() });
   }
 
   /** Starts a new run from the beginning of the loop or the piece. */

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { buildPatternScore } from '@/lib/score/pattern';
 
-import { createHits, createSimulation, playScore } from '../../support/engine-simulation';
+import { createHits, createScore, createSimulation, playScore } from '../../support/engine-simulation';
 
 const eighths = buildPatternScore({ bpm: 120, rows: { snare: 'xxxxxxxx' }, barCount: 6 });
 
@@ -80,4 +80,11 @@ describe('frame rate independence', () => {
     const errorsMs = engine.getResult().hitErrors.map(({ errorMs }) => Math.abs(errorMs));
     expect(errorsMs.filter((errorMs) => errorMs < 2)).toHaveLength(48);
   });
+});
+
+test('a regraded flam keeps the multiplier of its first stroke', () => {
+  const plainNotes = Array.from({ length: 19 }, (_, index) => ({ timeMs: index * 150 }));
+  const score = createScore([...plainNotes, { timeMs: 3500, ornament: 'flam' }]);
+  const result = playScore(score, [...plainNotes, { timeMs: 3450 }, { timeMs: 3500 }]);
+  expect(result.score).toBe(10 * 100 + 10 * 200);
 });

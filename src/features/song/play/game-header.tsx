@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { getAccuracy, getNoteCount } from '@/lib/engine/run-result';
+import { getNoteCount } from '@/lib/engine/run-result';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 import { getSections } from '@/lib/score/sections';
 import type { PracticeSession } from '@/player/session/practice-session';
@@ -57,9 +57,9 @@ export function GameHeader({ session, title, difficultyLabel, coverUri, onPause 
 
 function LiveScore({ session }: { session: PracticeSession }): ReactElement {
   const { isTablet } = useWindowLayout();
-  const { score, counts } = useSessionState(session, (state) => state.stats);
+  const { score, counts, accuracy } = useSessionState(session, (state) => state.stats);
   const scoreText = formatInteger(score);
-  const accuracyText = getNoteCount(counts) === 0 ? '–' : formatPercent(getAccuracy(counts));
+  const accuracyText = getNoteCount(counts) === 0 ? '–' : formatPercent(accuracy);
   return (
     <>
       <Text aria-label={`Current score: ${scoreText}`} variant={isTablet ? 'display' : 'header'} isNumeric>
