@@ -5,9 +5,9 @@ import { scaleProgress } from '../task-steps';
 import { isBinaryScore, readBinaryScore } from './binary/read-binary-score';
 import { extractGpxScore, isGpxContainer } from './gpif/gpx-container';
 import { readGpifScore } from './gpif/read-gpif-score';
-import { extractZipScore, isZipContainer } from './gpif/zip-container';
-import { convertToScore } from './playback/convert-to-score';
-import type { WrittenScore } from './written-score';
+import { extractZipScore, isZipContainer } from '../zip-archive';
+import { convertToScore } from '../written/convert-to-score';
+import type { WrittenScore } from '../written/written-score';
 
 /** Detects Guitar Pro 3 to 8 by the first bytes. Any ZIP archive passes; the task rejects one without a score. */
 export function isGuitarPro(bytes: Uint8Array): boolean {

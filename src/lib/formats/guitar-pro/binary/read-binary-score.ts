@@ -1,5 +1,5 @@
 import { hasSignature } from '../../signature';
-import { assertHasPercussion, sortAutomations, TICKS_PER_QUARTER, type WrittenScore } from '../written-score';
+import { assertHasPercussion, sortAutomations, TICKS_PER_QUARTER, type WrittenScore } from '../../written/written-score';
 import { BinaryReader } from './binary-reader';
 import { readMasterBars } from './read-master-bars';
 import type { VoiceContext } from './read-notes';

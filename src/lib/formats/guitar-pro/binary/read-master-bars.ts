@@ -1,6 +1,6 @@
 import type { Meter } from '../../../score/score';
 import type { Task } from '../../../task';
-import { assertValidMeter, getHighestEndingNumber, type MasterBar, SWING_BY_FEEL } from '../written-score';
+import { assertValidMeter, getHighestEndingNumber, type MasterBar, SWING_BY_FEEL } from '../../written/written-score';
 import type { BinaryReader } from './binary-reader';
 import type { SongHeader } from './read-song-header';
 

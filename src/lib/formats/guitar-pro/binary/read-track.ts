@@ -1,4 +1,4 @@
-import { DEFAULT_VOLUME, type WrittenTrack } from '../written-score';
+import { DEFAULT_VOLUME, type WrittenTrack } from '../../written/written-score';
 import type { BinaryReader } from './binary-reader';
 import type { Channel } from './read-song-header';
 

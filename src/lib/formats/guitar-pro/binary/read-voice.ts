@@ -1,4 +1,4 @@
-import { assertValidBeatCount, TICKS_PER_QUARTER, type WrittenVoice } from '../written-score';
+import { assertValidBeatCount, TICKS_PER_QUARTER, type WrittenVoice } from '../../written/written-score';
 import type { BinaryReader } from './binary-reader';
 import { readBeatHarmonic } from './read-effects';
 import { readNotes, type VoiceContext } from './read-notes';

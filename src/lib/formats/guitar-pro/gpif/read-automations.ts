@@ -1,8 +1,8 @@
 import type { TNode } from 'txml/txml';
 
 import { clamp } from '../../../math';
-import type { Automation } from '../written-score';
-import { getChildNumber, getChildText, getListItems } from './xml-elements';
+import type { Automation } from '../../written/written-score';
+import { getChildNumber, getChildText, getListItems } from '../../xml/xml-elements';
 
 /** Reads the automations of `type` under `parent`, without those for which `parseValue` returns undefined. */
 export function readAutomations(

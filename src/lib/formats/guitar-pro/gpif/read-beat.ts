@@ -1,8 +1,8 @@
 import type { TNode } from 'txml/txml';
 
 import { clamp } from '../../../math';
-import { DEFAULT_DYNAMIC_LEVEL, TICKS_PER_QUARTER } from '../written-score';
-import { findChild, getChildText, getChildTokens, parseNumber } from './xml-elements';
+import { DEFAULT_DYNAMIC_LEVEL, TICKS_PER_QUARTER } from '../../written/written-score';
+import { findChild, getChildText, getChildTokens, parseNumber } from '../../xml/xml-elements';
 
 /** Each value is half as long as the one before it. */
 const NOTE_VALUES = [

@@ -9,14 +9,14 @@ import {
   type WrittenScore,
   type WrittenStaff,
   type WrittenTrack,
-} from '../written-score';
+} from '../../written/written-score';
 import { readBeat, readRhythmTicks } from './read-beat';
 import { readMasterBar, readTempos } from './read-master-track';
 import { readNote } from './read-note';
 import { type GpifTrack, readTrack } from './read-track';
 import { type GpifPools, resolveStaff } from './resolve-staff';
-import { scanGpif } from './scan-gpif';
-import { findChild, getChildText, getChildTokens } from './xml-elements';
+import { scanGpif } from '../../xml/scan-xml';
+import { findChild, getChildText, getChildTokens } from '../../xml/xml-elements';
 
 const SIMILE_DISTANCES = new Map([
   ['Simple', 1],

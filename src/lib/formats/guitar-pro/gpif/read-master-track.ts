@@ -1,8 +1,8 @@
 import type { TNode } from 'txml/txml';
 
-import { assertValidMeter, type Automation, type MasterBar, SWING_BY_FEEL } from '../written-score';
+import { assertValidMeter, type Automation, type MasterBar, SWING_BY_FEEL } from '../../written/written-score';
 import { readAutomations } from './read-automations';
-import { findChild, getChildren, getChildText, getChildTokens, getText, parseNumber } from './xml-elements';
+import { findChild, getChildren, getChildText, getChildTokens, getText, parseNumber } from '../../xml/xml-elements';
 
 /** Quarter notes in a tempo's beat unit: eighth, quarter, dotted quarter, half and dotted half. */
 const QUARTERS_BY_BEAT_UNIT: Partial<Record<number, number>> = { 1: 0.5, 2: 1, 3: 1.5, 4: 2, 5: 3 };

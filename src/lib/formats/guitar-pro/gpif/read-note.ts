@@ -2,9 +2,9 @@ import type { TNode } from 'txml/txml';
 
 import { getHarmonicInterval, OCTAVE_FRET } from '../harmonics';
 import { getKitElementKey, getPercussionKey, NO_KEY } from '../percussion';
-import type { WrittenNote } from '../written-score';
+import type { WrittenNote } from '../../written/written-score';
 import type { GpifTrack } from './read-track';
-import { findChild, getChildNumber, getChildText, getProperties } from './xml-elements';
+import { findChild, getChildNumber, getChildText, getProperties } from '../../xml/xml-elements';
 
 const ACCENT_FLAGS = { staccato: 0x01, heavyAccent: 0x04, accent: 0x08 };
 const SEMITONES_PER_OCTAVE = 12;

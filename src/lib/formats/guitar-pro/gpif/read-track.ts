@@ -1,7 +1,7 @@
 import type { TNode } from 'txml/txml';
 
 import { getPercussionKey, NO_KEY } from '../percussion';
-import { type Automation, DEFAULT_VOLUME, sortAutomations, type WrittenTrack } from '../written-score';
+import { type Automation, DEFAULT_VOLUME, sortAutomations, type WrittenTrack } from '../../written/written-score';
 import { readAutomations } from './read-automations';
 import {
   findChild,
@@ -12,7 +12,7 @@ import {
   getListItems,
   getProperties,
   parseNumber,
-} from './xml-elements';
+} from '../../xml/xml-elements';
 
 const PERCUSSION_CHANNEL = 9;
 const VOLUME_PARAMETER_INDEX = 12;

@@ -1,6 +1,6 @@
 import type { Task } from '../../../task';
 import { ParseError } from '../../parse-error';
-import type { WrittenBar, WrittenBeat, WrittenNote, WrittenStaff } from '../written-score';
+import type { WrittenBar, WrittenBeat, WrittenNote, WrittenStaff } from '../../written/written-score';
 import type { GpifBeat } from './read-beat';
 import { getDrumKey, getPitchedKey, type GpifNote } from './read-note';
 import type { GpifTrack } from './read-track';

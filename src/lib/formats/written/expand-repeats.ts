@@ -1,5 +1,5 @@
-import { assertWithinLimit } from '../../parse-error';
-import type { RepeatMarks } from '../written-score';
+import { assertWithinLimit } from '../parse-error';
+import type { RepeatMarks } from './written-score';
 import { findRepeatRoles, type Repeat } from './find-repeats';
 
 const JUMP_PATTERN = /^Da(Capo|Segno|SegnoSegno)(?:Al(Coda|DoubleCoda|Fine))?$/;

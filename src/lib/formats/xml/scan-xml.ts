@@ -1,9 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { parse, type TNode } from 'txml/txml';
 
-import type { Task } from '../../../task';
-import { ParseError } from '../../parse-error';
-import { scaleProgress } from '../../task-steps';
+import type { Task } from '../../task';
+import { ParseError } from '../parse-error';
+import { scaleProgress } from '../task-steps';
 
 const DECODED_BYTES_PER_STEP = 64 * 1024;
 const PARSED_CHARACTERS_PER_STEP = 16 * 1024;

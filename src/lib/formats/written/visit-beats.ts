@@ -1,4 +1,4 @@
-import type { Task } from '../../../task';
+import type { Task } from '../../task';
 import {
   type Swing,
   TICKS_PER_QUARTER,
@@ -6,7 +6,7 @@ import {
   type WrittenNote,
   type WrittenTrack,
   type WrittenVoice,
-} from '../written-score';
+} from './written-score';
 import type { PlayedBar } from './build-timeline';
 
 const BARS_PER_STEP = 8;

@@ -1,4 +1,4 @@
-import { getHighestEndingNumber, type RepeatMarks } from '../written-score';
+import { getHighestEndingNumber, type RepeatMarks } from './written-score';
 
 /** `endIndex` is the last of the repeat's closing bars; each alternate ending can have its own. */
 export type Repeat = { startIndex: number; endIndex: number; passCount: number };

@@ -1,8 +1,8 @@
 import { Unzip, type UnzipFileInfo, UnzipInflate, unzipSync } from 'fflate';
 
-import type { Task } from '../../../task';
-import { assertWithinLimit, ParseError } from '../../parse-error';
-import { hasSignature } from '../../signature';
+import type { Task } from '../task';
+import { assertWithinLimit, ParseError } from './parse-error';
+import { hasSignature } from './signature';
 
 const SCORE_ENTRY_NAME = 'Content/score.gpif';
 const LOCK_ENTRY_NAMES = ['openLocked', 'editLocked'];

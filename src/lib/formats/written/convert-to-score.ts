@@ -1,8 +1,8 @@
-import type { DrumPart, Score } from '../../../score/score';
-import type { Task } from '../../../task';
-import { assertWithinLimit, ParseError } from '../../parse-error';
-import { mapTasks, scaleProgress } from '../../task-steps';
-import type { WrittenBar, WrittenScore, WrittenTrack } from '../written-score';
+import type { DrumPart, Score } from '../../score/score';
+import type { Task } from '../../task';
+import { assertWithinLimit, ParseError } from '../parse-error';
+import { mapTasks, scaleProgress } from '../task-steps';
+import type { WrittenBar, WrittenScore, WrittenTrack } from './written-score';
 import { buildBackingTracks } from './build-backing-tracks';
 import { buildDrumNotes } from './build-drum-notes';
 import { buildTimeline, type Timeline } from './build-timeline';

@@ -1,12 +1,12 @@
 import type { Timeline } from './build-timeline';
 import { getVelocity } from './get-velocity';
 import { type BeatVisitor, getStrokeCount, visitBeats } from './visit-beats';
-import { GENERAL_MIDI_KIT } from '../../../score/general-midi';
-import { CYMBAL_LANES } from '../../../score/lanes';
-import type { NoteEvent } from '../../../score/score';
-import type { Task } from '../../../task';
-import { createBarLocator, createTickConverter } from '../../tick-locator';
-import type { WrittenNote, WrittenTrack } from '../written-score';
+import { GENERAL_MIDI_KIT } from '../../score/general-midi';
+import { CYMBAL_LANES } from '../../score/lanes';
+import type { NoteEvent } from '../../score/score';
+import type { Task } from '../../task';
+import { createBarLocator, createTickConverter } from '../tick-locator';
+import type { WrittenNote, WrittenTrack } from './written-score';
 
 type NotePosition = Pick<NoteEvent, 'timeMs' | 'tick' | 'bar'>;
 
