@@ -19,7 +19,7 @@ export function* extractZipScore(bytes: Uint8Array): Task<Uint8Array> {
   const lockEntry = entries.find(({ name }) => LOCK_ENTRY_NAMES.includes(name));
   if (lockEntry) throw new ParseError('passwordProtected', `archive has entry ${lockEntry.name}`);
   const scoreIndex = entries.findIndex(isScoreEntry);
-  if (scoreIndex < 0) throw new ParseError('unsupported', `archive has no entry ${SCORE_ENTRY_NAME}`);
+  if (scoreIndex < 0) throw new ParseError('corrupt', `archive has no entry ${SCORE_ENTRY_NAME}`);
   const { originalSize } = entries[scoreIndex];
   assertWithinLimit('inflatedScoreBytes', originalSize);
 

@@ -34,12 +34,18 @@ function formatMegabytes(byteCount: number): string {
 }
 
 const LIMIT_MESSAGES: Record<InputLimit, string> = {
-  guitarProBytes: `This file is over the ${formatMegabytes(INPUT_LIMITS.guitarProBytes)} limit for Guitar Pro files.`,
+  scoreFileBytes: `This file is over the ${formatMegabytes(INPUT_LIMITS.scoreFileBytes)} limit for Guitar Pro files.`,
   inflatedScoreBytes: `The score in this file is over the ${formatMegabytes(INPUT_LIMITS.inflatedScoreBytes)} limit.`,
   midiBytes: `This file is over the ${formatMegabytes(INPUT_LIMITS.midiBytes)} limit for MIDI files.`,
   chartBytes: `This chart is over the ${formatMegabytes(INPUT_LIMITS.chartBytes)} limit.`,
+  xmlRecordBytes: `One bar or track header in this file is over the ${formatMegabytes(INPUT_LIMITS.xmlRecordBytes)} limit.`,
+  trackCount: `This piece is over the limit of ${formatInteger(INPUT_LIMITS.trackCount)} tracks.`,
   barCount: `This piece is over the limit of ${formatInteger(INPUT_LIMITS.barCount)} bars, counting repeats.`,
+  beatCount: `This piece is over the limit of ${formatInteger(INPUT_LIMITS.beatCount)} beats, counting repeats.`,
   noteCount: `This piece is over the limit of ${formatInteger(INPUT_LIMITS.noteCount)} notes.`,
+  drumNoteCount: `The drum part is over the limit of ${formatInteger(INPUT_LIMITS.drumNoteCount)} notes.`,
+  notesPerBar: `A bar of this piece is over the limit of ${formatInteger(INPUT_LIMITS.notesPerBar)} drum notes.`,
+  notesPerSecond: `This piece is over the limit of ${formatInteger(INPUT_LIMITS.notesPerSecond)} notes a second.`,
 };
 
 /** Returns the user's words for an error from reading or parsing a library item. */

@@ -162,7 +162,7 @@ describe('bad files', () => {
   test.each([
     ['a.mid', INPUT_LIMITS.midiBytes, '16 MB'],
     ['a/notes.chart', INPUT_LIMITS.chartBytes, '16 MB'],
-    ['a.gp', INPUT_LIMITS.guitarProBytes, '100 MB'],
+    ['a.gp', INPUT_LIMITS.scoreFileBytes, '100 MB'],
   ])('%s over %i bytes is rejected without being read', async (path, limit, expected) => {
     const directory = await createDirectory({ [path]: new Uint8Array(limit + 1) });
     jest.spyOn(directory, 'readFile');

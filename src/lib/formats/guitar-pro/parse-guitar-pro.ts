@@ -2,10 +2,10 @@ import type { Score } from '../../score/score';
 import type { Task } from '../../task';
 import { assertWithinLimit, ParseError } from '../parse-error';
 import { scaleProgress } from '../task-steps';
+import { extractZipScore, isZipContainer } from '../zip-archive';
 import { isBinaryScore, readBinaryScore } from './binary/read-binary-score';
 import { extractGpxScore, isGpxContainer } from './gpif/gpx-container';
 import { readGpifScore } from './gpif/read-gpif-score';
-import { extractZipScore, isZipContainer } from '../zip-archive';
 import { convertToScore } from '../written/convert-to-score';
 import type { WrittenScore } from '../written/written-score';
 
@@ -17,7 +17,7 @@ export function isGuitarPro(bytes: Uint8Array): boolean {
 /** Parses a Guitar Pro file of any version. The task throws a ParseError for every invalid input. */
 export function* createGuitarProTask(bytes: Uint8Array): Task<Score> {
   if (!isGuitarPro(bytes)) throw new ParseError('unsupported', 'bytes start with no Guitar Pro signature');
-  assertWithinLimit('guitarProBytes', bytes.length);
+  assertWithinLimit('scoreFileBytes', bytes.length);
   const writtenScore = yield* scaleProgress(readWrittenScore(bytes), 0, 0.8);
   return yield* scaleProgress(convertToScore(writtenScore), 0.8, 1);
 }

@@ -38,7 +38,7 @@ export function readMidiFile(fileBytes: Uint8Array): MidiFile {
     throw new ParseError('corrupt', `headerLength ${header.length} is below ${MIDI_HEADER_BYTES}`);
   }
   const [format, trackCount, division] = [0, 2, 4].map((offset) => (header[offset] << 8) | header[offset + 1]);
-  if (format > 2) throw new ParseError('unsupported', `MIDI format ${format} is not 0, 1 or 2`);
+  if (format > 2) throw new ParseError('corrupt', `MIDI format ${format} is not 0, 1 or 2`);
   return { ...getTiming(division), isSequential: format === 2, tracks: readChunks(bytes, 'midi', 'MTrk', trackCount) };
 }
 

@@ -1,6 +1,7 @@
 import { getExtension } from '../../file-path';
 import { assertNotAborted, runTaskInSlices, type Task, type TaskOptions } from '../../task';
 import { assertWithinLimit, INPUT_LIMITS, ParseError } from '../parse-error';
+import { assertPlayableSize } from '../score-limits';
 import { scaleProgress } from '../task-steps';
 import { buildDrumParts } from './build-drum-parts';
 import type { Chart } from './chart';
@@ -53,7 +54,8 @@ async function readSongIni(source: SongSource): Promise<Metadata> {
 function* buildSong(source: SongSource, ini: Metadata, chartTask: Task<Chart>): Task<Song> {
   const { name, fileNames } = source;
   const chart = yield* scaleProgress(chartTask, 0, 0.7);
-  const parts = yield* scaleProgress(buildDrumParts(chart, ini), 0.7, 1);
+  const parts = yield* scaleProgress(buildDrumParts(chart, ini), 0.7, 0.98);
+  yield* scaleProgress(assertPlayableSize({ ...parts, backingTracks: [] }), 0.98, 1);
   const getField = (key: string): string | undefined => getText(ini, key) ?? getText(chart.metadata, key);
   return {
     score: {

@@ -1,11 +1,11 @@
+import { cleanText } from './clean-text';
+import { type Automation, sortAutomations, type Swing, TICKS_PER_QUARTER, type WrittenScore } from './written-score';
 import { findLowerBound } from '../../binary-search';
 import { clamp } from '../../math';
 import { getMeterTicks } from '../../score/bars';
 import type { Bar, TempoMap } from '../../score/score';
 import { buildTempoMap, convertTickToMs, type TempoEvent } from '../../score/tempo-map';
 import type { Task } from '../../task';
-import { type Automation, sortAutomations, type Swing, TICKS_PER_QUARTER, type WrittenScore } from './written-score';
-import { cleanText } from './clean-text';
 
 const MIN_BPM = 1;
 const MAX_BPM = 2000;

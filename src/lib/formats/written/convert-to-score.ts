@@ -2,13 +2,13 @@ import type { DrumPart, Score } from '../../score/score';
 import type { Task } from '../../task';
 import { assertWithinLimit, ParseError } from '../parse-error';
 import { mapTasks, scaleProgress } from '../task-steps';
-import type { WrittenBar, WrittenScore, WrittenTrack } from './written-score';
 import { buildBackingTracks } from './build-backing-tracks';
 import { buildDrumNotes } from './build-drum-notes';
 import { buildTimeline, type Timeline } from './build-timeline';
 import { cleanMetadata, cleanText } from './clean-text';
 import { expandRepeats } from './expand-repeats';
 import { getStrokeCount } from './visit-beats';
+import type { WrittenBar, WrittenScore, WrittenTrack } from './written-score';
 
 /** Converts a written score of any version into a Score in playback order. */
 export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
@@ -50,7 +50,7 @@ function* buildDrumPart(track: WrittenTrack, timeline: Timeline): Task<DrumPart>
   return { name: track.name, notes: yield* buildDrumNotes(track, timeline) };
 }
 
-/** Rejects a score with too many notes after repeats, before any of them is allocated. */
+/** Rejects a score with too many notes and rests after repeats, before any of them is allocated. */
 function* assertNoteCount(tracks: WrittenTrack[], barOrder: number[]): Task<void> {
   const staves = tracks.flatMap((track) => track.staves);
   const countsByBar: Partial<number[]> = [];
@@ -68,7 +68,7 @@ function* assertNoteCount(tracks: WrittenTrack[], barOrder: number[]): Task<void
 function countNotes(bar: WrittenBar): number {
   let noteCount = 0;
   for (const voice of bar) {
-    for (const beat of voice) noteCount += beat.notes.length * getStrokeCount(beat);
+    for (const beat of voice) noteCount += Math.max(1, beat.notes.length * getStrokeCount(beat));
   }
   return noteCount;
 }

@@ -1,6 +1,6 @@
 import { assertWithinLimit } from '../parse-error';
-import type { RepeatMarks } from './written-score';
 import { findRepeatRoles, type Repeat } from './find-repeats';
+import type { RepeatMarks } from './written-score';
 
 const JUMP_PATTERN = /^Da(Capo|Segno|SegnoSegno)(?:Al(Coda|DoubleCoda|Fine))?$/;
 

@@ -1,5 +1,5 @@
-import { clamp } from '../../math';
 import type { WrittenNote } from './written-score';
+import { clamp } from '../../math';
 
 const VELOCITY_PER_DYNAMIC_LEVEL = 16;
 const GHOST_RATIO = 0.5;

@@ -1,4 +1,4 @@
-import type { Task } from '../../task';
+import type { PlayedBar } from './build-timeline';
 import {
   type Swing,
   TICKS_PER_QUARTER,
@@ -7,7 +7,7 @@ import {
   type WrittenTrack,
   type WrittenVoice,
 } from './written-score';
-import type { PlayedBar } from './build-timeline';
+import type { Task } from '../../task';
 
 const BARS_PER_STEP = 8;
 const MAX_GRACE_NOTE_COUNT = 16;

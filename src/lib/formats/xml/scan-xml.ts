@@ -1,84 +1,137 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { parse, type TNode } from 'txml/txml';
 
 import type { Task } from '../../task';
-import { ParseError } from '../parse-error';
-import { scaleProgress } from '../task-steps';
+import { assertWithinLimit, INPUT_LIMITS, ParseError } from '../parse-error';
 
-const DECODED_BYTES_PER_STEP = 64 * 1024;
+const DECODED_BYTES_PER_STEP = 128 * 1024;
 const PARSED_CHARACTERS_PER_STEP = 16 * 1024;
-const TAG_START_BYTE = '<'.charCodeAt(0);
-const ROOT_END_TAG = '</GPIF>';
 
-/** The markup between records: comments, declarations, and the tags of the root and its long lists. */
-const MARKUP_BETWEEN_RECORDS =
-  /<(?:!--[^]*?-->|[?!][^>]*>|\/?(?:GPIF|Tracks|MasterBars|Bars|Voices|Beats|Notes|Rhythms)\b[^>]*>)/y;
+/** Text, a comment, a processing instruction or a document type declaration. */
+const NON_ELEMENT = /[^<]+|<!--[^]*?-->|<\?[^>]*>|<![A-Z][^>[]*(?:\[[^\]]*\]\s*)?>/y;
+const TAG = /<(\/?)([\w:.-]+)[^>]*>/y;
 
-/** txml restarts at the top of the document when one of these HTML elements has no end tag. */
+/** txml restarts at the top of the text when one of these HTML elements has no end tag. */
 const RAW_TEXT_END_TAGS = '</script></style>';
 
-/**
- * Calls `visitRecord` with each record of a GPIF document: `Score`, `MasterTrack`, and every `Track`, `MasterBar`,
- * `Bar`, `Voice`, `Beat`, `Note` and `Rhythm`. Parsing one record at a time keeps steps short and the tree small.
- */
-export function* scanGpif(bytes: Uint8Array, visitRecord: (record: TNode) => void): Task<void> {
-  const xml = yield* scaleProgress(decodeDocument(bytes), 0, 0.05);
-  yield* scaleProgress(scanRecords(xml, visitRecord), 0.05, 1);
-}
-
-function* decodeDocument(bytes: Uint8Array): Task<string> {
-  const chunks: string[] = [];
-  let start = 0;
-  while (start < bytes.length) {
-    // A chunk that ends before "<" splits no UTF-8 sequence.
-    const tagStart = bytes.indexOf(TAG_START_BYTE, start + DECODED_BYTES_PER_STEP);
-    const end = tagStart < 0 ? bytes.length : tagStart;
-    chunks.push(legacyHookDecode(bytes.subarray(start, end), 'utf-8'));
-    start = end;
-    yield end / bytes.length;
-  }
-  return [...chunks, RAW_TEXT_END_TAGS].join('');
-}
-
-function* scanRecords(xml: string, visitRecord: (record: TNode) => void): Task<void> {
-  let position = xml.indexOf('<GPIF');
-  if (position < 0) throw new ParseError('corrupt', 'document has no GPIF element');
-  const endPosition = xml.lastIndexOf(ROOT_END_TAG);
-  if (endPosition < 0) throw new ParseError('truncated', `document has no ${ROOT_END_TAG} tag`);
-
-  let nextYieldPosition = 0;
-  while (position < endPosition) {
-    if (position >= nextYieldPosition) {
-      yield position / endPosition;
-      nextYieldPosition = position + PARSED_CHARACTERS_PER_STEP;
-    }
-    MARKUP_BETWEEN_RECORDS.lastIndex = position;
-    if (MARKUP_BETWEEN_RECORDS.test(xml)) {
-      position = xml.indexOf('<', Math.min(MARKUP_BETWEEN_RECORDS.lastIndex, endPosition));
-    } else {
-      const record = parseRecord(xml, position);
-      if (record.pos <= position || record.pos > endPosition) {
-        throw new ParseError('corrupt', `element at position ${position} has no end tag`);
-      }
-      visitRecord(record);
-      position = xml.indexOf('<', record.pos);
-    }
-  }
-}
+export type XmlScan = {
+  rootName: string;
+  /** The elements that can grow with the length of the piece. Each of their children is a record. */
+  listNames: readonly string[];
+  /** Receives the start tag of a list, as an element without children. */
+  visitList?: (list: TNode) => void;
+  visitRecord: (record: TNode) => void;
+};
 
 /** `pos` is the position after the element's end tag. */
 type ParsedRecord = TNode & { pos: number };
 
-function parseRecord(xml: string, position: number): ParsedRecord {
-  try {
-    // txml's declared return type ignores `parseNode` and `setPos`.
-    return parse(xml, {
-      pos: position,
-      parseNode: true,
-      setPos: true,
-      decodeEntities: true,
-    }) as unknown as ParsedRecord;
-  } catch (error) {
-    throw new ParseError('corrupt', `element at position ${position} is malformed: ${String(error)}`);
+/** The part of a document that is decoded and not yet parsed. It bounds the size of the tree of one record. */
+class TextWindow {
+  text = '';
+  position = 0;
+  /** The length of `text` without `RAW_TEXT_END_TAGS`. */
+  length = 0;
+
+  private readonly bytes: Uint8Array;
+  private readonly decoder: InstanceType<typeof TextDecoder>;
+  private byteOffset = 0;
+
+  constructor(bytes: Uint8Array) {
+    this.bytes = bytes;
+    this.decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
   }
+
+  get isAtEnd(): boolean {
+    return this.byteOffset >= this.bytes.length;
+  }
+
+  get needsText(): boolean {
+    return !this.isAtEnd && this.length - this.position <= INPUT_LIMITS.xmlRecordBytes;
+  }
+
+  /** Drops the parsed text and appends the next chunk. */
+  decodeChunk(): void {
+    const chunk = this.bytes.subarray(this.byteOffset, this.byteOffset + DECODED_BYTES_PER_STEP);
+    this.byteOffset += chunk.length;
+    const text = this.text.slice(this.position, this.length) + this.decoder.decode(chunk, { stream: true });
+    this.text = text + RAW_TEXT_END_TAGS;
+    this.length = text.length;
+    this.position = 0;
+  }
+
+  /** Advances to the next tag and returns it without consuming it. Returns null when the window holds none. */
+  findTag(): RegExpExecArray | null {
+    NON_ELEMENT.lastIndex = this.position;
+    while (NON_ELEMENT.test(this.text)) this.position = NON_ELEMENT.lastIndex;
+    TAG.lastIndex = this.position;
+    const tag = TAG.exec(this.text);
+    return tag && TAG.lastIndex <= this.length ? tag : null;
+  }
+}
+
+/** Returns the name of the root element, or undefined when `bytes` is not XML. */
+export function findXmlRootName(bytes: Uint8Array): string | undefined {
+  const textWindow = new TextWindow(bytes);
+  textWindow.decodeChunk();
+  return /^\s*</.test(textWindow.text) ? textWindow.findTag()?.[2] : undefined;
+}
+
+/** Passes the records of a document to `scan` one at a time, which keeps steps short and memory bounded. */
+export function* scanXml(bytes: Uint8Array, { rootName, listNames, visitList, visitRecord }: XmlScan): Task<void> {
+  if (findXmlRootName(bytes) !== rootName) throw new ParseError('corrupt', `root element is not ${rootName}`);
+  const textWindow = new TextWindow(bytes);
+  let parsedCount = 0;
+  let nextYieldCount = 0;
+  for (;;) {
+    while (textWindow.needsText) {
+      textWindow.decodeChunk();
+      yield parsedCount / bytes.length;
+    }
+    if (parsedCount >= nextYieldCount) {
+      yield parsedCount / bytes.length;
+      nextYieldCount = parsedCount + PARSED_CHARACTERS_PER_STEP;
+    }
+
+    const startPosition = textWindow.position;
+    const tag = textWindow.findTag();
+    // Skipped text can leave too little of the window for the record that follows it.
+    if (textWindow.needsText) continue;
+    if (!tag) throw createUnclosedError(textWindow, rootName);
+    const [tagText, endMark, tagName] = tag;
+    if (endMark && tagName === rootName) return;
+    if (tagName === rootName || listNames.includes(tagName)) {
+      if (!endMark) visitList?.(parseElement(tagText, 0));
+      textWindow.position += tagText.length;
+    } else {
+      visitRecord(readRecord(textWindow, tagName));
+    }
+    parsedCount += textWindow.position - startPosition;
+  }
+}
+
+function readRecord(textWindow: TextWindow, tagName: string): TNode {
+  const { text, position, length } = textWindow;
+  let record: ParsedRecord;
+  try {
+    record = parseElement(text, position);
+  } catch {
+    throw createUnclosedError(textWindow, tagName);
+  }
+  if (record.pos <= position || record.pos > length) throw createUnclosedError(textWindow, tagName);
+  assertWithinLimit('xmlRecordBytes', record.pos - position);
+  textWindow.position = record.pos;
+  return record;
+}
+
+function parseElement(text: string, position: number): ParsedRecord {
+  // txml's declared return type ignores `parseNode` and `setPos`.
+  return parse(text, { pos: position, parseNode: true, setPos: true, decodeEntities: true }) as unknown as ParsedRecord;
+}
+
+/** An element whose end tag is in the window is malformed; any other is cut off by the window or the document. */
+function createUnclosedError({ text, position, isAtEnd }: TextWindow, tagName: string): ParseError {
+  if (text.includes(`</${tagName}>`, position)) return new ParseError('corrupt', `element ${tagName} is malformed`);
+  if (isAtEnd) return new ParseError('truncated', `element ${tagName} has no end tag`);
+  return new ParseError('overLimit', `element ${tagName} exceeds the xmlRecordBytes limit`, 'xmlRecordBytes');
 }

@@ -68,8 +68,9 @@ describe.each(GUITAR_PRO_FORMATS)('%s', (format) => {
 
   test('accepts exactly the bar limit after repeats', () => {
     const marks = repeatItem({ isRepeatStart: true, passCount: 250 }, 40);
+    const tracks = [createDrumTrack(...repeatItem([createBeat(1, [KICK])], 40))];
 
-    expect(getTabOutcome(createRockTab({ barCount: 40, marks }))).toHaveProperty('bars.length', INPUT_LIMITS.barCount);
+    expect(getTabOutcome({ marks, tracks })).toHaveProperty('bars.length', INPUT_LIMITS.barCount);
   });
 
   test('reports one bar over the limit after repeats', () => {
@@ -126,8 +127,8 @@ test.each(['openLocked', 'editLocked'])('reports an archive with an %s entry as 
   expect(getParseOutcome(buildLockedGuitarPro(entryName))).toMatchObject({ code: 'passwordProtected' });
 });
 
-test('reports an archive without a score as unsupported', () => {
-  expect(getParseOutcome(zipSync({ 'notes.txt': strToU8('text') }))).toMatchObject({ code: 'unsupported' });
+test('reports an archive without a score as corrupt', () => {
+  expect(getParseOutcome(zipSync({ 'notes.txt': strToU8('text') }))).toMatchObject({ code: 'corrupt' });
 });
 
 test('reports Guitar Pro 2 as unsupported', () => {
@@ -137,10 +138,10 @@ test('reports Guitar Pro 2 as unsupported', () => {
 });
 
 test('reports a container over the size limit', () => {
-  const bytes = new Uint8Array(INPUT_LIMITS.guitarProBytes + 1);
+  const bytes = new Uint8Array(INPUT_LIMITS.scoreFileBytes + 1);
   bytes.set(strToU8('PK'));
 
-  expect(getParseOutcome(bytes)).toMatchObject({ code: 'overLimit', limit: 'guitarProBytes' });
+  expect(getParseOutcome(bytes)).toMatchObject({ code: 'overLimit', limit: 'scoreFileBytes' });
 });
 
 test('reports a ZIP entry that declares an inflated size over the limit', () => {
@@ -169,4 +170,22 @@ test.each([
   ['no GPIF element', '<GPIF>', '<Other>'],
 ])('reports a document with %s as corrupt', (_, text, replacement) => {
   expect(getParseOutcome(writeZip(ROCK_GPIF.replace(text, replacement)))).toMatchObject({ code: 'corrupt' });
+});
+
+test.each([
+  ['one record of many elements', 'xmlRecordBytes', '<Title>', `${'<a/>'.repeat(400_000)}<Title>`],
+  ['many records', 'noteCount', '<Notes><Note', `<Notes>${'<a/>'.repeat(INPUT_LIMITS.noteCount)}<Note`],
+  ['many references to one voice', 'noteCount', /<Voices>(?=\d)/g, `<Voices>${'0 '.repeat(50_000)}`],
+  ['many tracks', 'trackCount', '<Track id', `${'<Track/>'.repeat(INPUT_LIMITS.trackCount)}<Track id`],
+])('reports a document with %s as over the %s limit', (_, limit, text, replacement) => {
+  expect(getParseOutcome(writeZip(ROCK_GPIF.replace(text, replacement)))).toMatchObject({ limit });
+});
+
+test('reads a document whose records are separated by more than one window of comments', () => {
+  const comments = '<!-- é -->'.repeat(300_000);
+
+  expect(getParseOutcome(writeZip(ROCK_GPIF.replace('<MasterBars>', `${comments}<MasterBars>`)))).toHaveProperty(
+    'bars.length',
+    4,
+  );
 });

@@ -1,5 +1,3 @@
-import { hasSignature } from '../../signature';
-import { assertHasPercussion, sortAutomations, TICKS_PER_QUARTER, type WrittenScore } from '../../written/written-score';
 import { BinaryReader } from './binary-reader';
 import { readMasterBars } from './read-master-bars';
 import type { VoiceContext } from './read-notes';
@@ -9,7 +7,14 @@ import { type MixChange, readVoice } from './read-voice';
 import { getMeterTicks } from '../../../score/bars';
 import type { Task } from '../../../task';
 import { assertWithinLimit } from '../../parse-error';
+import { hasSignature } from '../../signature';
 import { scaleProgress } from '../../task-steps';
+import {
+  assertHasPercussion,
+  sortAutomations,
+  TICKS_PER_QUARTER,
+  type WrittenScore,
+} from '../../written/written-score';
 
 const MAX_TRACK_COUNT = 256;
 

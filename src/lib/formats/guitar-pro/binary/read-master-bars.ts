@@ -1,8 +1,8 @@
+import type { BinaryReader } from './binary-reader';
+import type { SongHeader } from './read-song-header';
 import type { Meter } from '../../../score/score';
 import type { Task } from '../../../task';
 import { assertValidMeter, getHighestEndingNumber, type MasterBar, SWING_BY_FEEL } from '../../written/written-score';
-import type { BinaryReader } from './binary-reader';
-import type { SongHeader } from './read-song-header';
 
 const BAR_FLAGS = {
   numerator: 0x01,

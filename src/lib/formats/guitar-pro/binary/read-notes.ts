@@ -1,6 +1,6 @@
+import { DEFAULT_DYNAMIC_LEVEL, type WrittenNote } from '../../written/written-score';
 import { getHarmonicInterval } from '../harmonics';
 import { getPercussionKey } from '../percussion';
-import { DEFAULT_DYNAMIC_LEVEL, type WrittenNote } from '../../written/written-score';
 import type { BinaryReader } from './binary-reader';
 import { type Harmonic, readNoteEffects } from './read-effects';
 import type { BinaryTrack } from './read-track';

@@ -1,6 +1,6 @@
-import { DEFAULT_VOLUME, type WrittenTrack } from '../../written/written-score';
 import type { BinaryReader } from './binary-reader';
 import type { Channel } from './read-song-header';
+import { DEFAULT_VOLUME, type WrittenTrack } from '../../written/written-score';
 
 const PERCUSSION_FLAG = 0x01;
 const NAME_FIELD_BYTES = 40;

@@ -1,7 +1,7 @@
-import { assertValidBeatCount, TICKS_PER_QUARTER, type WrittenVoice } from '../../written/written-score';
 import type { BinaryReader } from './binary-reader';
 import { readBeatHarmonic } from './read-effects';
 import { readNotes, type VoiceContext } from './read-notes';
+import { assertValidBeatCount, TICKS_PER_QUARTER, type WrittenVoice } from '../../written/written-score';
 
 const BEAT_FLAGS = { dotted: 0x01, chord: 0x02, text: 0x04, effects: 0x08, mixTable: 0x10, tuplet: 0x20, status: 0x40 };
 const EMPTY_STATUS = 0;
@@ -16,6 +16,7 @@ type MixTable = { program: number; volume: number; bpm: number };
 /** `offsetTicks` counts from the start of the bar. */
 export type MixChange = MixTable & { offsetTicks: number };
 
+/** `noteCount` includes rests. */
 type VoiceContent = { beats: WrittenVoice; mixChanges: MixChange[]; noteCount: number };
 
 /** Reads one voice of one bar. */
@@ -41,7 +42,7 @@ export function readVoice(reader: BinaryReader, context: VoiceContext): VoiceCon
     if (hasEmptyStatus && notes.length === 0) continue;
     if (graceNotes.length > 0) beats.push({ durationTicks: 0, tremoloSlashCount: 0, notes: graceNotes });
     beats.push({ durationTicks, tremoloSlashCount, notes });
-    noteCount += notes.length;
+    noteCount += Math.max(1, notes.length);
     offsetTicks += durationTicks;
   }
   return { beats, mixChanges, noteCount };

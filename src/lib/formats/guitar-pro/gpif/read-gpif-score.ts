@@ -1,7 +1,12 @@
 import type { TNode } from 'txml/txml';
 
+import { readBeat, readRhythmTicks } from './read-beat';
+import { readMasterBar, readTempos } from './read-master-track';
+import { readNote } from './read-note';
+import { type GpifTrack, readTrack } from './read-track';
+import { type GpifPools, resolveStaff } from './resolve-staff';
 import type { Task } from '../../../task';
-import { assertWithinLimit } from '../../parse-error';
+import { assertWithinLimit, createItemCounter } from '../../parse-error';
 import { scaleProgress } from '../../task-steps';
 import {
   assertHasPercussion,
@@ -10,14 +15,10 @@ import {
   type WrittenStaff,
   type WrittenTrack,
 } from '../../written/written-score';
-import { readBeat, readRhythmTicks } from './read-beat';
-import { readMasterBar, readTempos } from './read-master-track';
-import { readNote } from './read-note';
-import { type GpifTrack, readTrack } from './read-track';
-import { type GpifPools, resolveStaff } from './resolve-staff';
-import { scanGpif } from '../../xml/scan-xml';
+import { scanXml } from '../../xml/scan-xml';
 import { findChild, getChildText, getChildTokens } from '../../xml/xml-elements';
 
+const LIST_NAMES = ['Tracks', 'MasterBars', 'Bars', 'Voices', 'Beats', 'Notes', 'Rhythms'];
 const SIMILE_DISTANCES = new Map([
   ['Simple', 1],
   ['FirstOfDouble', 2],
@@ -29,6 +30,8 @@ type GpifDocument = GpifPools & {
   tracks: GpifTrack[];
   /** For each master bar, one bar id per staff in track order. */
   barIdRows: string[][];
+  /** Bounds the records and the ids in them. */
+  countStoredItems: (count: number) => void;
 };
 
 /** Reads the XML document of versions 6, 7 and 8. */
@@ -42,8 +45,14 @@ export function* readGpifScore(bytes: Uint8Array): Task<WrittenScore> {
     beats: new Map(),
     notes: new Map(),
     ticksByRhythm: new Map(),
+    countStoredItems: createItemCounter(),
+    countResolvedItems: createItemCounter(),
   };
-  const scan = scanGpif(bytes, (record) => addRecord(gpif, record));
+  const scan = scanXml(bytes, {
+    rootName: 'GPIF',
+    listNames: LIST_NAMES,
+    visitRecord: (record) => addRecord(gpif, record),
+  });
   yield* scaleProgress(scan, 0, 0.9);
   const tracks = yield* scaleProgress(resolveTracks(gpif), 0.9, 1);
   return { ...gpif.score, tracks };
@@ -52,6 +61,11 @@ export function* readGpifScore(bytes: Uint8Array): Task<WrittenScore> {
 function addRecord(gpif: GpifDocument, record: TNode): void {
   const { score } = gpif;
   const id = record.attributes.id ?? '';
+  const storeIds = (ids: string[]): string[] => {
+    gpif.countStoredItems(ids.length);
+    return ids;
+  };
+  gpif.countStoredItems(1);
   switch (record.tagName) {
     case 'Score':
       score.title = getChildText(record, 'Title');
@@ -62,29 +76,32 @@ function addRecord(gpif: GpifDocument, record: TNode): void {
       score.tempos = readTempos(record);
       break;
     case 'Track':
-      gpif.tracks.push(readTrack(record));
+      assertWithinLimit('trackCount', gpif.tracks.push(readTrack(record)));
       break;
     case 'MasterBar':
       if (score.masterBars.length === 0 && gpif.tracks.length > 0) assertHasPercussion(gpif.tracks);
       score.masterBars.push(readMasterBar(record));
-      gpif.barIdRows.push(getChildTokens(record, 'Bars'));
+      gpif.barIdRows.push(storeIds(getChildTokens(record, 'Bars')));
       assertWithinLimit('barCount', score.masterBars.length);
       break;
     case 'Bar':
       gpif.bars.set(id, {
-        voiceIds: getChildTokens(record, 'Voices'),
+        voiceIds: storeIds(getChildTokens(record, 'Voices')),
         simileDistance: SIMILE_DISTANCES.get(getChildText(record, 'SimileMark')) ?? 0,
       });
       break;
     case 'Voice': {
       const beatIds = getChildTokens(record, 'Beats');
       assertValidBeatCount(beatIds.length);
-      gpif.beatIdsByVoice.set(id, beatIds);
+      gpif.beatIdsByVoice.set(id, storeIds(beatIds));
       break;
     }
-    case 'Beat':
-      gpif.beats.set(id, readBeat(record));
+    case 'Beat': {
+      const beat = readBeat(record);
+      storeIds(beat.noteIds);
+      gpif.beats.set(id, beat);
       break;
+    }
     case 'Note':
       gpif.notes.set(id, readNote(record));
       break;
@@ -96,6 +113,7 @@ function addRecord(gpif: GpifDocument, record: TNode): void {
 
 function* resolveTracks(gpif: GpifDocument): Task<WrittenTrack[]> {
   const staffCount = gpif.tracks.reduce((count, track) => count + track.tunings.length, 0);
+  assertWithinLimit('trackCount', staffCount);
   const tracks: WrittenTrack[] = [];
   let staffIndex = 0;
   for (const track of gpif.tracks) {

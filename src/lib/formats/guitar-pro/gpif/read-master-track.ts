@@ -1,7 +1,7 @@
 import type { TNode } from 'txml/txml';
 
-import { assertValidMeter, type Automation, type MasterBar, SWING_BY_FEEL } from '../../written/written-score';
 import { readAutomations } from './read-automations';
+import { assertValidMeter, type Automation, type MasterBar, SWING_BY_FEEL } from '../../written/written-score';
 import { findChild, getChildren, getChildText, getChildTokens, getText, parseNumber } from '../../xml/xml-elements';
 
 /** Quarter notes in a tempo's beat unit: eighth, quarter, dotted quarter, half and dotted half. */

@@ -1,8 +1,8 @@
 import type { TNode } from 'txml/txml';
 
+import type { WrittenNote } from '../../written/written-score';
 import { getHarmonicInterval, OCTAVE_FRET } from '../harmonics';
 import { getKitElementKey, getPercussionKey, NO_KEY } from '../percussion';
-import type { WrittenNote } from '../../written/written-score';
 import type { GpifTrack } from './read-track';
 import { findChild, getChildNumber, getChildText, getProperties } from '../../xml/xml-elements';
 

@@ -1,8 +1,7 @@
 import type { TNode } from 'txml/txml';
 
-import { getPercussionKey, NO_KEY } from '../percussion';
-import { type Automation, DEFAULT_VOLUME, sortAutomations, type WrittenTrack } from '../../written/written-score';
 import { readAutomations } from './read-automations';
+import { type Automation, DEFAULT_VOLUME, sortAutomations, type WrittenTrack } from '../../written/written-score';
 import {
   findChild,
   getChildNumber,
@@ -13,6 +12,7 @@ import {
   getProperties,
   parseNumber,
 } from '../../xml/xml-elements';
+import { getPercussionKey, NO_KEY } from '../percussion';
 
 const PERCUSSION_CHANNEL = 9;
 const VOLUME_PARAMETER_INDEX = 12;

@@ -1,9 +1,9 @@
-import type { Task } from '../../../task';
-import { ParseError } from '../../parse-error';
-import type { WrittenBar, WrittenBeat, WrittenNote, WrittenStaff } from '../../written/written-score';
 import type { GpifBeat } from './read-beat';
 import { getDrumKey, getPitchedKey, type GpifNote } from './read-note';
 import type { GpifTrack } from './read-track';
+import type { Task } from '../../../task';
+import { ParseError } from '../../parse-error';
+import type { WrittenBar, WrittenBeat, WrittenNote, WrittenStaff, WrittenVoice } from '../../written/written-score';
 
 const UNUSED_ID = '-1';
 const BARS_PER_STEP = 64;
@@ -21,6 +21,8 @@ export type GpifPools = {
   beats: Map<string, GpifBeat>;
   notes: Map<string, GpifNote>;
   ticksByRhythm: Map<string, number>;
+  /** Bounds the bars, beats and notes that the ids expand to, because many ids can refer to one record. */
+  countResolvedItems: (count: number) => void;
 };
 
 type StaffSource = { track: GpifTrack; tuning: number[]; barIds: (string | undefined)[] };
@@ -40,6 +42,7 @@ export function* resolveStaff(pools: GpifPools, { track, tuning, barIds }: Staff
     const cachedBeat = resolvedBeats.get(beatId);
     if (cachedBeat) return cachedBeat;
     const { rhythmId, noteIds, isGrace, dynamicLevel, tremoloSlashCount } = getRecord(pools.beats, 'Beat', beatId);
+    pools.countResolvedItems(noteIds.length);
     const beat = {
       durationTicks: isGrace ? 0 : getRecord(pools.ticksByRhythm, 'Rhythm', rhythmId),
       tremoloSlashCount,
@@ -49,14 +52,19 @@ export function* resolveStaff(pools: GpifPools, { track, tuning, barIds }: Staff
     return beat;
   }
 
+  function resolveVoice(voiceId: string): WrittenVoice {
+    const beatIds = isUsedId(voiceId) ? getRecord(pools.beatIdsByVoice, 'Voice', voiceId) : [];
+    pools.countResolvedItems(Math.max(1, beatIds.length));
+    return beatIds.filter(isUsedId).map(resolveBeat);
+  }
+
   function resolveBar(barId: string, precedingBars: WrittenStaff): WrittenBar {
     const { voiceIds, simileDistance } = getRecord(pools.bars, 'Bar', barId);
     if (simileDistance > 0) return precedingBars.at(-simileDistance) ?? [];
-    return voiceIds.map((voiceId) =>
-      isUsedId(voiceId) ? getRecord(pools.beatIdsByVoice, 'Voice', voiceId).filter(isUsedId).map(resolveBeat) : [],
-    );
+    return voiceIds.map(resolveVoice);
   }
 
+  pools.countResolvedItems(barIds.length);
   const staff: WrittenStaff = [];
   for (const barId of barIds) {
     if (staff.length % BARS_PER_STEP === 0) yield staff.length / barIds.length;
