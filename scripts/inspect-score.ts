@@ -8,6 +8,7 @@ import { loadSong } from '@/lib/formats/song/load-song';
 import type { SongSource } from '@/lib/formats/song/song';
 import { isSongDirectory } from '@/lib/formats/song/song-files';
 import type { Score } from '@/lib/score/score';
+import { getWrittenBarNumber } from '@/lib/score/written-bars';
 
 import { openDirectorySource, openMemorySngSource } from './lib/song-sources';
 
@@ -29,7 +30,7 @@ async function readScore(inputPath: string): Promise<Score> {
 
 async function printScore(inputPath: string | undefined): Promise<void> {
   if (!inputPath) throw new Error('Usage: npm run -s inspect:score -- <path>');
-  const { title, artist = '', offsetMs, drumParts } = await readScore(inputPath);
+  const { title, artist = '', offsetMs, bars, drumParts } = await readScore(inputPath);
   const report = {
     title: title || path.parse(inputPath).name,
     artist,
@@ -42,6 +43,7 @@ async function printScore(inputPath: string | undefined): Promise<void> {
         velocity: note.velocity,
         articulation: note.articulation ?? note.ornament ?? note.dynamic ?? null,
         bar: note.bar + 1,
+        writtenBar: getWrittenBarNumber(bars, note.bar),
       })),
     })),
   };

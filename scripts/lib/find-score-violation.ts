@@ -1,4 +1,5 @@
 import { INPUT_LIMITS } from '@/lib/formats/parse-error';
+import { PERCUSSION_PROGRAM } from '@/lib/score/general-midi';
 import { LANE_IDS } from '@/lib/score/lanes';
 import type { BackingNote, Bar, NoteEvent, Score, TempoChange } from '@/lib/score/score';
 
@@ -11,7 +12,8 @@ export function findScoreViolation(score: Score): string | undefined {
   if (tempoChanges.length === 0) return 'tempoChanges is empty';
   if (drumParts.length === 0) return 'drumParts is empty';
   if (drumParts.some((part) => part.notes.length === 0)) return 'a drum part has no notes';
-  if (backingTracks.some((track) => !isIntegerInRange(track.program, 0, 127))) return 'a program is outside 0 to 127';
+  if (backingTracks.some((track) => !isIntegerInRange(track.program, 0, PERCUSSION_PROGRAM)))
+    return 'a program is out of range';
 
   const isValidNote = (note: NoteEvent, previous?: NoteEvent): boolean =>
     isValidOnset(note, previous) &&

@@ -37,8 +37,8 @@ test('an untitled MIDI file prints its file name and notes with one-based bars',
       {
         name: 'Drums',
         notes: [
-          { timeMs: 0, lane: 'hihat', velocity: 92, articulation: null, bar: 1 },
-          { timeMs: 2000, lane: 'hihat', velocity: 96, articulation: 'open', bar: 2 },
+          { timeMs: 0, lane: 'hihat', velocity: 92, articulation: null, bar: 1, writtenBar: 1 },
+          { timeMs: 2000, lane: 'hihat', velocity: 96, articulation: 'open', bar: 2, writtenBar: 2 },
         ],
       },
     ],

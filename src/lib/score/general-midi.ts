@@ -3,6 +3,12 @@ import type { DrumVoice } from './voices';
 
 export type KitNote = Pick<NoteEvent, 'lane' | 'articulation'>;
 
+/** The program of a backing track whose pitches are General MIDI percussion notes. */
+export const PERCUSSION_PROGRAM = 128;
+
+/** The percussion notes of General MIDI 2 and GS. */
+const PERCUSSION_RANGE = { lowestPitch: 27, highestPitch: 87 };
+
 /** The kit notes of files, by General MIDI note number. 22 and 26 are the hi-hat edge in Roland recordings. */
 export const GENERAL_MIDI_KIT: Partial<Record<number, KitNote>> = {
   22: { lane: 'hihat' },
@@ -23,10 +29,10 @@ export const GENERAL_MIDI_KIT: Partial<Record<number, KitNote>> = {
   49: { lane: 'crash' },
   50: { lane: 'tom1' },
   51: { lane: 'ride' },
-  52: { lane: 'crash' },
+  52: { lane: 'crash', articulation: 'china' },
   53: { lane: 'ride', articulation: 'bell' },
-  55: { lane: 'crash' },
-  57: { lane: 'crash' },
+  55: { lane: 'crash', articulation: 'splash' },
+  57: { lane: 'crash', articulation: 'secondCrash' },
   59: { lane: 'ride' },
 };
 
@@ -44,3 +50,7 @@ export const GENERAL_MIDI_NOTES: Record<DrumVoice, number> = {
   ride: 51,
   rideBell: 53,
 };
+
+export function isPercussionPitch(pitch: number): boolean {
+  return Number.isInteger(pitch) && pitch >= PERCUSSION_RANGE.lowestPitch && pitch <= PERCUSSION_RANGE.highestPitch;
+}

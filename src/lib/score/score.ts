@@ -1,7 +1,7 @@
 import type { LaneId } from './lanes';
 
 /** Selects a zone or technique within a lane. */
-export type Articulation = 'open' | 'pedal' | 'sideStick' | 'bell' | 'doubleKick';
+export type Articulation = 'open' | 'pedal' | 'sideStick' | 'bell' | 'doubleKick' | 'china' | 'splash' | 'secondCrash';
 export type Dynamic = 'ghost' | 'accent';
 export type Ornament = 'flam' | 'drag' | 'roll' | 'buzz';
 export type Hand = 'L' | 'R';
@@ -33,17 +33,29 @@ export type NoteEvent = {
   isFreePlay?: boolean;
 };
 
+/** A stroke on an instrument that has no lane, such as a cowbell. It is never judged. */
+export type PercussionNote = Pick<NoteEvent, 'timeMs' | 'tick' | 'velocity' | 'bar'> & {
+  /** General MIDI percussion note. */
+  pitch: number;
+};
+
 export type DrumPart = {
   name: string;
   /** Sorted by `timeMs`. */
   notes: NoteEvent[];
+  /** The other percussion that is written in this part, sorted by `timeMs`. A backing track sounds it. */
+  percussionNotes?: PercussionNote[];
+  /** By `WrittenBar.index`: how many bars back the bar is that a bar-repeat mark stands for, or 0 without a mark. */
+  barRepeatDistances?: number[];
+  /** True for a part that holds the notes of all the others. */
+  isUnion?: boolean;
 };
 
 export type BackingNote = { timeMs: number; durationMs: number; pitch: number; velocity: number };
 
 export type BackingTrack = {
   name: string;
-  /** General MIDI program, 0 to 127. */
+  /** General MIDI program, 0 to 127, or `PERCUSSION_PROGRAM`. */
   program: number;
   /** Sorted by `timeMs`. */
   notes: BackingNote[];
@@ -54,6 +66,26 @@ export type TempoChange = { tick: number; timeMs: number; bpm: number };
 
 export type Meter = { numerator: number; denominator: number };
 
+/** Of two adjacent notes of `unitTicks`, the first is played for `firstFraction` of the pair. */
+export type Swing = { unitTicks: number; firstFraction: number };
+
+/** A bar as its source prints it. Every playing of the bar refers to the same object. */
+export type WrittenBar = {
+  /** Zero-based position in the printed order. */
+  index: number;
+  /** The printed bar number. */
+  number: number;
+  isRepeatStart: boolean;
+  /** Total passes of the repeat that this bar closes, or 0. */
+  passCount: number;
+  /** The one-based passes of the ending bracket over this bar; empty without one. */
+  endings: number[];
+  /** Targets and jumps by their Guitar Pro names, such as `Segno`, `DaCoda` (to coda) and `DaSegnoAlCoda`. */
+  directions: string[];
+  endsWithDoubleBar: boolean;
+  swing: Swing | undefined;
+};
+
 /** A pickup bar, or one cut off by a meter change, spans fewer ticks than its meter. */
 export type Bar = Meter & {
   startTick: number;
@@ -62,6 +94,10 @@ export type Bar = Meter & {
   endMs: number;
   /** Name of the section that starts in this bar. */
   section?: string;
+  /** Absent when the source is written out, as MIDI and charts are. */
+  written?: WrittenBar;
+  /** One-based count of the playings of `written` up to this one. */
+  pass?: number;
 };
 
 /** Zero-based bar indices; `endBar` is exclusive, so a valid range has `startBar < endBar`. */
@@ -89,4 +125,6 @@ export type Score = TempoMap & {
   backingTracks: BackingTrack[];
   /** Passages in which the player may play anything, such as a big rock ending. */
   freePlaySpans?: TimeSpan[];
+  /** The notes of drum tracks that stand for no known instrument. They are neither drawn nor sounded. */
+  omittedNoteCount?: number;
 };

@@ -103,7 +103,7 @@ function createMarks({ lane, articulation, dynamic }: NoteStyle, size: number, c
     marks.push({ path: parsePath('M-24 4L24 -22'), paint: createStrokePaint(INK, 8) });
   } else if (articulation === 'doubleKick') {
     marks.push({ path: parsePath('M-7 -24V4M7 -24V4'), paint: createStrokePaint(INK, 6) });
-  } else if (articulation === undefined && dynamic !== 'accent') {
+  } else if ((articulation === undefined || lane === 'crash') && dynamic !== 'accent') {
     const highlight = CYMBAL_LANES.includes(lane)
       ? Skia.Path.Circle(0, topY, 11 * size)
       : Skia.Path.RRect(Skia.RRectXY(Skia.XYWHRect(-30 * size, topY - 5, 60 * size, 10), 3, 5));

@@ -17,6 +17,7 @@ export type BarMarks = {
   section?: string;
   isRepeatStart?: boolean;
   passCount?: number;
+  endsWithDoubleBar?: boolean;
   /** One-based pass numbers. */
   endings?: number[];
   /** GPIF names. Version 5 and later. */

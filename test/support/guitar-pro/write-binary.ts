@@ -67,11 +67,11 @@ function writeSongHeader(tab: Tab, version: number): ByteFields {
 }
 
 function writeMasterBar(marks: BarMarks, { version, isEndingMaskFirst }: BinaryOptions): ByteFields {
-  const { meter, isRepeatStart, passCount, endings, section, tripletFeel = '' } = marks;
+  const { meter, isRepeatStart, passCount, endings, section, endsWithDoubleBar, tripletFeel = '' } = marks;
   const endingMask = endings?.reduce((mask, pass) => mask | (1 << (pass - 1)), 0) ?? 0;
   const beamGroups = meter !== undefined && [(meter[0] * 8) / meter[1] - 3, 1, 1, 1];
   return [
-    writeFlags(meter, meter, isRepeatStart, passCount, endings, section),
+    writeFlags(meter, meter, isRepeatStart, passCount, endings, section, false, endsWithDoubleBar),
     meter ?? false,
     passCount !== undefined && (version >= 500 ? passCount : passCount - 1),
     endings !== undefined && version < 500 && Math.max(...endings),

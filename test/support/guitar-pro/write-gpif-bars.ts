@@ -40,6 +40,7 @@ function writeRhythm({ noteValue, isDotted, tuplet, secondaryTuplet }: TabBeat):
 function writeMasterBar(tab: Tab, barIndex: number, barIds: number[]): string {
   const {
     section,
+    endsWithDoubleBar = false,
     isRepeatStart = false,
     passCount = 0,
     endings,
@@ -47,6 +48,7 @@ function writeMasterBar(tab: Tab, barIndex: number, barIds: number[]): string {
     tripletFeel,
   } = tab.marks?.[barIndex] ?? {};
   return writeElement('MasterBar', [
+    writeElement('DoubleBar', endsWithDoubleBar && ''),
     writeElement('Time', getMeter(tab, barIndex).join('/')),
     isRepeatStart || passCount > 0
       ? `<Repeat start="${isRepeatStart}" end="${passCount > 0}" count="${passCount}" />`

@@ -1,11 +1,16 @@
-/** The key of a note that identifies no kit sound. */
+/** The key of a note that identifies no General MIDI sound. */
 export const NO_KEY = -1;
 
 /** Guitar Pro's own input ids, where the General MIDI note that selects the lane differs from the id. */
 const KEY_BY_INPUT_ID: Partial<Record<number, number>> = {
-  83: NO_KEY, // Jingle bell and bell tree, which Guitar Pro outputs as the ride bell
-  84: NO_KEY,
-  123: NO_KEY,
+  83: 83, // Jingle bell and bell tree, which Guitar Pro outputs as the ride bell
+  84: 84,
+  123: 84,
+  99: 56, // Low and high cowbell, each with its tip
+  100: 56,
+  101: 56,
+  102: 56,
+  103: 56,
   91: 38, // Rim shot
   92: 46, // Half-open hi-hat
   93: 51, // Ride edge

@@ -1,6 +1,7 @@
 import { findFloorIndex } from '../../binary-search';
-import { GENERAL_MIDI_KIT } from '../../score/general-midi';
-import type { BackingNote, BackingTrack, DrumPart, NoteEvent, Score } from '../../score/score';
+import { createPercussionTracks, OTHER_PERCUSSION_NAME } from '../../score/drum-backing';
+import { GENERAL_MIDI_KIT, isPercussionPitch } from '../../score/general-midi';
+import type { BackingNote, BackingTrack, DrumPart, NoteEvent, PercussionNote, Score } from '../../score/score';
 import type { Task } from '../../task';
 import type { ScoreGrid } from '../conductor';
 import { ParseError } from '../parse-error';
@@ -16,7 +17,7 @@ import { readSequence, type NoteStream } from './read-sequence';
 const PLACEHOLDER_TITLE =
   /^(untitled|unnamed|new song|(tempo|conductor|control|master|drum)( track)?|track|staff|seq(uence)?|midi|(midi )?drums|drum ?(kit|set)|.+ kit|percussion)[ _-]*\d*$/i;
 
-type StreamParts = { drumPart: DrumPart; backingTracks: BackingTrack[] };
+type StreamParts = { drumPart: DrumPart; backingTracks: BackingTrack[]; omittedNoteCount: number };
 
 /** Parses a Standard MIDI File, with or without a RIFF wrapper. */
 export function* createMidiTask(bytes: Uint8Array): Task<Score> {
@@ -25,12 +26,17 @@ export function* createMidiTask(bytes: Uint8Array): Task<Score> {
   const grid = conductor.buildGrid(file.ticksPerQuarter, getLastTick(streams, file.ticksPerQuarter), file.fixedBpm);
   const convertStreams = mapTasks(streams, (stream) => convertStream(stream, channelStates[stream.channel], grid));
   const parts = yield* scaleProgress(convertStreams, 0.6, 0.9);
+  const percussionNotes = parts.flatMap((part) => part.drumPart.percussionNotes ?? []);
   return {
     ...grid,
     title: PLACEHOLDER_TITLE.test(name) ? '' : name,
     offsetMs: 0,
     drumParts: yield* scaleProgress(arrangeDrumParts(parts.map((part) => part.drumPart)), 0.9, 1),
-    backingTracks: parts.flatMap((part) => part.backingTracks),
+    backingTracks: [
+      ...parts.flatMap((part) => part.backingTracks),
+      ...createPercussionTracks(OTHER_PERCUSSION_NAME, percussionNotes),
+    ],
+    omittedNoteCount: parts.reduce((sum, part) => sum + part.omittedNoteCount, 0),
   };
 }
 
@@ -55,6 +61,8 @@ function* convertStream(
   const getTimeMs = createTickConverter(grid);
   const getBarIndex = createBarLocator(grid.bars);
   const drumNotes: NoteEvent[] = [];
+  const percussionNotes: PercussionNote[] = [];
+  let omittedNoteCount = 0;
   const notesByProgram: BackingNote[][] = [];
   let { isDrum, program, volume } = states[0];
   let stateEndTick = 0;
@@ -70,7 +78,11 @@ function* convertStream(
     const timeMs = getTimeMs(tick);
     if (isDrum) {
       const kitNote = GENERAL_MIDI_KIT[pitch];
-      if (!kitNote) continue;
+      if (!kitNote) {
+        if (isPercussionPitch(pitch)) percussionNotes.push({ timeMs, tick, pitch, velocity, bar: getBarIndex(tick) });
+        else omittedNoteCount++;
+        continue;
+      }
       const note: NoteEvent = { timeMs, tick, lane: kitNote.lane, velocity, bar: getBarIndex(tick) };
       if (kitNote.articulation) note.articulation = kitNote.articulation;
       drumNotes.push(note);
@@ -88,7 +100,8 @@ function* convertStream(
 
   const backingName = trackName || `Channel ${channel + 1}`;
   return {
-    drumPart: { name: trackName, notes: drumNotes },
+    drumPart: { name: trackName, notes: drumNotes, percussionNotes },
+    omittedNoteCount,
     backingTracks: notesByProgram.flatMap((programNotes, index) => ({
       name: backingName,
       program: index,
@@ -101,9 +114,9 @@ function* convertStream(
 function* arrangeDrumParts(candidates: readonly DrumPart[]): Task<DrumPart[]> {
   const parts = candidates
     .filter(({ notes }) => notes.length > 0)
-    .map(({ name, notes }, index, { length }) => ({
-      name: name || (length > 1 ? `Drums ${index + 1}` : 'Drums'),
-      notes,
+    .map((part, index, { length }) => ({
+      ...part,
+      name: part.name || (length > 1 ? `Drums ${index + 1}` : 'Drums'),
     }))
     .sort((first, second) => second.notes.length - first.notes.length);
   if (parts.length === 0) throw new ParseError('noDrums', 'no drum channel has a kit note');
@@ -111,5 +124,8 @@ function* arrangeDrumParts(candidates: readonly DrumPart[]): Task<DrumPart[]> {
   const noteLists = parts.map((part) => part.notes);
   yield* scaleProgress(mapTasks(noteLists, markDynamics), 0, 0.5);
   if (parts.length === 1) return parts;
-  return [{ name: 'All drums', notes: yield* scaleProgress(mergeByTick(noteLists), 0.5, 1) }, ...parts];
+  const notes = yield* scaleProgress(mergeByTick(noteLists), 0.5, 0.9);
+  const percussionLists = parts.map((part) => part.percussionNotes ?? []);
+  const percussionNotes = yield* scaleProgress(mergeByTick(percussionLists), 0.9, 1);
+  return [{ name: 'All drums', notes, percussionNotes, isUnion: true }, ...parts];
 }

@@ -1,24 +1,28 @@
 import type { Timeline } from './build-timeline';
 import { getVelocity } from './get-velocity';
 import { type BeatVisitor, getStrokeCount, visitBeats } from './visit-beats';
-import { GENERAL_MIDI_KIT } from '../../score/general-midi';
+import { GENERAL_MIDI_KIT, isPercussionPitch } from '../../score/general-midi';
 import { CYMBAL_LANES } from '../../score/lanes';
-import type { NoteEvent } from '../../score/score';
+import type { NoteEvent, PercussionNote } from '../../score/score';
 import type { Task } from '../../task';
 import { createBarLocator, createTickConverter } from '../tick-locator';
 import type { WrittenNote, WrittenTrack } from './written-score';
 
 type NotePosition = Pick<NoteEvent, 'timeMs' | 'tick' | 'bar'>;
 
-/** Returns the kit notes of a percussion track, sorted by time. Other percussion is left out. */
-export function* buildDrumNotes(track: WrittenTrack, timeline: Timeline): Task<NoteEvent[]> {
-  const events: NoteEvent[] = [];
-  yield* visitBeats(track, timeline.playedBars, () => createDrumVisitor(timeline, events));
+export type DrumTrackNotes = { notes: NoteEvent[]; percussionNotes: PercussionNote[]; omittedNoteCount: number };
+
+/** Returns the kit notes and the other percussion of a percussion track, each sorted by time. */
+export function* buildDrumNotes(track: WrittenTrack, timeline: Timeline): Task<DrumTrackNotes> {
+  const output: DrumTrackNotes = { notes: [], percussionNotes: [], omittedNoteCount: 0 };
+  yield* visitBeats(track, timeline.playedBars, () => createDrumVisitor(timeline, output));
   yield 1;
-  return events.sort((first, second) => first.timeMs - second.timeMs);
+  for (const notes of [output.notes, output.percussionNotes])
+    notes.sort((first, second) => first.timeMs - second.timeMs);
+  return output;
 }
 
-function createDrumVisitor({ tempoMap, bars }: Timeline, events: NoteEvent[]): BeatVisitor {
+function createDrumVisitor({ tempoMap, bars }: Timeline, output: DrumTrackNotes): BeatVisitor {
   const convertTickToMs = createTickConverter(tempoMap);
   const getBarIndex = createBarLocator(bars);
   const scoreEndTick = bars[bars.length - 1].endTick;
@@ -34,7 +38,10 @@ function createDrumVisitor({ tempoMap, bars }: Timeline, events: NoteEvent[]): B
     const currentEvents = new Map<number, NoteEvent>();
     for (const note of beat.notes) {
       const event = note.isTied ? previousEvents.get(note.key) : createEvent(note, position);
-      if (!event) continue;
+      if (!event) {
+        if (!note.isTied) addOtherPercussion(output, note, position);
+        continue;
+      }
       if (!note.isTied) chord.push(event);
       currentEvents.set(note.key, event);
       if (beat.tremoloSlashCount > 0 || event.ornament === 'roll') {
@@ -47,7 +54,7 @@ function createDrumVisitor({ tempoMap, bars }: Timeline, events: NoteEvent[]): B
       const graceEvent = note.isTied ? undefined : createEvent(note, position);
       if (graceEvent) attachGrace(chord, graceEvent);
     }
-    for (const event of chord) events.push(event);
+    for (const event of chord) output.notes.push(event);
     previousEvents = currentEvents;
   };
 }
@@ -60,6 +67,12 @@ function createEvent(note: WrittenNote, { timeMs, tick, bar }: NotePosition): No
   if (note.isGhost) event.dynamic = 'ghost';
   else if (note.isAccented) event.dynamic = 'accent';
   return event;
+}
+
+function addOtherPercussion(output: DrumTrackNotes, note: WrittenNote, position: NotePosition): void {
+  if (isPercussionPitch(note.key))
+    output.percussionNotes.push({ ...position, pitch: note.key, velocity: getVelocity(note) });
+  else output.omittedNoteCount++;
 }
 
 /** Turns a note of `chord` into a flam or drag. A grace stroke that no note can carry joins the chord. */

@@ -1,9 +1,17 @@
 import { cleanText } from './clean-text';
-import { type Automation, sortAutomations, type Swing, TICKS_PER_QUARTER, type WrittenScore } from './written-score';
+import { findRepeatRoles } from './find-repeats';
+import {
+  type Automation,
+  getHighestEndingNumber,
+  type MasterBar,
+  sortAutomations,
+  TICKS_PER_QUARTER,
+  type WrittenScore,
+} from './written-score';
 import { findLowerBound } from '../../binary-search';
 import { clamp } from '../../math';
 import { getMeterTicks } from '../../score/bars';
-import type { Bar, TempoMap } from '../../score/score';
+import type { Bar, Swing, TempoMap, WrittenBar } from '../../score/score';
 import { buildTempoMap, convertTickToMs, type TempoEvent } from '../../score/tempo-map';
 import type { Task } from '../../task';
 
@@ -54,11 +62,22 @@ function getTempoEvents(tempos: Automation[], { writtenIndex, startTick, endTick
 }
 
 function buildScoreBars({ masterBars }: WrittenScore, playedBars: PlayedBar[], tempoMap: TempoMap): Bar[] {
+  const writtenBars = buildWrittenBars(masterBars);
+  const passCounts = new Uint16Array(masterBars.length);
   let sectionStartIndex = -1;
   return playedBars.map(({ writtenIndex, startTick, endTick }) => {
     const { numerator, denominator, section } = masterBars[writtenIndex];
     const startMs = convertTickToMs(tempoMap, startTick);
-    const bar: Bar = { numerator, denominator, startTick, endTick, startMs, endMs: convertTickToMs(tempoMap, endTick) };
+    const bar: Bar = {
+      numerator,
+      denominator,
+      startTick,
+      endTick,
+      startMs,
+      endMs: convertTickToMs(tempoMap, endTick),
+      written: writtenBars[writtenIndex],
+      pass: ++passCounts[writtenIndex],
+    };
     const sectionName = cleanText(section);
     // A repeat inside a section does not start that section again.
     if (sectionName && writtenIndex !== sectionStartIndex) {
@@ -67,4 +86,23 @@ function buildScoreBars({ masterBars }: WrittenScore, playedBars: PlayedBar[], t
     }
     return bar;
   });
+}
+
+function buildWrittenBars(masterBars: readonly MasterBar[]): WrittenBar[] {
+  const roles = findRepeatRoles(masterBars);
+  return masterBars.map(({ isRepeatStart, endingMask, directions, endsWithDoubleBar, swing }, index) => ({
+    index,
+    number: index + 1,
+    isRepeatStart,
+    passCount: roles[index].closedRepeat?.passCount ?? 0,
+    endings: getEndingNumbers(roles[index].ending?.mask ?? endingMask),
+    directions,
+    endsWithDoubleBar,
+    swing,
+  }));
+}
+
+function getEndingNumbers(endingMask: number): number[] {
+  const numbers = Array.from({ length: getHighestEndingNumber(endingMask) }, (_, index) => index + 1);
+  return numbers.filter((number) => endingMask & (1 << (number - 1)));
 }

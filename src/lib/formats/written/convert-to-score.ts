@@ -1,16 +1,17 @@
+import { createPercussionTracks, OTHER_PERCUSSION_NAME } from '../../score/drum-backing';
 import type { DrumPart, Score } from '../../score/score';
 import type { Task } from '../../task';
 import { assertWithinLimit, ParseError } from '../parse-error';
 import { mapTasks, scaleProgress } from '../task-steps';
 import { buildBackingTracks } from './build-backing-tracks';
 import { buildDrumNotes } from './build-drum-notes';
-import { buildTimeline, type Timeline } from './build-timeline';
+import { buildTimeline } from './build-timeline';
 import { cleanMetadata, cleanText } from './clean-text';
 import { expandRepeats } from './expand-repeats';
 import { getStrokeCount } from './visit-beats';
-import type { WrittenBar, WrittenScore, WrittenTrack } from './written-score';
+import type { StaffBar, WrittenScore, WrittenTrack } from './written-score';
 
-/** Converts a written score of any version into a Score in playback order. */
+/** Converts a written score into a Score in playback order. */
 export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
   const barOrder = expandRepeats(writtenScore.masterBars);
   if (barOrder.length === 0) throw new ParseError('corrupt', 'score has no playable bar');
@@ -19,8 +20,13 @@ export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
   const timeline = yield* scaleProgress(buildTimeline(writtenScore, barOrder), 0.05, 0.1);
 
   const drumTracks = tracks.filter((track) => track.isPercussion);
-  const drumTask = mapTasks(drumTracks, (track) => buildDrumPart(track, timeline));
-  const drumParts = (yield* scaleProgress(drumTask, 0.1, 0.3))
+  const drumTask = mapTasks(drumTracks, (track) => buildDrumNotes(track, timeline));
+  const drumTrackNotes = yield* scaleProgress(drumTask, 0.1, 0.3);
+  const drumParts = drumTrackNotes
+    .map(({ notes, percussionNotes }, index): DrumPart => {
+      const { name, barRepeatDistances } = drumTracks[index];
+      return { name, notes, percussionNotes, barRepeatDistances };
+    })
     .filter(({ notes }) => notes.length > 0)
     .sort((first, second) => second.notes.length - first.notes.length);
   if (drumParts.length === 0) {
@@ -31,6 +37,7 @@ export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
   const pitchedTracks = tracks.filter((track) => !track.isPercussion);
   const backingTask = mapTasks(pitchedTracks, (track) => buildBackingTracks(track, timeline, drumVolume));
   const backingTracks = (yield* scaleProgress(backingTask, 0.3, 1)).flat();
+  const percussionNotes = drumTrackNotes.flatMap((track) => track.percussionNotes);
   return {
     ...timeline.tempoMap,
     title: cleanMetadata(writtenScore.title),
@@ -38,16 +45,13 @@ export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
     offsetMs: 0,
     bars: timeline.bars,
     drumParts,
-    backingTracks,
+    backingTracks: [...backingTracks, ...createPercussionTracks(OTHER_PERCUSSION_NAME, percussionNotes)],
+    omittedNoteCount: drumTrackNotes.reduce((sum, track) => sum + track.omittedNoteCount, 0),
   };
 }
 
 function getTrackName({ name, isPercussion }: WrittenTrack, trackIndex: number): string {
   return cleanText(name) || (isPercussion ? 'Drums' : `Track ${trackIndex + 1}`);
-}
-
-function* buildDrumPart(track: WrittenTrack, timeline: Timeline): Task<DrumPart> {
-  return { name: track.name, notes: yield* buildDrumNotes(track, timeline) };
 }
 
 /** Rejects a score with too many notes and rests after repeats, before any of them is allocated. */
@@ -65,7 +69,7 @@ function* assertNoteCount(tracks: WrittenTrack[], barOrder: number[]): Task<void
   }
 }
 
-function countNotes(bar: WrittenBar): number {
+function countNotes(bar: StaffBar): number {
   let noteCount = 0;
   for (const voice of bar) {
     for (const beat of voice) noteCount += Math.max(1, beat.notes.length * getStrokeCount(beat));

@@ -1,12 +1,12 @@
 import type { PlayedBar } from './build-timeline';
 import {
-  type Swing,
   TICKS_PER_QUARTER,
   type WrittenBeat,
   type WrittenNote,
   type WrittenTrack,
   type WrittenVoice,
 } from './written-score';
+import type { Swing } from '../../score/score';
 import type { Task } from '../../task';
 
 const BARS_PER_STEP = 8;

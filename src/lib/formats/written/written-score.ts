@@ -1,4 +1,4 @@
-import type { Meter } from '../../score/score';
+import type { Meter, Swing } from '../../score/score';
 import { ParseError } from '../parse-error';
 
 /** 2⁶ × 3² × 5 × 7: note values down to a 256th and tuplets of 3, 5, 7 and 9 are integers. */
@@ -39,9 +39,9 @@ export type WrittenBeat = {
 };
 
 export type WrittenVoice = WrittenBeat[];
-export type WrittenBar = WrittenVoice[];
+export type StaffBar = WrittenVoice[];
 /** One bar for each master bar. */
-export type WrittenStaff = WrittenBar[];
+export type WrittenStaff = StaffBar[];
 
 export type Automation = {
   /** Written bar index plus the fraction of that bar. */
@@ -59,13 +59,12 @@ export type WrittenTrack = {
   /** Fader levels from 0 to 1, sorted by position. The first is at position 0. */
   volumes: Automation[];
   staves: WrittenStaff[];
+  /** See `DrumPart.barRepeatDistances`. The marked bars of `staves` already hold their notes. */
+  barRepeatDistances?: number[];
 };
 
 /** The fader level of a new track. */
 export const DEFAULT_VOLUME = 0.8;
-
-/** Two adjacent beats of `unitTicks` are played with the first taking `firstFraction` of the pair. */
-export type Swing = { unitTicks: number; firstFraction: number };
 
 export const SWING_BY_FEEL = new Map<string, Swing>([
   ['Triplet8th', { unitTicks: TICKS_PER_WHOLE / 8, firstFraction: 2 / 3 }],
@@ -87,7 +86,7 @@ export type RepeatMarks = {
 };
 
 /** What all tracks share in one bar. */
-export type MasterBar = Meter & RepeatMarks & { section: string; swing: Swing | undefined };
+export type MasterBar = Meter & RepeatMarks & { section: string; swing: Swing | undefined; endsWithDoubleBar: boolean };
 
 /** A file of any version as it is printed, before repeats are expanded. */
 export type WrittenScore = {

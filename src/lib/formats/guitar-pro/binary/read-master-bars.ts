@@ -12,6 +12,7 @@ const BAR_FLAGS = {
   ending: 0x10,
   marker: 0x20,
   keySignature: 0x40,
+  doubleBar: 0x80,
 };
 const TRIPLET_FEELS = ['NoTripletFeel', 'Triplet8th', 'Triplet16th'];
 const BEAM_GROUP_COUNT = 4;
@@ -41,6 +42,7 @@ function readMasterBar(reader: BinaryReader, header: SongHeader, precedingBars: 
     endingMask: 0,
     directions: header.directions.filter(({ barIndex }) => barIndex === precedingBars.length).map(({ name }) => name),
     section: '',
+    endsWithDoubleBar: (flags & BAR_FLAGS.doubleBar) !== 0,
     swing: header.hasTripletFeel ? SWING_BY_FEEL.get('Triplet8th') : undefined,
   };
   assertValidMeter(bar);

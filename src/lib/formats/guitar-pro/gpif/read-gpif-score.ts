@@ -119,13 +119,15 @@ function* resolveTracks(gpif: GpifDocument): Task<WrittenTrack[]> {
   for (const track of gpif.tracks) {
     const { name, isPercussion, programs, volumes, tunings } = track;
     const staves: WrittenStaff[] = [];
+    const distances = gpif.barIdRows.map((row) => gpif.bars.get(row[staffIndex])?.simileDistance ?? 0);
+    const barRepeatDistances = distances.some((distance) => distance > 0) ? distances : undefined;
     for (const tuning of tunings) {
       const barIds = gpif.barIdRows.map((row) => row.at(staffIndex));
       const resolution = resolveStaff(gpif, { track, tuning, barIds });
       staves.push(yield* scaleProgress(resolution, staffIndex / staffCount, (staffIndex + 1) / staffCount));
       staffIndex++;
     }
-    tracks.push({ name, isPercussion, programs, volumes, staves });
+    tracks.push({ name, isPercussion, programs, volumes, staves, barRepeatDistances });
   }
   return tracks;
 }

@@ -29,6 +29,7 @@ export function readMasterBar(element: TNode): MasterBar {
     endingMask: getChildTokens(element, 'AlternateEndings').reduce((mask, pass) => mask | (2 ** (Number(pass) - 1)), 0),
     directions: [...getChildren(directions, 'Target'), ...getChildren(directions, 'Jump')].map(getText),
     section: getChildText(section, 'Text') || getChildText(section, 'Letter'),
+    endsWithDoubleBar: findChild(element, 'DoubleBar') !== undefined,
     swing: SWING_BY_FEEL.get(getChildText(element, 'TripletFeel')),
   };
 }

@@ -3,7 +3,7 @@ import { getDrumKey, getPitchedKey, type GpifNote } from './read-note';
 import type { GpifTrack } from './read-track';
 import type { Task } from '../../../task';
 import { ParseError } from '../../parse-error';
-import type { WrittenBar, WrittenBeat, WrittenNote, WrittenStaff, WrittenVoice } from '../../written/written-score';
+import type { StaffBar, WrittenBeat, WrittenNote, WrittenStaff, WrittenVoice } from '../../written/written-score';
 
 const UNUSED_ID = '-1';
 const BARS_PER_STEP = 64;
@@ -58,7 +58,7 @@ export function* resolveStaff(pools: GpifPools, { track, tuning, barIds }: Staff
     return beatIds.filter(isUsedId).map(resolveBeat);
   }
 
-  function resolveBar(barId: string, precedingBars: WrittenStaff): WrittenBar {
+  function resolveBar(barId: string, precedingBars: WrittenStaff): StaffBar {
     const { voiceIds, simileDistance } = getRecord(pools.bars, 'Bar', barId);
     if (simileDistance > 0) return precedingBars.at(-simileDistance) ?? [];
     return voiceIds.map(resolveVoice);
