@@ -25,7 +25,7 @@ import { createRockTab } from '../test/support/guitar-pro/tab';
 const DEFAULT_SECONDS = 60;
 const HEAP_LIMIT_MB = 512;
 const TIMEOUT_MS = 20_000;
-const GPIF_ENTRY = 'Content/score.gpif';
+const DOCUMENT_ENTRY = /\.(gpif|xml|musicxml)$/;
 
 function buildGuitarProInputs(): FuzzInput[] {
   const tab = createRockTab({
@@ -57,14 +57,15 @@ function readCorpusInputs(corpusDirectory: string): FuzzInput[][] {
     const files = readCorpusFiles(path.join(corpusDirectory, 'songs', name));
     return Object.keys(files).map((fileName) => ({ fileName, files }));
   });
-  return [readSheets('guitar-pro'), readSheets('midi'), songs];
+  return [readSheets('guitar-pro'), readSheets('midi'), readSheets('musicxml'), songs];
 }
 
-/** A mutated deflate stream rarely inflates, so a ZIP archive is mostly mutated inside its score entry. */
+/** A mutated deflate stream rarely inflates, so a ZIP archive is mostly mutated inside its largest XML entry. */
 function mutateFile(bytes: Uint8Array, mutations: readonly Mutation[]): Uint8Array {
   if (!hasSignature(bytes, 'PK') || mutations.length === 1) return applyMutations(bytes, mutations);
-  const entries = unzipSync(bytes, { filter: ({ name }) => name === GPIF_ENTRY });
-  return zipSync({ [GPIF_ENTRY]: applyMutations(entries[GPIF_ENTRY], mutations) }, { level: 0 });
+  const entries = unzipSync(bytes, { filter: ({ name }) => DOCUMENT_ENTRY.test(name) });
+  const [scoreName] = Object.keys(entries).sort((first, second) => entries[second].length - entries[first].length);
+  return zipSync({ ...entries, [scoreName]: applyMutations(entries[scoreName], mutations) }, { level: 0 });
 }
 
 function checkInWorker(worker: ChildProcess, input: FuzzInput): Promise<string> {

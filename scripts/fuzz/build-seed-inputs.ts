@@ -1,4 +1,5 @@
 import type { FuzzInput } from './check-input';
+import { writeMxl, writeVariedMusicXml } from '../../test/support/musicxml';
 import { buildMidiFile, type MidiFileEvent } from '../lib/build-midi-file';
 import { buildSngFile } from '../lib/build-sng-file';
 import { encodeContents } from '../lib/song-sources';
@@ -26,7 +27,7 @@ function buildNotes(pitches: readonly number[], channel: number): MidiFileEvent[
   return pitches.map((pitch, index) => ({ tick: index * 120, type: 'note', pitch, channel, durationTicks: 480 }));
 }
 
-/** Returns one small valid input for each MIDI and song format. */
+/** Returns one small valid input for each MIDI, MusicXML and song format. */
 export function buildSeedInputs(): FuzzInput[] {
   const channelEvents: MidiFileEvent[] = [
     { tick: 0, type: 'sysex', payload: [0x41, 0x10, 0x42, 0x12, 0x40, 0x12, 0x15, 0x01, 0x18] },
@@ -50,6 +51,8 @@ export function buildSeedInputs(): FuzzInput[] {
   const songFiles = { 'notes.chart': encodeContents(TEXT_CHART), 'song.ini': encodeContents(SONG_INI) };
   return [
     { fileName: 'sheet.mid', files: { 'sheet.mid': sheet } },
+    { fileName: 'sheet.musicxml', files: { 'sheet.musicxml': encodeContents(writeVariedMusicXml()) } },
+    { fileName: 'sheet.mxl', files: { 'sheet.mxl': writeMxl(writeVariedMusicXml()) } },
     { fileName: 'notes.mid', files: { 'notes.mid': midiChart } },
     { fileName: 'notes.chart', files: songFiles },
     { fileName: 'song.ini', files: songFiles },

@@ -4,6 +4,9 @@ export const PARSE_ERROR_CODES = [
   'truncated',
   'corrupt',
   'passwordProtected',
+  /** An XML document of another kind. */
+  'notMusic',
+  'museScoreProject',
   'noDrums',
   'overLimit',
 ] as const;

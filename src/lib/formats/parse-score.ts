@@ -1,11 +1,12 @@
 import type { Score } from '../score/score';
 import { runTask, type Task } from '../task';
-import { createGuitarProTask, isGuitarPro } from './guitar-pro/parse-guitar-pro';
 import { isMidi } from './midi/midi-file';
 import { createMidiTask } from './midi/parse-midi';
 import { ParseError } from './parse-error';
+import { readWrittenScore } from './read-written-score';
 import { assertPlayableSize } from './score-limits';
 import { scaleProgress } from './task-steps';
+import { convertToScore } from './written/convert-to-score';
 
 /** Parses a sheet music file. The format is detected from `bytes`, because file extensions are unreliable. */
 export function* createScoreTask(bytes: Uint8Array): Task<Score> {
@@ -14,12 +15,11 @@ export function* createScoreTask(bytes: Uint8Array): Task<Score> {
   return score;
 }
 
-function createFormatTask(bytes: Uint8Array): Task<Score> {
+function* createFormatTask(bytes: Uint8Array): Task<Score> {
   if (bytes.length === 0) throw new ParseError('empty', 'byteLength is 0');
-  if (isMidi(bytes)) return createMidiTask(bytes);
-  if (isGuitarPro(bytes)) return createGuitarProTask(bytes);
-  // Only files with the extension of a supported format get here, so an unknown signature is a damaged one.
-  throw new ParseError('corrupt', 'file signature matches no sheet music format');
+  if (isMidi(bytes)) return yield* createMidiTask(bytes);
+  const writtenScore = yield* scaleProgress(readWrittenScore(bytes), 0, 0.8);
+  return yield* scaleProgress(convertToScore(writtenScore), 0.8, 1);
 }
 
 /** The blocking form of `createScoreTask`. */

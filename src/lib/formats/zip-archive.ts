@@ -4,37 +4,43 @@ import type { Task } from '../task';
 import { assertWithinLimit, ParseError } from './parse-error';
 import { hasSignature } from './signature';
 
-const SCORE_ENTRY_NAME = 'Content/score.gpif';
-const LOCK_ENTRY_NAMES = ['openLocked', 'editLocked'];
-/** Repetitive GPIF inflates to over 100 times its compressed size. */
+/** Repetitive XML inflates to over 100 times its compressed size. */
 const COMPRESSED_BYTES_PER_STEP = 1024;
 
-export function isZipContainer(bytes: Uint8Array): boolean {
+export function isZipArchive(bytes: Uint8Array): boolean {
   return hasSignature(bytes, 'PK');
 }
 
-/** Returns the GPIF document of a version 7 or 8 file without inflating any other entry. */
-export function* extractZipScore(bytes: Uint8Array): Task<Uint8Array> {
-  const entries = listEntries(bytes);
-  const lockEntry = entries.find(({ name }) => LOCK_ENTRY_NAMES.includes(name));
-  if (lockEntry) throw new ParseError('passwordProtected', `archive has entry ${lockEntry.name}`);
-  const scoreIndex = entries.findIndex(isScoreEntry);
-  if (scoreIndex < 0) throw new ParseError('corrupt', `archive has no entry ${SCORE_ENTRY_NAME}`);
-  const { originalSize } = entries[scoreIndex];
-  assertWithinLimit('inflatedScoreBytes', originalSize);
+/** A ZIP archive in memory whose entries are inflated one at a time. */
+export class ZipArchive {
+  readonly entryNames: string[];
 
-  // The streaming reader scans every byte for headers, and earlier entries can hold a whole recording.
-  const precedingByteCount = entries.slice(0, scoreIndex).reduce((sum, { size }) => sum + size, 0);
-  try {
-    const streamedScore = yield* streamScoreEntry(bytes.subarray(precedingByteCount), originalSize);
-    return streamedScore ?? unzipSync(bytes, { filter: isScoreEntry })[SCORE_ENTRY_NAME];
-  } catch (error) {
-    throw new ParseError('corrupt', `entry ${SCORE_ENTRY_NAME} does not inflate: ${String(error)}`);
+  private readonly bytes: Uint8Array;
+  private readonly entries: UnzipFileInfo[];
+
+  constructor(bytes: Uint8Array) {
+    this.bytes = bytes;
+    this.entries = listEntries(bytes);
+    this.entryNames = this.entries.map(({ name }) => name);
   }
-}
 
-function isScoreEntry({ name }: { name: string }): boolean {
-  return name === SCORE_ENTRY_NAME;
+  /** `name` is one of `entryNames`. */
+  *inflateEntry(name: string): Task<Uint8Array> {
+    const { bytes, entries } = this;
+    const entryIndex = this.entryNames.indexOf(name);
+    const { originalSize } = entries[entryIndex];
+    assertWithinLimit('inflatedScoreBytes', originalSize);
+
+    // The streaming reader scans every byte for headers, and earlier entries can hold a whole recording.
+    const precedingByteCount = entries.slice(0, entryIndex).reduce((sum, { size }) => sum + size, 0);
+    const isEntry = (entry: UnzipFileInfo): boolean => entry.name === name && entry.originalSize === originalSize;
+    try {
+      const streamedBytes = yield* streamEntry(bytes.subarray(precedingByteCount), name, originalSize);
+      return streamedBytes ?? unzipSync(bytes, { filter: isEntry })[name];
+    } catch (error) {
+      throw new ParseError('corrupt', `entry ${name} does not inflate: ${String(error)}`);
+    }
+  }
 }
 
 function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
@@ -53,14 +59,14 @@ function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
 }
 
 /**
- * Inflates the score in steps. Returns undefined when the stream delivers less than `originalSize`, which also
+ * Inflates an entry in steps. Returns undefined when the stream delivers less than `originalSize`, which also
  * happens in valid archives: entries can be out of directory order, and their data can contain a header signature.
  */
-function* streamScoreEntry(bytes: Uint8Array, originalSize: number): Task<Uint8Array | undefined> {
+function* streamEntry(bytes: Uint8Array, name: string, originalSize: number): Task<Uint8Array | undefined> {
   const output = new Uint8Array(originalSize);
   let outputLength = 0;
   const unzip = new Unzip((entry) => {
-    if (!isScoreEntry(entry)) return;
+    if (entry.name !== name) return;
     entry.ondata = (error, chunk) => {
       if (error) throw error;
       outputLength += chunk.length;

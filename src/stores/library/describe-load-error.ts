@@ -25,6 +25,8 @@ const PARSE_MESSAGES: Record<ParseErrorCode, string> = {
   truncated: 'This file is incomplete. Copy it again.',
   corrupt: 'This file is damaged. Download or export it again.',
   passwordProtected: 'This file is locked with a password. Save an unlocked copy in Guitar Pro.',
+  notMusic: 'This file holds no music. Download or export it again.',
+  museScoreProject: 'This is a MuseScore project. Open it in MuseScore and export it as MusicXML.',
   noDrums: 'This music has no drum part.',
   overLimit: 'This file is too large to open.',
 };
@@ -34,7 +36,7 @@ function formatMegabytes(byteCount: number): string {
 }
 
 const LIMIT_MESSAGES: Record<InputLimit, string> = {
-  scoreFileBytes: `This file is over the ${formatMegabytes(INPUT_LIMITS.scoreFileBytes)} limit for Guitar Pro files.`,
+  scoreFileBytes: `This file is over the ${formatMegabytes(INPUT_LIMITS.scoreFileBytes)} limit for Guitar Pro and MusicXML files.`,
   inflatedScoreBytes: `The score in this file is over the ${formatMegabytes(INPUT_LIMITS.inflatedScoreBytes)} limit.`,
   midiBytes: `This file is over the ${formatMegabytes(INPUT_LIMITS.midiBytes)} limit for MIDI files.`,
   chartBytes: `This chart is over the ${formatMegabytes(INPUT_LIMITS.chartBytes)} limit.`,

@@ -31,7 +31,7 @@ export async function listUserEntries(directory: ReadableDirectory, path: string
 /** Rejects an over-limit file by its size, without reading it. */
 export async function readSheetBytes(directory: ReadableDirectory, { path, format }: ItemFile): Promise<Uint8Array> {
   const { size } = await requireEntryInfo(directory, path);
-  assertWithinLimit(format === 'gp' ? 'scoreFileBytes' : 'midiBytes', size);
+  assertWithinLimit(format === 'mid' ? 'midiBytes' : 'scoreFileBytes', size);
   return directory.readFile(path);
 }
 

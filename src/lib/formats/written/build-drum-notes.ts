@@ -6,7 +6,9 @@ import { CYMBAL_LANES } from '../../score/lanes';
 import type { NoteEvent, PercussionNote } from '../../score/score';
 import type { Task } from '../../task';
 import { createBarLocator, createTickConverter } from '../tick-locator';
-import type { WrittenNote, WrittenTrack } from './written-score';
+import { TICKS_PER_QUARTER, type WrittenNote, type WrittenTrack } from './written-score';
+
+const BUZZ_STROKE_TICKS = TICKS_PER_QUARTER / 8;
 
 type NotePosition = Pick<NoteEvent, 'timeMs' | 'tick' | 'bar'>;
 
@@ -44,10 +46,12 @@ function createDrumVisitor({ tempoMap, bars }: Timeline, output: DrumTrackNotes)
       }
       if (!note.isTied) chord.push(event);
       currentEvents.set(note.key, event);
-      if (beat.tremoloSlashCount > 0 || event.ornament === 'roll') {
-        event.ornament = 'roll';
+      if (note.isBuzz) event.ornament = 'buzz';
+      else if (beat.tremoloSlashCount > 0) event.ornament = 'roll';
+      if (event.ornament === 'roll' || event.ornament === 'buzz') {
+        const strokeTicks = note.isBuzz ? BUZZ_STROKE_TICKS : (endTick - startTick) / getStrokeCount(beat);
         event.rollEndMs = Math.max(event.timeMs, convertTickToMs(Math.min(endTick, scoreEndTick)));
-        event.rollStrokeMs ??= (convertTickToMs(endTick) - position.timeMs) / getStrokeCount(beat);
+        event.rollStrokeMs ??= convertTickToMs(startTick + strokeTicks) - position.timeMs;
       }
     }
     for (const note of graceNotes) {
@@ -66,6 +70,7 @@ function createEvent(note: WrittenNote, { timeMs, tick, bar }: NotePosition): No
   if (kitNote.articulation) event.articulation = kitNote.articulation;
   if (note.isGhost) event.dynamic = 'ghost';
   else if (note.isAccented) event.dynamic = 'accent';
+  if (note.hand) event.hand = note.hand;
   return event;
 }
 

@@ -2,6 +2,7 @@ import { cleanText } from './clean-text';
 import { findRepeatRoles } from './find-repeats';
 import {
   type Automation,
+  type Conventions,
   getHighestEndingNumber,
   type MasterBar,
   sortAutomations,
@@ -19,7 +20,13 @@ const MIN_BPM = 1;
 const MAX_BPM = 2000;
 
 /** One playing of a written bar. */
-export type PlayedBar = { writtenIndex: number; startTick: number; endTick: number; swing: Swing | undefined };
+export type PlayedBar = {
+  writtenIndex: number;
+  startTick: number;
+  endTick: number;
+  swing: Swing | undefined;
+  conventions: Conventions;
+};
 
 /** `playedBars` and `bars` have the same indices. */
 export type Timeline = { tempoMap: TempoMap; playedBars: PlayedBar[]; bars: Bar[] };
@@ -30,10 +37,10 @@ export function* buildTimeline(score: WrittenScore, barOrder: readonly number[])
   let endTick = 0;
   const playedBars = barOrder.map((writtenIndex): PlayedBar => {
     const masterBar = score.masterBars[writtenIndex];
-    const meterTicks = getMeterTicks(masterBar, TICKS_PER_QUARTER);
+    const barTicks = masterBar.durationTicks ?? getMeterTicks(masterBar, TICKS_PER_QUARTER);
     const startTick = endTick;
-    endTick += writtenIndex === 0 && pickupTicks > 0 ? Math.min(pickupTicks, meterTicks) : meterTicks;
-    return { writtenIndex, startTick, endTick, swing: masterBar.swing };
+    endTick += writtenIndex === 0 && pickupTicks > 0 ? Math.min(pickupTicks, barTicks) : barTicks;
+    return { writtenIndex, startTick, endTick, swing: masterBar.swing, conventions: score.conventions };
   });
   yield 1 / 3;
 
@@ -90,9 +97,9 @@ function buildScoreBars({ masterBars }: WrittenScore, playedBars: PlayedBar[], t
 
 function buildWrittenBars(masterBars: readonly MasterBar[]): WrittenBar[] {
   const roles = findRepeatRoles(masterBars);
-  return masterBars.map(({ isRepeatStart, endingMask, directions, endsWithDoubleBar, swing }, index) => ({
+  return masterBars.map(({ number, isRepeatStart, endingMask, directions, endsWithDoubleBar, swing }, index) => ({
     index,
-    number: index + 1,
+    number: number ?? index + 1,
     isRepeatStart,
     passCount: roles[index].closedRepeat?.passCount ?? 0,
     endings: getEndingNumbers(roles[index].ending?.mask ?? endingMask),

@@ -1,4 +1,5 @@
-const PLACEHOLDER_PATTERN = /^(untitled|unknown|no title|sans titre|title|artist|[-?.]+)$/i;
+const PLACEHOLDER_PATTERN =
+  /^(untitled( score)?|unknown|no title|sans titre|title|artist|composer( \/ arranger)?|[-?.]+)$/i;
 
 /** Returns `text` on one line, without the NUL padding that some writers leave. */
 export function cleanText(text: string): string {

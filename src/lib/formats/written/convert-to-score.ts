@@ -13,7 +13,7 @@ import type { StaffBar, WrittenScore, WrittenTrack } from './written-score';
 
 /** Converts a written score into a Score in playback order. */
 export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
-  const barOrder = expandRepeats(writtenScore.masterBars);
+  const barOrder = expandRepeats(writtenScore.masterBars, writtenScore.conventions);
   if (barOrder.length === 0) throw new ParseError('corrupt', 'score has no playable bar');
   const tracks = writtenScore.tracks.map((track, index) => ({ ...track, name: getTrackName(track, index) }));
   yield* scaleProgress(assertNoteCount(tracks, barOrder), 0, 0.05);
@@ -24,8 +24,8 @@ export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
   const drumTrackNotes = yield* scaleProgress(drumTask, 0.1, 0.3);
   const drumParts = drumTrackNotes
     .map(({ notes, percussionNotes }, index): DrumPart => {
-      const { name, barRepeatDistances } = drumTracks[index];
-      return { name, notes, percussionNotes, barRepeatDistances };
+      const { name, barRepeatDistances: distances } = drumTracks[index];
+      return { name, notes, percussionNotes, barRepeatDistances: distances?.some(Boolean) ? distances : undefined };
     })
     .filter(({ notes }) => notes.length > 0)
     .sort((first, second) => second.notes.length - first.notes.length);

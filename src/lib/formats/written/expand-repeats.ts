@@ -1,6 +1,6 @@
 import { assertWithinLimit } from '../parse-error';
-import { findRepeatRoles, type Repeat } from './find-repeats';
-import type { RepeatMarks } from './written-score';
+import { findRepeatRoles, type Repeat, type RepeatRole } from './find-repeats';
+import type { Conventions, RepeatMarks } from './written-score';
 
 const JUMP_PATTERN = /^Da(Capo|Segno|SegnoSegno)(?:Al(Coda|DoubleCoda|Fine))?$/;
 
@@ -9,13 +9,16 @@ type Jump = { sourceIndex: number; targetIndex: number; exit: string | undefined
 
 /**
  * Returns the written bar indices in playback order. A jump acts once, at the end of its bar and after that bar's
- * repeat. Until its exit, repeat signs are ignored and every ending is played.
+ * repeat. Until its exit, repeat signs are ignored.
  */
-export function expandRepeats(bars: readonly RepeatMarks[]): number[] {
+export function expandRepeats(bars: readonly RepeatMarks[], conventions: Conventions): number[] {
   const roles = findRepeatRoles(bars);
   const passIndices = new Map<Repeat, number>();
   const takenJumpIndices = new Set<number>();
   const order: number[] = [];
+  const appendAfterJump = (barIndex: number): void => {
+    if (conventions === 'guitarPro' || isInLastPass(roles[barIndex])) order.push(barIndex);
+  };
   let returnCount = 0;
   let index = 0;
 
@@ -41,13 +44,17 @@ export function expandRepeats(bars: readonly RepeatMarks[]): number[] {
     if (jump) {
       takenJumpIndices.add(index);
       passIndices.clear();
-      index = appendJumpPassage(bars, jump, order);
+      index = appendJumpPassage(bars, jump, appendAfterJump);
       assertWithinLimit('barCount', order.length);
     } else {
       index++;
     }
   }
   return order;
+}
+
+function isInLastPass({ ending }: RepeatRole): boolean {
+  return !ending || (ending.mask & (2 ** (ending.repeat.passCount - 1))) !== 0;
 }
 
 /** A D.S. without its sign is ignored. */
@@ -66,11 +73,11 @@ function findJump(bars: readonly RepeatMarks[], sourceIndex: number): Jump | und
 function appendJumpPassage(
   bars: readonly RepeatMarks[],
   { sourceIndex, targetIndex, exit }: Jump,
-  order: number[],
+  appendBar: (index: number) => void,
 ): number {
   for (let index = targetIndex; index < bars.length; index++) {
     if (!exit && index > sourceIndex) return index;
-    order.push(index);
+    appendBar(index);
     const { directions } = bars[index];
     if (exit === 'Fine' && directions.includes(exit)) break;
     if (exit && directions.includes(`Da${exit}`)) {

@@ -1,5 +1,6 @@
 import type { PlayedBar } from './build-timeline';
 import {
+  type Conventions,
   TICKS_PER_QUARTER,
   type WrittenBeat,
   type WrittenNote,
@@ -61,7 +62,7 @@ function visitVoice(voice: WrittenVoice, bar: PlayedBar, state: VoiceState): voi
       continue;
     }
     const writtenTick = bar.startTick + offsetTicks;
-    const endDelayTicks = bar.swing ? getSwingDelayTicks(voice, index, offsetTicks, bar.swing) : 0;
+    const endDelayTicks = bar.swing ? getSwingDelayTicks(voice, index, offsetTicks, bar.swing, bar.conventions) : 0;
     state.visitBeat({
       beat,
       graceNotes: state.graceNotes,
@@ -76,12 +77,21 @@ function visitVoice(voice: WrittenVoice, bar: PlayedBar, state: VoiceState): voi
   }
 }
 
-/** Returns how far swing moves the end of the beat at `index`: 0 unless it is the first of an on-beat pair. */
-function getSwingDelayTicks(voice: WrittenVoice, index: number, offsetTicks: number, swing: Swing): number {
-  const { unitTicks, firstFraction } = swing;
-  if (voice[index].durationTicks !== unitTicks || Math.round(offsetTicks) % (2 * unitTicks) !== 0) return 0;
-  const nextBeat = voice.find((beat, beatIndex) => beatIndex > index && beat.durationTicks > 0);
-  return nextBeat?.durationTicks === unitTicks ? Math.round(2 * unitTicks * firstFraction) - unitTicks : 0;
+/** Returns how far swing moves the end of the beat at `index`: 0 unless it ends on an off-beat that is not subdivided. */
+function getSwingDelayTicks(
+  voice: WrittenVoice,
+  index: number,
+  offsetTicks: number,
+  { unitTicks, firstFraction }: Swing,
+  conventions: Conventions,
+): number {
+  const { durationTicks } = voice[index];
+  if (Math.round(offsetTicks + durationTicks) % (2 * unitTicks) !== unitTicks) return 0;
+  const nextTicks = voice.find((beat, beatIndex) => beatIndex > index && beat.durationTicks > 0)?.durationTicks ?? 0;
+  const isSwung = [durationTicks, nextTicks].every((ticks) =>
+    conventions === 'guitarPro' ? ticks === unitTicks : Math.round(ticks) >= unitTicks,
+  );
+  return isSwung ? Math.round(2 * unitTicks * firstFraction) - unitTicks : 0;
 }
 
 /** Returns the number of strokes of each note of `beat`. A tremolo has at least two. */

@@ -1,4 +1,4 @@
-import type { Meter, Swing } from '../../score/score';
+import type { Hand, Meter, Swing } from '../../score/score';
 import { ParseError } from '../parse-error';
 
 /** 2⁶ × 3² × 5 × 7: note values down to a 256th and tuplets of 3, 5, 7 and 9 are integers. */
@@ -25,8 +25,12 @@ export type WrittenNote = {
   isDead: boolean;
   isPalmMuted: boolean;
   isLetRing: boolean;
+  isBuzz?: boolean;
+  hand?: Hand;
 };
 
+/** From level 1 to level 8. */
+export const DYNAMIC_NAMES = ['ppp', 'pp', 'p', 'mp', 'mf', 'f', 'ff', 'fff'];
 export const DEFAULT_DYNAMIC_LEVEL = 6;
 
 export type WrittenBeat = {
@@ -75,6 +79,8 @@ export const SWING_BY_FEEL = new Map<string, Swing>([
   ['Scottish16th', { unitTicks: TICKS_PER_WHOLE / 16, firstFraction: 1 / 4 }],
 ]);
 
+export const DEFAULT_PASS_COUNT = 2;
+
 export type RepeatMarks = {
   isRepeatStart: boolean;
   /** Total passes of the repeat that this bar closes, or 0. */
@@ -86,13 +92,29 @@ export type RepeatMarks = {
 };
 
 /** What all tracks share in one bar. */
-export type MasterBar = Meter & RepeatMarks & { section: string; swing: Swing | undefined; endsWithDoubleBar: boolean };
+export type MasterBar = Meter &
+  RepeatMarks & {
+    section: string;
+    swing: Swing | undefined;
+    endsWithDoubleBar: boolean;
+    /** Defaults to the one-based index. */
+    number?: number;
+    /** Defaults to the length of the meter. */
+    durationTicks?: number;
+  };
 
-/** A file of any version as it is printed, before repeats are expanded. */
+/**
+ * Guitar Pro plays every ending after a jump and swings only pairs of equal notes. By the standard, a jump takes
+ * the last ending and every off-beat note swings.
+ */
+export type Conventions = 'guitarPro' | 'standard';
+
+/** A Guitar Pro or MusicXML file as it is printed, before repeats are expanded. */
 export type WrittenScore = {
   title: string;
   artist: string;
   hasPickupBar: boolean;
+  conventions: Conventions;
   /** Quarter notes per minute, in any order. The last at a position wins. */
   tempos: Automation[];
   masterBars: MasterBar[];
@@ -108,11 +130,14 @@ export function sortAutomations(automations: Automation[]): Automation[] {
   return automations.sort((first, second) => first.barPosition - second.barPosition);
 }
 
-export function assertValidMeter({ numerator, denominator }: Meter): void {
-  const isValidNumerator = Number.isInteger(numerator) && numerator >= 1 && numerator <= MAX_NUMERATOR;
-  if (!isValidNumerator || !DENOMINATORS.includes(denominator)) {
-    throw new ParseError('corrupt', `meter ${numerator}/${denominator} is invalid`);
-  }
+export function isValidMeter({ numerator, denominator }: Meter): boolean {
+  return (
+    Number.isInteger(numerator) && numerator >= 1 && numerator <= MAX_NUMERATOR && DENOMINATORS.includes(denominator)
+  );
+}
+
+export function assertValidMeter(meter: Meter): void {
+  if (!isValidMeter(meter)) throw new ParseError('corrupt', `meter ${meter.numerator}/${meter.denominator} is invalid`);
 }
 
 export function assertValidBeatCount(beatCount: number): void {

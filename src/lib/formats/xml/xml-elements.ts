@@ -1,6 +1,6 @@
 import type { TNode } from 'txml/txml';
 
-/** GPIF omits most elements that have their default value, so every accessor accepts a missing parent. */
+/** Documents omit most elements that have their default value, so every accessor accepts a missing parent. */
 type OptionalElement = TNode | undefined;
 
 export function findChild(parent: OptionalElement, tagName: string): OptionalElement {
@@ -11,6 +11,10 @@ export function findChild(parent: OptionalElement, tagName: string): OptionalEle
     if (typeof child !== 'string' && child.tagName === tagName) return child;
   }
   return undefined;
+}
+
+export function getElements(parent: TNode): TNode[] {
+  return parent.children.filter((child): child is TNode => typeof child !== 'string');
 }
 
 export function getChildren(parent: OptionalElement, tagName: string): TNode[] {

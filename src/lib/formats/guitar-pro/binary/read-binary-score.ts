@@ -37,7 +37,15 @@ export function* readBinaryScore(bytes: Uint8Array): Task<WrittenScore> {
   assertHasPercussion(tracks);
 
   const { title, artist, bpm } = header;
-  const score = { title, artist, hasPickupBar: false, tempos: [{ barPosition: 0, value: bpm }], masterBars, tracks };
+  const score: BinaryScore = {
+    title,
+    artist,
+    hasPickupBar: false,
+    conventions: 'guitarPro',
+    tempos: [{ barPosition: 0, value: bpm }],
+    masterBars,
+    tracks,
+  };
   yield* scaleProgress(appendBars(reader, score), 0.05, 1);
   for (const track of tracks) {
     sortAutomations(track.programs);

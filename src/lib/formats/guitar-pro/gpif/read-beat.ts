@@ -1,7 +1,7 @@
 import type { TNode } from 'txml/txml';
 
 import { clamp } from '../../../math';
-import { DEFAULT_DYNAMIC_LEVEL, TICKS_PER_QUARTER } from '../../written/written-score';
+import { DEFAULT_DYNAMIC_LEVEL, DYNAMIC_NAMES, TICKS_PER_QUARTER } from '../../written/written-score';
 import { findChild, getChildText, getChildTokens, parseNumber } from '../../xml/xml-elements';
 
 /** Each value is half as long as the one before it. */
@@ -19,7 +19,7 @@ const NOTE_VALUES = [
   '256th',
 ];
 const QUARTER_INDEX = NOTE_VALUES.indexOf('Quarter');
-const DYNAMICS = ['PPP', 'PP', 'P', 'MP', 'MF', 'F', 'FF', 'FFF'];
+const DYNAMICS = DYNAMIC_NAMES.map((name) => name.toUpperCase());
 const TREMOLOS = ['1/2', '1/4', '1/8'];
 const MAX_DOT_COUNT = 3;
 const MAX_TUPLET_TERM = 128;

@@ -37,7 +37,7 @@ type GpifDocument = GpifPools & {
 /** Reads the XML document of versions 6, 7 and 8. */
 export function* readGpifScore(bytes: Uint8Array): Task<WrittenScore> {
   const gpif: GpifDocument = {
-    score: { title: '', artist: '', hasPickupBar: false, tempos: [], masterBars: [] },
+    score: { title: '', artist: '', hasPickupBar: false, conventions: 'guitarPro', tempos: [], masterBars: [] },
     tracks: [],
     barIdRows: [],
     bars: new Map(),
@@ -119,8 +119,7 @@ function* resolveTracks(gpif: GpifDocument): Task<WrittenTrack[]> {
   for (const track of gpif.tracks) {
     const { name, isPercussion, programs, volumes, tunings } = track;
     const staves: WrittenStaff[] = [];
-    const distances = gpif.barIdRows.map((row) => gpif.bars.get(row[staffIndex])?.simileDistance ?? 0);
-    const barRepeatDistances = distances.some((distance) => distance > 0) ? distances : undefined;
+    const barRepeatDistances = gpif.barIdRows.map((row) => gpif.bars.get(row[staffIndex])?.simileDistance ?? 0);
     for (const tuning of tunings) {
       const barIds = gpif.barIdRows.map((row) => row.at(staffIndex));
       const resolution = resolveStaff(gpif, { track, tuning, barIds });

@@ -1,12 +1,17 @@
 import type { TNode } from 'txml/txml';
 
 import { readAutomations } from './read-automations';
-import { assertValidMeter, type Automation, type MasterBar, SWING_BY_FEEL } from '../../written/written-score';
+import {
+  assertValidMeter,
+  type Automation,
+  DEFAULT_PASS_COUNT,
+  type MasterBar,
+  SWING_BY_FEEL,
+} from '../../written/written-score';
 import { findChild, getChildren, getChildText, getChildTokens, getText, parseNumber } from '../../xml/xml-elements';
 
 /** Quarter notes in a tempo's beat unit: eighth, quarter, dotted quarter, half and dotted half. */
 const QUARTERS_BY_BEAT_UNIT: Partial<Record<number, number>> = { 1: 0.5, 2: 1, 3: 1.5, 4: 2, 5: 3 };
-const DEFAULT_PASS_COUNT = 2;
 
 export function readTempos(masterTrack: TNode): Automation[] {
   return readAutomations(masterTrack, 'Tempo', (text) => {
