@@ -36,7 +36,7 @@ export type MidiFileOptions = {
 
 type Message = { tick: number; bytes: number[] };
 
-/** Writes a Standard MIDI File. Text is written as Latin-1. */
+/** Writes a Standard MIDI File. Text is written as UTF-8. */
 export function buildMidiFile(
   tracks: readonly MidiFileTrack[],
   { format = 1, division = 480 }: MidiFileOptions = {},
@@ -96,7 +96,7 @@ function encodeMeta(type: number, payload: number[]): number[] {
 }
 
 function encodeText(text: string): number[] {
-  return [...text].map((character) => character.charCodeAt(0));
+  return [...new TextEncoder().encode(text)];
 }
 
 function encodeInteger(value: number, byteCount: number): number[] {

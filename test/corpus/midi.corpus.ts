@@ -10,6 +10,9 @@ import { findNoteMismatches, type LabelledNote } from '../support/find-note-mism
 
 type ExpectedFile = { drumTracks: { notes: [timeMs: number, pitch: number][] }[] };
 
+/** The groove files were recorded on a Roland TD-11: the edges of its two crashes and the rim of its floor tom. */
+const ROLAND_KEYS: Partial<Record<number, number>> = { 55: 49, 52: 57, 58: 43 };
+
 const directory = path.join(process.env.CORPUS_DIRECTORY ?? '', 'midi');
 
 /** Returns the kit notes of each expected part: the union of several tracks, then the tracks by note count. */
@@ -18,7 +21,7 @@ function readExpectedParts(fileName: string): LabelledNote[][] {
   const tracks = expected.drumTracks
     .map(({ notes }) =>
       notes.flatMap(([timeMs, pitch]) => {
-        const kitNote = GENERAL_MIDI_KIT[pitch];
+        const kitNote = GENERAL_MIDI_KIT[(fileName.startsWith('groove-') && ROLAND_KEYS[pitch]) || pitch];
         return kitNote ? { timeMs, label: `${kitNote.lane} ${kitNote.articulation}` } : [];
       }),
     )

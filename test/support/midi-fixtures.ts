@@ -13,3 +13,12 @@ export function createNote(tick: number, pitch: number, options: NoteOptions = {
 export function parseMidiTracks(...tracks: MidiFileEvent[][]): Score {
   return parseScore(buildMidiFile(tracks.map((events) => ({ events }))));
 }
+
+/** `chords` has one word per eighth note: its pitches joined by `+`, or `-` for a rest. */
+export function createEighths(chords: string, options: NoteOptions = {}): MidiFileEvent[] {
+  return chords
+    .split(' ')
+    .flatMap((chord, index) =>
+      (chord.match(/\d+/g) ?? []).map((pitch) => createNote(index * 240, Number(pitch), options)),
+    );
+}

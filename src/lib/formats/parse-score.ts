@@ -1,6 +1,7 @@
 import type { Score } from '../score/score';
 import { runTask, type Task } from '../task';
 import { isMidi } from './midi/midi-file';
+import type { MidiOptions } from './midi/midi-reading';
 import { createMidiTask } from './midi/parse-midi';
 import { ParseError } from './parse-error';
 import { readWrittenScore } from './read-written-score';
@@ -9,20 +10,20 @@ import { scaleProgress } from './task-steps';
 import { convertToScore } from './written/convert-to-score';
 
 /** Parses a sheet music file. The format is detected from `bytes`, because file extensions are unreliable. */
-export function* createScoreTask(bytes: Uint8Array): Task<Score> {
-  const score = yield* scaleProgress(createFormatTask(bytes), 0, 0.98);
+export function* createScoreTask(bytes: Uint8Array, midiOptions: MidiOptions = {}): Task<Score> {
+  const score = yield* scaleProgress(createFormatTask(bytes, midiOptions), 0, 0.98);
   yield* scaleProgress(assertPlayableSize(score), 0.98, 1);
   return score;
 }
 
-function* createFormatTask(bytes: Uint8Array): Task<Score> {
+function* createFormatTask(bytes: Uint8Array, midiOptions: MidiOptions): Task<Score> {
   if (bytes.length === 0) throw new ParseError('empty', 'byteLength is 0');
-  if (isMidi(bytes)) return yield* createMidiTask(bytes);
+  if (isMidi(bytes)) return yield* createMidiTask(bytes, midiOptions);
   const writtenScore = yield* scaleProgress(readWrittenScore(bytes), 0, 0.8);
   return yield* scaleProgress(convertToScore(writtenScore), 0.8, 1);
 }
 
 /** The blocking form of `createScoreTask`. */
-export function parseScore(bytes: Uint8Array): Score {
-  return runTask(createScoreTask(bytes));
+export function parseScore(bytes: Uint8Array, midiOptions?: MidiOptions): Score {
+  return runTask(createScoreTask(bytes, midiOptions));
 }

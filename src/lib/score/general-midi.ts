@@ -9,7 +9,7 @@ export const PERCUSSION_PROGRAM = 128;
 /** The percussion notes of General MIDI 2 and GS. */
 const PERCUSSION_RANGE = { lowestPitch: 27, highestPitch: 87 };
 
-/** The kit notes of files, by General MIDI note number. 22 and 26 are the hi-hat edge in Roland recordings. */
+/** The kit notes of files, by General MIDI note number. 22 and 26 are Roland's hi-hat edge. */
 export const GENERAL_MIDI_KIT: Partial<Record<number, KitNote>> = {
   22: { lane: 'hihat' },
   26: { lane: 'hihat', articulation: 'open' },

@@ -1,4 +1,5 @@
 import type { LaneId } from './lanes';
+import type { MidiReading } from '../formats/midi/midi-reading';
 
 /** Selects a zone or technique within a lane. */
 export type Articulation = 'open' | 'pedal' | 'sideStick' | 'bell' | 'doubleKick' | 'china' | 'splash' | 'secondCrash';
@@ -115,6 +116,8 @@ export type TempoMap = {
 export type Score = TempoMap & {
   /** Empty when the source has no title. */
   title: string;
+  /** The sequence name of a MIDI file, whose title is its file name. */
+  embeddedName?: string;
   artist?: string;
   /** Recording position minus note time. */
   offsetMs: number;
@@ -127,4 +130,5 @@ export type Score = TempoMap & {
   freePlaySpans?: TimeSpan[];
   /** The notes of drum tracks that stand for no known instrument. They are neither drawn nor sounded. */
   omittedNoteCount?: number;
+  midiReading?: MidiReading;
 };

@@ -8,7 +8,7 @@ const MARKED_LANES: readonly LaneId[] = ['snare', 'hihat', 'ride', 'tom1', 'tom2
 const VELOCITY_COUNT = 128;
 /** The quantile that represents a full stroke, even in a groove that is mostly ghost notes. */
 const FULL_STROKE_QUANTILE = 0.9;
-const GHOST_RATIO = 0.55;
+const GHOST_RATIO = 0.65;
 const MAXIMUM_GHOST_VELOCITY = 60;
 const ACCENT_MARGIN = 24;
 const MINIMUM_ACCENT_VELOCITY = 105;

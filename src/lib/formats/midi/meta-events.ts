@@ -5,9 +5,8 @@ import { META_TYPES, MICROSECONDS_PER_MINUTE } from './midi-codes';
 
 const MAXIMUM_TEXT_BYTES = 256;
 
-/** MIDI declares no encoding: sequencers write Windows-1252 and chart editors UTF-8. */
-export function decodeMetaText(payload: Uint8Array, encoding: 'windows-1252' | 'utf-8'): string {
-  return legacyHookDecode(payload.subarray(0, MAXIMUM_TEXT_BYTES), encoding).split('\0', 1)[0].trim();
+export function decodeMetaText(payload: Uint8Array): string {
+  return legacyHookDecode(payload.subarray(0, MAXIMUM_TEXT_BYTES), 'utf-8').split('\0', 1)[0].trim();
 }
 
 /** Adds a tempo or meter event to `conductor` and ignores every other meta event. */

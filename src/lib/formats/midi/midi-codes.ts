@@ -11,6 +11,7 @@ export const META = 0xff;
 export const META_TYPES = {
   text: 0x01,
   trackName: 0x03,
+  instrumentName: 0x04,
   marker: 0x06,
   /** Types from `text` through this one hold text. */
   lastText: 0x0f,
@@ -18,6 +19,9 @@ export const META_TYPES = {
   tempo: 0x51,
   meter: 0x58,
 } as const;
+
+/** The controller that carries the position of the hi-hat pedal. */
+export const FOOT_CONTROLLER = 4;
 
 export const CHANNEL_COUNT = 16;
 /** Zero-based index of channel 10. */

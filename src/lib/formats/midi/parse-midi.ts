@@ -1,42 +1,80 @@
-import { findFloorIndex } from '../../binary-search';
 import { createPercussionTracks, OTHER_PERCUSSION_NAME } from '../../score/drum-backing';
-import { GENERAL_MIDI_KIT, isPercussionPitch } from '../../score/general-midi';
-import type { BackingNote, BackingTrack, DrumPart, NoteEvent, PercussionNote, Score } from '../../score/score';
+import type { DrumPart, Score } from '../../score/score';
 import type { Task } from '../../task';
-import type { ScoreGrid } from '../conductor';
-import { ParseError } from '../parse-error';
-import { ITEMS_PER_STEP, mapTasks, scaleProgress } from '../task-steps';
-import { createBarLocator, createTickConverter } from '../tick-locator';
-import { DEFAULT_VOLUME, type ChannelState } from './channel-states';
+import { assertWithinLimit } from '../parse-error';
+import { mapTasks, scaleProgress } from '../task-steps';
+import { buildBackingTracks, getStreamName } from './build-backing-tracks';
+import { buildDrumPart, type MidiDrumPart } from './build-drum-part';
+import { detectNoteMap } from './detect-note-map';
 import { markDynamics } from './mark-dynamics';
 import { mergeByTick } from './merge-by-tick';
 import { readMidiFile } from './midi-file';
+import { type MidiOptions, type MidiReading, NoMidiDrumsError } from './midi-reading';
+import { NOTE_MAPS } from './note-maps';
 import { readSequence, type NoteStream } from './read-sequence';
-
-/** Names that sequencers and drum modules give to a first track. */
-const PLACEHOLDER_TITLE =
-  /^(untitled|unnamed|new song|(tempo|conductor|control|master|drum)( track)?|track|staff|seq(uence)?|midi|(midi )?drums|drum ?(kit|set)|.+ kit|percussion)[ _-]*\d*$/i;
-
-type StreamParts = { drumPart: DrumPart; backingTracks: BackingTrack[]; omittedNoteCount: number };
+import { splitStreams, type SplitStreams } from './split-streams';
 
 /** Parses a Standard MIDI File, with or without a RIFF wrapper. */
-export function* createMidiTask(bytes: Uint8Array): Task<Score> {
+export function* createMidiTask(bytes: Uint8Array, options: MidiOptions): Task<Score> {
   const file = readMidiFile(bytes);
-  const { name, conductor, streams, channelStates } = yield* scaleProgress(readSequence(file), 0, 0.6);
-  const grid = conductor.buildGrid(file.ticksPerQuarter, getLastTick(streams, file.ticksPerQuarter), file.fixedBpm);
-  const convertStreams = mapTasks(streams, (stream) => convertStream(stream, channelStates[stream.channel], grid));
-  const parts = yield* scaleProgress(convertStreams, 0.6, 0.9);
-  const percussionNotes = parts.flatMap((part) => part.drumPart.percussionNotes ?? []);
+  const { ticksPerQuarter } = file;
+  const sequence = yield* scaleProgress(readSequence(file), 0, 0.55);
+  assertWithinLimit('trackCount', sequence.streams.length);
+  const grid = sequence.conductor.buildGrid(
+    ticksPerQuarter,
+    getLastTick(sequence.streams, ticksPerQuarter),
+    file.fixedBpm,
+  );
+  const streams = yield* scaleProgress(splitStreams(sequence, ticksPerQuarter, options.drumTrackId), 0.55, 0.6);
+  const { drumStreams, pitchedStreams } = streams;
+  const midiReading = describeReading(streams, ticksPerQuarter, options);
+
+  const drumTask = mapTasks(drumStreams, (stream) => buildDrumPart(stream, NOTE_MAPS[midiReading.noteMapId], grid));
+  const parts = yield* scaleProgress(drumTask, 0.6, 0.7);
+  const drumParts = yield* scaleProgress(arrangeDrumParts(parts), 0.7, 0.8);
+  if (drumParts.length === 0) throw new NoMidiDrumsError(midiReading);
+
+  const backingTask = mapTasks(pitchedStreams, (stream) =>
+    buildBackingTracks(stream, sequence.channelStates[stream.channel], grid),
+  );
+  const backingTracks = (yield* scaleProgress(backingTask, 0.8, 1)).flat();
+  const percussionNotes = parts.flatMap((part) => part.percussionNotes);
   return {
     ...grid,
-    title: PLACEHOLDER_TITLE.test(name) ? '' : name,
+    // Sequencers name a file after a template or a plug-in more often than after its music.
+    title: '',
+    embeddedName: sequence.name,
     offsetMs: 0,
-    drumParts: yield* scaleProgress(arrangeDrumParts(parts.map((part) => part.drumPart)), 0.9, 1),
-    backingTracks: [
-      ...parts.flatMap((part) => part.backingTracks),
-      ...createPercussionTracks(OTHER_PERCUSSION_NAME, percussionNotes),
-    ],
-    omittedNoteCount: parts.reduce((sum, part) => sum + part.omittedNoteCount, 0),
+    drumParts,
+    backingTracks: [...backingTracks, ...createPercussionTracks(OTHER_PERCUSSION_NAME, percussionNotes)],
+    omittedNoteCount: countNotes(drumStreams) - countNotes(parts) - percussionNotes.length,
+    midiReading,
+  };
+}
+
+function countNotes(tracks: readonly { notes: readonly unknown[] }[]): number {
+  return tracks.reduce((sum, { notes }) => sum + notes.length, 0);
+}
+
+function describeReading(streams: SplitStreams, ticksPerQuarter: number, options: MidiOptions): MidiReading {
+  const { drumStreams, pitchedStreams, selectableStreams } = streams;
+  const detectedNoteMapId = detectNoteMap(
+    drumStreams.map((stream) => stream.notes),
+    {
+      ticksPerQuarter,
+      selectsPrograms: pitchedStreams.some(({ notes }) => notes[0].trackProgram),
+      hasPedalController: drumStreams.some(({ pedalPositions }) => pedalPositions.length > 1),
+    },
+  );
+  return {
+    noteMapId: options.noteMapId ?? detectedNoteMapId,
+    detectedNoteMapId,
+    selectableTracks: selectableStreams.map((stream) => ({
+      id: stream.id,
+      name: getStreamName(stream),
+      noteCount: stream.notes.length,
+      isDrums: !pitchedStreams.includes(stream),
+    })),
   };
 }
 
@@ -52,66 +90,8 @@ function getLastTick(streams: readonly NoteStream[], ticksPerQuarter: number): n
   }, 0);
 }
 
-/** Divides a stream by the state of its channel at each note: kit notes, and one backing track per program. */
-function* convertStream(
-  { trackName, channel, notes }: NoteStream,
-  states: readonly ChannelState[],
-  grid: ScoreGrid,
-): Task<StreamParts> {
-  const getTimeMs = createTickConverter(grid);
-  const getBarIndex = createBarLocator(grid.bars);
-  const drumNotes: NoteEvent[] = [];
-  const percussionNotes: PercussionNote[] = [];
-  let omittedNoteCount = 0;
-  const notesByProgram: BackingNote[][] = [];
-  let { isDrum, program, volume } = states[0];
-  let stateEndTick = 0;
-
-  for (let index = 0; index < notes.length; index++) {
-    if (index % ITEMS_PER_STEP === 0) yield index / notes.length;
-    const { tick, endTick = tick + grid.ticksPerQuarter, pitch, velocity, trackProgram } = notes[index];
-    if (tick >= stateEndTick) {
-      const stateIndex = findFloorIndex(states, tick, (state) => state.tick);
-      ({ isDrum, program, volume } = states[stateIndex]);
-      stateEndTick = states[stateIndex + 1]?.tick ?? Infinity;
-    }
-    const timeMs = getTimeMs(tick);
-    if (isDrum) {
-      const kitNote = GENERAL_MIDI_KIT[pitch];
-      if (!kitNote) {
-        if (isPercussionPitch(pitch)) percussionNotes.push({ timeMs, tick, pitch, velocity, bar: getBarIndex(tick) });
-        else omittedNoteCount++;
-        continue;
-      }
-      const note: NoteEvent = { timeMs, tick, lane: kitNote.lane, velocity, bar: getBarIndex(tick) };
-      if (kitNote.articulation) note.articulation = kitNote.articulation;
-      drumNotes.push(note);
-    } else if (volume > 0) {
-      const scaledVelocity = Math.min(127, Math.ceil((velocity * volume) / DEFAULT_VOLUME));
-      const programNotes = (notesByProgram[trackProgram ?? program] ??= []);
-      programNotes.push({
-        timeMs,
-        durationMs: getTimeMs(endTick) - timeMs,
-        pitch,
-        velocity: scaledVelocity,
-      });
-    }
-  }
-
-  const backingName = trackName || `Channel ${channel + 1}`;
-  return {
-    drumPart: { name: trackName, notes: drumNotes, percussionNotes },
-    omittedNoteCount,
-    backingTracks: notesByProgram.flatMap((programNotes, index) => ({
-      name: backingName,
-      program: index,
-      notes: programNotes,
-    })),
-  };
-}
-
 /** Orders the parts by note count. Their union comes first, because a file can split one kit across tracks. */
-function* arrangeDrumParts(candidates: readonly DrumPart[]): Task<DrumPart[]> {
+function* arrangeDrumParts(candidates: readonly MidiDrumPart[]): Task<DrumPart[]> {
   const parts = candidates
     .filter(({ notes }) => notes.length > 0)
     .map((part, index, { length }) => ({
@@ -119,13 +99,12 @@ function* arrangeDrumParts(candidates: readonly DrumPart[]): Task<DrumPart[]> {
       name: part.name || (length > 1 ? `Drums ${index + 1}` : 'Drums'),
     }))
     .sort((first, second) => second.notes.length - first.notes.length);
-  if (parts.length === 0) throw new ParseError('noDrums', 'no drum channel has a kit note');
 
   const noteLists = parts.map((part) => part.notes);
   yield* scaleProgress(mapTasks(noteLists, markDynamics), 0, 0.5);
-  if (parts.length === 1) return parts;
+  if (parts.length <= 1) return parts;
   const notes = yield* scaleProgress(mergeByTick(noteLists), 0.5, 0.9);
-  const percussionLists = parts.map((part) => part.percussionNotes ?? []);
+  const percussionLists = parts.map((part) => part.percussionNotes);
   const percussionNotes = yield* scaleProgress(mergeByTick(percussionLists), 0.9, 1);
   return [{ name: 'All drums', notes, percussionNotes, isUnion: true }, ...parts];
 }

@@ -1,6 +1,6 @@
 import type { Task } from '../../task';
 import { Conductor } from '../conductor';
-import { assertWithinLimit } from '../parse-error';
+import { assertWithinLimit, INPUT_LIMITS } from '../parse-error';
 import { mapTasks, scaleProgress } from '../task-steps';
 import {
   buildChannelStates,
@@ -11,11 +11,11 @@ import {
 } from './channel-states';
 import { mergeByTick } from './merge-by-tick';
 import { addTimingEvent, decodeMetaText } from './meta-events';
-import { META_TYPES } from './midi-codes';
+import { CHANNEL_COUNT, CONTROL_CHANGE, FOOT_CONTROLLER, META_TYPES } from './midi-codes';
 import { MidiEventReader, type MidiEventHandlers } from './midi-event-reader';
 import type { MidiFile } from './midi-file';
 
-type MidiNote = {
+export type MidiNote = {
   tick: number;
   /** Undefined when the note is never released. */
   endTick: number | undefined;
@@ -27,8 +27,20 @@ type MidiNote = {
   holdCount: number;
 };
 
+/** A value of controller 4, from 0 (open) to 127 (closed). */
+export type PedalPosition = { tick: number; value: number };
+
 /** The notes of one track on one channel. */
-export type NoteStream = { trackName: string; channel: number; notes: MidiNote[] };
+export type NoteStream = {
+  /** Unique within the file. */
+  id: number;
+  trackName: string;
+  /** The names that describe this stream alone: those of a track with several channels do not. */
+  instrumentName: string;
+  channel: number;
+  notes: MidiNote[];
+  pedalPositions: PedalPosition[];
+};
 
 export type MidiSequence = {
   /** Empty when the file names only its instruments. */
@@ -55,7 +67,7 @@ export function* readSequence({ tracks: chunks, isSequential }: MidiFile): Task<
   const conductor = new Conductor();
   const context: ReadContext = { conductor, isSequential, startTick: 0, noteCount: 0, channelEventCount: 0 };
   const tracks = yield* scaleProgress(
-    mapTasks(chunks, (chunk) => readTrack(chunk, context)),
+    mapTasks(chunks, (chunk, trackIndex) => readTrack(chunk, trackIndex, context)),
     0,
     0.9,
   );
@@ -77,12 +89,14 @@ function getSequenceName(tracks: readonly Track[], isSequential: boolean): strin
   return isInstrumentName ? '' : (tracks[0]?.name ?? '');
 }
 
-function* readTrack(chunk: Uint8Array, context: ReadContext): Task<Track> {
+function* readTrack(chunk: Uint8Array, trackIndex: number, context: ReadContext): Task<Track> {
   const { conductor, isSequential, startTick } = context;
   const channels: { notes: MidiNote[]; lastNoteByPitch: (MidiNote | undefined)[] }[] = [];
   const channelEvents: ChannelEvent[] = [];
   const programs: (number | undefined)[] = [];
+  const pedalPositions: Partial<PedalPosition[][]> = [];
   let name = '';
+  let instrumentName = '';
 
   const addChannelEvent = (event: ChannelEvent | undefined): void => {
     if (!event) return;
@@ -95,7 +109,7 @@ function* readTrack(chunk: Uint8Array, context: ReadContext): Task<Track> {
       const { notes, lastNoteByPitch } = (channels[channel] ??= { notes: [], lastNoteByPitch: [] });
       const previous = lastNoteByPitch[pitch];
       if (velocity > 0) {
-        assertWithinLimit('noteCount', ++context.noteCount);
+        if (++context.noteCount > INPUT_LIMITS.noteCount) assertWithinLimit('noteCount', context.noteCount);
         if (previous) previous.endTick ??= tick;
         const holdCount = previous ? previous.holdCount + 1 : 1;
         const note = { tick, endTick: undefined, pitch, velocity, trackProgram: programs[channel], holdCount };
@@ -106,12 +120,19 @@ function* readTrack(chunk: Uint8Array, context: ReadContext): Task<Track> {
         previous.endTick = tick;
       }
     },
-    onChannelMessage: (tick, command, channel, data1, data2) =>
-      addChannelEvent(parseChannelMessage(tick, command, channel, data1, data2)),
+    onChannelMessage(tick, command, channel, data1, data2) {
+      if (command === CONTROL_CHANGE && data1 === FOOT_CONTROLLER) {
+        assertWithinLimit('noteCount', ++context.channelEventCount);
+        (pedalPositions[channel] ??= []).push({ tick, value: data2 });
+      } else {
+        addChannelEvent(parseChannelMessage(tick, command, channel, data1, data2));
+      }
+    },
     onSysex: (tick, payload) => addChannelEvent(parseSysex(tick, payload)),
     onMeta(tick, type, payload) {
-      if (type === META_TYPES.trackName) name ||= decodeMetaText(payload, 'windows-1252');
-      else if (type === META_TYPES.marker) conductor.addSection(tick, decodeMetaText(payload, 'windows-1252'));
+      if (type === META_TYPES.trackName) name ||= decodeMetaText(payload);
+      else if (type === META_TYPES.instrumentName) instrumentName ||= decodeMetaText(payload);
+      else if (type === META_TYPES.marker) conductor.addSection(tick, decodeMetaText(payload));
       else addTimingEvent(conductor, tick, type, payload);
     },
   };
@@ -125,8 +146,16 @@ function* readTrack(chunk: Uint8Array, context: ReadContext): Task<Track> {
   yield* reader.readAllEvents();
   if (isSequential) context.startTick = reader.tick;
 
-  const streams = channels.flatMap(({ notes }, channel) =>
-    notes.length > 0 ? { trackName: name, channel, notes } : [],
-  );
+  const hasOneChannel = channels.filter(({ notes }) => notes.length > 0).length === 1;
+  const streams = channels
+    .flatMap(({ notes }, channel): NoteStream => ({
+      id: trackIndex * CHANNEL_COUNT + channel,
+      trackName: name,
+      instrumentName: hasOneChannel ? `${name} ${instrumentName}` : '',
+      channel,
+      notes,
+      pedalPositions: pedalPositions[channel] ?? [],
+    }))
+    .filter(({ notes }) => notes.length > 0);
   return { name, streams, channelEvents };
 }

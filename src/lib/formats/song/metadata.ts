@@ -5,6 +5,7 @@ export type Metadata = ReadonlyMap<string, string>;
 
 const LINE_BREAK = /[\r\n]+/;
 const INI_SECTION_HEADER = /^\[([^\]]*)\]/;
+const COMMENT_START = /[;#]|\/\//;
 const RICH_TEXT_TAG_NAMES =
   'align|allcaps|alpha|b|br|color|cspace|font|font-weight|gradient|i|indent|line-height|line-indent|link|lowercase|' +
   'margin|mark|mspace|nobr|noparse|page|pos|rotate|s|size|smallcaps|space|sprite|strikethrough|style|sub|sup|u|' +
@@ -60,11 +61,16 @@ export function getText(metadata: Metadata, key: string): string | undefined {
   return removeRichText(metadata.get(key) ?? '') || undefined;
 }
 
+/** A number or boolean may be quoted or followed by a comment. In a text value those characters are content. */
+function getScalarText(metadata: Metadata, key: string): string {
+  return (metadata.get(key) ?? '').split(COMMENT_START, 1)[0].replace(/["']/g, '').trim();
+}
+
 export function getBoolean(metadata: Metadata, key: string): boolean {
-  return /^(true|1)$/i.test(metadata.get(key) ?? '');
+  return /^(true|1)$/i.test(getScalarText(metadata, key));
 }
 
 /** Returns 0 for an absent or unreadable value. Editors in some locales write a decimal comma. */
 export function getNumber(metadata: Metadata, key: string): number {
-  return parseFloat((metadata.get(key) ?? '').replace(',', '.')) || 0;
+  return parseFloat(getScalarText(metadata, key).replace(',', '.')) || 0;
 }

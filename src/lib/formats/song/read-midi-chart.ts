@@ -78,7 +78,7 @@ function* readTrackNames(chunk: Uint8Array): Task<string[]> {
   const names: string[] = [];
   const reader = new MidiEventReader(chunk, {
     onMeta(_tick, type, payload) {
-      if (type === META_TYPES.trackName) names.push(decodeMetaText(payload, 'utf-8').toUpperCase());
+      if (type === META_TYPES.trackName) names.push(decodeMetaText(payload).toUpperCase());
     },
   });
   for (let eventCount = 0; eventCount < NAME_EVENT_COUNT; eventCount++) reader.readEvent();
@@ -88,7 +88,7 @@ function* readTrackNames(chunk: Uint8Array): Task<string[]> {
 
 function createTextHandler(onText: (tick: number, text: string) => void): MidiEventHandlers['onMeta'] {
   return (tick, type, payload) => {
-    if (type >= META_TYPES.text && type <= META_TYPES.lastText) onText(tick, decodeMetaText(payload, 'utf-8'));
+    if (type >= META_TYPES.text && type <= META_TYPES.lastText) onText(tick, decodeMetaText(payload));
   };
 }
 

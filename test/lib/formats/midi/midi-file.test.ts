@@ -5,6 +5,7 @@ import { buildMidiFile } from '../../../../scripts/lib/build-midi-file';
 import { createNote } from '../../../support/midi-fixtures';
 
 const HEADER_BYTES = 14;
+const END_OF_TRACK_BYTES = 4;
 const SNARE_TRACK = { events: [createNote(480, 38)] };
 const SNARE_FILE = buildMidiFile([SNARE_TRACK]);
 
@@ -73,6 +74,27 @@ describe('containers', () => {
   });
 });
 
+describe('damage that loses no note', () => {
+  const TRACK_COUNT_OFFSET = 11;
+  const TRACK_LENGTH_OFFSET = HEADER_BYTES + 7;
+  const FILE = buildMidiFile([{ events: [createNote(0, 36)] }, SNARE_TRACK]);
+  const addToByte = (offset: number, amount: number) =>
+    FILE.map((byte, index) => byte + (index === offset ? amount : 0));
+
+  test.each([
+    ['an overstated track length', addToByte(TRACK_LENGTH_OFFSET, 3)],
+    ['a track length far beyond the file', addToByte(TRACK_LENGTH_OFFSET - 2, 1)],
+    ['an understated track length', addToByte(TRACK_LENGTH_OFFSET, -6)],
+    ['an understated track count', addToByte(TRACK_COUNT_OFFSET, -1)],
+    ['a wrong header length', addToByte(7, 20)],
+    ['a missing last byte', FILE.subarray(0, -1)],
+    ['a missing end-of-track event', FILE.subarray(0, -END_OF_TRACK_BYTES)],
+    ['a MacBinary header', Buffer.concat([Buffer.alloc(128), FILE])],
+  ])('a file with %s opens', (_description, bytes) => {
+    expect(parseNotes(bytes)).toEqual(['0 kick', '500 snare']);
+  });
+});
+
 describe('events', () => {
   test.each([
     ['running status', '00 99 24 64  83 60 26 64'],
@@ -99,7 +121,7 @@ describe('errors', () => {
     ['a WAV file', 'corrupt', buildChunk('RIFF', Buffer.from('WAVE'), 'LE')],
     ['format 3', 'corrupt', buildMidiFile([SNARE_TRACK], { format: 3 })],
     ['division 0', 'corrupt', buildMidiFile([SNARE_TRACK], { division: 0 })],
-    ['a short header', 'corrupt', buildChunk('MThd', Buffer.alloc(2))],
+    ['a short header', 'truncated', buildChunk('MThd', Buffer.alloc(2))],
     ['data without a status byte', 'corrupt', buildRawFile('00 24 64')],
     ['a five-byte delta time', 'corrupt', buildRawFile('80 80 80 80 00 99 24 64')],
     ['a note that overruns its track', 'truncated', buildRawFile('00 99 24')],
@@ -110,8 +132,8 @@ describe('errors', () => {
     expect(() => parseScore(bytes)).toThrow(expect.objectContaining({ code }));
   });
 
-  test('a file cut anywhere after its signature is truncated', () => {
-    for (let length = 'MThd'.length; length < SNARE_FILE.length; length++) {
+  test('a file cut between its signature and its last event is truncated', () => {
+    for (let length = 'MThd'.length; length < SNARE_FILE.length - END_OF_TRACK_BYTES; length++) {
       expect(() => parseScore(SNARE_FILE.subarray(0, length))).toThrow(expect.objectContaining({ code: 'truncated' }));
     }
   });

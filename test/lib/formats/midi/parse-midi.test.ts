@@ -51,23 +51,20 @@ describe('timing', () => {
 });
 
 describe('text', () => {
-  const parseTitle = (name: string) => parseScore(buildMidiFile([{ name, events: [KICK] }])).title;
+  const parseNamedFile = (name: string) => parseScore(buildMidiFile([{ name, events: [KICK] }]));
 
-  test('the title is the first track name in Windows-1252, without trailing NULs', () => {
-    expect(parseTitle('Caf\xe9 \x96 live \0\0')).toBe('Café – live');
+  test('the first track name is the embedded name, not the title', () => {
+    expect(parseNamedFile('#default')).toMatchObject({ title: '', embeddedName: '#default' });
   });
 
-  test.each(['untitled', 'Track 1', 'Tempo Track', 'Midi Drums', 'Studio Kit'])(
-    'the placeholder "%s" is no title',
-    (name) => {
-      expect(parseTitle(name)).toBe('');
-    },
-  );
+  test('names are UTF-8, without trailing NULs', () => {
+    expect(parseNamedFile('Batería ドラム \0\0').drumParts[0].name).toBe('Batería ドラム');
+  });
 
-  test('the name of a first track that is one of several instruments is no title', () => {
+  test('the name of a first track that is one of several instruments is no embedded name', () => {
     const piccolo = { name: 'Piccolo', events: [createNote(0, 84, { channel: 0 })] };
 
-    expect(parseScore(buildMidiFile([piccolo, { events: [KICK] }])).title).toBe('');
+    expect(parseScore(buildMidiFile([piccolo, { events: [KICK] }])).embeddedName).toBe('');
   });
 
   test('markers name the sections of their bars', () => {
@@ -109,6 +106,12 @@ describe('drum parts', () => {
 });
 
 describe('dynamics', () => {
+  test('strokes at 50 among strokes at 85 are ghost notes', () => {
+    const score = parseMidiTracks([85, 50, 85, 50].map((velocity, index) => createNote(index * 240, 38, { velocity })));
+
+    expect(score.drumParts[0].notes.map((note) => note.dynamic)).toEqual([undefined, 'ghost', undefined, 'ghost']);
+  });
+
   const SYMBOLS = { ghost: 'g', accent: 'X', none: 'x' };
 
   test.each([

@@ -1,0 +1,75 @@
+import { findLowerBound } from '../../binary-search';
+import { GENERAL_MIDI_KIT } from '../../score/general-midi';
+import type { NoteEvent, Ornament, PercussionNote } from '../../score/score';
+import type { Task } from '../../task';
+import type { ScoreGrid } from '../conductor';
+import { ITEMS_PER_STEP } from '../task-steps';
+import { createBarLocator, createTickConverter } from '../tick-locator';
+import type { NoteMap } from './note-maps';
+import { findKitNote } from './note-statistics';
+import type { NoteStream, PedalPosition } from './read-sequence';
+
+/** Some modules report 90, not 127, for a fully closed pedal. */
+const CLOSED_PEDAL_POSITION = 75;
+
+export type MidiDrumPart = { name: string; notes: NoteEvent[]; percussionNotes: PercussionNote[] };
+
+/** Reads `stream` with `noteMap`. A note without a key in the map is left out. */
+export function* buildDrumPart(stream: NoteStream, noteMap: NoteMap, grid: ScoreGrid): Task<MidiDrumPart> {
+  const { keys, ornaments } = noteMap;
+  const getTimeMs = createTickConverter(grid);
+  const getBarIndex = createBarLocator(grid.bars);
+  const pedalPitches = findPedalPitches(stream, noteMap);
+  const part: MidiDrumPart = { name: stream.trackName, notes: [], percussionNotes: [] };
+  const { notes } = stream;
+  for (let index = 0; index < notes.length; index++) {
+    if (index % ITEMS_PER_STEP === 0) yield index / notes.length;
+    const { tick, pitch, velocity } = notes[index];
+    const key = keys[pitch];
+    if (key === undefined) continue;
+    const timeMs = getTimeMs(tick);
+    const bar = getBarIndex(tick);
+    const kitNote = GENERAL_MIDI_KIT[key];
+    if (!kitNote) {
+      part.percussionNotes.push({ timeMs, tick, pitch: key, velocity, bar });
+      continue;
+    }
+    const note: NoteEvent = { timeMs, tick, lane: kitNote.lane, velocity, bar };
+    let { articulation } = kitNote;
+    if (pedalPitches?.has(pitch) && tick >= stream.pedalPositions[0].tick) {
+      articulation = isPedalClosed(stream.pedalPositions, tick) ? undefined : 'open';
+    }
+    if (articulation) note.articulation = articulation;
+    const ornament = ornaments?.[pitch];
+    if (ornament) addOrnament(note, ornament, getTimeMs(tick + grid.ticksPerQuarter / 4));
+    part.notes.push(note);
+  }
+  return part;
+}
+
+/**
+ * Returns the hi-hat pitches whose openness comes from controller 4. When the notes tell open from closed, the module
+ * has already applied its own threshold; when the pedal never closes, the controller was only reset.
+ */
+function findPedalPitches({ notes, pedalPositions }: NoteStream, noteMap: NoteMap): Set<number> | undefined {
+  if (pedalPositions.length === 0) return undefined;
+  const stickPitches = [...new Set(notes.map((note) => note.pitch))].filter((pitch) => {
+    const kitNote = findKitNote(noteMap, pitch);
+    return kitNote?.lane === 'hihat' && kitNote.articulation !== 'pedal';
+  });
+  const hasOneOpenness = new Set(stickPitches.map((pitch) => findKitNote(noteMap, pitch)?.articulation)).size === 1;
+  const isPedalUsed = pedalPositions.some(({ value }) => value >= CLOSED_PEDAL_POSITION);
+  return new Set(hasOneOpenness && isPedalUsed ? stickPitches : noteMap.variableHihatPitches);
+}
+
+function isPedalClosed(positions: readonly PedalPosition[], tick: number): boolean {
+  return positions[findLowerBound(positions, tick + 1, (position) => position.tick) - 1].value >= CLOSED_PEDAL_POSITION;
+}
+
+/** A trigger note has no length, so a buzz lasts a sixteenth note. */
+function addOrnament(note: NoteEvent, ornament: Ornament, sixteenthEndMs: number): void {
+  note.ornament = ornament;
+  if (ornament !== 'buzz') return;
+  note.rollEndMs = sixteenthEndMs;
+  note.rollStrokeMs = (sixteenthEndMs - note.timeMs) / 2;
+}

@@ -1,0 +1,99 @@
+import { NOTE_MAP_IDS, NOTE_MAPS, type NoteMap, type NoteMapId } from './note-maps';
+import {
+  findKitNote,
+  getPitchShares,
+  getUnplayableShare,
+  groupChords,
+  type PitchShare,
+  SAMPLE_NOTE_COUNT,
+} from './note-statistics';
+import type { MidiNote } from './read-sequence';
+import { getDrumVoice, type DrumVoice } from '../../score/voices';
+
+/* A file does not declare its map, so each map gets a cost: the less likely the reading, the higher. */
+
+const PRIOR_COSTS: Record<NoteMapId, number> = {
+  generalMidi: 0,
+  roland: 1,
+  toontrack: 3,
+  addictiveDrums: 3.5,
+  stevenSlate: 4.5,
+};
+/** Of any map but General MIDI, in a file that selects General MIDI programs. */
+const PROGRAM_CONTEXT_COST = 12;
+const PEDAL_CONTROLLER_BONUS = 2;
+const UNPLAYABLE_COST = 40;
+
+/** Of each distinct pitch, however often it occurs. */
+const PITCH_COSTS = { usual: 0, percussion: 1.5, rare: 2.5, unmapped: 7 };
+
+/** Of a sound that makes up all notes. Kick, snare and hi-hat cost nothing, because grooves consist of them. */
+const SHARE_COSTS = {
+  cymbal: 12,
+  tom: 7,
+  sideStick: 10,
+  ride: 2,
+  timekeepingPercussion: 4,
+  rare: 12,
+  percussion: 16,
+  unmapped: 32,
+};
+const VOICE_SHARE_COSTS: Partial<Record<DrumVoice, number>> = {
+  sideStick: SHARE_COSTS.sideStick,
+  hihatPedal: SHARE_COSTS.ride,
+  ride: SHARE_COSTS.ride,
+  rideBell: SHARE_COSTS.ride,
+};
+/** Clap, tambourine, cowbell, cabasa, maracas and shaker. */
+const TIMEKEEPING_KEYS = [39, 54, 56, 69, 70, 82];
+const KICK_AND_SNARE_PITCHES = [35, 36, 37, 38, 40];
+
+export type NoteMapContext = { ticksPerQuarter: number; selectsPrograms: boolean; hasPedalController: boolean };
+
+/** Returns the map under which `noteLists` are most like drumming. */
+export function detectNoteMap(noteLists: readonly (readonly MidiNote[])[], context: NoteMapContext): NoteMapId {
+  const shares = getPitchShares(noteLists);
+  if (!shares.some(({ pitch }) => KICK_AND_SNARE_PITCHES.includes(pitch))) return 'generalMidi';
+  const contextCost = context.selectsPrograms ? PROGRAM_CONTEXT_COST : 0;
+  let bestId: NoteMapId = 'generalMidi';
+  let bestCost = getPitchCost(NOTE_MAPS.generalMidi, shares);
+  for (const id of NOTE_MAP_IDS.slice(1)) {
+    let cost = PRIOR_COSTS[id] + contextCost + getPitchCost(NOTE_MAPS[id], shares);
+    if (id === 'roland' && context.hasPedalController) cost -= PEDAL_CONTROLLER_BONUS;
+    // Congas and bongos have the numbers of other maps' hi-hats, but sound together with the hi-hat.
+    if (cost < bestCost && id !== 'roland') cost += getChordCost(NOTE_MAPS[id], noteLists, context.ticksPerQuarter);
+    if (cost < bestCost) [bestId, bestCost] = [id, cost];
+  }
+  return bestId;
+}
+
+function getPitchCost(noteMap: NoteMap, shares: readonly PitchShare[]): number {
+  return shares.reduce(
+    (sum, { pitch, share }) => sum + PITCH_COSTS[getPitchClass(noteMap, pitch)] + share * getShareCost(noteMap, pitch),
+    0,
+  );
+}
+
+function getPitchClass(noteMap: NoteMap, pitch: number): keyof typeof PITCH_COSTS {
+  if (noteMap.usualPitches.includes(pitch)) return 'usual';
+  if (noteMap.keys[pitch] === undefined) return 'unmapped';
+  return findKitNote(noteMap, pitch) ? 'rare' : 'percussion';
+}
+
+function getShareCost(noteMap: NoteMap, pitch: number): number {
+  const key = noteMap.keys[pitch];
+  if (key === undefined) return SHARE_COSTS.unmapped;
+  const kitNote = findKitNote(noteMap, pitch);
+  if (!kitNote) return TIMEKEEPING_KEYS.includes(key) ? SHARE_COSTS.timekeepingPercussion : SHARE_COSTS.percussion;
+  if (!noteMap.usualPitches.includes(pitch)) return SHARE_COSTS.rare;
+  if (kitNote.lane === 'crash') return SHARE_COSTS.cymbal;
+  if (kitNote.lane.startsWith('tom')) return SHARE_COSTS.tom;
+  return VOICE_SHARE_COSTS[getDrumVoice(kitNote.lane, kitNote.articulation)] ?? 0;
+}
+
+function getChordCost(noteMap: NoteMap, noteLists: readonly (readonly MidiNote[])[], ticksPerQuarter: number): number {
+  const notes = noteLists
+    .flatMap((list) => list.slice(0, SAMPLE_NOTE_COUNT))
+    .sort((first, second) => first.tick - second.tick);
+  return UNPLAYABLE_COST * getUnplayableShare(groupChords(notes.slice(0, SAMPLE_NOTE_COUNT), ticksPerQuarter), noteMap);
+}
