@@ -40,6 +40,7 @@ const POINTS = {
   shortLengths: 1,
   longLengths: -2,
   unplayableChords: -4,
+  octavesAndFifths: -3,
   manyPitches: -2,
   unusualPitches: -2,
 };
@@ -73,6 +74,7 @@ export function isDrumStream(stream: NoteStream, { ticksPerQuarter, hasDrumChann
     [getShare(shares, KICK_PITCHES) >= 0.1 && getShare(shares, [CLOSED_HIHAT_PITCH]) >= 0.2, POINTS.kickAndHihat],
     [hasLowDissonances(chords), POINTS.lowDissonances],
     [getShare(shares, noteMap.usualPitches) < 0.7, POINTS.unusualPitches],
+    [hasOnlyOctavesAndFifths(chords), POINTS.octavesAndFifths],
     [hasBackbeat(notes, ticksPerQuarter), POINTS.backbeat],
     [getUnplayableShare(chords, noteMap) > 0.1, POINTS.unplayableChords],
     [shares.slice(0, 5).reduce((sum, { share }) => sum + share, 0) < 0.65, POINTS.manyPitches],
@@ -121,6 +123,11 @@ function hasLowDissonances(chords: readonly number[][]): boolean {
   const drumChords = chords.filter((chord) => chord.some((pitch) => MAIN_DRUM_PITCHES.includes(pitch)));
   const dissonantChords = drumChords.filter((chord) => chord.some((pitch) => CYMBAL_PITCHES.includes(pitch)));
   return dissonantChords.length > 0.3 * drumChords.length;
+}
+
+function hasOnlyOctavesAndFifths(chords: readonly number[][]): boolean {
+  const intervals = chords.flatMap(([first, ...others]) => others.map((pitch) => Math.abs(pitch - first) % 12));
+  return intervals.filter((semitones) => [0, 5, 7].includes(semitones)).length > 0.8 * intervals.length;
 }
 
 /** In most bars of four beats, the kick plays beat 1 and the snare beats 2 and 4, or beat 3 in half time. */
