@@ -6,6 +6,8 @@ import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
+import { SilentPadsNotice } from './silent-pads-notice';
+
 type PlayerFrameProps = {
   /** Fills the whole screen behind the content. */
   background?: ReactNode;
@@ -28,6 +30,7 @@ export function PlayerFrame({ background, children }: PlayerFrameProps): ReactEl
         marginBottom={Math.max(insets.bottom, isShort ? SPACING.sm : SPACING.lg)}
         marginHorizontal={Math.max(insets.left, insets.right, horizontalPadding)}
       >
+        <SilentPadsNotice />
         {children}
       </YStack>
     </YStack>

@@ -32,6 +32,8 @@ type SheetProps = {
   maxWidth?: number;
   /** Drawn behind the content. */
   background?: ReactNode;
+  /** Drawn over the whole window. */
+  overlay?: ReactNode;
   /** A row of buttons that stays visible below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -61,6 +63,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <SheetPanel {...props} />
+        {props.overlay}
         <ToastOutlet />
       </GestureHandlerRootView>
     </Modal>

@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/layout';
 import { formatBarRange } from '@/lib/score/bars';
 import type { BarRange } from '@/lib/score/score';
 import { getSections } from '@/lib/score/sections';
+import { clearLoop } from '@/player/clear-loop';
 import type { PracticeSession } from '@/player/session/practice-session';
 
 const DEFAULT_LOOP_BAR_COUNT = 2;
@@ -38,7 +39,7 @@ export function LoopSheet({ session, onClose }: LoopSheetProps): ReactElement {
 
   function jumpToBar(barIndex: number): void {
     onClose();
-    session.setLoop(null);
+    clearLoop(session);
     session.seekToBar(barIndex);
   }
 

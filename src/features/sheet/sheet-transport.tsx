@@ -11,6 +11,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatBarRange } from '@/lib/score/bars';
 import { getTempoAtTick } from '@/lib/score/tempo-map';
+import { clearLoop } from '@/player/clear-loop';
 import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
@@ -120,7 +121,7 @@ function LoopControl({ session, onOpenLoop }: SheetTransportProps): ReactElement
         isIconOnly={isShort}
         onPress={onOpenLoop}
       />
-      {loop && <IconButton variant="plain" icon="close" label="Clear loop" onPress={() => session.setLoop(null)} />}
+      {loop && <IconButton variant="plain" icon="close" label="Clear loop" onPress={() => clearLoop(session)} />}
     </XStack>
   );
 }

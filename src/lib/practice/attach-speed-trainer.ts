@@ -7,6 +7,7 @@ import type { Subscribable } from '../subscribable';
 type SpeedTrainerOptions = {
   playback: Pick<PracticeEngine, 'getState' | 'setRate' | 'updateSettings'> & { events: Subscribable<EngineEvents> };
   plan: TrainerPlan;
+  minTempo: number;
   /** The tempo, in the unit of `plan`, that plays at rate 1. */
   writtenTempo: number;
   /** Receives null when the trainer detaches. */
@@ -19,9 +20,9 @@ type SpeedTrainerOptions = {
  * It also detaches when anything else changes the rate or the loop, or enables step mode.
  */
 export function attachSpeedTrainer(options: SpeedTrainerOptions): () => void {
-  const { playback, plan, writtenTempo, onChange, onBestCleanTempo } = options;
+  const { playback, plan, minTempo, writtenTempo, onChange, onBestCleanTempo } = options;
   const { loop } = playback.getState();
-  let state = createTrainerState(plan);
+  let state = createTrainerState(plan, minTempo);
 
   function handlePass(pass: PassResult): void {
     if (!pass.isWhole) return;

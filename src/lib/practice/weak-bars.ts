@@ -45,13 +45,13 @@ function expandToRange(barCounts: BarCounts, barIndex: number): BarRange {
   return range;
 }
 
-/** Returns the weakest passage of a run and a slower rate for it, or null when every judged bar is strong. */
-export function findPracticeLoop({
-  barCounts,
-  minRate,
-}: Pick<RunResult, 'barCounts' | 'minRate'>): PracticeLoop | null {
+/**
+ * Returns the weakest passage of a run and a slower rate for it, or null when every judged bar is strong.
+ * `finalRate` is the rate at which the run ended.
+ */
+export function findPracticeLoop(barCounts: BarCounts, finalRate: number): PracticeLoop | null {
   const barIndex = findWeakestBarIndex(barCounts);
   if (barIndex === null) return null;
-  const percent = Math.round((100 * minRate * SLOWDOWN_RATIO) / RATE_STEP_PERCENT) * RATE_STEP_PERCENT;
+  const percent = Math.round((100 * finalRate * SLOWDOWN_RATIO) / RATE_STEP_PERCENT) * RATE_STEP_PERCENT;
   return { range: expandToRange(barCounts, barIndex), rate: Math.max(MIN_RATE, percent / 100) };
 }

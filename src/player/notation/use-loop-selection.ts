@@ -1,10 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { isRunningStatus } from '@/lib/engine/engine-types';
 import { findBarAtPoint, getLoopHandles, type PagePoint, type SheetLayout } from '@/lib/notation/layout-sheet';
 import { getDraggedLoop, type LoopDrag } from '@/lib/notation/loop-drag';
 import type { BarRange } from '@/lib/score/score';
 
+import { clearLoop } from '../clear-loop';
 import type { PracticeSession } from '../session/practice-session';
 
 export type LoopSelection = {
@@ -17,7 +19,14 @@ export type LoopSelection = {
   seekToPoint: (point: PagePoint) => void;
 };
 
-/** Turns drags and taps on the page into the loop and the position of `session`. */
+function isRunning(session: PracticeSession): boolean {
+  return isRunningStatus(session.getState().status);
+}
+
+/**
+ * Turns drags and taps on the page into the loop and the position of `session`. Both start a new run, so they are
+ * ignored during playback, when a touch on the page is likely to have missed a pad.
+ */
 export function useLoopSelection(session: PracticeSession, layout: SheetLayout, loop: BarRange | null): LoopSelection {
   const [draftLoop, setDraftLoop] = useState<BarRange | null>(null);
   const displayedLoop = draftLoop ?? loop;
@@ -28,15 +37,16 @@ export function useLoopSelection(session: PracticeSession, layout: SheetLayout, 
 
   const updateDrag = useCallback(
     (drag: LoopDrag) => {
+      if (isRunning(session)) return;
       const nextLoop = getDraggedLoop(layout, loop, drag);
       setDraftLoop((previous) => (shallow(previous, nextLoop) ? previous : nextLoop));
     },
-    [layout, loop],
+    [session, layout, loop],
   );
 
   const finishDrag = useCallback(
     (drag: LoopDrag | null) => {
-      const nextLoop = drag ? getDraggedLoop(layout, loop, drag) : loop;
+      const nextLoop = drag && !isRunning(session) ? getDraggedLoop(layout, loop, drag) : loop;
       if (!shallow(nextLoop, loop)) session.setLoop(nextLoop);
       setDraftLoop(null);
     },
@@ -45,9 +55,10 @@ export function useLoopSelection(session: PracticeSession, layout: SheetLayout, 
 
   const seekToPoint = useCallback(
     (point: PagePoint) => {
+      if (isRunning(session)) return;
       const { barIndex } = findBarAtPoint(layout, point);
       // The engine keeps the playhead inside the loop.
-      if (loop && (barIndex < loop.startBar || barIndex >= loop.endBar)) session.setLoop(null);
+      if (loop && (barIndex < loop.startBar || barIndex >= loop.endBar)) clearLoop(session);
       session.seekToBar(barIndex);
     },
     [session, layout, loop],

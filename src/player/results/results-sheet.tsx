@@ -1,7 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Glow } from '@/components/ui/glow';
@@ -16,10 +16,12 @@ import { analyzeTiming, type TimingGrouping } from '@/lib/practice/timing-analys
 
 import { type ResultStat, ResultStats } from './result-stats';
 import { TimingCard } from './timing-card';
+import { useDrummingGuard } from './use-drumming-guard';
 import { WeakBarsCard, type WeakBarsOptions } from './weak-bars-card';
 import { type KitAction, KitControl } from '../tools/kit-control';
 
 const SINGLE_COLUMN_WIDTH = 680;
+const GUARDED_OPACITY = 0.45;
 
 export type ResultAction = KitAction & { icon?: IconName };
 
@@ -57,6 +59,7 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
     () => analyzeTiming(result.performance.judgements, timingGrouping),
     [result, timingGrouping],
   );
+  const { isDrumming, reportTouch } = useDrummingGuard();
   const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
   const hasColumns = isShort && (hasBarStrip || analysis !== null);
 
@@ -86,11 +89,15 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   const footer = (
     <YStack flex={1} gap={SPACING.xs}>
       <KitControl actions={secondaryAction ? [secondaryAction, primaryAction] : [primaryAction]} />
-      <XStack gap={SPACING.md}>
+      <XStack gap={SPACING.md} opacity={isDrumming ? GUARDED_OPACITY : 1}>
         {secondaryAction && <Button {...secondaryAction} variant="secondary" style={styles.button} />}
         <Button {...primaryAction} style={styles.button} />
       </XStack>
     </YStack>
+  );
+  // The sheet opens under the player's fingers, so pad taps must not reach its buttons.
+  const touchGuard = isDrumming && (
+    <View testID="touch-guard" onTouchStart={reportTouch} style={StyleSheet.absoluteFill} />
   );
 
   return (
@@ -103,6 +110,7 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
       maxWidth={hasColumns ? width - 2 * gutter : SINGLE_COLUMN_WIDTH}
       background={<Glow color={colors.primary} opacity={0.2} x={hasColumns ? 0.25 : 0.5} y={0} radius={0.4} />}
       footer={footer}
+      overlay={touchGuard}
     >
       {hasColumns ? (
         <XStack gap={SPACING.md} paddingRight={TOUCH_TARGET_SIZE + SPACING.xs}>

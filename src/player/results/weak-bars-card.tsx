@@ -24,6 +24,8 @@ const MARKER_HEIGHT = 3;
 export type WeakBarsOptions = {
   /** The length of the piece. */
   barCount: number;
+  /** The playback rate at the end of the run. */
+  finalRate: number;
   onPractise: (loop: PracticeLoop) => void;
 };
 
@@ -64,9 +66,10 @@ function drawStrip(
   }
 }
 
-export function WeakBarsCard({ result, barCount, onPractise }: WeakBarsOptions & { result: RunResult }): ReactElement {
+export function WeakBarsCard(props: WeakBarsOptions & { result: RunResult }): ReactElement {
+  const { result, barCount, finalRate, onPractise } = props;
   const colors = useColors();
-  const loop = useMemo(() => findPracticeLoop(result), [result]);
+  const loop = useMemo(() => findPracticeLoop(result.barCounts, finalRate), [result, finalRate]);
   const draw = useCallback(
     (canvas: SkCanvas, size: Size) =>
       drawStrip(canvas, size, { barCounts: result.barCounts, barCount, markedRange: loop?.range }, colors),

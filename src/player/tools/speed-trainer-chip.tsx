@@ -15,13 +15,13 @@ type ChipContent = { label: string; accessibilityLabel?: string; icon: IconName;
 export function getSpeedTrainerChipProps({ state, scale }: SpeedTrainer, colors: ThemeColors): ChipContent {
   if (!state) return { label: 'Speed trainer', icon: 'trending-up' };
   const target = `${state.plan.targetTempo} ${scale.unit}`;
-  const hasReachedTarget = state.bestCleanTempo === state.plan.targetTempo;
-  const label = hasReachedTarget ? `Clean at ${target}` : `${state.tempo} of ${target}`;
+  const { isCleanAtTarget } = state;
+  const label = isCleanAtTarget ? `Clean at ${target}` : `${state.tempo} of ${target}`;
   return {
     label,
     accessibilityLabel: `Speed trainer: ${label}`,
-    icon: hasReachedTarget ? 'checkmark-circle' : 'speedometer',
-    iconColor: hasReachedTarget ? colors.perfect : colors.primary,
+    icon: isCleanAtTarget ? 'checkmark-circle' : 'speedometer',
+    iconColor: isCleanAtTarget ? colors.perfect : colors.primary,
   };
 }
 

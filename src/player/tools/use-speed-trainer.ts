@@ -30,17 +30,18 @@ export function useSpeedTrainer(
   const [request, setRequest] = useState<{ session: PracticeSession; plan: TrainerPlan } | null>(null);
   const [state, setState] = useState<TrainerState | null>(null);
   const handleBestCleanTempo = useEffectEvent(onBestCleanTempo);
-  const { writtenTempo } = scale;
+  const { writtenTempo, minimum } = scale;
   useEffect(() => {
     if (request?.session !== session) return undefined;
     return attachSpeedTrainer({
       playback: session,
       plan: request.plan,
+      minTempo: minimum,
       writtenTempo,
       onChange: setState,
       onBestCleanTempo: (tempo) => handleBestCleanTempo(tempo),
     });
-  }, [request, session, writtenTempo]);
+  }, [request, session, writtenTempo, minimum]);
 
   function startTrainer(plan: TrainerPlan): void {
     session.resetPlayback();

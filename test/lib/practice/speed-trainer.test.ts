@@ -15,7 +15,7 @@ describe('applyPass', () => {
     empty: { counts: { perfect: 0, good: 0, miss: 0 }, strayCount: 0 },
   };
   const applyPasses = (names) =>
-    names.split(' ').reduce((state, name) => applyPass(state, PASSES[name]), createTrainerState(plan));
+    names.split(' ').reduce((state, name) => applyPass(state, PASSES[name]), createTrainerState(plan, 25));
 
   test.each([
     ['clean', 60],
@@ -25,10 +25,19 @@ describe('applyPass', () => {
     ['clean poor', 60],
     ['clean poor poor', 50],
     ['clean poor fair poor', 60],
-    ['poor poor', 50],
+    ['poor poor', 40],
+    ['poor poor poor poor poor poor', 25],
     ['clean empty empty', 60],
   ])('passes "%s" end at tempo %i', (names, expected) => {
     expect(applyPasses(names).tempo).toBe(expected);
+  });
+
+  test.each([
+    ['clean clean clean', false],
+    ['clean clean clean clean', true],
+    ['clean clean clean clean poor', false],
+  ])('after passes "%s" isCleanAtTarget is %s', (names, expected) => {
+    expect(applyPasses(names).isCleanAtTarget).toBe(expected);
   });
 
   test('bestCleanTempo is the fastest tempo that was played cleanly', () => {
@@ -45,7 +54,7 @@ describe('attachSpeedTrainer', () => {
     const { engine } = simulation;
     const listeners = { onChange: jest.fn(), onBestCleanTempo: jest.fn() };
     engine.setLoop({ startBar: 8, endBar: 10 });
-    attachSpeedTrainer({ playback: engine, plan, writtenTempo: 100, ...listeners });
+    attachSpeedTrainer({ playback: engine, plan, minTempo: 25, writtenTempo: 100, ...listeners });
     simulation.startWithoutCountIn();
     return { ...simulation, ...listeners };
   }

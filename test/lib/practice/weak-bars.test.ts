@@ -1,8 +1,8 @@
 import { findPracticeLoop } from '@/lib/practice/weak-bars';
 
-/** Returns a result with ten notes per bar. */
-function createResult(missCounts, minRate = 1) {
-  return { minRate, barCounts: new Map(missCounts.map((miss, bar) => [bar, { perfect: 10 - miss, good: 0, miss }])) };
+/** Each bar has ten notes. */
+function createBarCounts(missCounts) {
+  return new Map(missCounts.map((miss, bar) => [bar, { perfect: 10 - miss, good: 0, miss }]));
 }
 
 test.each([
@@ -11,23 +11,23 @@ test.each([
   ['a failed bar without its slightly weak neighbours', [2, 10, 2], { startBar: 1, endBar: 2 }],
   ['at most four bars', [10, 10, 10, 10, 10, 10], { startBar: 0, endBar: 4 }],
 ])('findPracticeLoop selects %s', (_, missCounts, expected) => {
-  expect(findPracticeLoop(createResult(missCounts)).range).toEqual(expected);
+  expect(findPracticeLoop(createBarCounts(missCounts), 1).range).toEqual(expected);
 });
 
 test('one missed note in a sparse bar does not outrank a half-missed dense bar', () => {
-  const result = createResult([5, 0]);
-  result.barCounts.set(2, { perfect: 0, good: 0, miss: 1 });
-  expect(findPracticeLoop(result).range).toEqual({ startBar: 0, endBar: 1 });
+  const barCounts = createBarCounts([5, 0]);
+  barCounts.set(2, { perfect: 0, good: 0, miss: 1 });
+  expect(findPracticeLoop(barCounts, 1).range).toEqual({ startBar: 0, endBar: 1 });
 });
 
 test('a run with 90 % in every bar has no practice loop', () => {
-  expect(findPracticeLoop(createResult([1, 0, 1]))).toBeNull();
+  expect(findPracticeLoop(createBarCounts([1, 0, 1]), 1)).toBeNull();
 });
 
 test.each([
   [1, 0.75],
   [0.75, 0.55],
   [0.25, 0.25],
-])('a run at rate %d is practised at rate %d', (minRate, expected) => {
-  expect(findPracticeLoop(createResult([5], minRate)).rate).toBe(expected);
+])('a run that ends at rate %d is practised at rate %d', (finalRate, expected) => {
+  expect(findPracticeLoop(createBarCounts([5]), finalRate).rate).toBe(expected);
 });
