@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderToolsPlayer } from './render-tools-player';
 import { getActiveSession, playAllNotes, tapPads, waitForPlaySegment } from '../support/play-pads';
@@ -15,6 +15,16 @@ async function playPiece(pattern, getErrorMs) {
 test('accuracy is rounded down', async () => {
   await playPiece({ rows: { snare: 'xxx-' } }, (_, index) => (index === 0 ? null : 0));
   expect(screen.getByLabelText('Accuracy: 66 %')).toBeOnTheScreen();
+});
+
+test('the sheet ignores touches until the drumming has stopped', async () => {
+  await playPiece({});
+  for (let tapIndex = 0; tapIndex < 4; tapIndex++) {
+    fireEvent(screen.getByTestId('touch-guard'), 'touchStart');
+    await advanceTime(1000);
+  }
+  await advanceTime(300);
+  expect(screen.queryByTestId('touch-guard')).toBeNull();
 });
 
 test('stray hits are reported', async () => {

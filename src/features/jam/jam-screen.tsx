@@ -4,6 +4,7 @@ import { Chip } from '@/components/ui/chip';
 import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useIsKitConnected } from '@/input/active-kit-store';
 import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
 import { useLibraryItem } from '@/stores/library/library-store';
@@ -39,7 +40,9 @@ export function JamScreen(): ReactElement {
   const subtitle = videoUrl ? 'Playing along to a video' : (track?.title ?? 'Free play');
   useJamSession(videoUrl || track ? backingSource : 'none');
   const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
-  const playingHint = hasOwnKitSounds ? 'Own kit sounds: pads are silent' : subtitle;
+  const isKitConnected = useIsKitConnected();
+  // Without a kit, `PlayerFrame` gives the reason.
+  const playingHint = hasOwnKitSounds && isKitConnected ? 'Own kit sounds: pads are silent' : subtitle;
 
   const openBackingSheet = (): void => setOpenSheet('backing');
   const closeSheet = (): void => setOpenSheet(null);

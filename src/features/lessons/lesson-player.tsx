@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
+import type { EngineState } from '@/lib/engine/engine-types';
 import type { Lesson } from '@/lib/lessons/lessons';
 import { CountInOverlay } from '@/player/count-in-overlay';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
@@ -29,6 +30,11 @@ import { PracticeSheet } from './practice-sheet';
 /** Lessons count four in every meter. */
 const COUNT_IN_BEAT_COUNT = 4;
 
+/** Step mode has no demo, and a paused run resumes without one. */
+function canPlayDemo({ status, isStepMode }: EngineState): boolean {
+  return !isStepMode && status !== 'paused';
+}
+
 export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
   const { id, title, unitTitle, order, bpm } = lesson;
   const { isTablet, isShort } = useWindowLayout();
@@ -49,7 +55,7 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
   useEffect(() => setResumeActivity({ kind: 'lesson', lessonId: id }), [id]);
 
   function startLesson(): void {
-    const hasDemo = listensFirst && session.getState().status !== 'paused';
+    const hasDemo = listensFirst && canPlayDemo(session.getState());
     void session.startPlayback({ countInBeatCount: COUNT_IN_BEAT_COUNT, demo: hasDemo ? lesson.demo : undefined });
   }
 
@@ -58,8 +64,9 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
     startLesson();
   }
 
+  const isDemoAvailable = useSessionState(session, canPlayDemo);
   const listenFirstChip = (
-    <Chip label="Listen first" icon="ear-outline" isSelected={listensFirst} onPress={toggleListenFirst} />
+    <Chip label="Listen first" icon="ear-outline" isSelected={listensFirst && isDemoAvailable} isDisabled={!isDemoAvailable} onPress={toggleListenFirst} />
   );
   const isPaused = useSessionState(session, (state) => state.status === 'paused');
   return (

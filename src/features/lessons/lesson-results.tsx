@@ -24,10 +24,11 @@ const TITLES_BY_STARS = ['Keep at it', 'Good start', 'Solid groove', 'Nailed it'
 const STAR_ORDINALS = ['first', 'second', 'third'];
 const SLOW_PRACTICE_RATE = 0.75;
 
-function getSubtitle({ run, stars }: RunOutcome): string {
+function getSubtitle({ run, stars }: RunOutcome, bestStars: number): string {
   if (!isScoredRun(run)) return 'Practice isn’t scored. Play at full tempo to earn stars.';
   if (stars === MAX_LESSON_STARS) return 'That’s all three stars.';
-  return `Reach ${formatPercent(STAR_THRESHOLDS[stars])} for the ${STAR_ORDINALS[stars]} star.`;
+  if (bestStars === MAX_LESSON_STARS) return 'You keep the three stars you earned before.';
+  return `Reach ${formatPercent(STAR_THRESHOLDS[bestStars])} for the ${STAR_ORDINALS[bestStars]} star.`;
 }
 
 type LessonResultsProps = { lessonId: string; session: PracticeSession; outcome: RunOutcome; onPlay: () => void };
@@ -38,7 +39,7 @@ export function LessonResults({ lessonId, session, outcome, onPlay }: LessonResu
   const colors = useColors();
   const { isShort } = useWindowLayout();
   const result = useSessionState(session, (state) => state.result);
-  const isPassed = useProfileStore((profile) => getLessonStars(profile, lessonId) > 0);
+  const bestStars = useProfileStore((profile) => getLessonStars(profile, lessonId));
 
   function retryLesson(): void {
     session.resetPlayback();
@@ -55,7 +56,7 @@ export function LessonResults({ lessonId, session, outcome, onPlay }: LessonResu
     const retry: ResultAction = { label: 'Retry', gesture: 'retry', icon: 'refresh', onPress: retryLesson };
     if (!isScored)
       return [{ label: 'Play for stars', gesture: 'continue', icon: 'star', onPress: () => retryAtRate(1) }, retry];
-    if (!isPassed)
+    if (bestStars === 0)
       return [retry, { label: 'Try it slower', gesture: null, onPress: () => retryAtRate(SLOW_PRACTICE_RATE) }];
     const nextLessonId = getFollowingLessonId(lessonId);
     if (!nextLessonId)
@@ -78,7 +79,7 @@ export function LessonResults({ lessonId, session, outcome, onPlay }: LessonResu
       onClose={() => session.resetPlayback()}
       heading={isScored && <Stars count={stars} size={isShort ? 36 : 60} isAnimated />}
       title={isScored ? TITLES_BY_STARS[stars] : 'Nice practice'}
-      subtitle={getSubtitle(outcome)}
+      subtitle={getSubtitle(outcome, bestStars)}
       stats={isScored ? [{ label: 'XP', value: `+${xpGained}`, color: colors.primary }] : []}
       primaryAction={primaryAction}
       secondaryAction={secondaryAction}

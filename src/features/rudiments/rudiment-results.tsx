@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { navigateBack } from '@/components/ui/navigate-back';
 import { useColors } from '@/hooks/use-colors';
-import { formatInteger, formatPercent } from '@/lib/format-text';
-import { BEST_TEMPO_MIN_HITS, BEST_TEMPO_MIN_ON_TIME_PCT } from '@/lib/progress/rudiment-progress';
+import { formatInteger } from '@/lib/format-text';
 import type { RunOutcome } from '@/lib/progress/run-outcome';
-import { getOnTimeRatio, getRunTempo } from '@/lib/progress/run-record';
 import { NewAchievements } from '@/player/results/new-achievements';
 import { ResultsSheet } from '@/player/results/results-sheet';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
+
+import { describeBestTempo, getResultTitle } from './describe-rudiment-run';
 
 type RudimentResultsProps = { session: PracticeSession; outcome: RunOutcome };
 
@@ -18,14 +18,13 @@ export function RudimentResults({ session, outcome }: RudimentResultsProps): Rea
   const colors = useColors();
   const result = useSessionState(session, (state) => state.result);
   const { run, isNewBest } = outcome;
-  const bestTempoRule = `A best tempo takes ${BEST_TEMPO_MIN_HITS} strokes with ${BEST_TEMPO_MIN_ON_TIME_PCT} % on time.`;
   return (
     <ResultsSheet
       result={result}
       onClose={() => session.resetPlayback()}
       heading={isNewBest && <Badge label="New best tempo" icon="trophy" color={colors.good} />}
-      title={`${formatPercent(getOnTimeRatio(run))} on time at ${getRunTempo(run)} BPM`}
-      subtitle={isNewBest ? session.score.title : bestTempoRule}
+      title={getResultTitle(run)}
+      subtitle={describeBestTempo(outcome)}
       stats={[{ label: 'Best streak', value: formatInteger(run.maxCombo) }]}
       timingGrouping="hand"
       primaryAction={{

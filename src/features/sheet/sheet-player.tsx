@@ -4,11 +4,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
 import { getFasterTempo } from '@/lib/progress/run-record';
-import { formatPartName } from '@/lib/score/format-part-name';
-import type { DrumPart, Score } from '@/lib/score/score';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
 import { PlayerFrame } from '@/player/player-frame';
-import { PlayerHeader } from '@/player/player-header';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
 import { PERCENT_TEMPO_SCALE, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
@@ -19,6 +16,7 @@ import { LoopSheet } from './loop-sheet';
 import { ModeControls } from './mode-controls';
 import { OptionsSheet } from './options-sheet';
 import type { SheetDocument } from './sheet-document';
+import { SheetHeader } from './sheet-header';
 import { SheetResults } from './sheet-results';
 import { SheetStage } from './sheet-stage';
 import { SheetTransport } from './sheet-transport';
@@ -36,12 +34,8 @@ type SheetPlayerProps = {
   options?: ReactNode;
 };
 
-function describePart({ bars: [firstBar], tempoChanges: [tempo] }: Score, part: DrumPart): string {
-  return `${formatPartName(part)} · ${firstBar.numerator}/${firstBar.denominator} · ${Math.round(tempo.bpm)} BPM`;
-}
-
 export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }: SheetPlayerProps): ReactElement {
-  const { item, storageKey, score } = sheet;
+  const { item, storageKey } = sheet;
   const { isTablet, isShort } = useWindowLayout();
   const { session, part, recorder } = useSheetSession(sheet, recordingSettings);
   const { outcome } = recorder;
@@ -59,12 +53,12 @@ export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }:
   // A phone in landscape has room for one row of controls: the transport joins the header, the modes the options.
   return (
     <PlayerFrame>
-      <PlayerHeader title={item.title} subtitle={describePart(score, part)}>
+      <SheetHeader session={session} title={item.title} part={part}>
         {isShort && transport}
         {isTablet && <ScrollModeSwitch />}
         <ViewSwitch isCompact={!isTablet} />
         <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
-      </PlayerHeader>
+      </SheetHeader>
       {!isShort && modeControls}
       {renderNotice?.(session)}
       <SheetStage
@@ -86,7 +80,7 @@ export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }:
         bestCleanTempo={getFasterTempo(bestCleanTempo, recorder.cleanTempo)}
       />
       <KitDisconnectSheet session={session} />
-      {outcome && <SheetResults trainer={trainer} item={item} outcome={outcome} />}
+      {outcome && <SheetResults trainer={trainer} sheet={sheet} outcome={outcome} />}
     </PlayerFrame>
   );
 }

@@ -6,13 +6,16 @@ import { useColors } from '@/hooks/use-colors';
 import type { RunResult } from '@/lib/engine/run-result';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
+import type { PracticeLoop } from '@/lib/practice/weak-bars';
 import type { RunOutcome } from '@/lib/progress/run-outcome';
-import { isScoredRun } from '@/lib/progress/run-record';
-import type { BarRange } from '@/lib/score/score';
+import { getRunTempo, isScoredRun } from '@/lib/progress/run-record';
 import { NewAchievements } from '@/player/results/new-achievements';
 import { ResultsSheet } from '@/player/results/results-sheet';
 import { useSessionState } from '@/player/session/use-practice-session';
 import type { SpeedTrainer } from '@/player/tools/use-speed-trainer';
+import { saveSuggestedLoop, useSheetFile } from '@/stores/sheet-file-store';
+
+import type { SheetDocument } from './sheet-document';
 
 const WEAK_BARS_TEMPO_STEP = 5;
 
@@ -31,29 +34,33 @@ function getSubtitle({ run, previousBest }: RunOutcome, item: LibraryItem): stri
   return bestAccuracy > 0 ? `Your best is ${formatPercent(bestAccuracy)}.` : item.title;
 }
 
-type SheetResultsProps = { trainer: SpeedTrainer; item: LibraryItem; outcome: RunOutcome };
+type SheetResultsProps = { trainer: SpeedTrainer; sheet: SheetDocument; outcome: RunOutcome };
 
-export function SheetResults({ trainer, item, outcome }: SheetResultsProps): ReactElement | null {
+export function SheetResults({ trainer, sheet: { item, storageKey }, outcome }: SheetResultsProps): ReactElement | null {
   const { session } = trainer;
   const colors = useColors();
   const result = useSessionState(session, (state) => state.result);
+  const bestCleanTempo = useSheetFile(storageKey, (file) => file.bestCleanTempo);
   if (!result) return null;
+  const hasCleanPass = outcome.run.cleanTempo !== null;
 
-  function practiseBars({ range, rate }: { range: BarRange; rate: number }): void {
+  function practiseBars({ range, rate }: PracticeLoop): void {
     const startTempo = Math.round(rate * 100);
     session.setLoop(range);
+    saveSuggestedLoop(storageKey, { range, rate });
     trainer.startTrainer({ startTempo, targetTempo: Math.max(100, startTempo), tempoStep: WEAK_BARS_TEMPO_STEP });
   }
 
+  const weakBars = { barCount: session.score.bars.length, finalRate: session.getState().rate, onPractise: practiseBars };
   return (
     <ResultsSheet
       result={result}
       onClose={() => session.resetPlayback()}
       heading={outcome.isNewBest && <Badge label="New best" icon="trophy" color={colors.good} />}
-      title={getTitle(result)}
-      subtitle={getSubtitle(outcome, item)}
+      title={hasCleanPass ? `Clean at ${getRunTempo(outcome.run)} % speed` : getTitle(result)}
+      subtitle={hasCleanPass ? `Your best clean tempo in this piece is ${bestCleanTempo} %.` : getSubtitle(outcome, item)}
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
-      weakBars={{ barCount: session.score.bars.length, onPractise: practiseBars }}
+      weakBars={trainer.state?.isCleanAtTarget ? undefined : weakBars}
       primaryAction={{
         label: 'Play again',
         gesture: 'retry',

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import type { LibraryItem } from '@/lib/library/library-item';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { setResumeActivity } from '@/stores/resume-store';
-import { updateSheetFile } from '@/stores/sheet-file-store';
+import { getSheetFile, updateSheetFile } from '@/stores/sheet-file-store';
 
 import type { SheetDocument } from './sheet-document';
 
@@ -14,7 +15,9 @@ function savePlayback(session: PracticeSession, storageKey: string, item: Librar
   const state = session.getState();
   const { rate, loop } = state;
   const barIndex = state.status === 'finished' ? 0 : state.barIndex;
-  updateSheetFile(storageKey, { rate, loop, barIndex });
+  const file = getSheetFile(storageKey);
+  const isLoopSuggested = file.isLoopSuggested && shallow(file.loop, loop);
+  updateSheetFile(storageKey, { rate, loop, barIndex, isLoopSuggested });
   const bars = loop ?? { startBar: barIndex, endBar: barIndex + 1 };
   setResumeActivity({ kind: 'sheet', itemId: item.id, storageKey, bars, rate });
 }

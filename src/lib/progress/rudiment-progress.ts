@@ -65,7 +65,13 @@ export function getOverallBestBpm(progress: RudimentProgress): number | null {
   return listRudimentTempos(progress).at(0)?.bestBpm ?? null;
 }
 
-/** The session's tempo is the slowest of the run, so raising the tempo at the end sets no record. */
+/** Returns whether `run` can set a best tempo. A clean speed-trainer pass is on time whatever the other passes were. */
+export function isQualifyingRun(run: RunRecord): boolean {
+  const isOnTime = run.cleanTempo !== null || 100 * getOnTimeRatio(run) >= BEST_TEMPO_MIN_ON_TIME_PCT;
+  return isOnTime && run.hitCount >= BEST_TEMPO_MIN_HITS;
+}
+
+/** The session's tempo is that of `getRunTempo`, so raising the tempo at the end sets no record. */
 export function addRudimentRun(progress: RudimentProgress, rudimentId: number, run: RunRecord): RudimentProgress {
   if (run.runNumber <= progress.lastRunNumber) return progress;
   const session: RudimentSession = {
@@ -76,8 +82,7 @@ export function addRudimentRun(progress: RudimentProgress, rudimentId: number, r
     bestStreak: run.maxCombo,
     date: run.endedAt,
   };
-  const isQualifying = session.hits >= BEST_TEMPO_MIN_HITS && session.onTimePct >= BEST_TEMPO_MIN_ON_TIME_PCT;
-  const bestBpm = getFasterTempo(getBestBpm(progress, rudimentId), isQualifying ? session.bpm : null);
+  const bestBpm = getFasterTempo(getBestBpm(progress, rudimentId), isQualifyingRun(run) ? session.bpm : null);
   const bestCleanBpm = getFasterTempo(
     getBestCleanBpm(progress, rudimentId),
     run.cleanTempo && Math.round(run.cleanTempo),

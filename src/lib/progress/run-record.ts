@@ -118,7 +118,10 @@ export function getFasterTempo(firstTempo: number | null, secondTempo: number | 
   return secondTempo !== null && secondTempo > (firstTempo ?? 0) ? secondTempo : firstTempo;
 }
 
-/** Returns the slowest tempo of the run: BPM for a rudiment, otherwise percent of the written tempo. */
-export function getRunTempo({ activity, minRate }: RunRecord): number {
-  return Math.round(minRate * (activity.kind === 'rudiment' ? activity.scoreBpm : 100));
+/**
+ * Returns the run's `cleanTempo`, or its slowest tempo without one: BPM for a rudiment, otherwise percent of the
+ * written tempo.
+ */
+export function getRunTempo({ activity, minRate, cleanTempo }: RunRecord): number {
+  return Math.round(cleanTempo ?? minRate * (activity.kind === 'rudiment' ? activity.scoreBpm : 100));
 }

@@ -10,6 +10,8 @@ const sheetFileSchema = z.object({
   barIndex: z.int().min(0),
   rate: z.number().positive(),
   loop: z.object({ startBar: z.int(), endBar: z.int() }).nullable(),
+  /** `loop` and `rate` came from "Practise weakest bars". */
+  isLoopSuggested: z.boolean(),
   partIndex: z.int().min(0),
   /** Indexed like `Score.backingTracks`. */
   trackMixes: z.array(trackMixSchema),
@@ -30,8 +32,8 @@ export const sheetFilesDefinition = defineKeyedStore({
   migrations: [
     defineMigration({
       fromVersion: 1,
-      schema: z.object({ files: z.array(sheetFileSchema.extend({ storageKey: z.string() })) }),
-      migrateState: ({ files }) => files.map(({ storageKey, ...value }) => ({ key: storageKey, value })).reverse(),
+      schema: z.object({ files: z.array(sheetFileSchema.omit({ isLoopSuggested: true }).extend({ storageKey: z.string() })) }),
+      migrateState: ({ files }) => files.map(({ storageKey, ...value }) => ({ key: storageKey, value: { ...value, isLoopSuggested: false } })).reverse(),
     }),
   ],
 });

@@ -93,6 +93,21 @@ test('a run without a star offers no Next', async () => {
   expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
 });
 
+test('a worse replay of a three-star lesson asks for no star', async () => {
+  await renderApp('/play/lesson/hihat-1');
+  await passLessons(1);
+  await pressButton('Play');
+  await playAllNotes((_, index) => (index % 2 === 0 ? 50 : 0));
+  expect(screen.getByText('You keep the three stars you earned before.')).toBeOnTheScreen();
+});
+
+test('Listen first is off in step mode, which has no demo', async () => {
+  await renderApp('/play/lesson/hihat-1');
+  await pressControl('switch', 'Listen first');
+  act(() => getActiveSession().setStepMode(true));
+  expect(screen.getByRole('switch', { name: 'Listen first' })).not.toBeChecked();
+});
+
 test('passing 100 XP announces level 2', async () => {
   await renderApp('/play/lesson/hihat-4');
   await passLessons(3);

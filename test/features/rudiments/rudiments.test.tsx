@@ -1,9 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
 import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 import { startKitReplay } from '../../support/kit';
-import { playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';
+import { getActiveSession, playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';
 import { advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
 
 async function playFirstStroke(padName) {
@@ -11,6 +12,28 @@ async function playFirstStroke(padName) {
   const { audioStartMs } = await waitForPlaySegment();
   await advanceTime(audioStartMs - performance.now());
   tapPads(padName);
+}
+
+function setTempo(bpm) {
+  act(() => getActiveSession().setRate(bpm / RUDIMENT_SCORE_BPM));
+}
+
+/** Taps `strokeCount` sixteenths at `bpm` on the snare pad, from the end of the count-in, then pauses. */
+async function playStrokes(strokeCount, bpm, getErrorMs = () => 0) {
+  await pressButton('Play');
+  const { audioStartMs } = await waitForPlaySegment();
+  for (let index = 0; index < strokeCount; index++) {
+    await advanceTime(Math.round(audioStartMs + (index * 15_000) / bpm + getErrorMs(index) - performance.now()));
+    tapPads('Snare');
+  }
+  await advanceTime(50);
+  await pressButton('Pause');
+}
+
+async function openSnarePad(bpm) {
+  await renderApp('/play/rudiment/1');
+  await pressControl('radio', 'Snare Pad');
+  setTempo(bpm);
 }
 
 test('a search result opens its player', async () => {
@@ -97,6 +120,44 @@ test('slowing down keeps the best tempo that was played before', async () => {
   await advanceTime(2000);
   await pressButton('Close player');
   expect(useRudimentProgressStore.getState().tempos[1].bestBpm).toBe(70);
+});
+
+test('resuming at another tempo starts a new count', async () => {
+  await openSnarePad(140);
+  await playStrokes(15, 140, () => 45);
+  setTempo(80);
+  await playStrokes(64, 80);
+  await pressButton('Finish');
+  expect(useRudimentProgressStore.getState()).toMatchObject({
+    sessions: [{ bpm: 80, hits: 64, onTimePct: 100 }, { bpm: 140 }],
+    tempos: { 1: { bestBpm: 80 } },
+  });
+});
+
+test('a run can be finished after a tempo change in its pause', async () => {
+  await openSnarePad(100);
+  await playStrokes(32, 100);
+  await pressButton('Decrease tempo');
+  await pressButton('Finish');
+  expect(screen.getByText('100 % on time at 100 BPM')).toBeOnTheScreen();
+});
+
+test('equalling the best tempo is reported as such', async () => {
+  await openSnarePad(100);
+  await playStrokes(32, 100);
+  for (const name of ['Finish', 'Close']) await pressButton(name);
+  await playStrokes(32, 100);
+  await pressButton('Finish');
+  expect(screen.getByText('That equals your best tempo.')).toBeOnTheScreen();
+});
+
+test('clean training from 70 to 100 BPM shows and stores 100', async () => {
+  await startKitReplay(await renderApp('/play/rudiment/1'));
+  for (const name of ['Speed trainer', 'Start training']) await pressButton(name);
+  await advanceTime(32_000);
+  for (const name of ['Pause', 'Finish']) await pressButton(name);
+  expect(screen.getByRole('heading', { name: 'Clean at 100 BPM' })).toBeOnTheScreen();
+  expect(useRudimentProgressStore.getState().tempos[1].bestBpm).toBe(100);
 });
 
 test('a phone in landscape switches the view from the options', async () => {

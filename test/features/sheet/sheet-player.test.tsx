@@ -75,6 +75,14 @@ describe('results', () => {
       await advanceTime(40_000);
       expect(getEngineState().rate).toBe(1);
     });
+
+    test('ends with the clean tempo and no slower suggestion', async () => {
+      await startKitReplay(services);
+      await advanceTime(40_000);
+      for (const name of ['Pause', 'Finish']) await pressButton(name);
+      expect(screen.getByText('Clean at 100 % speed')).toBeOnTheScreen();
+      expect(screen.queryByText(/Loop that part/)).toBeNull();
+    });
   });
 });
 
@@ -94,6 +102,13 @@ describe('modes', () => {
     await pressButton('Play');
     await advanceTime(5000);
     expect(audioOutput.getSounds('click')).toHaveLength(4);
+  });
+
+  test('opening the options pauses', async () => {
+    await renderSheetPlayer();
+    await pressButton('Play');
+    await pressButton('Options');
+    expect(getEngineState().status).toBe('paused');
   });
 
   test('switching to the highway keeps playback running', async () => {

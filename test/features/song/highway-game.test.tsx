@@ -154,6 +154,14 @@ describe('results', () => {
     expect(screen.getByText('Expert · 4/4 · 120 BPM')).toBeOnTheScreen();
     expect(getActiveSession().getState()).toMatchObject({ loop: { startBar: 1, endBar: 2 }, rate: 0.75 });
   });
+
+  test('"Practise" opens the whole song again after the weakest bars', async () => {
+    await renderSong(SETUP_URL);
+    await pressButton('Play');
+    await playAllNotes((note) => (note.bar === 1 ? null : 0));
+    for (const name of ['Practise weakest bars', 'Close player', 'Practise']) await pressButton(name);
+    expect(getActiveSession().getState()).toMatchObject({ loop: null, rate: 1, barIndex: 0 });
+  });
 });
 
 describe('Note-by-note', () => {

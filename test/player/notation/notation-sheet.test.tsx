@@ -85,6 +85,25 @@ test('a tap outside the loop clears it and seeks', async () => {
   expect(session.getState()).toMatchObject({ loop: null, barIndex: 3 });
 });
 
+test('Undo restores a loop that a tap cleared', async () => {
+  const { session } = await renderSheet();
+  await dragLoop(1, 2);
+  await tapBar(6);
+  await pressButton('Undo');
+  expect(session.getState().loop).toEqual({ startBar: 0, endBar: 2 });
+});
+
+test.each([
+  ['a tap', () => tapBar(6)],
+  ['a sideways drag', () => dragLoop(5, 6)],
+])('%s during playback keeps the run', async (_, touchSheet) => {
+  const { session } = await renderSheet();
+  await pressButton('Play');
+  await advanceTime(2500);
+  await touchSheet();
+  expect(session.getState()).toMatchObject({ status: 'playing', barIndex: 0, loop: null });
+});
+
 test('a drag that starts vertically scrolls and sets no loop', async () => {
   const { session } = await renderSheet();
   await dragUp(200);

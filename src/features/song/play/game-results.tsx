@@ -21,7 +21,7 @@ import { NewAchievements } from '@/player/results/new-achievements';
 import { ResultsSheet } from '@/player/results/results-sheet';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
-import { updateSheetFile } from '@/stores/sheet-file-store';
+import { saveSuggestedLoop, updateSheetFile } from '@/stores/sheet-file-store';
 
 function getSubtitle(part: DrumPart, { run, isNewBest, previousBest }: RunOutcome): string {
   const difficultyLabel = formatPartName(part);
@@ -43,8 +43,9 @@ export function GameResults({ session, song, chart, outcome, onRestart }: GameRe
   const result = useSessionState(session, (state) => state.result);
   if (!result) return null;
 
-  function openPracticeLoop({ range, rate }: PracticeLoop): void {
-    updateSheetFile(storageKey, { partIndex, loop: range, barIndex: range.startBar, rate });
+  function openPracticeLoop(loop: PracticeLoop): void {
+    updateSheetFile(storageKey, { partIndex });
+    saveSuggestedLoop(storageKey, loop);
     router.replace(`/play/sheet/${item.id}`);
   }
 
@@ -56,7 +57,7 @@ export function GameResults({ session, song, chart, outcome, onRestart }: GameRe
       title={item.title}
       subtitle={getSubtitle(part, outcome)}
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
-      weakBars={{ barCount: score.bars.length, onPractise: openPracticeLoop }}
+      weakBars={{ barCount: score.bars.length, finalRate: 1, onPractise: openPracticeLoop }}
       primaryAction={{ label: 'Done', gesture: 'continue', icon: 'checkmark', onPress: navigateBack }}
       secondaryAction={{ label: 'Play again', gesture: 'retry', icon: 'refresh', onPress: onRestart }}
     >

@@ -21,7 +21,7 @@ import { useSongMix } from '@/player/recording/use-song-mix';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { useCoverUri } from '@/stores/library/use-cover-uri';
 import { useItemSong } from '@/stores/library/use-item-content';
-import { updateSheetFile } from '@/stores/sheet-file-store';
+import { discardSuggestedLoop, updateSheetFile } from '@/stores/sheet-file-store';
 
 import { DensityCard } from './density-card';
 import { DifficultyPicker } from './difficulty-picker';
@@ -50,6 +50,7 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
   }
 
   function openSheetPlayer(): void {
+    discardSuggestedLoop(storageKey);
     updateSheetFile(storageKey, { partIndex: chart.partIndex });
     router.navigate(`/play/sheet/${item.id}`);
   }
