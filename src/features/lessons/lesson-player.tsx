@@ -66,7 +66,13 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }): ReactElement {
 
   const isDemoAvailable = useSessionState(session, canPlayDemo);
   const listenFirstChip = (
-    <Chip label="Listen first" icon="ear-outline" isSelected={listensFirst && isDemoAvailable} isDisabled={!isDemoAvailable} onPress={toggleListenFirst} />
+    <Chip
+      label="Listen first"
+      icon="ear-outline"
+      isSelected={listensFirst && isDemoAvailable}
+      isDisabled={!isDemoAvailable}
+      onPress={toggleListenFirst}
+    />
   );
   const isPaused = useSessionState(session, (state) => state.status === 'paused');
   return (

@@ -36,7 +36,11 @@ function getSubtitle({ run, previousBest }: RunOutcome, item: LibraryItem): stri
 
 type SheetResultsProps = { trainer: SpeedTrainer; sheet: SheetDocument; outcome: RunOutcome };
 
-export function SheetResults({ trainer, sheet: { item, storageKey }, outcome }: SheetResultsProps): ReactElement | null {
+export function SheetResults({
+  trainer,
+  sheet: { item, storageKey },
+  outcome,
+}: SheetResultsProps): ReactElement | null {
   const { session } = trainer;
   const colors = useColors();
   const result = useSessionState(session, (state) => state.result);
@@ -51,14 +55,20 @@ export function SheetResults({ trainer, sheet: { item, storageKey }, outcome }: 
     trainer.startTrainer({ startTempo, targetTempo: Math.max(100, startTempo), tempoStep: WEAK_BARS_TEMPO_STEP });
   }
 
-  const weakBars = { barCount: session.score.bars.length, finalRate: session.getState().rate, onPractise: practiseBars };
+  const weakBars = {
+    barCount: session.score.bars.length,
+    finalRate: session.getState().rate,
+    onPractise: practiseBars,
+  };
   return (
     <ResultsSheet
       result={result}
       onClose={() => session.resetPlayback()}
       heading={outcome.isNewBest && <Badge label="New best" icon="trophy" color={colors.good} />}
       title={hasCleanPass ? `Clean at ${getRunTempo(outcome.run)} % speed` : getTitle(result)}
-      subtitle={hasCleanPass ? `Your best clean tempo in this piece is ${bestCleanTempo} %.` : getSubtitle(outcome, item)}
+      subtitle={
+        hasCleanPass ? `Your best clean tempo in this piece is ${bestCleanTempo} %.` : getSubtitle(outcome, item)
+      }
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
       weakBars={trainer.state?.isCleanAtTarget ? undefined : weakBars}
       primaryAction={{

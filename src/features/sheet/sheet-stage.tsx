@@ -10,6 +10,7 @@ import { Highway } from '@/player/highway/highway';
 import { NotationSheet } from '@/player/notation/notation-sheet';
 import { KitPads } from '@/player/pads/kit-pads';
 import type { PracticeSession } from '@/player/session/practice-session';
+import { SkipOutroButton } from '@/player/skip-outro-button';
 import { SessionKitControl } from '@/player/tools/kit-control';
 
 import { RunStatus } from './run-status';
@@ -52,10 +53,12 @@ export function SheetStage({ session, hasPads, hasKitControl, transport }: Sheet
           )}
           <View style={styles.floatingControls}>
             {isNotation && <SkipIntroButton session={session} style={styles.notationSkip} />}
+            {isNotation && <SkipOutroButton session={session} style={styles.notationSkip} />}
             {hasKitControl && <SessionKitControl session={session} />}
             {isTransportFloating && transport}
           </View>
           {!isNotation && <SkipIntroButton session={session} style={styles.highwaySkip} />}
+          {!isNotation && <SkipOutroButton session={session} style={styles.highwaySkip} />}
           <CountInOverlay session={session} />
         </Card>
         {isNotation && hasPads && <KitPads session={session} style={padStyle} />}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** Longer than a beat at 60 BPM. */
-export const DRUMMING_TIMEOUT_MS = 1200;
+const DRUMMING_TIMEOUT_MS = 1200;
 
 type DrummingGuard = { isDrumming: boolean; reportTouch: () => void };
 

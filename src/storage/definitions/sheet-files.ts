@@ -32,8 +32,13 @@ export const sheetFilesDefinition = defineKeyedStore({
   migrations: [
     defineMigration({
       fromVersion: 1,
-      schema: z.object({ files: z.array(sheetFileSchema.omit({ isLoopSuggested: true }).extend({ storageKey: z.string() })) }),
-      migrateState: ({ files }) => files.map(({ storageKey, ...value }) => ({ key: storageKey, value: { ...value, isLoopSuggested: false } })).reverse(),
+      schema: z.object({
+        files: z.array(sheetFileSchema.omit({ isLoopSuggested: true }).extend({ storageKey: z.string() })),
+      }),
+      migrateState: ({ files }) =>
+        files
+          .map(({ storageKey, ...value }) => ({ key: storageKey, value: { ...value, isLoopSuggested: false } }))
+          .reverse(),
     }),
   ],
 });

@@ -8,6 +8,7 @@ import { GradeFlash } from '@/player/highway/grade-flash';
 import { Highway } from '@/player/highway/highway';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
+import { SkipOutroButton } from '@/player/skip-outro-button';
 import { TimingMeter } from '@/player/timing-meter';
 
 import { ComboMeter } from './combo-meter';
@@ -33,6 +34,7 @@ export function GameStage({ session, header, children }: GameStageProps): ReactE
         <CountInOverlay session={session} />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
           <View style={styles.overlayContent}>{children}</View>
+          <SkipOutroButton session={session} />
         </View>
       </View>
     </View>
