@@ -1,10 +1,11 @@
 /** Exports the iOS and Android production bundles and fails when one contains development code. */
-import { execSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist/native';
 const PLATFORMS = ['ios', 'android'];
+const RESOLUTION_WARNING = 'Falling back to file-based resolution';
 const DEVELOPMENT_SOURCE = /^\/?(dev|test|e2e|bench|scripts)\//;
 
 function readBundleSources(platform: string): string[] {
@@ -17,9 +18,11 @@ function readBundleSources(platform: string): string[] {
 const platformOptions = PLATFORMS.map((platform) => `--platform ${platform}`).join(' ');
 // The Hermes compiler has no binary for Linux on Arm.
 const bytecodeOption = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
-execSync(`expo export ${platformOptions} ${bytecodeOption} --source-maps --output-dir ${OUTPUT_DIRECTORY}`, {
-  stdio: 'inherit',
-});
+const command = `expo export ${platformOptions} ${bytecodeOption} --source-maps --output-dir ${OUTPUT_DIRECTORY} 2>&1`;
+const { status, stdout } = spawnSync(command, { shell: true, encoding: 'utf8' });
+console.log(stdout);
+if (status !== 0) throw new Error(`expo export exited with status ${status}`);
+if (stdout.includes(RESOLUTION_WARNING)) throw new Error('An import resolves only through the fallback of Metro');
 
 for (const platform of PLATFORMS) {
   const sources = readBundleSources(platform);

@@ -122,6 +122,7 @@ export function createFakeMidiInput(): FakeMidiInput {
     stopBluetoothScan: async () => finishScan?.(),
     subscribeToDevices: (listener) => subscribeToField('devices', listener),
     subscribeToBluetoothState: (listener) => subscribeToField('bluetoothState', listener),
+    subscribeToExclusions: () => () => undefined,
     subscribeToPackets: (listener) => events.on('packet', listener),
   };
 }

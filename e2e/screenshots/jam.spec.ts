@@ -68,4 +68,6 @@ defineScreenshotTour('jam video', async (page, captureScreen) => {
   await page.context().setOffline(false);
   await getButton(page, 'Retry').click();
   await captureScreen('jam-video');
+  await getButton(page, 'Enlarge video').click();
+  await captureScreen('jam-video-enlarged');
 });

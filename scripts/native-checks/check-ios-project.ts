@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { toContentString } from 'txml/txml';
@@ -25,6 +26,14 @@ function readPropertyList(filePath: string): Map<string, string> {
   return values;
 }
 
+/** An app built with the iOS 27 SDK stops at launch without the scene life cycle. */
+function checkSceneLifeCycle(appDirectory: string, info: Map<string, string>): void {
+  assert.match(info.get('UIApplicationSceneManifest') ?? '', /EXExpoAppSceneDelegate/);
+  const appDelegate = readFileSync(path.join(appDirectory, 'AppDelegate.swift'), 'utf8');
+  assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative/);
+}
+
 export function checkIosProject(projectDirectory: string): void {
   const appDirectory = path.join(projectDirectory, 'ios/Stickwork');
   const info = readPropertyList(path.join(appDirectory, 'Info.plist'));
@@ -34,6 +43,7 @@ export function checkIosProject(projectDirectory: string): void {
   assert.equal(info.get('UIFileSharingEnabled'), 'true');
   assert.equal(info.get('LSSupportsOpeningDocumentsInPlace'), 'true');
   assert.equal(info.get('UIBackgroundModes'), undefined);
+  checkSceneLifeCycle(appDirectory, info);
 
   assert.deepEqual(readPropertyList(path.join(appDirectory, 'Stickwork.entitlements')), new Map());
   assert.equal(readPropertyList(path.join(appDirectory, 'Supporting/Expo.plist')).get('EXUpdatesEnabled'), 'false');

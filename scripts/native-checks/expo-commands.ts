@@ -6,6 +6,10 @@ import path from 'node:path';
 /** Prebuild can rewrite these, so it gets copies. */
 const COPIED_FILES = ['app.json', 'package.json'];
 const LINKED_DIRECTORIES = ['assets', 'modules', 'node_modules', 'plugins'];
+const ANDROID_MODULE_CLASSES = {
+  'kit-midi': 'app.stickwork.kitmidi.KitMidiModule',
+  'document-tree': 'app.stickwork.documenttree.DocumentTreeModule',
+};
 const PREBUILD_WARNING = /» (android|ios): /;
 
 type AppleModule = { pods: { podName: string }[]; modules: { class: string }[] };
@@ -21,21 +25,21 @@ function runExpoScript(script: string, options: string[], cwd: string): { stdout
   return result;
 }
 
-function resolveKitMidi<LinkedModule>(platform: 'apple' | 'android'): LinkedModule {
+function resolveModules<LinkedModule>(platform: 'apple' | 'android'): Map<string, LinkedModule> {
   const { stdout } = runExpoScript('expo/bin/autolinking', ['resolve', '--platform', platform, '--json'], '.');
   const linkedModules: (LinkedModule & { packageName: string })[] = JSON.parse(stdout).modules;
-  const kitMidi = linkedModules.find(({ packageName }) => packageName === 'kit-midi');
-  assert.ok(kitMidi, `Autolinking does not resolve kit-midi for platform ${platform}`);
-  return kitMidi;
+  return new Map(linkedModules.map((linkedModule) => [linkedModule.packageName, linkedModule]));
 }
 
 export function checkAutolinking(): void {
-  const { pods, modules } = resolveKitMidi<AppleModule>('apple');
-  assert.equal(pods[0]?.podName, 'KitMidi');
-  assert.equal(modules[0]?.class, 'KitMidiModule');
+  const kitMidi = resolveModules<AppleModule>('apple').get('kit-midi');
+  assert.equal(kitMidi?.pods[0]?.podName, 'KitMidi');
+  assert.equal(kitMidi.modules[0]?.class, 'KitMidiModule');
 
-  const { projects } = resolveKitMidi<AndroidModule>('android');
-  assert.equal(projects[0]?.modules[0]?.classifier, 'app.stickwork.kitmidi.KitMidiModule');
+  const androidModules = resolveModules<AndroidModule>('android');
+  for (const [packageName, className] of Object.entries(ANDROID_MODULE_CLASSES)) {
+    assert.equal(androidModules.get(packageName)?.projects[0]?.modules[0]?.classifier, className);
+  }
 }
 
 /** Generates ios/ and android/ in the empty `projectDirectory`. Throws when a config plugin warns. */

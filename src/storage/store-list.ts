@@ -17,6 +17,7 @@ import { sheetFilesDefinition } from './definitions/sheet-files';
 import { sheetViewDefinition } from './definitions/sheet-view';
 import { songPreferencesDefinition } from './definitions/song-preferences';
 import { songProgressDefinition } from './definitions/song-progress';
+import { soundPackProblemDefinition } from './definitions/sound-pack-problem';
 import { storageKeysDefinition } from './definitions/storage-keys';
 import type { StoreDefinition } from './store-definition';
 
@@ -41,5 +42,6 @@ export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   sheetViewDefinition,
   songPreferencesDefinition,
   songProgressDefinition,
+  soundPackProblemDefinition,
   storageKeysDefinition,
 ];

@@ -1,8 +1,6 @@
-import { unpackSoundPack } from '@/lib/sound-pack/unpack-sound-pack';
-import { runTask } from '@/lib/task';
-
 import { buildFakeSoundPack } from '../../dev/network/build-fake-sound-pack';
 import { createOfflineAudio } from '../support/offline-audio';
+import { unpackArchive } from '../support/unpack-archive';
 
 const BEEP_END_MS = 300;
 
@@ -15,7 +13,7 @@ async function renderCrash(soundPack) {
 }
 
 test('the fake pack replaces the long bundled crash with a short beep', async () => {
-  const files = runTask(unpackSoundPack(buildFakeSoundPack()));
+  const files = await unpackArchive(buildFakeSoundPack());
   const packSignal = await renderCrash({ readSample: async (name) => files.find(({ path }) => path === name).bytes });
   const bundledSignal = await renderCrash(null);
   expect(packSignal.getPeak()).toBeGreaterThan(0.1);

@@ -1,57 +1,35 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Directory, File } from 'expo-file-system';
-import { StorageAccessFramework } from 'expo-file-system/legacy';
-import { router } from 'expo-router';
-import { AppRegistry, Dimensions, Platform } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { clearLog, readLog } from '@/logging/logger';
 import { createDeviceFileStore } from '@/services/files/device-file-store';
 import { updateSettings } from '@/stores/settings-store';
 
 import { findOvergrownRows } from './support/find-overgrown-rows';
+import { launchApp, openRoute } from './support/production-app';
 import { ROUTE_URLS, SONG_BYTES, SONG_PATH } from './support/routes';
-import { advanceTime, mockAnimationFrames, TABLET_WINDOW } from '../support/render-app';
+import { mockDocumentCreation, mockTreePicker } from '../services/files/mock-document-tree';
 
 const ANDROID_TREE_URI = 'content://com.android.externalstorage.documents/tree/primary%3AMusic';
 
-let RootComponent;
-
 async function addSongToLibrary() {
   const fileStore = createDeviceFileStore();
-  const { getUri } = fileStore.libraryDirectory;
   if (Platform.OS === 'android') {
-    jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(new Directory(ANDROID_TREE_URI));
+    mockDocumentCreation();
+    mockTreePicker(ANDROID_TREE_URI);
     await fileStore.chooseLibraryDirectory();
-    new Directory(getUri('')).create({ intermediates: true });
-    jest.mocked(StorageAccessFramework.readDirectoryAsync).mockResolvedValue([getUri(SONG_PATH)]);
   }
-  new File(getUri(SONG_PATH)).write(SONG_BYTES);
-}
-
-async function openRoute(url) {
-  act(() => router.navigate(url));
-  await advanceTime(100);
-  await advanceTime(100);
+  await fileStore.libraryDirectory.createFile(SONG_PATH, SONG_BYTES);
 }
 
 beforeAll(async () => {
-  Dimensions.set({ window: TABLET_WINDOW, screen: TABLET_WINDOW });
   await addSongToLibrary();
-  // Bundled samples are read from file:// URIs.
-  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ arrayBuffer: async () => new ArrayBuffer(8) });
   jest.spyOn(console, 'error');
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../index');
-  const [, getRootComponent] = registerComponent.mock.lastCall;
-  RootComponent = getRootComponent();
 });
 
 beforeEach(async () => {
   jest.mocked(console.error).mockClear();
-  jest.useFakeTimers();
-  mockAnimationFrames();
-  render(<RootComponent />);
-  await advanceTime(100);
+  await launchApp();
 });
 
 test('the production entry starts on Home', () => {

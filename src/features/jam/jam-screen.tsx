@@ -28,6 +28,7 @@ export function JamScreen(): ReactElement {
   const colors = useColors();
   const { isTablet, isShort } = useWindowLayout();
   const [isEditing, setIsEditing] = useState(false);
+  const [isVideoEnlarged, setIsVideoEnlarged] = useState(false);
   const [openSheet, setOpenSheet] = useState<'backing' | 'metronome' | EditSheetName | null>(null);
   const [stageSize, handleStageLayout] = useMeasuredSize();
   const editor = useKitEditor(stageSize);
@@ -60,6 +61,14 @@ export function JamScreen(): ReactElement {
         subtitle={isEditing ? 'Drag a pad, or tap to edit' : playingHint}
       >
         {isShort && controls}
+        {!isEditing && videoUrl !== undefined && (
+          <Chip
+            label={isVideoEnlarged ? 'Shrink video' : 'Enlarge video'}
+            icon={isVideoEnlarged ? 'contract' : 'expand'}
+            isIconOnly
+            onPress={() => setIsVideoEnlarged(!isVideoEnlarged)}
+          />
+        )}
         {!isEditing && <Chip label="Backing" icon="musical-notes" isIconOnly={!isTablet} onPress={openBackingSheet} />}
         <Chip
           label={isEditing ? 'Done' : 'Edit kit'}
@@ -70,7 +79,14 @@ export function JamScreen(): ReactElement {
         />
       </PlayerHeader>
       {trackId !== undefined && <TrackPanel item={track} onChangeTrack={openBackingSheet} />}
-      {videoUrl !== undefined && <VideoPanel key={videoUrl} url={videoUrl} onChangeLink={openBackingSheet} />}
+      {videoUrl !== undefined && (
+        <VideoPanel
+          key={videoUrl}
+          url={videoUrl}
+          isEnlarged={isVideoEnlarged && !isEditing}
+          onChangeLink={openBackingSheet}
+        />
+      )}
       <JamStage editor={editor} isEditing={isEditing} onLayout={handleStageLayout} />
       {!isShort && controls}
 

@@ -1,3 +1,4 @@
+import { writeLog } from '@/logging/logger';
 import type { Services } from '@/services/services';
 import { useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
 
@@ -14,6 +15,7 @@ export async function startKit({ midiInput }: Pick<Services, 'midiInput'>): Prom
     routePackets(midiInput),
     midiInput.subscribeToDevices((sources) => applyDeviceList(midiInput, sources)),
     midiInput.subscribeToBluetoothState((state) => applyBluetoothState(midiInput, state)),
+    midiInput.subscribeToExclusions((description) => writeLog('info', 'midi', `Source excluded: ${description}`)),
   ];
   void refreshDevices(midiInput);
   void refreshBluetoothState(midiInput);

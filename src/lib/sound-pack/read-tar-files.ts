@@ -1,12 +1,15 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { parseTar } from 'nanotar';
 
 import { ArchiveError } from './archive-error';
+import type { ReadBytes } from './byte-reader';
 
 const BLOCK_SIZE = 512;
-/** Bounds the work of `parseTar`, which cannot be time-sliced. */
 const MAX_HEADER_COUNT = 1000;
 /** Start and end offsets in a ustar header. */
-const HEADER_FIELDS = { name: [0, 100], size: [124, 136], prefix: [345, 500] } as const;
+const HEADER_FIELDS = { name: [0, 100], size: [124, 136], type: [156, 157], prefix: [345, 500] } as const;
+/** The pax and GNU headers that describe the entry after them. */
+const EXTENDED_HEADER_TYPES = ['x', 'K', 'L', 'N'];
 
 export type ArchiveFile = { path: string; bytes: Uint8Array };
 
@@ -21,32 +24,39 @@ function assertInsideDirectory(path: string): void {
   }
 }
 
-/** nanotar checks no size and silently strips `../` and `/` from names, so the raw headers are validated first. */
-function validateHeaders(tar: Uint8Array): void {
-  let offset = 0;
-  for (let headerCount = 1; offset + BLOCK_SIZE <= tar.length && tar[offset] !== 0; headerCount++) {
-    if (headerCount > MAX_HEADER_COUNT) throw new ArchiveError(`headerCount exceeds limit ${MAX_HEADER_COUNT}`);
-    const header = tar.subarray(offset, offset + BLOCK_SIZE);
-    assertInsideDirectory(readHeaderField(header, 'prefix'));
-    assertInsideDirectory(readHeaderField(header, 'name'));
-    const size = parseInt(readHeaderField(header, 'size'), 8);
-    const isSizeValid = size >= 0 && offset + BLOCK_SIZE + size <= tar.length;
-    if (!isSizeValid) throw new ArchiveError(`Entry at offset ${offset} has invalid size ${size}`);
-    offset += BLOCK_SIZE * (1 + Math.ceil(size / BLOCK_SIZE));
-  }
+/** nanotar checks no size and silently strips `../` and `/` from names, so the raw header is validated first. */
+async function readBody(header: Uint8Array, readBytes: ReadBytes, maxSize: number): Promise<Uint8Array> {
+  assertInsideDirectory(readHeaderField(header, 'prefix'));
+  assertInsideDirectory(readHeaderField(header, 'name'));
+  const size = parseInt(readHeaderField(header, 'size'), 8);
+  const body = size >= 0 && size <= maxSize ? await readBytes(BLOCK_SIZE * Math.ceil(size / BLOCK_SIZE)) : null;
+  if (!body || body.length < size) throw new ArchiveError(`A tar entry has invalid size ${size}`);
+  return body;
 }
 
-/**
- * Returns the regular files of `tar`, which must span its whole buffer.
- * Throws an `ArchiveError` for a truncated entry, a link or device, and a path outside the output directory.
- */
-export function readTarFiles(tar: Uint8Array): ArchiveFile[] {
-  validateHeaders(tar);
-  return parseTar(tar).flatMap(({ name, type, data, attrs }) => {
+/** `blocks` holds one entry, after its extended headers if it has any. */
+function parseEntry(blocks: Uint8Array[]): ArchiveFile[] {
+  const endBlock = new Uint8Array(BLOCK_SIZE);
+  return parseTar(concatBytes(...blocks, endBlock)).flatMap(({ name, type, data, attrs }) => {
     // `path` is the unsanitised name from a pax or GNU extended header.
     if (attrs && 'path' in attrs) assertInsideDirectory(String(attrs.path));
     if (type === 'directory') return [];
     if (type !== 'file') throw new ArchiveError(`Entry "${name}" has unsupported type ${type}`);
     return { path: name.replace(/^\.\//, ''), bytes: data ?? new Uint8Array() };
   });
+}
+
+/**
+ * Yields the regular files of a tar stream, holding one in memory at a time.
+ * Throws an `ArchiveError` for a truncated entry, a link or device, and a path outside the output directory.
+ */
+export async function* readTarFiles(readBytes: ReadBytes, maxEntrySize: number): AsyncGenerator<ArchiveFile> {
+  const blocks: Uint8Array[] = [];
+  for (let headerCount = 1; ; headerCount++) {
+    const header = await readBytes(BLOCK_SIZE);
+    if (header.length < BLOCK_SIZE || header[0] === 0) return;
+    if (headerCount > MAX_HEADER_COUNT) throw new ArchiveError(`headerCount exceeds limit ${MAX_HEADER_COUNT}`);
+    blocks.push(header, await readBody(header, readBytes, maxEntrySize));
+    if (!EXTENDED_HEADER_TYPES.includes(readHeaderField(header, 'type'))) yield* parseEntry(blocks.splice(0));
+  }
 }

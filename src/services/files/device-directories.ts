@@ -1,37 +1,24 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { readDirectoryAsync, StorageAccessFramework } from 'expo-file-system/legacy';
+import { Directory, File } from 'expo-file-system';
 
 import { encodePath, getBaseName, getParentPath, joinPath } from '@/lib/file-path';
 
-import { getDocumentName } from './document-tree';
 import type { ChunkProducer, LibraryDirectory, PrivateDirectory, ReadableDirectory } from './file-store';
+import { appendToUri, findEntry, LOCAL_ACCESS, type UriAccess } from './uri-access';
 
-/** With any other type, Android's storage provider can append that type's extension to the name. */
-const BINARY_MIME_TYPE = 'application/octet-stream';
+/** Scans and file managers skip a name with this prefix, should an app kill leave such a file. */
+const PARTIAL_FILE_PREFIX = '._';
 
 type GetUri = ReadableDirectory['getUri'];
 
-/** Encodes `path` fully. `new File(root, path)` leaves brackets unencoded, and iOS then encodes the URI twice. */
 export function getFileUri(root: Directory, path: string): string {
-  return `${root.uri.replace(/\/$/, '')}/${encodePath(path)}`;
-}
-
-function isContentUri(uri: string): boolean {
-  return uri.startsWith('content://');
-}
-
-export function findEntry(uri: string): File | Directory | null {
-  const file = new File(uri);
-  if (file.exists) return file;
-  const directory = new Directory(uri);
-  return directory.exists ? directory : null;
+  return appendToUri(root.uri, encodePath(path));
 }
 
 /** Returns the directory at `path`, after creating it and its ancestors when they are missing. */
 export function ensureDirectory(getUri: GetUri, path: string): Directory {
   const directory = new Directory(getUri(path));
   if (directory.exists) return directory;
-  if (!isContentUri(directory.uri)) {
+  if (!directory.uri.startsWith('content://')) {
     directory.create({ intermediates: true });
     return directory;
   }
@@ -40,79 +27,50 @@ export function ensureDirectory(getUri: GetUri, path: string): Directory {
   return ensureDirectory(getUri, getParentPath(path)).createDirectory(getBaseName(path));
 }
 
-function createReadableDirectory(getUri: GetUri): ReadableDirectory {
+function createReadableDirectory(getUri: GetUri, access: UriAccess): ReadableDirectory {
   return {
     getUri,
-    // `Directory.list` blocks the JavaScript thread, on Android with one provider query per entry.
-    async listDirectory(path) {
-      const uri = getUri(path);
-      if (!isContentUri(uri)) return readDirectoryAsync(uri);
-      return (await StorageAccessFramework.readDirectoryAsync(uri)).map(getDocumentName);
-    },
-    async listEntries(path) {
-      const names = await this.listDirectory(path);
-      const infos = await Promise.all(names.map((name) => this.getEntryInfo(joinPath(path, name))));
-      return infos.flatMap((info, index) => (info ? [{ name: names[index], ...info }] : []));
-    },
-    async getEntryInfo(path) {
-      const entry = findEntry(getUri(path));
-      if (entry instanceof File) return { isDirectory: false, size: entry.size, modifiedAtMs: entry.lastModified ?? 0 };
-      return entry && { isDirectory: true, size: 0, modifiedAtMs: 0 };
-    },
-    async readFile(path) {
-      return new File(getUri(path)).bytes();
-    },
-    async readFileRange(path, offset, length) {
-      const handle = new File(getUri(path)).open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
-    },
+    listDirectory: async (path) => access.listNames(getUri(path)),
+    listEntries: async (path) => access.listEntries(getUri(path)),
+    getEntryInfo: async (path) => access.getEntryInfo(getUri(path)),
+    readFile: async (path) => new File(getUri(path)).bytes(),
+    readFileRange: async (path, offset, length) => access.readRange(getUri(path), offset, length),
   };
 }
 
-export function createLibraryDirectory(getUri: GetUri): LibraryDirectory {
-  let writeCount = 0;
+export function createLibraryDirectory(getUri: GetUri, access: UriAccess): LibraryDirectory {
+  async function deleteFile(path: string): Promise<void> {
+    const file = new File(getUri(path));
+    if (file.exists) file.delete();
+  }
 
-  /** Writes the content to the cache and moves it to `path` when it is complete. */
-  async function writeThroughCache(path: string, produceChunks: ChunkProducer, overwrite: boolean): Promise<void> {
-    const container = new Directory(Paths.cache, 'write', String(writeCount++));
-    if (container.exists) container.delete();
-    container.create({ intermediates: true });
+  /** Writes a sibling of `path` and renames it when it is complete. Neither platform renames over a file. */
+  async function writeWholeFile(path: string, produceChunks: ChunkProducer): Promise<void> {
+    const parentPath = getParentPath(path);
+    const partialName = PARTIAL_FILE_PREFIX + getBaseName(path);
+    await deleteFile(joinPath(parentPath, partialName));
+    const partialFile = access.createEmptyFile(ensureDirectory(getUri, parentPath), partialName);
     try {
-      const file = new File(getFileUri(container, getBaseName(path)));
-      file.create();
-      await produceChunks(async (bytes) => file.write(bytes, { append: true }));
-      await file.move(ensureDirectory(getUri, getParentPath(path)), { overwrite });
-    } finally {
-      container.delete();
+      await produceChunks(async (bytes) => access.appendBytes(partialFile, bytes));
+    } catch (error) {
+      partialFile.delete();
+      throw error;
     }
+    await deleteFile(path);
+    await access.renameFile(partialFile, getBaseName(path));
+  }
+
+  async function createFileFromChunks(path: string, produceChunks: ChunkProducer): Promise<void> {
+    if (await access.getEntryInfo(getUri(path))) throw new Error(`path "${path}" already exists`);
+    await writeWholeFile(path, produceChunks);
   }
 
   return {
-    ...createReadableDirectory(getUri),
-    createFileFromChunks: (path, produceChunks) => writeThroughCache(path, produceChunks, false),
-    replaceFile: (path, bytes) => writeThroughCache(path, (appendChunk) => appendChunk(bytes), true),
-    async deleteFile(path) {
-      const file = new File(getUri(path));
-      if (file.exists) file.delete();
-    },
-    async createFile(path, bytes) {
-      const uri = getUri(path);
-      if (findEntry(uri)) throw new Error(`path "${path}" already exists`);
-      const parent = ensureDirectory(getUri, getParentPath(path));
-      const file = isContentUri(uri) ? parent.createFile(getBaseName(path), BINARY_MIME_TYPE) : new File(uri);
-      try {
-        file.write(bytes);
-      } catch (error) {
-        // A partial file would block the next attempt.
-        if (file.exists) file.delete();
-        throw error;
-      }
-    },
+    ...createReadableDirectory(getUri, access),
+    createFile: (path, bytes) => createFileFromChunks(path, (appendChunk) => appendChunk(bytes)),
+    createFileFromChunks,
+    replaceFile: (path, bytes) => writeWholeFile(path, (appendChunk) => appendChunk(bytes)),
+    deleteFile,
   };
 }
 
@@ -126,7 +84,7 @@ export function createPrivateDirectory(root: Directory): PrivateDirectory {
   }
 
   return {
-    ...createReadableDirectory(getUri),
+    ...createReadableDirectory(getUri, LOCAL_ACCESS),
     async createDirectory(path) {
       ensureDirectory(getUri, path);
     },
@@ -134,7 +92,9 @@ export function createPrivateDirectory(root: Directory): PrivateDirectory {
       prepareFile(path).write(bytes);
     },
     async appendFile(path, bytes) {
-      prepareFile(path).write(bytes, { append: true });
+      const file = prepareFile(path);
+      if (!file.exists) file.create();
+      LOCAL_ACCESS.appendBytes(file, bytes);
     },
     async moveEntry(sourcePath, targetPath) {
       const source = findEntry(getUri(sourcePath));

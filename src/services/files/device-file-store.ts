@@ -5,19 +5,8 @@ import { Platform } from 'react-native';
 import { createLibraryDirectory, createPrivateDirectory } from './device-directories';
 import type { FileStore } from './file-store';
 import { createChosenRoot, createDocumentsRoot } from './library-root';
+import { openDirectoryPicker, openFilePicker } from './pickers';
 import { moveStagedEntry, stageEntries } from './staging';
-
-/** The codes with which iOS and Android reject a dismissed directory picker. */
-const CANCELLATION_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
-
-async function openDirectoryPicker(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(error.code)) return null;
-    throw error;
-  }
-}
 
 export function createDeviceFileStore(): FileStore {
   const isAndroid = Platform.OS === 'android';
@@ -26,23 +15,21 @@ export function createDeviceFileStore(): FileStore {
   const privateRoot = new Directory(isAndroid ? Paths.document : Paths.cache, 'private');
   const privateDirectory = createPrivateDirectory(privateRoot);
   return {
-    libraryDirectory: createLibraryDirectory(root.getUri),
+    libraryDirectory: createLibraryDirectory(root.getUri, root.access),
     privateDirectory,
     async getLibraryLocation() {
       return root.getLocation();
     },
     async chooseLibraryDirectory() {
-      const directory = await openDirectoryPicker();
+      const directory = await openDirectoryPicker(root);
       if (!directory) return 'cancelled';
       return root.setDirectory(directory) ? 'chosen' : 'unsupported';
     },
     async pickFiles() {
-      // Guitar Pro and chart files have no registered MIME type to filter by.
-      const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes: ['*/*'] });
-      return stageEntries(result ?? [], privateDirectory);
+      return stageEntries(await openFilePicker(), privateDirectory);
     },
     async pickDirectory() {
-      const directory = await openDirectoryPicker();
+      const directory = await openDirectoryPicker(root);
       if (!directory) return 'cancelled';
       if (root.containsDirectory(directory)) return 'alreadyInLibrary';
       const [stagedPath] = await stageEntries([directory], privateDirectory);

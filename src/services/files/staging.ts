@@ -2,9 +2,10 @@ import type { Directory, File } from 'expo-file-system';
 
 import { getBaseName, getParentPath, joinPath } from '@/lib/file-path';
 
-import { ensureDirectory, findEntry } from './device-directories';
+import { ensureDirectory } from './device-directories';
 import { type PrivateDirectory, STAGING_PATH } from './file-store';
 import type { LibraryRoot } from './library-root';
+import { findEntry } from './uri-access';
 
 /**
  * Copies `sources` to `STAGING_PATH` and returns their paths. The copy reveals the display name that an Android

@@ -1,15 +1,19 @@
 import { createNanoEvents } from 'nanoevents';
 
-import type { BluetoothState, MidiInput, MidiSource, MidiTransport } from './midi-input';
+import type { BluetoothState, MidiInput, MidiSource } from './midi-input';
 import { createSubscriptions, type MidiInputEvents } from './midi-input-events';
 import { unpackUniversalPackets } from './unpack-universal-packets';
 import type { CoreBluetoothState, CoreMidiSource, IosKitMidi } from '../../../modules/kit-midi';
 
-/** Network sessions and other apps' virtual sources have other drivers, or none. */
-const DRIVER_TRANSPORTS: Partial<Record<string, MidiTransport>> = {
-  'com.apple.AppleMIDIUSBDriver': 'usb',
-  'com.apple.AppleMIDIBluetoothDriver': 'bluetooth',
-};
+const BLUETOOTH_DRIVER = 'com.apple.AppleMIDIBluetoothDriver';
+
+/** Every other driver serves a wired device. Another app's virtual source has no driver. */
+const EXCLUDED_DRIVERS = [
+  '',
+  'com.apple.AppleMIDIIACDriver',
+  'com.apple.AppleMIDINetworkDriver',
+  'com.apple.AppleMIDIRTPDriver',
+];
 
 /** The Bluetooth driver also publishes a source for the iPhone or iPad itself. */
 const HOST_SOURCE_NAME = /^(.*\b(iPhone|iPad)\b.*)?Bluetooth$/;
@@ -22,17 +26,20 @@ const BLUETOOTH_STATES: Record<Exclude<CoreBluetoothState, 'unknown'>, Bluetooth
   unsupported: 'unsupported',
 };
 
-function selectKitSources(sources: readonly CoreMidiSource[]): MidiSource[] {
-  return sources.flatMap(({ id, name, driver, isOffline }) => {
-    const transport = DRIVER_TRANSPORTS[driver];
-    if (!transport || isOffline || HOST_SOURCE_NAME.test(name)) return [];
-    return [{ id, name: name.trim() || 'MIDI device', transport }];
-  });
-}
-
 export function createIosMidiInput(kitMidi: IosKitMidi): MidiInput {
   const events = createNanoEvents<MidiInputEvents>();
   const openedIds = new Set<string>();
+
+  function selectKitSources(sources: readonly CoreMidiSource[]): MidiSource[] {
+    return sources.flatMap(({ id, name, driver, isOffline }) => {
+      if (isOffline) return [];
+      if (EXCLUDED_DRIVERS.includes(driver) || HOST_SOURCE_NAME.test(name)) {
+        events.emit('exclusion', `name "${name}", driver "${driver}"`);
+        return [];
+      }
+      return [{ id, name: name.trim() || 'MIDI device', transport: driver === BLUETOOTH_DRIVER ? 'bluetooth' : 'usb' }];
+    });
+  }
 
   kitMidi.addListener('onMidiSourcesChange', ({ sources }) => {
     const kitSources = selectKitSources(sources);

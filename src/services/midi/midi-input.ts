@@ -32,5 +32,7 @@ export type MidiInput = {
   /** Reports the whole list after each change. A connected device that leaves the list is disconnected. */
   subscribeToDevices(listener: (devices: MidiSource[]) => void): () => void;
   subscribeToBluetoothState(listener: (state: BluetoothState) => void): () => void;
+  /** Describes each source that a device list omits because it is not a kit, such as a network session. */
+  subscribeToExclusions(listener: (description: string) => void): () => void;
   subscribeToPackets(listener: (packet: MidiPacket) => void): () => void;
 };

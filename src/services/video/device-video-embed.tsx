@@ -1,4 +1,6 @@
+import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 import { WebView, type WebViewNavigation, type WebViewProps } from 'react-native-webview';
 
 import type { VideoEmbed, VideoPageProps } from './video-embed';
@@ -12,19 +14,29 @@ const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
 /** These responses usually carry a sign-in or verification page that the user can complete. */
 const INTERACTIVE_STATUS_CODES = [401, 403, 429];
 
+/** Both platforms report 0.1 as soon as the request is sent, and more only as content arrives. */
+const RESPONDING_PROGRESS = 0.5;
+
+/** Embedded players refuse a request without a Referer. An app identifies itself by its id as an https: origin. */
+function createSource(uri: string): { uri: string; headers: { Referer: string } } {
+  const { ios, android } = Constants.expoConfig ?? {};
+  const applicationId = Platform.OS === 'ios' ? ios?.bundleIdentifier : android?.package;
+  return { uri, headers: { Referer: `https://${applicationId}` } };
+}
+
 /** With a handler, the library cancels each pop-up. Without one, iOS loads it over the video. */
 function discardPopup(): void {}
 
 /** Without `onMessage` and injected scripts, the library installs no bridge in the page. */
 function DeviceVideoPage({ url, onLoad, onError }: VideoPageProps): ReactElement {
-  const [source, setSource] = useState({ uri: url });
+  const [source, setSource] = useState(() => createSource(url));
 
   function shouldStartLoad(request: WebViewNavigation & { isTopFrame: boolean }): boolean {
     if (!ALLOWED_URL_PATTERN.test(request.url)) return false;
     const isTappedLink = request.navigationType === 'click' && request.isTopFrame;
     if (!isTappedLink || new URL(request.url).host === new URL(source.uri).host) return true;
     // iOS opens a tapped universal link to another host in its app, but not a URL that is loaded as `source`.
-    setSource({ uri: request.url });
+    setSource(createSource(request.url));
     return false;
   }
 
@@ -34,7 +46,6 @@ function DeviceVideoPage({ url, onLoad, onError }: VideoPageProps): ReactElement
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={shouldStartLoad}
       onOpenWindow={discardPopup}
-      incognito
       thirdPartyCookiesEnabled={false}
       allowFileAccess={false}
       mediaCapturePermissionGrantType="deny"
@@ -44,8 +55,8 @@ function DeviceVideoPage({ url, onLoad, onError }: VideoPageProps): ReactElement
       allowsPictureInPictureMediaPlayback={false}
       onLoad={() => onLoad()}
       onLoadProgress={({ nativeEvent }) => {
-        // iOS can omit `onLoad` for a direct link to a media file.
-        if (nativeEvent.progress === 1) onLoad();
+        // `onLoad` waits for the slowest resource, and iOS can omit it for a direct link to a media file.
+        if (nativeEvent.progress >= RESPONDING_PROGRESS) onLoad();
       }}
       onError={({ nativeEvent }) => onError(`error code ${nativeEvent.code}: ${nativeEvent.description}`)}
       onHttpError={({ nativeEvent: { statusCode } }) => {

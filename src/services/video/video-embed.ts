@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 export type VideoPageProps = {
   /** An https: URL. Remount the component to load another URL or to retry. */
   url: string;
-  /** Can be called more than once, and also before or after `onError`. */
+  /** Reports that the page shows content. Can be called more than once, and also before or after `onError`. */
   onLoad: () => void;
   /** Reports the technical reason why the page did not load or has stopped. */
   onError: (reason: string) => void;

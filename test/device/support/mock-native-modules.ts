@@ -10,6 +10,8 @@ jest.mock('react-native-audio-api', () => {
   const library = require('react-native-audio-api/mock');
   // The library's mock omits these methods.
   Object.assign(library.AudioManager, { observeAudioInterruptions: jest.fn(), setAudioSessionOptions: jest.fn() });
+  // Its clock stands still.
+  Object.defineProperty(library.AudioContext.prototype, 'currentTime', { get: () => performance.now() / 1000 });
   return library;
 });
 
@@ -20,19 +22,20 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'bare', expoConfig: require('../../../app.json').expo },
 }));
 
-jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({ shouldStartLoadWithLockIdentifier: jest.fn() }));
+jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => ({ __esModule: true, default: 'RNCWebView' }));
+
+jest.mock('../../../modules/document-tree', () => require('../../services/files/mock-document-tree'));
 
 // The mock of the legacy native module does not share the in-memory files of the current one.
 jest.mock('expo-file-system/legacy', () => ({
   readDirectoryAsync: async (uri) => new (require('expo-file-system').Directory)(uri).list().map(({ name }) => name),
-  StorageAccessFramework: { readDirectoryAsync: jest.fn() },
 }));
 
 jest.mock('../../../modules/kit-midi', () => {
   const { createAndroidKitMidi, createIosKitMidi } = require('../../services/midi/mock-kit-midi');
-  return {
-    requireKitMidi: require('react-native').Platform.select({ ios: createIosKitMidi, android: createAndroidKitMidi }),
-  };
+  const kitMidi = require('react-native').Platform.OS === 'ios' ? createIosKitMidi() : createAndroidKitMidi();
+  return { requireKitMidi: () => kitMidi };
 });
 
 // expo-router's testing library replaces the first module with the second.

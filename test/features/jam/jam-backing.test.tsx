@@ -201,6 +201,15 @@ describe('video', () => {
     expect(screen.getByLabelText('Video page')).toBeOnTheScreen();
   });
 
+  test('enlarging the page keeps it loaded', async () => {
+    await renderApp('/play/jam');
+    await submitLink('video.example');
+    const page = screen.getByLabelText('Video page');
+    await pressButton('Enlarge video');
+    expect(screen.getByRole('button', { name: 'Shrink video' })).toBeOnTheScreen();
+    expect(page).toBeOnTheScreen();
+  });
+
   test('the output mixes with other audio only while a video is chosen', async () => {
     const { audioOutput } = await renderApp('/play/jam');
     await submitLink('video.example');

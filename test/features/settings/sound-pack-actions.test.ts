@@ -6,7 +6,7 @@ import {
   downloadSoundPack,
   restoreSoundPack,
 } from '@/features/settings/sound/sound-pack-actions';
-import { useSoundPackStore } from '@/features/settings/sound/sound-pack-store';
+import { useSoundPackProblemStore, useSoundPackStore } from '@/features/settings/sound/sound-pack-store';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 import appConfig from '../../../app.json';
@@ -26,6 +26,7 @@ beforeEach(async () => {
   const downloadSource = createFakeDownloadSource(directory, networkStatus);
   services = { audioOutput: createFakeAudioOutput(), downloadSource, fileStore, networkStatus };
   updateSettings({ soundPackState: 'none' });
+  useSoundPackProblemStore.setState({ problem: null });
   await restoreSoundPack(services);
 });
 
@@ -40,7 +41,7 @@ async function runDownload(fault = 'none') {
 function getOutcome() {
   return {
     state: useSettingsStore.getState().soundPackState,
-    problem: useSoundPackStore.getState().problem,
+    problem: useSoundPackProblemStore.getState().problem,
     filePaths: directory.listFilePaths(),
   };
 }
@@ -93,7 +94,8 @@ test('an offline retry keeps the failed state', async () => {
   await runDownload('refuse');
   services.networkStatus.setOnline(false);
   await runDownload();
-  expect(getOutcome()).toEqual({ state: 'failed', problem: 'offline', filePaths: [] });
+  expect(getOutcome()).toEqual({ state: 'failed', problem: 'transfer', filePaths: [] });
+  expect(useSoundPackStore.getState().isOffline).toBe(true);
 });
 
 test('a stalled download stays in the downloading state', async () => {
@@ -142,7 +144,7 @@ test.each([
 
 test('an archive over 200 MB fails without being read', async () => {
   jest.spyOn(directory, 'getEntryInfo').mockResolvedValueOnce({ size: 200 * 1024 * 1024 + 1 });
-  const readFile = jest.spyOn(directory, 'readFile');
+  const readFile = jest.spyOn(directory, 'readFileRange');
   await runDownload();
   expect(getOutcome()).toEqual({ state: 'failed', problem: 'archive', filePaths: [] });
   expect(readFile).not.toHaveBeenCalled();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../support/create-test-services';
 import { createMemoryKeyValueStore } from '../../support/memory-key-value-store';
-import { advanceTime, pressButton, restartApp } from '../../support/render-app';
+import { advanceTime, pressButton, renderApp, restartApp } from '../../support/render-app';
 import { DOWNLOAD_DURATION_MS, renderAppAndDownloadPack } from '../../support/sound-pack';
 
 test('a stalled download keeps its progress bar and says that it is slow', async () => {
@@ -17,6 +17,20 @@ test('Cancel offers the download again', async () => {
   await pressButton('Cancel download');
   await advanceTime(200);
   expect(screen.getByRole('button', { name: 'Download sound pack' })).toBeOnTheScreen();
+});
+
+test('a double tap on Download does not cancel the download', async () => {
+  await renderApp('/settings');
+  await pressButton('Download sound pack');
+  await advanceTime(150);
+  await pressButton('Cancel download');
+  await advanceTime(DOWNLOAD_DURATION_MS);
+  expect(screen.getByText('Installed')).toBeOnTheScreen();
+});
+
+test('the reason for a failure is the same after a restart', async () => {
+  await restartApp(await renderAppAndDownloadPack('corrupt'), '/settings');
+  expect(screen.getByRole('alert', { name: /was damaged/ })).toBeOnTheScreen();
 });
 
 test.each([

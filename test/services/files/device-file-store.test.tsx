@@ -1,15 +1,18 @@
 // Runs expo-file-system's TypeScript on the in-memory native module that the package ships for Jest.
 import { Asset } from 'expo-asset';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { StorageAccessFramework } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import { createDeviceFileStore } from '@/services/files/device-file-store';
 
+import { documentTree, mockDocumentCreation, mockTreePicker, persistedGrants } from './mock-document-tree';
+
 jest.mock('expo-file-system/legacy', () => ({
   readDirectoryAsync: async (uri) => new (require('expo-file-system').Directory)(uri).list().map(({ name }) => name),
-  StorageAccessFramework: { readDirectoryAsync: jest.fn() },
 }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('../../../modules/document-tree', () => require('./mock-document-tree'));
 
 const encodeText = (text) => new TextEncoder().encode(text);
 const decodeText = (bytes) => Buffer.from(bytes).toString();
@@ -51,6 +54,23 @@ describe('libraryDirectory on iOS', () => {
     expect(await libraryDirectory.getEntryInfo('Songs/a.mid')).toMatchObject({ isDirectory: false, size: 5 });
     expect(await libraryDirectory.getEntryInfo('Songs')).toMatchObject({ isDirectory: true });
     expect(await libraryDirectory.getEntryInfo('Songs/b.mid')).toBeNull();
+  });
+
+  test('listEntries describes each file and directory', async () => {
+    const { libraryDirectory } = createDeviceFileStore();
+    await libraryDirectory.createFile('Pack/Live [1]/a.mid', encodeText('notes'));
+    expect(await libraryDirectory.listEntries('Pack')).toMatchObject([{ name: 'Live [1]', isDirectory: true }]);
+    expect(await libraryDirectory.listEntries('Pack/Live [1]')).toMatchObject([{ name: 'a.mid', size: 5 }]);
+  });
+
+  test('replaceFile keeps the old content when the write fails', async () => {
+    const file = createFile(`${Paths.document.uri}a.mid`, 'old');
+    jest.spyOn(File.prototype, 'open').mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+    const { libraryDirectory } = createDeviceFileStore();
+    await expect(libraryDirectory.replaceFile('a.mid', encodeText('new'))).rejects.toThrow('No space');
+    expect([await libraryDirectory.listDirectory(''), file.textSync()]).toEqual([['a.mid'], 'old']);
   });
 
   test('readFileRange stops at the end of the file', async () => {
@@ -121,7 +141,7 @@ describe('privateDirectory', () => {
 describe('pickers', () => {
   function pickFileAt(uri, text) {
     const file = createFile(uri, text);
-    jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: [file], canceled: false });
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri }], canceled: false });
     return file;
   }
 
@@ -172,8 +192,13 @@ describe('pickers', () => {
   });
 
   test('a cancelled file picker yields no entry', async () => {
-    jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: null, canceled: true });
+    getDocumentAsync.mockResolvedValue({ assets: null, canceled: true });
     expect(await createDeviceFileStore().pickFiles()).toEqual([]);
+  });
+
+  test('a failed file picker rejects', async () => {
+    getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document'));
+    await expect(createDeviceFileStore().pickFiles()).rejects.toThrow('Failed to read');
   });
 
   test.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])('%s is a cancellation', async (code) => {
@@ -192,14 +217,16 @@ describe('libraryDirectory on Android', () => {
   const ROOT_URI = `${TREE_URI}/document/primary%3AMusic%2FDrums`;
 
   async function createChosenStore() {
-    new Directory(ROOT_URI).create({ intermediates: true, idempotent: true });
-    pickDirectoryAt(`${TREE_URI}/`);
+    mockTreePicker(TREE_URI);
     const fileStore = createDeviceFileStore();
     await fileStore.chooseLibraryDirectory();
     return fileStore;
   }
 
-  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    mockDocumentCreation();
+  });
 
   test('is not chosen at first', async () => {
     expect(await createDeviceFileStore().getLibraryLocation()).toEqual({ status: 'notChosen' });
@@ -223,11 +250,41 @@ describe('libraryDirectory on Android', () => {
     expect(fileStore.libraryDirectory.getUri('')).toBe(ROOT_URI);
   });
 
-  test('lists a nested directory by its document URI and decodes the names', async () => {
+  test('lists a nested directory with one provider query', async () => {
     const { libraryDirectory } = await createChosenStore();
-    StorageAccessFramework.readDirectoryAsync.mockResolvedValue([`${ROOT_URI}%2FAC%20DC%2FCaf%C3%A9%20100%25.mid`]);
-    expect(await libraryDirectory.listDirectory('AC DC')).toEqual(['Café 100%.mid']);
-    expect(StorageAccessFramework.readDirectoryAsync).toHaveBeenCalledWith(`${ROOT_URI}%2FAC%20DC`);
+    await libraryDirectory.createFile('AC DC/Café 100%.mid', encodeText('notes'));
+    const listChildren = jest.spyOn(documentTree, 'listChildren');
+    const findDocument = jest.spyOn(documentTree, 'findDocument');
+    expect(await libraryDirectory.listEntries('AC DC')).toEqual([
+      { name: 'Café 100%.mid', isDirectory: false, size: 5, modifiedAtMs: expect.any(Number) },
+    ]);
+    expect(listChildren.mock.calls).toEqual([[`${ROOT_URI}%2FAC%20DC`]]);
+    expect(findDocument).not.toHaveBeenCalled();
+  });
+
+  test('reads a range without a FileHandle, which would leak its descriptor', async () => {
+    const { libraryDirectory } = await createChosenStore();
+    await libraryDirectory.createFile('a.sng', encodeText('0123456789'));
+    const open = jest.spyOn(File.prototype, 'open');
+    expect(decodeText(await libraryDirectory.readFileRange('a.sng', 7, 100))).toBe('789');
+    expect(open).not.toHaveBeenCalled();
+  });
+
+  test('replaceFile leaves only the new content', async () => {
+    const { libraryDirectory } = await createChosenStore();
+    await libraryDirectory.createFile('Grooves/a.mid', encodeText('the old content'));
+    await libraryDirectory.replaceFile('Grooves/a.mid', encodeText('new'));
+    expect(await libraryDirectory.listDirectory('Grooves')).toEqual(['a.mid']);
+    expect(decodeText(await libraryDirectory.readFile('Grooves/a.mid'))).toBe('new');
+  });
+
+  test('keeps its grant through 200 directory imports', async () => {
+    const fileStore = await createChosenStore();
+    for (let index = 0; index < 200; index++) {
+      mockTreePicker(`${TREE_URI}%2F${index}`);
+      await fileStore.pickDirectory();
+    }
+    expect(persistedGrants).toEqual([TREE_URI, `${TREE_URI}%2F199`]);
   });
 
   test('addresses a file in the root of an SD card without a separator', async () => {
@@ -240,13 +297,10 @@ describe('libraryDirectory on Android', () => {
 
   test('creates a directory and a file through their parent documents', async () => {
     const { libraryDirectory } = await createChosenStore();
-    const file = createFile(`${ROOT_URI}%2FStarters%2Fnotes.chart.created`, '');
-    const createDirectory = jest.spyOn(Directory.prototype, 'createDirectory');
-    const createChildFile = jest.spyOn(Directory.prototype, 'createFile').mockReturnValue(file);
     await libraryDirectory.createFile('Starters/notes.chart', encodeText('chart'));
-    expect(createDirectory).toHaveBeenCalledWith('Starters');
-    expect(createChildFile).toHaveBeenCalledWith('notes.chart', 'application/octet-stream');
-    expect(file.textSync()).toBe('chart');
+    expect(Directory.prototype.createDirectory).toHaveBeenCalledWith('Starters');
+    expect(Directory.prototype.createFile).toHaveBeenCalledWith('._notes.chart', 'application/octet-stream');
+    expect(new File(`${ROOT_URI}%2FStarters%2Fnotes.chart`).textSync()).toBe('chart');
   });
 });
 

@@ -29,12 +29,27 @@ describe('devices', () => {
   test.each([
     ['an offline source', { ...USB_SOURCE, isOffline: true }],
     ['a network session', { ...USB_SOURCE, driver: 'com.apple.AppleMIDIRTPDriver' }],
+    ['a network session of a later iOS', { ...USB_SOURCE, driver: 'com.apple.AppleMIDINetworkDriver' }],
     ['a virtual source', { ...USB_SOURCE, driver: '' }],
     ["the iPad's own Bluetooth source", { ...BLUETOOTH_SOURCE, name: 'iPad Bluetooth' }],
   ])('omits %s', async (_description, source) => {
     const { kitMidi, midiInput } = createFixture();
     kitMidi.listSources.mockResolvedValue([source]);
     expect(await midiInput.listDevices()).toEqual([]);
+  });
+
+  test("lists a kit with its maker's own driver as wired", async () => {
+    const { kitMidi, midiInput } = createFixture();
+    kitMidi.listSources.mockResolvedValue([{ ...USB_SOURCE, driver: 'com.example.DrumDriver' }]);
+    expect(await midiInput.listDevices()).toEqual([{ id: '-17', name: 'TD-17', transport: 'usb' }]);
+  });
+
+  test('describes an omitted source', async () => {
+    const { kitMidi, midiInput, listener } = createFixture();
+    midiInput.subscribeToExclusions(listener);
+    kitMidi.listSources.mockResolvedValue([USB_SOURCE, { ...USB_SOURCE, name: 'Synth', driver: '' }]);
+    await midiInput.listDevices();
+    expect(listener.mock.calls).toEqual([['name "Synth", driver ""']]);
   });
 
   test('reports the list after a setup change', () => {

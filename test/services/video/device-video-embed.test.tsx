@@ -38,7 +38,7 @@ test('the page loads with inline playback', () => {
   expect(getNativeProps()).toMatchObject({ newSource: { uri: VIDEO_URL }, allowsInlineMediaPlayback: true });
 });
 
-test('the page has no bridge, file access, capture permission, pop-ups or stored cookies', () => {
+test('the page has no bridge, file access, capture permission or pop-ups', () => {
   renderPage();
   expect(getNativeProps()).toMatchObject({
     messagingEnabled: false,
@@ -46,8 +46,27 @@ test('the page has no bridge, file access, capture permission, pop-ups or stored
     allowFileAccess: false,
     mediaCapturePermissionGrantType: 'deny',
     hasOnOpenWindowEvent: true,
-    incognito: true,
   });
+});
+
+test('the request names the app as its Referer', () => {
+  renderPage();
+  expect(getNativeProps().newSource.headers).toEqual([{ name: 'Referer', value: 'https://app.stickwork.drums' }]);
+});
+
+test('the page keeps its own cookies, such as a consent choice, and none of a third party', () => {
+  renderPage();
+  expect(getNativeProps().incognito).toBeFalsy();
+  expect(getNativeProps().thirdPartyCookiesEnabled).toBe(false);
+});
+
+test.each([
+  [0.1, 0],
+  [0.7, 1],
+])('a load progress of %d calls onLoad %i times', (progress, expectedCount) => {
+  const { onLoad } = renderPage();
+  emitNativeEvent('onLoadingProgress', { progress });
+  expect(onLoad).toHaveBeenCalledTimes(expectedCount);
 });
 
 test.each(['https://cdn.example/player', 'about:blank'])('navigation to %s is allowed', (url) => {

@@ -8,6 +8,7 @@ import { parseVideoLink, type VideoLinkError } from '@/lib/jam/video-link';
 const ERROR_MESSAGES: Record<VideoLinkError, string> = {
   empty: 'Paste a link to a video first.',
   unsupportedScheme: 'Only web links work here. Use one that starts with https://.',
+  insecure: 'Only secure pages can open here. Use a link that starts with https://.',
   hasCredentials: 'Links with a user name or password can’t be used.',
   malformed: 'That doesn’t look like a web link. Copy the video’s whole address.',
 };

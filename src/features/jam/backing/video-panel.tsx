@@ -1,5 +1,5 @@
 import { XStack } from '@tamagui/stacks';
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -15,11 +15,20 @@ import { useSuspension } from '@/player/session/use-suspension';
 
 const ASPECT_RATIO = 16 / 9;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.42;
+/** An enlarged page takes this many times the height of the pads. */
+const ENLARGED_FLEX = 2.5;
+const LOAD_TIMEOUT_MS = 20_000;
 const INACTIVE_STATES = {
   failed: {
     icon: 'cloud-offline',
     title: 'Needs internet',
-    message: 'Check your connection and the link.',
+    message: 'Check your connection and the link. The page must support https.',
+    action: 'Retry',
+  },
+  timedOut: {
+    icon: 'cloud-offline',
+    title: 'Needs internet',
+    message: 'The page didn’t answer. Check your connection and the link.',
     action: 'Retry',
   },
   suspended: {
@@ -32,20 +41,32 @@ const INACTIVE_STATES = {
 
 type VideoStatus = 'loading' | 'loaded' | keyof typeof INACTIVE_STATES;
 
-export function VideoPanel({ url, onChangeLink }: { url: string; onChangeLink: () => void }): ReactElement {
+type VideoPanelProps = { url: string; isEnlarged: boolean; onChangeLink: () => void };
+
+export function VideoPanel({ url, isEnlarged, onChangeLink }: VideoPanelProps): ReactElement {
   const colors = useColors();
   const { audioOutput, videoEmbed } = useServices();
   const { width, height, gutter, isTablet } = useWindowLayout();
   const [status, setStatus] = useState<VideoStatus>('loading');
   const maxHeight = height * MAX_WINDOW_HEIGHT_FRACTION;
   const panelHeight = Math.min((width - 2 * gutter) / ASPECT_RATIO, maxHeight);
+  const sizeProps = isEnlarged ? { flex: ENLARGED_FLEX } : { height: panelHeight };
+  const maxPageWidth = isEnlarged ? undefined : maxHeight * ASPECT_RATIO;
 
   useLayoutEffect(() => {
     audioOutput.setMixingWithOthers(true);
     return () => audioOutput.setMixingWithOthers(false);
   }, [audioOutput]);
   // The app runs no script in the page, so only unmounting it is certain to silence it.
-  useSuspension(() => setStatus((current) => (current === 'failed' ? current : 'suspended')));
+  useSuspension(() => setStatus((current) => (current in INACTIVE_STATES ? current : 'suspended')));
+  useEffect(() => {
+    if (status !== 'loading') return;
+    const timeout = setTimeout(() => {
+      writeLog('warn', 'jam', `The video page did not load within ${LOAD_TIMEOUT_MS} ms`);
+      setStatus('timedOut');
+    }, LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [status]);
 
   function handleError(reason: string): void {
     writeLog('warn', 'jam', `Loading the video page failed: ${reason}`);
@@ -54,7 +75,7 @@ export function VideoPanel({ url, onChangeLink }: { url: string; onChangeLink: (
 
   if (status === 'loading' || status === 'loaded') {
     return (
-      <Card alignSelf="center" width="100%" maxWidth={maxHeight * ASPECT_RATIO} height={panelHeight} padding={0}>
+      <Card alignSelf="center" width="100%" maxWidth={maxPageWidth} {...sizeProps} padding={0}>
         <videoEmbed.VideoPage
           url={url}
           onLoad={() => setStatus((current) => (current === 'loading' ? 'loaded' : current))}
@@ -74,7 +95,7 @@ export function VideoPanel({ url, onChangeLink }: { url: string; onChangeLink: (
 
   const { icon, title, message, action } = INACTIVE_STATES[status];
   return (
-    <Card height={panelHeight} padding={0}>
+    <Card {...sizeProps} padding={0}>
       <ScrollView contentContainerStyle={styles.message}>
         {isTablet && <Icon name={icon} size={48} color={colors.labelMuted} />}
         <Text role="alert" variant="section">

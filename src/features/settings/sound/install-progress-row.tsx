@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { formatInteger, formatPercent } from '@/lib/format-text';
 
-import { cancelSoundPackDownload } from './sound-pack-actions';
 import type { InstallProgress } from './sound-pack-store';
 
 const STALL_TIMEOUT_MS = 5000;
@@ -18,14 +17,17 @@ function describeProgress(progress: InstallProgress): { label: string; ratio: nu
     return { label: 'Installing', ratio: progress.ratio, amountText: formatPercent(progress.ratio) };
   }
   const { receivedByteCount, totalByteCount } = progress;
-  if (totalByteCount === null) {
+  // The length of a gzip-encoded response counts fewer bytes than arrive.
+  if (totalByteCount === null || receivedByteCount > totalByteCount) {
     return { label: 'Downloading', ratio: 0, amountText: `${formatInteger(receivedByteCount / 1024)} KB` };
   }
   const ratio = receivedByteCount / totalByteCount;
   return { label: 'Downloading', ratio, amountText: formatPercent(ratio) };
 }
 
-export function InstallProgressRow({ progress }: { progress: InstallProgress }): ReactElement {
+type InstallProgressRowProps = { progress: InstallProgress; onCancel: () => void };
+
+export function InstallProgressRow({ progress, onCancel }: InstallProgressRowProps): ReactElement {
   const [stalledProgress, setStalledProgress] = useState<InstallProgress | null>(null);
   useEffect(() => {
     const timeout = setTimeout(() => setStalledProgress(progress), STALL_TIMEOUT_MS);
@@ -46,12 +48,7 @@ export function InstallProgressRow({ progress }: { progress: InstallProgress }):
           </XStack>
           <ProgressBar label={label} progress={ratio} />
         </YStack>
-        <Button
-          label="Cancel"
-          accessibilityLabel="Cancel download"
-          variant="secondary"
-          onPress={cancelSoundPackDownload}
-        />
+        <Button label="Cancel" accessibilityLabel="Cancel download" variant="secondary" onPress={onCancel} />
       </XStack>
       {stalledProgress === progress && (
         <Notice icon="hourglass" message="This is taking a while. You can keep waiting or cancel." />

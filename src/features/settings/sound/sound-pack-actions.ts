@@ -1,8 +1,11 @@
 import { getErrorMessage } from '@/lib/format-text';
 import { ArchiveError } from '@/lib/sound-pack/archive-error';
+import { MAX_SOUND_PACK_BYTE_COUNT } from '@/lib/sound-pack/unpack-sound-pack';
 import { writeLog } from '@/logging/logger';
+import type { DownloadProgress } from '@/services/network/download-source';
 import type { Services } from '@/services/services';
 import type { Settings } from '@/storage/definitions/settings';
+import type { SoundPackProblem } from '@/storage/definitions/sound-pack-problem';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 import { getAppConfig } from '../app-config';
@@ -14,9 +17,9 @@ import {
   openPack,
   uninstallPack,
 } from './sound-pack-files';
-import { type InstallProgress, type SoundPackProblem, useSoundPackStore } from './sound-pack-store';
+import { type InstallProgress, useSoundPackProblemStore, useSoundPackStore } from './sound-pack-store';
 
-type Outcome = { state: Exclude<Settings['soundPackState'], 'downloading'>; problem?: SoundPackProblem };
+type Outcome = { state: Exclude<Settings['soundPackState'], 'downloading'>; problem?: SoundPackProblem | null };
 
 let activeDownload: AbortController | null = null;
 
@@ -29,9 +32,10 @@ function setProgress(progress: InstallProgress): void {
 }
 
 /** Ends every operation: deletes the temporary files, publishes the state and selects the matching voices. */
-async function applyOutcome({ audioOutput, fileStore }: Services, { state, problem }: Outcome): Promise<void> {
+async function applyOutcome({ audioOutput, fileStore }: Services, { state, problem = null }: Outcome): Promise<void> {
   await deleteTemporaryFiles(fileStore.privateDirectory).catch((error) => logFailure('deleteTemporaryFiles', error));
-  useSoundPackStore.setState({ progress: null, problem: problem ?? null });
+  useSoundPackStore.setState({ progress: null, isOffline: false });
+  if (problem !== useSoundPackProblemStore.getState().problem) useSoundPackProblemStore.setState({ problem });
   if (state !== useSettingsStore.getState().soundPackState) {
     updateSettings({ soundPackState: state });
     writeLog('info', 'sound-pack', `soundPackState is ${state}`);
@@ -45,20 +49,29 @@ function classifyError(error: unknown): SoundPackProblem {
   return useSoundPackStore.getState().progress?.phase === 'unpack' ? 'storage' : 'transfer';
 }
 
-async function runInstallation({ downloadSource, fileStore }: Services, signal: AbortSignal): Promise<Outcome> {
+async function runInstallation({ downloadSource, fileStore }: Services, controller: AbortController): Promise<Outcome> {
+  const { signal } = controller;
   const directory = fileStore.privateDirectory;
-  useSoundPackStore.setState({ problem: null });
+  let isTooLarge = false;
+
+  function handleTransferProgress(progress: DownloadProgress): void {
+    isTooLarge ||= Math.max(progress.receivedByteCount, progress.totalByteCount ?? 0) > MAX_SOUND_PACK_BYTE_COUNT;
+    if (isTooLarge) controller.abort();
+    else setProgress({ phase: 'transfer', ...progress });
+  }
+
   setProgress({ phase: 'transfer', receivedByteCount: 0, totalByteCount: null });
   updateSettings({ soundPackState: 'downloading' });
   try {
     await downloadSource.downloadFile(getAppConfig().soundPackUrl, directory.getUri(ARCHIVE_PATH), {
       signal,
-      onProgress: (progress) => setProgress({ phase: 'transfer', ...progress }),
+      onProgress: handleTransferProgress,
     });
     setProgress({ phase: 'unpack', ratio: 0 });
     await installArchive(directory, { signal, onProgress: (ratio) => setProgress({ phase: 'unpack', ratio }) });
     return { state: 'installed' };
   } catch (error) {
+    if (isTooLarge) return { state: 'failed', problem: 'tooLarge' };
     if (signal.aborted) return { state: 'none' };
     logFailure('Installation', error);
     return { state: 'failed', problem: classifyError(error) };
@@ -70,11 +83,11 @@ export async function downloadSoundPack(services: Services): Promise<void> {
   const isOnline = await services.networkStatus.isOnline();
   if (useSettingsStore.getState().soundPackState === 'downloading') return;
   if (!isOnline) {
-    useSoundPackStore.setState({ problem: 'offline' });
+    useSoundPackStore.setState({ isOffline: true });
     return;
   }
   activeDownload = new AbortController();
-  await applyOutcome(services, await runInstallation(services, activeDownload.signal));
+  await applyOutcome(services, await runInstallation(services, activeDownload));
 }
 
 export function cancelSoundPackDownload(): void {
@@ -96,7 +109,7 @@ export async function deleteSoundPack(services: Services): Promise<boolean> {
 function getOutcomeWithoutPack(storedState: Settings['soundPackState']): Outcome {
   if (storedState === 'downloading') return { state: 'failed', problem: 'interrupted' };
   if (storedState === 'installed') return { state: 'none', problem: 'purged' };
-  return { state: storedState };
+  return { state: storedState, problem: useSoundPackProblemStore.getState().problem };
 }
 
 /** Corrects the stored state from the files, which differ after an app kill or a purge by the system. */

@@ -1,8 +1,6 @@
-import { yieldToEventLoop } from '@/lib/event-loop';
 import { joinPath } from '@/lib/file-path';
-import { ArchiveError } from '@/lib/sound-pack/archive-error';
-import { MAX_SOUND_PACK_BYTE_COUNT, unpackSoundPack } from '@/lib/sound-pack/unpack-sound-pack';
-import { assertNotAborted, runTaskInSlices, type TaskOptions } from '@/lib/task';
+import { type ArchiveSource, unpackSoundPack } from '@/lib/sound-pack/unpack-sound-pack';
+import { assertNotAborted, type TaskOptions } from '@/lib/task';
 import type { SoundPack } from '@/services/audio/audio-output';
 import type { PrivateDirectory } from '@/services/files/file-store';
 
@@ -15,18 +13,17 @@ const MANIFEST_NAME = '.manifest';
 
 /** Unpacks the file at `ARCHIVE_PATH` and makes it the installed pack. The caller deletes the temporary files. */
 export async function installArchive(directory: PrivateDirectory, options: TaskOptions): Promise<void> {
-  const archiveSize = (await directory.getEntryInfo(ARCHIVE_PATH))?.size ?? 0;
-  if (archiveSize > MAX_SOUND_PACK_BYTE_COUNT) {
-    throw new ArchiveError(`archiveSize ${archiveSize} exceeds limit ${MAX_SOUND_PACK_BYTE_COUNT}`);
-  }
-  const files = await runTaskInSlices(unpackSoundPack(await directory.readFile(ARCHIVE_PATH)), options);
-  const manifest = { path: MANIFEST_NAME, bytes: new TextEncoder().encode(files.map(({ path }) => path).join('\n')) };
-  for (const { path, bytes } of [...files, manifest]) {
-    // A write blocks the JavaScript thread on a device.
+  const archive: ArchiveSource = {
+    size: (await directory.getEntryInfo(ARCHIVE_PATH))?.size ?? 0,
+    readRange: (offset, length) => directory.readFileRange(ARCHIVE_PATH, offset, length),
+  };
+  const paths: string[] = [];
+  for await (const { path, bytes } of unpackSoundPack(archive, options)) {
     await directory.writeFile(joinPath(STAGING_PATH, path), bytes);
-    await yieldToEventLoop();
-    assertNotAborted(options.signal);
+    paths.push(path);
   }
+  await directory.writeFile(joinPath(STAGING_PATH, MANIFEST_NAME), new TextEncoder().encode(paths.join('\n')));
+  assertNotAborted(options.signal);
   await directory.moveEntry(STAGING_PATH, PACK_PATH);
 }
 

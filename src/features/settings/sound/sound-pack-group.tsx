@@ -11,16 +11,18 @@ import { Text } from '@/components/ui/text';
 import { presentToast } from '@/components/ui/toast-store';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useServices } from '@/hooks/use-services';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { InstallProgressRow } from './install-progress-row';
-import { deleteSoundPack, downloadSoundPack } from './sound-pack-actions';
-import { useSoundPackStore } from './sound-pack-store';
+import { cancelSoundPackDownload, deleteSoundPack, downloadSoundPack } from './sound-pack-actions';
+import { useSoundPackProblemStore, useSoundPackStore } from './sound-pack-store';
 
 const PROBLEM_NOTICES = {
   offline: { tone: 'warning', icon: 'cloud-offline', message: 'Needs internet' },
   transfer: { tone: 'error', message: 'The download didn’t finish. Check your connection and free space.' },
+  tooLarge: { tone: 'error', message: 'The download is larger than 200 MB, so it was stopped.' },
   archive: { tone: 'error', message: 'The download was damaged, so nothing was installed.' },
   storage: { tone: 'error', message: 'The sounds couldn’t be saved. Free up some space and try again.' },
   interrupted: { tone: 'error', message: 'The app closed before the download finished.' },
@@ -29,9 +31,14 @@ const PROBLEM_NOTICES = {
 
 export function SoundPackGroup(): ReactElement {
   const colors = useColors();
+  const services = useServices();
   const isInstalled = useSettingsStore((settings) => settings.soundPackState === 'installed');
   const progress = useSoundPackStore((details) => details.progress);
-  const controls = isInstalled ? <DeleteControls /> : <DownloadControls />;
+  // Download and Cancel replace each other under the finger.
+  const guardTap = useDoubleTapGuard();
+  const startDownload = (): void => guardTap(() => void downloadSoundPack(services));
+  const cancelDownload = (): void => guardTap(cancelSoundPackDownload);
+  const controls = isInstalled ? <DeleteControls /> : <DownloadControls onDownload={startDownload} />;
   return (
     <RowGroup title="Sound pack">
       <YStack gap={SPACING.md} padding={SPACING.lg}>
@@ -47,25 +54,26 @@ export function SoundPackGroup(): ReactElement {
             </Text>
           </YStack>
         </XStack>
-        {progress ? <InstallProgressRow progress={progress} /> : controls}
+        {progress ? <InstallProgressRow progress={progress} onCancel={cancelDownload} /> : controls}
       </YStack>
     </RowGroup>
   );
 }
 
-function DownloadControls(): ReactElement {
-  const services = useServices();
+function DownloadControls({ onDownload }: { onDownload: () => void }): ReactElement {
   const hasFailed = useSettingsStore((settings) => settings.soundPackState === 'failed');
-  // The reason for a failure in an earlier launch is not stored.
-  const problem = useSoundPackStore((details) => details.problem) ?? (hasFailed ? 'transfer' : null);
+  const isOffline = useSoundPackStore((details) => details.isOffline);
+  // Format version 1 stored a failure without its reason.
+  const storedProblem = useSoundPackProblemStore((state) => state.problem) ?? (hasFailed ? 'transfer' : null);
+  const problem = isOffline ? 'offline' : storedProblem;
   const buttonProps =
-    hasFailed || problem === 'offline'
+    hasFailed || isOffline
       ? ({ label: 'Retry', icon: 'refresh' } as const)
       : ({ label: 'Download sound pack', icon: 'cloud-download' } as const);
   return (
     <>
       {problem && <Notice {...PROBLEM_NOTICES[problem]} />}
-      <Button {...buttonProps} onPress={() => void downloadSoundPack(services)} />
+      <Button {...buttonProps} onPress={onDownload} />
     </>
   );
 }

@@ -1,17 +1,19 @@
 import { create } from 'zustand';
 
 import type { DownloadProgress } from '@/services/network/download-source';
+import { soundPackProblemDefinition } from '@/storage/definitions/sound-pack-problem';
+import { getPersistentStore } from '@/storage/persistent-store';
 
 export type InstallProgress = ({ phase: 'transfer' } & DownloadProgress) | { phase: 'unpack'; ratio: number };
-
-export type SoundPackProblem = 'offline' | 'transfer' | 'archive' | 'storage' | 'interrupted' | 'purged';
 
 type SoundPackDetails = {
   /** Null unless an installation is running. */
   progress: InstallProgress | null;
-  /** Why the pack is not installed, when this launch knows a reason. */
-  problem: SoundPackProblem | null;
+  /** The last attempt did not start because there was no connection. */
+  isOffline: boolean;
 };
 
-/** The details behind `Settings.soundPackState`. They are not stored. */
-export const useSoundPackStore = create<SoundPackDetails>(() => ({ progress: null, problem: null }));
+/** The details behind `Settings.soundPackState` that last only for this launch. */
+export const useSoundPackStore = create<SoundPackDetails>(() => ({ progress: null, isOffline: false }));
+
+export const useSoundPackProblemStore = getPersistentStore(soundPackProblemDefinition);
