@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { addStarterSongs } from '../support/library';
 import { getButton } from '../support/preview-test';
 import { seedFirstLesson, seedProgress } from '../support/progress';
 import { defineScreenshotTour } from '../support/screenshots';
@@ -23,6 +24,7 @@ defineScreenshotTour('progress after one lesson', async (page, captureScreen) =>
 
 defineScreenshotTour('progress after a month', async (page, captureScreen) => {
   await seedProgress(page);
+  await addStarterSongs(page);
   await page.goto('/progress');
   await page.getByText('4-day streak').waitFor();
   await captureScreen('progress');

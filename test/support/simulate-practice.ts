@@ -27,11 +27,9 @@ const RUDIMENTS = [
 ];
 const CLEAN_TEMPOS_BY_RUDIMENT_ID = { 16: 116 };
 
-/** The paths of two starter songs. Their runs are listed while the library has files at these paths. */
-export const PRACTISED_PATHS = { sheet: 'Starter songs/Slow Tide.mid', song: 'Starter songs/Night Drive.sng' };
-
-const SHEET = createSheetActivity({ itemId: getItemId(PRACTISED_PATHS.sheet) });
-const SONG = createSongActivity('hard', { itemId: getItemId(PRACTISED_PATHS.song) });
+/** Two starter songs. Their runs are listed once the library has them. */
+const SHEET = createSheetActivity({ itemId: getItemId('Starter songs/Slow Tide.mid') });
+const SONG = createSongActivity('hard', { itemId: getItemId('Starter songs/Night Drive.sng') });
 
 function simulateDay(previousState: ProgressState, dayIndex: number, date: Date) {
   const durationMs = (DAILY_MINUTES[dayIndex] * 60_000) / 3;
@@ -70,5 +68,6 @@ export function simulatePracticeMonth(now: Date, passedLessonCount = 9) {
       state = applyResult(state, lesson, createRunResult({ perfect, good: 40 - perfect, spreadMs: 20 }), date);
     }
   }
-  return removeStorageKeys(state);
+  const partialResult = createRunResult({ perfect: 6, durationMs: 4000, isComplete: false });
+  return removeStorageKeys(applyResult(state, SHEET, partialResult, now));
 }
