@@ -13,7 +13,8 @@ function listConditions({ activity, isPartial, isStepMode, tempo, accuracy }: Re
     case 'rudiment':
       return [`${tempo} BPM`];
     case 'sheet':
-      return [isStepMode ? 'Step mode' : tempoText];
+      if (isStepMode) return ['Step mode'];
+      return isPartial && tempo === 100 ? [] : [tempoText];
     case 'song': {
       const difficulty = activity.difficulty ? [capitalizeFirstLetter(activity.difficulty)] : [];
       if (isStepMode) return [...difficulty, 'Note-by-note'];

@@ -5,7 +5,6 @@ import { type ReactElement, useMemo } from 'react';
 import { Card } from '@/components/ui/card';
 import { Glow } from '@/components/ui/glow';
 import { Icon } from '@/components/ui/icon';
-import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { applyOpacity } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -19,8 +18,8 @@ import { PeriodLabels } from './charts/period-labels';
 import { formatPracticeTime } from './format-progress';
 import { useCurrentWeek } from './use-current-week';
 
-function getStreakHint(streak: number, hasPractisedToday: boolean): string {
-  if (hasPractisedToday) return 'You’ve played today. Nice work.';
+function getStreakHint(streak: number, todayPracticeMs: number): string {
+  if (todayPracticeMs > 0) return `You’ve played ${formatPracticeTime(todayPracticeMs)} today.`;
   return streak > 0 ? 'Play today to keep it going.' : 'Any practice today counts.';
 }
 
@@ -47,7 +46,7 @@ export function StreakCard(): ReactElement {
         <YStack flex={1} gap={2}>
           <Text variant="header">{streak > 0 ? `${formatInteger(streak)}-day streak` : 'Start a streak'}</Text>
           <Text variant="caption" isMuted>
-            {getStreakHint(streak, todayPracticeMs > 0)}
+            {getStreakHint(streak, todayPracticeMs)}
           </Text>
           {longestStreak > 1 && (
             <Text
@@ -57,7 +56,6 @@ export function StreakCard(): ReactElement {
             >{`Best: ${formatCount(longestStreak, 'day')}`}</Text>
           )}
         </YStack>
-        <Stat value={formatPracticeTime(todayPracticeMs)} label="Today" align="right" isCompact />
       </XStack>
       <YStack gap={6}>
         <XStack justifyContent="space-around">

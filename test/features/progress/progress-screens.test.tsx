@@ -82,7 +82,7 @@ describe('Progress tab', () => {
 
   test('the streak card shows the time played today', async () => {
     await renderWithProgress('/progress', PRACTICE_MONTH);
-    expect(screen.getByRole('group', { name: 'Today: 14 min' })).toBeOnTheScreen();
+    expect(screen.getByText('You’ve played 14 min today.')).toBeOnTheScreen();
   });
 
   test('More shows the older runs', async () => {
