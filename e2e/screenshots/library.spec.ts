@@ -61,9 +61,9 @@ async function seedScores(page) {
     bestScore: 148_250 - 23_400 * index,
     bestAccuracy: 0.98 - 0.05 * index,
     maxCombo: 120,
-    playCount: 3,
+    playCount: index === 1 ? 3 : 1,
     lastPlayedAt: new Date(Date.UTC(2027, 0, 9 - index)).toISOString(),
-    isStepModeCompleted: false,
+    isStepModeCompleted: index % 2 === 1,
   });
   const keysByItemId = Object.fromEntries(itemIds.map((itemId) => [itemId, itemId]));
   await seedStore(page, 'storage-keys', { keysByItemId, keysByFingerprint: {}, keysByFormerItemId: {} });

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { getCurrentStreak, getDayKey } from '@/lib/progress/calendar-days';
@@ -81,6 +81,14 @@ test('a loop that is closed without Finish counts as a play', async () => {
   await playNotes(6);
   await pressButton('Close player');
   expect(getProgress()).toMatchObject([{ bestScore: 0, playCount: 1 }]);
+});
+
+test('closing during the outro sets a best', async () => {
+  await renderPlayer();
+  await playNotes(16);
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  await pressButton('Close player');
+  expect(getProgress()).toMatchObject([{ bestAccuracy: 1, maxCombo: 16 }]);
 });
 
 test('a run belongs to the part that was played when another part replaces it', async () => {

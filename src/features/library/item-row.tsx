@@ -7,8 +7,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import { formatInteger, formatPercent } from '@/lib/format-text';
-import type { SongProgress } from '@/storage/definitions/song-progress';
+import { formatInteger } from '@/lib/format-text';
+import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
+import type { SongProgress } from '@/lib/progress/song-progress';
 
 import { ItemArtwork } from './item-artwork';
 import { ERROR_LABEL, type ItemCellProps, useItemSummary } from './use-item-summary';
@@ -17,7 +18,7 @@ import { VersionLabel } from './version-label';
 export function ItemRow(props: ItemCellProps): ReactElement {
   const { item, versionLabel, onPress } = props;
   const colors = useColors();
-  const { best, compactDetails, accessibilityHint } = useItemSummary(props);
+  const { best, isSteppedThrough, compactDetails, accessibilityHint } = useItemSummary(props);
   const hasError = item.parseError !== undefined;
   return (
     <Touchable
@@ -37,6 +38,7 @@ export function ItemRow(props: ItemCellProps): ReactElement {
         {versionLabel !== undefined && <VersionLabel label={versionLabel} />}
       </View>
       {hasError && <Badge icon="alert-circle" label={ERROR_LABEL} color={colors.miss} />}
+      {isSteppedThrough && <Icon name="footsteps" size={16} color={colors.perfect} />}
       {best && <BestScore progress={best} />}
       {!hasError && !best && <Icon name="chevron-forward" size={18} color={colors.labelMuted} />}
     </Touchable>
@@ -54,7 +56,7 @@ function BestScore({ progress }: { progress: SongProgress }): ReactElement {
         </Text>
       </View>
       <Text variant="label" isMuted isNumeric>
-        {formatPercent(progress.bestAccuracy)}
+        {formatBestScoreAccuracy(progress)}
       </Text>
     </View>
   );

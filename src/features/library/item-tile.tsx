@@ -8,11 +8,12 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import { formatInteger, formatPercent } from '@/lib/format-text';
+import { formatInteger } from '@/lib/format-text';
+import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
 import { useCoverUri } from '@/stores/library/use-cover-uri';
 
 import { GeneratedCover } from './generated-cover';
-import { ERROR_LABEL, type ItemCellProps, useItemSummary } from './use-item-summary';
+import { ERROR_LABEL, type ItemCellProps, STEPPED_THROUGH_LABEL, useItemSummary } from './use-item-summary';
 import { VersionLabel } from './version-label';
 
 /** The tablet's form of `ItemRow`: a large cover above the details. */
@@ -20,7 +21,7 @@ export function ItemTile(props: ItemCellProps): ReactElement {
   const { item, versionLabel, onPress } = props;
   const colors = useColors();
   const coverUri = useCoverUri(item);
-  const { best, details, accessibilityHint } = useItemSummary(props);
+  const { best, isSteppedThrough, details, accessibilityHint } = useItemSummary(props);
   const hasError = item.parseError !== undefined;
   return (
     <Touchable
@@ -48,11 +49,16 @@ export function ItemTile(props: ItemCellProps): ReactElement {
           {best && (
             <Badge
               icon="trophy"
-              label={`${formatInteger(best.bestScore)} · ${formatPercent(best.bestAccuracy)}`}
+              label={`${formatInteger(best.bestScore)} · ${formatBestScoreAccuracy(best)}`}
               color={colors.good}
             />
           )}
         </View>
+        {isSteppedThrough && (
+          <View style={[styles.stepMark, { backgroundColor: colors.surface }]}>
+            <Badge icon="footsteps" label={STEPPED_THROUGH_LABEL} color={colors.perfect} />
+          </View>
+        )}
       </View>
       <View style={styles.text}>
         <Text weight="bold" isMuted={hasError} numberOfLines={2}>
@@ -76,5 +82,6 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: RADIUS.lg, borderWidth: 1, overflow: 'hidden' },
   cover: { width: '100%', aspectRatio: 1.25, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   status: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm, borderRadius: RADIUS.pill },
+  stepMark: { position: 'absolute', left: SPACING.sm, top: SPACING.sm, borderRadius: RADIUS.pill },
   text: { gap: 2, padding: SPACING.md },
 });

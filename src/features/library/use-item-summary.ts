@@ -1,10 +1,11 @@
 import { formatDuration, formatInteger } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
-import type { SongProgress } from '@/storage/definitions/song-progress';
+import type { SongProgress } from '@/lib/progress/song-progress';
 import { getFormatLabel } from '@/stores/library/item-text';
 import { useSongProgress } from '@/stores/progress/song-progress-store';
 
 export const ERROR_LABEL = 'Can’t open';
+export const STEPPED_THROUGH_LABEL = 'Stepped through';
 
 export type ItemCellProps = {
   item: LibraryItem;
@@ -16,6 +17,8 @@ export type ItemCellProps = {
 type ItemSummary = {
   /** The progress with the highest score. */
   best: SongProgress | undefined;
+  /** A part was completed in step mode or note by note. */
+  isSteppedThrough: boolean;
   /** The format, length and tempo. */
   details: string;
   /** Like `details`, with the artist instead of the tempo. */
@@ -35,14 +38,16 @@ function findBestProgress(progress: readonly SongProgress[]): SongProgress | und
 export function useItemSummary({ item, versionLabel }: ItemCellProps): ItemSummary {
   const progress = useSongProgress(item);
   const best = item.parseError ? undefined : findBestProgress(progress);
+  const isSteppedThrough = !item.parseError && progress.some((entry) => entry.isStepModeCompleted);
   const duration = item.durationMs !== undefined && formatDuration(item.durationMs);
   const tempo = item.bpm !== undefined && `${item.bpm} BPM`;
   const format = getFormatLabel(item);
   const status = item.parseError ? ERROR_LABEL : best && `Best score ${formatInteger(best.bestScore)}`;
   return {
     best,
+    isSteppedThrough,
     details: joinFacts(format, duration, tempo),
     compactDetails: joinFacts(format, item.artist ?? tempo, duration),
-    accessibilityHint: joinFacts(item.artist, versionLabel, format, status),
+    accessibilityHint: joinFacts(item.artist, versionLabel, format, status, isSteppedThrough && STEPPED_THROUGH_LABEL),
   };
 }

@@ -5,7 +5,7 @@ import { sumPracticeMs } from './practice-time';
 import { BEST_TEMPO_MIN_HITS } from './rudiment-progress';
 import { getOnTimeRatio, getRunTempo, type RunRecord } from './run-record';
 
-export const MAX_RECENT_RUN_COUNT = 20;
+const MAX_RECENT_RUN_COUNT = 20;
 
 export const recentRunSchema = z.object({
   activity: activityReferenceSchema,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getFasterTempo, getOnTimeRatio, getRunTempo, type RunRecord } from './run-record';
 
-export const MAX_RUDIMENT_SESSION_COUNT = 200;
+const MAX_RUDIMENT_SESSION_COUNT = 200;
 /** A session sets a best tempo only with at least these hits and this on-time percentage. */
 export const BEST_TEMPO_MIN_HITS = 32;
 export const BEST_TEMPO_MIN_ON_TIME_PCT = 80;

@@ -5,8 +5,6 @@ import { type SongProgress, songProgressSchema } from '@/lib/progress/song-progr
 
 import { defineKeyedStore, defineMigration } from '../store-definition';
 
-export type { SongProgress };
-
 const songProgressV1Schema = songProgressSchema.omit({
   duplicateIndex: true,
   variants: true,

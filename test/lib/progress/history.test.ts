@@ -3,8 +3,6 @@ import { addDays } from 'date-fns/addDays';
 import { getLongestStreak } from '@/lib/progress/calendar-days';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { historySchema } from '@/lib/progress/history';
-import { MAX_RECENT_RUN_COUNT } from '@/lib/progress/recent-runs';
-import { MAX_RUDIMENT_SESSION_COUNT } from '@/lib/progress/rudiment-progress';
 import { getSpreadChangeMs, hasReliableSpread, listTrendPeriods } from '@/lib/progress/trends';
 
 import { createLessonActivity, createRudimentActivity, createSheetActivity } from '../../support/activities';
@@ -89,8 +87,8 @@ describe('after five years of three hours a day', () => {
   });
 
   test('the run and session lists are at their limits', () => {
-    expect(state.history.recentRuns).toHaveLength(MAX_RECENT_RUN_COUNT);
-    expect(state.rudiments.sessions).toHaveLength(MAX_RUDIMENT_SESSION_COUNT);
+    expect(state.history.recentRuns).toHaveLength(20);
+    expect(state.rudiments.sessions).toHaveLength(200);
   });
 
   test('no day is lost', () => {

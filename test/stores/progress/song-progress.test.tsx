@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addLibraryFiles, renderAppWithFiles } from '../../support/library';
 import { buildGrooveChart, buildGrooveMidi, buildSongDirectory } from '../../support/library-files';
-import { createRunResult } from '../../support/progress-state';
+import { createRunResult, createStepRunResult } from '../../support/progress-state';
 import { recordFileRun } from '../../support/record-file-run';
 import { pressButton, restartApp } from '../../support/render-app';
 
@@ -80,4 +80,10 @@ describe('a best score in the library', () => {
     recordScore('H.mid', 1000);
     expect(screen.getByRole('button', { name: 'Play Beat H again' })).toBeOnTheScreen();
   });
+});
+
+test('the library marks a piece that was completed in step mode', async () => {
+  await renderAppWithFiles('/library', { 'a.mid': buildGrooveMidi('Rock') });
+  recordFileRun('a.mid', createStepRunResult());
+  expect(screen.getByRole('button', { name: 'Rock' })).toHaveTextContent(/Stepped through/);
 });
