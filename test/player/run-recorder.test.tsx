@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
+import { Chip } from '@/components/ui/chip';
 import { getCurrentStreak, getDayKey } from '@/lib/progress/calendar-days';
 import { buildPatternScore } from '@/lib/score/pattern';
 import { KitPads } from '@/player/pads/kit-pads';
@@ -12,7 +13,7 @@ import { useRunRecorder } from '@/player/session/use-run-recorder';
 import { useHistoryStore } from '@/stores/progress/progress-stores';
 import { recordRun } from '@/stores/progress/record-run';
 import { getFileProgress } from '@/stores/progress/song-progress-store';
-import { updateSheetFile, useSheetFile } from '@/stores/sheet-file-store';
+import { getSheetFile, updateSheetFile, useSheetFile } from '@/stores/sheet-file-store';
 
 import { createPartReference, createSheetActivity, JAM_ACTIVITY } from '../support/activities';
 import { bringAppToForeground, sendAppToBackground } from '../support/app-state';
@@ -32,11 +33,12 @@ const LEAD_IN_MS = 2100;
 function Player() {
   const { name, score } = PARTS[useSheetFile(SHEET.storageKey, (file) => file.partIndex)];
   const session = usePracticeSession({ score, notes: score.drumParts[0].notes });
-  useRunRecorder(session, () => ({ ...SHEET, part: createPartReference(name) }));
+  const { addCleanTempo } = useRunRecorder(session, () => ({ ...SHEET, part: createPartReference(name) }));
   return (
     <PlayerFrame>
       <PlayerHeader title="Pattern" />
       <PlayButton session={session} />
+      <Chip label="Clean pass" onPress={() => addCleanTempo(85)} />
       <KitPads session={session} style={{ flex: 1 }} />
     </PlayerFrame>
   );
@@ -89,6 +91,14 @@ test('closing during the outro sets a best', async () => {
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   await pressButton('Close player');
   expect(getProgress()).toMatchObject([{ bestAccuracy: 1, maxCombo: 16 }]);
+});
+
+test('a clean tempo is stored with its run', async () => {
+  await renderPlayer();
+  await playNotes(2);
+  await pressButton('Clean pass');
+  await pressButton('Close player');
+  expect(getSheetFile(SHEET.storageKey).bestCleanTempo).toBe(85);
 });
 
 test('a run belongs to the part that was played when another part replaces it', async () => {
