@@ -8,7 +8,7 @@ export function readAudioFixture(fileName) {
 }
 
 export function createStemFile(name, bytes, gain = 1) {
-  return { name, gain, readBytes: jest.fn(async () => bytes) };
+  return { name, gain, getByteCount: async () => bytes.length, readBytes: jest.fn(async () => bytes) };
 }
 
 /** Measurements of one channel. Times are in milliseconds. */

@@ -1,7 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 
-import { readAudioTiming } from '@/lib/audio/audio-timing';
-import { assertNotAborted } from '@/lib/task';
+import { splitAudioFile } from '@/lib/audio/audio-sections';
+import { assertNotAborted, runTask } from '@/lib/task';
 import { MAX_RECORDING_DURATION_MS } from '@/services/audio/audio-output';
 
 import { createFakePlaybackOutput } from './fake-playback-output';
@@ -16,7 +16,7 @@ export function createFakeAudioBytes(durationMs) {
 /** Accepts the fake format and real audio headers; returns 0 for undecodable bytes. */
 function readDurationMs(bytes) {
   const match = FAKE_AUDIO_PATTERN.exec(Buffer.from(bytes.subarray(0, 32)).toString());
-  return match ? Number(match[1]) : (readAudioTiming(bytes)?.durationMs ?? 0);
+  return match ? Number(match[1]) : (runTask(splitAudioFile(bytes)).at(-1)?.endMs ?? 0);
 }
 
 function createFakeRecordingLoader() {
@@ -29,9 +29,8 @@ function createFakeRecordingLoader() {
     loadedRecording = state;
     return {
       durationMs,
-      async setGains(gains, { signal } = {}) {
+      setGains(gains) {
         gains.forEach((gain, index) => (state.gains[files[index].name] = gain));
-        assertNotAborted(signal);
       },
       setVolume(volume) {
         state.volume = volume;

@@ -5,12 +5,12 @@ import { AudioBufferSourceNode, GainNode, OfflineAudioContext } from 'node-web-a
 
 import { getSampleFileName } from '@/lib/audio/sample-sets';
 import { PracticeEngine } from '@/lib/engine/practice-engine';
-import { MAX_RECORDING_BYTE_COUNT } from '@/services/audio/audio-host';
 import { createAudioOutput } from '@/services/audio/create-audio-output';
 
 import { createSignal } from './audio-signals';
 
 const UPDATE_INTERVAL_MS = 20;
+const DECODE_CHECK_INTERVAL_MS = 100;
 
 /** The output level of a full-scale signal at master volume 1. */
 export const FULL_SCALE = 0.5;
@@ -63,6 +63,22 @@ function deferDisconnections(context) {
   return nodes;
 }
 
+/** Returns a function that resolves once no decode is running. */
+function trackDecodes(context) {
+  const decodes = [];
+  const decodeAudioData = context.decodeAudioData.bind(context);
+  context.decodeAudioData = jest.fn((input) => {
+    decodes.push(decodeAudioData(input));
+    return decodes.at(-1);
+  });
+  return async function waitForDecodes() {
+    while (decodes.length > 0) {
+      await Promise.allSettled(decodes.splice(0));
+      await new Promise(setImmediate);
+    }
+  };
+}
+
 /** Runs the real audio graph on an offline context whose clock follows Jest's fake timers, starting at 0. */
 export function createOfflineAudio({ durationMs = 2000, sampleRate = 48_000, ...hostOverrides } = {}) {
   jest.useFakeTimers({ now: 0, doNotFake: ['nextTick', 'setImmediate'] });
@@ -73,19 +89,27 @@ export function createOfflineAudio({ durationMs = 2000, sampleRate = 48_000, ...
   const host = {
     context,
     session: { activateSession: jest.fn(async () => undefined), isRunning: jest.fn(() => true) },
-    maxRecordingByteCount: MAX_RECORDING_BYTE_COUNT,
-    createOfflineContext: jest.fn((frameCount) => new OfflineAudioContext(2, frameCount, sampleRate)),
     readBundledSamples: jest.fn(readBundledSamples),
     ...hostOverrides,
   };
   const output = createAudioOutput(host);
   const advanceTo = (timeMs) => jest.advanceTimersByTime(timeMs - Date.now());
+  const waitForDecodes = trackDecodes(context);
+
+  async function playTo(timeMs) {
+    while (Date.now() < timeMs) {
+      await waitForDecodes();
+      advanceTo(Math.min(timeMs, Date.now() + DECODE_CHECK_INTERVAL_MS));
+    }
+  }
 
   return {
     host,
     output,
     connectedNodes,
     advanceTo,
+    /** Like `advanceTo`, but lets the sections of a recording decode on the way. */
+    playTo,
     /** Advances the audio clock without running JavaScript timers. */
     stallFor: (stallMs) => jest.setSystemTime(Date.now() + stallMs),
     createEngine(score, settings = {}) {
@@ -96,7 +120,7 @@ export function createOfflineAudio({ durationMs = 2000, sampleRate = 48_000, ...
     },
     /** Runs to the end and returns the left channel. */
     async renderSignal() {
-      advanceTo(durationMs);
+      await playTo(durationMs);
       for (const { value: source } of context.createBufferSource.mock.results) source.applyLastStop();
       const buffer = await context.startRendering();
       const samples = new Float32Array(buffer.length);

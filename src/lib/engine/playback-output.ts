@@ -1,3 +1,4 @@
+import type { RecordingSpan } from '../audio/recording-span';
 import type { LaneId } from '../score/lanes';
 import type { BackingNote } from '../score/score';
 import type { DrumVoice } from '../score/voices';
@@ -8,16 +9,13 @@ export type ClickKind = 'accent' | 'beat' | 'subdivision' | LaneId;
 /** `timeMs` and `durationMs` are on the audio clock. */
 export type ScheduledBackingNote = BackingNote & { trackIndex: number; program: number };
 
-/** Plays `durationMs` of the loaded recording at audio time `timeMs`. Positions outside it are silent. */
-export type ScheduledRecording = { timeMs: number; positionMs: number; durationMs: number };
-
 /** The audio operations that the engine needs. Every time is in milliseconds on the audio clock. */
 export type PlaybackOutput = {
   getCurrentTimeMs(): number;
   scheduleDrum(voice: DrumVoice, velocity: number, timeMs: number): void;
   scheduleClick(kind: ClickKind, timeMs: number): void;
   scheduleBackingNote(note: ScheduledBackingNote): void;
-  scheduleRecording(recording: ScheduledRecording): void;
+  scheduleRecording(span: RecordingSpan): void;
   /** Cancels scheduled sounds that start at or after `fromTimeMs`, and ends the recording at that time. */
   cancelScheduledSounds(fromTimeMs: number): void;
   /** Cancels every scheduled sound and fades out those that have started. */

@@ -1,11 +1,11 @@
-import type { ScheduledRecording } from '../engine/playback-output';
+import type { RecordingSpan } from '../audio/recording-span';
 
 /** The next pass of a loop is scheduled this far ahead, which outlasts a JavaScript stall. */
 const LOOKAHEAD_MS = 1500;
 /** A shorter track is padded with silence, which bounds the number of spans in the lookahead. */
 const MIN_PASS_DURATION_MS = 250;
 
-type Track = { durationMs: number; scheduleSpan(span: ScheduledRecording): void; endSpans(timeMs: number): void };
+type Track = { durationMs: number; scheduleSpan(span: RecordingSpan): void; endSpans(timeMs: number): void };
 
 /** One uninterrupted playback of a backing track. Every time is on the audio clock. */
 export class TrackPlayback {

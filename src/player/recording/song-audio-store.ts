@@ -10,7 +10,7 @@ export type SongAudioState = { status: 'loading'; progress: number } | { status:
 
 export const INITIAL_AUDIO_STATE: SongAudioState = { status: 'loading', progress: 0 };
 
-/** The one song whose stems are in memory. Song Setup and the players above it share it, so it is decoded once. */
+/** The one song whose stems are in memory. Song Setup and the players above it share it, so it is read once. */
 export const useSongAudioStore = create<{ item: LibraryItem | null; state: SongAudioState }>(() => ({
   item: null,
   state: INITIAL_AUDIO_STATE,
@@ -19,7 +19,7 @@ export const useSongAudioStore = create<{ item: LibraryItem | null; state: SongA
 let loadController: AbortController | undefined;
 let referenceCount = 0;
 
-/** Replaces the current song with `item` and decodes `files`. Never rejects. */
+/** Replaces the current song with `item` and loads `files`. Never rejects. */
 export async function loadSongAudio(
   audioOutput: AudioOutput,
   item: LibraryItem,

@@ -1,12 +1,10 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { useServices } from '@/hooks/use-services';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
-import { getErrorMessage } from '@/lib/format-text';
-import type { StemName } from '@/lib/formats/song/song';
-import { writeLog } from '@/logging/logger';
-import type { Recording, StemFile } from '@/services/audio/audio-output';
+import { STEM_NAMES } from '@/lib/formats/song/song';
+import type { StemFile } from '@/services/audio/audio-output';
 import { MAX_STEM_VOLUME, type StemVolumes } from '@/storage/definitions/song-preferences';
 import type { LoadedSong } from '@/stores/library/load-item';
 import { useSongPreferences } from '@/stores/song-preferences-store';
@@ -20,22 +18,20 @@ import {
 } from './song-audio-store';
 import type { SongDocument } from './song-document';
 
-/** The last files stay resident in a long song, and the drums' gain changes most often. */
-const STEM_LOAD_ORDER: readonly StemName[] = ['song', 'vocals', 'guitar', 'bass', 'drums'];
-
 export type SongAudio = {
   state: SongAudioState;
-  /** Loading has ended, with or without a recording, and the volumes are applied. */
+  /** Loading has ended, with or without a recording. */
   isReady: boolean;
   recordingSettings: RecordingSettings;
   reloadAudio: () => void;
 };
 
 function listStemFiles({ song, source }: LoadedSong, volumes: StemVolumes): StemFile[] {
-  return STEM_LOAD_ORDER.flatMap((stemName) =>
+  return STEM_NAMES.flatMap((stemName) =>
     (song.stemFileNames[stemName] ?? []).map((name) => ({
       name,
       gain: volumes[stemName] / MAX_STEM_VOLUME,
+      getByteCount: () => source.getFileSize(name),
       readBytes: () => source.readFile(name),
     })),
   );
@@ -58,26 +54,12 @@ export function useSongAudio({ item, storageKey, content }: SongDocument, volume
 
   const state = useSongAudioStore((store) => (store.item === item ? store.state : INITIAL_AUDIO_STATE));
   const recording = state.status === 'loaded' ? state.recording : null;
-  const isMixing = useStemGains(recording, files);
+  useFocusEffect(useCallback(() => recording?.setGains(files.map((file) => file.gain)), [recording, files]));
   const recordingDurationMs = recording?.durationMs ?? 0;
   const { recordingOffsetMs } = useSongPreferences(storageKey);
   const recordingSettings = useMemo(
     () => ({ recordingDurationMs, recordingOffsetMs }),
     [recordingDurationMs, recordingOffsetMs],
   );
-  return { state, isReady: state.status !== 'loading' && !isMixing, recordingSettings, reloadAudio };
-}
-
-/** Applies the gains of `files` while the screen is focused. Returns true until they have taken effect. */
-function useStemGains(recording: Recording | null, files: readonly StemFile[]): boolean {
-  const [appliedFiles, setAppliedFiles] = useState<readonly StemFile[] | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      void recording
-        ?.setGains(files.map((file) => file.gain))
-        .catch((error: unknown) => writeLog('error', 'game', `setGains failed: ${getErrorMessage(error)}`))
-        .then(() => setAppliedFiles(files));
-    }, [recording, files]),
-  );
-  return recording !== null && appliedFiles !== files;
+  return { state, isReady: state.status !== 'loading', recordingSettings, reloadAudio };
 }

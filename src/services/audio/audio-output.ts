@@ -1,4 +1,5 @@
-import type { PlaybackOutput, ScheduledRecording } from '@/lib/engine/playback-output';
+import type { RecordingSpan } from '@/lib/audio/recording-span';
+import type { PlaybackOutput } from '@/lib/engine/playback-output';
 import type { LaneId } from '@/lib/score/lanes';
 import type { BackingTrack } from '@/lib/score/score';
 import type { DrumVoice } from '@/lib/score/voices';
@@ -6,33 +7,38 @@ import type { TaskOptions } from '@/lib/task';
 
 export const MAX_RECORDING_DURATION_MS = 20 * 60_000;
 
-/** One .opus, .ogg, .mp3 or .wav file of a recording. `readBytes` can be called again after a change of gain. */
-export type StemFile = { name: string; gain: number; readBytes(): Promise<Uint8Array> };
+/** One .opus, .ogg, .mp3 or .wav file of a recording. */
+export type StemFile = {
+  name: string;
+  gain: number;
+  getByteCount(): Promise<number>;
+  readBytes(): Promise<Uint8Array>;
+};
 
 /** The stems that `scheduleRecording` plays. Its methods have no effect once it is released or replaced. */
 export type Recording = {
   /** Length of the longest stem. */
   durationMs: number;
-  /**
-   * Sets the gains, indexed like the loaded files. It is immediate when all stems fit in memory. Otherwise the
-   * changed stems are decoded again: await it before playing. Rejects with an `AbortError` when `signal` aborts.
-   */
-  setGains(gains: readonly number[], options?: TaskOptions): Promise<void>;
+  /** Sets the gains at once, indexed like the loaded files. */
+  setGains(gains: readonly number[]): void;
   /** Scales all stems at once; initially 1. */
   setVolume(volume: number): void;
   /** Like `scheduleRecording`, but `cancelScheduledSounds` and `stopScheduledSounds` do not affect the span. */
-  scheduleSpan(span: ScheduledRecording): void;
+  scheduleSpan(span: RecordingSpan): void;
   /** Ends the spans of `scheduleSpan` at `timeMs` on the audio clock, and no other sound. */
   endSpans(timeMs: number): void;
-  /** Stops the recording and frees its PCM. */
+  /** Stops the recording and frees its memory. */
   releaseBuffers(): void;
 };
+
+/** `tooLarge` is decided from the file sizes, before any file is read. */
+export type RecordingLimit = 'tooLong' | 'tooLarge';
 
 /** `undecodable` means that no file could be read and decoded, which includes an empty list of files. */
 export type RecordingResult =
   | { status: 'loaded'; recording: Recording; undecodableNames: string[] }
   | { status: 'undecodable'; undecodableNames: string[] }
-  | { status: 'tooLong' };
+  | { status: RecordingLimit };
 
 /** An installed sound pack. `fileName` is the name of an archive entry, such as `snare.flac`. */
 export type SoundPack = { readSample(fileName: string): Promise<Uint8Array> };
@@ -52,7 +58,7 @@ export type AudioOutput = PlaybackOutput & {
   /** Indexed like `Score.backingTracks`; a track without an entry has volume 1. */
   setBackingVolumes(volumes: readonly number[]): void;
   /**
-   * Releases the current recording, then reads and decodes `files` one at a time.
+   * Releases the current recording, then reads `files` one at a time. They are decoded as they play.
    * Rejects with an `AbortError` when `signal` aborts or a later call replaces this one.
    */
   loadRecording(files: readonly StemFile[], options?: TaskOptions): Promise<RecordingResult>;

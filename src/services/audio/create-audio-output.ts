@@ -31,7 +31,7 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
   const drums = new DrumSampler(context, masterBus.input, sampleBank);
   const backing = new BackingSampler(context, masterBus.input, sampleBank);
   const metronome = new Metronome(context, metronomeBus.input);
-  const recordings = new RecordingController(host, masterBus.input, reportWarning);
+  const recordings = new RecordingController(context, masterBus.input, reportWarning);
   const scheduledPools = [drums.scheduledVoices, backing.voices, metronome.voices];
 
   async function playDrumAfterActivation(voice: DrumVoice, velocity: number): Promise<void> {
@@ -61,11 +61,11 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
     },
     cancelScheduledSounds(fromTimeMs) {
       for (const pool of scheduledPools) pool.cancelVoices(fromTimeMs / 1000);
-      recordings.player.endSpans(fromTimeMs);
+      recordings.engineStream.endSpans(fromTimeMs);
     },
     stopScheduledSounds() {
       for (const pool of scheduledPools) pool.stopVoices();
-      recordings.player.stopSpans();
+      recordings.engineStream.stopSpans();
     },
     getCurrentTimeMs: () => context.currentTime * 1000,
     chokeCymbal: (lane) => drums.chokeCymbal(lane),
@@ -73,7 +73,7 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
     scheduleDrum: (voice, velocity, timeMs) => drums.scheduleDrum(voice, velocity, timeMs),
     scheduleClick: (kind, timeMs) => metronome.scheduleClick(kind, timeMs),
     scheduleBackingNote: (note) => backing.scheduleNote(note),
-    scheduleRecording: (span) => recordings.player.scheduleSpan(span),
+    scheduleRecording: (span) => recordings.engineStream.scheduleSpan(span),
     loadRecording: (files, options) => recordings.loadRecording(files, options),
     setMasterVolume: (volume) => masterBus.setGain(volume * MAX_MASTER_GAIN),
     setMetronomeVolume: (volume) => metronomeBus.setGain(volume),

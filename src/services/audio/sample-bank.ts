@@ -4,7 +4,7 @@ import { getSampleCount, getSampleFileName, type SampleSetName } from '@/lib/aud
 
 import type { AudioHost, ReportWarning } from './audio-host';
 import type { SoundPack } from './audio-output';
-import { copyFrames, createClip, decodeBytes } from './pcm';
+import { decodeBytes, getChannels } from './pcm';
 
 /** Decodes sample sets on demand, from the sound pack when there is one. */
 export class SampleBank {
@@ -65,11 +65,15 @@ export class SampleBank {
 
   private async decodeSamples(name: SampleSetName, bytes: Uint8Array): Promise<AudioBuffer[]> {
     const { context } = this.host;
-    const clip = createClip(await decodeBytes(context, bytes), 0);
+    const channels = getChannels(await decodeBytes(context, bytes));
     const sampleCount = getSampleCount(name);
-    const frameCount = Math.round(clip.endFrame / sampleCount);
-    return Array.from({ length: sampleCount }, (_, index) =>
-      copyFrames(context, [clip], index * frameCount, (index + 1) * frameCount),
-    );
+    const frameCount = Math.round(channels[0].length / sampleCount);
+    return Array.from({ length: sampleCount }, (_, index) => {
+      const sample = context.createBuffer(channels.length, frameCount, context.sampleRate);
+      getChannels(sample).forEach((channel, channelIndex) => {
+        channel.set(channels[channelIndex].subarray(index * frameCount, (index + 1) * frameCount));
+      });
+      return sample;
+    });
   }
 }

@@ -76,11 +76,11 @@ test('stopping fades out without a discontinuity', async () => {
   expect(signal.getPeak(1020)).toBeLessThan(1e-6);
 });
 
-test('a seek copies at most one second per source', async () => {
+test('a seek copies a quarter of a second per source, up to one second ahead', async () => {
   const { output, host } = await loadTone();
   output.scheduleRecording({ timeMs: 100, positionMs: 1000, durationMs: 4000 });
   const buffers = host.context.createBufferSource.mock.results.flatMap(({ value }) => value.buffer ?? []);
-  expect(buffers.map((buffer) => buffer.duration)).toEqual([1]);
+  expect(buffers.map((buffer) => buffer.duration)).toEqual(Array(4).fill(0.25));
 });
 
 test('setVolume scales the playing recording', async () => {
@@ -147,12 +147,12 @@ describe('with the engine', () => {
     const engine = audio.createEngine(createScore(notes, 240), { ...settings, recordingDurationMs: durationMs });
     engine.startPlayback();
     for (const pauseTimeMs of [100_123, 300_456]) {
-      audio.advanceTo(pauseTimeMs);
+      await audio.playTo(pauseTimeMs);
       engine.pausePlayback();
-      audio.advanceTo(pauseTimeMs + 1789);
+      await audio.playTo(pauseTimeMs + 1789);
       engine.startPlayback();
     }
-    audio.advanceTo(durationMs);
+    await audio.playTo(durationMs);
     const lastNoteTimeMs = durationMs + notes.at(-1).timeMs - engine.getPosition().timeMs;
     expectTimesWithin1Ms((await audio.renderSignal()).findOnsetsMs().slice(-1), [lastNoteTimeMs]);
   });

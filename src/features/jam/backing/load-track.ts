@@ -4,10 +4,12 @@ import { writeLog } from '@/logging/logger';
 import { MAX_RECORDING_DURATION_MS, type Recording } from '@/services/audio/audio-output';
 import type { Services } from '@/services/services';
 import { describeLoadError } from '@/stores/library/describe-load-error';
+import { requireEntryInfo } from '@/stores/library/item-files';
 import { readBackingTrack } from '@/stores/library/load-item';
 
 const FAILURE_MESSAGES = {
   undecodable: 'This track can’t be played. The file may be damaged.',
+  tooLarge: 'This track is too large to fit in memory. Convert it to MP3, Ogg or Opus.',
   tooLong: `This track is over the limit of ${MAX_RECORDING_DURATION_MS / 60_000} minutes.`,
 };
 
@@ -29,7 +31,9 @@ export async function loadTrack(
   }
 
   try {
-    const result = await audioOutput.loadRecording([{ name: item.path, gain: 1, readBytes }], { signal });
+    const { size } = await requireEntryInfo(fileStore.libraryDirectory, item.path);
+    const file = { name: item.path, gain: 1, getByteCount: async () => size, readBytes };
+    const result = await audioOutput.loadRecording([file], { signal });
     if (readError) throw readError;
     if (result.status === 'loaded') return { recording: result.recording, errorMessage: null };
     writeLog('warn', 'jam', `Loading "${item.path}" ended with status ${result.status}`);

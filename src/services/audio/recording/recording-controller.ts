@@ -1,92 +1,87 @@
-import type { AudioNode } from 'react-native-audio-api';
+import type { AudioNode, BaseAudioContext } from 'react-native-audio-api';
 
 import { createPromiseQueue } from '@/lib/promise-queue';
-import type { TaskOptions } from '@/lib/task';
+import { assertNotAborted, type TaskOptions } from '@/lib/task';
 
-import { DurationLimitError } from './decode-stem';
-import { RecordingPlayer, type RecordingTrack } from './recording-player';
-import { StemMixer } from './stem-mixer';
-import type { AudioHost, ReportWarning } from '../audio-host';
+import { loadStems } from './load-stems';
+import { RecordingStream } from './recording-stream';
+import type { Stem } from './stem';
+import type { ReportWarning } from '../audio-host';
 import type { Recording, RecordingResult, StemFile } from '../audio-output';
+import { TrackBuses } from '../bus';
 
-/** Owns the one loaded recording and its players. */
+/** Owns the one loaded recording. */
 export class RecordingController {
-  /** Plays the engine's spans. */
-  readonly player: RecordingPlayer;
+  readonly engineStream: RecordingStream;
 
   /** Plays the spans of `Recording.scheduleSpan`, which the engine cannot cancel. */
-  private readonly independentPlayer: RecordingPlayer;
-  private readonly host: AudioHost;
+  private readonly independentStream: RecordingStream;
+  private readonly context: BaseAudioContext;
+  private readonly stemBuses: TrackBuses;
   private readonly reportWarning: ReportWarning;
-  private mixer: StemMixer | null = null;
-  private volume = 1;
-  /** A native decode cannot be cancelled, so operations run in sequence to stay within the memory budget. */
-  private readonly enqueueOperation = createPromiseQueue();
+  /** A file read cannot be cancelled, so loads run in sequence to stay within the memory limit. */
+  private readonly enqueueLoad = createPromiseQueue();
+  /** Aborted when the current recording, loading or loaded, is released. */
+  private releaseController = new AbortController();
+  private stems: readonly (Stem | null)[] = [];
 
-  constructor(host: AudioHost, destination: AudioNode, reportWarning: ReportWarning) {
-    this.host = host;
+  constructor(context: BaseAudioContext, destination: AudioNode, reportWarning: ReportWarning) {
+    this.context = context;
     this.reportWarning = reportWarning;
-    const getTracks = (): readonly RecordingTrack[] => this.mixer?.getTracks() ?? [];
-    this.player = new RecordingPlayer(host.context, destination, getTracks);
-    this.independentPlayer = new RecordingPlayer(host.context, destination, getTracks);
+    this.stemBuses = new TrackBuses(context, destination);
+    this.engineStream = new RecordingStream(context, this.stemBuses, () => this.stems);
+    this.independentStream = new RecordingStream(context, this.stemBuses, () => this.stems);
   }
 
-  async loadRecording(files: readonly StemFile[], options: TaskOptions = {}): Promise<RecordingResult> {
-    if (this.mixer) this.releaseMixer(this.mixer);
-    const mixer = new StemMixer(this.host, files, this.reportWarning);
-    this.mixer = mixer;
-    try {
-      await this.enqueueOperation(() => mixer.loadStems(options));
-    } catch (error) {
-      this.releaseMixer(mixer);
-      if (error instanceof DurationLimitError) return { status: 'tooLong' };
-      throw error;
-    }
-    const undecodableNames = mixer.getUndecodableNames();
-    if (mixer.frameCount === 0) return { status: 'undecodable', undecodableNames };
-    this.setVolume(mixer, 1);
-    return { status: 'loaded', recording: this.createRecording(mixer), undecodableNames };
+  async loadRecording(files: readonly StemFile[], { signal, onProgress }: TaskOptions = {}): Promise<RecordingResult> {
+    this.releaseRecording();
+    const releaseSignal = this.releaseController.signal;
+    const assertActive = (): void => [signal, releaseSignal].forEach(assertNotAborted);
+    const { context, reportWarning } = this;
+    const stems = await this.enqueueLoad(() => loadStems(files, { context, reportWarning, assertActive, onProgress }));
+    assertActive();
+    if (!Array.isArray(stems)) return { status: stems };
+    const undecodableNames = files.filter((_, index) => !stems[index]).map((file) => file.name);
+    if (undecodableNames.length === files.length) return { status: 'undecodable', undecodableNames };
+    this.stems = stems;
+    return { status: 'loaded', recording: this.createRecording(files, releaseSignal), undecodableNames };
   }
 
-  private createRecording(mixer: StemMixer): Recording {
+  private createRecording(files: readonly StemFile[], releaseSignal: AbortSignal): Recording {
+    let gains: readonly number[] = files.map((file) => file.gain);
+    let volume = 1;
+    const applyGains = (): void => {
+      if (!releaseSignal.aborted) this.stemBuses.setGains(gains.map((gain) => gain * volume));
+    };
+    applyGains();
     return {
-      durationMs: (mixer.frameCount * 1000) / this.host.context.sampleRate,
-      setGains: (gains, options = {}) => this.setGains(mixer, gains, options),
-      setVolume: (volume) => this.setVolume(mixer, volume),
+      durationMs: (Math.max(...this.stems.map((stem) => stem?.frameCount ?? 0)) * 1000) / this.context.sampleRate,
+      setGains(newGains) {
+        gains = newGains;
+        applyGains();
+      },
+      setVolume(newVolume) {
+        volume = newVolume;
+        applyGains();
+      },
       scheduleSpan: (span) => {
-        if (mixer === this.mixer) this.independentPlayer.scheduleSpan(span);
+        if (!releaseSignal.aborted) this.independentStream.scheduleSpan(span);
       },
       endSpans: (timeMs) => {
-        if (mixer === this.mixer) this.independentPlayer.endSpans(timeMs);
+        if (!releaseSignal.aborted) this.independentStream.endSpans(timeMs);
       },
-      releaseBuffers: () => this.releaseMixer(mixer),
+      releaseBuffers: () => {
+        if (!releaseSignal.aborted) this.releaseRecording();
+      },
     };
   }
 
-  private async setGains(mixer: StemMixer, gains: readonly number[], options: TaskOptions): Promise<void> {
-    mixer.setGains(gains);
-    this.setVolume(mixer, this.volume);
-    try {
-      await this.enqueueOperation(() => mixer.loadChangedStems(options));
-    } catch (error) {
-      if (mixer === this.mixer) throw error;
-    } finally {
-      this.setVolume(mixer, this.volume);
-    }
-  }
-
-  private setVolume(mixer: StemMixer, volume: number): void {
-    if (mixer !== this.mixer) return;
-    this.volume = volume;
-    this.player.applyGains(volume);
-    this.independentPlayer.applyGains(volume);
-  }
-
-  private releaseMixer(mixer: StemMixer): void {
-    if (mixer !== this.mixer) return;
-    this.player.stopSpans();
-    this.independentPlayer.stopSpans();
-    mixer.releaseBuffers();
-    this.mixer = null;
+  private releaseRecording(): void {
+    this.releaseController.abort();
+    this.releaseController = new AbortController();
+    this.engineStream.stopSpans();
+    this.independentStream.stopSpans();
+    for (const stem of this.stems) stem?.releaseMemory();
+    this.stems = [];
   }
 }

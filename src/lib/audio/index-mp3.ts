@@ -1,4 +1,5 @@
-import type { AudioTiming } from './audio-header';
+import type { Task } from '../task';
+import { type AudioBlock, type AudioFile, type AudioIndex } from './audio-index';
 import { hasSignature } from '../formats/signature';
 
 const ID3_HEADER_LENGTH = 10;
@@ -8,8 +9,9 @@ const FRAME_HEADER_LENGTH = 4;
 const LAYER_3_MASK = 0xffe6;
 const LAYER_3_SYNC = 0xffe2;
 const MONO_CHANNEL_MODE = 3;
-/** Some taggers leave padding between the ID3 tag and the first frame. */
-const MAX_SYNC_SEARCH_LENGTH = 8192;
+/** Bounds the search across padding after an ID3 tag, or across damaged bytes. */
+const MAX_SYNC_SEARCH_LENGTH = 16_384;
+const FRAMES_PER_BLOCK = 16;
 /** The latency of the Layer III synthesis filter bank. */
 const DECODER_DELAY_SAMPLE_COUNT = 529;
 /** Byte lengths of the optional Xing fields, by flag bit: frame count, byte count, seek table, quality. */
@@ -35,38 +37,53 @@ const VERSIONS = [
   { ...MPEG_1_LAYOUT, sampleRates: [44_100, 48_000, 32_000] },
 ];
 
-type Mp3Frame = { sampleRate: number; sampleCount: number; dataOffset: number; endOffset: number };
+type Mp3Frame = {
+  sampleRate: number;
+  sampleCount: number;
+  channelCount: number;
+  startOffset: number;
+  dataOffset: number;
+  endOffset: number;
+};
 
 /** Counts the frames, which is exact for any bitrate mode, and reads the delay from the Xing/LAME header. */
-export function readMp3Timing(bytes: Uint8Array, view: DataView): AudioTiming | null {
-  const firstFrame = findFirstFrame(bytes, view);
+export function* indexMp3(file: AudioFile): Task<AudioIndex | null> {
+  const { view } = file;
+  const firstFrame = findFrame(file, 0);
   if (!firstFrame) return null;
-  let sampleCount = 0;
-  for (let frame: Mp3Frame | null = firstFrame; frame; frame = readFrame(view, frame.endOffset)) {
-    sampleCount += frame.sampleCount;
+  const delaySampleCount = readDelaySampleCount(file, firstFrame);
+  // Decoders disagree on whether they trim the delay, so they never receive the frame that declares it.
+  let frame = delaySampleCount === null ? firstFrame : readFrame(view, firstFrame.endOffset);
+  let sampleCount = delaySampleCount === null ? 0 : -delaySampleCount;
+  const blocks: AudioBlock[] = [];
+  while (frame) {
+    const { startOffset, sampleRate } = frame;
+    const startMs = (sampleCount * 1000) / sampleRate;
+    let endOffset = startOffset;
+    for (let index = 0; frame && index < FRAMES_PER_BLOCK; index++) {
+      sampleCount += frame.sampleCount;
+      endOffset = frame.endOffset;
+      frame = readFrame(view, endOffset) ?? findFrame(file, endOffset);
+    }
+    blocks.push({ startOffset, endOffset, startMs, endMs: (sampleCount * 1000) / sampleRate });
+    yield endOffset / view.byteLength;
   }
-  const sampleDurationMs = 1000 / firstFrame.sampleRate;
-  return {
-    durationMs: sampleCount * sampleDurationMs,
-    delayMs: readDelaySampleCount(bytes, view, firstFrame) * sampleDurationMs,
-  };
+  return { channelCount: firstFrame.channelCount, blocks, buildHeader: () => new Uint8Array(0) };
 }
 
 /**
- * Estimates the duration of `audioLength` bytes of frames from their start, `bytes`: by the Xing header's frame count,
+ * Estimates the duration of `audioLength` bytes of frames from their start, `head`: by the Xing header's frame count,
  * or else by the average bitrate of those frames.
  */
-export function estimateMp3DurationMs(bytes: Uint8Array, audioLength: number): number | null {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const firstFrame = findFirstFrame(bytes, view);
+export function estimateMp3DurationMs(head: AudioFile, audioLength: number): number | null {
+  const { bytes, view } = head;
+  const firstFrame = findFrame(head, 0);
   if (!firstFrame) return null;
   const { dataOffset, sampleCount, sampleRate } = firstFrame;
   const frameDurationMs = (sampleCount * 1000) / sampleRate;
   const countOffset = dataOffset + XING_HEADER_LENGTH;
   const hasFrameCount = hasXingHeader(bytes, dataOffset) && (bytes[countOffset - 1] & 1) === 1;
-  if (hasFrameCount && countOffset + XING_FIELD_LENGTHS[0] <= bytes.length) {
-    return view.getUint32(countOffset) * frameDurationMs;
-  }
+  if (hasFrameCount) return view.getUint32(countOffset) * frameDurationMs;
   let frameCount = 0;
   let endOffset = firstFrame.endOffset;
   for (let frame = readFrame(view, endOffset); frame; frame = readFrame(view, endOffset)) {
@@ -80,9 +97,9 @@ function hasXingHeader(bytes: Uint8Array, dataOffset: number): boolean {
   return hasSignature(bytes, 'Xing', dataOffset) || hasSignature(bytes, 'Info', dataOffset);
 }
 
-/** Returns the offset after the leading ID3 tags. */
-export function skipId3Tags(bytes: Uint8Array): number {
-  let offset = 0;
+/** Returns the offset after the ID3 tags at `fromOffset`. */
+export function skipId3Tags(bytes: Uint8Array, fromOffset: number): number {
+  let offset = fromOffset;
   while (hasSignature(bytes, 'ID3', offset)) {
     let tagLength = 0;
     for (let index = ID3_SIZE_OFFSET; index < ID3_HEADER_LENGTH; index++) {
@@ -94,8 +111,8 @@ export function skipId3Tags(bytes: Uint8Array): number {
 }
 
 /** A sync word counts only when a second frame follows it. */
-function findFirstFrame(bytes: Uint8Array, view: DataView): Mp3Frame | null {
-  const startOffset = skipId3Tags(bytes);
+function findFrame({ bytes, view }: AudioFile, fromOffset: number): Mp3Frame | null {
+  const startOffset = skipId3Tags(bytes, fromOffset);
   for (let offset = startOffset; offset < startOffset + MAX_SYNC_SEARCH_LENGTH; offset++) {
     const frame = readFrame(view, offset);
     if (frame && readFrame(view, frame.endOffset)) return frame;
@@ -114,20 +131,24 @@ function readFrame(view: DataView, offset: number): Mp3Frame | null {
   if (!bitrateKbps || !sampleRate) return null;
   const paddingLength = (header >>> 9) & 1;
   const isMono = ((header >>> 6) & 3) === MONO_CHANNEL_MODE;
+  const endOffset = offset + Math.floor((sampleCount * bitrateKbps * 1000) / (8 * sampleRate)) + paddingLength;
+  if (endOffset > view.byteLength) return null;
   return {
     sampleRate,
     sampleCount,
+    channelCount: isMono ? 1 : 2,
+    startOffset: offset,
     dataOffset: offset + FRAME_HEADER_LENGTH + (isMono ? sideInfoLengths.mono : sideInfoLengths.stereo),
-    endOffset: offset + Math.floor((sampleCount * bitrateKbps * 1000) / (8 * sampleRate)) + paddingLength,
+    endOffset,
   };
 }
 
-/** The Xing frame itself decodes to silence, so it is part of the delay. Without one the delay is unknown. */
-function readDelaySampleCount(bytes: Uint8Array, view: DataView, { dataOffset, sampleCount }: Mp3Frame): number {
-  if (!hasXingHeader(bytes, dataOffset)) return 0;
+/** Returns the delay of the frames that follow a Xing frame, or null when the frame is an audio frame. */
+function readDelaySampleCount({ bytes, view }: AudioFile, { dataOffset }: Mp3Frame): number | null {
+  if (!hasXingHeader(bytes, dataOffset)) return null;
   const flags = view.getUint32(dataOffset + 4);
   const fieldsLength = XING_FIELD_LENGTHS.reduce((sum, length, bit) => sum + ((flags >>> bit) & 1) * length, 0);
   const lameOffset = dataOffset + XING_HEADER_LENGTH + fieldsLength;
   const encoderDelaySampleCount = view.getUint16(lameOffset + LAME_DELAY_OFFSET) >>> 4;
-  return sampleCount + encoderDelaySampleCount + DECODER_DELAY_SAMPLE_COUNT;
+  return encoderDelaySampleCount + DECODER_DELAY_SAMPLE_COUNT;
 }

@@ -1,0 +1,145 @@
+import type { AudioBufferSourceNode, AudioNode, BaseAudioContext } from 'react-native-audio-api';
+
+import { convertMsToFrames } from '@/lib/audio/pcm-source';
+import type { RecordingSpan } from '@/lib/audio/recording-span';
+
+import type { Stem } from './stem';
+import { FADE_TIME_CONSTANT_COUNT, Fader } from '../fader';
+import { convertFramesToSeconds, getChannels } from '../pcm';
+import { DISCONNECT_DELAY_SECONDS } from '../voice-pool';
+
+const WINDOW_DURATION_MS = 250;
+const LOOKAHEAD_MS = 1000;
+/** A window that starts within this time cannot wait for a later update. */
+const URGENT_MS = 40;
+/** The audio this far beyond a window is decoded early, for a span that continues it without notice. */
+const PREFETCH_MS = 1000;
+/** Leaves the audio thread time to receive a start command. A start in the past would shift the audio. */
+const START_MARGIN_MS = 5;
+/** The fades are complementary, so a span that continues where another ends has no audible seam. */
+const FADE_TIME_CONSTANT_MS = 1;
+
+type SourceWindow = { source: AudioBufferSourceNode; endFrame: number };
+
+/**
+ * Plays one span of one stem as consecutive frame-aligned windows, because starting a source node copies its buffer.
+ * Frames are on the audio clock unless they are named `source`.
+ */
+export class StemStream {
+  /** The start of the next window. */
+  nextFrame: number;
+
+  private readonly context: BaseAudioContext;
+  private readonly stem: Stem;
+  private readonly span: RecordingSpan;
+  private readonly onFramesLoaded: () => void;
+  private readonly envelope: Fader;
+  private readonly startFrame: number;
+  private readonly windows = new Set<SourceWindow>();
+  /** The end of the fade-out. */
+  private stopFrame = Infinity;
+  private isLoading = false;
+
+  constructor(
+    context: BaseAudioContext,
+    destination: AudioNode,
+    stem: Stem,
+    span: RecordingSpan,
+    onFramesLoaded: () => void,
+  ) {
+    this.context = context;
+    this.stem = stem;
+    this.span = span;
+    this.onFramesLoaded = onFramesLoaded;
+    this.envelope = new Fader(context);
+    this.envelope.setInitialGain(0);
+    this.envelope.node.connect(destination);
+    this.startFrame = Math.max(convertMsToFrames(context, span.timeMs), this.getClockFrame(START_MARGIN_MS));
+    this.nextFrame = this.startFrame;
+    this.fadeEnvelope(1, this.startFrame);
+    const stemEndFrame = stem.frameCount - this.getSourceFrame(0);
+    this.endStream(Math.min(convertMsToFrames(context, span.timeMs + span.durationMs), stemEndFrame));
+  }
+
+  isFinished(): boolean {
+    return this.nextFrame >= this.stopFrame && this.windows.size === 0;
+  }
+
+  isWindowUrgent(): boolean {
+    return this.nextFrame < this.getClockFrame(URGENT_MS);
+  }
+
+  /** Fades out from `endFrame`, unless the stream ends earlier. */
+  endStream(endFrame: number): void {
+    const fadeFrame = Math.max(endFrame, this.startFrame, this.getClockFrame(0));
+    const fadeFrameCount = convertMsToFrames(this.context, FADE_TIME_CONSTANT_MS * FADE_TIME_CONSTANT_COUNT);
+    const stopFrame = fadeFrame === this.startFrame ? fadeFrame : fadeFrame + fadeFrameCount;
+    if (stopFrame >= this.stopFrame) return;
+    this.stopFrame = stopFrame;
+    this.fadeEnvelope(0, fadeFrame);
+  }
+
+  /** Returns true when a window is due and its audio is decoded. Otherwise it starts any decoding that is needed. */
+  prepareWindow(): boolean {
+    // After a stall longer than the lookahead, the overdue audio is skipped.
+    if (this.nextFrame < this.getClockFrame(0)) this.nextFrame = this.getClockFrame(START_MARGIN_MS);
+    if (this.isLoading || this.nextFrame >= Math.min(this.stopFrame, this.getClockFrame(LOOKAHEAD_MS))) return false;
+    const sourceStartFrame = this.getSourceFrame(this.nextFrame);
+    const sourceEndFrame = this.getSourceFrame(this.getWindowEndFrame());
+    if (this.stem.hasFrames(sourceStartFrame, sourceEndFrame)) return true;
+    this.isLoading = true;
+    void this.stem.loadFrames(sourceStartFrame, sourceEndFrame).then(() => {
+      this.isLoading = false;
+      this.onFramesLoaded();
+    });
+    return false;
+  }
+
+  /** Requires that `prepareWindow` has just returned true. */
+  scheduleWindow(): void {
+    const { context, stem, nextFrame: startFrame } = this;
+    const endFrame = this.getWindowEndFrame();
+    const sourceFrame = this.getSourceFrame(startFrame);
+    const buffer = context.createBuffer(stem.channelCount, endFrame - startFrame, context.sampleRate);
+    getChannels(buffer).forEach((channel, index) => channel.set(stem.readFrames(index, sourceFrame, channel.length)));
+    this.nextFrame = endFrame;
+    const source = context.createBufferSource();
+    source.buffer = buffer;
+    source.connect(this.envelope.node);
+    // The clock is read after the copies. A late window starts at an offset and so keeps its alignment.
+    const lateFrameCount = Math.max(0, this.getClockFrame(START_MARGIN_MS) - startFrame);
+    source.start(
+      convertFramesToSeconds(context, startFrame + lateFrameCount),
+      convertFramesToSeconds(context, lateFrameCount),
+    );
+    this.windows.add({ source, endFrame: Math.max(endFrame, startFrame + lateFrameCount) });
+    void stem.loadFrames(sourceFrame, this.getSourceFrame(endFrame) + convertMsToFrames(context, PREFETCH_MS));
+  }
+
+  freeFinishedNodes(): void {
+    for (const window of this.windows) {
+      if (window.endFrame > this.getClockFrame(-DISCONNECT_DELAY_SECONDS * 1000)) break;
+      window.source.disconnect();
+      window.source.buffer = null;
+      this.windows.delete(window);
+    }
+    if (this.isFinished()) this.envelope.node.disconnect();
+  }
+
+  private getWindowEndFrame(): number {
+    return Math.min(this.stopFrame, this.nextFrame + convertMsToFrames(this.context, WINDOW_DURATION_MS));
+  }
+
+  private getSourceFrame(frame: number): number {
+    // Rounding the difference gives the same offset to every span of one continuous playback.
+    return frame + convertMsToFrames(this.context, this.span.positionMs - this.span.timeMs);
+  }
+
+  private fadeEnvelope(targetGain: number, frame: number): void {
+    this.envelope.scheduleFade(targetGain, convertFramesToSeconds(this.context, frame), FADE_TIME_CONSTANT_MS / 1000);
+  }
+
+  private getClockFrame(offsetMs: number): number {
+    return convertMsToFrames(this.context, this.context.currentTime * 1000 + offsetMs);
+  }
+}
