@@ -37,7 +37,7 @@ function ChartSheet({ song }: { song: SongDocument }): ReactElement {
     <SheetPlayer
       sheet={sheet}
       recordingSettings={audio.recordingSettings}
-      renderNotice={(session) => <ChartNotice session={session} audio={audio} hasDrumStem={hasDrumStem} />}
+      notice={<ChartNotice audio={audio} hasDrumStem={hasDrumStem} />}
       options={audio.state.status === 'loaded' && recordingOptions}
     />
   );

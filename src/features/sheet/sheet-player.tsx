@@ -6,7 +6,6 @@ import type { RecordingSettings } from '@/lib/engine/engine-settings';
 import { getFasterTempo } from '@/lib/progress/run-record';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
 import { PlayerFrame } from '@/player/player-frame';
-import type { PracticeSession } from '@/player/session/practice-session';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
 import { PERCENT_TEMPO_SCALE, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
 import { useOpenSheet } from '@/player/use-open-sheet';
@@ -29,12 +28,12 @@ type SheetPlayerProps = {
   sheet: SheetDocument;
   recordingSettings?: RecordingSettings;
   /** Renders a line above the music. */
-  renderNotice?: (session: PracticeSession) => ReactNode;
+  notice?: ReactNode;
   /** More groups for the options sheet. */
   options?: ReactNode;
 };
 
-export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }: SheetPlayerProps): ReactElement {
+export function SheetPlayer({ sheet, recordingSettings, notice, options }: SheetPlayerProps): ReactElement {
   const { item, storageKey } = sheet;
   const { isTablet, isShort } = useWindowLayout();
   const { session, part, recorder } = useSheetSession(sheet, recordingSettings);
@@ -60,7 +59,7 @@ export function SheetPlayer({ sheet, recordingSettings, renderNotice, options }:
         <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
       </SheetHeader>
       {!isShort && modeControls}
-      {renderNotice?.(session)}
+      {notice}
       <SheetStage
         session={session}
         hasPads={padVisibility.isVisible}

@@ -1,8 +1,8 @@
 import { getDueTimeMs } from './aligned-notes';
 import type { PlaybackOutput } from './playback-output';
+import { hasRecording } from './schedule-recording';
 import {
   getNoteSounds,
-  isRecordingAudible,
   type NoteSound,
   type ScheduleContext,
   scheduleNoteSound,
@@ -28,7 +28,7 @@ export class DrumScheduler {
     const { segment } = window;
     const { kind, rate, passIndex } = segment;
     const { useKitSounds } = settings;
-    const isMuted = settings.isDrumless || useKitSounds || isRecordingAudible(settings, rate);
+    const isMuted = settings.isDrumless || useKitSounds || hasRecording(settings);
     if (kind === 'countIn' || (kind === 'play' && isMuted)) return;
     visitEvents(notes, window, (note, windowTimeMs, noteIndex) => {
       const timeMs = convertToAudioTimeMs(segment, getDueTimeMs(note));

@@ -1,3 +1,4 @@
+import type { RecordingMap } from '../audio/recording-map';
 import type { LaneSubstitutions } from '../score/lanes';
 
 /** Options that can change during playback without moving the playhead. */
@@ -11,8 +12,10 @@ export type EngineSettings = {
   isDrumless: boolean;
   /** Plays no drum voice at all; a demo uses one click pitch per lane. */
   useKitSounds: boolean;
-  /** Length of the recording loaded in the output, or 0. At rate 1 it replaces the written drums. */
+  /** Length of the recording loaded in the output, or 0. It replaces the written drums. */
   recordingDurationMs: number;
+  /** Maps score time to the recording, to which the two offsets are then added. */
+  recordingMap: RecordingMap;
   /** The player's correction, added to `Score.offsetMs`. */
   recordingOffsetMs: number;
   /** Delays the displayed position, and the miss deadline with it. Each hit is judged with its own `latencyMs`. */
@@ -32,6 +35,7 @@ export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
   isDrumless: false,
   useKitSounds: false,
   recordingDurationMs: 0,
+  recordingMap: [],
   recordingOffsetMs: 0,
   displayLatencyMs: 0,
   acceptsAnyCymbal: false,

@@ -62,23 +62,8 @@ export function scheduleSounds(context: ScheduleContext, window: ScheduleWindow)
   scheduleBacking(context, window);
 }
 
-/** Schedules the recording from `fromAudioMs` to the end of `segment`, when it is audible there. */
-export function scheduleRecording(
-  { score, settings, output }: ScheduleContext,
-  segment: Segment,
-  fromAudioMs: number,
-): void {
-  if (segment.kind !== 'play' || !isRecordingAudible(settings, segment.rate)) return;
-  const timeMs = Math.max(fromAudioMs, segment.audioStartMs);
-  output.scheduleRecording({
-    timeMs,
-    positionMs: convertToScoreTimeMs(segment, timeMs) + score.offsetMs + settings.recordingOffsetMs,
-    durationMs: segment.audioEndMs - timeMs,
-  });
-}
-
 export function isRecordingAudible(settings: EngineSettings, rate: number): boolean {
-  return settings.recordingDurationMs > 0 && rate === 1;
+  return settings.recordingDurationMs > 0 && rate > 0;
 }
 
 type NoteSchedule = { timeMs: number; rate: number; useKitSounds: boolean };

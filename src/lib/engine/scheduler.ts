@@ -1,6 +1,7 @@
 import { DrumScheduler } from './drum-scheduler';
 import type { PlaybackHost } from './playback';
-import { getScheduleWindows, scheduleRecording, scheduleSounds, type ScheduleWindow } from './schedule-sounds';
+import { scheduleRecording } from './schedule-recording';
+import { getScheduleWindows, scheduleSounds, type ScheduleWindow } from './schedule-sounds';
 
 /** Sounds are always scheduled this far ahead, which outlasts a 300 ms JavaScript stall. */
 const MIN_LOOKAHEAD_MS = 500;

@@ -22,14 +22,14 @@ export class TrackPlayback {
     this.startPositionMs = positionMs;
     this.passDurationMs = Math.max(track.durationMs, MIN_PASS_DURATION_MS);
     this.originMs = timeMs - positionMs;
-    track.scheduleSpan({ timeMs, positionMs, durationMs: track.durationMs - positionMs });
+    track.scheduleSpan({ rate: 1, timeMs, positionMs, durationMs: track.durationMs - positionMs });
   }
 
   /** Schedules the upcoming passes while `isLooping`; otherwise cancels those that have not started. */
   updateSchedule(nowMs: number, isLooping: boolean): void {
     const { track } = this;
     while (isLooping && this.getEndTimeMs() < nowMs + LOOKAHEAD_MS) {
-      track.scheduleSpan({ timeMs: this.getEndTimeMs(), positionMs: 0, durationMs: track.durationMs });
+      track.scheduleSpan({ rate: 1, timeMs: this.getEndTimeMs(), positionMs: 0, durationMs: track.durationMs });
       this.scheduledPassCount++;
     }
     const startedPassCount = Math.floor(this.getElapsedMs(nowMs) / this.passDurationMs) + 1;

@@ -2,7 +2,7 @@ import { CROSSFADE_MS, getOffset, type Splice, SplicePlanner } from './splice-pl
 import { convertMsToFrames, overlaySpan, type PcmSource } from '../audio/pcm-source';
 
 /** Rendering reads the source at most this far before and after the positions that it outputs. */
-export const STRETCH_MARGIN_MS = 1000;
+export const STRETCH_MARGINS_MS = { before: 300, after: 1000 };
 
 /** Plays `source` from `startFrame` at `rate` source frames per output frame, at its own pitch. Rate 1 is a copy. */
 export class TimeStretcher {

@@ -29,12 +29,12 @@ test('at 100 % the recording replaces the written drums', async () => {
   expect(audioOutput.getSounds('drum')).toEqual([]);
 });
 
-test('at another tempo the metronome and the written drums play, and the screen says so', async () => {
+test('at another tempo the recording plays at that rate', async () => {
   const { audioOutput } = await openChartSheet();
   await adjustSlider('Tempo', -2);
   await playFirstBar();
-  expect(new Set(audioOutput.sounds.map(({ type }) => type))).toEqual(new Set(['click', 'drum']));
-  expect(screen.getByText(/only plays at 100\s%.*the metronome and the written drums/)).toBeOnTheScreen();
+  expect(audioOutput.getSounds('recording')).toMatchObject([{ rate: expect.closeTo(0.9) }]);
+  expect(audioOutput.getSounds('drum')).toEqual([]);
 });
 
 test('Drumless silences the drum stem', async () => {

@@ -78,14 +78,24 @@ test('the recording starts at the sum of the score and player offsets', () => {
   expect(recordings).toMatchObject([{ timeMs: 0, positionMs: 100 }]);
 });
 
-test.each([
-  [1, 1, 0],
-  [0.8, 0, 8],
-])('rate %d schedules %d recordings and %d written drums', (rate, recordingCount, drumCount) => {
+test.each([0.25, 0.8, 1, 2])('at rate %d the recording plays at that rate instead of the written drums', (rate) => {
   const options = { rate, settings: { recordingDurationMs: 4000 } };
-  expect(['recording', 'drum'].map((type) => recordSounds(quarters, type, options).length)).toEqual([
-    recordingCount,
-    drumCount,
+  expect(recordSounds(quarters, 'recording', options)).toMatchObject([
+    { positionMs: 0, durationMs: 4000 / rate, rate: expect.closeTo(rate) },
+  ]);
+  expect(recordSounds(quarters, 'drum', options)).toEqual([]);
+});
+
+test('the recording follows each piece of its map', () => {
+  const recordingMap = [
+    { scoreMs: 1000, recordingMs: 1500 },
+    { scoreMs: 3000, recordingMs: 4000 },
+  ];
+  const options = { rate: 0.8, settings: { recordingDurationMs: 4000, recordingMap } };
+  expect(recordSounds(quarters, 'recording', options)).toMatchObject([
+    { timeMs: 0, durationMs: 1250, positionMs: 500, rate: expect.closeTo(0.8) },
+    { timeMs: 1250, durationMs: 2500, positionMs: 1500, rate: 1 },
+    { timeMs: 3750, durationMs: 1250, positionMs: 4000, rate: expect.closeTo(0.8) },
   ]);
 });
 

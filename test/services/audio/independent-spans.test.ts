@@ -21,7 +21,7 @@ async function loadConstantSignal(durationMs) {
 
 test('stopping the scheduled sounds does not end an independent span', async () => {
   const { output, recording, advanceTo, renderSignal } = await loadConstantSignal(1500);
-  recording.scheduleSpan({ timeMs: 100, positionMs: 0, durationMs: 1500 });
+  recording.scheduleSpan({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 1500 });
   advanceTo(500);
   output.cancelScheduledSounds(600);
   output.stopScheduledSounds();
@@ -30,7 +30,7 @@ test('stopping the scheduled sounds does not end an independent span', async () 
 
 test('ending the independent spans does not cancel a click', async () => {
   const { output, recording, renderSignal } = await loadConstantSignal(1500);
-  recording.scheduleSpan({ timeMs: 100, positionMs: 0, durationMs: 1500 });
+  recording.scheduleSpan({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 1500 });
   output.scheduleClick('beat', 800);
   recording.endSpans(500);
   const signal = await renderSignal();
@@ -41,7 +41,7 @@ test('ending the independent spans does not cancel a click', async () => {
 test('the volume applies to independent spans', async () => {
   const { recording, renderSignal } = await loadConstantSignal(1500);
   recording.setVolume(0.5);
-  recording.scheduleSpan({ timeMs: 100, positionMs: 0, durationMs: 1500 });
+  recording.scheduleSpan({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 1500 });
   expect((await renderSignal()).getPeak(300, 1500)).toBeCloseTo(FULL_SCALE * LEVEL * 0.5);
 });
 
@@ -56,7 +56,7 @@ test('a looped track is back at full level 10 ms after each loop point', async (
 
 test('releasing the buffers and stopping the live drums silences the output', async () => {
   const { output, recording, advanceTo, renderSignal } = await loadConstantSignal(1500);
-  recording.scheduleSpan({ timeMs: 100, positionMs: 0, durationMs: 1500 });
+  recording.scheduleSpan({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 1500 });
   output.playDrum('crash', 127);
   advanceTo(300);
   recording.releaseBuffers();

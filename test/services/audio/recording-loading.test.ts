@@ -11,7 +11,7 @@ const createConstantStem = (name, value, durationMs = 1000) =>
 const rejectMissingFile = () => Promise.reject(new Error('no such file'));
 
 function renderRecording({ output, renderSignal }) {
-  output.scheduleRecording({ timeMs: 200, positionMs: 0, durationMs: Infinity });
+  output.scheduleRecording({ rate: 1, timeMs: 200, positionMs: 0, durationMs: Infinity });
   return renderSignal();
 }
 

@@ -21,13 +21,13 @@ async function loadTone() {
 
 test('windows join without a gap or an overlap', async () => {
   const { output, renderSignal } = await loadTone();
-  output.scheduleRecording({ timeMs: 123.456, positionMs: 23.456, durationMs: 4900 });
+  output.scheduleRecording({ rate: 1, timeMs: 123.456, positionMs: 23.456, durationMs: 4900 });
   expect((await renderSignal()).getMaxError(140, 5000, getExpectedTone(-100))).toBeLessThan(MAX_ERROR);
 });
 
 test('playback is unaffected by repeated 300 ms stalls', async () => {
   const { output, stallFor, renderSignal } = await loadTone();
-  output.scheduleRecording({ timeMs: 100, positionMs: 0, durationMs: 5000 });
+  output.scheduleRecording({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 5000 });
   setInterval(() => stallFor(300), 190);
   jest.advanceTimersByTime(2000);
   expect((await renderSignal()).getMaxError(120, 5090, getExpectedTone(-100))).toBeLessThan(MAX_ERROR);
@@ -35,7 +35,7 @@ test('playback is unaffected by repeated 300 ms stalls', async () => {
 
 test('playback continues in sync after a stall longer than the lookahead', async () => {
   const { output, stallFor, renderSignal } = await loadTone();
-  output.scheduleRecording({ timeMs: 100, positionMs: 0, durationMs: 5000 });
+  output.scheduleRecording({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 5000 });
   stallFor(3000);
   expect((await renderSignal()).getMaxError(3300, 5090, getExpectedTone(-100))).toBeLessThan(MAX_ERROR);
 });
@@ -43,7 +43,7 @@ test('playback continues in sync after a stall longer than the lookahead', async
 test('a span whose start has passed plays in sync', async () => {
   const { output, advanceTo, renderSignal } = await loadTone();
   advanceTo(150);
-  output.scheduleRecording({ timeMs: 100, positionMs: 0, durationMs: 3000 });
+  output.scheduleRecording({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 3000 });
   const signal = await renderSignal();
   expect(signal.getPeak(0, 150)).toBe(0);
   expect(signal.getMaxError(170, 3000, getExpectedTone(-100))).toBeLessThan(MAX_ERROR);
@@ -51,7 +51,7 @@ test('a span whose start has passed plays in sync', async () => {
 
 test('positions before and after the recording are silent', async () => {
   const { output, renderSignal } = await loadTone();
-  output.scheduleRecording({ timeMs: 100, positionMs: -400, durationMs: Infinity });
+  output.scheduleRecording({ rate: 1, timeMs: 100, positionMs: -400, durationMs: Infinity });
   const signal = await renderSignal();
   expect([signal.getPeak(0, 500), signal.getPeak(5501)]).toEqual([0, 0]);
   expect(signal.getMaxError(500, 5500, getExpectedTone(-500))).toBeLessThan(MAX_ERROR);
@@ -60,15 +60,15 @@ test('positions before and after the recording are silent', async () => {
 test('consecutive 60 ms spans join without a seam', async () => {
   const { output, renderSignal } = await loadTone();
   for (let positionMs = 0; positionMs < 600; positionMs += 60) {
-    output.scheduleRecording({ timeMs: 100 + positionMs, positionMs, durationMs: 60 });
+    output.scheduleRecording({ rate: 1, timeMs: 100 + positionMs, positionMs, durationMs: 60 });
   }
   expect((await renderSignal()).getMaxError(120, 700, getExpectedTone(-100))).toBeLessThan(MAX_ERROR);
 });
 
 test('stopping fades out without a discontinuity', async () => {
   const { output, advanceTo, renderSignal } = await loadTone();
-  output.scheduleRecording({ timeMs: 100, positionMs: 0, durationMs: 1200 });
-  output.scheduleRecording({ timeMs: 1300, positionMs: 0, durationMs: 1200 });
+  output.scheduleRecording({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 1200 });
+  output.scheduleRecording({ rate: 1, timeMs: 1300, positionMs: 0, durationMs: 1200 });
   advanceTo(1001);
   output.stopScheduledSounds();
   const signal = await renderSignal();
@@ -78,14 +78,14 @@ test('stopping fades out without a discontinuity', async () => {
 
 test('a seek copies a quarter of a second per source, up to one second ahead', async () => {
   const { output, host } = await loadTone();
-  output.scheduleRecording({ timeMs: 100, positionMs: 1000, durationMs: 4000 });
+  output.scheduleRecording({ rate: 1, timeMs: 100, positionMs: 1000, durationMs: 4000 });
   const buffers = host.context.createBufferSource.mock.results.flatMap(({ value }) => value.buffer ?? []);
   expect(buffers.map((buffer) => buffer.duration)).toEqual(Array(4).fill(0.25));
 });
 
 test('setVolume scales the playing recording', async () => {
   const { output, recording, advanceTo, renderSignal } = await loadTone();
-  output.scheduleRecording({ timeMs: 100, positionMs: 0, durationMs: 3000 });
+  output.scheduleRecording({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 3000 });
   advanceTo(1000);
   recording.setVolume(0.4);
   expect((await renderSignal()).getPeak(1100)).toBeCloseTo(0.4 * FULL_SCALE);
@@ -93,10 +93,10 @@ test('setVolume scales the playing recording', async () => {
 
 test('releaseBuffers ends playback and its timer', async () => {
   const { output, recording, advanceTo, renderSignal } = await loadTone();
-  output.scheduleRecording({ timeMs: 100, positionMs: 0, durationMs: 5000 });
+  output.scheduleRecording({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 5000 });
   advanceTo(1000);
   recording.releaseBuffers();
-  output.scheduleRecording({ timeMs: 2000, positionMs: 0, durationMs: 5000 });
+  output.scheduleRecording({ rate: 1, timeMs: 2000, positionMs: 0, durationMs: 5000 });
   expect((await renderSignal()).getPeak(1020)).toBeLessThan(1e-6);
   expect(jest.getTimerCount()).toBe(0);
 });

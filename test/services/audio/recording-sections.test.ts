@@ -22,7 +22,7 @@ const getExpectedMix = (gains, offsetMs) => (timeMs) =>
   FULL_SCALE * gains.reduce((sum, gain, index) => sum + gain * getStemValue(index, timeMs + offsetMs), 0);
 
 function scheduleFrom({ output }, positionMs) {
-  output.scheduleRecording({ timeMs: 500, positionMs, durationMs: Infinity });
+  output.scheduleRecording({ rate: 1, timeMs: 500, positionMs, durationMs: Infinity });
 }
 
 test('the output is the sum of the stems at their gains, across every section', async () => {
@@ -59,7 +59,7 @@ test('only the latest sections stay decoded', async () => {
   scheduleFrom(audio, 500);
   await audio.playTo(DURATION_MS);
   audio.host.context.decodeAudioData.mockClear();
-  audio.output.scheduleRecording({ timeMs: DURATION_MS + 100, positionMs: 0, durationMs: 100 });
+  audio.output.scheduleRecording({ rate: 1, timeMs: DURATION_MS + 100, positionMs: 0, durationMs: 100 });
   expect(audio.host.context.decodeAudioData).toHaveBeenCalledTimes(1);
 });
 

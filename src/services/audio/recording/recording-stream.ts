@@ -1,21 +1,26 @@
 import type { BaseAudioContext } from 'react-native-audio-api';
 
 import { convertMsToFrames } from '@/lib/audio/pcm-source';
-import type { RecordingSpan } from '@/lib/audio/recording-span';
+import { type RecordingSpan, splitFirstPass } from '@/lib/audio/recording-span';
 
 import type { Stem } from './stem';
-import { StemStream } from './stem-stream';
+import { LOOKAHEAD_MS, StemStream } from './stem-stream';
 import type { TrackBuses } from '../bus';
 
 const UPDATE_INTERVAL_MS = 100;
 /** An update starts no further window after this time, so that it does not delay a hit. */
 const UPDATE_BUDGET_MS = 2;
+/** Spans outside these rates, which only a faulty `RecordingMap` produces, are silent. */
+const MIN_RATE = 0.1;
+const MAX_RATE = 3;
 
-/** Plays spans of the stems that `getStems` returns, each into the bus of its index. */
+/** Plays the recording at any position and rate, each stem into the bus of its index. It renders about a second ahead. */
 export class RecordingStream {
   private readonly context: BaseAudioContext;
   private readonly stemBuses: TrackBuses;
   private readonly getStems: () => readonly (Stem | null)[];
+  /** The spans that start beyond the lookahead. */
+  private pendingSpans: RecordingSpan[] = [];
   private streams: StemStream[] = [];
   private updateTimeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -26,15 +31,15 @@ export class RecordingStream {
   }
 
   scheduleSpan(span: RecordingSpan): void {
-    const onFramesLoaded = (): void => this.updateStreams();
-    this.getStems().forEach((stem, index) => {
-      if (stem) this.streams.push(new StemStream(this.context, this.stemBuses.getInput(index), stem, span, onFramesLoaded));
-    });
+    if (span.rate >= MIN_RATE && span.rate <= MAX_RATE) this.pendingSpans.push(span);
     this.updateStreams();
   }
 
   /** Ends every span at `timeMs`, or now when that time has passed. */
   endSpans(timeMs: number): void {
+    this.pendingSpans = this.pendingSpans
+      .filter((span) => span.timeMs < timeMs)
+      .map((span) => ({ ...span, durationMs: Math.min(span.durationMs, timeMs - span.timeMs) }));
     for (const stream of this.streams) stream.endStream(convertMsToFrames(this.context, timeMs));
   }
 
@@ -44,11 +49,34 @@ export class RecordingStream {
 
   private updateStreams(): void {
     clearTimeout(this.updateTimeout);
+    this.startDueSpans();
     const isComplete = this.scheduleDueWindows();
     for (const stream of this.streams) stream.freeFinishedNodes();
     this.streams = this.streams.filter((stream) => !stream.isFinished());
-    if (this.streams.length === 0) return;
+    if (this.streams.length === 0 && this.pendingSpans.length === 0) return;
     this.updateTimeout = setTimeout(() => this.updateStreams(), isComplete ? UPDATE_INTERVAL_MS : 0);
+  }
+
+  private startDueSpans(): void {
+    const nowMs = this.context.currentTime * 1000;
+    const laterSpans: RecordingSpan[] = [];
+    for (const pendingSpan of this.pendingSpans) {
+      let span: RecordingSpan | null = pendingSpan;
+      while (span && span.timeMs < nowMs + LOOKAHEAD_MS) {
+        const { pass, rest } = splitFirstPass(span);
+        if (pass.timeMs + pass.durationMs > nowMs) this.startStreams(pass);
+        span = rest;
+      }
+      if (span) laterSpans.push(span);
+    }
+    this.pendingSpans = laterSpans;
+  }
+
+  private startStreams(span: RecordingSpan): void {
+    const { context, stemBuses } = this;
+    this.getStems().forEach((stem, index) => {
+      if (stem) this.streams.push(new StemStream(context, stemBuses.getInput(index), stem, span, () => this.updateStreams()));
+    });
   }
 
   /** Schedules the earliest windows first. Returns false when the budget ran out. */

@@ -2,6 +2,7 @@ import type { AudioBufferSourceNode, AudioNode, BaseAudioContext } from 'react-n
 
 import { convertMsToFrames } from '@/lib/audio/pcm-source';
 import type { RecordingSpan } from '@/lib/audio/recording-span';
+import { STRETCH_MARGINS_MS, TimeStretcher } from '@/lib/stretch/time-stretcher';
 
 import type { Stem } from './stem';
 import { FADE_TIME_CONSTANT_COUNT, Fader } from '../fader';
@@ -9,11 +10,11 @@ import { convertFramesToSeconds, getChannels } from '../pcm';
 import { DISCONNECT_DELAY_SECONDS } from '../voice-pool';
 
 const WINDOW_DURATION_MS = 250;
-const LOOKAHEAD_MS = 1000;
+export const LOOKAHEAD_MS = 1000;
 /** A window that starts within this time cannot wait for a later update. */
 const URGENT_MS = 40;
-/** The audio this far beyond a window is decoded early, for a span that continues it without notice. */
-const PREFETCH_MS = 1000;
+/** This much more audio than a window needs is decoded early, for a span that continues it without notice. */
+const PREFETCH_MS = 600;
 /** Leaves the audio thread time to receive a start command. A start in the past would shift the audio. */
 const START_MARGIN_MS = 5;
 /** The fades are complementary, so a span that continues where another ends has no audible seam. */
@@ -22,7 +23,7 @@ const FADE_TIME_CONSTANT_MS = 1;
 type SourceWindow = { source: AudioBufferSourceNode; endFrame: number };
 
 /**
- * Plays one span of one stem as consecutive frame-aligned windows, because starting a source node copies its buffer.
+ * Plays one span without a loop, of one stem, as consecutive frame-aligned windows, because starting a source node copies its buffer.
  * Frames are on the audio clock unless they are named `source`.
  */
 export class StemStream {
@@ -38,6 +39,8 @@ export class StemStream {
   private readonly windows = new Set<SourceWindow>();
   /** The end of the fade-out. */
   private stopFrame = Infinity;
+  /** Continues at `nextFrame`; null before the first window and after a skip. */
+  private stretcher: TimeStretcher | null = null;
   private isLoading = false;
 
   constructor(
@@ -57,7 +60,7 @@ export class StemStream {
     this.startFrame = Math.max(convertMsToFrames(context, span.timeMs), this.getClockFrame(START_MARGIN_MS));
     this.nextFrame = this.startFrame;
     this.fadeEnvelope(1, this.startFrame);
-    const stemEndFrame = stem.frameCount - this.getSourceFrame(0);
+    const stemEndFrame = this.startFrame + Math.ceil((stem.frameCount - this.getSourceFrame(this.startFrame)) / span.rate);
     this.endStream(Math.min(convertMsToFrames(context, span.timeMs + span.durationMs), stemEndFrame));
   }
 
@@ -82,10 +85,12 @@ export class StemStream {
   /** Returns true when a window is due and its audio is decoded. Otherwise it starts any decoding that is needed. */
   prepareWindow(): boolean {
     // After a stall longer than the lookahead, the overdue audio is skipped.
-    if (this.nextFrame < this.getClockFrame(0)) this.nextFrame = this.getClockFrame(START_MARGIN_MS);
+    if (this.nextFrame < this.getClockFrame(0)) {
+      this.nextFrame = this.getClockFrame(START_MARGIN_MS);
+      this.stretcher = null;
+    }
     if (this.isLoading || this.nextFrame >= Math.min(this.stopFrame, this.getClockFrame(LOOKAHEAD_MS))) return false;
-    const sourceStartFrame = this.getSourceFrame(this.nextFrame);
-    const sourceEndFrame = this.getSourceFrame(this.getWindowEndFrame());
+    const [sourceStartFrame, sourceEndFrame] = this.getWindowSourceRange();
     if (this.stem.hasFrames(sourceStartFrame, sourceEndFrame)) return true;
     this.isLoading = true;
     void this.stem.loadFrames(sourceStartFrame, sourceEndFrame).then(() => {
@@ -99,9 +104,10 @@ export class StemStream {
   scheduleWindow(): void {
     const { context, stem, nextFrame: startFrame } = this;
     const endFrame = this.getWindowEndFrame();
-    const sourceFrame = this.getSourceFrame(startFrame);
+    const [sourceStartFrame, sourceEndFrame] = this.getWindowSourceRange();
     const buffer = context.createBuffer(stem.channelCount, endFrame - startFrame, context.sampleRate);
-    getChannels(buffer).forEach((channel, index) => channel.set(stem.readFrames(index, sourceFrame, channel.length)));
+    this.stretcher ??= new TimeStretcher(stem, this.getSourceFrame(startFrame), this.span.rate);
+    this.stretcher.renderFrames(getChannels(buffer));
     this.nextFrame = endFrame;
     const source = context.createBufferSource();
     source.buffer = buffer;
@@ -113,7 +119,7 @@ export class StemStream {
       convertFramesToSeconds(context, lateFrameCount),
     );
     this.windows.add({ source, endFrame: Math.max(endFrame, startFrame + lateFrameCount) });
-    void stem.loadFrames(sourceFrame, this.getSourceFrame(endFrame) + convertMsToFrames(context, PREFETCH_MS));
+    void stem.loadFrames(sourceStartFrame, sourceEndFrame + convertMsToFrames(context, PREFETCH_MS));
   }
 
   freeFinishedNodes(): void {
@@ -130,9 +136,18 @@ export class StemStream {
     return Math.min(this.stopFrame, this.nextFrame + convertMsToFrames(this.context, WINDOW_DURATION_MS));
   }
 
+  private getWindowSourceRange(): [startFrame: number, endFrame: number] {
+    const { before, after } = this.span.rate === 1 ? { before: 0, after: 0 } : STRETCH_MARGINS_MS;
+    return [
+      this.getSourceFrame(this.nextFrame) - convertMsToFrames(this.context, before),
+      this.getSourceFrame(this.getWindowEndFrame()) + convertMsToFrames(this.context, after),
+    ];
+  }
+
   private getSourceFrame(frame: number): number {
-    // Rounding the difference gives the same offset to every span of one continuous playback.
-    return frame + convertMsToFrames(this.context, this.span.positionMs - this.span.timeMs);
+    const { timeMs, positionMs, rate } = this.span;
+    // Rounding the intercept gives the same offset to every span of one continuous playback.
+    return Math.round(frame * rate) + convertMsToFrames(this.context, positionMs - timeMs * rate);
   }
 
   private fadeEnvelope(targetGain: number, frame: number): void {
