@@ -10,7 +10,8 @@ const MAX_RATE = 2;
 function writeStretchedFile([inputPath, rateText, outputPath]: string[]): void {
   if (!outputPath) throw new Error('Usage: npm run -s inspect:stretch -- <input.wav> <rate> <output.wav>');
   const rate = Number(rateText);
-  if (!(rate >= MIN_RATE && rate <= MAX_RATE)) throw new Error(`rate is "${rateText}"; expected ${MIN_RATE} to ${MAX_RATE}`);
+  if (!(rate >= MIN_RATE && rate <= MAX_RATE))
+    throw new Error(`rate is "${rateText}"; expected ${MIN_RATE} to ${MAX_RATE}`);
   writeFileSync(outputPath, encodeWav(stretchAudio(decodeWav(readFileSync(inputPath)), rate)));
 }
 

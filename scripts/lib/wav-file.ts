@@ -26,12 +26,15 @@ export function decodeWav(bytes: Uint8Array): PcmAudio {
     throw new Error(`The input has formatTag ${formatTag} and bitCount ${bitCount}; expected 16-bit PCM`);
   }
   if (channelCount === 0 || sampleRate < 8000) {
-    throw new Error(`The input has channelCount ${channelCount} and sampleRate ${sampleRate}; expected at least 1 and 8000`);
+    throw new Error(
+      `The input has channelCount ${channelCount} and sampleRate ${sampleRate}; expected at least 1 and 8000`,
+    );
   }
   const frameCount = Math.floor(data.bodyLength / (channelCount * SAMPLE_LENGTH));
   const channels = Array.from({ length: channelCount }, (_, channelIndex) =>
     new Float32Array(frameCount).map(
-      (_, frame) => view.getInt16(data.bodyOffset + (frame * channelCount + channelIndex) * SAMPLE_LENGTH, true) / FULL_SCALE,
+      (_, frame) =>
+        view.getInt16(data.bodyOffset + (frame * channelCount + channelIndex) * SAMPLE_LENGTH, true) / FULL_SCALE,
     ),
   );
   return { sampleRate, channels };

@@ -49,7 +49,7 @@ export async function renderLoadingSong(url: string) {
   let unblockRead;
   const readUnblocked = new Promise((resolve) => (unblockRead = resolve));
   jest.spyOn(libraryDirectory, 'readFile').mockImplementation(async (path) => {
-    if (path.endsWith('drums.ogg')) await readUnblocked;
+    if (path.endsWith('song.ogg')) await readUnblocked;
     return readFile(path);
   });
   await renderSong(url, undefined, { services });

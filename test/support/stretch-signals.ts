@@ -87,9 +87,12 @@ export function getToneToResidualDb({ sampleRate, channels: [samples] }) {
   const length = sampleRate / 10;
   const weights = Array.from({ length }, (_, index) => 1 - Math.cos((2 * Math.PI * index) / length));
   const bases = CHORD_FREQUENCIES_HZ.flatMap((frequencyHz) =>
-    [0, Math.PI / 2].map((phase) => weights.map((_, index) => Math.sin((2 * Math.PI * frequencyHz * index) / sampleRate + phase))),
+    [0, Math.PI / 2].map((phase) =>
+      weights.map((_, index) => Math.sin((2 * Math.PI * frequencyHz * index) / sampleRate + phase)),
+    ),
   );
-  const getProduct = (first, second) => weights.reduce((sum, weight, index) => sum + weight * first[index] * second[index], 0);
+  const getProduct = (first, second) =>
+    weights.reduce((sum, weight, index) => sum + weight * first[index] * second[index], 0);
   let toneEnergy = 0;
   let totalEnergy = 0;
   for (let frame = 3 * length; frame < samples.length - 6 * length; frame += length) {

@@ -1,9 +1,9 @@
 import type { Task } from '../task';
 import { type AudioIndex, createAudioFile, ignoreTruncation } from './audio-index';
-import { hasSignature } from '../formats/signature';
 import { indexMp3 } from './index-mp3';
 import { indexOgg } from './index-ogg';
 import { indexWav } from './index-wav';
+import { hasSignature } from '../formats/signature';
 
 const MIN_SECTION_DURATION_MS = 3000;
 /** Covers the MP3 bit reservoir, the longest Vorbis block, the Opus pre-roll and a resampler's filter. */

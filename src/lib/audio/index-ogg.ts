@@ -110,5 +110,12 @@ function readPage(view: DataView, startOffset: number): Page | null {
   if (endOffset > view.byteLength) return null;
   const granuleOffset = startOffset + GRANULE_OFFSET;
   const granule = view.getInt32(granuleOffset + 4, true) * 2 ** 32 + view.getUint32(granuleOffset, true);
-  return { startOffset, bodyOffset, endOffset, serial: view.getUint32(startOffset + SERIAL_OFFSET), packetCount, granule };
+  return {
+    startOffset,
+    bodyOffset,
+    endOffset,
+    serial: view.getUint32(startOffset + SERIAL_OFFSET),
+    packetCount,
+    granule,
+  };
 }

@@ -1,7 +1,5 @@
 import { clamp } from '../math';
-
-/** The positions `[startMs, endMs)` of a recording. */
-export type RecordingLoop = { startMs: number; endMs: number };
+import type { TimeSpan } from '../score/score';
 
 /**
  * Plays the loaded recording from `positionMs`, at its own pitch. `timeMs` and `durationMs` are on the audio clock.
@@ -14,7 +12,7 @@ export type RecordingSpan = {
   /** Recording milliseconds per audio millisecond. */
   rate: number;
   /** Returns to the loop's start each time that it reaches the loop's end, which must be after `positionMs`. */
-  loop?: RecordingLoop;
+  loop?: TimeSpan;
 };
 
 /** Returns the position of `span` at `timeMs`, or at its nearest end. */

@@ -1,4 +1,5 @@
-import { isRecordingAudible, type ScheduleContext } from './schedule-sounds';
+import { getRecordingEndMs } from './schedule-recording';
+import type { ScheduleContext } from './schedule-sounds';
 import { getScoreDurationMs, isValidBarRange } from '../score/bars';
 import type { BarRange, Score, TimeSpan } from '../score/score';
 
@@ -15,9 +16,9 @@ export function isPlayableLoop(score: Score, loop: BarRange): boolean {
   return endMs - startMs >= MIN_LOOP_DURATION_MS;
 }
 
-/** Returns the loop, or the whole piece with the tail of a recording that is audible at `rate`. */
-export function getPlayableSpan({ score, settings, loop }: ScheduleContext, rate: number): TimeSpan {
+/** Returns the loop, or the whole piece with the tail of its recording. */
+export function getPlayableSpan(context: ScheduleContext): TimeSpan {
+  const { score, loop } = context;
   if (loop) return getBarSpan(score, loop);
-  const recordingEndMs = isRecordingAudible(settings, rate) ? settings.recordingDurationMs - score.offsetMs : 0;
-  return { startMs: 0, endMs: Math.max(getScoreDurationMs(score), recordingEndMs) };
+  return { startMs: 0, endMs: Math.max(getScoreDurationMs(score), getRecordingEndMs(context)) };
 }

@@ -293,7 +293,7 @@ export class PracticeEngine {
   }
 
   private hasOutro(): boolean {
-    const { endMs } = getPlayableSpan(this.getContext(), this.rate);
+    const { endMs } = getPlayableSpan(this.getContext());
     return (endMs - this.chords[this.chords.length - 1].timeMs) / this.rate >= MIN_OUTRO_MS;
   }
 
@@ -320,7 +320,7 @@ export class PracticeEngine {
     const { bars } = this.score;
     const { timeMs, passIndex } = this.stoppedPosition;
     const bar = bars[getBarIndexAtMs(bars, timeMs)];
-    const { endMs } = getPlayableSpan(this.getContext(), this.rate);
+    const { endMs } = getPlayableSpan(this.getContext());
     const plan = { audioStartMs, endMs, passIndex, rate: this.rate, loop: this.loop };
     if (this.isStepMode || this.isWhole()) return { ...plan, startMs: Math.min(timeMs, endMs) };
     return { ...plan, startMs: bar.startMs, demo, countInBeatCount: countInBeatCount ?? getBeatCount(bar) };
@@ -366,7 +366,7 @@ export class PracticeEngine {
 
   /** Returns `timeMs`, or the start of the loop or the piece when it lies outside. */
   private limitToPlayableSpan(timeMs: number): number {
-    const { startMs, endMs } = getPlayableSpan(this.getContext(), this.rate);
+    const { startMs, endMs } = getPlayableSpan(this.getContext());
     return timeMs >= startMs && timeMs < endMs ? timeMs : startMs;
   }
 

@@ -62,10 +62,6 @@ export function scheduleSounds(context: ScheduleContext, window: ScheduleWindow)
   scheduleBacking(context, window);
 }
 
-export function isRecordingAudible(settings: EngineSettings, rate: number): boolean {
-  return settings.recordingDurationMs > 0 && rate > 0;
-}
-
 type NoteSchedule = { timeMs: number; rate: number; useKitSounds: boolean };
 
 export type NoteSound = { timeMs: number } & ({ voice: DrumVoice; velocity: number } | { clickKind: ClickKind });

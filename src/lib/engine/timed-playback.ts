@@ -20,12 +20,10 @@ export class TimedPlayback implements Playback {
   private readonly judging: TimedJudging;
   private readonly scheduler: Scheduler;
   private settledMs = -Infinity;
-  private rate: number;
   private endMs: number;
 
   constructor(host: PlaybackHost, plan: TransportPlan) {
     this.host = host;
-    this.rate = plan.rate;
     this.endMs = plan.endMs;
     this.judging = new TimedJudging(host);
     this.scheduler = new Scheduler(host, (window) => this.judging.addWindow(window));
@@ -46,7 +44,6 @@ export class TimedPlayback implements Playback {
   }
 
   changeRate(rate: number, afterMs: number): void {
-    this.rate = rate;
     this.rescheduleFrom(this.host.transport.changeRate(rate, afterMs));
   }
 
@@ -86,16 +83,16 @@ export class TimedPlayback implements Playback {
     return { timeMs, scrollTimeMs: timeMs, passIndex: segment.passIndex };
   }
 
-  /** Also moves the end of the piece, which depends on the rate and the recording. */
+  /** Also moves the end of the piece, which depends on the recording. */
   private rescheduleFrom(audioTimeMs: number): void {
-    if (getPlayableSpan(this.host.getContext(), this.rate).endMs !== this.endMs) this.changeRange(audioTimeMs);
+    if (getPlayableSpan(this.host.getContext()).endMs !== this.endMs) this.changeRange(audioTimeMs);
     this.scheduler.cancelFrom(audioTimeMs);
     this.judging.judge.removeTargetsFrom(audioTimeMs - CANCEL_EPSILON_MS);
   }
 
   private changeRange(audioTimeMs: number): void {
     const context = this.host.getContext();
-    this.endMs = getPlayableSpan(context, this.rate).endMs;
+    this.endMs = getPlayableSpan(context).endMs;
     this.host.transport.changeRange({ score: context.score, loop: context.loop, endMs: this.endMs }, audioTimeMs);
   }
 

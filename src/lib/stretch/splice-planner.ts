@@ -57,7 +57,10 @@ export class SplicePlanner {
     const { outputFrame, sourceFrame } = this.splice;
     const onset = this.findNextOnset(sourceFrame + this.getFrameCount(MAX_SEGMENT_MS + 2 * MAX_JUMP_MS));
     const leadFrameCount = this.getFrameCount(ONSET_LEAD_MS);
-    const anchor = { outputFrame: this.getIdealOutputFrame(onset) - leadFrameCount, sourceFrame: onset - leadFrameCount };
+    const anchor = {
+      outputFrame: this.getIdealOutputFrame(onset) - leadFrameCount,
+      sourceFrame: onset - leadFrameCount,
+    };
     const attackFrameCount = Math.min(this.getFrameCount(ATTACK_MS), (anchor.sourceFrame - this.previousOnset) / 2);
     const attackEndFrame = this.previousOnset + Math.round(attackFrameCount);
     const frameCount = Math.min(this.getSegmentFrameCount(attackEndFrame), anchor.sourceFrame - sourceFrame);
@@ -78,7 +81,11 @@ export class SplicePlanner {
     const driftPerFrame = Math.abs(1 - this.rate);
     const untilMaxDrift = (this.getFrameCount(MAX_DRIFT_MS) - this.getDrift(this.splice)) / driftPerFrame;
     const earliestFrame = attackEndFrame + (this.rate < 1 ? this.getFrameCount(MIN_REPEATABLE_MS) : 0);
-    const frameCount = Math.max(untilMaxDrift, earliestFrame - this.splice.sourceFrame, this.getFrameCount(MIN_JUMP_MS));
+    const frameCount = Math.max(
+      untilMaxDrift,
+      earliestFrame - this.splice.sourceFrame,
+      this.getFrameCount(MIN_JUMP_MS),
+    );
     return Math.min(Math.ceil(frameCount), this.getFrameCount(MAX_SEGMENT_MS));
   }
 

@@ -29,5 +29,8 @@ test.each([
     { scoreMs: 1000, recordingMs: 1500 },
     { scoreMs: 3000, recordingMs: 4500 },
   ];
-  expect([convertToRecordingMs(map, scoreMs), convertFromRecordingMs(map, recordingMs)]).toEqual([recordingMs, scoreMs]);
+  expect([convertToRecordingMs(map, scoreMs), convertFromRecordingMs(map, recordingMs)]).toEqual([
+    recordingMs,
+    scoreMs,
+  ]);
 });

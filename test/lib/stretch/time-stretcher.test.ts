@@ -37,7 +37,9 @@ function expectBurstsAt(audio, expectedTimesMs) {
 }
 
 test('rate 1 returns the source samples', () => {
-  expect(Buffer.from(stretchAudio(BURSTS, 1).channels[0].buffer).equals(Buffer.from(BURSTS.channels[0].buffer))).toBe(true);
+  expect(Buffer.from(stretchAudio(BURSTS, 1).channels[0].buffer).equals(Buffer.from(BURSTS.channels[0].buffer))).toBe(
+    true,
+  );
 });
 
 describe.each([0.25, 0.4, 0.7, 0.95, 1.5, 2])('at rate %d', (rate) => {
@@ -100,7 +102,9 @@ test.each([0.1, 0.7, 3])('rendering at rate %d reads only within the declared ma
     readFrames.mockClear();
     stretcher.renderFrames([new Float32Array(250 * 48)]);
     const reads = readFrames.mock.calls;
-    expect(Math.min(...reads.map(([, frame]) => frame)) / 48).toBeGreaterThan(timeMs * rate - STRETCH_MARGINS_MS.before);
+    expect(Math.min(...reads.map(([, frame]) => frame)) / 48).toBeGreaterThan(
+      timeMs * rate - STRETCH_MARGINS_MS.before,
+    );
     expect(Math.max(...reads.map(([, frame, count]) => frame + count)) / 48).toBeLessThan(
       (timeMs + 250) * rate + STRETCH_MARGINS_MS.after,
     );

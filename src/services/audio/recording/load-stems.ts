@@ -6,11 +6,7 @@ import { runTaskInSlices } from '@/lib/task';
 
 import { Stem } from './stem';
 import type { ReportWarning } from '../audio-host';
-import {
-  MAX_RECORDING_DURATION_MS,
-  type RecordingLimit,
-  type StemFile,
-} from '../audio-output';
+import { MAX_RECORDING_DURATION_MS, type RecordingLimit, type StemFile } from '../audio-output';
 
 /** The drum samples take the rest of 400 MB. */
 const MAX_MEMORY_BYTE_COUNT = 382_000_000;

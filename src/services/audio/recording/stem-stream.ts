@@ -60,7 +60,8 @@ export class StemStream {
     this.startFrame = Math.max(convertMsToFrames(context, span.timeMs), this.getClockFrame(START_MARGIN_MS));
     this.nextFrame = this.startFrame;
     this.fadeEnvelope(1, this.startFrame);
-    const stemEndFrame = this.startFrame + Math.ceil((stem.frameCount - this.getSourceFrame(this.startFrame)) / span.rate);
+    const stemEndFrame =
+      this.startFrame + Math.ceil((stem.frameCount - this.getSourceFrame(this.startFrame)) / span.rate);
     this.endStream(Math.min(convertMsToFrames(context, span.timeMs + span.durationMs), stemEndFrame));
   }
 
