@@ -38,6 +38,9 @@ export const BUNDLED_DRUM_KIT: DrumKit = {
   tom2: { ...FLUID_STANDARD, pitch: 47 },
   tom3: { ...FLUID_STANDARD, pitch: 45 },
   crash: { ...FLUID_STANDARD, pitch: 49 },
+  secondCrash: { ...FLUID_STANDARD, pitch: 57 },
+  china: { ...FLUID_STANDARD, pitch: 52 },
+  splash: { ...FLUID_STANDARD, pitch: 55 },
   ride: { ...FLUID_STANDARD, pitch: 51 },
   rideBell: { ...FLUID_STANDARD, pitch: 53 },
 };
@@ -68,6 +71,9 @@ export const DRUM_LEVELS: Record<DrumVoice, { rmsDb: number; durationSeconds: nu
   tom2: { rmsDb: -15, durationSeconds: 1.1 },
   tom3: { rmsDb: -14, durationSeconds: 1.3 },
   crash: { rmsDb: -18, durationSeconds: 3.2 },
+  secondCrash: { rmsDb: -18, durationSeconds: 2.6 },
+  china: { rmsDb: -18, durationSeconds: 2 },
+  splash: { rmsDb: -20, durationSeconds: 1.3 },
   ride: { rmsDb: -24, durationSeconds: 2.8 },
   rideBell: { rmsDb: -21, durationSeconds: 2.4 },
 };

@@ -2,9 +2,17 @@ import { copyFileSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { getSamplePitch, type InstrumentName, INSTRUMENTS, SUSTAIN_LOOP } from '@/lib/audio/instruments';
-import { getSampleFileName, isInstrumentName } from '@/lib/audio/sample-sets';
+import {
+  getSampleCount,
+  getSampleFileName,
+  isInstrumentName,
+  SAMPLE_SET_NAMES,
+  type SampleSetName,
+} from '@/lib/audio/sample-sets';
 import { LAYER_VELOCITIES } from '@/lib/audio/velocity';
-import { DRUM_VOICES, type DrumVoice } from '@/lib/score/voices';
+import { DRUM_CHANNEL } from '@/lib/formats/midi/midi-codes';
+import { OTHER_PERCUSSION_PITCHES } from '@/lib/score/general-midi';
+import type { DrumVoice } from '@/lib/score/voices';
 
 import {
   applyGain,
@@ -37,6 +45,7 @@ const MAX_PEAK = 0.89;
 const DRUM_LOUDNESS_WINDOW_SECONDS = 0.1;
 const INSTRUMENT_LOUDNESS_WINDOW_SECONDS = 0.6;
 const INSTRUMENT_VELOCITY = 100;
+const PERCUSSION = { rmsDb: -23, durationSeconds: 0.5, sampleRate: 32_000 };
 const LOOP_CROSSFADE_SECONDS = 0.25;
 /** Separates the loop's end from the next sample, which resampling would otherwise blend into it. */
 const LOOP_PADDING_SECONDS = 0.02;
@@ -57,11 +66,10 @@ type Patch = { soundfontFile: string; channel: number; program: number; tuningSe
 
 /** Writes every sample set as 16-bit FLAC, with the licence of the Fluid soundfont. */
 export function writeSampleSets(options: SampleSetOptions): void {
-  const { outputDirectory, instrumentSampleRate } = options;
+  const { outputDirectory } = options;
   mkdirSync(outputDirectory, { recursive: true });
-  for (const name of [...DRUM_VOICES, ...Object.keys(INSTRUMENTS).filter(isInstrumentName)]) {
-    const samples = isInstrumentName(name) ? renderInstrument(name, options) : renderDrum(name, options);
-    const sampleRate = isInstrumentName(name) ? instrumentSampleRate : RENDER_SAMPLE_RATE;
+  for (const name of SAMPLE_SET_NAMES) {
+    const { samples, sampleRate } = renderSampleSet(name, options);
     const channels = joinSamples(samples);
     const gain = Math.min(1, MAX_PEAK / getPeak(channels));
     writeAudioFile(
@@ -71,6 +79,26 @@ export function writeSampleSets(options: SampleSetOptions): void {
     );
   }
   copyFileSync(FLUID_LICENCE_FILE, path.join(outputDirectory, 'LICENSE-fluid.txt'));
+}
+
+function renderSampleSet(name: SampleSetName, options: SampleSetOptions): { samples: Sample[]; sampleRate: number } {
+  if (name === 'percussion') return { samples: renderPercussion(), sampleRate: PERCUSSION.sampleRate };
+  if (isInstrumentName(name))
+    return { samples: renderInstrument(name, options), sampleRate: options.instrumentSampleRate };
+  return { samples: renderDrum(name, options).slice(-getSampleCount(name)), sampleRate: RENDER_SAMPLE_RATE };
+}
+
+/** Every sound gets the same attack level, below that of the kit. */
+function renderPercussion(): Sample[] {
+  const { rmsDb, durationSeconds } = PERCUSSION;
+  const notes = OTHER_PERCUSSION_PITCHES.map((pitch) => ({ pitch, velocity: INSTRUMENT_VELOCITY }));
+  return renderNotes({ soundfontFile: FLUID_SOUNDFONT_FILE, channel: DRUM_CHANNEL, program: 0 }, notes).map(
+    (stereoSample) => {
+      const sample = trimSample(convertToMono(stereoSample), durationSeconds);
+      const gain = Math.min(getLoudnessGain(sample, rmsDb, DRUM_LOUDNESS_WINDOW_SECONDS), MAX_PEAK / getPeak(sample));
+      return applyGain(fadeOutSample(sample, durationSeconds * FADE_OUT_RATIO), () => gain);
+    },
+  );
 }
 
 function renderDrum(voice: DrumVoice, { drumKit, hasStereoDrums }: SampleSetOptions): Sample[] {

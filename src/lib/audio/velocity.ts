@@ -7,8 +7,10 @@ const VELOCITY_EXPONENT = 1.5;
 /** The highest velocity of each drum layer, which is also the velocity at which it is recorded. */
 export const LAYER_VELOCITIES = [55, 100, MAX_VELOCITY];
 
-export function getVelocityLayerIndex(velocity: number): number {
-  return LAYER_VELOCITIES.findIndex((layerVelocity) => Math.min(velocity, MAX_VELOCITY) <= layerVelocity);
+/** Returns the entry of `layers` for `velocity`. A voice with one layer uses it at every velocity. */
+export function selectVelocityLayer<Layer>(layers: readonly Layer[], velocity: number): Layer | undefined {
+  const index = LAYER_VELOCITIES.findIndex((layerVelocity) => Math.min(velocity, MAX_VELOCITY) <= layerVelocity);
+  return layers.at(Math.min(index, layers.length - 1));
 }
 
 /** All layers of a voice have the same loudness, so this gain alone sets the level. */

@@ -47,9 +47,17 @@ export const GENERAL_MIDI_NOTES: Record<DrumVoice, number> = {
   tom2: 45,
   tom3: 43,
   crash: 49,
+  secondCrash: 57,
+  china: 52,
+  splash: 55,
   ride: 51,
   rideBell: 53,
 };
+
+/** The percussion notes that have no lane, in ascending order. */
+export const OTHER_PERCUSSION_PITCHES = Array.from({ length: 128 }, (_, pitch) => pitch).filter(
+  (pitch) => isPercussionPitch(pitch) && !GENERAL_MIDI_KIT[pitch],
+);
 
 export function isPercussionPitch(pitch: number): boolean {
   return Number.isInteger(pitch) && pitch >= PERCUSSION_RANGE.lowestPitch && pitch <= PERCUSSION_RANGE.highestPitch;

@@ -12,6 +12,9 @@ export const DRUM_VOICES = [
   'tom2',
   'tom3',
   'crash',
+  'secondCrash',
+  'china',
+  'splash',
   'ride',
   'rideBell',
 ] as const;
@@ -30,6 +33,9 @@ export const VOICE_LANES: Record<DrumVoice, LaneId> = {
   tom2: 'tom2',
   tom3: 'tom3',
   crash: 'crash',
+  secondCrash: 'crash',
+  china: 'crash',
+  splash: 'crash',
   ride: 'ride',
   rideBell: 'ride',
 };
@@ -41,5 +47,6 @@ export function getDrumVoice(lane: LaneId, articulation?: Articulation): DrumVoi
   }
   if (lane === 'snare' && articulation === 'sideStick') return 'sideStick';
   if (lane === 'ride' && articulation === 'bell') return 'rideBell';
+  if (articulation === 'china' || articulation === 'splash' || articulation === 'secondCrash') return articulation;
   return lane;
 }

@@ -2,10 +2,8 @@ import { ArchiveError } from './archive-error';
 import { createByteReader } from './byte-reader';
 import { inflateGzip } from './inflate-gzip';
 import { type ArchiveFile, readTarFiles } from './read-tar-files';
-import { INSTRUMENTS } from '../audio/instruments';
-import { getSampleFileName, isInstrumentName } from '../audio/sample-sets';
+import { getSampleFileName, SAMPLE_SET_NAMES } from '../audio/sample-sets';
 import { hasSignature } from '../formats/signature';
-import { DRUM_VOICES } from '../score/voices';
 import { createTimeSlicer, type TaskOptions } from '../task';
 
 export const MAX_SOUND_PACK_BYTE_COUNT = 200 * 1024 * 1024;
@@ -14,7 +12,7 @@ const GZIP_SIGNATURE = '\x1f\x8b';
 const READ_SIZE = 256 * 1024;
 /** Deflate expands at most 1,032 times, so one chunk produces at most about 1 MB. */
 const CHUNK_SIZE = 1024;
-const SAMPLE_FILE_NAMES = [...DRUM_VOICES, ...Object.keys(INSTRUMENTS).filter(isInstrumentName)].map(getSampleFileName);
+const SAMPLE_FILE_NAMES = SAMPLE_SET_NAMES.map(getSampleFileName);
 
 export type ArchiveSource = { size: number; readRange(offset: number, length: number): Promise<Uint8Array> };
 

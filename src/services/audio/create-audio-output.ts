@@ -1,6 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 
-import { getInstrumentName } from '@/lib/audio/instruments';
+import { getProgramSampleSet } from '@/lib/audio/sample-sets';
 import { getErrorMessage } from '@/lib/format-text';
 import { DRUM_VOICES, type DrumVoice } from '@/lib/score/voices';
 
@@ -46,7 +46,7 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
 
   return {
     async preparePlayback(backingTracks) {
-      const instrumentNames = backingTracks.flatMap(({ program }) => getInstrumentName(program) ?? []);
+      const instrumentNames = backingTracks.flatMap(({ program }) => getProgramSampleSet(program) ?? []);
       await Promise.all([session.activateSession(), sampleBank.loadSampleSets([...DRUM_VOICES, ...instrumentNames])]);
       drums.prepareLiveVoices();
     },

@@ -1,15 +1,13 @@
 import type { AudioBuffer, AudioNode, BaseAudioContext } from 'react-native-audio-api';
 
-import { getVelocityGain, getVelocityLayerIndex } from '@/lib/audio/velocity';
 import type { LaneId } from '@/lib/score/lanes';
-import { DRUM_VOICES, type DrumVoice, VOICE_LANES } from '@/lib/score/voices';
+import { DRUM_VOICES, type DrumVoice } from '@/lib/score/voices';
 
 import type { SampleBank } from './sample-bank';
+import { startDrumStroke } from './start-drum-stroke';
 import { createVoiceNodes, type VoiceNodes, VoicePool } from './voice-pool';
 
 const MAX_POLYPHONY = 32;
-
-type Stroke = { voice: DrumVoice; velocity: number; startSeconds: number };
 
 /** Plays the written drums and the player's hits as two independent kits. */
 export class DrumSampler {
@@ -37,13 +35,13 @@ export class DrumSampler {
   }
 
   playDrum(voice: DrumVoice, velocity: number): void {
-    const stroke = { voice, velocity, startSeconds: this.context.currentTime };
-    this.startStroke(this.liveVoices, stroke, (sample) => this.takePreparedNodes(sample));
+    const stroke = { voice, velocity, startSeconds: this.context.currentTime, destination: this.destination };
+    startDrumStroke(this.liveVoices, this.sampleBank, stroke, (sample) => this.takePreparedNodes(sample));
   }
 
   scheduleDrum(voice: DrumVoice, velocity: number, timeMs: number): void {
-    const stroke = { voice, velocity, startSeconds: Math.max(0, timeMs / 1000) };
-    this.startStroke(this.scheduledVoices, stroke, (sample) => createVoiceNodes(this.context, sample));
+    const stroke = { voice, velocity, startSeconds: Math.max(0, timeMs / 1000), destination: this.destination };
+    startDrumStroke(this.scheduledVoices, this.sampleBank, stroke, (sample) => createVoiceNodes(this.context, sample));
   }
 
   chokeCymbal(lane: LaneId): void {
@@ -58,20 +56,5 @@ export class DrumSampler {
     const nodes = this.getPreparedNodes(sample);
     if (this.preparedNodes.delete(sample)) setTimeout(() => this.prepareLiveVoices(), 0);
     return nodes;
-  }
-
-  private startStroke(pool: VoicePool, stroke: Stroke, getNodes: (sample: AudioBuffer) => VoiceNodes): void {
-    const { voice, velocity, startSeconds } = stroke;
-    const sample = this.sampleBank.getSamples(voice).at(getVelocityLayerIndex(velocity));
-    if (!sample) return;
-    const closesHihat = voice === 'hihatClosed' || voice === 'hihatPedal';
-    if (closesHihat) pool.chokeGroup('hihat', startSeconds);
-    pool.startVoice(() => getNodes(sample), {
-      destination: this.destination,
-      gain: getVelocityGain(velocity),
-      startSeconds,
-      durationSeconds: sample.duration,
-      chokeGroup: closesHihat ? undefined : VOICE_LANES[voice],
-    });
   }
 }

@@ -1,5 +1,6 @@
 import { getSamplePitch, INSTRUMENTS } from '@/lib/audio/instruments';
 import { isInstrumentName } from '@/lib/audio/sample-sets';
+import { OTHER_PERCUSSION_PITCHES, PERCUSSION_PROGRAM } from '@/lib/score/general-midi';
 
 import { buildWavFile } from '../../../dev/build-wav-file';
 import { createOfflineAudio, FULL_SCALE, readBundledSamples } from '../../support/offline-audio';
@@ -72,4 +73,38 @@ test.each([
   const { output, renderSignal } = await prepareSyntheticOrgan(() => 0.01);
   for (let index = 0; index < 100; index++) output.scheduleBackingNote({ ...NOTE, timeMs: 200 + index * intervalMs });
   expect((await renderSignal()).getValue(600) / (0.01 * FULL_SCALE)).toBeCloseTo(48);
+});
+
+describe('percussion', () => {
+  const [SNARE, COWBELL] = [38, 56];
+
+  async function preparePercussion(options) {
+    const audio = createOfflineAudio(options);
+    await audio.output.preparePlayback([{ program: PERCUSSION_PROGRAM }]);
+    return audio;
+  }
+
+  test('each other percussion note has its own sample', async () => {
+    const getSampleHz = (sampleIndex) => 200 + 10 * sampleIndex;
+    const bytes = buildWavFile(OTHER_PERCUSSION_PITCHES.length * 500, (timeMs) =>
+      Math.sin((2 * Math.PI * getSampleHz(Math.floor(timeMs / 500)) * timeMs) / 1000),
+    );
+    const { output, renderSignal } = await preparePercussion({ readBundledSamples: async () => bytes });
+    output.scheduleBackingNote({ ...NOTE, program: PERCUSSION_PROGRAM, pitch: COWBELL });
+    // Notes 27 to 34, the clap and the tambourine precede the cowbell.
+    expect((await renderSignal()).getFrequencyHz(220, 600)).toBeCloseTo(getSampleHz(10), 0);
+  });
+
+  test.each([SNARE, COWBELL])('note %i sounds on time', async (pitch) => {
+    const { output, renderSignal } = await preparePercussion();
+    output.scheduleBackingNote({ ...NOTE, program: PERCUSSION_PROGRAM, pitch });
+    expect((await renderSignal()).findOnsetsMs(0.001)[0]).toBeCloseTo(NOTE.timeMs, -0.5);
+  });
+
+  test.each([SNARE, COWBELL])('note %i follows the volume of its track', async (pitch) => {
+    const { output, renderSignal } = await preparePercussion();
+    output.setBackingVolumes([0]);
+    output.scheduleBackingNote({ ...NOTE, program: PERCUSSION_PROGRAM, pitch });
+    expect((await renderSignal()).getPeak(0, 900)).toBeLessThan(1e-4);
+  });
 });

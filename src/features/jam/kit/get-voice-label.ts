@@ -5,6 +5,9 @@ const ARTICULATION_LABELS: Partial<Record<DrumVoice, string>> = {
   sideStick: 'Side stick',
   hihatOpen: 'Open hat',
   hihatPedal: 'Pedal hat',
+  secondCrash: 'Crash 2',
+  china: 'China',
+  splash: 'Splash',
   rideBell: 'Ride bell',
 };
 
