@@ -19,6 +19,7 @@ import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
 import { type TempoScale, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
 import { useOpenSheet } from '@/player/use-open-sheet';
 import { MAX_BPM, MIN_BPM } from '@/storage/definitions/rudiment-options';
+import { usePlayerOptionsStore } from '@/stores/player-options-store';
 import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 import { RudimentControls } from './rudiment-controls';
@@ -37,7 +38,8 @@ const VIEWS = [
 export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactElement {
   const { id, name, family } = rudiment;
   const { isTablet, isShort } = useWindowLayout();
-  const { view, isLeftLead, isPatternAudible } = useRudimentOptionsStore();
+  const { view, areHandsSwapped, isPatternAudible } = useRudimentOptionsStore();
+  const isLeftHanded = usePlayerOptionsStore((options) => options.isLeftHanded);
   const { session, recorder } = useRudimentSession(rudiment);
   const { outcome } = recorder;
   const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'trainer'>(session);
@@ -71,11 +73,11 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
         {isShort && viewSwitch}
         <PlayerOptionRows names={['isKitControlEnabled']}>
           <SwitchRow
-            title="Left-hand lead"
-            subtitle="Swaps every R and L"
+            title="Swap hands"
+            subtitle={`Lead with your ${isLeftHanded ? 'right' : 'left'} hand`}
             icon="hand-left"
-            value={isLeftLead}
-            onChange={(value) => updateRudimentOptions({ isLeftLead: value })}
+            value={areHandsSwapped}
+            onChange={(value) => updateRudimentOptions({ areHandsSwapped: value })}
           />
           <SwitchRow
             title="Hear the pattern"

@@ -6,6 +6,7 @@ import type { PracticeSession } from '@/player/session/practice-session';
 import { usePracticeSession } from '@/player/session/use-practice-session';
 import { type RunRecorder, useRunRecorder } from '@/player/session/use-run-recorder';
 import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
+import { usePlayerOptionsStore } from '@/stores/player-options-store';
 import { setResumeActivity } from '@/stores/resume-store';
 
 import { getLastBpm, setLastBpm, useRudimentOptionsStore } from './rudiment-options-store';
@@ -22,7 +23,8 @@ function saveTempo({ id }: Rudiment, session: PracticeSession): void {
 
 /** Creates the endlessly looping session of `rudiment` and records each of its runs. */
 export function useRudimentSession(rudiment: Rudiment): { session: PracticeSession; recorder: RunRecorder } {
-  const { isLeftLead, isMetronomeEnabled, isPatternAudible } = useRudimentOptionsStore();
+  const { areHandsSwapped, isMetronomeEnabled, isPatternAudible } = useRudimentOptionsStore();
+  const isLeftLead = usePlayerOptionsStore((options) => options.isLeftHanded) !== areHandsSwapped;
   const metronomeOptions = useMetronomeOptionsStore();
   const score = useMemo(() => buildRudimentScore(rudiment, isLeftLead), [rudiment, isLeftLead]);
   const settings = useMemo(

@@ -1,9 +1,8 @@
 import { getBarSpan } from './playable-span';
 import { convertPositionMs } from './score-edit';
 import { convertToAudioTimeMs, convertToScoreTimeMs, findSegment, type Segment } from './timeline';
-import { getBarIndexAtMs, getBeatCount, getMeterTicks, getOmittedBeatCount, getPulseTimesMs } from '../score/bars';
+import { getBarIndexAtMs, getBeatBpm, getOmittedBeatCount, getPulseTimesMs } from '../score/bars';
 import type { BarRange, Score, TimeSpan } from '../score/score';
-import { getTempoAtTick } from '../score/tempo-map';
 
 /** A span of score time that waits for its audio time and rate. */
 type Span = Pick<Segment, 'kind' | 'countIn'> & TimeSpan;
@@ -144,8 +143,7 @@ export class Transport {
   private createCountInSpans(entryMs: number, beatCount: number): Span[] {
     if (beatCount === 0) return [];
     const bar = this.score.bars[getBarIndexAtMs(this.score.bars, entryMs)];
-    const quartersPerBeat = getMeterTicks(bar, 1) / getBeatCount(bar);
-    const beatMs = (quartersPerBeat * 60000) / getTempoAtTick(this.score, bar.startTick).bpm;
+    const beatMs = 60000 / getBeatBpm(this.score, bar);
     const totalBeatCount = beatCount + getOmittedBeatCount(bar, this.score.ticksPerQuarter);
     return Array.from({ length: Math.ceil(totalBeatCount) }, (_, index) => ({
       kind: 'countIn',

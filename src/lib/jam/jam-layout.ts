@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LANE_IDS } from '../score/lanes';
 import { DRUM_VOICES } from '../score/voices';
 
-export const PRESET_IDS = ['standard', 'leftHanded', 'compact'] as const;
+export const PRESET_IDS = ['standard', 'compact'] as const;
 export const MAX_PAD_COUNT = 16;
 
 const fractionSchema = z.number().positive().max(1);
@@ -16,6 +16,7 @@ const padEditSchema = z.union([
   z.object({ voice: voiceSchema, frame: padFrameSchema }),
 ]);
 
+/** Positions are those of a right-handed kit; the left-handed setting mirrors them on screen. */
 export const jamLayoutSchema = z.object({
   /** The preset that the layout is based on. */
   id: z.enum(PRESET_IDS),

@@ -97,3 +97,8 @@ export function placePads(pads: readonly JamPad[], stage: StageSize): PlacedPad[
     ),
   );
 }
+
+/** Converts between a stored, right-handed position and the one on screen, in either direction. */
+export function applyHandedness(pad: PlacedPad, stage: StageSize, isLeftHanded: boolean): PlacedPad {
+  return isLeftHanded ? { ...pad, x: stage.width - pad.x } : pad;
+}

@@ -90,14 +90,10 @@ const COMPACT_KIT: Arrangement[] = [
   { crash: [50, 50, 48], hihatClosed: [156, 50, 50], snare: [264, 50, 50], kick: [372, 50, 50], ride: [478, 50, 48] },
 ];
 
-const PRESETS: Record<PresetId, { arrangements: Arrangement[]; isMirrored: boolean }> = {
-  standard: { arrangements: FULL_KIT, isMirrored: false },
-  leftHanded: { arrangements: FULL_KIT, isMirrored: true },
-  compact: { arrangements: COMPACT_KIT, isMirrored: false },
-};
+const PRESETS: Record<PresetId, Arrangement[]> = { standard: FULL_KIT, compact: COMPACT_KIT };
 
 /** Returns the pads of `arrangement` relative to its bounding box. */
-function convertArrangement(arrangement: Arrangement, isMirrored: boolean): JamPad[] {
+function convertArrangement(arrangement: Arrangement): JamPad[] {
   const circles = Object.values(arrangement);
   const left = Math.min(...circles.map(([x, , radius]) => x - radius));
   const top = Math.min(...circles.map(([, y, radius]) => y - radius));
@@ -112,7 +108,7 @@ function convertArrangement(arrangement: Arrangement, isMirrored: boolean): JamP
     return {
       lane: VOICE_LANES[voice],
       voice,
-      x: isMirrored ? 1 - x : x,
+      x,
       y,
       w: (2 * radius) / width,
       h: (2 * radius) / height,
@@ -127,8 +123,7 @@ function sumDiameters(pads: readonly PlacedPad[]): number {
 /** Places the user's pads, or else the arrangement of the preset that gives the largest pads on `stage`. */
 export function placeLayout({ id, pads }: Pick<JamLayout, 'id' | 'pads'>, stage: StageSize): PlacedPad[] {
   if (pads.length > 0) return placeEditedPads(pads, stage);
-  const { arrangements, isMirrored } = PRESETS[id];
-  return arrangements
-    .map((arrangement) => placePads(convertArrangement(arrangement, isMirrored), stage))
+  return PRESETS[id]
+    .map((arrangement) => placePads(convertArrangement(arrangement), stage))
     .reduce((best, candidate) => (sumDiameters(candidate) > sumDiameters(best) ? candidate : best));
 }

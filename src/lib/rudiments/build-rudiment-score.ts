@@ -15,7 +15,8 @@ const ACCENT_VELOCITY = 122;
 export function buildRudimentScore(rudiment: Rudiment, isLeftLead: boolean): Score {
   const { name, subdivision, stepCount, sticking, accents, ornaments, stepIndices } = rudiment;
   const cycleQuarters = stepCount / subdivision;
-  const meter = cycleQuarters === 3 ? { numerator: 6, denominator: 8 } : { numerator: 4, denominator: 4 };
+  // Every rudiment is counted in quarter notes, so that the click is the tempo shown.
+  const meter = { numerator: cycleQuarters === 3 ? 3 : 4, denominator: 4 };
   const cycleBarCount = cycleQuarters / getMeterTicks(meter, 1);
   const score = buildPatternScore({
     title: name,

@@ -1,6 +1,6 @@
 import { findFloorIndex } from '../binary-search';
 import type { Bar, BarRange, Meter, Score, TempoMap } from './score';
-import { convertTickToMs } from './tempo-map';
+import { convertTickToMs, getTempoAtTick } from './tempo-map';
 import { assertWithinLimit } from '../formats/parse-error';
 
 export type MeterEvent = Meter & { tick: number };
@@ -43,6 +43,11 @@ export function isCompoundMeter({ numerator, denominator }: Meter): boolean {
 /** Returns the metronome beats per bar. Compound meters count dotted beats. */
 export function getBeatCount(meter: Meter): number {
   return isCompoundMeter(meter) ? meter.numerator / 3 : meter.numerator;
+}
+
+/** Returns the metronome beats per minute at the start of `bar`: dotted quarters in 6/8, eighths in 7/8. */
+export function getBeatBpm(tempoMap: TempoMap, bar: Bar): number {
+  return (getTempoAtTick(tempoMap, bar.startTick).bpm * getBeatCount(bar)) / getMeterTicks(bar, 1);
 }
 
 /** Returns how many beats, possibly fractional, a pickup bar lacks at its start; 0 for any other bar. */

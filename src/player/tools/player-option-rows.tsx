@@ -7,7 +7,7 @@ import { SCROLL_SPEED_RANGE } from '@/storage/definitions/player-options';
 import { updatePlayerOptions, usePlayerOptionsStore } from '@/stores/player-options-store';
 
 const SWITCH_ROWS = {
-  isLeftHanded: { title: 'Left-handed', subtitle: 'Mirrors the lanes and pads', icon: 'swap-horizontal' },
+  isLeftHanded: { title: 'Left-handed', subtitle: 'Mirrors lanes, pads and sticking', icon: 'swap-horizontal' },
   acceptsAnyCymbal: {
     title: 'Any cymbal counts',
     subtitle: 'Play cymbal notes on hi-hat, crash or ride',

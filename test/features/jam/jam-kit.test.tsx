@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { PadView } from '@/player/pads/pad-view';
+import { updatePlayerOptions } from '@/stores/player-options-store';
 import { useHistoryStore } from '@/stores/progress/progress-stores';
 import { useResumeStore } from '@/stores/resume-store';
 
@@ -136,10 +137,24 @@ describe('editing with a screen reader', () => {
   test('Reset restores the chosen preset', async () => {
     await openEditor();
     await pressButton('Presets');
-    await pressControl('radio', 'Left-handed');
+    await pressControl('radio', 'Compact');
     const expectedFrame = getPadFrame('Hi-hat');
     runPadAction('Hi-hat', 'moveLeft');
     await pressButton('Reset');
     expect(getPadFrame('Hi-hat')).toEqual(expectedFrame);
+  });
+
+  test('the left-handed setting puts the hi-hat right of the snare', async () => {
+    await openEditor();
+    act(() => updatePlayerOptions({ isLeftHanded: true }));
+    expect(getPadFrame('Hi-hat').left).toBeGreaterThan(getPadFrame('Snare').left);
+  });
+
+  test('a pad of a left-handed kit moves in the direction chosen', async () => {
+    await openEditor();
+    act(() => updatePlayerOptions({ isLeftHanded: true }));
+    const initialLeft = getPadFrame('Snare').left;
+    runPadAction('Snare', 'moveLeft');
+    expect(getPadFrame('Snare').left).toBeLessThan(initialLeft);
   });
 });

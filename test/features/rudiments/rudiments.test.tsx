@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
+import { updatePlayerOptions } from '@/stores/player-options-store';
 import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 import { startKitReplay } from '../../support/kit';
@@ -59,10 +60,27 @@ test.each([
   expect(screen.getByLabelText(`On time: ${expected}`)).toBeOnTheScreen();
 });
 
-test('left-hand lead expects the left stick first', async () => {
+test('the left-handed setting expects the left stick first', async () => {
+  await renderApp('/play/rudiment/1');
+  act(() => updatePlayerOptions({ isLeftHanded: true }));
+  await playFirstStroke('Left stick');
+  expect(screen.getByLabelText('Streak: 1')).toBeOnTheScreen();
+});
+
+test('a restart clears the marks of the timing meter', async () => {
+  await renderApp('/play/rudiment/1');
+  // The scale holds its track, the Perfect band and one view per mark.
+  const getMarkCount = () => screen.getByLabelText('Timing meter').children[0].children[0].children.length - 2;
+  await playFirstStroke('Right stick');
+  const playedMarkCount = getMarkCount();
+  act(() => getActiveSession().resetPlayback());
+  expect([playedMarkCount, getMarkCount()]).toEqual([1, 0]);
+});
+
+test('swapped hands expect the left stick first', async () => {
   await renderApp('/play/rudiment/1');
   await pressButton('Options');
-  await pressControl('switch', 'Left-hand lead');
+  await pressControl('switch', 'Swap hands');
   await pressButton('Close');
   await playFirstStroke('Left stick');
   expect(screen.getByLabelText('Streak: 1')).toBeOnTheScreen();

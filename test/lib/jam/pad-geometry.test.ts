@@ -69,11 +69,6 @@ describe.each(PRESET_IDS)('preset %s', (presetId) => {
   });
 });
 
-test('the left-handed preset mirrors the standard one', () => {
-  const mirroredPads = placePreset('standard', LANDSCAPE).map((pad) => ({ ...pad, x: LANDSCAPE.width - pad.x }));
-  expectSamePads(placePreset('leftHanded', LANDSCAPE), mirroredPads);
-});
-
 test('any layout is on the stage and at least 44 points wide at any size', () => {
   fc.assert(
     fc.property(padsArbitrary, stageArbitrary, stageArbitrary, (pads, editedStage, stage) => {

@@ -2,8 +2,9 @@ import { useMemo, useState } from 'react';
 
 import type { JamKit, PresetId } from '@/lib/jam/jam-layout';
 import { addKitPad, moveKitPad, placeKit, removeKitPad, setKitPadVoice } from '@/lib/jam/pad-edits';
-import type { PlacedPad, StageSize } from '@/lib/jam/pad-geometry';
+import { applyHandedness, type PlacedPad, type StageSize } from '@/lib/jam/pad-geometry';
 import type { DrumVoice } from '@/lib/score/voices';
+import { usePlayerOptionsStore } from '@/stores/player-options-store';
 
 import { updateJamLayout, useJamLayoutStore } from '../jam-stores';
 
@@ -27,11 +28,14 @@ export type KitEditor = {
 /** Places the stored layout on `stage` and edits it. Each edit is saved at once. Null until `stage` is measured. */
 export function useKitEditor(stage: StageSize | null): KitEditor | null {
   const { id, pads: basePads, padEdits } = useJamLayoutStore();
+  const isLeftHanded = usePlayerOptionsStore((options) => options.isLeftHanded);
   const [undoStack, setUndoStack] = useState<JamKit[]>([]);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const pads = useMemo(
-    () => stage && placeKit({ id, pads: basePads, padEdits }, stage),
-    [id, basePads, padEdits, stage],
+    () =>
+      stage &&
+      placeKit({ id, pads: basePads, padEdits }, stage).map((pad) => applyHandedness(pad, stage, isLeftHanded)),
+    [id, basePads, padEdits, stage, isLeftHanded],
   );
   if (!stage || !pads) return null;
 
@@ -51,7 +55,7 @@ export function useKitEditor(stage: StageSize | null): KitEditor | null {
     canUndo: undoStack.length > 0,
     selectedIndex,
     selectPad: setSelectedIndex,
-    movePad: (index, pad) => editKit((kit) => moveKitPad(kit, index, pad, stage)),
+    movePad: (index, pad) => editKit((kit) => moveKitPad(kit, index, applyHandedness(pad, stage, isLeftHanded), stage)),
     setPadVoice: (index, voice) => editKit((kit) => setKitPadVoice(kit, index, voice, stage)),
     addPad: (voice) => {
       editKit((kit) => addKitPad(kit, voice, stage));

@@ -1,13 +1,14 @@
 import { findLowerBound } from '../../binary-search';
 import type { LaneId } from '../../score/lanes';
-import type { DrumPart, NoteEvent } from '../../score/score';
+import type { NoteEvent, Score } from '../../score/score';
+import { convertTickToMs } from '../../score/tempo-map';
 import type { Task } from '../../task';
 import type { ScoreGrid } from '../conductor';
 import { assertWithinLimit, ParseError } from '../parse-error';
 import { ITEMS_PER_STEP, mapTasks } from '../task-steps';
 import { createBarLocator, createTickConverter } from '../tick-locator';
-import { DOUBLE_KICK, KICK, type Chart, type DrumTrack, type RollPhrase } from './chart';
-import { createLaneMapper, type LaneMapper } from './lane-mapping';
+import { DOUBLE_KICK, isSustain, KICK, type Chart, type DrumTrack, type RollPhrase, type TickSpan } from './chart';
+import { createLaneMapper, getDrumType, type LaneMapper } from './lane-mapping';
 import type { Metadata } from './metadata';
 import { DIFFICULTIES } from './song';
 
@@ -16,23 +17,67 @@ const ACCENT = { dynamic: 'accent', velocity: 127 } as const;
 const GHOST = { dynamic: 'ghost', velocity: 40 } as const;
 
 /** `noteCount` accumulates over all difficulties. */
-type BuildContext = { grid: ScoreGrid; mapPad: LaneMapper; hasDynamics: boolean; noteCount: number };
+type BuildContext = {
+  grid: ScoreGrid;
+  mapPad: LaneMapper;
+  hasDynamics: boolean;
+  hasSustains: boolean;
+  noteCount: number;
+};
 
 /** Turns the game pads of either chart format into the bars and one drum part per difficulty with notes. */
-export function* buildDrumParts(chart: Chart, ini: Metadata): Task<ScoreGrid & { drumParts: DrumPart[] }> {
+export function* buildDrumParts(
+  chart: Chart,
+  ini: Metadata,
+): Task<ScoreGrid & Pick<Score, 'drumParts' | 'freePlaySpans'>> {
   const { tracks, conductor, ticksPerQuarter, fixedBpm, hasDynamics } = chart;
   const lastTick = Math.max(...tracks.map(({ chords }) => chords.findLast((chord) => chord.pads !== 0)?.tick ?? -1));
   if (lastTick < 0) throw new ParseError('noDrums', 'no difficulty has a drum note');
 
   const grid = conductor.buildGrid(ticksPerQuarter, lastTick, fixedBpm);
   yield 0;
-  const context: BuildContext = { grid, mapPad: createLaneMapper(chart, ini), hasDynamics, noteCount: 0 };
+  const drumType = getDrumType(chart, ini);
+  const mapPad = createLaneMapper(drumType, chart.format);
+  const context: BuildContext = { grid, mapPad, hasDynamics, hasSustains: drumType === 'fiveLane', noteCount: 0 };
   const noteLists = yield* mapTasks(tracks, (track) => buildNotes(track, context));
   const parts = noteLists.map((notes, index) => ({ name: DIFFICULTIES[index], notes }));
-  return { ...grid, drumParts: parts.filter((part) => part.notes.length > 0) };
+  const drumParts = parts.filter((part) => part.notes.length > 0);
+  const ending = findBigRockEnding(chart);
+  if (!ending) return { ...grid, drumParts };
+  for (const notes of noteLists) markFreePlay(notes, ending);
+  const span = { startMs: convertTickToMs(grid, ending.startTick), endMs: convertTickToMs(grid, ending.endTick) };
+  return { ...grid, drumParts, freePlaySpans: [span] };
 }
 
-function* buildNotes({ chords, discoEvents, rolls }: DrumTrack, context: BuildContext): Task<NoteEvent[]> {
+/** A fill phrase before the coda only activates a game's bonus, and its notes are played as written. */
+function findBigRockEnding({ tracks, codaTick }: Chart): TickSpan | undefined {
+  return tracks.flatMap(({ fills }) => fills).find(({ startTick }) => startTick >= codaTick);
+}
+
+function markFreePlay(notes: readonly NoteEvent[], { startTick, endTick }: TickSpan): void {
+  const startIndex = findLowerBound(notes, startTick, (note) => note.tick);
+  for (let index = startIndex; index < notes.length && notes[index].tick < endTick; index++) {
+    notes[index].isFreePlay = true;
+  }
+}
+
+/** A sustain is a roll of sixteenth notes on its pad. */
+function markSustain(note: NoteEvent, endTick: number, grid: ScoreGrid): void {
+  note.ornament = 'roll';
+  note.rollEndMs = convertTickToMs(grid, endTick);
+  note.rollStrokeMs = convertTickToMs(grid, note.tick + grid.ticksPerQuarter / 4) - note.timeMs;
+}
+
+/** Returns the end tick of each sustain, keyed by its start tick and pad. */
+function getSustainEndTicks({ sustains }: DrumTrack, { hasSustains, grid }: BuildContext): Map<string, number> {
+  if (!hasSustains) return new Map();
+  const heldNotes = sustains.filter(({ startTick, endTick }) => isSustain(endTick - startTick, grid.ticksPerQuarter));
+  return new Map(heldNotes.map(({ startTick, endTick, pad }) => [`${startTick} ${pad}`, endTick]));
+}
+
+function* buildNotes(track: DrumTrack, context: BuildContext): Task<NoteEvent[]> {
+  const { chords, discoEvents, rolls } = track;
+  const sustainEndTicks = getSustainEndTicks(track, context);
   const { grid, mapPad, hasDynamics } = context;
   const getTimeMs = createTickConverter(grid);
   const getBarIndex = createBarLocator(grid.bars);
@@ -69,6 +114,8 @@ function* buildNotes({ chords, discoEvents, rolls }: DrumTrack, context: BuildCo
         note.ornament = 'flam';
         isFlamPending = false;
       }
+      const sustainEndTick = sustainEndTicks.size > 0 ? sustainEndTicks.get(`${tick} ${lowestPad}`) : undefined;
+      if (sustainEndTick) markSustain(note, sustainEndTick, grid);
       notes.push(note);
     }
   }

@@ -31,10 +31,18 @@ export type Chord = {
 /** `endTick` is exclusive. */
 export type TickSpan = { startTick: number; endTick: number };
 export type RollPhrase = TickSpan & { padCount: number };
+/** A held note, which is a roll in a five-lane chart. */
+type Sustain = TickSpan & { pad: number };
 type DiscoEvent = { tick: number; isFlipped: boolean };
 
-/** One difficulty. Every list is sorted by tick. */
-export type DrumTrack = { chords: Chord[]; discoEvents: DiscoEvent[]; rolls: RollPhrase[] };
+/** One difficulty. Every list but `sustains` and `fills` is sorted by tick. */
+export type DrumTrack = {
+  chords: Chord[];
+  discoEvents: DiscoEvent[];
+  rolls: RollPhrase[];
+  sustains: Sustain[];
+  fills: TickSpan[];
+};
 
 /** The game-pad notes of a notes.chart or notes.mid, before they are mapped to lanes. */
 export type Chart = MidiTiming & {
@@ -44,12 +52,19 @@ export type Chart = MidiTiming & {
   conductor: Conductor;
   /** False for a .mid that does not opt in, whose velocities are arbitrary. */
   hasDynamics: boolean;
+  /** From this tick, a fill phrase is a big rock ending. Infinity without a coda event. */
+  codaTick: number;
   /** In the order of `DIFFICULTIES`. */
   tracks: DrumTrack[];
 };
 
 export function createDrumTracks(): DrumTrack[] {
-  return DIFFICULTIES.map(() => ({ chords: [], discoEvents: [], rolls: [] }));
+  return DIFFICULTIES.map(() => ({ chords: [], discoEvents: [], rolls: [], sustains: [], fills: [] }));
+}
+
+/** Editors give every note some length, so only one longer than an eighth-note triplet is held. */
+export function isSustain(lengthTicks: number, ticksPerQuarter: number): boolean {
+  return lengthTicks > ticksPerQuarter / 3;
 }
 
 /** Returns the last chord when it is at `tick`; otherwise appends and returns an empty one. */

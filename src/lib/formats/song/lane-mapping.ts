@@ -44,19 +44,19 @@ const FOUR_LANES: LaneTable = {
 };
 const FOUR_LANE_CRASH: PadLanes = { lane: 'crash', alternativeLane: 'tom3' };
 
-/** Selects the mapping from game pads to lanes, which applies to all difficulties of `chart`. */
-export function createLaneMapper(chart: Chart, ini: Metadata): LaneMapper {
-  switch (getDrumType(chart, ini)) {
+/** Selects the mapping from game pads to lanes, which applies to all difficulties of a chart. */
+export function createLaneMapper(drumType: DrumType, format: Chart['format']): LaneMapper {
+  switch (drumType) {
     case 'fiveLane':
       return (pad, _chord, isFlipped) => FIVE_LANES[isFlipped ? flipPad(pad) : pad];
     case 'fourLane':
       return mapFourLanePad;
     case 'fourLanePro':
-      return createProMapper(chart.format);
+      return createProMapper(format);
   }
 }
 
-function getDrumType({ format, tracks }: Chart, ini: Metadata): DrumType {
+export function getDrumType({ format, tracks }: Chart, ini: Metadata): DrumType {
   const hasMarkers = tracks.some(({ chords }) => chords.some((chord) => chord.markers !== 0));
   // Without a cymbal marker, a .chart that claims pro drums would put every groove on the toms.
   if (getBoolean(ini, 'pro_drums')) return hasMarkers || format === 'mid' ? 'fourLanePro' : 'fourLane';

@@ -13,14 +13,16 @@ import {
   DOUBLE_KICK,
   FOURTH_PAD,
   HAND_PADS,
+  isSustain,
   KICK,
   openChord,
   YELLOW,
   type Chart,
+  type Chord,
   type DrumTrack,
   type TickSpan,
 } from './chart';
-import { isDynamicsEvent, parseMixEvent, parseSectionName } from './text-events';
+import { isCodaEvent, isDynamicsEvent, parseMixEvent, parseSectionName } from './text-events';
 
 const DRUM_TRACK_NAMES = ['PART DRUMS', 'PART DRUM'];
 const EVENTS_TRACK_NAME = 'EVENTS';
@@ -40,13 +42,14 @@ const PHRASE_TYPES: Partial<Record<number, PhraseType>> = {
   110: { tomPad: YELLOW },
   111: { tomPad: BLUE },
   112: { tomPad: FOURTH_PAD },
+  120: { isFill: true },
   126: { rollPadCount: 1 },
   127: { rollPadCount: 2 },
 };
 /** A roll applies to Expert, and to an easier difficulty when its velocity is at most that difficulty's entry. */
 const MAXIMUM_ROLL_VELOCITIES = [30, 40, 50, 127];
 
-type PhraseType = { isFlam?: boolean; tomPad?: number; rollPadCount?: number };
+type PhraseType = { isFlam?: boolean; isFill?: boolean; tomPad?: number; rollPadCount?: number };
 /** `holdCount` is the number of note-offs that the phrase's pitch still awaits. */
 type Phrase = TickSpan & { type: PhraseType; velocity: number; holdCount: number };
 
@@ -65,12 +68,16 @@ export function* readMidiChart(bytes: Uint8Array): Task<Chart> {
   });
   yield* scaleProgress(timingReader.readAllEvents(), 0.05, 0.1);
   const eventsChunk = findChunk(EVENTS_TRACK_NAME);
+  let codaTick = Infinity;
   if (eventsChunk) {
-    const onMeta = createTextHandler((tick, text) => conductor.addSection(tick, parseSectionName(text)));
+    const onMeta = createTextHandler((tick, text) => {
+      conductor.addSection(tick, parseSectionName(text));
+      if (isCodaEvent(text)) codaTick = Math.min(codaTick, tick);
+    });
     yield* scaleProgress(new MidiEventReader(eventsChunk, { onMeta }).readAllEvents(), 0.1, 0.15);
   }
-  const drums = yield* scaleProgress(readDrumTracks(drumChunk), 0.15, 1);
-  return { format: 'mid', metadata: new Map(), ticksPerQuarter, fixedBpm, conductor, ...drums };
+  const drums = yield* scaleProgress(readDrumTracks(drumChunk, ticksPerQuarter), 0.15, 1);
+  return { format: 'mid', metadata: new Map(), ticksPerQuarter, fixedBpm, conductor, codaTick, ...drums };
 }
 
 /** Some editors write a name of their own beside the name of the part. */
@@ -92,10 +99,11 @@ function createTextHandler(onText: (tick: number, text: string) => void): MidiEv
   };
 }
 
-function* readDrumTracks(chunk: Uint8Array): Task<Pick<Chart, 'tracks' | 'hasDynamics'>> {
+function* readDrumTracks(chunk: Uint8Array, ticksPerQuarter: number): Task<Pick<Chart, 'tracks' | 'hasDynamics'>> {
   const tracks = createDrumTracks();
   const phrases: Phrase[] = [];
   const lastPhraseByPitch = new Map<number, Phrase>();
+  const onTicksByPitch = new Array<number>(LAST_PAD_PITCH + 1).fill(Infinity);
   let hasDynamics = false;
 
   const addPhraseEdge = (tick: number, pitch: number, velocity: number): void => {
@@ -114,10 +122,20 @@ function* readDrumTracks(chunk: Uint8Array): Task<Pick<Chart, 'tracks' | 'hasDyn
       previous.holdCount = tick === previous.startTick ? Math.max(0, holdCount - 1) : 0;
     }
   };
+  const addPadEdge = (tick: number, pitch: number, velocity: number): void => {
+    const pad: number | undefined = OCTAVE_PADS[(pitch - FIRST_PAD_PITCH) % 12];
+    if (!pad) return;
+    const track = tracks[Math.floor((pitch - FIRST_PAD_PITCH) / 12)];
+    const startTick = onTicksByPitch[pitch];
+    onTicksByPitch[pitch] = velocity > 0 ? tick : Infinity;
+    if (velocity > 0) addNote(openChord(track.chords, tick), pad, velocity);
+    else if (isSustain(tick - startTick, ticksPerQuarter))
+      appendEvent(track.sustains, { startTick, endTick: tick, pad });
+  };
   const reader = new MidiEventReader(chunk, {
     onNote(tick, pitch, velocity) {
       if (pitch > LAST_PAD_PITCH) addPhraseEdge(tick, pitch, velocity);
-      else if (velocity > 0 && pitch >= FIRST_PAD_PITCH) addNote(tracks, tick, pitch, velocity);
+      else if (pitch >= FIRST_PAD_PITCH) addPadEdge(tick, pitch, velocity);
     },
     onMeta: createTextHandler((tick, text) => {
       const mix = parseMixEvent(text);
@@ -132,17 +150,14 @@ function* readDrumTracks(chunk: Uint8Array): Task<Pick<Chart, 'tracks' | 'hasDyn
   return { tracks, hasDynamics };
 }
 
-function addNote(tracks: readonly DrumTrack[], tick: number, pitch: number, velocity: number): void {
-  const pad: number | undefined = OCTAVE_PADS[(pitch - FIRST_PAD_PITCH) % 12];
-  if (!pad) return;
-  const chord = openChord(tracks[Math.floor((pitch - FIRST_PAD_PITCH) / 12)].chords, tick);
+function addNote(chord: Chord, pad: number, velocity: number): void {
   chord.pads |= pad;
   if (velocity === ACCENT_VELOCITY) chord.accents |= pad;
   else if (velocity === GHOST_VELOCITY) chord.ghosts |= pad;
 }
 
 function* applyPhrases(
-  { chords, rolls }: DrumTrack,
+  { chords, rolls, fills }: DrumTrack,
   phrases: readonly Phrase[],
   maximumRollVelocity: number,
 ): Task<void> {
@@ -151,6 +166,7 @@ function* applyPhrases(
     const { startTick, endTick, velocity, type } = phrases[phraseIndex];
     const { isFlam = false, tomPad = 0, rollPadCount } = type;
     if (rollPadCount && velocity <= maximumRollVelocity) rolls.push({ startTick, endTick, padCount: rollPadCount });
+    if (type.isFill) fills.push({ startTick, endTick });
     const startIndex = findLowerBound(chords, startTick, (chord) => chord.tick);
     for (let index = startIndex; index < chords.length && chords[index].tick < endTick; index++) {
       chords[index].markers |= tomPad;

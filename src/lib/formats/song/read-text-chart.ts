@@ -15,7 +15,7 @@ import {
 } from './chart';
 import { decodeText, getNumber, parseSongSection, removeQuotes, type Metadata } from './metadata';
 import { DIFFICULTIES } from './song';
-import { parseMixEvent, parseSectionName } from './text-events';
+import { isCodaEvent, parseMixEvent, parseSectionName } from './text-events';
 
 const DEFAULT_RESOLUTION = 192;
 const MAXIMUM_RESOLUTION = 1_000_000;
@@ -24,6 +24,8 @@ const DEFAULT_DENOMINATOR_EXPONENT = 2;
 const DRUM_SECTION_NAMES = DIFFICULTIES.map((difficulty) => `${difficulty}drums`);
 /** Pad counts by `S` type. */
 const ROLL_PAD_COUNTS: Partial<Record<number, number>> = { 65: 1, 66: 2 };
+const FILL_PHRASE_TYPE = 64;
+const LAST_PAD_NOTE_TYPE = 5;
 
 /** The line `tick = type first second`, or `tick = E text`. */
 type ChartEvent = { tick: number; type: string; first: number; second: number | undefined; text: string };
@@ -34,6 +36,11 @@ export function* readTextChart(bytes: Uint8Array): Task<Chart> {
   const headerPattern = /^[ \t]*\[([^\]\r\n]*)\]/gm;
   const closingPattern = /^[ \t]*\}/gm;
   const conductor = new Conductor();
+  let codaTick = Infinity;
+  const addGlobalEvent = (event: ChartEvent): void => {
+    addConductorEvent(conductor, event);
+    if (isCodaEvent(event.text)) codaTick = Math.min(codaTick, event.tick);
+  };
   const tracks = createDrumTracks();
   let metadata: Metadata | undefined;
 
@@ -45,7 +52,7 @@ export function* readTextChart(bytes: Uint8Array): Task<Chart> {
     const body = text.slice(headerPattern.lastIndex, closing.index);
     headerPattern.lastIndex = closingPattern.lastIndex;
 
-    const addEvent = getEventHandler(name, conductor, tracks);
+    const addEvent = getEventHandler(name, addGlobalEvent, tracks);
     const progress = closing.index / text.length;
     if (addEvent) yield* scaleProgress(readEvents(body, addEvent), header.index / text.length, progress);
     else if (name === 'song') metadata = parseSongSection(body.slice(0, MAXIMUM_SONG_SECTION_LENGTH));
@@ -57,15 +64,23 @@ export function* readTextChart(bytes: Uint8Array): Task<Chart> {
   if (ticksPerQuarter < 1 || ticksPerQuarter > MAXIMUM_RESOLUTION) {
     throw new ParseError('corrupt', `Resolution ${ticksPerQuarter} is outside 1 to ${MAXIMUM_RESOLUTION}`);
   }
-  return { format: 'chart', metadata, ticksPerQuarter, conductor, hasDynamics: true, tracks: tracks.map(sortTrack) };
+  return {
+    format: 'chart',
+    metadata,
+    ticksPerQuarter,
+    conductor,
+    codaTick,
+    hasDynamics: true,
+    tracks: tracks.map(sortTrack),
+  };
 }
 
 function getEventHandler(
   sectionName: string,
-  conductor: Conductor,
+  addGlobalEvent: (event: ChartEvent) => void,
   tracks: readonly DrumTrack[],
 ): ((event: ChartEvent) => void) | undefined {
-  if (sectionName === 'synctrack' || sectionName === 'events') return (event) => addConductorEvent(conductor, event);
+  if (sectionName === 'synctrack' || sectionName === 'events') return addGlobalEvent;
   const trackIndex = DRUM_SECTION_NAMES.indexOf(sectionName);
   return trackIndex < 0 ? undefined : (event) => addDrumEvent(tracks[trackIndex], trackIndex, event);
 }
@@ -96,10 +111,13 @@ function addConductorEvent(conductor: Conductor, { tick, type, first, second, te
 function addDrumEvent(track: DrumTrack, trackIndex: number, { tick, type, first, second = 0, text }: ChartEvent): void {
   if (type === 'N') {
     addNote(openChord(track.chords, tick), first);
+    const isHeld = second > 0 && first <= LAST_PAD_NOTE_TYPE;
+    if (isHeld) appendEvent(track.sustains, { startTick: tick, endTick: tick + second, pad: KICK << first });
   } else if (type === 'S') {
     const padCount = ROLL_PAD_COUNTS[first];
     // Editors end a roll phrase on its last stroke.
     if (padCount) appendEvent(track.rolls, { startTick: tick, endTick: tick + second + 1, padCount });
+    if (first === FILL_PHRASE_TYPE) appendEvent(track.fills, { startTick: tick, endTick: tick + second });
   } else if (type === 'E') {
     const mix = parseMixEvent(text);
     if (mix?.trackIndex === trackIndex) appendEvent(track.discoEvents, { tick, isFlipped: mix.isFlipped });
@@ -108,7 +126,7 @@ function addDrumEvent(track: DrumTrack, trackIndex: number, { tick, type, first,
 
 /** Each range of `N` types covers consecutive pads. */
 function addNote(chord: Chord, noteType: number): void {
-  if (noteType <= 5) chord.pads |= KICK << noteType;
+  if (noteType <= LAST_PAD_NOTE_TYPE) chord.pads |= KICK << noteType;
   else if (noteType >= 66 && noteType <= 68) chord.markers |= YELLOW << (noteType - 66);
   else if (noteType === 32) chord.pads |= DOUBLE_KICK;
   else if (noteType >= 34 && noteType <= 38) chord.accents |= RED << (noteType - 34);
@@ -116,9 +134,11 @@ function addNote(chord: Chord, noteType: number): void {
 }
 
 /** Charts that were edited as text can list their events in any order. */
-function sortTrack({ chords, discoEvents, rolls }: DrumTrack): DrumTrack {
+function sortTrack(track: DrumTrack): DrumTrack {
+  const { chords, discoEvents, rolls } = track;
   const isSorted = chords.every((chord, index) => index === 0 || chords[index - 1].tick < chord.tick);
   return {
+    ...track,
     chords: isSorted ? chords : mergeChords(chords.sort((first, second) => first.tick - second.tick)),
     discoEvents: discoEvents.sort((first, second) => first.tick - second.tick),
     rolls: rolls.sort((first, second) => first.startTick - second.startTick),

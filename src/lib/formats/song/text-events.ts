@@ -29,3 +29,7 @@ export function parseSectionName(text: string): string {
 export function isDynamicsEvent(text: string): boolean {
   return removeBrackets(text) === 'ENABLE_CHART_DYNAMICS';
 }
+
+export function isCodaEvent(text: string): boolean {
+  return removeBrackets(text).toLowerCase() === 'coda';
+}
