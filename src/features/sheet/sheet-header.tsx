@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { getBeatBpm } from '@/lib/score/bars';
 import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart, Score } from '@/lib/score/score';
-import { getTempoAtTick } from '@/lib/score/tempo-map';
 import { PlayerHeader } from '@/player/player-header';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 
 function describeBar(score: Score, barIndex: number): string {
-  const { numerator, denominator, startTick } = score.bars[barIndex];
-  return `${numerator}/${denominator} · ${Math.round(getTempoAtTick(score, startTick).bpm)} BPM`;
+  const bar = score.bars[barIndex];
+  const { numerator, denominator } = bar;
+  return `${numerator}/${denominator} · ${Math.round(getBeatBpm(score, bar))} BPM`;
 }
 
 type SheetHeaderProps = { session: PracticeSession; title: string; part: DrumPart; children: ReactNode };

@@ -9,8 +9,7 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatBarRange } from '@/lib/score/bars';
-import { getTempoAtTick } from '@/lib/score/tempo-map';
+import { formatBarRange, getBeatBpm } from '@/lib/score/bars';
 import { clearLoop } from '@/player/clear-loop';
 import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
@@ -83,10 +82,7 @@ export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): Re
 function TempoControl({ session }: { session: PracticeSession }): ReactElement {
   const { score } = session;
   const rate = useSessionState(session, (state) => state.rate);
-  const writtenBpm = useSessionState(
-    session,
-    (state) => getTempoAtTick(score, score.bars[state.barIndex].startTick).bpm,
-  );
+  const writtenBpm = useSessionState(session, (state) => getBeatBpm(score, score.bars[state.barIndex]));
   const percent = Math.round(rate * 100);
   const { minimum, maximum } = PERCENT_TEMPO_SCALE;
   return (
