@@ -13,8 +13,15 @@ import { describeAudioProblem } from './describe-audio-problem';
 import { cancelSongAudio } from './song-audio-store';
 import type { SongAudio } from './use-song-audio';
 
+type AudioStatusProps = {
+  audio: SongAudio;
+  /** The player replaces a missing recording with the metronome. */
+  hasMetronomeFallback?: boolean;
+};
+
 /** The loading progress, or what is wrong with the audio. It renders nothing once every stem has loaded. */
-export function AudioStatus({ audio: { state, reloadAudio } }: { audio: SongAudio }): ReactElement | null {
+export function AudioStatus({ audio, hasMetronomeFallback = false }: AudioStatusProps): ReactElement | null {
+  const { state, reloadAudio } = audio;
   if (state.status === 'loading') {
     return (
       <Card
@@ -32,7 +39,7 @@ export function AudioStatus({ audio: { state, reloadAudio } }: { audio: SongAudi
       </Card>
     );
   }
-  const problem = describeAudioProblem(state);
+  const problem = describeAudioProblem(state, hasMetronomeFallback);
   if (problem === null) return null;
   return (
     <Notice tone="warning" message={problem}>

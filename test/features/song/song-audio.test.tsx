@@ -10,7 +10,7 @@ import {
   SETUP_URL,
   STEM_BYTES,
 } from '../../support/game';
-import { adjustSlider, advanceTime, pressButton } from '../../support/render-app';
+import { adjustSlider, advanceTime, pressButton, pressControl } from '../../support/render-app';
 
 const COUNT_IN_CLICK_COUNT = 4;
 const SONG_BEAT_COUNT = 8;
@@ -62,6 +62,18 @@ test.each([
   expect(audioOutput.sounds.map(({ type }) => type)).toEqual(
     Array(COUNT_IN_CLICK_COUNT + SONG_BEAT_COUNT).fill('click'),
   );
+});
+
+test('Note-by-note, which has no clicks, promises no metronome', async () => {
+  await renderSong(SETUP_URL, {});
+  await pressControl('switch', 'Note-by-note');
+  expect(screen.getByText('This song has no audio.')).toBeOnTheScreen();
+});
+
+test('the sheet player, whose metronome can be off, promises none', async () => {
+  await renderSong(SETUP_URL, {});
+  await pressButton('Practise');
+  expect(screen.getByText('This song has no audio.')).toBeOnTheScreen();
 });
 
 test('with a recording the metronome only counts in', async () => {

@@ -44,7 +44,7 @@ function HighwayGame({ song, isStepMode }: { song: SongDocument; isStepMode: boo
   const { session, outcome } = useGameSession({ song, chart, recordingSettings, isStepMode });
   const { isPauseMenuOpen, pauseGame, resumeGame, restartGame } = useGameLifecycle(session, audio.isReady);
 
-  const audioProblem = describeAudioProblem(audio.state);
+  const audioProblem = describeAudioProblem(audio.state, !isStepMode);
   useEffect(() => {
     if (audioProblem) presentToast(audioProblem);
   }, [audioProblem]);
@@ -72,7 +72,13 @@ function HighwayGame({ song, isStepMode }: { song: SongDocument; isStepMode: boo
         {!audio.isReady && !isPauseMenuOpen && loadingIndicator}
       </GameStage>
       {isPauseMenuOpen && isFocused && (
-        <PauseMenu storageKey={storageKey} audio={audio} onResume={resumeGame} onRestart={restartGame} />
+        <PauseMenu
+          storageKey={storageKey}
+          audio={audio}
+          isStepMode={isStepMode}
+          onResume={resumeGame}
+          onRestart={restartGame}
+        />
       )}
       <KitDisconnectSheet session={session} />
       {outcome && <GameResults session={session} song={song} chart={chart} outcome={outcome} onRestart={restartGame} />}

@@ -14,10 +14,16 @@ import type { SongAudio } from '@/player/recording/use-song-audio';
 import { KitControl } from '@/player/tools/kit-control';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 
-type PauseMenuProps = { storageKey: string; audio: SongAudio; onResume: () => void; onRestart: () => void };
+type PauseMenuProps = {
+  storageKey: string;
+  audio: SongAudio;
+  isStepMode: boolean;
+  onResume: () => void;
+  onRestart: () => void;
+};
 
 /** The options are a second page of the same sheet. Double kick is not among them, because it would end the run. */
-export function PauseMenu({ storageKey, audio, onResume, onRestart }: PauseMenuProps): ReactElement {
+export function PauseMenu({ storageKey, audio, isStepMode, onResume, onRestart }: PauseMenuProps): ReactElement {
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   if (areOptionsOpen) {
     return (
@@ -39,7 +45,7 @@ export function PauseMenu({ storageKey, audio, onResume, onRestart }: PauseMenuP
         <RowGroup>
           <Row title="Options" icon="options" onPress={() => setAreOptionsOpen(true)} />
         </RowGroup>
-        <AudioStatus audio={audio} />
+        <AudioStatus audio={audio} hasMetronomeFallback={!isStepMode} />
         <KitControl
           actions={[
             { label: 'Restart', gesture: 'retry', onPress: onRestart },

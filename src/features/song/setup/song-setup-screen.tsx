@@ -77,7 +77,7 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
   );
   const footer = (
     <>
-      <AudioStatus audio={audio} />
+      <AudioStatus audio={audio} hasMetronomeFallback={!isStepMode} />
       <Button label="Play" icon="play" onPress={openGame} />
     </>
   );
