@@ -1,7 +1,7 @@
 export const PERFECT_WINDOW_MS = 35;
 export const GOOD_WINDOW_MS = 80;
 
-/** Absorbs floating-point error so that the window edges stay inclusive. */
+/** Tolerates floating-point error, so that the window edges stay inclusive. */
 const WINDOW_EPSILON_MS = 1e-6;
 
 export type HitGrade = 'perfect' | 'good' | 'miss';

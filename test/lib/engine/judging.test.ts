@@ -102,7 +102,7 @@ describe('ornaments', () => {
     expect(playScore(flam, createEvents(575, 600, 630)).strayCount).toBe(1);
   });
 
-  test('a drag absorbs three hits', () => {
+  test('a drag accepts three hits', () => {
     const drag = createScore([{ timeMs: 600, ornament: 'drag' }]);
     expect(playScore(drag, createEvents(500, 550, 600))).toMatchObject({ accuracy: 1, strayCount: 0 });
   });
