@@ -9,6 +9,8 @@ const PARSED_CHARACTERS_PER_STEP = 16 * 1024;
 
 /** Text, a comment, a processing instruction or a document type declaration. */
 const NON_ELEMENT = /[^<]+|<!--[^]*?-->|<\?[^>]*>|<![A-Z][^>[]*(?:\[[^\]]*\]\s*)?>/y;
+/** One replacement is much faster than txml's reading of each run as text. */
+const INDENTATION = />\s+</g;
 const TAG = /<(\/?)([\w:.-]+)[^>]*>/y;
 
 /** txml restarts at the top of the text when one of these HTML elements has no end tag. */
@@ -36,6 +38,8 @@ class TextWindow {
   private readonly bytes: Uint8Array;
   private readonly decoder: InstanceType<typeof TextDecoder>;
   private byteOffset = 0;
+  /** The next ampersand at or after `position`, once it has been searched for. */
+  private entityPosition = -1;
 
   constructor(bytes: Uint8Array) {
     this.bytes = bytes;
@@ -54,10 +58,19 @@ class TextWindow {
   decodeChunk(): void {
     const chunk = this.bytes.subarray(this.byteOffset, this.byteOffset + DECODED_BYTES_PER_STEP);
     this.byteOffset += chunk.length;
-    const text = this.text.slice(this.position, this.length) + this.decoder.decode(chunk, { stream: true });
+    const chunkText = this.decoder.decode(chunk, { stream: true }).replace(INDENTATION, '><');
+    const text = this.text.slice(this.position, this.length) + chunkText;
     this.text = text + RAW_TEXT_END_TAGS;
     this.length = text.length;
     this.position = 0;
+    this.entityPosition = -1;
+  }
+
+  /** Returns true when an entity starts before `endPosition`. */
+  hasEntityBefore(endPosition: number): boolean {
+    if (this.entityPosition < this.position)
+      this.entityPosition = (this.text.indexOf('&', this.position) + 1 || Infinity) - 1;
+    return this.entityPosition < endPosition;
   }
 
   /** Advances to the next tag and returns it without consuming it. Returns null when the window holds none. */
@@ -101,7 +114,7 @@ export function* scanXml(bytes: Uint8Array, { rootName, listNames, visitList, vi
     const [tagText, endMark, tagName] = tag;
     if (endMark && tagName === rootName) return;
     if (tagName === rootName || listNames.includes(tagName)) {
-      if (!endMark) visitList?.(parseElement(tagText, 0));
+      if (!endMark) visitList?.(parseElement(tagText, 0, true));
       textWindow.position += tagText.length;
     } else {
       visitRecord(readRecord(textWindow, tagName));
@@ -114,7 +127,9 @@ function readRecord(textWindow: TextWindow, tagName: string): TNode {
   const { text, position, length } = textWindow;
   let record: ParsedRecord;
   try {
-    record = parseElement(text, position);
+    // Decoding entities costs a regular expression call per text, and few records have any.
+    record = parseElement(text, position, false);
+    if (textWindow.hasEntityBefore(record.pos)) record = parseElement(text, position, true);
   } catch {
     throw createUnclosedError(textWindow, tagName);
   }
@@ -124,9 +139,9 @@ function readRecord(textWindow: TextWindow, tagName: string): TNode {
   return record;
 }
 
-function parseElement(text: string, position: number): ParsedRecord {
+function parseElement(text: string, position: number, decodeEntities: boolean): ParsedRecord {
   // txml's declared return type ignores `parseNode` and `setPos`.
-  return parse(text, { pos: position, parseNode: true, setPos: true, decodeEntities: true }) as unknown as ParsedRecord;
+  return parse(text, { pos: position, parseNode: true, setPos: true, decodeEntities }) as unknown as ParsedRecord;
 }
 
 /** An element whose end tag is in the window is malformed; any other is cut off by the window or the document. */
