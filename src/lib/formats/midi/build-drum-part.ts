@@ -11,6 +11,7 @@ import type { NoteStream, PedalPosition } from './read-sequence';
 
 /** Some modules report 90, not 127, for a fully closed pedal. */
 const CLOSED_PEDAL_POSITION = 75;
+const MINIMUM_CLOSED_SHARE = 0.05;
 
 export type MidiDrumPart = { name: string; notes: NoteEvent[]; percussionNotes: PercussionNote[] };
 
@@ -49,7 +50,8 @@ export function* buildDrumPart(stream: NoteStream, noteMap: NoteMap, grid: Score
 
 /**
  * Returns the hi-hat pitches whose openness comes from controller 4. When the notes tell open from closed, the module
- * has already applied its own threshold; when the pedal never closes, the controller was only reset.
+ * has already applied its own threshold; when the pedal is closed for hardly any stroke, the controller was only
+ * reset, or lags behind a moving pedal.
  */
 function findPedalPitches({ notes, pedalPositions }: NoteStream, noteMap: NoteMap): Set<number> | undefined {
   if (pedalPositions.length === 0) return undefined;
@@ -58,8 +60,11 @@ function findPedalPitches({ notes, pedalPositions }: NoteStream, noteMap: NoteMa
     return kitNote?.lane === 'hihat' && kitNote.articulation !== 'pedal';
   });
   const hasOneOpenness = new Set(stickPitches.map((pitch) => findKitNote(noteMap, pitch)?.articulation)).size === 1;
-  const isPedalUsed = pedalPositions.some(({ value }) => value >= CLOSED_PEDAL_POSITION);
-  return new Set(hasOneOpenness && isPedalUsed ? stickPitches : noteMap.variableHihatPitches);
+  const strokes = hasOneOpenness
+    ? notes.filter(({ pitch, tick }) => stickPitches.includes(pitch) && tick >= pedalPositions[0].tick)
+    : [];
+  const closedCount = strokes.filter(({ tick }) => isPedalClosed(pedalPositions, tick)).length;
+  return new Set(closedCount > MINIMUM_CLOSED_SHARE * strokes.length ? stickPitches : noteMap.variableHihatPitches);
 }
 
 function isPedalClosed(positions: readonly PedalPosition[], tick: number): boolean {

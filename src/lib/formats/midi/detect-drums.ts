@@ -16,6 +16,7 @@ import type { MidiNote, NoteStream } from './read-sequence';
 /** Every note map agrees on these. 39 is a clap or a snare, and has the snare's role either way. */
 const KICK_PITCHES = [35, 36];
 const SNARE_PITCHES = [37, 38, 39, 40];
+const HIGHEST_SNARE_PITCH = 40;
 const KICK_AND_SNARE_PITCHES = [...KICK_PITCHES, ...SNARE_PITCHES];
 const CLOSED_HIHAT_PITCH = 42;
 /** Over `MAIN_DRUM_PITCHES`, these General MIDI cymbals are mostly dissonances that no bass register chord holds. */
@@ -59,8 +60,11 @@ export function findSamplerKey({ instrumentName, notes }: NoteStream): number | 
 /** Returns true when the name, pitches, lengths and rhythm of a stream on a melodic channel are those of drums. */
 export function isDrumStream(stream: NoteStream, { ticksPerQuarter, hasDrumChannel }: DrumContext): boolean {
   const notes = stream.notes.slice(0, SAMPLE_NOTE_COUNT);
-  const shares = getPitchShares([notes]);
   const namePoints = getNamePoints(stream.instrumentName);
+  // Most melodic streams end here, before any statistic is built.
+  if (namePoints <= 0 && !notes.some(({ pitch }) => pitch >= KICK_PITCHES[0] && pitch <= HIGHEST_SNARE_PITCH))
+    return false;
+  const shares = getPitchShares([notes]);
   const hasKickOrSnare = getShare(shares, KICK_AND_SNARE_PITCHES) >= MINIMUM_KICK_AND_SNARE_SHARE;
   if (!hasKickOrSnare && !(namePoints > 0 && shares.every(({ pitch }) => findKitNote(NOTE_MAPS.generalMidi, pitch))))
     return false;

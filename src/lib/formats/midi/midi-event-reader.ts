@@ -67,6 +67,9 @@ export class MidiEventReader {
       if (deltaTicks < 0x80) {
         tick += deltaTicks;
         offset++;
+      } else if (bytes[offset + 1] < 0x80) {
+        tick += ((deltaTicks & 0x7f) << 7) | bytes[offset + 1];
+        offset += 2;
       } else {
         tick += this.readQuantity(offset);
         offset = this.offset;

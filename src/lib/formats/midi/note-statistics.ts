@@ -3,7 +3,7 @@ import type { MidiNote } from './read-sequence';
 import { GENERAL_MIDI_KIT, type KitNote } from '../../score/general-midi';
 
 /** Bounds the work of the statistics that look at single notes. */
-export const SAMPLE_NOTE_COUNT = 512;
+export const SAMPLE_NOTE_COUNT = 256;
 const HAND_COUNT = 2;
 
 export type PitchShare = { pitch: number; share: number };

@@ -80,6 +80,12 @@ describe('controller 4', () => {
     expect(describeNotes([movePedal(0, 90), ...createEighths('42 46')])).toBe('hihat open');
   });
 
+  test('is ignored when it closes on one stroke of a long open groove', () => {
+    expect(describeNotes([movePedal(0, 80), movePedal(100, 0), ...createEighths('46 '.repeat(30))])).not.toContain(
+      'hihat',
+    );
+  });
+
   test('is ignored when it is only reset', () => {
     expect(describeNotes([movePedal(0, 0), ...createEighths('42 42')])).toBe('hihat hihat');
   });
