@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import type { Conductor } from '../conductor';
 import { META_TYPES, MICROSECONDS_PER_MINUTE } from './midi-codes';
+import type { MidiEventHandlers } from './midi-event-reader';
 
 const MAXIMUM_TEXT_BYTES = 256;
 
@@ -16,4 +17,11 @@ export function addTimingEvent(conductor: Conductor, tick: number, type: number,
   } else if (type === META_TYPES.meter && payload.length >= 2) {
     conductor.addMeter(tick, payload[0], payload[1]);
   }
+}
+
+/** Returns an `onMeta` handler that passes on every kind of text event. */
+export function createTextHandler(onText: (tick: number, text: string) => void): MidiEventHandlers['onMeta'] {
+  return (tick, type, payload) => {
+    if (type >= META_TYPES.text && type <= META_TYPES.lastText) onText(tick, decodeMetaText(payload));
+  };
 }

@@ -109,6 +109,7 @@ function* buildNotes(track: DrumTrack, context: BuildContext): Task<NoteEvent[]>
       const note: NoteEvent = { timeMs, tick, lane, velocity: NORMAL_VELOCITY, bar };
       if (alternativeLane) note.alternativeLane = alternativeLane;
       if (lowestPad === DOUBLE_KICK) note.articulation = 'doubleKick';
+      else if (chord.hihatArticulation && lane === 'hihat') note.articulation = chord.hihatArticulation;
       if (hasDynamics && (accents | ghosts) & lowestPad) Object.assign(note, accents & lowestPad ? ACCENT : GHOST);
       if (isFlamPending && lane !== 'kick') {
         note.ornament = 'flam';

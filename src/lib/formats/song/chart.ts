@@ -17,6 +17,8 @@ export const DOUBLE_KICK = 64;
 
 export const HAND_PADS = [RED, YELLOW, BLUE, FOURTH_PAD, FIFTH_PAD];
 
+export type HihatArticulation = 'open' | 'pedal';
+
 /** Everything at one tick of one difficulty. Each number after `tick` is a mask of pads, which merges duplicates. */
 export type Chord = {
   tick: number;
@@ -26,6 +28,7 @@ export type Chord = {
   accents: number;
   ghosts: number;
   isFlam: boolean;
+  hihatArticulation: HihatArticulation | undefined;
 };
 
 /** `endTick` is exclusive. */
@@ -71,7 +74,7 @@ export function isSustain(lengthTicks: number, ticksPerQuarter: number): boolean
 export function openChord(chords: Chord[], tick: number): Chord {
   const { length } = chords;
   if (length > 0 && chords[length - 1].tick === tick) return chords[length - 1];
-  const chord = { tick, pads: 0, markers: 0, accents: 0, ghosts: 0, isFlam: false };
+  const chord = { tick, pads: 0, markers: 0, accents: 0, ghosts: 0, isFlam: false, hihatArticulation: undefined };
   assertWithinLimit('noteCount', chords.push(chord));
   return chord;
 }

@@ -3,7 +3,7 @@ import { loadSong } from '@/lib/formats/song/load-song';
 import type { Song } from '@/lib/formats/song/song';
 
 import { createMemorySource } from '../../../../scripts/lib/song-sources';
-import { buildChartText, buildChordLines, loadSongFiles } from '../../../support/song-fixtures';
+import { buildChartText, buildChordLines, loadExpertNotes, loadSongFiles } from '../../../support/song-fixtures';
 
 const KICK_CHART = buildChartText({ ExpertDrums: buildChordLines([0]) });
 
@@ -32,6 +32,16 @@ describe('metadata', () => {
     const song = await loadWithMetadata('\0'.repeat(64), ['Name = "The "Big" {One}"', 'Year = ", 2020"']);
 
     expect(song).toMatchObject({ score: { title: 'The "Big" {One}' }, year: '2020' });
+  });
+
+  test.each(['"250"', "'250'", '250 ; late', '"250" # late', '250// late'])('delay = %s is 250 ms', async (value) => {
+    expect((await loadWithMetadata(`[song]\ndelay = ${value}`)).score.offsetMs).toBe(250);
+  });
+
+  test.each(['True ; cymbals checked', '"True"', '1 # yes'])('five_lane_drums = %s is true', async (value) => {
+    const [note] = await loadExpertNotes(buildChordLines([3]), `five_lane_drums = ${value}`);
+
+    expect(note.lane).toBe('tom1');
   });
 
   test('the directory name is the fallback for empty titles', async () => {
