@@ -14,7 +14,7 @@ export type MemoryFileStore = FileStore & {
   addFiles(files: FileContents): Promise<void>;
   /** Any status but `builtIn` acts as Android. `libraryDirectory` fails until a directory is chosen. */
   setLibraryLocation(location: LibraryLocation): void;
-  /** Sets what the next picker returns. Without a selection the picker is cancelled. */
+  /** Sets what the next picker or opened URI yields. Without a selection the picker is cancelled. */
   setPickerSelection(files: FileContents): void;
   setAsset(moduleId: number, bytes: Uint8Array): void;
 };
@@ -59,6 +59,7 @@ export function createMemoryFileStore(createMirror?: (directoryName: string) => 
       return 'chosen';
     },
     pickFiles: stageSelection,
+    stageOpenedFiles: stageSelection,
     async pickDirectory() {
       const [stagedPath] = await stageSelection();
       return stagedPath ? { stagedPath } : 'cancelled';

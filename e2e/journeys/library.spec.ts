@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { expect } from '@playwright/test';
+import { zipSync } from 'fflate';
 
 import { buildGrooveMidi, buildSongDirectory } from '../../test/support/library-files';
 import { addLibraryFiles, addStarterSongs, chooseFiles, writeTemporaryFiles } from '../support/library';
@@ -16,11 +17,23 @@ test('an imported song directory is listed and survives a reload', async ({ page
   await expect(getButton(page, 'Night Drive')).toBeVisible();
 });
 
+test('the grooves of an imported ZIP archive are browsed by folder', async ({ page }) => {
+  const archive = zipSync({ 'Rock/Straight.mid': buildGrooveMidi(), 'Fill.mid': buildGrooveMidi('', { bpm: 90 }) });
+  const directory = await writeTemporaryFiles({ 'Pack.zip': archive });
+  await page.goto('/library?kind=sheet');
+  await chooseFiles(page, 'Import files', [path.join(directory, 'Pack.zip')]);
+  await expect(page.getByText('Added 2 scores.')).toBeVisible();
+  await page.getByRole('switch', { name: 'Folders' }).click();
+  await getButton(page, 'Folder: Pack').click();
+  await getButton(page, 'Folder: Rock').click();
+  await expect(getButton(page, 'Straight')).toBeVisible();
+});
+
 test('a file that the file manager removes vanishes on Refresh', async ({ page }) => {
-  await addLibraryFiles(page, { 'rock.mid': buildGrooveMidi('Rock Beat') });
+  await addLibraryFiles(page, { 'Rock Beat.mid': buildGrooveMidi('Rock Beat') });
   await runInDeveloperPanel(page, async () => {
     await getButton(page, 'Remove files').click();
-    await getButton(page, 'Remove rock.mid').click();
+    await getButton(page, 'Remove Rock Beat.mid').click();
   });
   await expect(getButton(page, 'Rock Beat')).toBeVisible();
   await getButton(page, 'Refresh').click();

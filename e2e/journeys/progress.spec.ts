@@ -6,7 +6,7 @@ import { getButton, test } from '../support/preview-test';
 
 test('a piece that is paused when the page reloads is listed as a partial run and can be resumed', async ({ page }) => {
   const rows = { snare: '-x', kick: 'x-' };
-  await addLibraryFiles(page, { 'groove.mid': buildPatternMidi({ title: 'Groove', bpm: 120, rows }) });
+  await addLibraryFiles(page, { 'Groove.mid': buildPatternMidi({ title: 'Groove', bpm: 120, rows }) });
   await openLibraryItem(page, 'sheet', 'Groove');
   await page.getByRole('switch', { name: 'Step mode' }).click();
   await page.getByText('The music waits until you play each note.').waitFor();

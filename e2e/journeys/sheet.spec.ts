@@ -6,7 +6,7 @@ import { addLibraryFiles, openLibraryItem } from '../support/library';
 import { getButton, test } from '../support/preview-test';
 
 async function openPattern(page: Page, rows) {
-  await addLibraryFiles(page, { 'groove.mid': buildPatternMidi({ title: 'Groove', bpm: 120, rows }) });
+  await addLibraryFiles(page, { 'Groove.mid': buildPatternMidi({ title: 'Groove', bpm: 120, rows }) });
   await openLibraryItem(page, 'sheet', 'Groove');
   await page.getByLabel('Sheet music', { exact: true }).waitFor();
 }

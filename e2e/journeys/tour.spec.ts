@@ -16,12 +16,12 @@ const ROUTE_TIMEOUT_MS = 30_000;
 const FAILURE_BUTTON_NAME = /^(Go to Home|Try again)$/;
 /** A canvas is measured, mounted and drawn in successive frames. */
 const DRAW_FRAME_COUNT = 6;
-const LIBRARY_FILES = { 'groove.mid': buildGrooveMidi('Groove'), 'Song/notes.chart': buildGrooveChart() };
+const LIBRARY_FILES = { 'Groove.mid': buildGrooveMidi('Groove'), 'Song/notes.chart': buildGrooveChart() };
 const IDS_BY_ROUTE = {
   '/play/game/[id]': getItemId('Song'),
   '/play/lesson/[id]': 'hihat-1',
   '/play/rudiment/[id]': '1',
-  '/play/sheet/[id]': getItemId('groove.mid'),
+  '/play/sheet/[id]': getItemId('Groove.mid'),
   '/song/[id]': getItemId('Song'),
 };
 

@@ -3,19 +3,20 @@ import { readFileSync } from 'node:fs';
 import { getItemId } from '@/lib/library/library-item';
 
 import { buildSngFile } from '../../scripts/lib/build-sng-file';
+import { buildPatternMidi } from '../../test/support/build-pattern-midi';
 import { buildGrooveChart, buildGrooveMidi, buildSongDirectory } from '../../test/support/library-files';
 import { addLibraryFiles, copyToLibraryDirectory } from '../support/library';
 import { getButton, runInDeveloperPanel, seedStore } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';
 
-const SHEET_TITLES = [
-  'Bossa Nova Study',
-  'Half-Time Shuffle',
-  'Linear Funk',
-  'Rock Beat 2',
-  'Rock Beat 10',
-  'Slow Blues',
-];
+const GROOVES = {
+  'Bossa Nova Study': { ride: 'xxxxxxxx', snare: 'x--x--x-', kick: 'x--xx--x' },
+  'Half-Time Shuffle': { hihat: 'x-xx-xx-xx-x', snare: '------x-----', kick: 'x----x-----x' },
+  'Linear Funk': { hihat: '-xx--x-x-xx--x-x', snare: '----x-------x---', kick: 'x--x--x-x--x--x-' },
+  'Rock Beat 2': { hihat: 'xxxxxxxx', snare: '--x---x-', kick: 'x---xx--' },
+  'Rock Beat 10': { crash: 'x-------', tom3: '-xxxxxxx', snare: '--x---x-', kick: 'x--x-x--' },
+  'Slow Blues': { ride: 'xxxxxxxxxxxx', snare: '---x-----x--', kick: 'x----xx-----' },
+};
 const SONGS = [
   ['Night Drive', 'The Paradiddles'],
   ['Glass Harbour', 'Harbour Lights'],
@@ -35,6 +36,8 @@ const COVER = readFileSync('assets/images/icon.png');
 function buildFiles() {
   const files = {
     'Damaged download.mid': buildGrooveMidi().slice(0, 10),
+    'Lessons/Slow Blues.mid': buildGrooveMidi(),
+    'Song pack.zip': 'PK',
     'Method book.pdf': '%PDF',
     'Funk loop.mp3': 'audio',
     'Songs/0/album.png': COVER,
@@ -43,8 +46,9 @@ function buildFiles() {
       { 'notes.chart': buildGrooveChart({ noteCount: 800 }), 'album.png': COVER },
     ),
   };
-  for (const [index, title] of SHEET_TITLES.entries()) {
-    files[`${title}.mid`] = buildGrooveMidi(title, { bpm: 72 + 9 * index, barCount: 24 + 8 * index });
+  for (const [index, [title, rows]] of Object.entries(GROOVES).entries()) {
+    const path = `${title.startsWith('Rock') ? 'Groove pack/Rock' : 'Groove pack'}/${title}.mid`;
+    files[path] = buildPatternMidi({ title, rows, bpm: 72 + 9 * index, barCount: 24 + 8 * index });
   }
   for (const [index, [title, artist]] of SONGS.entries()) {
     const chart = buildGrooveChart({ bpm: 96 + 7 * index, noteCount: 600 + 70 * index });
@@ -80,8 +84,17 @@ defineScreenshotTour('library', async (page, captureScreen) => {
   await addLibraryFiles(page, buildFiles());
   await seedScores(page);
   await page.reload();
-  await getButton(page, 'Slow Blues').waitFor();
+  await page.getByRole('switch', { name: 'Favourites' }).click();
+  await captureScreen('library-no-favourites');
+
+  await getButton(page, 'Show all').click();
+  await page.getByRole('checkbox', { name: 'Favourite: Bossa Nova Study' }).click();
   await captureScreen('library-sheet-music');
+
+  await page.getByRole('switch', { name: 'Folders' }).click();
+  await getButton(page, 'Folder: Groove pack').click();
+  await captureScreen('library-folder');
+  await page.getByRole('switch', { name: 'Folders' }).click();
 
   await getButton(page, 'Damaged download').click();
   await captureScreen('library-file-error');
@@ -98,12 +111,18 @@ defineScreenshotTour('library', async (page, captureScreen) => {
   await captureScreen('library-add');
   await getButton(page, 'Close').click();
 
+  await page.getByRole('textbox', { name: 'Search' }).fill('pack.zip');
+  await getButton(page, 'Song pack').click();
+  await captureScreen('library-archive');
+  await getButton(page, 'Close').click();
+
   await page.getByRole('textbox', { name: 'Search' }).fill('polka');
+  await getButton(page, 'Clear search').waitFor();
   await captureScreen('library-no-matches');
 });
 
 defineScreenshotTour('library scan', async (page, captureScreen) => {
-  await addLibraryFiles(page, { 'a.mid': buildGrooveMidi('Linear Funk') });
+  await addLibraryFiles(page, { 'Linear Funk.mid': buildGrooveMidi() });
   await page.reload();
   const longChart = buildGrooveChart({ noteCount: 60_000 });
   await copyToLibraryDirectory(page, { 'b.chart': longChart, 'c.chart': longChart });

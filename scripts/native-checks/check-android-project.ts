@@ -62,6 +62,19 @@ function checkBackupDisabled(sourceDirectory: string): void {
   }
 }
 
+/** A filter's schemes and MIME types combine, so the app's links and its documents need separate filters. */
+function checkIntentFilters(manifestPath: string): void {
+  const filters = readXmlElements(manifestPath, 'intent-filter').map((filter) => {
+    const listValues = (name: string): string[] =>
+      listChildElements(filter).flatMap((element) => element.attributes[`android:${name}`] ?? []);
+    return { schemes: listValues('scheme'), mimeTypes: listValues('mimeType') };
+  });
+  // expo-dev-client adds its own scheme to every filter.
+  const documentFilter = filters.find(({ mimeTypes }) => mimeTypes.includes('audio/midi'));
+  assert.deepEqual(documentFilter?.schemes, ['content', 'exp+stickwork']);
+  assert.deepEqual(filters.find(({ schemes }) => schemes.includes('stickwork'))?.mimeTypes, []);
+}
+
 export function checkAndroidProject(projectDirectory: string): void {
   const sourceDirectory = path.join(projectDirectory, 'android/app/src/main');
   const manifestPath = path.join(sourceDirectory, 'AndroidManifest.xml');
@@ -70,6 +83,7 @@ export function checkAndroidProject(projectDirectory: string): void {
   assert.deepEqual(readDeclarations(manifestPath, 'service'), {});
   assert.equal(readDeclarations(manifestPath, 'meta-data')['expo.modules.updates.ENABLED']['android:value'], 'false');
   checkBackupDisabled(sourceDirectory);
+  checkIntentFilters(manifestPath);
   const gradleProperties = readFileSync(path.join(projectDirectory, 'android/gradle.properties'), 'utf8');
   assert.match(gradleProperties, /^AsyncStorage_db_size_in_MB=256$/m);
 }

@@ -43,6 +43,8 @@ export function checkIosProject(projectDirectory: string): void {
   assert.equal(info.get('UIFileSharingEnabled'), 'true');
   assert.equal(info.get('LSSupportsOpeningDocumentsInPlace'), 'true');
   assert.equal(info.get('UIBackgroundModes'), undefined);
+  assert.match(info.get('CFBundleDocumentTypes') ?? '', /public\.midi-audio.*app\.stickwork\.guitar-pro/s);
+  assert.match(info.get('UTImportedTypeDeclarations') ?? '', /app\.stickwork\.guitar-pro.*gp5/s);
   checkSceneLifeCycle(appDirectory, info);
 
   assert.deepEqual(readPropertyList(path.join(appDirectory, 'Stickwork.entitlements')), new Map());

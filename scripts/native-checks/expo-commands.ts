@@ -12,7 +12,7 @@ const ANDROID_MODULE_CLASSES = {
 };
 const PREBUILD_WARNING = /» (android|ios): /;
 
-type AppleModule = { pods: { podName: string }[]; modules: { class: string }[] };
+type AppleModule = { pods: { podName: string }[]; modules: { class: string }[]; appDelegateSubscribers: string[] };
 type AndroidModule = { projects: { modules: { classifier: string }[] }[] };
 
 function runExpoScript(script: string, options: string[], cwd: string): { stdout: string; stderr: string } {
@@ -32,7 +32,9 @@ function resolveModules<LinkedModule>(platform: 'apple' | 'android'): Map<string
 }
 
 export function checkAutolinking(): void {
-  const kitMidi = resolveModules<AppleModule>('apple').get('kit-midi');
+  const appleModules = resolveModules<AppleModule>('apple');
+  assert.deepEqual(appleModules.get('opened-files')?.appDelegateSubscribers, ['OpenedFilesSubscriber']);
+  const kitMidi = appleModules.get('kit-midi');
   assert.equal(kitMidi?.pods[0]?.podName, 'KitMidi');
   assert.equal(kitMidi.modules[0]?.class, 'KitMidiModule');
 

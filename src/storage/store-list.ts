@@ -1,4 +1,5 @@
 import { backupStatusDefinition } from './definitions/backup-status';
+import { favouritesDefinition } from './definitions/favourites';
 import { jamLayoutDefinition } from './definitions/jam-layout';
 import { jamOptionsDefinition } from './definitions/jam-options';
 import { kitsDefinition } from './definitions/kits';
@@ -24,6 +25,7 @@ import type { StoreDefinition } from './store-definition';
 /** Every persistent store, in alphabetical order. */
 export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   backupStatusDefinition,
+  favouritesDefinition,
   jamLayoutDefinition,
   jamOptionsDefinition,
   kitsDefinition,

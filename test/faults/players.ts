@@ -8,7 +8,7 @@ import { createFakeAudioBytes } from '../support/fake-audio-output';
 import { buildSongFiles, GAME_URL } from '../support/game';
 import { renderAppWithFiles } from '../support/library';
 import { advanceTime, pressButton, pressControl } from '../support/render-app';
-import { buildBackbeatMidi, SHEET_URL } from '../support/sheet';
+import { buildBackbeatMidi, SHEET_PATH, SHEET_URL } from '../support/sheet';
 
 const DEFAULT_BUTTONS = { startButtons: ['Play'], resumeButton: 'Play', closeButtons: ['Close player'] };
 
@@ -17,7 +17,7 @@ export const RUDIMENT = { ...DEFAULT_BUTTONS, name: 'rudiment', url: '/play/rudi
 
 /** The players that open a library file. */
 export const FILE_PLAYERS = [
-  { ...DEFAULT_BUTTONS, name: 'sheet', url: SHEET_URL, filePath: 'groove.mid' },
+  { ...DEFAULT_BUTTONS, name: 'sheet', url: SHEET_URL, filePath: SHEET_PATH },
   { ...DEFAULT_BUTTONS, name: 'chart sheet', url: GAME_URL.replace('game', 'sheet'), filePath: 'Song' },
   {
     name: 'game',
@@ -48,7 +48,7 @@ async function pressButtons(names: string[]) {
 
 /** Starts the app on Home with a file for every player. */
 export async function renderHome(options = {}) {
-  const files = { 'groove.mid': buildBackbeatMidi(2), 'track.mp3': createFakeAudioBytes(60_000), ...buildSongFiles() };
+  const files = { [SHEET_PATH]: buildBackbeatMidi(2), 'track.mp3': createFakeAudioBytes(60_000), ...buildSongFiles() };
   const services = await renderAppWithFiles('/', files, options);
   updateJamOptions({ backingSource: 'audio' });
   updateJamLayout({ backingItemId: getItemId('track.mp3') });

@@ -1,5 +1,5 @@
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
 import { useToastStore } from '@/components/ui/toast-store';
@@ -27,6 +27,12 @@ export function mockAnimationFrames() {
   global.cancelAnimationFrame = (timeout) => clearTimeout(timeout);
 }
 
+/** Returns the modules of src/app by route. With its `appDir` option, expo-router takes +native-intent for a screen. */
+function loadAppRoutes() {
+  const context = getMockContext('src/app');
+  return Object.fromEntries(context.keys().map((key) => [key.replace(/^\.\/|\.tsx?$/g, ''), context(key)]));
+}
+
 /**
  * Starts the app at `url` with fake services and fake timers, and returns the services.
  * `routes` adds or replaces routes, to host a component inside the real providers.
@@ -39,7 +45,7 @@ export async function renderApp(
   Dimensions.set({ window, screen: window });
   useToastStore.setState({ message: null });
   renderRouter(
-    { appDir: 'src/app', overrides: routes },
+    { ...loadAppRoutes(), ...routes },
     { initialUrl: url, wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
   );
   mockAnimationFrames();

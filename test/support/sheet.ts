@@ -3,7 +3,8 @@ import { getItemId } from '@/lib/library/library-item';
 import { buildPatternMidi } from './build-pattern-midi';
 import { renderAppWithFiles } from './library';
 
-export const SHEET_URL = `/play/sheet/${getItemId('groove.mid')}`;
+export const SHEET_PATH = 'Backbeat.mid';
+export const SHEET_URL = `/play/sheet/${getItemId(SHEET_PATH)}`;
 
 /** Kick and snare alternate on each beat at 120 BPM, so a bar lasts 2,000 ms. */
 export function buildBackbeatMidi(barCount = 6) {
@@ -11,5 +12,5 @@ export function buildBackbeatMidi(barCount = 6) {
 }
 
 export function renderSheetPlayer(bytes = buildBackbeatMidi(), options = {}) {
-  return renderAppWithFiles(SHEET_URL, { 'groove.mid': bytes }, options);
+  return renderAppWithFiles(SHEET_URL, { [SHEET_PATH]: bytes }, options);
 }

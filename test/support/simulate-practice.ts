@@ -28,7 +28,7 @@ const RUDIMENTS = [
 const CLEAN_TEMPOS_BY_RUDIMENT_ID = { 16: 116 };
 
 /** Two starter songs. Their runs are listed once the library has them. */
-const SHEET = createSheetActivity({ itemId: getItemId('Starter songs/Slow Tide.mid') });
+const SHEET = createSheetActivity({ itemId: getItemId('Starter songs/Slow Tide (Easy ballad).mid') });
 const SONG = createSongActivity('hard', { itemId: getItemId('Starter songs/Night Drive.sng') });
 
 function simulateDay(previousState: ProgressState, dayIndex: number, date: Date) {

@@ -21,7 +21,7 @@ export function AddSheet({ onImport, onClose }: AddSheetProps): ReactElement {
         <Row
           icon="document-text"
           title="Import files"
-          subtitle="Guitar Pro, MIDI, .sng songs and backing tracks"
+          subtitle="Scores, songs, backing tracks or a ZIP of them"
           onPress={() => onImport(importFiles)}
         />
         <Row

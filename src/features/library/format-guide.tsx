@@ -17,7 +17,7 @@ export function FormatGuide({ onImportFiles, onImportDirectory }: FormatGuidePro
   const formats: { icon: IconName; title: string; subtitle: string; onPress: () => void }[] = [
     {
       icon: 'musical-notes',
-      title: 'Guitar Pro and MIDI',
+      title: 'Guitar Pro, MusicXML, MIDI',
       subtitle: 'Read them as notation, loop bars and slow them down.',
       onPress: onImportFiles,
     },

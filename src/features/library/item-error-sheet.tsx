@@ -1,22 +1,31 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { getBaseName, getParentPath } from '@/lib/file-path';
+import { isZipName } from '@/lib/library/file-types';
 import type { LibraryItem } from '@/lib/library/library-item';
+import { createArchiveImport, type ImportEntries } from '@/stores/library/import-entries';
+import { formatDirectoryPath } from '@/stores/library/item-text';
 
-type ItemErrorSheetProps = { item: LibraryItem; onClose: () => void };
+type ItemErrorSheetProps = { item: LibraryItem; onImport: (importEntries: ImportEntries) => void; onClose: () => void };
 
-export function ItemErrorSheet({ item, onClose }: ItemErrorSheetProps): ReactElement {
-  const directoryNames = getParentPath(item.path).split('/').filter(Boolean);
+export function ItemErrorSheet({ item, onImport, onClose }: ItemErrorSheetProps): ReactElement {
+  const isArchive = isZipName(item.path);
+  const handleUnpack = (): void => {
+    onClose();
+    onImport(createArchiveImport(item.path));
+  };
   return (
-    <Sheet isOpen title={`Can’t open “${item.title}”`} maxWidth={480} onClose={onClose}>
-      {item.parseError ? <Notice tone="error" message={item.parseError} /> : null}
+    <Sheet isOpen title={`${isArchive ? 'Unpack' : 'Can’t open'} “${item.title}”`} maxWidth={480} onClose={onClose}>
+      {item.parseError ? <Notice tone={isArchive ? 'info' : 'error'} message={item.parseError} /> : null}
       <RowGroup>
-        <Row icon="document" title={getBaseName(item.path)} subtitle={['App folder', ...directoryNames].join(' › ')} />
+        <Row icon="document" title={getBaseName(item.path)} subtitle={formatDirectoryPath(getParentPath(item.path))} />
       </RowGroup>
+      {isArchive && <Button icon="archive" label="Unpack" onPress={handleUnpack} />}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { VirtualList } from '@/components/ui/virtual-list';
@@ -7,23 +7,40 @@ import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { labelVersions } from '@/lib/library/label-versions';
 import type { LibraryItem } from '@/lib/library/library-item';
-import { searchItems, sortItems } from '@/lib/library/query-items';
 import type { ListedKind } from '@/storage/definitions/library-view';
 import { useLibraryItems } from '@/stores/library/library-store';
-import { useSongProgressLookup } from '@/stores/progress/song-progress-store';
 
+import { DirectoryBar } from './directory-bar';
+import { DirectoryCell } from './directory-cell';
+import { FavouriteButton } from './favourite-button';
 import { ItemRow } from './item-row';
 import { ItemTile } from './item-tile';
 import { useLibraryViewStore } from './library-view-store';
 import { RecentItems } from './recent-items';
+import type { ItemCellProps } from './use-item-summary';
+import { type ListEntry, useListedItems } from './use-listed-items';
 
 const ROW_MIN_WIDTH = 350;
 const TILE_MIN_WIDTH = 188;
 /** Half the gap between two cards. */
 const CELL_PADDING = 5;
-const MAX_RECENT_COUNT = 10;
-/** A shorter list fits on the screen, so shortcuts into it would only repeat it. */
-const MIN_COUNT_FOR_RECENT_ITEMS = 9;
+
+const ItemCell = memo(function ItemCell({ isTile, ...props }: ItemCellProps & { isTile: boolean }): ReactElement {
+  return (
+    <View style={styles.item}>
+      {isTile ? <ItemTile {...props} /> : <ItemRow {...props} />}
+      {!props.item.parseError && <FavouriteButton item={props.item} isOnCover={isTile} />}
+    </View>
+  );
+});
+
+function getEntryType(entry: ListEntry): 'item' | 'directory' {
+  return 'id' in entry ? 'item' : 'directory';
+}
+
+function getEntryKey(entry: ListEntry): string {
+  return 'id' in entry ? entry.id : `${entry.path}/`;
+}
 
 type ItemListProps = {
   kind: ListedKind;
@@ -35,45 +52,44 @@ type ItemListProps = {
 export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps): ReactElement {
   const { width, gutter, isTablet, isShort } = useWindowLayout();
   const paddingBottom = useBottomInset();
-  const sortOrder = useLibraryViewStore((state) => state.sortOrder);
+  const { mode, sortOrder } = useLibraryViewStore();
   const items = useLibraryItems(kind);
-  const getProgress = useSongProgressLookup();
-  const getLastPlayedAt = useCallback(
-    (item: LibraryItem) => getProgress(item).at(0)?.lastPlayedAt ?? '',
-    [getProgress],
-  );
-  const sortedItems = useMemo(() => sortItems(items, sortOrder, getLastPlayedAt), [items, sortOrder, getLastPlayedAt]);
-  const matchingItems = useMemo(() => searchItems(sortedItems, query), [sortedItems, query]);
+  const [requestedPath, setRequestedPath] = useState('');
+  const { entries, directoryPath, recentItems } = useListedItems(items, requestedPath, query);
   const versionLabels = useMemo(() => labelVersions(items), [items]);
-  const recentItems = useMemo(() => {
-    const playedItems = items.filter((item) => !item.parseError && getLastPlayedAt(item) !== '');
-    return sortItems(playedItems, 'recentlyPlayed', getLastPlayedAt).slice(0, MAX_RECENT_COUNT);
-  }, [items, getLastPlayedAt]);
 
-  const list = useRef<FlashListRef<LibraryItem>>(null);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [query, sortOrder]);
+  const list = useRef<FlashListRef<ListEntry>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [query, sortOrder, mode, directoryPath]);
 
-  const isBrowsing = query === '' && sortOrder !== 'recentlyPlayed' && items.length >= MIN_COUNT_FOR_RECENT_ITEMS;
-  const hasRecentItems = isBrowsing && !isShort && recentItems.length > 0;
-  const ItemCell = isTablet ? ItemTile : ItemRow;
+  const renderEntry = ({ item: entry }: { item: ListEntry }): ReactElement => (
+    <View style={styles.cell}>
+      {'id' in entry ? (
+        <ItemCell item={entry} versionLabel={versionLabels.get(entry.id)} isTile={isTablet} onPress={onItemPress} />
+      ) : (
+        <DirectoryCell directory={entry} kind={kind} isTile={isTablet} onPress={setRequestedPath} />
+      )}
+    </View>
+  );
   const columnCount = Math.max(1, Math.floor((width - 2 * gutter) / (isTablet ? TILE_MIN_WIDTH : ROW_MIN_WIDTH)));
+  const hasRecentItems = recentItems.length > 0 && !isShort;
   return (
     <View style={styles.container}>
       <VirtualList
         ref={list}
         key={columnCount}
-        data={matchingItems}
+        data={entries}
         numColumns={columnCount}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <ItemCell item={item} versionLabel={versionLabels.get(item.id)} onPress={onItemPress} />
-          </View>
-        )}
+        keyExtractor={getEntryKey}
+        getItemType={getEntryType}
+        renderItem={renderEntry}
         ListHeaderComponent={
-          hasRecentItems ? (
+          hasRecentItems || directoryPath !== '' ? (
             <View style={styles.cell}>
-              <RecentItems kind={kind} items={recentItems} onItemPress={onItemPress} />
+              {hasRecentItems ? (
+                <RecentItems kind={kind} items={recentItems} onItemPress={onItemPress} />
+              ) : (
+                <DirectoryBar path={directoryPath} onPathChange={setRequestedPath} />
+              )}
             </View>
           ) : null
         }
@@ -92,4 +108,5 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
 const styles = StyleSheet.create({
   container: { flex: 1, marginHorizontal: -CELL_PADDING },
   cell: { flexGrow: 1, padding: CELL_PADDING },
+  item: { flexGrow: 1 },
 });

@@ -11,6 +11,7 @@ import { formatInteger } from '@/lib/format-text';
 import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
 import type { SongProgress } from '@/lib/progress/song-progress';
 
+import { cellStyles, ROW_ARTWORK_SIZE } from './cell-styles';
 import { ItemArtwork } from './item-artwork';
 import { ERROR_LABEL, type ItemCellProps, useItemSummary } from './use-item-summary';
 import { VersionLabel } from './version-label';
@@ -25,10 +26,14 @@ export function ItemRow(props: ItemCellProps): ReactElement {
       aria-label={item.title}
       accessibilityHint={accessibilityHint}
       onPress={() => onPress(item)}
-      style={[styles.row, { borderColor: colors.border, backgroundColor: hasError ? undefined : colors.surface }]}
+      style={[
+        cellStyles.row,
+        !hasError && cellStyles.rowWithButton,
+        { borderColor: colors.border, backgroundColor: hasError ? undefined : colors.surface },
+      ]}
     >
-      <ItemArtwork item={item} size={48} radius={RADIUS.sm} />
-      <View style={styles.text}>
+      <ItemArtwork item={item} size={ROW_ARTWORK_SIZE} radius={RADIUS.sm} />
+      <View style={cellStyles.rowText}>
         <Text weight="bold" isMuted={hasError} numberOfLines={1}>
           {item.title}
         </Text>
@@ -40,7 +45,6 @@ export function ItemRow(props: ItemCellProps): ReactElement {
       {hasError && <Badge icon="alert-circle" label={ERROR_LABEL} color={colors.miss} />}
       {isSteppedThrough && <Icon name="footsteps" size={16} color={colors.perfect} />}
       {best && <BestScore progress={best} />}
-      {!hasError && !best && <Icon name="chevron-forward" size={18} color={colors.labelMuted} />}
     </Touchable>
   );
 }
@@ -63,16 +67,6 @@ function BestScore({ progress }: { progress: SongProgress }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: 10,
-    paddingRight: SPACING.md,
-    borderRadius: RADIUS.lg,
-    borderWidth: 1,
-  },
-  text: { flex: 1, gap: 2 },
   best: { alignItems: 'flex-end', gap: 2 },
   score: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

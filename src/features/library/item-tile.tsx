@@ -12,6 +12,7 @@ import { formatInteger } from '@/lib/format-text';
 import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
 import { useCoverUri } from '@/stores/library/use-cover-uri';
 
+import { cellStyles } from './cell-styles';
 import { GeneratedCover } from './generated-cover';
 import { ERROR_LABEL, type ItemCellProps, STEPPED_THROUGH_LABEL, useItemSummary } from './use-item-summary';
 import { VersionLabel } from './version-label';
@@ -28,9 +29,9 @@ export function ItemTile(props: ItemCellProps): ReactElement {
       aria-label={item.title}
       accessibilityHint={accessibilityHint}
       onPress={() => onPress(item)}
-      style={[styles.tile, { borderColor: colors.border, backgroundColor: colors.surface }]}
+      style={[cellStyles.tile, { borderColor: colors.border, backgroundColor: colors.surface }]}
     >
-      <View style={[styles.cover, { backgroundColor: colors.surfaceRaised }]}>
+      <View style={[cellStyles.cover, { backgroundColor: colors.surfaceRaised }]}>
         {hasError ? (
           <Icon name="document-outline" size={48} color={colors.labelMuted} />
         ) : (
@@ -60,7 +61,7 @@ export function ItemTile(props: ItemCellProps): ReactElement {
           </View>
         )}
       </View>
-      <View style={styles.text}>
+      <View style={cellStyles.tileText}>
         <Text weight="bold" isMuted={hasError} numberOfLines={2}>
           {item.title}
         </Text>
@@ -79,9 +80,6 @@ export function ItemTile(props: ItemCellProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, borderRadius: RADIUS.lg, borderWidth: 1, overflow: 'hidden' },
-  cover: { width: '100%', aspectRatio: 1.25, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   status: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm, borderRadius: RADIUS.pill },
   stepMark: { position: 'absolute', left: SPACING.sm, top: SPACING.sm, borderRadius: RADIUS.pill },
-  text: { gap: 2, padding: SPACING.md },
 });

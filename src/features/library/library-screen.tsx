@@ -25,6 +25,7 @@ import { ListEmptyState } from './list-empty-state';
 import { ScanStatusBar } from './scan-status-bar';
 import { SortSheet } from './sort-sheet';
 import { useDebouncedQuery } from './use-debounced-query';
+import { useOpenedFiles } from './use-opened-files';
 
 type OpenSheet = { name: 'add' | 'sort' } | { name: 'error'; item: LibraryItem } | null;
 
@@ -39,10 +40,11 @@ function useKindParameter(): void {
   }, [kind, navigation]);
 }
 
-/** Switches segment when everything that was added is in the other one. */
-function revealAddedItems(addedItems: readonly LibraryItem[]): void {
-  const kinds = listedKindSchema.options.filter((kind) => addedItems.some((item) => item.kind === kind));
+/** Leaves Favourites, and switches segment when everything that was imported is in the other one. */
+function revealItems(items: readonly LibraryItem[]): void {
+  const kinds = listedKindSchema.options.filter((kind) => items.some((item) => item.kind === kind));
   if (kinds.length === 1) updateLibraryView({ kind: kinds[0] });
+  if (kinds.length > 0 && useLibraryViewStore.getState().mode === 'favourites') updateLibraryView({ mode: 'all' });
 }
 
 export function LibraryScreen(): ReactElement {
@@ -59,14 +61,22 @@ export function LibraryScreen(): ReactElement {
 
   const closeSheet = (): void => setOpenSheet(null);
   const handleRefresh = (): void => void refreshAndAnnounce(fileStore);
+  const handleImportEnd = (importedItems: readonly LibraryItem[]): void => {
+    if (importedItems.length > 0) setQuery('');
+    revealItems(importedItems);
+  };
   // The sheet stays open under the picker, because iOS cannot present one from a modal that is being dismissed.
   const handleImport = (importEntries: ImportEntries): void =>
-    void importEntries(fileStore, closeSheet).then(revealAddedItems);
+    void importEntries(fileStore, closeSheet).then(handleImportEnd);
   const handleItemPress = useCallback((item: LibraryItem) => {
     Keyboard.dismiss();
     if (item.parseError) setOpenSheet({ name: 'error', item });
     else router.navigate(item.kind === 'chart' ? `/song/${item.id}` : `/play/sheet/${item.id}`);
   }, []);
+  useOpenedFiles((openedItems) => {
+    handleImportEnd(openedItems);
+    if (openedItems.length === 1 && openedItems[0].kind !== 'backing') handleItemPress(openedItems[0]);
+  });
 
   if (!isLocationReadable(location)) {
     return (
@@ -102,7 +112,9 @@ export function LibraryScreen(): ReactElement {
       />
       {openSheet?.name === 'add' && <AddSheet onImport={handleImport} onClose={closeSheet} />}
       {openSheet?.name === 'sort' && <SortSheet onClose={closeSheet} />}
-      {openSheet?.name === 'error' && <ItemErrorSheet item={openSheet.item} onClose={closeSheet} />}
+      {openSheet?.name === 'error' && (
+        <ItemErrorSheet item={openSheet.item} onImport={handleImport} onClose={closeSheet} />
+      )}
     </Page>
   );
 }

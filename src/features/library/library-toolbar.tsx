@@ -11,30 +11,50 @@ import type { ListedKind } from '@/storage/definitions/library-view';
 import { updateLibraryView, useLibraryViewStore } from './library-view-store';
 import { SORT_OPTIONS } from './sort-sheet';
 
-const WIDE_SEGMENTS_MIN_WIDTH = 270;
+const WIDE_SEGMENTS_WIDTH = 250;
+/** From this window width the chips have room for their labels. */
+const LABELLED_CHIPS_MIN_WIDTH = 1050;
 
 const KIND_OPTIONS: SegmentOption<ListedKind>[] = [
   { value: 'sheet', label: 'Sheet Music' },
   { value: 'chart', label: 'Songs' },
 ];
 
+const MODE_CHIPS = [
+  { mode: 'favourites', icon: 'heart', label: 'Favourites' },
+  { mode: 'directories', icon: 'folder', label: 'Folders' },
+] as const;
+
 type LibraryToolbarProps = { query: string; onQueryChange: (query: string) => void; onSortPress: () => void };
 
 export function LibraryToolbar({ query, onQueryChange, onSortPress }: LibraryToolbarProps): ReactElement {
-  const { isWide } = useWindowLayout();
-  const { kind, sortOrder } = useLibraryViewStore();
+  const { isWide, width } = useWindowLayout();
+  const { kind, mode, sortOrder } = useLibraryViewStore();
   const sortLabel = SORT_OPTIONS[sortOrder].label;
+  const isIconOnly = width < LABELLED_CHIPS_MIN_WIDTH;
   return (
-    <YStack flexDirection={isWide ? 'row' : 'column'} gap={SPACING.md}>
-      <YStack minWidth={WIDE_SEGMENTS_MIN_WIDTH}>
-        <SegmentedControl
-          label="Kind of music"
-          options={KIND_OPTIONS}
-          value={kind}
-          onChange={(selectedKind) => updateLibraryView({ kind: selectedKind })}
-        />
-      </YStack>
-      <XStack flex={isWide ? 1 : undefined} gap={SPACING.md}>
+    <YStack flexDirection={isWide ? 'row' : 'column'} gap={SPACING.sm}>
+      <XStack gap={SPACING.sm}>
+        <YStack flex={isWide ? undefined : 1} width={isWide ? WIDE_SEGMENTS_WIDTH : undefined}>
+          <SegmentedControl
+            label="Kind of music"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={(selectedKind) => updateLibraryView({ kind: selectedKind })}
+          />
+        </YStack>
+        {MODE_CHIPS.map((chip) => (
+          <Chip
+            key={chip.mode}
+            icon={chip.icon}
+            label={chip.label}
+            isIconOnly={isIconOnly}
+            isSelected={mode === chip.mode}
+            onPress={() => updateLibraryView({ mode: mode === chip.mode ? 'all' : chip.mode })}
+          />
+        ))}
+      </XStack>
+      <XStack flex={isWide ? 1 : undefined} gap={SPACING.sm}>
         <YStack flex={1}>
           <TextField
             icon="search"
@@ -49,7 +69,7 @@ export function LibraryToolbar({ query, onQueryChange, onSortPress }: LibraryToo
           icon="swap-vertical"
           label={sortLabel}
           accessibilityLabel={`Sort: ${sortLabel}`}
-          isIconOnly={!isWide}
+          isIconOnly={isIconOnly}
           onPress={onSortPress}
         />
       </XStack>

@@ -9,6 +9,7 @@ import { importDirectory, type ImportEntries, importFiles, importStarterSongs } 
 import { useIsLibraryLoading, useLibraryStore } from '@/stores/library/library-store';
 
 import { FormatGuide } from './format-guide';
+import { updateLibraryView } from './library-view-store';
 import { StatePanel } from './state-panel';
 
 type ListEmptyStateProps = {
@@ -21,6 +22,13 @@ type ListEmptyStateProps = {
 export function ListEmptyState({ kind, query, onClearSearch, onImport }: ListEmptyStateProps): ReactElement {
   const isLoading = useIsLibraryLoading();
   const hasItems = useLibraryStore((state) => state.items.some((item) => item.kind === kind));
+  if (hasItems && query.trim() === '') {
+    return (
+      <EmptyState icon="heart" title="No favourites yet" message="Tap the heart on any music to keep it here.">
+        <Button label="Show all" variant="secondary" onPress={() => updateLibraryView({ mode: 'all' })} />
+      </EmptyState>
+    );
+  }
   if (hasItems) {
     return (
       <EmptyState icon="search" title="No matches" message={`Nothing here matches “${query.trim()}”.`}>

@@ -45,6 +45,14 @@ export class ByteReader {
     return this.view.getInt16(this.skipBytes(2), true);
   }
 
+  readUint16(): number {
+    return this.view.getUint16(this.skipBytes(2), true);
+  }
+
+  readUint32(): number {
+    return this.view.getUint32(this.skipBytes(4), true);
+  }
+
   readInt32(): number {
     return this.view.getInt32(this.skipBytes(4), true);
   }

@@ -8,6 +8,8 @@ const UNKNOWN_FILE_TYPE: FileType = { kind: 'sheet', format: 'unknown' };
 const EXTENSION_GROUPS: [extensions: string, type: FileType | null][] = [
   ['gp gp3 gp4 gp5 gpx', { kind: 'sheet', format: 'gp' }],
   ['mid midi rmi kar smf', { kind: 'sheet', format: 'mid' }],
+  ['musicxml mxl xml', { kind: 'sheet', format: 'musicxml' }],
+  ['mscz mscx', { kind: 'sheet', format: 'mscz' }],
   ['chart', { kind: 'chart', format: 'chart' }],
   ['sng', { kind: 'chart', format: 'sng' }],
   ['zip rar 7z', { kind: 'chart', format: 'unknown' }],
@@ -45,6 +47,15 @@ export function getFileType(name: string): FileType | null {
 /** Returns true for a file or directory that an operating system or a synchronisation tool keeps for itself. */
 export function isSystemName(name: string): boolean {
   return SYSTEM_NAME_PATTERN.test(name);
+}
+
+export function isZipName(name: string): boolean {
+  return getExtension(name) === 'zip';
+}
+
+/** Returns true for a score, a song, a recording or a ZIP archive. */
+export function isImportableName(name: string): boolean {
+  return isZipName(name) || (getFileType(name)?.format ?? 'unknown') !== 'unknown';
 }
 
 export function isStandardChartName(name: string): boolean {

@@ -65,8 +65,10 @@ export function sortItems(
   }
 }
 
-/** Returns the items whose title, artist or path contain every word of `query`. */
+/** Returns the items whose title, artist, embedded name or path contain every word of `query`. */
 export function searchItems(items: readonly LibraryItem[], query: string): readonly LibraryItem[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = [...new Set(normalizeText(query).split(/\s+/))].filter(Boolean);
+  // The longest word leaves the fewest items for the others to search.
+  words.sort((first, second) => second.length - first.length);
   return words.reduce((matches, word) => matches.filter((item) => item.textKeys.search.includes(word)), items);
 }

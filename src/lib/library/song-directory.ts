@@ -1,6 +1,10 @@
 import { getFileType, isStandardChartName } from './file-types';
+import type { ItemFormat } from './library-item';
 import { getExtension } from '../file-path';
 import { findChartFileName, isReservedAudioName } from '../formats/song/song-files';
+
+/** No song has a file of these formats among its own. */
+const SELF_CONTAINED_FORMATS: readonly (ItemFormat | undefined)[] = ['gp', 'musicxml', 'mscz', 'sng'];
 
 /** Returns the chart that makes a directory a song. Several freely named charts are separate songs. */
 export function findSongChartName(fileNames: readonly string[], isRoot: boolean): string | undefined {
@@ -25,6 +29,5 @@ export function isSharedDirectory(fileNames: readonly string[], isRoot: boolean)
 /** Returns true when `fileName`, which is beside `chartName`, is no library item of its own. */
 export function belongsToSong(fileName: string, chartName: string, isShared: boolean): boolean {
   if (fileName === chartName || isStandardChartName(fileName) || isReservedAudioName(fileName)) return true;
-  const format = getFileType(fileName)?.format;
-  return !isShared && format !== 'gp' && format !== 'sng';
+  return !isShared && !SELF_CONTAINED_FORMATS.includes(getFileType(fileName)?.format);
 }

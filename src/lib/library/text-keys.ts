@@ -11,16 +11,21 @@ export function normalizeText(text: string): string {
 }
 
 /** Pads numbers, so that "Groove 2" sorts before "Groove 10". */
-function getSortKey(normalizedText: string): string {
+export function getSortKey(normalizedText: string): string {
   return normalizedText.replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
 }
 
-export function createTextKeys(item: { title: string; artist?: string; path: string }): TextKeys {
+export function createTextKeys(item: {
+  title: string;
+  artist?: string;
+  embeddedName?: string;
+  path: string;
+}): TextKeys {
   const title = normalizeText(item.title);
   const artist = normalizeText(item.artist ?? '');
   return {
     title: getSortKey(title),
     artist: artist === '' ? LAST_CHARACTER : getSortKey(artist),
-    search: [title, artist, normalizeText(item.path)].join(' '),
+    search: [title, artist, normalizeText(`${item.embeddedName ?? ''} ${item.path}`)].join(' '),
   };
 }

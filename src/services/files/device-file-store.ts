@@ -6,7 +6,7 @@ import { createLibraryDirectory, createPrivateDirectory } from './device-directo
 import type { FileStore } from './file-store';
 import { createChosenRoot, createDocumentsRoot } from './library-root';
 import { openDirectoryPicker, openFilePicker } from './pickers';
-import { moveStagedEntry, stageEntries } from './staging';
+import { moveStagedEntry, stageEntries, stageOpenedFiles } from './staging';
 
 export function createDeviceFileStore(): FileStore {
   const isAndroid = Platform.OS === 'android';
@@ -35,6 +35,7 @@ export function createDeviceFileStore(): FileStore {
       const [stagedPath] = await stageEntries([directory], privateDirectory);
       return { stagedPath };
     },
+    stageOpenedFiles: (uris) => stageOpenedFiles(uris, privateDirectory),
     moveToLibrary: (stagedPath, path) => moveStagedEntry(privateDirectory.getUri(stagedPath), root, path),
     async readAsset(moduleId) {
       const { localUri } = await Asset.fromModule(moduleId).downloadAsync();

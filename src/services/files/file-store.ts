@@ -64,6 +64,8 @@ export type FileStore = {
   /** Resolves to the paths of the staged copies, which keep their names, or to none when the user cancels. */
   pickFiles(): Promise<string[]>;
   pickDirectory(): Promise<{ stagedPath: string } | 'cancelled' | 'alreadyInLibrary'>;
+  /** Stages the files that the system asked the app to open, like `pickFiles`. */
+  stageOpenedFiles(uris: readonly string[]): Promise<string[]>;
   /** Moves a staged file or directory to `path` in `libraryDirectory`. Rejects when `path` exists. */
   moveToLibrary(stagedPath: string, path: string): Promise<void>;
   /** Reads a bundled asset by the module id that importing it yields. */

@@ -1,8 +1,8 @@
-import type { Directory, File } from 'expo-file-system';
+import { type Directory, File, Paths } from 'expo-file-system';
 
 import { getBaseName, getParentPath, joinPath } from '@/lib/file-path';
 
-import { ensureDirectory } from './device-directories';
+import { ensureDirectory, getFileUri } from './device-directories';
 import { type PrivateDirectory, STAGING_PATH } from './file-store';
 import type { LibraryRoot } from './library-root';
 import { findEntry } from './uri-access';
@@ -23,6 +23,19 @@ export async function stageEntries(
     await source.copy(container);
     stagedPaths.push(joinPath(containerPath, container.list()[0].name));
   }
+  return stagedPaths;
+}
+
+/** iOS delivers an attachment or an AirDrop file as a copy in Documents/Inbox, which the app has to delete. */
+function isInboxCopy({ uri }: File): boolean {
+  // The URI can start with /private/var where the app's own paths use the symbolic link /var.
+  return uri.includes(getFileUri(Paths.document, 'Inbox/').replace('file://', ''));
+}
+
+export async function stageOpenedFiles(uris: readonly string[], privateDirectory: PrivateDirectory): Promise<string[]> {
+  const files = uris.map((uri) => new File(uri));
+  const stagedPaths = await stageEntries(files, privateDirectory);
+  for (const file of files) if (isInboxCopy(file)) file.delete();
   return stagedPaths;
 }
 

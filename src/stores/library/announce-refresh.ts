@@ -1,6 +1,7 @@
 import { presentToast } from '@/components/ui/toast-store';
 import { formatCount, formatInteger } from '@/lib/format-text';
 import { compareItems, type ItemChanges } from '@/lib/library/compare-items';
+import { isZipName } from '@/lib/library/file-types';
 import type { LibraryItem } from '@/lib/library/library-item';
 import type { FileStore } from '@/services/files/file-store';
 
@@ -20,14 +21,22 @@ function describeCopies(copyCount: number): string {
 function describeChanges({ addedItems, copiedItems, movedItems, updatedItems, removedItems }: ItemChanges): string[] {
   const isPlayable = (item: LibraryItem): boolean => !item.parseError;
   const playableItems = addedItems.filter(isPlayable);
-  const failedCount = [...addedItems, ...updatedItems].filter((item) => !isPlayable(item)).length;
+  const failedCount = [...addedItems, ...updatedItems].filter(
+    (item) => !isPlayable(item) && !isZipName(item.path),
+  ).length;
+  const archiveCount = addedItems.filter((item) => isZipName(item.path)).length;
   return [
     describeItems('Added', playableItems),
     describeCopies(copiedItems.length),
     playableItems.some((item) => item.kind === 'backing') ? 'Backing tracks are in Jam.' : '',
     describeItems('Updated', updatedItems.filter(isPlayable)),
     movedItems.length > 0 ? `Found ${formatKindCounts(movedItems).join(', ')} renamed or moved.` : '',
-    describeItems('Removed', removedItems),
+    // An archive loses its row when it is unpacked.
+    describeItems(
+      'Removed',
+      removedItems.filter((item) => !isZipName(item.path)),
+    ),
+    archiveCount > 0 ? `Found ${formatCount(archiveCount, 'ZIP archive')} to unpack, under Songs.` : '',
     failedCount > 0 ? `${formatCount(failedCount, 'file')} can’t be opened.` : '',
   ].filter(Boolean);
 }

@@ -13,8 +13,9 @@ export const LIBRARY_MESSAGES = {
   missing: 'This file is no longer in the app folder. Put it back and your scores will still be here.',
   unreadable: 'This file couldn’t be read. Check that it has finished copying, then try again.',
   unknownType:
-    'Stickwork can’t open this kind of file. It reads Guitar Pro and MIDI files, song folders and .sng songs, and MP3, WAV, Ogg and Opus audio.',
+    'Stickwork can’t open this kind of file. It reads Guitar Pro, MusicXML and MIDI files, song folders and .sng songs, and MP3, WAV, Ogg and Opus audio.',
   archive: 'This is a compressed archive. Unpack it with the Files app, then tap Refresh.',
+  zipArchive: 'This is a ZIP archive. Unpack it to play what’s inside.',
   directoryDepth: `This folder is nested more than ${LIBRARY_LIMITS.directoryDepth} folders deep. Move it nearer the top of the app folder.`,
   itemCount: `The library is full at ${formatInteger(LIBRARY_LIMITS.itemCount)} items, so some files are left out. Remove some, then tap Refresh.`,
 } as const;

@@ -20,6 +20,8 @@ type LibraryState = {
   scanStatus: ScanStatus | null;
   /** A picker is open or files are being copied. */
   isImporting: boolean;
+  /** The archive that the import is unpacking, with a `progress` of 0 to 1. */
+  extraction: { archiveName: string; progress: number } | null;
 };
 
 export const useLibraryStore = create<LibraryState>(() => ({
@@ -29,6 +31,7 @@ export const useLibraryStore = create<LibraryState>(() => ({
   scanProgress: null,
   scanStatus: null,
   isImporting: false,
+  extraction: null,
 }));
 
 export function isLocationReadable({ status }: LibraryLocation): boolean {

@@ -40,11 +40,16 @@ trackedFiles.zustandStore.subscribe(({ changedKey, getValue }) =>
   ),
 );
 
+/** A MIDI file's title is its file name, which says nothing about the content at a path. */
+function getContentTitle({ embeddedName, title }: LibraryItem): string {
+  return embeddedName ?? title;
+}
+
 /** An edit keeps the title or the duration. An item with a `parseError` has neither, and can be a failed edit. */
 function isEditOf(item: LibraryItem, file: TrackedFile | undefined): boolean {
   if (file?.itemId !== item.id) return false;
   const isComparable = file.title !== undefined && !item.parseError;
-  return !isComparable || file.title === item.title || file.durationMs === item.durationMs;
+  return !isComparable || file.title === getContentTitle(item) || file.durationMs === item.durationMs;
 }
 
 function findStorageKey(item: LibraryItem, keys: StorageKeys): string | undefined {
@@ -65,7 +70,8 @@ function moveFile(file: TrackedFile, itemId: string | null): TrackedFile {
 
 /** Makes `item` the one whose edits inherit `storageKey`. */
 function trackItem(storageKey: string, item: LibraryItem): void {
-  const { id, fingerprint, title, durationMs, parseError } = item;
+  const { id, fingerprint, durationMs, parseError } = item;
+  const title = getContentTitle(item);
   const file = trackedFiles.getValue(storageKey) ?? UNTRACKED_FILE;
   const isCurrent = file.itemId === id && file.fingerprints[0] === fingerprint && file.title === title;
   if (isCurrent || parseError) return;

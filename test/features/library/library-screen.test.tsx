@@ -3,6 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Text } from 'react-native';
 
 import { getItemId } from '@/lib/library/library-item';
+import { writeLibraryIndex } from '@/stores/library/library-index';
+import { useLibraryStore } from '@/stores/library/library-store';
 
 import { createTestServices } from '../../support/create-test-services';
 import { renderAppWithFiles } from '../../support/library';
@@ -10,8 +12,8 @@ import { buildGrooveMidi, buildSongDirectory } from '../../support/library-files
 import { advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
 
 const FILES = {
-  'rock.mid': buildGrooveMidi('Rock Beat'),
-  'shuffle.mid': buildGrooveMidi('Shuffle'),
+  'Rock Beat.mid': buildGrooveMidi('Rock Beat'),
+  'Shuffle.mid': buildGrooveMidi('Shuffle'),
   ...buildSongDirectory('Songs/Drive', { title: 'Night Drive', artist: 'The Paradiddles' }),
   ...buildSongDirectory('Songs/Sun', { title: 'Sunrise', artist: 'Backbeat' }),
 };
@@ -64,7 +66,7 @@ describe('browsing', () => {
   });
 
   test.each([
-    ['sheet', 'Rock Beat', 'play/sheet/[id]', 'rock.mid'],
+    ['sheet', 'Rock Beat', 'play/sheet/[id]', 'Rock Beat.mid'],
     ['chart', 'Night Drive', 'song/[id]', 'Songs/Drive'],
   ])('a %s row opens its route', async (kind, title, route, path) => {
     const ItemRoute = () => <Text>Opened {useLocalSearchParams().id}</Text>;
@@ -104,28 +106,99 @@ describe('browsing', () => {
   });
 
   test('a corrupt file has an error badge, and its row gives the reason', async () => {
-    await renderAppWithFiles('/library', { 'cut.mid': FILES['rock.mid'].slice(0, 10) });
+    await renderAppWithFiles('/library', { 'cut.mid': FILES['Rock Beat.mid'].slice(0, 10) });
     expect(within(queryRow('cut')).getByText('Can’t open')).toBeOnTheScreen();
     await pressButton('cut');
     expect(screen.getByText('This file is incomplete. Copy it again.')).toBeOnTheScreen();
   });
 });
 
+describe('directories', () => {
+  const PACK = { 'Pack/Rock/Straight.mid': buildGrooveMidi(), 'Pack/Fill.mid': buildGrooveMidi('', { bpm: 90 }) };
+
+  async function renderPack() {
+    const services = await renderAppWithFiles('/library', { ...FILES, ...PACK });
+    await pressControl('switch', 'Folders');
+    await pressButton('Folder: Pack');
+    return services;
+  }
+
+  test('a directory lists its own items and its subdirectories', async () => {
+    await renderPack();
+    expect(queryRow('Fill')).toBeOnTheScreen();
+    expect(queryRow('Folder: Rock')).toHaveTextContent(/1 score/);
+    expect([queryRow('Straight'), queryRow('Shuffle')]).toEqual([null, null]);
+  });
+
+  test('Up returns to the parent', async () => {
+    await renderPack();
+    await pressButton('Up one folder');
+    expect(queryRow('Shuffle')).toBeOnTheScreen();
+  });
+
+  test('search covers the open directory at any depth', async () => {
+    await renderPack();
+    await searchFor('s');
+    expect(queryRow('Straight')).toBeOnTheScreen();
+    expect(queryRow('Shuffle')).toBeNull();
+  });
+
+  test('a deleted directory gives way to its parent', async () => {
+    const { fileStore } = await renderPack();
+    await fileStore.libraryDirectory.deleteEntry('Pack');
+    await pressButton('Refresh');
+    expect(queryRow('Shuffle')).toBeOnTheScreen();
+  });
+});
+
+describe('favourites', () => {
+  async function renderFavourites() {
+    const services = await renderAppWithFiles('/library', FILES);
+    await pressControl('checkbox', 'Favourite: Shuffle');
+    await pressControl('switch', 'Favourites');
+    return services;
+  }
+
+  test('Favourites lists only the marked items, also after a restart', async () => {
+    await restartApp(await renderFavourites(), '/library');
+    expect(queryRow('Shuffle')).toBeOnTheScreen();
+    expect(queryRow('Rock Beat')).toBeNull();
+  });
+
+  test('a favourite follows its file when it is moved', async () => {
+    const { fileStore } = await renderFavourites();
+    await fileStore.libraryDirectory.moveEntry('Shuffle.mid', 'Blues/Shuffle.mid');
+    await pressButton('Refresh');
+    expect(queryRow('Shuffle')).toBeOnTheScreen();
+  });
+
+  test('removing a favourite can be undone', async () => {
+    await renderFavourites();
+    await pressControl('checkbox', 'Favourite: Shuffle');
+    expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
+    await pressButton('Undo');
+    expect(queryRow('Shuffle')).toBeOnTheScreen();
+  });
+});
+
 describe('refreshing', () => {
   test('Refresh lists new files and drops deleted ones', async () => {
     const { fileStore } = await renderAppWithFiles('/library', FILES);
-    await fileStore.addFiles({ 'funk.mid': buildGrooveMidi('Funk') });
-    await fileStore.libraryDirectory.deleteEntry('rock.mid');
+    await fileStore.addFiles({ 'Funk.mid': buildGrooveMidi('Funk') });
+    await fileStore.libraryDirectory.deleteEntry('Rock Beat.mid');
     await pressButton('Refresh');
     expect(queryRow('Funk')).toBeOnTheScreen();
     expect(queryRow('Rock Beat')).toBeNull();
   });
 
   test.each([
-    ['Removed 1 score.', (directory) => directory.deleteEntry('rock.mid')],
-    ['Found 1 score renamed or moved.', (directory) => directory.moveEntry('rock.mid', 'Old/beat.mid')],
-    ['Updated 1 score.', (directory) => directory.writeFile('rock.mid', buildGrooveMidi('Rock Beat', { bpm: 90 }))],
-    ['Added 1 score. 1 is a copy of one you had.', (directory) => directory.writeFile('b.mid', FILES['rock.mid'])],
+    ['Removed 1 score.', (directory) => directory.deleteEntry('Rock Beat.mid')],
+    ['Found 1 score renamed or moved.', (directory) => directory.moveEntry('Rock Beat.mid', 'Old/beat.mid')],
+    [
+      'Updated 1 score.',
+      (directory) => directory.writeFile('Rock Beat.mid', buildGrooveMidi('Rock Beat', { bpm: 90 })),
+    ],
+    ['Added 1 score. 1 is a copy of one you had.', (directory) => directory.writeFile('b.mid', FILES['Rock Beat.mid'])],
     ['Your library is up to date.', () => undefined],
   ])('Refresh reports "%s"', async (expected, changeFiles) => {
     const { fileStore } = await renderAppWithFiles('/library', FILES);
@@ -147,6 +220,19 @@ describe('refreshing', () => {
     await services.fileStore.privateDirectory.deleteEntry('');
     await restartApp(services, '/library');
     expect(queryRow('Rock Beat')).toBeOnTheScreen();
+  });
+
+  test('a start after an update reads the rows of the earlier reader again', async () => {
+    const services = await renderAppWithFiles('/library', FILES);
+    const toRefusedRow = (item) => ({
+      ...item,
+      parseError: 'No drums.',
+      revision: item.revision.replace(/^v\d+:/, ''),
+    });
+    await writeLibraryIndex(services.fileStore.privateDirectory, useLibraryStore.getState().items.map(toRefusedRow));
+    await restartApp(services, '/library');
+    expect(queryRow('Rock Beat')).toHaveTextContent(/120 BPM/);
+    expect(screen.queryByText('Can’t open')).toBeNull();
   });
 
   test('a running scan shows its progress and can be stopped', async () => {

@@ -12,7 +12,7 @@ import { buildGrooveMidi } from '../../support/library-files';
 import { recordFileRun } from '../../support/record-file-run';
 import { pressButton } from '../../support/render-app';
 
-const FILES = { 'a.mid': buildGrooveMidi('Rock') };
+const FILES = { 'Rock.mid': buildGrooveMidi('Rock') };
 
 function PathnameScreen() {
   return <Text>{usePathname()}</Text>;
@@ -28,12 +28,12 @@ function setResumeFile(path) {
 
 async function renderPlayedFile(playFile) {
   const services = await renderAppWithFiles('/progress', FILES, { routes: { 'play/sheet/[id]': PathnameScreen } });
-  playFile('a.mid');
+  playFile('Rock.mid');
   return services;
 }
 
 async function deleteFile(services) {
-  await services.fileStore.libraryDirectory.deleteEntry('a.mid');
+  await services.fileStore.libraryDirectory.deleteEntry('Rock.mid');
   await addLibraryFiles(services, {});
 }
 
@@ -43,16 +43,18 @@ describe.each([
 ])('%s', (_, playFile, getLabel) => {
   const queryButton = (title) => screen.queryByRole('button', { name: getLabel(title) });
 
-  test('opens a renamed file at its new path', async () => {
+  test('opens a moved file at its new path', async () => {
     const services = await renderPlayedFile(playFile);
-    await services.fileStore.libraryDirectory.moveEntry('a.mid', 'b.mid');
+    await services.fileStore.libraryDirectory.moveEntry('Rock.mid', 'Old/Rock.mid');
     await addLibraryFiles(services, {});
     await pressButton(getLabel('Rock'));
-    expect(screen.getByText(`/play/sheet/${getItemId('b.mid')}`)).toBeOnTheScreen();
+    expect(screen.getByText(`/play/sheet/${getItemId('Old/Rock.mid')}`)).toBeOnTheScreen();
   });
 
-  test('shows the new title of an edited file', async () => {
-    await addLibraryFiles(await renderPlayedFile(playFile), { 'a.mid': buildGrooveMidi('Rock, take two') });
+  test('shows the new title of a renamed file', async () => {
+    const services = await renderPlayedFile(playFile);
+    await services.fileStore.libraryDirectory.moveEntry('Rock.mid', 'Rock, take two.mid');
+    await addLibraryFiles(services, {});
     expect(queryButton('Rock, take two')).toBeOnTheScreen();
   });
 

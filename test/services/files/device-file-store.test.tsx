@@ -138,6 +138,22 @@ describe('privateDirectory', () => {
   });
 });
 
+describe('opened files', () => {
+  test('a file that is opened in place is staged and stays', async () => {
+    const original = createFile('file:///provider/Inbox/Live%20%231.mid', 'notes');
+    const fileStore = createDeviceFileStore();
+    const [stagedPath] = await fileStore.stageOpenedFiles([original.uri]);
+    expect(decodeText(await fileStore.privateDirectory.readFile(stagedPath))).toBe('notes');
+    expect(original.exists).toBe(true);
+  });
+
+  test('the copy that iOS puts in the inbox is deleted once it is staged', async () => {
+    const copy = createFile(`${Paths.document.uri}Inbox/groove.mid`, 'notes');
+    expect(await createDeviceFileStore().stageOpenedFiles([copy.uri])).toEqual(['import/0/groove.mid']);
+    expect(copy.exists).toBe(false);
+  });
+});
+
 describe('pickers', () => {
   function pickFileAt(uri, text) {
     const file = createFile(uri, text);

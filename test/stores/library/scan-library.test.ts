@@ -1,14 +1,19 @@
+import { strToU8, zipSync } from 'fflate';
+
 import { INPUT_LIMITS } from '@/lib/formats/parse-error';
 import { getItemId, LIBRARY_LIMITS } from '@/lib/library/library-item';
+import { searchItems } from '@/lib/library/query-items';
 import { scanLibrary } from '@/stores/library/scan/scan-library';
 
 import { buildWavFile } from '../../../dev/build-wav-file';
 import { createMemoryFileStore } from '../../../dev/files/memory-file-store';
 import { buildSngFile } from '../../../scripts/lib/build-sng-file';
 import { buildGrooveChart, buildGrooveMidi, buildSongDirectory } from '../../support/library-files';
+import { writeDrumNote, writeMusicXml, writeMxl } from '../../support/musicxml';
 
 const GROOVE = buildGrooveMidi();
 const CHART = buildGrooveChart();
+const MUSIC_XML = writeMusicXml([{ measures: [[writeDrumNote('C5', 48)]] }]);
 const GUITAR_CHART = CHART.replaceAll('Drums', 'Single');
 const AUDIO_HEAD_LENGTH = 16 * 1024;
 const RECORDING = buildWavFile(95_000, () => 0, 100);
@@ -27,16 +32,16 @@ async function scanFiles(files) {
 const getPaths = (items) => items.map((item) => item.path);
 
 describe('finding items', () => {
-  test('a nested MIDI file is sheet music with its title, tempo and length', async () => {
+  test('a nested MIDI file is sheet music with its file name as title, its tempo and length', async () => {
     const path = 'Grade 1/Rock/groove.MID';
     const { items } = await scanFiles({ [path]: buildGrooveMidi('First Groove') });
     expect(items).toMatchObject([
-      { id: getItemId(path), kind: 'sheet', format: 'mid', path, title: 'First Groove', bpm: 120, durationMs: 4000 },
+      { id: getItemId(path), kind: 'sheet', format: 'mid', path, title: 'groove', bpm: 120, durationMs: 4000 },
     ]);
   });
 
-  test('a file without a title is named after the file', async () => {
-    expect((await scanFiles({ 'Slow Blues.mid': GROOVE })).items[0].title).toBe('Slow Blues');
+  test('a score without a title is named after its file', async () => {
+    expect((await scanFiles({ 'Slow Blues.musicxml': MUSIC_XML })).items[0].title).toBe('Slow Blues');
   });
 
   test('a song directory is one item with its metadata, stems, difficulties and cover', async () => {
@@ -89,6 +94,24 @@ describe('finding items', () => {
     expect(items).toMatchObject([{ kind: 'chart', format: 'sng', title: 'Packed', stems: ['song'] }]);
     const readByteCount = mock.calls.reduce((byteCount, [, , length]) => byteCount + length, 0);
     expect(readByteCount).toBeLessThan(2000 + AUDIO_HEAD_LENGTH);
+  });
+
+  test.each([
+    ['a.musicxml', MUSIC_XML],
+    ['a.XML', MUSIC_XML],
+    ['a.mxl', writeMxl(MUSIC_XML)],
+  ])('%s is sheet music', async (path, content) => {
+    const [item] = (await scanFiles({ [path]: content })).items;
+    expect([item.kind, item.format, item.parseError]).toEqual(['sheet', 'musicxml', undefined]);
+  });
+
+  test.each(['<?xml version="1.0"?><playlist/>', 'plain text', ''])('an .xml file of "%s" is skipped', async (text) => {
+    expect((await scanFiles({ 'a.xml': text })).items).toEqual([]);
+  });
+
+  test('search finds a MIDI file by its embedded name', async () => {
+    const { items } = await scanFiles({ 'Take 1.mid': buildGrooveMidi('Purdie Shuffle'), 'Take 2.mid': GROOVE });
+    expect(searchItems(items, 'purdie')).toMatchObject([{ title: 'Take 1' }]);
   });
 
   test('audio outside a song directory is a backing track', async () => {
@@ -151,7 +174,9 @@ describe('bad files', () => {
     ['a damaged header', 'a.mid', GROOVE.with(0, 0), 'This file is damaged'],
     ['a damaged container', 'a.sng', 'x'.repeat(100), 'This file is damaged'],
     ['an unsupported file', 'a.pdf', '%PDF', 'Stickwork can’t open this kind of file.'],
-    ['an archive', 'a.zip', 'PK', 'Unpack it with the Files app'],
+    ['a MuseScore project', 'a.mscz', zipSync({ 'a.mscx': strToU8('<museScore/>') }), 'export it as MusicXML'],
+    ['a ZIP archive', 'a.zip', 'PK', 'This is a ZIP archive.'],
+    ['another archive', 'a.rar', 'Rar!', 'Unpack it with the Files app'],
     ['a song without drums', 'a/notes.chart', GUITAR_CHART, 'This music has no drum part.'],
   ])('%s gets its reason and the scan continues', async (_, path, content, expected) => {
     const { items, status } = await scanFiles({ [path]: content, 'z.mid': GROOVE });

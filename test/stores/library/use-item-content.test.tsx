@@ -28,7 +28,7 @@ function ItemRoute() {
   const coverUri = useCoverUri(useLibraryItem(id));
   if (state.status === 'loading') return null;
   if (state.status === 'failed') return <Button title={state.message} onPress={state.retry} />;
-  return <Text accessibilityHint={coverUri}>Loaded {state.content.title}</Text>;
+  return <Text accessibilityHint={coverUri}>Loaded {state.content.title || state.content.embeddedName}</Text>;
 }
 
 const renderLibrary = (url = '/library') => renderAppWithFiles(url, FILES, { routes: { 'song/[id]': ItemRoute } });

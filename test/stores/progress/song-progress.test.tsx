@@ -68,8 +68,8 @@ describe('a best score in the library', () => {
     recordScore('a.mid', 1111);
     recordScore('b.mid', 2222);
     await addLibraryFiles(services, { 'a.mid': funk, 'b.mid': rock });
-    expect(getRow('Rock')).toHaveTextContent(/1,111/);
-    expect(getRow('Funk')).toHaveTextContent(/2,222/);
+    expect(getRow('b')).toHaveTextContent(/1,111/);
+    expect(getRow('a')).toHaveTextContent(/2,222/);
   });
 
   test('adds a shortcut above a long list', async () => {
@@ -78,12 +78,12 @@ describe('a best score in the library', () => {
     );
     await renderAppWithFiles('/library', files);
     recordScore('H.mid', 1000);
-    expect(screen.getByRole('button', { name: 'Play Beat H again' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Play H again' })).toBeOnTheScreen();
   });
 });
 
 test('the library marks a piece that was completed in step mode', async () => {
-  await renderAppWithFiles('/library', { 'a.mid': buildGrooveMidi('Rock') });
-  recordFileRun('a.mid', createStepRunResult());
+  await renderAppWithFiles('/library', { 'Rock.mid': buildGrooveMidi() });
+  recordFileRun('Rock.mid', createStepRunResult());
   expect(screen.getByRole('button', { name: 'Rock' })).toHaveTextContent(/Stepped through/);
 });

@@ -9,13 +9,14 @@ export const LICENCE_NAMES: Record<keyof typeof licenceTexts, string> = {
   'CC-BY-SA-3.0': 'CC BY-SA 3.0',
   'BSD-3-Clause': 'BSD 3-Clause',
   Zlib: 'zlib',
+  'Apache-2.0': 'Apache 2.0',
 };
 
 const creditSchema = z.object({
   name: z.string(),
   description: z.string().optional(),
   /** SPDX identifiers. */
-  licences: z.array(z.enum(['MIT', 'OFL-1.1', 'CC-BY-SA-3.0', 'BSD-3-Clause', 'Zlib'])),
+  licences: z.array(z.enum(['MIT', 'OFL-1.1', 'CC-BY-SA-3.0', 'BSD-3-Clause', 'Zlib', 'Apache-2.0'])),
   /** Copyright lines, and the statement of changes that a Creative Commons licence requires. */
   notices: z.array(z.string()),
 });

@@ -12,12 +12,18 @@ import { findXmlRootName, scanXml } from '../xml/scan-xml';
 import { getChildren, getChildText, getText } from '../xml/xml-elements';
 
 const ROOT_NAMES = ['score-partwise', 'score-timewise'];
+const MUSESCORE_ROOT_NAME = 'museScore';
+
+/** Returns true when `head`, the start of a file, opens a MusicXML or MuseScore document. */
+export function isScoreXml(head: Uint8Array): boolean {
+  return [...ROOT_NAMES, MUSESCORE_ROOT_NAME].includes(findXmlRootName(head) ?? '');
+}
 
 /** Reads a partwise or timewise MusicXML document. */
 export function* readMusicXml(bytes: Uint8Array): Task<WrittenScore> {
   assertWithinLimit('inflatedScoreBytes', bytes.length);
   const rootName = findXmlRootName(bytes) ?? '';
-  if (rootName === 'museScore') throw new ParseError('museScoreProject', 'root element is museScore');
+  if (rootName === MUSESCORE_ROOT_NAME) throw new ParseError('museScoreProject', 'root element is museScore');
   if (!ROOT_NAMES.includes(rootName)) throw new ParseError('notMusic', `root element "${rootName}" is not a score`);
 
   const reader = new DocumentReader();

@@ -1,62 +1,63 @@
-import { getBaseName, joinPath, removeExtension } from '@/lib/file-path';
-import { findChartFileName } from '@/lib/formats/song/song-files';
-import { isStandardChartName } from '@/lib/library/file-types';
+import { getBaseName, joinPath } from '@/lib/file-path';
 import { getAvailableName, isVariantOfName } from '@/lib/library/get-available-name';
-import { isSharedDirectory } from '@/lib/library/song-directory';
-import { type DirectoryEntry, type FileStore, STAGING_PATH } from '@/services/files/file-store';
+import { assertNotAborted } from '@/lib/task';
+import type { FileStore } from '@/services/files/file-store';
 
 import { haveEqualContent, type LocatedEntry } from './compare-entries';
 import { requireEntryInfo } from '../item-files';
+import { useLibraryStore } from '../library-store';
 import { releaseItemPath } from '../storage-keys-store';
 
-const IMPORTED_SONG_NAME = 'Imported song';
+/** `path` is in `libraryDirectory`. For a duplicate it is the entry that was already there. */
+export type AddedEntry = { path: string; isDuplicate: boolean };
 
-/** The files of one song need their exact names, so they get a directory of their own. Returns the staged paths. */
-async function groupSongFiles({ privateDirectory }: FileStore, paths: readonly string[]): Promise<readonly string[]> {
-  const names = paths.map(getBaseName);
-  const chartName = findChartFileName(names);
-  if (chartName === undefined || new Set(names).size < names.length) return paths;
-  const isStandard = isStandardChartName(chartName);
-  if (!isStandard && (names.length === 1 || isSharedDirectory(names, false))) return paths;
-  const directoryPath = `${STAGING_PATH}/song/${isStandard ? IMPORTED_SONG_NAME : removeExtension(chartName)}`;
-  for (const path of paths) await privateDirectory.moveEntry(path, joinPath(directoryPath, getBaseName(path)));
-  return [directoryPath];
-}
-
-async function isAlreadyImported(
+/** Returns the path of the entry with the same content, among the listed files and `siblingPaths` that share its name. */
+async function findDuplicatePath(
   { libraryDirectory }: FileStore,
   stagedEntry: LocatedEntry,
-  rootEntries: readonly DirectoryEntry[],
-): Promise<boolean> {
+  siblingPaths: readonly string[],
+): Promise<string | null> {
   const name = getBaseName(stagedEntry.path);
-  for (const entry of rootEntries) {
-    if (!isVariantOfName(entry.name, name)) continue;
-    if (await haveEqualContent(stagedEntry, { ...entry, directory: libraryDirectory, path: entry.name })) return true;
+  const listedPaths = useLibraryStore.getState().items.flatMap(({ path }) => (path.endsWith(`/${name}`) ? path : []));
+  for (const path of [
+    ...siblingPaths.filter((sibling) => isVariantOfName(getBaseName(sibling), name)),
+    ...listedPaths,
+  ]) {
+    const info = await libraryDirectory.getEntryInfo(path);
+    if (info && (await haveEqualContent(stagedEntry, { ...info, directory: libraryDirectory, path }))) return path;
   }
-  return false;
+  return null;
 }
 
 /**
- * Moves staged files and directories to the top of `libraryDirectory`, numbering a name that is taken.
- * Returns the names of those that it left out because an earlier import has the same content.
+ * Moves staged files and directories to `directoryPath` in `libraryDirectory`, numbering a name that is taken.
+ * One that the library already has under its name is left out.
  */
-export async function addStagedEntries(fileStore: FileStore, stagedPaths: readonly string[]): Promise<string[]> {
+export async function addStagedEntries(
+  fileStore: FileStore,
+  stagedPaths: readonly string[],
+  { directoryPath = '', signal }: { directoryPath?: string; signal?: AbortSignal } = {},
+): Promise<AddedEntry[]> {
   const { libraryDirectory, privateDirectory } = fileStore;
-  const rootEntries = await libraryDirectory.listEntries('');
-  const duplicateNames: string[] = [];
-  for (const path of await groupSongFiles(fileStore, stagedPaths)) {
-    const name = getBaseName(path);
-    const info = await requireEntryInfo(privateDirectory, path);
-    if (await isAlreadyImported(fileStore, { ...info, directory: privateDirectory, path }, rootEntries)) {
-      duplicateNames.push(name);
+  const takenNames = await libraryDirectory.listDirectory(directoryPath);
+  const addedEntries: AddedEntry[] = [];
+  for (const stagedPath of stagedPaths) {
+    const info = await requireEntryInfo(privateDirectory, stagedPath);
+    const stagedEntry = { ...info, directory: privateDirectory, path: stagedPath };
+    const siblingPaths = takenNames.map((name) => joinPath(directoryPath, name));
+    const duplicatePath = await findDuplicatePath(fileStore, stagedEntry, siblingPaths);
+    assertNotAborted(signal);
+    if (duplicatePath !== null) {
+      addedEntries.push({ path: duplicatePath, isDuplicate: true });
       continue;
     }
-    const takenNames = rootEntries.map((entry) => entry.name);
-    const availableName = getAvailableName(name, info.isDirectory ? 'directory' : 'file', takenNames);
+    const name = getAvailableName(getBaseName(stagedPath), info.isDirectory ? 'directory' : 'file', takenNames);
+    const path = joinPath(directoryPath, name);
     // The library can still list a deleted file at this path.
-    releaseItemPath(availableName);
-    await fileStore.moveToLibrary(path, availableName);
-    rootEntries.push({ ...info, name: availableName });
+    releaseItemPath(path);
+    await fileStore.moveToLibrary(stagedPath, path);
+    takenNames.push(name);
+    addedEntries.push({ path, isDuplicate: false });
   }
-  return duplicateNames;
+  return addedEntries;
 }

@@ -1,9 +1,12 @@
 import { readAudioDurationMs } from '@/lib/audio/read-audio-duration';
-import { joinPath } from '@/lib/file-path';
+import { getExtension, joinPath } from '@/lib/file-path';
+import { isScoreXml } from '@/lib/formats/musicxml/read-musicxml';
 import { ParseError } from '@/lib/formats/parse-error';
 import { createScoreTask } from '@/lib/formats/parse-score';
 import { loadSong, readSongNames } from '@/lib/formats/song/load-song';
 import { DIFFICULTIES, type Song, STEM_NAMES } from '@/lib/formats/song/song';
+import { isZipName } from '@/lib/library/file-types';
+import { encodeFirstGroove } from '@/lib/library/groove-excerpt';
 import { getFingerprint, SAMPLE_BYTE_COUNT } from '@/lib/library/hash';
 import type { StoredItem } from '@/lib/library/library-item';
 import type { Score } from '@/lib/score/score';
@@ -21,17 +24,21 @@ import {
   requireEntryInfo,
 } from '../item-files';
 
+/** Holds the declaration and comments before a root element. */
+const XML_HEAD_BYTES = 16 * 1024;
+
 /** The fields of an item that come from its content. */
 export type ItemDetails = Partial<Omit<StoredItem, 'id' | 'kind' | 'path' | 'format' | 'addedAt' | 'revision'>>;
 
 type ReadDetails = (directory: ReadableDirectory, candidate: Candidate, options: TaskOptions) => Promise<ItemDetails>;
 
-function getScoreDetails({ title, artist, bars, tempoChanges, drumParts }: Score): ItemDetails {
+function getScoreDetails({ title, artist, embeddedName, bars, tempoChanges, drumParts }: Score): ItemDetails {
   const firstNoteTick = drumParts[0].notes.at(0)?.tick ?? 0;
   const { bpm } = tempoChanges.findLast((change) => change.tick <= firstNoteTick) ?? tempoChanges[0];
   return {
     title,
     artist: artist || undefined,
+    embeddedName: embeddedName || undefined,
     durationMs: Math.round(bars[bars.length - 1].endMs),
     bpm: Math.round(bpm),
   };
@@ -40,7 +47,7 @@ function getScoreDetails({ title, artist, bars, tempoChanges, drumParts }: Score
 const readSheetDetails: ReadDetails = async (directory, candidate, options) => {
   const bytes = await readSheetBytes(directory, candidate);
   const score = await runTaskInSlices(createScoreTask(bytes), options);
-  return { ...getScoreDetails(score), fingerprint: getFingerprint([bytes]) };
+  return { ...getScoreDetails(score), groove: encodeFirstGroove(score), fingerprint: getFingerprint([bytes]) };
 };
 
 /** Stems start together and nearly always end together, so one of them is measured. */
@@ -97,11 +104,21 @@ const readBackingDetails: ReadDetails = async (directory, { path }) => {
   return { fingerprint: `${getFingerprint([sample])}-${size}` };
 };
 
-/** Parses `candidate`. Invalid content gives a `parseError`; only a failed or aborted read rejects. */
-export const readItemDetails: ReadDetails = async (directory, candidate, options) => {
-  const { kind, format, parseError } = candidate;
+/**
+ * Parses `candidate`. Invalid content gives a `parseError`; only a failed or aborted read rejects.
+ * Resolves to null for an .xml file that is not music, which gets no item.
+ */
+export async function readItemDetails(
+  directory: ReadableDirectory,
+  candidate: Candidate,
+  options: TaskOptions,
+): Promise<ItemDetails | null> {
+  const { kind, format, path, parseError } = candidate;
   if (parseError) return { parseError };
+  if (isZipName(path) && !candidate.isDirectory) return { parseError: LIBRARY_MESSAGES.zipArchive };
   if (format === 'unknown') return { parseError: LIBRARY_MESSAGES[kind === 'chart' ? 'archive' : 'unknownType'] };
+  const isXml = format === 'musicxml' && getExtension(path) === 'xml';
+  if (isXml && !isScoreXml(await directory.readFileRange(path, 0, XML_HEAD_BYTES))) return null;
   const readDetails = { sheet: readSheetDetails, chart: readSongDetails, backing: readBackingDetails }[kind];
   return readDetails(directory, candidate, options).catch((error) => describeParseError(candidate, error));
-};
+}

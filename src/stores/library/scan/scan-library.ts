@@ -11,9 +11,9 @@ import { type ItemDetails, readItemDetails } from './read-item-details';
 import { type Candidate, walkLibrary } from './walk-library';
 import { describeLoadError, LIBRARY_MESSAGES } from '../describe-load-error';
 
-const REPORT_INTERVAL_MS = 250;
-/** New items are reported once they are this share of the list, so that sorting stays a fixed share of the scan. */
-const REPORT_GROWTH_RATIO = 0.05;
+const REPORT_INTERVAL_MS = 500;
+/** New items are reported once they are this share of the list, because each report sorts and renders it. */
+const REPORT_GROWTH_RATIO = 0.5;
 
 export type ScanOptions = {
   signal?: AbortSignal;
@@ -76,7 +76,9 @@ class LibraryScan {
     }
     if (previousItem?.revision === candidate.revision) return;
     try {
-      this.addItem(candidate, await readItemDetails(this.directory, candidate, { signal }));
+      const details = await readItemDetails(this.directory, candidate, { signal });
+      if (details) this.addItem(candidate, details);
+      else this.foundPaths.delete(candidate.path);
     } catch (error) {
       if (signal?.aborted) return;
       this.markUnreadable(candidate.path, error);

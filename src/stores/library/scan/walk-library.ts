@@ -1,5 +1,5 @@
-import { getExtension, joinPath } from '@/lib/file-path';
-import { type FileType, getFileType } from '@/lib/library/file-types';
+import { getExtension, joinPath, removeExtension } from '@/lib/file-path';
+import { type FileType, getFileType, isZipName } from '@/lib/library/file-types';
 import { hashText } from '@/lib/library/hash';
 import { LIBRARY_LIMITS } from '@/lib/library/library-item';
 import { createRevision } from '@/lib/library/revision';
@@ -68,6 +68,11 @@ function separateSong(path: string, entries: DirectoryEntry[]): { song?: Candida
   };
 }
 
+/** An archive beside a directory of its name has been unpacked, so its row would only repeat that directory's. */
+function isUnpackedArchive(fileName: string, directoryNames: ReadonlySet<string>): boolean {
+  return isZipName(fileName) && directoryNames.has(removeExtension(fileName));
+}
+
 async function* walkListing(directory: ReadableDirectory, listing: Listing): AsyncGenerator<WalkEvent> {
   const { depth, startProgress, endProgress } = listing;
   const { song, otherEntries } = separateSong(listing.path, listing.entries);
@@ -75,13 +80,14 @@ async function* walkListing(directory: ReadableDirectory, listing: Listing): Asy
     ? { type: 'candidate', candidate: song, progress: startProgress }
     : { type: 'skipped', progress: startProgress };
 
+  const directoryNames = new Set(otherEntries.filter((entry) => entry.isDirectory).map((entry) => entry.name));
   const progressPerEntry = (endProgress - startProgress) / otherEntries.length;
   for (const [index, entry] of otherEntries.entries()) {
     const path = joinPath(listing.path, entry.name);
     const progress = startProgress + index * progressPerEntry;
     if (!entry.isDirectory) {
       const fileType = getFileType(entry.name);
-      if (!fileType) continue;
+      if (!fileType || isUnpackedArchive(entry.name, directoryNames)) continue;
       const revision = createRevision(formatFileState(entry));
       yield { type: 'candidate', candidate: { ...fileType, path, isDirectory: false, revision }, progress };
     } else if (depth === LIBRARY_LIMITS.directoryDepth) {

@@ -1,23 +1,27 @@
-import { addStagedEntries } from '@/stores/library/import/add-staged-entries';
+import { strToU8, zipSync } from 'fflate';
+
+import { addStagedFiles } from '@/stores/library/import/add-files';
 
 import { createMemoryFileStore } from '../../../dev/files/memory-file-store';
 
-/** Imports each selection in turn, and returns the library's file paths and the last import's duplicates. */
+const ARCHIVE = zipSync({ 'a.mid': strToU8('one'), 'b.mid': strToU8('two') }, { level: 0 });
+
+/** Imports each selection in turn, and returns the library's file paths and the last import's notes. */
 async function importSelections(...selections) {
   const fileStore = createMemoryFileStore();
-  let duplicateNames;
+  let notes;
   for (const selection of selections) {
     fileStore.setPickerSelection(selection);
-    duplicateNames = await addStagedEntries(fileStore, await fileStore.pickFiles());
+    ({ notes } = await addStagedFiles(fileStore, await fileStore.pickFiles(), new AbortController().signal));
   }
-  return { paths: fileStore.libraryDirectory.listFilePaths(), duplicateNames };
+  return { paths: fileStore.libraryDirectory.listFilePaths(), notes };
 }
 
 test('a directory with the same files is not imported twice', async () => {
   const pack = { 'Pack/a.mid': 'one', 'Pack/Fills/b.mid': 'two' };
   expect(await importSelections(pack, pack)).toEqual({
     paths: ['Pack/Fills/b.mid', 'Pack/a.mid'],
-    duplicateNames: ['Pack'],
+    notes: ['“Pack” is already in the app folder.'],
   });
 });
 
@@ -40,4 +44,17 @@ test('the files of one song are not imported twice', async () => {
 test('a freely named chart and its recording get a directory named after the chart', async () => {
   const { paths } = await importSelections({ 'Drive.chart': 'chart', 'Mix.ogg': 'audio' });
   expect(paths).toEqual(['Drive/Drive.chart', 'Drive/Mix.ogg']);
+});
+
+test('an archive becomes a directory of its name, once', async () => {
+  const { paths } = await importSelections({ 'Pack.ZIP': ARCHIVE }, { 'Pack.ZIP': ARCHIVE });
+  expect(paths).toEqual(['Pack/a.mid', 'Pack/b.mid']);
+});
+
+test('an archive whose last file is damaged adds none of its files, and the other files are added', async () => {
+  const damagedArchive = ARCHIVE.with(Buffer.from(ARCHIVE).indexOf('two'), 0);
+  expect(await importSelections({ 'Pack.zip': damagedArchive, 'c.mid': 'three' })).toEqual({
+    paths: ['c.mid'],
+    notes: ['“Pack.zip” is damaged or incomplete. Download it again.'],
+  });
 });
