@@ -40,35 +40,38 @@ const nodeConfig = {
   },
 };
 
-const screenConfig = {
-  ...sharedConfig,
-  displayName: 'screen',
-  preset: 'jest-expo/ios',
-  transform: { '\\.(flac|ogg|opus|mid|sng)$': '<rootDir>/test/support/asset-path-transformer.js' },
-  testMatch: ['<rootDir>/test/**/*.test.tsx'],
-  testEnvironment: '<rootDir>/test/support/screen-environment.js',
-  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFilesAfterEnv: [
-    ...sharedConfig.setupFilesAfterEnv,
-    '@shopify/react-native-skia/jestSetup.js',
-    '<rootDir>/test/support/setup-screen-tests.ts',
-  ],
-};
-
-/** Runs the production entry as Metro compiles it for `platform`, with React Compiler. */
-function createDeviceProject(platform) {
+/** Compiles the source as Metro does for `platform`, with React Compiler. */
+function createScreenConfig(platform) {
   const babelOptions = {
     caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true },
     plugins: [require.resolve('./test/device/support/require-context-plugin.js')],
   };
   return {
-    ...screenConfig,
-    displayName: platform,
+    ...sharedConfig,
     preset: `jest-expo/${platform}`,
-    transform: { ...screenConfig.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transform: {
+      '\\.(flac|ogg|opus|mid|sng)$': '<rootDir>/test/support/asset-path-transformer.js',
+      '\\.[jt]sx?$': ['babel-jest', babelOptions],
+    },
+    testEnvironment: '<rootDir>/test/support/screen-environment.js',
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: [
+      ...sharedConfig.setupFilesAfterEnv,
+      '@shopify/react-native-skia/jestSetup.js',
+      '<rootDir>/test/support/setup-screen-tests.ts',
+    ],
+  };
+}
+
+/** Runs the production entry for `platform`, with only the native modules replaced. */
+function createDeviceProject(platform) {
+  const config = createScreenConfig(platform);
+  return {
+    ...config,
+    displayName: platform,
     testMatch: ['<rootDir>/test/device/*.device.tsx'],
-    setupFilesAfterEnv: [...screenConfig.setupFilesAfterEnv, '<rootDir>/test/device/support/mock-native-modules.ts'],
+    setupFilesAfterEnv: [...config.setupFilesAfterEnv, '<rootDir>/test/device/support/mock-native-modules.ts'],
   };
 }
 
@@ -78,7 +81,7 @@ module.exports = {
   projects: [
     { ...nodeConfig, displayName: 'unit', testMatch: ['<rootDir>/test/**/*.test.ts'] },
     { ...nodeConfig, displayName: 'corpus', testMatch: ['<rootDir>/test/corpus/*.corpus.ts'] },
-    screenConfig,
+    { ...createScreenConfig('ios'), displayName: 'screen', testMatch: ['<rootDir>/test/**/*.test.tsx'] },
     createDeviceProject('ios'),
     createDeviceProject('android'),
   ],

@@ -44,6 +44,8 @@ export function JamScreen(): ReactElement {
   const isKitConnected = useIsKitConnected();
   // Without a kit, `PlayerFrame` gives the reason.
   const playingHint = hasOwnKitSounds && isKitConnected ? 'Own kit sounds: pads are silent' : subtitle;
+  const isVideoLarge = videoUrl !== undefined && isVideoEnlarged && !isEditing;
+  const hasRoomForPads = !(isVideoLarge && isShort);
 
   const openBackingSheet = (): void => setOpenSheet('backing');
   const closeSheet = (): void => setOpenSheet(null);
@@ -83,11 +85,11 @@ export function JamScreen(): ReactElement {
         <VideoPanel
           key={videoUrl}
           url={videoUrl}
-          isEnlarged={isVideoEnlarged && !isEditing}
+          isEnlarged={isVideoLarge}
           onChangeLink={openBackingSheet}
         />
       )}
-      <JamStage editor={editor} isEditing={isEditing} onLayout={handleStageLayout} />
+      {hasRoomForPads && <JamStage editor={editor} isEditing={isEditing} onLayout={handleStageLayout} />}
       {!isShort && controls}
 
       <BackingSheet isOpen={openSheet === 'backing'} onClose={closeSheet} />
