@@ -36,7 +36,7 @@ export function SoundPackGroup(): ReactElement {
   const progress = useSoundPackStore((details) => details.progress);
   // Download and Cancel replace each other under the finger.
   const guardTap = useDoubleTapGuard();
-  const startDownload = (): void => guardTap(() => void downloadSoundPack(services));
+  const startDownload = (): void => guardTap(() => void downloadSoundPack(services), 'download');
   const cancelDownload = (): void => guardTap(cancelSoundPackDownload);
   const controls = isInstalled ? <DeleteControls /> : <DownloadControls onDownload={startDownload} />;
   return (
