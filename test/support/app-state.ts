@@ -16,7 +16,7 @@ beforeEach(() => {
 async function emitAppStates(...appStates: AppStateStatus[]) {
   for (const appState of appStates) {
     AppState.currentState = appState;
-    act(() => [...appStateListeners].forEach((listener) => listener(appState)));
+    await act(async () => [...appStateListeners].forEach((listener) => listener(appState)));
   }
   await advanceTime(0);
 }

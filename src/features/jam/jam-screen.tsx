@@ -82,12 +82,7 @@ export function JamScreen(): ReactElement {
       </PlayerHeader>
       {trackId !== undefined && <TrackPanel item={track} onChangeTrack={openBackingSheet} />}
       {videoUrl !== undefined && (
-        <VideoPanel
-          key={videoUrl}
-          url={videoUrl}
-          isEnlarged={isVideoLarge}
-          onChangeLink={openBackingSheet}
-        />
+        <VideoPanel key={videoUrl} url={videoUrl} isEnlarged={isVideoLarge} onChangeLink={openBackingSheet} />
       )}
       {hasRoomForPads && <JamStage editor={editor} isEditing={isEditing} onLayout={handleStageLayout} />}
       {!isShort && controls}
