@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { getFingerprint, getMd5Fingerprint, isMd5Fingerprint } from '@/lib/library/hash';
 import { getItemId, type LibraryItem } from '@/lib/library/library-item';
 import { storageKeysDefinition, type TrackedFile } from '@/storage/definitions/storage-keys';
 import { getKeyedStore } from '@/storage/persistent-store';
@@ -13,6 +14,8 @@ export type StorageKeys = {
   keysByFingerprint: Map<string, string>;
   /** Holds current and former ids. */
   keysByItemId: Map<string, string>;
+  /** The files that no scan has read since format version 1 stored their fingerprints. */
+  md5OnlyKeys: Set<string>;
 };
 
 const trackedFiles = getKeyedStore(storageKeysDefinition);
@@ -23,11 +26,13 @@ function indexFile(keys: StorageKeys, storageKey: string, file = UNTRACKED_FILE)
     if (!keys.keysByItemId.has(itemId)) keys.keysByItemId.set(itemId, storageKey);
   }
   if (file.itemId !== null) keys.keysByItemId.set(file.itemId, storageKey);
+  if (file.fingerprints.length > 0 && file.fingerprints.every(isMd5Fingerprint)) keys.md5OnlyKeys.add(storageKey);
+  else keys.md5OnlyKeys.delete(storageKey);
   return keys;
 }
 
 function indexAllFiles(): StorageKeys {
-  const keys: StorageKeys = { keysByFingerprint: new Map(), keysByItemId: new Map() };
+  const keys: StorageKeys = { keysByFingerprint: new Map(), keysByItemId: new Map(), md5OnlyKeys: new Set() };
   for (const { key, value } of trackedFiles.listEntries()) indexFile(keys, key, value);
   return keys;
 }
@@ -77,6 +82,19 @@ function trackItem(storageKey: string, item: LibraryItem): void {
   if (isCurrent || parseError) return;
   const fingerprints = prependUnique(file.fingerprints, fingerprint);
   trackedFiles.setValue(storageKey, { ...moveFile(file, id), fingerprints, title, durationMs });
+}
+
+/** Returns the fingerprint of `contents`, and adds it to the tracked file that has only their MD5 fingerprint. */
+export function identifyContent(contents: readonly Uint8Array[]): string {
+  const fingerprint = getFingerprint(contents);
+  const { keysByFingerprint, md5OnlyKeys } = useStorageKeysStore.getState();
+  if (md5OnlyKeys.size === 0 || keysByFingerprint.has(fingerprint)) return fingerprint;
+  const storageKey = keysByFingerprint.get(getMd5Fingerprint(contents));
+  if (storageKey !== undefined) {
+    const file = trackedFiles.getValue(storageKey) ?? UNTRACKED_FILE;
+    trackedFiles.setValue(storageKey, { ...file, fingerprints: prependUnique(file.fingerprints, fingerprint) });
+  }
+  return fingerprint;
 }
 
 /** Returns the key for data about `item`. It survives a rename, a move, an edit in place and a temporary deletion. */

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { getItemId } from '@/lib/library/library-item';
 import { loadPersistentStores } from '@/storage/persistent-store';
 import { importFiles } from '@/stores/library/import-entries';
@@ -116,4 +118,12 @@ describe('the storage key is kept', () => {
     await addFiles({ 'b.mid': LONGER_ROCK });
     expect(getKey('b.mid')).toBe(rockKey);
   });
+});
+
+test('a file that version 1 stored keeps its key when it returns under another name', async () => {
+  const md5Fingerprint = createHash('md5').update(`${FUNK.length}:`).update(FUNK).digest('hex').slice(0, 16);
+  const state = { keysByFingerprint: { [md5Fingerprint]: 'old-key' }, keysByItemId: {}, keysByFormerItemId: {} };
+  await loadPersistentStores(createMemoryKeyValueStore({ 'store/storage-keys': JSON.stringify({ version: 1, state }) }));
+  await addFiles({ 'Found/again.mid': FUNK });
+  expect(getKey('Found/again.mid')).toBe('old-key');
 });

@@ -7,7 +7,7 @@ import { loadSong, readSongNames } from '@/lib/formats/song/load-song';
 import { DIFFICULTIES, type Song, STEM_NAMES } from '@/lib/formats/song/song';
 import { isZipName } from '@/lib/library/file-types';
 import { encodeFirstGroove } from '@/lib/library/groove-excerpt';
-import { getFingerprint, SAMPLE_BYTE_COUNT } from '@/lib/library/hash';
+import { getMd5Fingerprint, SAMPLE_BYTE_COUNT } from '@/lib/library/hash';
 import type { StoredItem } from '@/lib/library/library-item';
 import type { Score } from '@/lib/score/score';
 import { runTaskInSlices, type TaskOptions } from '@/lib/task';
@@ -23,6 +23,7 @@ import {
   readSheetBytes,
   requireEntryInfo,
 } from '../item-files';
+import { identifyContent } from '../storage-keys-store';
 
 /** Holds the declaration and comments before a root element. */
 const XML_HEAD_BYTES = 16 * 1024;
@@ -47,7 +48,7 @@ function getScoreDetails({ title, artist, embeddedName, bars, tempoChanges, drum
 const readSheetDetails: ReadDetails = async (directory, candidate, options) => {
   const bytes = await readSheetBytes(directory, candidate);
   const score = await runTaskInSlices(createScoreTask(bytes), options);
-  return { ...getScoreDetails(score), groove: encodeFirstGroove(score), fingerprint: getFingerprint([bytes]) };
+  return { ...getScoreDetails(score), groove: encodeFirstGroove(score), fingerprint: identifyContent([bytes]) };
 };
 
 /** Stems start together and nearly always end together, so one of them is measured. */
@@ -75,7 +76,7 @@ async function readSourceDetails(source: LibrarySongSource, options: TaskOptions
     stems: STEM_NAMES.filter((stemName) => stemFileNames[stemName]),
     difficulties: DIFFICULTIES.filter((difficulty) => score.drumParts.some((part) => part.name === difficulty)),
     coverPath: coverFileName && joinPath(source.directoryPath, coverFileName),
-    fingerprint: getFingerprint(contents),
+    fingerprint: identifyContent(contents),
   };
 }
 
@@ -101,7 +102,7 @@ const readBackingDetails: ReadDetails = async (directory, { path }) => {
   const { size } = await requireEntryInfo(directory, path);
   if (size === 0) throw new ParseError('empty', 'size is 0');
   const sample = await directory.readFileRange(path, Math.floor(size / 2), SAMPLE_BYTE_COUNT);
-  return { fingerprint: `${getFingerprint([sample])}-${size}` };
+  return { fingerprint: `${getMd5Fingerprint([sample])}-${size}` };
 };
 
 /**

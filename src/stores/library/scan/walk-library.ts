@@ -1,6 +1,7 @@
+import { str as getChecksum } from 'crc-32';
+
 import { getExtension, joinPath, removeExtension } from '@/lib/file-path';
 import { type FileType, getFileType, isZipName } from '@/lib/library/file-types';
-import { hashText } from '@/lib/library/hash';
 import { LIBRARY_LIMITS } from '@/lib/library/library-item';
 import { createRevision } from '@/lib/library/revision';
 import { belongsToSong, findSongChartName, isSharedDirectory } from '@/lib/library/song-directory';
@@ -44,7 +45,7 @@ function createSongCandidate(directoryPath: string, chartName: string, files: re
     format: getExtension(chartName) === 'mid' ? 'mid' : 'chart',
     path: isDirectory ? directoryPath : chartName,
     isDirectory,
-    revision: createRevision(hashText(fileStates.join('/'))),
+    revision: createRevision(String(getChecksum(fileStates.join('/')))),
     songFiles: isDirectory ? files : undefined,
   };
 }
