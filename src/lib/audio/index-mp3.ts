@@ -113,7 +113,8 @@ export function skipId3Tags(bytes: Uint8Array, fromOffset: number): number {
 /** A sync word counts only when a second frame follows it. */
 function findFrame({ bytes, view }: AudioFile, fromOffset: number): Mp3Frame | null {
   const startOffset = skipId3Tags(bytes, fromOffset);
-  for (let offset = startOffset; offset < startOffset + MAX_SYNC_SEARCH_LENGTH; offset++) {
+  const endOffset = Math.min(bytes.length, startOffset + MAX_SYNC_SEARCH_LENGTH);
+  for (let offset = startOffset; offset < endOffset; offset++) {
     const frame = readFrame(view, offset);
     if (frame && readFrame(view, frame.endOffset)) return frame;
   }

@@ -123,7 +123,9 @@ describe('the storage key is kept', () => {
 test('a file that version 1 stored keeps its key when it returns under another name', async () => {
   const md5Fingerprint = createHash('md5').update(`${FUNK.length}:`).update(FUNK).digest('hex').slice(0, 16);
   const state = { keysByFingerprint: { [md5Fingerprint]: 'old-key' }, keysByItemId: {}, keysByFormerItemId: {} };
-  await loadPersistentStores(createMemoryKeyValueStore({ 'store/storage-keys': JSON.stringify({ version: 1, state }) }));
+  await loadPersistentStores(
+    createMemoryKeyValueStore({ 'store/storage-keys': JSON.stringify({ version: 1, state }) }),
+  );
   await addFiles({ 'Found/again.mid': FUNK });
   expect(getKey('Found/again.mid')).toBe('old-key');
 });
