@@ -28,3 +28,9 @@ export function getErrorMessage(error: unknown): string {
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Formats a positive integer as "1st", "2nd" or "11th". Hermes has no `Intl.PluralRules`. */
+export function formatOrdinal(value: number): string {
+  const isTeen = Math.floor(value / 10) % 10 === 1;
+  return `${value}${(!isTeen && ['th', 'st', 'nd', 'rd'][value % 10]) || 'th'}`;
+}

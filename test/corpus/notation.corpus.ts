@@ -12,6 +12,7 @@ import { measurePart } from '../support/notation';
 
 /** A phone and a tablet, in staff spaces. */
 const PAGE_WIDTHS = [42, 102];
+const STYLES = [{}, { isChart: true }, { hasTwoVoices: true }];
 
 const corpusDirectory = process.env.CORPUS_DIRECTORY ?? '';
 
@@ -21,11 +22,13 @@ function listEntries(directoryName: string) {
 }
 
 function expectCleanNotation(score: Score) {
-  for (const { notes } of score.drumParts) {
-    const measured = measurePart(score, {}, notes);
-    expect(findUnbalancedBars(measured, score.ticksPerQuarter)).toEqual([]);
-    expect(findUnprintedNotes(measured, notes.length)).toEqual([]);
-    expect(PAGE_WIDTHS.flatMap((pageWidth) => findCollisions(measured, pageWidth))).toEqual([]);
+  for (const part of score.drumParts) {
+    for (const style of STYLES) {
+      const measured = measurePart(score, style, part);
+      expect(findUnbalancedBars(measured, score.ticksPerQuarter)).toEqual([]);
+      expect(findUnprintedNotes(measured, part.notes.length)).toEqual([]);
+      expect(PAGE_WIDTHS.flatMap((pageWidth) => findCollisions(measured, pageWidth))).toEqual([]);
+    }
   }
 }
 

@@ -49,8 +49,16 @@ test('a run with an unknown route costs only that run', async () => {
 
 test.each([
   ['/play/lesson/kick-2', 'Kick · Lesson 2', { kind: 'lesson', lessonId: 'kick-2' }],
-  [`/play/sheet/${ITEM_ID}`, 'Sheet music · bars 3–4 · 80 %', { bars: { startBar: 2, endBar: 4 }, rate: 0.8 }],
-  [`/play/sheet/${ITEM_ID}`, 'Sheet music · bar 12 · 100 %', { bars: { startBar: 11, endBar: 12 }, rate: 1 }],
+  [
+    `/play/sheet/${ITEM_ID}`,
+    'Sheet music · bars 3–4 · 80 %',
+    { bars: { first: { number: 3, pass: 1 }, last: { number: 4, pass: 1 } }, rate: 0.8 },
+  ],
+  [
+    `/play/sheet/${ITEM_ID}`,
+    'Sheet music · bar 12 · 100 %',
+    { bars: { first: { number: 12, pass: 1 }, last: { number: 12, pass: 1 } }, rate: 1 },
+  ],
   [`/song/${ITEM_ID}`, 'Rhythm Game · Hard', { kind: 'song', storageKey: STORAGE_KEY, difficulty: 'hard' }],
   ['/play/jam', 'Playing along to a video', { kind: 'jam', backingSource: 'video' }],
 ])('the resume bar keeps %s with "%s"', async (path, subtitle, expectedActivity) => {

@@ -3,36 +3,64 @@ import { engraveSystem } from '@/lib/notation/engrave-system';
 import { estimateTextWidth, GLYPHS } from '@/lib/notation/glyphs';
 import { layoutNotation } from '@/lib/notation/layout-notation';
 import type { EngravedSystem, MeasuredScore, SystemFrame } from '@/lib/notation/layout-types';
+import { engraveBarCount } from '@/lib/notation/multi-bar-symbols';
 
 /** In staff spaces: a little over one stem, which the two noteheads of a second share. */
 const OVERLAP_TOLERANCE = 0.15;
 
+/** The least horizontal distance between thin shapes at the same height, which merge when they touch. */
+const CLEARANCES = [
+  [/^noteheadParenthesis/, /^(stem|barLine)$/, 0.12],
+  [/^notehead(X|HeavyX|CircleX|Diamond|Triangle|Square)/, /^notehead(?!Parenthesis)/, 0.2],
+];
+const MAX_CLEARANCE = 0.2;
+
 /** Pairs of shapes that are drawn joined. */
 const JOINTS = [
-  [/^stem$/, /^(notehead.*Black|beam|flag|tremolo|buzzRoll|graceNoteSlash|ledgerLine)/],
-  [/^ledgerLine$/, /^notehead.*Black/],
+  [/^stem$/, /^(notehead(?!Parenthesis)|beam|flag|tremolo|buzzRoll|graceNoteSlash|ledgerLine)/],
+  [/^restBar$/, /^restBar$/],
+  [/^barLine$/, /^repeat[24]Bars$/],
   [/^graceNoteSlash/, /^flag8thUp$/],
   [/^bracket$/, /^bracket$/],
 ];
 
-function isJoint(first: string, second: string) {
-  return JOINTS.some(
+function findPair(pairs, { name: first }, { name: second }) {
+  return pairs.find(
     ([left, right]) => (left.test(first) && right.test(second)) || (left.test(second) && right.test(first)),
   );
 }
 
-function getBoundingBoxes({ staff, music, gradedGlyphs }: EngravedSystem) {
-  const glyphBoxes = [...staff.glyphs, ...music.glyphs, ...gradedGlyphs].map(({ name, x, y, scale }) => {
-    const { left, top, right, bottom } = GLYPHS[name];
-    return {
-      name,
-      x: x + left * scale,
-      y: y + top * scale,
-      width: (right - left) * scale,
-      height: (bottom - top) * scale,
-    };
-  });
-  const textBoxes = [...staff.texts, ...music.texts].map(({ kind, text, x, y, size }) => {
+function isOnLedgerLine(line, notehead) {
+  return (
+    line.name === 'ledgerLine' &&
+    /^notehead(?!Parenthesis)/.test(notehead.name) &&
+    notehead.y + notehead.height / 2 < -0.99
+  );
+}
+
+/** `first` does not start to the right of `second`. */
+function isColliding(first, second) {
+  if (findPair(JOINTS, first, second) || isOnLedgerLine(first, second) || isOnLedgerLine(second, first)) return false;
+  const [, , clearance = -OVERLAP_TOLERANCE] = findPair(CLEARANCES, first, second) ?? [];
+  return getPenetration({ ...first, width: first.width + clearance + OVERLAP_TOLERANCE }, second) > OVERLAP_TOLERANCE;
+}
+
+function getBoundingBoxes({ staff, music, gradedGlyphs, restCounts, bars }: EngravedSystem) {
+  const countGlyphs = restCounts.flatMap(({ barCount, centerX }) => engraveBarCount(barCount, centerX));
+  const passTexts = new Map(bars.flatMap(({ printedIndex, passText }) => (passText ? [[printedIndex, passText]] : [])));
+  const glyphBoxes = [...staff.glyphs, ...music.glyphs, ...gradedGlyphs, ...countGlyphs].map(
+    ({ name, x, y, scale }) => {
+      const { left, top, right, bottom } = GLYPHS[name];
+      return {
+        name,
+        x: x + left * scale,
+        y: y + top * scale,
+        width: (right - left) * scale,
+        height: (bottom - top) * scale,
+      };
+    },
+  );
+  const textBoxes = [...staff.texts, ...music.texts, ...passTexts.values()].map(({ kind, text, x, y, size }) => {
     const width = estimateTextWidth(text, size);
     return { name: kind, x: kind === 'label' ? x - width / 2 : x, y: y - 0.75 * size, width, height: 0.75 * size };
   });
@@ -64,11 +92,11 @@ export function findCollisions(measured: MeasuredScore, pageWidth: number): stri
   for (const frame of layoutNotation(measured, pageWidth)) {
     const system = engraveSystem(measured, frame);
     const boxes = getBoundingBoxes(system);
-    const getBarNumber = ({ x }) => frame.startBar + 1 + system.bars.findIndex((bar) => x < bar.right);
+    const getBarNumber = ({ x }) => system.bars.find((bar) => x < bar.right)?.barIndex + 1;
     boxes.forEach((box, index) => {
       if (!isInsideFrame(box, frame)) defects.push(`bar ${getBarNumber(box)}: ${box.name} is outside its system`);
-      for (let other = index + 1; other < boxes.length && boxes[other].x < box.x + box.width; other++) {
-        if (getPenetration(box, boxes[other]) > OVERLAP_TOLERANCE && !isJoint(box.name, boxes[other].name)) {
+      for (let other = index + 1; other < boxes.length && boxes[other].x < box.x + box.width + MAX_CLEARANCE; other++) {
+        if (isColliding(box, boxes[other])) {
           defects.push(`bar ${getBarNumber(box)}: ${box.name} overlaps ${boxes[other].name}`);
         }
       }
@@ -77,10 +105,10 @@ export function findCollisions(measured: MeasuredScore, pageWidth: number): stri
   return defects;
 }
 
-/** Returns the one-based numbers of the bars whose printed values do not add up to the bar's ticks. */
-export function findUnbalancedBars({ bars }: MeasuredScore, ticksPerQuarter: number): number[] {
-  return bars.flatMap(({ bar, columns }, index) => {
-    const events = columns.map(({ event }) => event);
+/** Returns the one-based numbers of the bars with a voice whose printed values do not add up to the bar's ticks. */
+export function findUnbalancedBars({ playedBars }: MeasuredScore, ticksPerQuarter: number): number[] {
+  const voices = playedBars.flatMap(({ bar, voices }, index) => voices.map(({ events }) => ({ bar, events, index })));
+  return voices.flatMap(({ bar, events, index }) => {
     const isBarRest = events.length === 1 && events[0].noteheads.length === 0 && events[0].value.duration === WHOLE;
     const sum = events.reduce(
       (total, { value, tuplet }) =>
@@ -93,11 +121,18 @@ export function findUnbalancedBars({ bars }: MeasuredScore, ticksPerQuarter: num
   });
 }
 
-/** Returns the indices of the notes that do not belong to exactly one notehead. */
-export function findUnprintedNotes({ bars }: MeasuredScore, noteCount: number): number[] {
-  const noteheadCounts = new Array(noteCount).fill(0);
-  for (const { event } of bars.flatMap(({ columns }) => columns)) {
-    for (const index of event.noteheads.flatMap(({ noteIndices }) => noteIndices)) noteheadCounts[index]++;
-  }
-  return noteheadCounts.flatMap((count, index) => (count === 1 ? [] : [index]));
+/** Returns the indices of the notes that do not belong to exactly one notehead or to a bar-repeat mark. */
+export function findUnprintedNotes(measured: MeasuredScore, noteCount: number): number[] {
+  const { playedBars, printedBars, printedIndices } = measured;
+  const drawnIndices = layoutNotation(measured, 100)
+    .flatMap((frame) => engraveSystem(measured, frame).gradedGlyphs)
+    .filter(({ name }) => name.startsWith('notehead'))
+    .flatMap((glyph) => [glyph, ...(glyph.repeats ?? [])].flatMap(({ noteIndices }) => noteIndices));
+  const repeatedIndices = playedBars
+    .filter((_, barIndex) => printedBars[printedIndices[barIndex]].content === 'barRepeat')
+    .flatMap(({ voices }) => voices.flatMap(({ events }) => events))
+    .flatMap(({ noteheads }) => noteheads.flatMap(({ noteIndices }) => noteIndices));
+  const symbolCounts = new Array(noteCount).fill(0);
+  for (const index of drawnIndices.concat(repeatedIndices)) symbolCounts[index]++;
+  return symbolCounts.flatMap((count, index) => (count === 1 ? [] : [index]));
 }

@@ -22,12 +22,12 @@ export function convertToViewPoint({ x, y }) {
 
 /** Returns the centre of a bar in or near the viewport. `barNumber` is one-based. */
 export function getBarCenter(barNumber) {
-  const system = getSheetDrawing().scene.systems.find(
-    ({ frame }) => frame.startBar < barNumber && barNumber <= frame.endBar,
+  const system = getSheetDrawing().scene.systems.find(({ bars }) =>
+    bars.some(({ barIndex }) => barIndex === barNumber - 1),
   );
   if (!system) throw new Error(`barNumber ${barNumber} is not near the viewport`);
-  const { startBar, staffY, scale } = system.frame;
-  const { left, right } = system.bars[barNumber - 1 - startBar];
+  const { staffY, scale } = system.frame;
+  const { left, right } = system.bars.find(({ barIndex }) => barIndex === barNumber - 1);
   return convertToViewPoint({ x: ((left + right) / 2) * scale, y: staffY });
 }
 

@@ -28,8 +28,8 @@ export function buildTickScore(
   return { ...tempoMap, title: '', offsetMs: 0, bars, drumParts: [{ name: 'Drums', notes }], backingTracks: [] };
 }
 
-export function measurePart(score: Score, options: Partial<NotationOptions> = {}, notes = score.drumParts[0].notes) {
-  return runTask(measureScore(score, notes, { ...PAGE_OPTIONS, ...options }));
+export function measurePart(score: Score, options: Partial<NotationOptions> = {}, part = score.drumParts[0]) {
+  return runTask(measureScore(score, part, { ...PAGE_OPTIONS, ...options }));
 }
 
 export function engravePage(score: Score, pageWidth = 100, options: Partial<NotationOptions> = {}) {
@@ -37,16 +37,22 @@ export function engravePage(score: Score, pageWidth = 100, options: Partial<Nota
   return layoutNotation(measured, pageWidth).map((frame) => ({ ...engraveSystem(measured, frame), frame }));
 }
 
-/** Formats the rhythm as note values, such as `8. 16 r4 3[8 r8 8] 4 | r1`; `r` is a rest and `3[…]` a triplet. */
-export function formatRhythm(score: Score) {
-  const formatBar = ({ columns }) =>
-    columns
-      .map(({ event: { value, noteheads, tuplet } }, index) => {
-        const opening = tuplet && tuplet !== columns[index - 1]?.event.tuplet ? `${tuplet.count}[` : '';
-        const closing = tuplet && tuplet !== columns[index + 1]?.event.tuplet ? ']' : '';
+/**
+ * Formats the rhythm as note values, such as `8. 16 r4 3[8 r8 8] 4 | r1`. `r` is a rest, `3[…]` a triplet and `~` a
+ * tied note, and `/` separates the hands from the feet.
+ */
+export function formatRhythm(score: Score, options: Partial<NotationOptions> = {}) {
+  const formatVoice = ({ events }) =>
+    events
+      .map(({ value, noteheads, tuplet }, index) => {
+        const tie = noteheads.some(({ isTied }) => isTied) ? '~' : '';
+        const opening = tuplet && tuplet !== events[index - 1]?.tuplet ? `${tuplet.count}[` : '';
+        const closing = tuplet && tuplet !== events[index + 1]?.tuplet ? ']' : '';
         const symbol = `${noteheads.length === 0 ? 'r' : ''}${WHOLE / value.undottedDuration}${value.isDotted ? '.' : ''}`;
-        return opening + symbol + closing;
+        return opening + tie + symbol + closing;
       })
       .join(' ');
-  return measurePart(score).bars.map(formatBar).join(' | ');
+  return measurePart(score, options)
+    .playedBars.map(({ voices }) => voices.map(formatVoice).join(' / '))
+    .join(' | ');
 }

@@ -32,7 +32,7 @@ export function SymbolIllustration({ symbol, height }: { symbol: DrumSymbol; hei
         hasClef={false}
         hasMeter={false}
         hasRests={isRhythm}
-        noteheadColor={isRhythm ? undefined : colors.lanes[lane]}
+        hasLaneColors={!isRhythm}
         style={{ height, width: Math.round(height * (isRhythm ? 1.5 : 0.8)) }}
       />
       {!isRhythm && <StaticCanvas draw={drawPad} style={{ width: padSize, height: padSize }} />}

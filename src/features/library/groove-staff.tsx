@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { decodeGroove, type GrooveChord } from '@/lib/library/groove-excerpt';
-import { getStaffPosition } from '@/lib/notation/staff-positions';
+import { getNoteSymbol } from '@/lib/notation/note-symbols';
 import { CYMBAL_LANES } from '@/lib/score/lanes';
 
 export const INK_COLOR = '#1D1A16';
@@ -39,7 +39,7 @@ function listBeams(chords: readonly GrooveChord[]): ViewStyle[] {
 }
 
 function Chord({ chord: { position, lanes } }: { chord: GrooveChord }): ReactElement {
-  const headOffsets = lanes.map((lane) => getStaffPosition({ lane }) * STAFF_SPACE - STEM_TOP);
+  const headOffsets = lanes.map((lane) => getNoteSymbol({ lane }).y * STAFF_SPACE - STEM_TOP);
   return (
     <View style={[styles.stem, { left: formatPercentage(position), height: Math.max(...headOffsets) }]}>
       {lanes.flatMap((lane, index) => {

@@ -8,9 +8,9 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
 import { SPACING } from '@/constants/layout';
-import { formatBarRange } from '@/lib/score/bars';
 import type { BarRange } from '@/lib/score/score';
 import { getSections } from '@/lib/score/sections';
+import { formatBarLabel, formatBarRange, getBarLabel } from '@/lib/score/written-bars';
 import { clearLoop } from '@/player/clear-loop';
 import type { PracticeSession } from '@/player/session/practice-session';
 
@@ -48,7 +48,7 @@ export function LoopSheet({ session, onClose }: LoopSheetProps): ReactElement {
       <Stepper
         label={title.toLowerCase()}
         value={barNumber}
-        valueText={String(barNumber)}
+        valueText={formatBarLabel(getBarLabel(score.bars, barNumber - 1))}
         minimum={1}
         maximum={score.bars.length}
         onChange={onChange}
@@ -59,7 +59,7 @@ export function LoopSheet({ session, onClose }: LoopSheetProps): ReactElement {
 
   const loopButton = (
     <Button
-      label={`Loop ${formatBarRange(range).toLowerCase()}`}
+      label={`Loop ${formatBarRange(score.bars, range).toLowerCase()}`}
       icon="repeat"
       onPress={() => applyLoop(range)}
       style={{ flex: 1 }}
@@ -80,7 +80,11 @@ export function LoopSheet({ session, onClose }: LoopSheetProps): ReactElement {
           {sections.map((section) => (
             <XStack key={section.startBar} alignItems="center" paddingRight={SPACING.md}>
               <YStack flex={1}>
-                <Row title={section.name} value={formatBarRange(section)} onPress={() => jumpToBar(section.startBar)} />
+                <Row
+                  title={section.name}
+                  value={formatBarRange(score.bars, section)}
+                  onPress={() => jumpToBar(section.startBar)}
+                />
               </YStack>
               <IconButton
                 variant="tinted"

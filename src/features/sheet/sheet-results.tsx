@@ -56,7 +56,7 @@ export function SheetResults({
   }
 
   const weakBars = {
-    barCount: session.score.bars.length,
+    bars: session.score.bars,
     finalRate: session.getState().rate,
     onPractise: practiseBars,
   };

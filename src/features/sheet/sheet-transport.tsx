@@ -9,7 +9,8 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatBarRange, getBeatBpm } from '@/lib/score/bars';
+import { getBeatBpm } from '@/lib/score/bars';
+import { formatBarRange } from '@/lib/score/written-bars';
 import { clearLoop } from '@/player/clear-loop';
 import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
@@ -111,7 +112,7 @@ function LoopControl({ session, onOpenLoop }: SheetTransportProps): ReactElement
   return (
     <XStack flexShrink={1} alignItems="center">
       <Chip
-        label={loop ? formatBarRange(loop) : 'Loop'}
+        label={loop ? formatBarRange(session.score.bars, loop) : 'Loop'}
         icon="repeat"
         iconColor={loop ? colors.primary : undefined}
         isIconOnly={isShort}

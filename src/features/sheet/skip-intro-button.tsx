@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { getWrittenBarNumber } from '@/lib/score/written-bars';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 
@@ -22,7 +23,7 @@ export function SkipIntroButton({ session, style }: SkipIntroButtonProps): React
     <View style={style}>
       <Button
         icon="play-forward"
-        label={`Skip to the drums at bar ${entryBarIndex + 1}`}
+        label={`Skip to the drums at bar ${getWrittenBarNumber(session.score.bars, entryBarIndex)}`}
         onPress={() => session.seekToBar(entryBarIndex - 1)}
       />
     </View>

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import type { LibraryItem } from '@/lib/library/library-item';
+import { getBarRangeLabel } from '@/lib/score/written-bars';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { setResumeActivity } from '@/stores/resume-store';
 import { getSheetFile, updateSheetFile } from '@/stores/sheet-file-store';
@@ -18,7 +19,7 @@ function savePlayback(session: PracticeSession, storageKey: string, item: Librar
   const file = getSheetFile(storageKey);
   const isLoopSuggested = file.isLoopSuggested && shallow(file.loop, loop);
   updateSheetFile(storageKey, { rate, loop, barIndex, isLoopSuggested });
-  const bars = loop ?? { startBar: barIndex, endBar: barIndex + 1 };
+  const bars = getBarRangeLabel(session.score.bars, loop ?? { startBar: barIndex, endBar: barIndex + 1 });
   setResumeActivity({ kind: 'sheet', itemId: item.id, storageKey, bars, rate });
 }
 

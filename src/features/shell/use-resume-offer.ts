@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { capitalizeFirstLetter } from '@/lib/format-text';
 import { COURSE_OUTLINE, LESSON_UNITS } from '@/lib/progress/course-outline';
-import { formatBarRange } from '@/lib/score/bars';
+import { formatBarRangeLabel } from '@/lib/score/written-bars';
 import type { ResumeActivity } from '@/storage/definitions/resume';
 import { type ActivityDescription, useActivityLookup } from '@/stores/progress/describe-activity';
 import { useResumeStore } from '@/stores/resume-store';
@@ -24,7 +24,7 @@ function formatSubtitle(activity: ResumeActivity): string {
     case 'rudiment':
       return `Rudiment ${activity.rudimentId} · ${activity.bpm} BPM`;
     case 'sheet':
-      return `Sheet music · ${formatBarRange(activity.bars).toLowerCase()} · ${Math.round(activity.rate * 100)} %`;
+      return `Sheet music · ${formatBarRangeLabel(activity.bars).toLowerCase()} · ${Math.round(activity.rate * 100)} %`;
     case 'song':
       return activity.difficulty ? `Rhythm Game · ${capitalizeFirstLetter(activity.difficulty)}` : 'Rhythm Game';
     case 'jam':

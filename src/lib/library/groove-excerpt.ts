@@ -57,14 +57,15 @@ function findGrooveBar(score: Score): { barIndex: number; notes: NoteEvent[] } {
 export function encodeFirstGroove(score: Score): string {
   const { barIndex, notes } = findGrooveBar(score);
   const feel = analyzeTimingFeel(notes, score.ticksPerQuarter);
-  const [{ events, length }] = runTask(quantizeNotes({ ...score, bars: [score.bars[barIndex]] }, notes, feel));
+  const [{ events, length }] = runTask(quantizeNotes({ ...score, bars: [score.bars[barIndex]] }, { notes }, feel));
   const chords = events.filter((event) => event.noteheads.length > 0);
   const endPosition = chords.at(MAX_CHORD_COUNT)?.beatPosition || length;
   const beatPositions = [...new Set(chords.map((chord) => chord.beatPosition))];
   return chords
     .filter((chord) => chord.position < endPosition)
     .map(({ beatPosition, position, value, noteheads }) => {
-      const laneMask = noteheads.reduce((mask, { note }) => mask | (1 << LANE_IDS.indexOf(note.lane)), 0);
+      const lanes = noteheads.flatMap(({ symbol }) => symbol.lane ?? []);
+      const laneMask = lanes.reduce((mask, lane) => mask | (1 << LANE_IDS.indexOf(lane)), 0);
       const percentage = Math.round((100 * position) / endPosition);
       return [beatPositions.indexOf(beatPosition), percentage, value.flagCount, laneMask].join();
     })

@@ -1,57 +1,98 @@
-import { QUARTER } from './durations';
-import { engraveBar } from './engrave-bar';
-import { engraveHeadings } from './headings';
+import { addBarLine, addClosingBarLine, addOpeningRepeat, BAR_LINE_WIDTHS } from './bar-lines';
+import { engraveBarNumber, engravePass } from './bar-numbers';
+import { type BarPlacement, engraveNotes } from './engrave-notes';
+import { engraveFormMarks, hasFormMark } from './form-marks';
+import { engraveHeading, hasHeading } from './headings';
 import { getClefWidth, measureLine } from './layout-notation';
-import type { EngravedSystem, Layer, MeasuredBar, MeasuredScore, Rule, SystemFrame } from './layout-types';
-import {
-  BAR_NUMBER_BASELINE,
-  BAR_NUMBER_SIZE,
-  STAFF_HEIGHT,
-  STAFF_LINE_THICKNESS,
-  THIN_LINE_THICKNESS,
-} from './metrics';
+import type { EngravedSystem, Layer, MeasuredScore, PrintedBar, SystemFrame } from './layout-types';
+import { NOTEHEAD_WIDTH, STAFF_HEIGHT, STAFF_LINE_THICKNESS } from './metrics';
+import { engraveBarRepeat, engraveMultiBarRest } from './multi-bar-symbols';
+import { getAnchors, getBarBounds, getRepeatedPlayings } from './playback-geometry';
 import { engraveTimeSignature } from './time-signature';
-import { getBeatCount, getMeterTicks } from '../score/bars';
 
 const CLEF_X = 0.8;
-const BAR_NUMBER_OVERHANG = 0.2;
-const THICK_LINE_THICKNESS = 0.42;
-const DOUBLE_LINE_GAP = 0.3;
+/** Between the clef or time signature and a repeat sign. */
+const REPEAT_SIGN_GAP = 0.5;
+const REST_END_PADDING = 1.2;
 const WIDTH_EPSILON = 1e-6;
 
 /** Computes every shape of one system. Views call it only for the systems near the viewport. */
 export function engraveSystem(measured: MeasuredScore, frame: SystemFrame): EngravedSystem {
   const { options } = measured;
-  const bars = measured.bars.slice(frame.startBar, frame.endBar);
+  const printedBars = measured.printedBars.slice(frame.startIndex, frame.endIndex);
+  const { musicTop, musicBottom, formTop } = measureLine(printedBars, options);
+  const placements = placeBars(printedBars, getClefWidth(options), frame.width);
+  const bars = getBarBounds(measured, frame, placements);
+  const anchors = getAnchors(measured, frame, placements, bars);
   const staff = createStaff(frame.width, options.hasClef);
-  const { musicTop } = measureLine(bars, options);
-  const system: EngravedSystem = { staff, music: createLayer(), gradedGlyphs: [], anchors: [], bars: [], musicTop };
-  let x = getClefWidth(options);
-  const stretch = solveStretch(bars, frame.width - x);
-  bars.forEach((bar, index) => {
-    const barIndex = frame.startBar + index;
-    const left = index === 0 ? 0 : x;
-    if (bar.meterWidth > 0) staff.glyphs.push(...engraveTimeSignature(bar.bar, x));
-    const musicLeft = x + bar.meterWidth;
-    x = musicLeft + bar.padding;
-    const columnXs: number[] = [];
-    for (const { minAdvance, idealAdvance } of bar.columns) {
-      columnXs.push(x);
-      x += Math.max(minAdvance, idealAdvance * stretch);
+  const system = {
+    staff,
+    music: createLayer(),
+    gradedGlyphs: [],
+    restCounts: [],
+    anchors,
+    bars,
+    musicTop,
+    musicBottom,
+  };
+  printedBars.forEach((bar, index) => {
+    const placement = placements[index];
+    engraveContent(system, measured, frame.startIndex + index, placement);
+    engraveOpening(staff, measured, bar, placement, printedBars[index - 1]);
+    const next: PrintedBar | undefined = printedBars[index + 1];
+    const isReplaced = next !== undefined && opensWithRepeat(next) && bar.closing.barLine !== 'repeat';
+    if ((next || options.hasClef || bar.closing.barLine === 'repeat') && !isReplaced) {
+      addClosingBarLine(staff, bar.closing.barLine, placement.right);
     }
-    const bounds = { left, musicLeft, right: x, revealMs: getRevealTimeMs(measured.bars[barIndex - 1]) };
-    system.bars.push(bounds);
-    engraveBar(system, bar, bounds, columnXs);
-    if (options.hasClef || index < bars.length - 1) staff.rules.push(...createClosingLines(measured, barIndex, x));
-    if (options.hasPageMarks) {
-      const numberX = Math.max(0, left - BAR_NUMBER_OVERHANG);
-      const text = String(barIndex + 1);
-      staff.texts.push({ kind: 'barNumber', text, x: numberX, y: BAR_NUMBER_BASELINE, size: BAR_NUMBER_SIZE });
+    if (hasFormMark(bar)) engraveFormMarks(staff, bar, placement.left, placement.right, musicTop);
+    if (hasHeading(bar.opening)) {
+      const nextIndex = printedBars.findIndex(({ opening }, other) => other > index && hasHeading(opening));
+      engraveHeading(staff, bar.opening, placement.left, placements[nextIndex]?.left ?? frame.width, formTop);
     }
   });
-  if (options.hasPageMarks) engraveHeadings(system, bars);
-  addEndAnchor(system, frame);
   return system;
+}
+
+function engraveContent(
+  system: EngravedSystem,
+  measured: MeasuredScore,
+  printedIndex: number,
+  placement: BarPlacement,
+): void {
+  const bar = measured.printedBars[printedIndex];
+  const { barCount } = bar;
+  if (bar.content === 'notes') {
+    engraveNotes(system, bar, placement, getRepeatedPlayings(measured, bar));
+  } else if (bar.content === 'barRepeat') {
+    engraveBarRepeat(system.music, barCount, placement.musicLeft, placement.right);
+  } else {
+    const right = placement.right - BAR_LINE_WIDTHS[bar.closing.barLine] - REST_END_PADDING;
+    engraveMultiBarRest(system, { printedIndex, barCount }, placement.columnXs[0], right);
+  }
+}
+
+/** Adds the time signature, repeat sign and number of `bar`. `previous` is the bar before it on the same line. */
+function engraveOpening(
+  staff: Layer,
+  { score, options }: MeasuredScore,
+  bar: PrintedBar,
+  { left, musicLeft }: BarPlacement,
+  previous: PrintedBar | undefined,
+): void {
+  const barIndex = bar.playings[0];
+  const scoreBar = score.bars[barIndex];
+  if (bar.opening.hasMeter) staff.glyphs.push(...engraveTimeSignature(scoreBar, musicLeft - bar.meterWidth));
+  if (previous && opensWithRepeat(bar)) addOpeningRepeat(staff, left, previous.closing.barLine === 'repeat');
+  else if (bar.opening.opensRepeat) addOpeningRepeat(staff, musicLeft + REPEAT_SIGN_GAP, false);
+  if (!options.hasPageMarks) return;
+  staff.texts.push(engraveBarNumber(score.bars, barIndex, left));
+  const pass = engravePass(scoreBar, left);
+  if (pass) staff.texts.push(pass);
+}
+
+/** Returns true when a repeat sign takes the place of the left bar line. */
+function opensWithRepeat({ opening }: PrintedBar): boolean {
+  return opening.opensRepeat && !opening.hasMeter;
 }
 
 function createLayer(): Layer {
@@ -65,35 +106,42 @@ function createStaff(width: number, hasClef: boolean): Layer {
     staff.rules.push({ kind: 'staffLine', x: 0, y, width, height: STAFF_LINE_THICKNESS });
   }
   if (hasClef) {
-    staff.rules.push(createBarLine(THIN_LINE_THICKNESS, THIN_LINE_THICKNESS));
+    addBarLine(staff, 0);
     staff.glyphs.push({ name: 'unpitchedPercussionClef1', x: CLEF_X, y: STAFF_HEIGHT / 2, scale: 1 });
   }
   return staff;
 }
 
-function createBarLine(right: number, width: number): Rule {
-  const height = STAFF_HEIGHT + STAFF_LINE_THICKNESS;
-  return { kind: 'barLine', x: right - width, y: -STAFF_LINE_THICKNESS / 2, width, height };
-}
-
-/** Returns a single bar line, a double one before a section, or the final one. */
-function createClosingLines({ bars, options }: MeasuredScore, barIndex: number, right: number): Rule[] {
-  const isFinal = barIndex === bars.length - 1;
-  const isDouble = options.hasPageMarks && (isFinal || bars[barIndex + 1].bar.section);
-  if (!isDouble) return [createBarLine(right, THIN_LINE_THICKNESS)];
-  const width = isFinal ? THICK_LINE_THICKNESS : THIN_LINE_THICKNESS;
-  return [createBarLine(right - width - DOUBLE_LINE_GAP, THIN_LINE_THICKNESS), createBarLine(right, width)];
+/** Spreads `bars` from `startX` to `endX`. */
+function placeBars(bars: readonly PrintedBar[], startX: number, endX: number): BarPlacement[] {
+  const stretch = solveStretch(bars, endX - startX);
+  let x = startX;
+  let tieStartX = startX - 1;
+  return bars.map(({ meterWidth, padding, columns }, barIndex) => {
+    const left = barIndex === 0 ? 0 : x;
+    const musicLeft = x + meterWidth;
+    x = musicLeft + padding;
+    const columnXs: number[] = [];
+    for (let index = 0; index < columns.length; index++) {
+      columnXs.push(x);
+      x += Math.max(columns[index].minAdvance, columns[index].idealAdvance * stretch);
+    }
+    const placement = { left, musicLeft, right: x, columnXs, tieStartX };
+    tieStartX = (columnXs.at(-1) ?? x) + NOTEHEAD_WIDTH;
+    return placement;
+  });
 }
 
 /** Returns the factor on the ideal advances that makes `bars` fill `width`, with no advance below its minimum. */
-function solveStretch(bars: readonly MeasuredBar[], width: number): number {
+function solveStretch(bars: readonly PrintedBar[], width: number): number {
   let stretch = Infinity;
   for (;;) {
     let fixedWidth = 0;
     let elasticWidth = 0;
     for (const { meterWidth, padding, columns } of bars) {
       fixedWidth += meterWidth + padding;
-      for (const { minAdvance, idealAdvance } of columns) {
+      for (let index = 0; index < columns.length; index++) {
+        const { minAdvance, idealAdvance } = columns[index];
         if (idealAdvance * stretch > minAdvance) elasticWidth += idealAdvance;
         else fixedWidth += minAdvance;
       }
@@ -101,18 +149,4 @@ function solveStretch(bars: readonly MeasuredBar[], width: number): number {
     if (elasticWidth === 0 || fixedWidth + elasticWidth * stretch <= width + WIDTH_EPSILON) return stretch;
     stretch = (width - fixedWidth) / elasticWidth;
   }
-}
-
-/** A bar counts as reached one beat before its downbeat. */
-function getRevealTimeMs(previous: MeasuredBar | undefined): number {
-  if (!previous) return 0;
-  const { bar, length } = previous;
-  const beatLength = getMeterTicks(bar, QUARTER) / getBeatCount(bar);
-  return bar.endMs - (bar.endMs - bar.startMs) * Math.min(1, beatLength / length);
-}
-
-/** The last anchor is where the first note of a following bar would be, so a looping strip scrolls evenly. */
-function addEndAnchor({ anchors, bars }: EngravedSystem, { endMs, width }: SystemFrame): void {
-  if (anchors.length === 0 || endMs <= anchors[anchors.length - 1].timeMs) return;
-  anchors.push({ timeMs: endMs, x: width + anchors[0].x - bars[0].musicLeft, label: '' });
 }

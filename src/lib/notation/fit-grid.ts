@@ -121,9 +121,9 @@ function getGridCost({ division, tupletCount }: Grid, spanLength: number, feel: 
   const writtenDuration = spanLength / (tupletCount ? getNormalCount(tupletCount) : division);
   if (writtenDuration < (feel.isExact ? SIXTY_FOURTH : THIRTY_SECOND)) return Infinity;
   const valueCost = COSTS_BY_FLAG_COUNT[findNoteValue(writtenDuration).flagCount];
-  // In a triplet feel it is the straight subdivisions that are unexpected.
-  if (!tupletCount) return valueCost + (feel.subdivision === 'triplet' ? TUPLET_COSTS[3] : 0);
-  const feelDuration = feel.subdivision === 'triplet' ? EIGHTH : SIXTEENTH;
+  // Among swung eighths it is the straight subdivisions that are unexpected.
+  if (!tupletCount) return valueCost + (feel.subdivision === 'swungEighths' ? TUPLET_COSTS[3] : 0);
+  const feelDuration = feel.subdivision === 'swungEighths' ? EIGHTH : SIXTEENTH;
   const matchesFeel = feel.subdivision !== 'straight' && tupletCount === 3 && writtenDuration === feelDuration;
   return valueCost + (matchesFeel ? FEEL_TRIPLET_COST : TUPLET_COSTS[tupletCount]);
 }
@@ -147,7 +147,7 @@ function assignSlots(
   let slot = 0;
   let slotMask = 0;
   for (let index = onsetIndex; index < onsets.length; index++) {
-    const { position, positionMask, weight } = onsets[index];
+    const { position, instrumentMask, weight } = onsets[index];
     // The previous span has already paid for the error of an onset that it left to this one.
     const offset = Math.max(0, position - barPosition - start);
     if (offset >= length && !isFinalSpan) break;
@@ -164,7 +164,7 @@ function assignSlots(
     }
     cost += slotCost;
     if (cost >= costLimit) return NO_FIT;
-    slotMask = slot === previousSlot ? slotMask | positionMask : positionMask;
+    slotMask = slot === previousSlot ? slotMask | instrumentMask : instrumentMask;
     if (slot < division) slots.push(slot);
   }
   if (!feel.isExact && slotLength < SIXTEENTH) cost += EMPTY_FINE_SLOT_COST * Math.max(0, division - slots.length);
@@ -178,6 +178,6 @@ function getErrorCost({ feel, tickLength, timingTolerance }: FitContext, error: 
 
 /** Returns the cost of adding onset `index` to the slot of the previous onset. Two soft strokes merge cheaply. */
 function getMergeCost(onsets: readonly Onset[], index: number, slotMask: number): number {
-  if ((slotMask & onsets[index].positionMask) === 0) return MERGE_COST;
+  if ((slotMask & onsets[index].instrumentMask) === 0) return MERGE_COST;
   return SAME_DRUM_MERGE_COST * Math.max(onsets[index - 1].weight, onsets[index].weight) ** 2;
 }

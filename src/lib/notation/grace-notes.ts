@@ -1,4 +1,4 @@
-import { GLYPHS } from './glyphs';
+import { type GlyphName, GLYPHS } from './glyphs';
 import type { EventShape, PlacedGlyph } from './layout-types';
 import {
   BEAM_PITCH,
@@ -9,10 +9,10 @@ import {
   NOTEHEAD_WIDTH,
   STEM_THICKNESS,
 } from './metrics';
+import { getNoteSymbol } from './note-symbols';
 import { getPrintedGraceCount } from './noteheads';
 import type { Notehead } from './rhythm-types';
-import { addGlyph, addLedgerLine, createStem } from './shape-parts';
-import { getNoteheadGlyph, getStaffPosition } from './staff-positions';
+import { addLedgerLine, createStem } from './shape-parts';
 import { getOtherHand } from '../score/hands';
 
 const GRACE_SCALE = 0.62;
@@ -24,19 +24,24 @@ const GRACE_ADVANCE = 1;
 const FLAM_GAP = 0.95;
 const DRAG_GAP = 0.5;
 
-/** Adds a slashed eighth for a flam, or two beamed sixteenths for a drag, to the left of the chord. */
-export function addGraceNotes(shape: EventShape, chord: readonly Notehead[], hasSticking: boolean): void {
+/** Adds a slashed eighth for a flam, or two beamed sixteenths for a drag, to the left of `chordLeft`. */
+export function addGraceNotes(
+  shape: EventShape,
+  chord: readonly Notehead[],
+  chordLeft: number,
+  hasSticking: boolean,
+): void {
   const ornamented = chord.filter((notehead) => getPrintedGraceCount(notehead) > 0);
   if (ornamented.length === 0) return;
   const isDrag = ornamented.some((notehead) => getPrintedGraceCount(notehead) > 1);
   const graceHeads = getGraceHeads(ornamented);
   const topY = graceHeads[graceHeads.length - 1].y;
   const stemTop = topY - GRACE_STEM_LENGTH;
-  const stemRights = isDrag ? [shape.left - DRAG_GAP - GRACE_ADVANCE, shape.left - DRAG_GAP] : [shape.left - FLAM_GAP];
+  const stemRights = isDrag ? [chordLeft - DRAG_GAP - GRACE_ADVANCE, chordLeft - DRAG_GAP] : [chordLeft - FLAM_GAP];
   const [main] = ornamented;
   for (const stemRight of stemRights) {
-    for (const { name, x, y } of graceHeads) addGlyph(shape, name, stemRight + x, y, GRACE_SCALE);
-    shape.rules.push(createStem(graceHeads[0], stemRight, stemTop));
+    for (const { name, x, y, scale } of graceHeads) addGraceGlyph(shape, name, stemRight + x, y, scale);
+    shape.rules.push(createStem(graceHeads[0], stemRight - STEM_THICKNESS, stemTop, -1));
     if (hasSticking && main.note.hand) {
       const text = getOtherHand(main.note.hand);
       const x = stemRight - GRACE_WIDTH / 2;
@@ -44,33 +49,37 @@ export function addGraceNotes(shape: EventShape, chord: readonly Notehead[], has
     }
   }
   shape.graceTop = stemTop;
-  if (topY <= LEDGER_LINE_Y)
-    addLedgerLine(shape, stemRights[0] - GRACE_WIDTH, GRACE_WIDTH + (isDrag ? GRACE_ADVANCE : 0));
+  if (topY <= LEDGER_LINE_Y) addLedgerLine(shape, stemRights[0] - GRACE_WIDTH, stemRights[stemRights.length - 1]);
   if (isDrag) addDragBeams(shape, stemRights[0] - STEM_THICKNESS, stemTop);
   else addFlamFlag(shape, stemRights[0] - STEM_THICKNESS, stemTop);
 
-  const isSlurBlocked = main.note.dynamic === 'ghost' || chord.some(({ y }) => y > main.y && y < main.y + 2);
-  if (graceHeads[0].y === main.y && !isSlurBlocked) {
+  const mainY = main.symbol.y;
+  const isSlurBlocked = main.note.dynamic === 'ghost' || chord.some(({ symbol: { y } }) => y > mainY && y < mainY + 2);
+  if (graceHeads[0].y === mainY && !isSlurBlocked) {
     const x = stemRights[0] - GRACE_WIDTH / 2;
-    shape.ties.push({ x, y: main.y + 0.58, width: 0.35 - x, height: 0.4 });
+    shape.ties.push({ x, y: mainY + 0.58, width: 0.35 - x, height: 0.4 });
   }
 }
 
 /** Returns the grace noteheads, lowest first, with x relative to their stem. A second keeps its lower note. */
 function getGraceHeads(ornamented: readonly Notehead[]): PlacedGlyph[] {
   return ornamented
-    .map(({ note }) => {
-      const instrument = note.graceLane ? { lane: note.graceLane } : note;
-      const name = getNoteheadGlyph(instrument);
-      return { name, x: -GLYPHS[name].right * GRACE_SCALE, y: getStaffPosition(instrument), scale: GRACE_SCALE };
+    .map(({ note, symbol }) => {
+      const { glyph: name, y, scale } = note.graceLane ? getNoteSymbol({ lane: note.graceLane }) : symbol;
+      return { name, x: -GLYPHS[name].right * scale * GRACE_SCALE, y, scale: scale * GRACE_SCALE };
     })
     .sort((first, second) => second.y - first.y)
     .filter((head, index, heads) => index === 0 || heads[index - 1].y - head.y >= 1);
 }
 
+function addGraceGlyph(shape: EventShape, name: GlyphName, x: number, y: number, scale = GRACE_SCALE): void {
+  shape.glyphs.push({ name, x, y, scale });
+  shape.left = Math.min(shape.left, x + GLYPHS[name].left * scale);
+}
+
 function addFlamFlag(shape: EventShape, stemX: number, stemTop: number): void {
-  addGlyph(shape, 'flag8thUp', stemX, stemTop, GRACE_SCALE);
-  addGlyph(shape, 'graceNoteSlashStemUp', stemX - 0.4, stemTop + 1.52, GRACE_SCALE);
+  addGraceGlyph(shape, 'flag8thUp', stemX, stemTop);
+  addGraceGlyph(shape, 'graceNoteSlashStemUp', stemX - 0.4, stemTop + 1.52);
 }
 
 function addDragBeams(shape: EventShape, x: number, stemTop: number): void {

@@ -1,8 +1,7 @@
 import { estimateTextWidth } from './glyphs';
-import type { EngravedSystem, Layer, MeasuredBar, TempoMark } from './layout-types';
-import type { Bar } from '../score/score';
+import type { Layer, OpeningMarks, TempoMark } from './layout-types';
+import { HEADING_SIZE } from './metrics';
 
-const HEADING_SIZE = 1.35;
 const HEADING_GAP = 1;
 const BASELINE_CLEARANCE = 0.9;
 const MIN_SECTION_WIDTH = 7;
@@ -10,40 +9,40 @@ const TEMPO_NOTE_SCALE = 0.58;
 const TEMPO_NOTE_WIDTH = 1.2;
 const TEMPO_DOT_WIDTH = 0.45;
 
-export function hasHeading({ bar, tempoMark }: MeasuredBar): boolean {
-  return tempoMark !== null || Boolean(bar.section);
+export function hasHeading({ section, tempoMark, swingText }: OpeningMarks): boolean {
+  return tempoMark !== null || section !== '' || swingText !== '';
 }
 
-/** Returns the bar width that holds the tempo mark and the start of the section name. */
-export function getMinHeadingWidth(bar: Bar, tempoMark: TempoMark | null): number {
-  return getTempoWidth(tempoMark) + (bar.section ? MIN_SECTION_WIDTH + HEADING_GAP : 0);
+/** Returns the bar width that holds the tempo and swing marks and the start of the section name. */
+export function getMinHeadingWidth({ section, tempoMark, swingText }: OpeningMarks): number {
+  return (section ? MIN_SECTION_WIDTH + HEADING_GAP : 0) + getTempoWidth(tempoMark) + getTextAdvance(swingText);
 }
 
-/** Adds section names and tempo marks in one row above the music. A name is shortened to end before the next. */
-export function engraveHeadings(system: EngravedSystem, bars: readonly MeasuredBar[]): void {
-  const y = system.musicTop - BASELINE_CLEARANCE;
-  let limitX = system.bars[bars.length - 1].right;
-  for (let index = bars.length - 1; index >= 0; index--) {
-    if (!hasHeading(bars[index])) continue;
-    const { bar, tempoMark } = bars[index];
-    let x = system.bars[index].left;
-    if (bar.section) {
-      const text = truncateText(bar.section, limitX - x - getTempoWidth(tempoMark) - HEADING_GAP);
-      system.staff.texts.push({ kind: 'heading', text, x, y, size: HEADING_SIZE });
-      x += estimateTextWidth(text, HEADING_SIZE) + HEADING_GAP;
-    }
-    if (tempoMark) engraveTempoMark(system.staff, tempoMark, x, y);
-    limitX = system.bars[index].left;
+/** Adds the section name, tempo mark and swing mark above `top`, from `left`. The name is shortened to fit `limitX`. */
+export function engraveHeading(layer: Layer, marks: OpeningMarks, left: number, limitX: number, top: number): void {
+  const { section, tempoMark, swingText } = marks;
+  const y = top - BASELINE_CLEARANCE;
+  let x = left;
+  if (section) {
+    const text = truncateText(section, limitX - x - HEADING_GAP - getTempoWidth(tempoMark) - getTextAdvance(swingText));
+    layer.texts.push({ kind: 'heading', text, x, y, size: HEADING_SIZE });
+    x += getTextAdvance(text);
   }
+  if (tempoMark) engraveTempoMark(layer, tempoMark, x, y);
+  x += getTempoWidth(tempoMark);
+  if (swingText) layer.texts.push({ kind: 'heading', text: swingText, x, y, size: HEADING_SIZE });
 }
 
-function formatTempo({ beatsPerMinute, isSwung }: TempoMark): string {
-  return `= ${beatsPerMinute}${isSwung ? ', swung 16ths' : ''}`;
+function getTextAdvance(text: string): number {
+  return text === '' ? 0 : estimateTextWidth(text, HEADING_SIZE) + HEADING_GAP;
+}
+
+function formatTempo({ beatsPerMinute }: TempoMark): string {
+  return `= ${beatsPerMinute}`;
 }
 
 function getTempoWidth(tempoMark: TempoMark | null): number {
-  if (!tempoMark) return 0;
-  return TEMPO_NOTE_WIDTH + TEMPO_DOT_WIDTH + estimateTextWidth(formatTempo(tempoMark), HEADING_SIZE) + HEADING_GAP;
+  return tempoMark ? TEMPO_NOTE_WIDTH + TEMPO_DOT_WIDTH + getTextAdvance(formatTempo(tempoMark)) : 0;
 }
 
 function engraveTempoMark(layer: Layer, tempoMark: TempoMark, x: number, y: number): void {

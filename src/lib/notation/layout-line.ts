@@ -1,10 +1,10 @@
 import { measureLine } from './layout-notation';
-import type { MeasuredScore, SystemFrame } from './layout-types';
+import type { MeasuredScore, PrintedBar, SystemFrame } from './layout-types';
 import { LABEL_BASELINE } from './metrics';
 
 // In staff spaces.
 const LINE_MARGIN = 0.7;
-const UNLABELLED_BOTTOM = 5.1;
+const UNLABELLED_MARGIN = 0.4;
 /** Holds any one chord with a mark above it, so that all single symbols get the same staff size. */
 const SYMBOL_TOP = -5;
 const SYMBOL_WIDTH = 7;
@@ -26,37 +26,41 @@ type LineLayout = { measured: MeasuredScore; frame: SystemFrame; staffSpace: num
 
 /** Scales and centres all bars so that they fit `size`. */
 export function layoutPreviewLine(measured: MeasuredScore, size: Size): LineLayout {
-  const { bars, options } = measured;
-  if (!options.hasClef && bars.length === 1 && bars[0].columns.length === 1) return layoutSymbol(measured, size);
-  const { idealWidth, musicTop } = measureLine(bars, options);
-  const staffSpace = Math.min(getMaxStaffSpace(measured, musicTop, size.height), size.width / idealWidth);
-  return centerLine(measured, size, staffSpace, musicTop, Math.min(size.width / staffSpace, idealWidth * MAX_STRETCH));
+  const { printedBars: bars, options } = measured;
+  if (!options.hasClef && bars.length === 1 && isSingleEvent(bars[0])) return layoutSymbol(measured, size);
+  const { idealWidth, top } = measureLine(bars, options);
+  const staffSpace = Math.min(getMaxStaffSpace(measured, top, size.height), size.width / idealWidth);
+  return centerLine(measured, size, staffSpace, top, Math.min(size.width / staffSpace, idealWidth * MAX_STRETCH));
 }
 
 /** Fits all bars to `size` if they stay readable; otherwise the line is wider than `size` and must scroll. */
 export function layoutStripLine(measured: MeasuredScore, size: Size): LineLayout {
-  const { idealWidth, musicTop } = measureLine(measured.bars, measured.options);
-  const maxStaffSpace = getMaxStaffSpace(measured, musicTop - 2 * LINE_MARGIN, size.height);
+  const { idealWidth, top } = measureLine(measured.printedBars, measured.options);
+  const maxStaffSpace = getMaxStaffSpace(measured, top - 2 * LINE_MARGIN, size.height);
   const scrollingSpace = Math.min(maxStaffSpace, size.width / MIN_VISIBLE_STRIP_WIDTH);
   const staticSpace = Math.min(maxStaffSpace, size.width / idealWidth);
   const minStaticSpace = Math.max(Math.min(scrollingSpace, MIN_STATIC_STAFF_SPACE), scrollingSpace * MIN_STATIC_SHRINK);
   return staticSpace >= minStaticSpace
-    ? centerLine(measured, size, staticSpace, musicTop, size.width / staticSpace)
-    : centerLine(measured, size, scrollingSpace, musicTop, idealWidth * SCROLLING_STRETCH);
+    ? centerLine(measured, size, staticSpace, top, size.width / staticSpace)
+    : centerLine(measured, size, scrollingSpace, top, idealWidth * SCROLLING_STRETCH);
+}
+
+function isSingleEvent({ content, columns, opening }: PrintedBar): boolean {
+  return content === 'notes' && columns.length === 1 && !opening.opensRepeat;
 }
 
 function layoutSymbol(measured: MeasuredScore, size: Size): LineLayout {
-  const [bar] = measured.bars;
-  const { left, right } = bar.columns[0].shape;
-  const centered = { ...measured, bars: [{ ...bar, padding: (SYMBOL_WIDTH - left - right) / 2 }] };
+  const [bar] = measured.printedBars;
+  const { left, right } = bar.columns[0];
+  const centered = { ...measured, printedBars: [{ ...bar, padding: (SYMBOL_WIDTH - left - right) / 2 }] };
   const top = Math.min(SYMBOL_TOP, bar.top);
   const width = bar.meterWidth + SYMBOL_WIDTH;
   const staffSpace = Math.min(getMaxStaffSpace(measured, top, size.height), size.width / width);
   return centerLine(centered, size, staffSpace, top, width);
 }
 
-function getLineBottom({ options }: MeasuredScore): number {
-  return options.labels ? LABEL_BASELINE + 0.3 : UNLABELLED_BOTTOM;
+function getLineBottom({ printedBars, options }: MeasuredScore): number {
+  return options.labels ? LABEL_BASELINE + 0.3 : measureLine(printedBars, options).musicBottom + UNLABELLED_MARGIN;
 }
 
 function getMaxStaffSpace(measured: MeasuredScore, top: number, height: number): number {
@@ -64,14 +68,11 @@ function getMaxStaffSpace(measured: MeasuredScore, top: number, height: number):
 }
 
 function centerLine(measured: MeasuredScore, size: Size, staffSpace: number, top: number, width: number): LineLayout {
-  const { bars } = measured;
   const lineBottom = getLineBottom(measured);
   const staffY = (size.height / staffSpace - top - lineBottom) / 2;
   const frame = {
-    startBar: 0,
-    endBar: bars.length,
-    startMs: 0,
-    endMs: bars[bars.length - 1].bar.endMs,
+    startIndex: 0,
+    endIndex: measured.printedBars.length,
     top: staffY + top,
     bottom: staffY + lineBottom,
     staffY,

@@ -1,6 +1,6 @@
 import { engraveSystem } from './engrave-system';
-import { layoutNotation } from './layout-notation';
-import type { MeasuredScore, SystemFrame } from './layout-types';
+import { getSystemVisits, layoutNotation } from './layout-notation';
+import type { MeasuredScore, SystemFrame, SystemVisit } from './layout-types';
 import { findSystemAtY, findSystemOfBar } from './sheet-scroll';
 import { findFloorIndex } from '../binary-search';
 import { clamp } from '../math';
@@ -15,14 +15,17 @@ const MAX_MARGIN = 28;
 // In staff spaces. At zoom 1 the view holds a bar of sixteenths across and two lines down.
 const MIN_VIEW_WIDTH = 46;
 const MIN_VIEW_HEIGHT = 28;
-const LOOP_HANDLE_Y = 5.7;
+const LOOP_HANDLE_OFFSET_Y = 1;
 
 /** Page coordinates are in staff spaces, from the left end of the staves and the top of the first system. */
 export type PagePoint = { x: number; y: number };
 
 export type SheetLayout = {
   measured: MeasuredScore;
+  /** In page order. */
   systems: SystemFrame[];
+  /** In playback order. */
+  visits: SystemVisit[];
   /** Points per staff space. */
   staffSpace: number;
   /** Points on each side of the staves. */
@@ -35,20 +38,28 @@ export function layoutSheet(measured: MeasuredScore, width: number, height: numb
   const staffSpace = clamp(fittingSpace, MIN_STAFF_SPACE, MAX_STAFF_SPACE) * zoom;
   const margin = clamp(width / 36, MIN_MARGIN, MAX_MARGIN);
   const systems = layoutNotation(measured, Math.max(1, (width - 2 * margin) / staffSpace));
-  return { measured, systems, staffSpace, margin };
+  return { measured, systems, visits: getSystemVisits(measured, systems), staffSpace, margin };
 }
 
-/** Returns the bar that is nearest to `point`, and how far across it the point is, from 0 to 1. */
+/**
+ * Returns the played bar that is nearest to `point`, and how far across it the point is, from 0 to 1. Of the
+ * playings of a repeated bar in a chart, it is the one nearest to `nearBarIndex`.
+ */
 export function findBarAtPoint(
   { measured, systems }: SheetLayout,
   point: PagePoint,
+  nearBarIndex = 0,
 ): { barIndex: number; fraction: number } {
   const frame = systems[findSystemAtY(systems, point.y)];
   const { bars } = engraveSystem(measured, frame);
   const x = point.x / frame.scale;
-  const index = findFloorIndex(bars, x, (bar) => bar.left);
-  const { left, right } = bars[index];
-  return { barIndex: frame.startBar + index, fraction: clamp((x - left) / (right - left), 0, 1) };
+  const left = bars.reduce((nearest, bar) => (bar.left <= x ? Math.max(nearest, bar.left) : nearest), 0);
+  const { barIndex, right } = bars
+    .filter((bar) => bar.left === left)
+    .reduce((nearest, bar) =>
+      Math.abs(bar.barIndex - nearBarIndex) < Math.abs(nearest.barIndex - nearBarIndex) ? bar : nearest,
+    );
+  return { barIndex, fraction: clamp((x - left) / (right - left), 0, 1) };
 }
 
 /** Returns the centres of the A and B handles, below the outer bar lines of `loop`. */
@@ -56,8 +67,9 @@ export function getLoopHandles(layout: SheetLayout, loop: BarRange): PagePoint[]
   return [getHandlePoint(layout, loop.startBar, 'left'), getHandlePoint(layout, loop.endBar - 1, 'right')];
 }
 
-function getHandlePoint({ measured, systems }: SheetLayout, barIndex: number, edge: 'left' | 'right'): PagePoint {
-  const frame = systems[findSystemOfBar(systems, barIndex)];
-  const bounds = engraveSystem(measured, frame).bars[barIndex - frame.startBar];
-  return { x: bounds[edge] * frame.scale, y: frame.staffY + LOOP_HANDLE_Y * frame.scale };
+function getHandlePoint(layout: SheetLayout, barIndex: number, edge: 'left' | 'right'): PagePoint {
+  const frame = findSystemOfBar(layout, barIndex);
+  const { bars, musicBottom } = engraveSystem(layout.measured, frame);
+  const bounds = bars[findFloorIndex(bars, barIndex, (bar) => bar.barIndex)];
+  return { x: bounds[edge] * frame.scale, y: frame.staffY + (musicBottom + LOOP_HANDLE_OFFSET_Y) * frame.scale };
 }

@@ -14,14 +14,15 @@ export function getDraggedLoop(
   { target, origin, point }: LoopDrag,
 ): BarRange {
   if (loop && target !== 'range') {
-    const { barIndex, fraction } = findBarAtPoint(layout, { x: point.x, y: point.y - HANDLE_OFFSET_Y });
+    const handleBar = target === 'startHandle' ? loop.startBar : loop.endBar - 1;
+    const { barIndex, fraction } = findBarAtPoint(layout, { x: point.x, y: point.y - HANDLE_OFFSET_Y }, handleBar);
     const barLine = barIndex + Math.round(fraction);
     return target === 'startHandle'
       ? { startBar: Math.min(barLine, loop.endBar - 1), endBar: loop.endBar }
       : { startBar: loop.startBar, endBar: Math.max(barLine, loop.startBar + 1) };
   }
   const originBar = findBarAtPoint(layout, origin).barIndex;
-  const pointBar = findBarAtPoint(layout, point).barIndex;
+  const pointBar = findBarAtPoint(layout, point, originBar).barIndex;
   return { startBar: Math.min(originBar, pointBar), endBar: Math.max(originBar, pointBar) + 1 };
 }
 

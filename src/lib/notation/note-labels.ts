@@ -10,7 +10,7 @@ const SYLLABLES: Partial<Record<number, string>> = { 3: 'e', 4: 'trip', 6: '&', 
 /** Returns the count or the hand to print under `event`, or an empty string. */
 export function getNoteLabel(labels: NoteLabels, event: RhythmEvent, bar: Bar, barLength: number): string {
   if (labels === 'sticking') {
-    const struck = event.noteheads.filter(({ noteIndices }) => noteIndices.length > 0);
+    const struck = event.noteheads.filter(({ isTied }) => !isTied);
     return struck.map(({ note }) => note.hand ?? '').join('');
   }
   const beatLength = WHOLE / bar.denominator;

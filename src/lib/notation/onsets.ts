@@ -1,9 +1,7 @@
 import { EIGHTH, QUARTER, SIXTEENTH } from './durations';
 import { collectNoteheads, MAX_UNISON_INTERVAL_MS, NOTES_PER_STEP } from './noteheads';
-import type { Notehead } from './rhythm-types';
+import type { Notehead, PrintedPart } from './rhythm-types';
 import type { Subdivision, TimingFeel } from './timing-feel';
-import { getMean } from '../math';
-import type { NoteEvent } from '../score/score';
 import type { Task } from '../task';
 
 const MAX_PLAYED_CHORD_SPREAD_MS = 35;
@@ -12,7 +10,11 @@ const SOFT_STROKE_WEIGHT = 0.4;
 const PEDAL_WEIGHT = 0.15;
 
 /** The grid against which a player's drift is measured. */
-const DRIFT_GRIDS: Record<Subdivision, number> = { straight: SIXTEENTH, triplet: QUARTER / 3, swungSixteenths: EIGHTH };
+const DRIFT_GRIDS: Record<Subdivision, number> = {
+  straight: SIXTEENTH,
+  swungEighths: QUARTER / 3,
+  swungSixteenths: EIGHTH,
+};
 const MAX_DRIFT = 0.1 * QUARTER;
 /** Drift is averaged over this many onsets on each side. */
 const DRIFT_RADIUS = 6;
@@ -22,15 +24,15 @@ export type Onset = {
   /** Unquantised rhythm units from the start of the score. */
   position: number;
   noteheads: Notehead[];
-  /** One bit per staff position. */
-  positionMask: number;
+  /** One bit per instrument. */
+  instrumentMask: number;
   /** Influence on the choice of grid, up to 1. */
   weight: number;
 };
 
-/** Groups `notes` into chords in tick order. */
-export function* collectOnsets(notes: readonly NoteEvent[], ticksPerQuarter: number, feel: TimingFeel): Task<Onset[]> {
-  const noteheads = yield* collectNoteheads(notes, ticksPerQuarter, feel.isExact);
+/** Groups the notes of `part` into chords in tick order. */
+export function* collectOnsets(part: PrintedPart, ticksPerQuarter: number, feel: TimingFeel): Task<Onset[]> {
+  const noteheads = yield* collectNoteheads(part, ticksPerQuarter, feel.isExact);
   const maxSpreadMs = feel.isExact ? MAX_UNISON_INTERVAL_MS : MAX_PLAYED_CHORD_SPREAD_MS;
   const onsets: Onset[] = [];
   let onset: Onset | undefined;
@@ -40,16 +42,16 @@ export function* collectOnsets(notes: readonly NoteEvent[], ticksPerQuarter: num
     const notehead = noteheads[index];
     const { note } = notehead;
     const position = ((note.tick - feel.biasTicks) * QUARTER) / ticksPerQuarter;
-    const positionMask = 1 << (2 * notehead.y + 2);
+    const { instrumentMask } = notehead.symbol;
     const weight = feel.isExact ? 1 : getPlayedWeight(note);
     if (onset && note.timeMs - onset.noteheads[0].note.timeMs <= maxSpreadMs) {
       onset.noteheads.push(notehead);
       onset.position += (position - onset.position) / onset.noteheads.length;
-      onset.positionMask |= positionMask;
+      onset.instrumentMask |= instrumentMask;
       onset.weight = Math.max(onset.weight, weight);
     } else {
       if (onset && position < onset.position) isSorted = false;
-      onset = { position, noteheads: [notehead], positionMask, weight };
+      onset = { position, noteheads: [notehead], instrumentMask, weight };
       onsets.push(onset);
     }
   }
@@ -60,19 +62,23 @@ export function* collectOnsets(notes: readonly NoteEvent[], ticksPerQuarter: num
 }
 
 /** Soft strokes and the hi-hat foot are played less precisely than the rest. */
-function getPlayedWeight({ articulation, velocity }: NoteEvent): number {
+function getPlayedWeight({ articulation, velocity }: Notehead['note']): number {
   if (articulation === 'pedal') return PEDAL_WEIGHT;
   return velocity <= MAX_SOFT_VELOCITY ? SOFT_STROKE_WEIGHT : 1;
 }
 
 /** Subtracts the error that each onset shares with its neighbours, as when a player rushes a whole phrase. */
 function* removeDrift(onsets: readonly Onset[], gridLength: number): Task<void> {
-  const errors = onsets.map(({ position }) => {
+  const errorSums = [0];
+  for (let index = 0; index < onsets.length; index++) {
+    const { position } = onsets[index];
     const error = position - Math.round(position / gridLength) * gridLength;
-    return Math.abs(error) < MAX_DRIFT ? error : 0;
-  });
+    errorSums.push(errorSums[index] + (Math.abs(error) < MAX_DRIFT ? error : 0));
+  }
   for (let index = 0; index < onsets.length; index++) {
     if (index % NOTES_PER_STEP === 0) yield 0;
-    onsets[index].position -= getMean(errors.slice(Math.max(0, index - DRIFT_RADIUS), index + DRIFT_RADIUS + 1));
+    const start = Math.max(0, index - DRIFT_RADIUS);
+    const end = Math.min(onsets.length, index + DRIFT_RADIUS + 1);
+    onsets[index].position -= (errorSums[end] - errorSums[start]) / (end - start);
   }
 }

@@ -7,7 +7,7 @@ import { clamp } from '../math';
 const STRIP_PLAYHEAD_SHARE = 0.22;
 
 /** Glyphs are ordered by column, and their x varies by less than this within one. */
-const COLUMN_SPREAD = 3;
+const COLUMN_SPREAD = 5;
 
 /** Returns the last anchor that the playhead has reached, or the first one. */
 export function findAnchorIndex(anchors: readonly Anchor[], timeMs: number): number {
@@ -24,11 +24,20 @@ export function getPlayheadX(anchors: readonly Anchor[], timeMs: number): number
   return anchor.x + (next.x - anchor.x) * clamp((timeMs - anchor.timeMs) / (next.timeMs - anchor.timeMs), 0, 1);
 }
 
+/** Returns the bar of a system that the playhead is in, or null. It stays in the last of `barCount` bars. */
+export function findBarAtTime(bars: readonly BarBounds[], timeMs: number, barCount: number): BarBounds | null {
+  'worklet';
+  const bar = bars[findFloorIndex(bars, timeMs, ({ startMs }) => startMs)];
+  return timeMs >= bar.startMs && (timeMs < bar.endMs || bar.barIndex === barCount - 1) ? bar : null;
+}
+
 /** Returns the x up to which sight-reading shows the music of a system at `timeMs`. */
 export function getRevealedWidth(bars: readonly BarBounds[], timeMs: number): number {
   'worklet';
   let width = 0;
-  for (let index = 0; index < bars.length && bars[index].revealMs <= timeMs; index++) width = bars[index].right;
+  for (let index = 0; index < bars.length && bars[index].revealMs <= timeMs; index++) {
+    width = Math.max(width, bars[index].right);
+  }
   return width;
 }
 
@@ -39,6 +48,13 @@ export function findGlyphsInRange(glyphs: readonly GradedGlyph[], left: number, 
     findLowerBound(glyphs, left - COLUMN_SPREAD, (glyph) => glyph.x),
     findLowerBound(glyphs, right + COLUMN_SPREAD, (glyph) => glyph.x),
   );
+}
+
+/** Returns the notes that `glyph` stands for at `timeMs`, which in a chart depend on the pass. */
+export function getGlyphNoteIndices({ noteIndices, repeats }: GradedGlyph, timeMs: number): number[] {
+  'worklet';
+  if (!repeats || timeMs < repeats[0].startMs) return noteIndices;
+  return repeats[findFloorIndex(repeats, timeMs, ({ startMs }) => startMs)].noteIndices;
 }
 
 /** Returns the best grade among the notes of one notehead, or null while none is judged. */

@@ -1,12 +1,13 @@
 import { getBarLength, getBeatSpans } from './beat-spans';
-import { HALF, QUARTER } from './durations';
+import { EIGHTH, HALF, QUARTER } from './durations';
 import { type FitContext, fitGrid, type GridSegment } from './fit-grid';
-import { collectOnsets } from './onsets';
-import type { Notehead, RhythmBar, RhythmEvent } from './rhythm-types';
-import type { TimingFeel } from './timing-feel';
+import { collectOnsets, type Onset } from './onsets';
+import type { Notehead, PrintedPart, RhythmBar, RhythmEvent } from './rhythm-types';
+import { continueSustainedNotes } from './sustained-notes';
+import { EXACT_FEEL, type TimingFeel } from './timing-feel';
 import { writeBeat } from './write-beat';
 import { clamp } from '../math';
-import type { Bar, NoteEvent, Score } from '../score/score';
+import type { Bar, Score } from '../score/score';
 import type { Task } from '../task';
 
 /** The typical timing error of a drummer, and its limits in rhythm units at extreme tempos. */
@@ -14,10 +15,50 @@ const TIMING_TOLERANCE_MS = 30;
 const MIN_TIMING_TOLERANCE = 0.05 * QUARTER;
 const MAX_TIMING_TOLERANCE = 0.09 * QUARTER;
 
-/** Writes `notes` as the simplest rhythm that explains their ticks. Returns one entry per bar of `score`. */
-export function* quantizeNotes(score: Score, notes: readonly NoteEvent[], feel: TimingFeel): Task<RhythmBar[]> {
+type VoiceOnset = Pick<Onset, 'position' | 'noteheads'>;
+
+/** Writes `part` in one voice, as the simplest rhythm that explains its ticks. Returns one entry per bar of `score`. */
+export function* quantizeNotes(score: Score, part: PrintedPart, feel: TimingFeel): Task<RhythmBar[]> {
+  return yield* quantizeOnsets(score, yield* collectOnsets(part, score.ticksPerQuarter, feel), feel);
+}
+
+/**
+ * Writes the hands and the feet of `part` as separate rhythms. A played part is first quantised as a whole, so
+ * that strokes of both voices that are struck together stay together.
+ */
+export function* quantizeVoices(
+  score: Score,
+  part: PrintedPart,
+  feel: TimingFeel,
+): Task<{ hands: RhythmBar[]; feet: RhythmBar[] }> {
+  const onsets = feel.isExact
+    ? yield* collectOnsets(part, score.ticksPerQuarter, feel)
+    : getQuantizedOnsets(score, yield* quantizeNotes(score, part, feel));
+  const hands = yield* quantizeOnsets(score, selectVoice(onsets, false), EXACT_FEEL);
+  const feet = yield* quantizeOnsets(score, selectVoice(onsets, true), EXACT_FEEL);
+  return { hands, feet };
+}
+
+function getQuantizedOnsets({ bars, ticksPerQuarter }: Score, rhythmBars: readonly RhythmBar[]): VoiceOnset[] {
+  return rhythmBars.flatMap(({ events }, barIndex) => {
+    const barPosition = bars[barIndex].startTick * (QUARTER / ticksPerQuarter);
+    return events.map(({ position, noteheads }) => ({ position: barPosition + position, noteheads }));
+  });
+}
+
+function selectVoice(onsets: readonly VoiceOnset[], isFoot: boolean): Onset[] {
+  const selected: Onset[] = [];
+  for (const onset of onsets) {
+    const noteheads = onset.noteheads.filter(({ symbol, isTied }) => symbol.isFoot === isFoot && !isTied);
+    if (noteheads.length === 0) continue;
+    const instrumentMask = noteheads.reduce((mask, { symbol }) => mask | symbol.instrumentMask, 0);
+    selected.push({ position: onset.position, noteheads, instrumentMask, weight: 1 });
+  }
+  return selected;
+}
+
+function* quantizeOnsets(score: Score, onsets: readonly Onset[], feel: TimingFeel): Task<RhythmBar[]> {
   const { bars, ticksPerQuarter } = score;
-  const onsets = yield* collectOnsets(notes, ticksPerQuarter, feel);
   const tickLength = QUARTER / ticksPerQuarter;
   const rhythmBars: RhythmBar[] = [];
   const gridsBySpanLength: FitContext['gridsBySpanLength'] = new Map();
@@ -38,15 +79,17 @@ export function* quantizeNotes(score: Score, notes: readonly NoteEvent[], feel: 
     const beats: GridSegment[][] = [];
     for (const span of getBeatSpans(bar, length)) {
       const { segments, nextOnsetIndex } = fitGrid(context, span, onsetIndex);
-      const longTuplet = beats.length > 0 ? joinTuplets(beats[beats.length - 1], segments, bar) : null;
+      const longTuplet = beats.length > 0 ? joinTuplets(beats[beats.length - 1][0], segments[0], bar) : null;
       if (longTuplet) beats[beats.length - 1] = [longTuplet];
       else beats.push(segments);
       onsetIndex = nextOnsetIndex;
     }
     const events: RhythmEvent[] = [];
-    for (const segments of beats) writeBeat(segments, onsets, events);
+    for (const segments of beats) {
+      writeBeat(feel.subdivision === 'swungEighths' ? straightenSwing(segments) : segments, onsets, events);
+    }
     const rhythmBar = { length, events };
-    lastChord = continueRolls(bar, rhythmBar, lastChord);
+    lastChord = continueSustainedNotes(bar, rhythmBar, lastChord);
     rhythmBars.push(rhythmBar);
     yield rhythmBars.length / bars.length;
   }
@@ -54,7 +97,7 @@ export function* quantizeNotes(score: Score, notes: readonly NoteEvent[], feel: 
 }
 
 /** Returns the two-beat tuplet, such as a quarter-note triplet, that equals two one-beat tuplets, or null. */
-function joinTuplets([first]: GridSegment[], [second]: GridSegment[], bar: Bar): GridSegment | null {
+function joinTuplets(first: GridSegment, second: GridSegment, bar: Bar): GridSegment | null {
   const { tupletCount } = first;
   if (!tupletCount || tupletCount % 2 === 0 || tupletCount !== second.tupletCount) return null;
   const hidesMiddleOfBar = bar.numerator % 2 === 0 && first.start % HALF !== 0;
@@ -63,21 +106,18 @@ function joinTuplets([first]: GridSegment[], [second]: GridSegment[], bar: Bar):
   return slots.every(Number.isInteger) ? { ...first, length: HALF, slots } : null;
 }
 
-/** Replaces each rest during a sustained roll with a tied note. Returns the last chord, for the next bar. */
-function continueRolls(bar: Bar, { length, events }: RhythmBar, previousChord: Notehead[]): Notehead[] {
-  let chord = previousChord;
-  for (const event of events) {
-    if (event.noteheads.length === 0 && chord.length > 0) {
-      const middleMs = bar.startMs + ((event.position + event.duration / 2) / length) * (bar.endMs - bar.startMs);
-      event.noteheads = chord
-        .filter(({ note }) => isRollSounding(note, middleMs))
-        .map((notehead) => ({ ...notehead, noteIndices: [], extraStrokeCount: 0 }));
-    }
-    chord = event.noteheads;
-  }
-  return chord;
-}
-
-function isRollSounding({ ornament, rollStrokeMs, rollEndMs = -Infinity }: NoteEvent, timeMs: number): boolean {
-  return (ornament === 'buzz' || rollStrokeMs !== undefined) && rollEndMs > timeMs;
+/**
+ * Returns a beat with one note in its second half as two straight eighths, however late the player swings that
+ * note. Any other beat is returned as it is.
+ */
+function straightenSwing(segments: GridSegment[]): GridSegment[] {
+  const [first] = segments;
+  if (segments.reduce((sum, { length }) => sum + length, 0) !== QUARTER) return segments;
+  const offsets = segments.flatMap(({ start, length, division, slots }) =>
+    slots.map((slot) => start - first.start + (slot * length) / division),
+  );
+  const offbeat = offsets.find((offset) => offset > 0);
+  if (offbeat === undefined || offbeat < EIGHTH || offbeat !== offsets[offsets.length - 1]) return segments;
+  const slots = offsets.map((offset) => (offset > 0 ? 1 : 0));
+  return [{ ...first, length: QUARTER, division: 2, tupletCount: null, slots }];
 }

@@ -1,16 +1,21 @@
 import type { NoteValue } from './durations';
-import type { NoteEvent } from '../score/score';
+import type { NoteSymbol } from './note-symbols';
+import type { DrumPart, NoteEvent } from '../score/score';
 
 /** A range in rhythm units. */
 export type Span = { start: number; length: number };
 
+/** What is printed of a part. */
+export type PrintedPart = Pick<DrumPart, 'percussionNotes' | 'barRepeatDistances'> & { notes: readonly NoteEvent[] };
+
 export type Notehead = {
-  /** The main stroke, which selects the symbol and its marks. */
-  note: NoteEvent;
-  /** Every note that this notehead stands for, played grace strokes included. Empty when it continues a roll. */
+  /** The main stroke, which selects the marks. */
+  note: Omit<NoteEvent, 'lane'>;
+  symbol: NoteSymbol;
+  /** Every note that this notehead stands for, played grace strokes included. Empty when it is tied or has no lane. */
   noteIndices: number[];
-  /** Staff spaces below the top line. */
-  y: number;
+  /** Continues a roll or a sustained note, and is not struck. */
+  isTied: boolean;
   /** Played strokes besides the main one that are too close to it for a notehead of their own. */
   extraStrokeCount: number;
 };
@@ -27,7 +32,7 @@ export type RhythmEvent = {
   /** Sounding length in rhythm units; shorter than `value.duration` in a tuplet. */
   duration: number;
   value: NoteValue;
-  /** Lowest first, one per staff position. */
+  /** Lowest first, one per instrument. */
   noteheads: Notehead[];
   /** Position of the beat that contains the event. Beams stay within a beat. */
   beatPosition: number;

@@ -1,21 +1,25 @@
-import type { SystemFrame } from './layout-types';
+import type { SystemFrame, SystemVisit } from './layout-types';
 import { findFloorIndex } from '../binary-search';
 import { clamp } from '../math';
 import type { BarRange } from '../score/score';
 
 export type ScrollMode = 'page' | 'scroll';
 
+/** The lines in page order and in playback order. */
+export type SheetLines = { systems: readonly SystemFrame[]; visits: readonly SystemVisit[] };
+
 /** Lengths are in staff spaces. `height` excludes the part of the view that a floating control covers. */
-export type SheetViewport = { systems: readonly SystemFrame[]; height: number; loop: BarRange | null };
+export type SheetViewport = SheetLines & { height: number; loop: BarRange | null };
 
 export function findSystemAtY(systems: readonly SystemFrame[], y: number): number {
   'worklet';
   return findFloorIndex(systems, y, (system) => system.top);
 }
 
-export function findSystemOfBar(systems: readonly SystemFrame[], barIndex: number): number {
+/** Returns the line that shows the played bar `barIndex`. */
+export function findSystemOfBar({ systems, visits }: SheetLines, barIndex: number): SystemFrame {
   'worklet';
-  return findFloorIndex(systems, barIndex, (system) => system.startBar);
+  return systems[visits[findFloorIndex(visits, barIndex, (visit) => visit.startBar)].systemIndex];
 }
 
 export function isSystemVisible({ top, bottom }: SystemFrame, scrollY: number, viewHeight: number): boolean {
@@ -39,13 +43,22 @@ export function getMaxScrollY({ systems, height }: SheetViewport): number {
 }
 
 /** Returns the top of the system in `next` that has the first bar of the system at `scrollY` in `previous`. */
-export function convertScrollY(
-  previous: readonly SystemFrame[],
-  next: readonly SystemFrame[],
-  scrollY: number,
-): number {
-  const { startBar } = previous[findSystemAtY(previous, scrollY)];
-  return next[findSystemOfBar(next, startBar)].top;
+export function convertScrollY(previous: SheetLines, next: SheetLines, scrollY: number): number {
+  const systemIndex = findSystemAtY(previous.systems, scrollY);
+  return findSystemOfBar(next, previous.visits.find((visit) => visit.systemIndex === systemIndex)?.startBar ?? 0).top;
+}
+
+/** Returns the page range of the lines of `loop`, or of as many of them as exceed the viewport. */
+function getLoopExtent({ systems, visits, height }: SheetViewport, loop: BarRange): { top: number; bottom: number } {
+  'worklet';
+  let top = Infinity;
+  let bottom = -Infinity;
+  let index = findFloorIndex(visits, loop.startBar, (visit) => visit.startBar);
+  for (; index < visits.length && visits[index].startBar < loop.endBar && bottom - top <= height; index++) {
+    top = Math.min(top, systems[visits[index].systemIndex].top);
+    bottom = Math.max(bottom, systems[visits[index].systemIndex].bottom);
+  }
+  return { top, bottom };
 }
 
 /** Returns `scrollY` if it shows everything from `top` to `bottom`, and otherwise `top`. */
@@ -60,20 +73,27 @@ function revealRange(scrollY: number, height: number, top: number, bottom: numbe
  */
 export function getFollowScrollY(viewport: SheetViewport, mode: ScrollMode, timeMs: number, scrollY: number): number {
   'worklet';
-  const { systems, height, loop } = viewport;
+  const { systems, visits, height, loop } = viewport;
   const maxScrollY = getMaxScrollY(viewport);
   if (loop) {
-    const { top } = systems[findSystemOfBar(systems, loop.startBar)];
-    const { bottom } = systems[findSystemOfBar(systems, loop.endBar - 1)];
+    const { top, bottom } = getLoopExtent(viewport, loop);
     if (bottom - top <= height) return clamp(revealRange(scrollY, height, top, bottom), 0, maxScrollY);
   }
-  const index = findFloorIndex(systems, timeMs, (system) => system.startMs);
-  const current = systems[index];
-  const next = systems[Math.min(index + 1, systems.length - 1)];
+  const index = findFloorIndex(visits, timeMs, (visit) => visit.startMs);
+  const { systemIndex, startMs, endMs } = visits[index];
+  const current = systems[systemIndex];
+  const next = systems[visits[Math.min(index + 1, visits.length - 1)].systemIndex];
+  if (next.top < current.top || next.top > current.bottom) {
+    // A repeat or jump follows. Its target is shown too if both lines fit.
+    const top = Math.min(current.top, next.top);
+    const bottom = Math.max(current.bottom, next.bottom);
+    const range = bottom - top <= height ? { top, bottom } : current;
+    return clamp(revealRange(scrollY, height, range.top, range.bottom), 0, maxScrollY);
+  }
   if (mode === 'page') return clamp(revealRange(scrollY, height, current.top, next.bottom), 0, maxScrollY);
   // The current line rises from the second row to the first while it plays.
-  const previousTop = systems[Math.max(0, index - 1)].top;
-  const progress = clamp((timeMs - current.startMs) / Math.max(1, current.endMs - current.startMs), 0, 1);
-  const startY = clamp(next.bottom - height, previousTop, current.top);
+  const previous = systems[visits[Math.max(0, index - 1)].systemIndex];
+  const progress = clamp((timeMs - startMs) / Math.max(1, endMs - startMs), 0, 1);
+  const startY = clamp(next.bottom - height, previous.bottom === current.top ? previous.top : current.top, current.top);
   return clamp(startY + (current.top - startY) * progress, 0, maxScrollY);
 }

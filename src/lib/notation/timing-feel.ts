@@ -9,16 +9,18 @@ const MIN_EXACT_SHARE = 0.7;
 const MAX_BEAT_DISTANCE = 0.12;
 const MIN_SWUNG_SHARE = 0.1;
 
-export type Subdivision = 'straight' | 'triplet' | 'swungSixteenths';
+export type Subdivision = 'straight' | 'swungEighths' | 'swungSixteenths';
 
 export type TimingFeel = {
   /** The part is sequenced or written, not played by hand. */
   isExact: boolean;
-  /** Where a player puts most notes between the beats. Swung sixteenths are written straight. */
+  /** Where a player puts most notes between the beats. Swung notes are written straight. */
   subdivision: Subdivision;
   /** How far the player is behind the beat on average; negative means ahead. */
   biasTicks: number;
 };
+
+export const EXACT_FEEL: TimingFeel = { isExact: true, subdivision: 'straight', biasTicks: 0 };
 
 /** Describes the timing of a whole part from an evenly spaced sample of `notes`. */
 export function analyzeTimingFeel(notes: readonly NoteEvent[], ticksPerQuarter: number): TimingFeel {
@@ -30,17 +32,17 @@ export function analyzeTimingFeel(notes: readonly NoteEvent[], ticksPerQuarter: 
   const exactPositions = positions.filter((position) =>
     EXACT_DIVISIONS.some((division) => getGridDistance(position, division) * ticksPerQuarter < 0.99),
   );
-  const isExact = exactPositions.length >= MIN_EXACT_SHARE * sampleCount;
-  const bias = isExact ? 0 : getBeatBias(positions);
-  const subdivision = isExact ? 'straight' : findSubdivision(positions.map((position) => position - bias));
-  return { isExact, subdivision, biasTicks: bias * ticksPerQuarter };
+  if (exactPositions.length >= MIN_EXACT_SHARE * sampleCount) return EXACT_FEEL;
+  const bias = getBeatBias(positions);
+  const subdivision = findSubdivision(positions.map((position) => position - bias));
+  return { isExact: false, subdivision, biasTicks: bias * ticksPerQuarter };
 }
 
 function findSubdivision(positions: readonly number[]): Subdivision {
   const twelfths = positions.map((position) => Math.round(position * 12) % 12);
   const countAt = (...targets: number[]): number => twelfths.filter((twelfth) => targets.includes(twelfth)).length;
   const minSwungCount = Math.max(countAt(2, 3, 8, 9), MIN_SWUNG_SHARE * positions.length);
-  if (countAt(4, 8) > countAt(3, 6, 9) && countAt(8) > countAt(6)) return 'triplet';
+  if (countAt(4, 8) > countAt(3, 6, 9) && countAt(8) > countAt(6)) return 'swungEighths';
   return countAt(4, 10) > minSwungCount ? 'swungSixteenths' : 'straight';
 }
 

@@ -9,7 +9,7 @@ type Boundary = { position: number; noteheads: Notehead[]; segment: GridSegment;
 
 /**
  * Appends the chords and rests of one beat to `events`. A drum has no sustain, so a note takes the longest
- * value that reads well before the next note of the beat, and is never tied.
+ * value that reads well before the next note of the beat.
  */
 export function writeBeat(segments: readonly GridSegment[], onsets: readonly Onset[], events: RhythmEvent[]): void {
   const beatPosition = segments[0].start;
@@ -55,12 +55,19 @@ function collectBoundaries(segments: readonly GridSegment[], onsets: readonly On
   return boundaries;
 }
 
-/** Keeps `chord` ordered from the lowest notehead, and merges noteheads that share a staff position. */
-function insertNotehead(chord: Notehead[], notehead: Notehead): void {
+/** Keeps `chord` ordered from the lowest notehead, and merges noteheads of the same instrument. */
+export function insertNotehead(chord: Notehead[], notehead: Notehead): void {
+  const { y, instrumentMask } = notehead.symbol;
   let index = 0;
-  while (index < chord.length && chord[index].y > notehead.y) index++;
-  const existing = chord[index];
-  if (existing?.y === notehead.y) chord[index] = mergeNoteheads(existing, notehead);
+  for (; index < chord.length; index++) {
+    const other = chord[index].symbol;
+    if (other.instrumentMask === instrumentMask) {
+      chord[index] = mergeNoteheads(chord[index], notehead);
+      return;
+    }
+    if (other.y < y || (other.y === y && other.instrumentMask > instrumentMask)) break;
+  }
+  if (index === chord.length) chord.push(notehead);
   else chord.splice(index, 0, notehead);
 }
 

@@ -88,8 +88,3 @@ export function getScoreDurationMs({ bars }: Score): number {
 export function isValidBarRange({ startBar, endBar }: BarRange, barCount: number): boolean {
   return startBar >= 0 && startBar < endBar && endBar <= barCount;
 }
-
-/** Formats a range with one-based numbers: "Bar 3", "Bars 3–4". */
-export function formatBarRange({ startBar, endBar }: BarRange): string {
-  return endBar - startBar === 1 ? `Bar ${endBar}` : `Bars ${startBar + 1}–${endBar}`;
-}

@@ -6,6 +6,8 @@ export type KitNote = Pick<NoteEvent, 'lane' | 'articulation'>;
 /** The program of a backing track whose pitches are General MIDI percussion notes. */
 export const PERCUSSION_PROGRAM = 128;
 
+export const COWBELL_PITCH = 56;
+
 /** The percussion notes of General MIDI 2 and GS. */
 const PERCUSSION_RANGE = { lowestPitch: 27, highestPitch: 87 };
 

@@ -27,6 +27,8 @@ export type NoteEvent = {
   rollEndMs?: number;
   /** Interval between the sounded strokes of a roll. Absent when each stroke is its own note. */
   rollStrokeMs?: number;
+  /** The note is printed up to this tick, as a long or a tied note. It does not change the sound. */
+  tieEndTick?: number;
   /** A second lane that also satisfies this note. */
   alternativeLane?: LaneId;
   hand?: Hand;

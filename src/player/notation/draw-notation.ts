@@ -2,7 +2,16 @@
 import type { SkCanvas, SkFont, SkPaint } from '@shopify/react-native-skia';
 
 import { GLYPHS } from '@/lib/notation/glyphs';
-import type { Box, EngravedSystem, Layer, PlacedGlyph, PlacedText } from '@/lib/notation/layout-types';
+import type {
+  BarBounds,
+  Box,
+  EngravedSystem,
+  Layer,
+  PlacedGlyph,
+  PlacedText,
+  RestCount,
+} from '@/lib/notation/layout-types';
+import { engraveBarCount } from '@/lib/notation/multi-bar-symbols';
 
 import { TEXT_FONT_SIZE } from './font-sizes';
 import type { NotationStyle } from './notation-style';
@@ -45,8 +54,25 @@ export function drawLayer(canvas: SkCanvas, layer: Layer, { fonts, paints }: Not
   for (const tie of layer.ties) drawTie(canvas, tie, paints.tie);
 }
 
+/** An instrument without a lane is muted, because the app plays it. */
 export function drawUngradedGlyphs(canvas: SkCanvas, system: EngravedSystem, { fonts, paints }: NotationStyle): void {
-  for (const glyph of system.gradedGlyphs) drawGlyph(canvas, glyph, fonts.music, paints.notehead);
+  for (const glyph of system.gradedGlyphs) drawGlyph(canvas, glyph, fonts.music, paints[glyph.lane ?? 'muted']);
+}
+
+/** Draws the number over each multi-bar rest. That of `currentBar` shows the bars that are left. */
+export function drawRestCounts(
+  canvas: SkCanvas,
+  restCounts: readonly RestCount[],
+  currentBar: BarBounds | null,
+  { fonts, paints }: NotationStyle,
+): void {
+  'worklet';
+  for (const { printedIndex, barCount, centerX } of restCounts) {
+    const isCurrent = currentBar !== null && currentBar.printedIndex === printedIndex;
+    for (const glyph of engraveBarCount(isCurrent ? currentBar.remainingCount : barCount, centerX)) {
+      drawGlyph(canvas, glyph, fonts.music, isCurrent ? paints.handle : paints.ink);
+    }
+  }
 }
 
 /** Draws a whole system without judgements. */
@@ -54,4 +80,5 @@ export function drawNotation(canvas: SkCanvas, system: EngravedSystem, style: No
   drawLayer(canvas, system.staff, style);
   drawLayer(canvas, system.music, style);
   drawUngradedGlyphs(canvas, system, style);
+  drawRestCounts(canvas, system.restCounts, null, style);
 }

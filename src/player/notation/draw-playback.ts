@@ -3,7 +3,7 @@ import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 
 import { drawRoundedRect } from '@/components/ui/drawing';
 import type { NoteGrades } from '@/lib/engine/grades';
-import { findGlyphsInRange, getNoteheadGrade } from '@/lib/notation/playhead';
+import { findGlyphsInRange, getGlyphNoteIndices, getNoteheadGrade } from '@/lib/notation/playhead';
 
 import { drawGlyph } from './draw-notation';
 import type { NotationStyle } from './notation-style';
@@ -12,12 +12,12 @@ import type { RecordedSystem } from './record-system';
 export const PLAYHEAD_WIDTH = 2.3;
 export const PLAYHEAD_OVERHANG = 0.55;
 const PLAYHEAD_RADIUS = 0.8;
-const MISS_MARK = { offsetX: 0.21, y: 5.3, scale: 0.65 };
+const MISS_MARK = { offsetX: 0.21, offsetY: 0.6, scale: 0.65 };
 const CLIP_HEIGHT = 100;
 const CLIP_INTERSECT = ClipOp.Intersect;
 
 /** The x range of a system to draw, and the judgements to show in it. */
-type MusicRange = { left: number; right: number; grades: NoteGrades; passIndex: number };
+type MusicRange = { left: number; right: number; grades: NoteGrades; timeMs: number; passIndex: number };
 
 export function clipToRange(canvas: SkCanvas, left: number, right: number): void {
   'worklet';
@@ -35,7 +35,9 @@ export function drawGradedMusic(
   if (range.right <= range.left) return;
   const { fonts, paints } = style;
   const glyphs = findGlyphsInRange(system.gradedGlyphs, range.left, range.right);
-  const grades = glyphs.map((glyph) => getNoteheadGrade(range.grades, glyph.noteIndices, range.passIndex));
+  const grades = glyphs.map((glyph) =>
+    getNoteheadGrade(range.grades, getGlyphNoteIndices(glyph, range.timeMs), range.passIndex),
+  );
   canvas.save();
   clipToRange(canvas, range.left, range.right);
   canvas.drawPicture(system.musicPicture);
@@ -43,9 +45,10 @@ export function drawGradedMusic(
     canvas.drawPicture(system.ungradedPicture);
   } else {
     glyphs.forEach((glyph, index) => {
-      drawGlyph(canvas, glyph, fonts.music, paints[grades[index] ?? 'notehead']);
+      drawGlyph(canvas, glyph, fonts.music, paints[grades[index] ?? glyph.lane ?? 'muted']);
       if (grades[index] !== 'miss' || glyph.name === 'articAccentAbove') return;
-      const { offsetX, y, scale } = MISS_MARK;
+      const { offsetX, offsetY, scale } = MISS_MARK;
+      const y = system.musicBottom + offsetY;
       drawGlyph(canvas, { name: 'noteheadTriangleUpBlack', x: glyph.x + offsetX, y, scale }, fonts.music, paints.miss);
     });
   }

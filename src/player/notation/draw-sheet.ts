@@ -5,18 +5,17 @@ import type { Size } from '@/hooks/use-measured-size';
 import type { NoteGrades } from '@/lib/engine/grades';
 import type { PlaybackPosition } from '@/lib/engine/timeline';
 import type { PagePoint } from '@/lib/notation/layout-sheet';
-import { getPlayheadX, getRevealedWidth } from '@/lib/notation/playhead';
+import { findBarAtTime, getPlayheadX, getRevealedWidth } from '@/lib/notation/playhead';
 import { isSystemVisible } from '@/lib/notation/sheet-scroll';
 import type { BarRange } from '@/lib/score/score';
 
-import { drawText } from './draw-notation';
+import { drawRestCounts, drawText } from './draw-notation';
 import { drawGradedMusic, drawPlayhead, PLAYHEAD_OVERHANG, PLAYHEAD_WIDTH } from './draw-playback';
 import type { NotationStyle } from './notation-style';
 import type { RecordedSystem } from './record-system';
 
 // In staff spaces.
-const MUSIC_BOTTOM = 4.7;
-const LOOP_BOTTOM = 5.8;
+const LOOP_OVERHANG = 1.1;
 const LOOP_RADIUS = 0.6;
 
 // In points, so that the handles keep their size at any zoom.
@@ -38,13 +37,24 @@ export type SheetScene = {
 
 type SheetFrame = { position: PlaybackPosition; grades: NoteGrades; scrollY: number; pinchScale: number };
 
-function drawLoopRange(canvas: SkCanvas, { frame, bars, musicTop }: RecordedSystem, { loop, style }: SheetScene): void {
+function drawLoopRange(
+  canvas: SkCanvas,
+  { bars, musicTop, musicBottom }: RecordedSystem,
+  { loop, style }: SheetScene,
+): void {
   'worklet';
-  if (!loop || loop.endBar <= frame.startBar || loop.startBar >= frame.endBar) return;
-  const { left } = bars[Math.max(loop.startBar, frame.startBar) - frame.startBar];
-  const { right } = bars[Math.min(loop.endBar, frame.endBar) - frame.startBar - 1];
+  if (!loop) return;
+  let left = Infinity;
+  let right = -Infinity;
+  for (const bar of bars) {
+    if (bar.barIndex < loop.startBar || bar.barIndex >= loop.endBar) continue;
+    left = Math.min(left, bar.left);
+    right = Math.max(right, bar.right);
+  }
+  if (right <= left) return;
   const y = musicTop - PLAYHEAD_OVERHANG;
-  drawRoundedRect(canvas, { x: left, y, width: right - left, height: LOOP_BOTTOM - y }, LOOP_RADIUS, style.paints.loop);
+  const height = musicBottom + LOOP_OVERHANG - y;
+  drawRoundedRect(canvas, { x: left, y, width: right - left, height }, LOOP_RADIUS, style.paints.loop);
 }
 
 function drawLoopHandles(canvas: SkCanvas, { loopHandles, staffSpace, style }: SheetScene): void {
@@ -70,13 +80,16 @@ function drawSystem(
   canvas.translate(0, frame.staffY);
   canvas.scale(frame.scale, frame.scale);
   drawLoopRange(canvas, system, scene);
-  if (timeMs >= frame.startMs && (timeMs < frame.endMs || frame.endBar === scene.barCount)) {
+  const currentBar = findBarAtTime(system.bars, timeMs, scene.barCount);
+  if (currentBar) {
     const x = Math.min(getPlayheadX(system.anchors, timeMs), frame.width - PLAYHEAD_WIDTH / 2);
-    drawPlayhead(canvas, x, system.musicTop, MUSIC_BOTTOM, scene.style);
+    drawPlayhead(canvas, x, system.musicTop, system.musicBottom, scene.style);
+    if (currentBar.passText) drawText(canvas, currentBar.passText, scene.style.fonts.text, scene.style.paints.handle);
   }
   canvas.drawPicture(system.staffPicture);
+  drawRestCounts(canvas, system.restCounts, currentBar, scene.style);
   const right = scene.isSightReading ? getRevealedWidth(system.bars, timeMs) : frame.width;
-  drawGradedMusic(canvas, system, { left: 0, right, grades, passIndex }, scene.style);
+  drawGradedMusic(canvas, system, { left: 0, right, grades, timeMs, passIndex }, scene.style);
   canvas.restore();
 }
 

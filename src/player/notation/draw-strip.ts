@@ -30,7 +30,7 @@ function drawPass(
   canvas: SkCanvas,
   { system, style, viewWidth }: StripScene,
   pass: StripPass,
-  grades: NoteGrades,
+  { position, grades }: StripFrame,
 ): void {
   'worklet';
   const left = Math.max(pass.left, pass.scrollX + system.bars[0].musicLeft);
@@ -40,15 +40,15 @@ function drawPass(
   canvas.translate(-pass.scrollX, 0);
   clipToRange(canvas, left, right);
   canvas.drawPicture(system.staffPicture);
-  drawGradedMusic(canvas, system, { left, right, grades, passIndex: pass.passIndex }, style);
+  drawGradedMusic(canvas, system, { left, right, grades, timeMs: position.timeMs, passIndex: pass.passIndex }, style);
   canvas.restore();
 }
 
-export function drawStrip(canvas: SkCanvas, scene: StripScene, { position, grades }: StripFrame): void {
+export function drawStrip(canvas: SkCanvas, scene: StripScene, stripFrame: StripFrame): void {
   'worklet';
   const { system, style, staffSpace, viewWidth, loop } = scene;
   const { frame, anchors, bars } = system;
-  const { timeMs, passIndex } = position;
+  const { timeMs, passIndex } = stripFrame.position;
   const { musicLeft } = bars[0];
   const isScrolling = frame.width > viewWidth;
   const playheadX = getPlayheadX(anchors, timeMs);
@@ -71,13 +71,13 @@ export function drawStrip(canvas: SkCanvas, scene: StripScene, { position, grade
     const left = bars[loop.startBar].musicLeft;
     const { right } = bars[loop.endBar - 1];
     const passCount = Math.ceil(viewWidth / (right - left));
-    if (passIndex === 0) drawPass(canvas, scene, { left: 0, right: left, scrollX, passIndex }, grades);
+    if (passIndex === 0) drawPass(canvas, scene, { left: 0, right: left, scrollX, passIndex }, stripFrame);
     for (let offset = passIndex === 0 ? 0 : -passCount; offset <= passCount; offset++) {
       const pass = { left, right, scrollX: scrollX - offset * (right - left), passIndex: passIndex + offset };
-      drawPass(canvas, scene, pass, grades);
+      drawPass(canvas, scene, pass, stripFrame);
     }
   } else {
-    drawPass(canvas, scene, { left: 0, right: frame.width, scrollX, passIndex }, grades);
+    drawPass(canvas, scene, { left: 0, right: frame.width, scrollX, passIndex }, stripFrame);
   }
 
   const anchor = anchors[findAnchorIndex(anchors, timeMs)];

@@ -26,6 +26,8 @@ type NotationPreviewProps = InkColors & {
   hasClef?: boolean;
   hasMeter?: boolean;
   hasRests?: boolean;
+  /** Prints repeats as signs; `barCount` still counts played bars. */
+  isChart?: boolean;
   /** Describes the notation to screen readers; without it the notation is decorative. */
   label?: string;
   /** Must give the view a size. */
@@ -34,13 +36,19 @@ type NotationPreviewProps = InkColors & {
 
 /** The opening bars of a score, scaled to fit. A lone chord without a clef is centred on a short staff. */
 export function NotationPreview(props: NotationPreviewProps): ReactElement {
-  const { score, notes, barCount = 1, labels, hasClef = true, hasMeter = true, hasRests = true, label, style } = props;
+  const { score, notes, barCount = 1, labels, hasClef = true, hasMeter = true, hasRests = true, isChart } = props;
   const notationStyle = useNotationStyle(props);
   const measured = useMemo(() => {
     const excerpt = { ...score, bars: score.bars.slice(0, barCount) };
-    const excerptNotes = (notes ?? score.drumParts[0].notes).filter((note) => note.bar < barCount);
-    return runTask(measureScore(excerpt, excerptNotes, { labels, hasClef, hasMeter, hasRests, hasPageMarks: false }));
-  }, [score, notes, barCount, labels, hasClef, hasMeter, hasRests]);
+    const [part] = score.drumParts;
+    const excerptPart = {
+      notes: (notes ?? part.notes).filter((note) => note.bar < barCount),
+      percussionNotes: part.percussionNotes?.filter((note) => note.bar < barCount),
+      barRepeatDistances: part.barRepeatDistances,
+    };
+    const options = { labels, hasClef, hasMeter, hasRests, isChart, hasPageMarks: false };
+    return runTask(measureScore(excerpt, excerptPart, options));
+  }, [score, notes, barCount, labels, hasClef, hasMeter, hasRests, isChart]);
   const draw = useCallback(
     (canvas: SkCanvas, size: Size) => {
       if (!notationStyle) return;
@@ -51,5 +59,5 @@ export function NotationPreview(props: NotationPreviewProps): ReactElement {
     },
     [measured, notationStyle],
   );
-  return <StaticCanvas draw={draw} label={label} style={style} />;
+  return <StaticCanvas draw={draw} label={props.label} style={props.style} />;
 }

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
-import type { NoteLabels } from '@/lib/notation/layout-types';
+import type { NotationOptions } from '@/lib/notation/layout-types';
+import { PAGE_OPTIONS } from '@/lib/notation/measure-score';
+import type { DrumPart } from '@/lib/score/score';
 
 import { type SheetOptions, SheetPage } from './sheet-page';
 import { useMeasuredScore } from './use-measured-score';
@@ -11,19 +13,33 @@ import { useNotationStyle } from './use-notation-style';
 import { useDisplayedNotes } from '../session/use-displayed-notes';
 import { useSessionState } from '../session/use-practice-session';
 
-type NotationSheetProps = SheetOptions & {
-  labels?: NoteLabels;
-  /** Must give the view a size. */
-  style: StyleProp<ViewStyle>;
-};
+type NotationSheetProps = SheetOptions &
+  Pick<NotationOptions, 'labels' | 'isChart' | 'hasTwoVoices'> & {
+    /** The part that the session plays, for its other percussion and bar-repeat marks. Defaults to the first. */
+    part?: DrumPart;
+    hasLaneColors?: boolean;
+    /** Must give the view a size. */
+    style: StyleProp<ViewStyle>;
+  };
 
 /** A whole part as lines of music that follow the playhead. A tap seeks to a bar and a sideways drag sets the loop. */
-export function NotationSheet({ labels, style, ...options }: NotationSheetProps): ReactElement {
+export function NotationSheet(props: NotationSheetProps): ReactElement {
+  const { part, labels, isChart, hasTwoVoices, hasLaneColors, style, ...options } = props;
   const colors = useColors();
   const [size, handleLayout] = useMeasuredSize();
-  const notationStyle = useNotationStyle();
+  const notationStyle = useNotationStyle({ hasLaneColors });
   const score = useSessionState(options.session, (state) => state.score);
-  const measured = useMeasuredScore(score, useDisplayedNotes(options.session), labels);
+  const notes = useDisplayedNotes(options.session);
+  const measured = useMeasuredScore(
+    useMemo(
+      () => ({
+        score,
+        part: { ...(part ?? score.drumParts[0]), notes },
+        options: { ...PAGE_OPTIONS, labels, isChart, hasTwoVoices },
+      }),
+      [score, part, notes, labels, isChart, hasTwoVoices],
+    ),
+  );
   return (
     <View accessible role="img" aria-label="Sheet music" aria-busy={!measured} onLayout={handleLayout} style={style}>
       {size && notationStyle && measured ? (

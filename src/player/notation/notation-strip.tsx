@@ -19,21 +19,32 @@ import { useSessionState } from '../session/use-practice-session';
 type NotationStripProps = {
   session: PracticeSession;
   labels?: NoteLabels;
+  /** Prints repeats as signs, which the playhead follows. */
+  isChart?: boolean;
+  hasLaneColors?: boolean;
   /** Must give the view a size. The staff scales with the height. */
   style: StyleProp<ViewStyle>;
 };
 
 /** A short piece on one line, with playhead and judgements. It scrolls when the piece does not fit. */
-export function NotationStrip({ session, labels, style }: NotationStripProps): ReactElement {
+export function NotationStrip({ session, labels, isChart, hasLaneColors, style }: NotationStripProps): ReactElement {
   const { position, noteGrades } = session;
   const score = useSessionState(session, (state) => state.score);
   const [size, handleLayout] = useMeasuredSize();
-  const notationStyle = useNotationStyle();
+  const notationStyle = useNotationStyle({ hasLaneColors });
   const notes = useDisplayedNotes(session);
-  const loop = useSessionState(session, (state) => state.loop);
+  // The passes of a loop can be laid end to end only when every bar is printed where it is played.
+  const loop = useSessionState(session, (state) => (isChart ? null : state.loop));
   const measured = useMemo(
-    () => runTask(measureScore(score, notes, { ...PAGE_OPTIONS, hasPageMarks: false, labels })),
-    [score, notes, labels],
+    () =>
+      runTask(
+        measureScore(
+          score,
+          { ...score.drumParts[0], notes },
+          { ...PAGE_OPTIONS, hasPageMarks: false, labels, isChart },
+        ),
+      ),
+    [score, notes, labels, isChart],
   );
   const scene = useMemo((): StripScene | null => {
     if (!size || !notationStyle) return null;

@@ -3,24 +3,17 @@ import type { SkPaint } from '@shopify/react-native-skia';
 import { createFillPaint, createStrokePaint } from '@/components/ui/drawing';
 import { applyOpacity, type HexColor, type ThemeColors } from '@/constants/colors';
 import type { HitGrade } from '@/lib/engine/grades';
+import { LANE_IDS, type LaneId } from '@/lib/score/lanes';
 
 import type { NotationFonts } from './notation-fonts';
 
 type PaintName =
-  | 'ink'
-  | 'notehead'
-  | 'muted'
-  | 'staffLine'
-  | 'tie'
-  | 'playhead'
-  | 'playheadOutline'
-  | 'loop'
-  | 'handle'
-  | 'handleLabel';
+  'ink' | 'muted' | 'staffLine' | 'tie' | 'playhead' | 'playheadOutline' | 'loop' | 'handle' | 'handleLabel';
 
-export type NotationStyle = { fonts: NotationFonts; paints: Record<PaintName | HitGrade, SkPaint> };
+/** The paint of a lane is that of its unjudged noteheads. */
+export type NotationStyle = { fonts: NotationFonts; paints: Record<PaintName | HitGrade | LaneId, SkPaint> };
 
-export type InkColors = { color?: HexColor; noteheadColor?: HexColor };
+export type InkColors = { color?: HexColor; hasLaneColors?: boolean };
 
 /** Stroke widths are in staff spaces. */
 export function createNotationStyle(
@@ -28,12 +21,14 @@ export function createNotationStyle(
   colors: ThemeColors,
   inkColors: InkColors = {},
 ): NotationStyle {
-  const { color = colors.label, noteheadColor = color } = inkColors;
+  const { color = colors.label, hasLaneColors } = inkColors;
+  const ink = createFillPaint(color);
+  const lanePaints = LANE_IDS.map((lane) => [lane, hasLaneColors ? createFillPaint(colors.lanes[lane]) : ink]);
   return {
     fonts,
     paints: {
-      ink: createFillPaint(color),
-      notehead: createFillPaint(noteheadColor),
+      ...(Object.fromEntries(lanePaints) as Record<LaneId, SkPaint>),
+      ink,
       muted: createFillPaint(inkColors.color ?? colors.labelMuted),
       staffLine: createFillPaint(applyOpacity(color, 0.5)),
       tie: createStrokePaint(color, 0.13),

@@ -47,7 +47,7 @@ export function SheetPage(props: SheetPageProps): ReactElement {
     [measured, size.width, clearHeight, zoom],
   );
   const viewport = useMemo(
-    () => ({ systems: layout.systems, height: clearHeight / layout.staffSpace, loop }),
+    () => ({ systems: layout.systems, visits: layout.visits, height: clearHeight / layout.staffSpace, loop }),
     [layout, clearHeight, loop],
   );
   const scroll = useSheetScroll(session, viewport, scrollMode);
@@ -59,7 +59,7 @@ export function SheetPage(props: SheetPageProps): ReactElement {
   const systems = useNearbySystems(layout, style, scrollY, size.height / layout.staffSpace);
   const scene = useMemo((): SheetScene => {
     const { staffSpace, margin } = layout;
-    const barCount = layout.measured.bars.length;
+    const barCount = layout.measured.playedBars.length;
     return { systems, barCount, style, size, staffSpace, margin, loop: displayedLoop, loopHandles, isSightReading };
   }, [layout, systems, style, size, displayedLoop, loopHandles, isSightReading]);
   const frame = useDerivedValue(() => ({

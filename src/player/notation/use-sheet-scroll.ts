@@ -66,15 +66,15 @@ export function useSheetScroll(session: PracticeSession, viewport: SheetViewport
   );
 
   // A reflow keeps the bar at the top of the view in place.
-  const { systems } = viewport;
+  const { systems, visits } = viewport;
   const maxScrollY = getMaxScrollY(viewport);
-  const previousSystems = useRef(systems);
+  const previousLines = useRef({ systems, visits });
   useEffect(() => {
-    const reflowedY = Math.min(maxScrollY, convertScrollY(previousSystems.current, systems, scrollY.get()));
-    previousSystems.current = systems;
+    const reflowedY = Math.min(maxScrollY, convertScrollY(previousLines.current, { systems, visits }, scrollY.get()));
+    previousLines.current = { systems, visits };
     scrollY.set(reflowedY);
     targetY.set(reflowedY);
-  }, [systems, maxScrollY, scrollY, targetY]);
+  }, [systems, visits, maxScrollY, scrollY, targetY]);
 
   useEffect(() => {
     const unsubscribeReset = session.events.on('reset', () => followDelayMs.set(0));

@@ -12,8 +12,8 @@ import type { HitGrade } from '@/lib/engine/grades';
 import { getAccuracy, type RunResult } from '@/lib/engine/run-result';
 import { formatCount, formatPercent } from '@/lib/format-text';
 import { findPracticeLoop, type PracticeLoop, STRONG_BAR_ACCURACY } from '@/lib/practice/weak-bars';
-import { formatBarRange } from '@/lib/score/bars';
-import type { BarRange } from '@/lib/score/score';
+import type { Bar, BarRange } from '@/lib/score/score';
+import { formatBarRange } from '@/lib/score/written-bars';
 
 import { ResultCard } from './result-card';
 
@@ -22,8 +22,8 @@ const MIN_COLUMN_HEIGHT = 5;
 const MARKER_HEIGHT = 3;
 
 export type WeakBarsOptions = {
-  /** The length of the piece. */
-  barCount: number;
+  /** The bars of the whole piece. */
+  bars: readonly Bar[];
   /** The playback rate at the end of the run. */
   finalRate: number;
   onPractise: (loop: PracticeLoop) => void;
@@ -67,7 +67,8 @@ function drawStrip(
 }
 
 export function WeakBarsCard(props: WeakBarsOptions & { result: RunResult }): ReactElement {
-  const { result, barCount, finalRate, onPractise } = props;
+  const { result, bars, finalRate, onPractise } = props;
+  const barCount = bars.length;
   const colors = useColors();
   const loop = useMemo(() => findPracticeLoop(result.barCounts, finalRate), [result, finalRate]);
   const draw = useCallback(
@@ -77,7 +78,7 @@ export function WeakBarsCard(props: WeakBarsOptions & { result: RunResult }): Re
   );
   return (
     <ResultCard
-      title={loop ? `${formatBarRange(loop.range)} could use some work` : 'No weak bars'}
+      title={loop ? `${formatBarRange(bars, loop.range)} could use some work` : 'No weak bars'}
       caption={loop ? `Loop that part at ${formatPercent(loop.rate)} speed.` : 'Every bar you played was solid.'}
       action={
         loop && (

@@ -1,18 +1,20 @@
 import { z } from 'zod';
 
 import { REFERENCE_SCHEMAS } from '@/lib/progress/activity';
-import type { BarRange } from '@/lib/score/score';
+import type { BarRangeLabel } from '@/lib/score/written-bars';
 
 import { parseActivityV1, parseTempoV1, routeV1Schema } from './activity-v1';
 import { defineMigration, defineStore, type ReadOtherState } from '../store-definition';
 
 const { lesson, rudiment, sheet, song, jam } = REFERENCE_SCHEMAS;
 
+const barLabelSchema = z.object({ number: z.int(), pass: z.int() });
+
 const resumeActivitySchema = z.discriminatedUnion('kind', [
   lesson,
   rudiment.extend({ bpm: z.int() }),
-  /** `bars` is the loop, or the bar at the playhead. */
-  sheet.extend({ bars: z.object({ startBar: z.int(), endBar: z.int() }), rate: z.number().positive() }),
+  /** `bars` is the loop, or the bar at the playhead, in the file's own numbers. */
+  sheet.extend({ bars: z.object({ first: barLabelSchema, last: barLabelSchema }), rate: z.number().positive() }),
   song,
   jam.extend({ backingSource: z.enum(['none', 'audio', 'video']) }),
 ]);
@@ -23,9 +25,9 @@ export type ResumeActivity = z.infer<typeof resumeActivitySchema>;
 const activityV1Schema = z.object({ path: routeV1Schema, subtitle: z.string() });
 
 /** Reads "bar 3" or "bars 3–4". */
-function parseBarsV1(subtitle: string): BarRange {
+function parseBarsV1(subtitle: string): BarRangeLabel {
   const [, firstBar = '1', lastBar = firstBar] = /bars? (\d+)(?:–(\d+))?/.exec(subtitle) ?? [];
-  return { startBar: Number(firstBar) - 1, endBar: Number(lastBar) };
+  return { first: { number: Number(firstBar), pass: 1 }, last: { number: Number(lastBar), pass: 1 } };
 }
 
 function migrateActivity(

@@ -22,7 +22,12 @@ function setResumeFile(path) {
   const item = useLibraryStore.getState().items.find((candidate) => candidate.path === path);
   act(() => {
     const file = { itemId: item.id, storageKey: registerStorageKey(item) };
-    setResumeActivity({ kind: 'sheet', ...file, bars: { startBar: 0, endBar: 1 }, rate: 1 });
+    setResumeActivity({
+      kind: 'sheet',
+      ...file,
+      bars: { first: { number: 1, pass: 1 }, last: { number: 1, pass: 1 } },
+      rate: 1,
+    });
   });
 }
 

@@ -155,6 +155,10 @@ describe('arbitrary parts', () => {
   const note = fc.record({
     position: fc.integer({ min: 0, max: 8000 }),
     lane: fc.constantFrom(...LANE_IDS),
+    articulation: fc.option(fc.constantFrom('pedal', 'doubleKick', 'china', 'splash', 'secondCrash'), {
+      nil: undefined,
+      freq: 2,
+    }),
     velocity: fc.integer({ min: 1, max: 127 }),
     dynamic: fc.constantFrom(undefined, undefined, 'ghost', 'accent'),
     ornament: fc.constantFrom(undefined, undefined, undefined, 'flam', 'drag', 'roll', 'buzz'),
@@ -187,6 +191,7 @@ describe('arbitrary parts', () => {
     fc.assert(
       fc.property(scores, (score) => {
         expect(findDefects(measurePart(score), score)).toEqual([]);
+        expect(findDefects(measurePart(score, { hasTwoVoices: true, isChart: true }), score)).toEqual([]);
       }),
       { seed: 2, numRuns: 300 },
     );

@@ -1,6 +1,6 @@
 import { encodeNoteGrade } from '@/lib/engine/grades';
 import { layoutPreviewLine, layoutStripLine } from '@/lib/notation/layout-line';
-import { layoutNotation } from '@/lib/notation/layout-notation';
+import { getSystemVisits, layoutNotation } from '@/lib/notation/layout-notation';
 import { NOTEHEAD_WIDTH } from '@/lib/notation/metrics';
 import { getNoteheadGrade, getPlayheadX, getRevealedWidth, getStripScrollX } from '@/lib/notation/playhead';
 import { getFollowScrollY } from '@/lib/notation/sheet-scroll';
@@ -30,13 +30,15 @@ describe('playhead', () => {
 });
 
 describe('following', () => {
-  const systems = layoutNotation(measurePart(buildGroove(40)), 100);
-  const viewport = { systems, height: 45, loop: null };
+  const measured = measurePart(buildGroove(40));
+  const systems = layoutNotation(measured, 100);
+  const visits = getSystemVisits(measured, systems);
+  const viewport = { systems, visits, height: 45, loop: null };
 
   test.each(['page', 'scroll'])('%s mode always shows the current line and the next', (mode) => {
     let scrollY = 0;
     systems.slice(0, -1).forEach((system, index) => {
-      for (const timeMs of [system.startMs, system.endMs - 1]) {
+      for (const timeMs of [visits[index].startMs, visits[index].endMs - 1]) {
         scrollY = getFollowScrollY(viewport, mode, timeMs, scrollY);
         expect(scrollY).toBeLessThanOrEqual(system.top);
         expect(scrollY + viewport.height).toBeGreaterThanOrEqual(systems[index + 1].bottom);
@@ -45,13 +47,13 @@ describe('following', () => {
   });
 
   test('a page stays still until its last full line begins', () => {
-    const positions = [0, 1, 2].map((index) => getFollowScrollY(viewport, 'page', systems[index].startMs, 0));
+    const positions = [0, 1, 2].map((index) => getFollowScrollY(viewport, 'page', visits[index].startMs, 0));
     expect(positions).toEqual([0, 0, systems[2].top]);
   });
 
   test('a visible loop does not scroll', () => {
     const looped = { ...viewport, loop: { startBar: 2, endBar: 10 } };
-    expect(getFollowScrollY(looped, 'scroll', systems[2].startMs, 0)).toBe(0);
+    expect(getFollowScrollY(looped, 'scroll', visits[2].startMs, 0)).toBe(0);
   });
 });
 

@@ -16,7 +16,6 @@ import { recordSystem } from '@/player/notation/record-system';
 import { measurePart } from '../../support/notation';
 
 const SIZE = { width: 500, height: 300 };
-const NOTEHEAD_COLOR = '#FF00FF';
 
 function loadFont(file: string, size: number) {
   const data = Skia.Data.fromBytes(readFileSync(`node_modules/${file}`));
@@ -24,11 +23,12 @@ function loadFont(file: string, size: number) {
 }
 
 const colors = createThemeColors('dark', 'blue');
+const NOTEHEAD_COLOR = colors.lanes.snare;
 const fonts = {
   music: loadFont('@vexflow-fonts/bravura/bravura.otf', MUSIC_FONT_SIZE),
   text: loadFont('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf', TEXT_FONT_SIZE),
 };
-const style = createNotationStyle(fonts, colors, { noteheadColor: NOTEHEAD_COLOR });
+const style = createNotationStyle(fonts, colors, { hasLaneColors: true });
 
 /** Returns the coordinates of the opaque pixels of `color` that `draw` produces. */
 function findPixels(draw, color: string) {

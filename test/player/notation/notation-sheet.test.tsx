@@ -44,8 +44,8 @@ function dragUp(distance: number, velocityY = 0) {
 }
 
 function getBarsPerLine() {
-  const { startBar, endBar } = getSheetDrawing().scene.systems[0].frame;
-  return endBar - startBar;
+  const { startIndex, endIndex } = getSheetDrawing().scene.systems[0].frame;
+  return endIndex - startIndex;
 }
 
 function getScrollPoints() {

@@ -57,7 +57,7 @@ export function GameResults({ session, song, chart, outcome, onRestart }: GameRe
       title={item.title}
       subtitle={getSubtitle(part, outcome)}
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
-      weakBars={{ barCount: score.bars.length, finalRate: 1, onPractise: openPracticeLoop }}
+      weakBars={{ bars: score.bars, finalRate: 1, onPractise: openPracticeLoop }}
       primaryAction={{ label: 'Done', gesture: 'continue', icon: 'checkmark', onPress: navigateBack }}
       secondaryAction={{ label: 'Play again', gesture: 'retry', icon: 'refresh', onPress: onRestart }}
     >
