@@ -7,11 +7,12 @@ import { inputEvents } from './input-events';
 
 const DEFAULT_TOUCH_VELOCITY = 100;
 
-type TouchHit = Pick<LaneHit, 'voice' | 'timestampMs' | 'hand'> & { velocity?: number };
+/** `lane` defaults to the lane of `voice`. */
+type TouchHit = Pick<LaneHit, 'voice' | 'timestampMs' | 'hand'> & Partial<Pick<LaneHit, 'velocity' | 'lane'>>;
 
 export function emitTouchHit({ velocity = DEFAULT_TOUCH_VELOCITY, ...hit }: TouchHit): void {
   const latencyMs = useSettingsStore.getState().touchLatencyMs;
-  const lane = VOICE_LANES[hit.voice];
+  const lane = hit.lane ?? VOICE_LANES[hit.voice];
   const clockAgeMs = Math.round(performance.now() - hit.timestampMs);
   inputEvents.emit('hit', { ...hit, velocity, latencyMs, lane, source: 'touch' });
   writeLog('info', 'touch', `hit lane=${lane} voice=${hit.voice} velocity=${velocity} clockAgeMs=${clockAgeMs}`);

@@ -4,13 +4,20 @@ import { createThemeColors } from '@/constants/colors';
 import { encodeNoteGrade } from '@/lib/engine/grades';
 import { layoutHighway } from '@/lib/highway/highway-layout';
 import { buildHighwayTrack } from '@/lib/highway/highway-track';
+import { LANE_IDS } from '@/lib/score/lanes';
 import { drawHighway } from '@/player/highway/draw-highway';
 import { createHighwayScene } from '@/player/highway/highway-scene';
 
 import { createScore } from '../support/engine-simulation';
 
 const SIZE = { width: 366, height: 400 };
-const layout = layoutHighway({ ...SIZE, isLeftHanded: false, arePadsCollapsed: false });
+const layout = layoutHighway({
+  ...SIZE,
+  lanes: LANE_IDS,
+  hasKickBar: false,
+  isLeftHanded: false,
+  arePadsCollapsed: false,
+});
 const NOTE = { lane: 'hihat', timeMs: 500 };
 
 /** Returns the top `height` points of the highway as an encoded image. */

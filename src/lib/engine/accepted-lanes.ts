@@ -9,9 +9,9 @@ export function isSoftNote({ dynamic, velocity }: NoteEvent): boolean {
   return dynamic === 'ghost' || velocity < SOFT_NOTE_VELOCITY;
 }
 
-/** Written pedal notes and the notes of a free-play passage are drawn and sounded, but not judged. */
+/** Pedal notes, automatic notes and the notes of a free-play passage are drawn and sounded, but not judged. */
 export function isJudgedNote(note: NoteEvent): boolean {
-  return note.articulation !== 'pedal' && !note.isFreePlay;
+  return note.articulation !== 'pedal' && !note.isFreePlay && !note.isAutomatic;
 }
 
 /** Returns the lanes whose hits satisfy `note`. The first is the lane in which the note is played. */

@@ -28,9 +28,10 @@ export class DrumScheduler {
     const { segment } = window;
     const { kind, rate, passIndex } = segment;
     const { useKitSounds } = settings;
-    const isMuted = settings.isDrumless || useKitSounds || hasRecording(settings);
-    if (kind === 'countIn' || (kind === 'play' && isMuted)) return;
+    if (kind === 'countIn' || (kind === 'play' && useKitSounds)) return;
+    const isMuted = kind === 'play' && (settings.isDrumless || hasRecording(settings));
     visitEvents(notes, window, (note, windowTimeMs, noteIndex) => {
+      if (isMuted && !note.isAutomatic) return;
       const timeMs = convertToAudioTimeMs(segment, getDueTimeMs(note));
       getNoteSounds(note, { timeMs, rate, useKitSounds }).forEach((sound, soundIndex) => {
         const key = `${kind} ${passIndex} ${noteIndex} ${soundIndex}`;

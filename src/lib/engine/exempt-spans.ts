@@ -9,7 +9,7 @@ import type { TimeSpan } from '../score/score';
 
 export type Roll = AlignedNote & { rollEndMs: number };
 
-/** Part of a roll or of a free-play passage, on the audio clock. Extra hits in `lanes` are not penalised. */
+/** Part of a roll, a free-play passage or an automatic lane, on the audio clock. Extra hits in `lanes` are not penalised. */
 export type ExemptSpan = TimeSpan & { lanes: readonly LaneId[] };
 
 export function isRoll(note: AlignedNote): note is Roll {
@@ -29,15 +29,16 @@ export function getRollRole(note: AlignedNote, rolls: readonly Roll[]): TargetNo
   return isStroke ? 'stroke' : null;
 }
 
-/** Returns the parts of `rolls` and of the score's free-play passages that lie in `window`. */
+/** Returns the parts of `rolls`, of `automaticLanes` and of the score's free-play passages that lie in `window`. */
 export function getExemptSpans(
   { score, settings }: Pick<ScheduleContext, 'score' | 'settings'>,
-  rolls: readonly Roll[],
+  { rolls, automaticLanes }: { rolls: readonly Roll[]; automaticLanes: readonly LaneId[] },
   { segment, fromMs, toMs }: ScheduleWindow,
 ): ExemptSpan[] {
   const scoreSpans: ExemptSpan[] = [
     ...rolls.map((roll) => ({ startMs: roll.timeMs, endMs: roll.rollEndMs, lanes: getAcceptedLanes(roll, settings) })),
     ...(score.freePlaySpans ?? []).map((span) => ({ ...span, lanes: LANE_IDS })),
+    ...(automaticLanes.length > 0 ? [{ startMs: fromMs, endMs: toMs, lanes: automaticLanes }] : []),
   ];
   return scoreSpans
     .filter(({ startMs, endMs }) => startMs < toMs && endMs > fromMs)

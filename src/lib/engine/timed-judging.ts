@@ -10,6 +10,8 @@ import { type ScheduleWindow, visitEvents } from './schedule-sounds';
 import { getGraceCount } from './strokes';
 import { SIMULTANEOUS_MS } from './target';
 import { convertToAudioTimeMs } from './timeline';
+import { getAutomaticLanes } from '../score/automatic-notes';
+import type { LaneId } from '../score/lanes';
 
 type JudgingHost = Omit<PlaybackHost, 'reportPass'>;
 
@@ -19,15 +21,15 @@ export class TimedJudging {
 
   private readonly host: JudgingHost;
   private readonly pendingStrays = new PendingStrays();
-  private rolls: Roll[];
+  private rolls: Roll[] = [];
+  private automaticLanes: LaneId[] = [];
   /** Unplayed notes that were due before this audio time are not scored. */
   private scoringStartMs: number;
 
   constructor(host: JudgingHost) {
-    const { notes, settings } = host.getContext();
     this.host = host;
-    this.rolls = notes.filter(isRoll);
-    this.scoringStartMs = settings.startsJudgingAtFirstHit ? Infinity : -Infinity;
+    this.scoringStartMs = host.getContext().settings.startsJudgingAtFirstHit ? Infinity : -Infinity;
+    this.reloadNotes();
   }
 
   addWindow(window: ScheduleWindow): void {
@@ -37,7 +39,7 @@ export class TimedJudging {
     const { notes, settings } = context;
     const { noteGrades } = this.host.getScorer();
     const rolls = this.rolls.filter((roll) => roll.timeMs < toMs && roll.rollEndMs >= fromMs);
-    this.judge.addExemptSpans(getExemptSpans(context, rolls, window));
+    this.judge.addExemptSpans(getExemptSpans(context, { rolls, automaticLanes: this.automaticLanes }, window));
     visitEvents(notes, window, (note, _, noteIndex) => {
       if (!isJudgedNote(note)) return;
       const graceLane = note.graceLane ?? note.lane;
@@ -59,8 +61,10 @@ export class TimedJudging {
 
   /** Call after the context's notes were replaced. */
   reloadNotes(): void {
+    const { notes } = this.host.getContext();
     this.judge.detachTargets();
-    this.rolls = this.host.getContext().notes.filter(isRoll);
+    this.rolls = notes.filter(isRoll);
+    this.automaticLanes = getAutomaticLanes(notes);
   }
 
   /** The windows up to `STRAY_LOOKAHEAD_MS` after `hit` must have been added. */

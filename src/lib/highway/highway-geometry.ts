@@ -30,6 +30,8 @@ export type VisibleNote = {
   opacity: number;
   styleIndex: number;
   isMissed: boolean;
+  /** A kick that spans the highway, centred at `x`. */
+  isKickBar: boolean;
 };
 export type VisibleRoll = { lane: LaneId; topY: number; bottomY: number };
 export type VisibleLine = { y: number; halfWidth: number; opacity: number; isBarLine: boolean };
@@ -94,13 +96,15 @@ function getNotes({ notes }: HighwayTrack, layout: HighwayLayout, pass: PassWind
   const endIndex = findEventIndex(notes, pass.toMs);
   for (let index = findEventIndex(notes, pass.fromMs); index < endIndex; index++) {
     const { timeMs, revealMs, lane, styleIndex } = notes[index];
+    const isKickBar = lane === 'kick' && layout.hasKickBar;
+    if (!isKickBar && !layout.lanes.includes(lane)) continue;
     const grade = getNoteGrade(grades, index, pass.passIndex);
     const isMissed = grade === 'miss';
     const opacity = getOpacity(pass, timeMs, isMissed ? MISSED_FADE_MS : UNJUDGED_FADE_MS);
     if ((grade !== null && !isMissed) || revealMs > pass.revealedMs || opacity === 0) continue;
     const scale = getScale(layout, pass, timeMs);
-    const { x, y } = projectPoint(layout, getLaneOffset(layout, lane), scale);
-    visibleNotes.push({ x, y, scale, opacity, styleIndex, isMissed });
+    const { x, y } = projectPoint(layout, isKickBar ? 0 : getLaneOffset(layout, lane), scale);
+    visibleNotes.push({ x, y, scale, opacity, styleIndex, isMissed, isKickBar });
   }
   return visibleNotes;
 }
@@ -111,6 +115,7 @@ function getRolls({ rolls, maxRollDurationMs }: HighwayTrack, layout: HighwayLay
   return rolls
     .slice(findEventIndex(rolls, fromMs - maxRollDurationMs), findEventIndex(rolls, pass.toMs))
     .filter(({ endMs, revealMs }) => Math.min(endMs, pass.toMs) > fromMs && revealMs <= pass.revealedMs)
+    .filter(({ lane }) => layout.lanes.includes(lane))
     .map(({ lane, timeMs, endMs }) => ({
       lane,
       topY: projectPoint(layout, 0, getScale(layout, pass, Math.min(endMs, pass.toMs))).y,

@@ -1,5 +1,6 @@
 import { clamp } from '../math';
-import { LANE_IDS, type LaneId } from '../score/lanes';
+import type { HighwayLanes } from './highway-lanes';
+import type { LaneId } from '../score/lanes';
 
 /** Size of the far end relative to the strike line. */
 export const FAR_SCALE = 0.46;
@@ -9,6 +10,8 @@ const SIDE_MARGIN = 3;
 const MAX_ASPECT_RATIO = 1.5;
 /** A short view may exceed `MAX_ASPECT_RATIO` up to this width, which keeps its pads wide enough for thumbs. */
 const SHORT_VIEW_WIDTH = 660;
+/** Keeps the notes of a highway with few lanes in proportion on a tablet. */
+const MAX_PAD_WIDTH = 190;
 const LEGEND_HEIGHT = 26;
 const PAD_MARGIN = 4;
 /** A passed note stops at this fraction of the way from the strike line to the pads. */
@@ -21,6 +24,7 @@ const RUN_OUT_TRAVEL_RATIO = 0.7;
 export type HighwayLayout = {
   /** Left to right. */
   lanes: readonly LaneId[];
+  hasKickBar: boolean;
   centerX: number;
   horizonY: number;
   strikeY: number;
@@ -32,22 +36,28 @@ export type HighwayLayout = {
   padHeight: number;
 };
 
-type LayoutOptions = { width: number; height: number; isLeftHanded: boolean; arePadsCollapsed: boolean };
+type LayoutOptions = HighwayLanes & { width: number; height: number; isLeftHanded: boolean; arePadsCollapsed: boolean };
 
-export function layoutHighway({ width, height, isLeftHanded, arePadsCollapsed }: LayoutOptions): HighwayLayout {
+export function layoutHighway(options: LayoutOptions): HighwayLayout {
+  const { width, height, lanes, hasKickBar, isLeftHanded, arePadsCollapsed } = options;
   const padHeight = arePadsCollapsed ? LEGEND_HEIGHT : clamp(0.16 * height, 56, 132);
   const padY = height - padHeight;
   const runOutHeight = clamp(0.075 * height, 26, 56);
   const strikeY = Math.max(1, padY - PAD_MARGIN - runOutHeight);
   const horizonDistance = strikeY / (1 - FAR_SCALE);
   const nearScale = 1 + runOutHeight / horizonDistance;
-  const nearWidth = Math.min(width - 2 * SIDE_MARGIN, Math.max(SHORT_VIEW_WIDTH, MAX_ASPECT_RATIO * height));
+  const nearWidth = Math.min(
+    width - 2 * SIDE_MARGIN,
+    Math.max(SHORT_VIEW_WIDTH, MAX_ASPECT_RATIO * height),
+    lanes.length * MAX_PAD_WIDTH,
+  );
   return {
-    lanes: isLeftHanded ? [...LANE_IDS].reverse() : [...LANE_IDS],
+    lanes: isLeftHanded ? [...lanes].reverse() : lanes,
+    hasKickBar,
     centerX: width / 2,
     horizonY: strikeY - horizonDistance,
     strikeY,
-    laneWidth: nearWidth / nearScale / LANE_IDS.length,
+    laneWidth: nearWidth / nearScale / lanes.length,
     nearScale,
     padY,
     padHeight,

@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import type { DrumPart, Score } from '../score/score';
 
-/** Ways of playing a part that change its notes. Each combination keeps its own bests. */
-const PART_VARIANTS = ['doubleKick'] as const;
+/** Ways of playing a part that change its notes or its lanes. Each combination keeps its own bests. */
+const PART_VARIANTS = ['doubleKick', 'wideLanes', 'automaticKick'] as const;
+
+export type PartVariant = (typeof PART_VARIANTS)[number];
 
 export const partReferenceSchema = z.object({
   /** A chart difficulty, or the name of a drum part in sheet music. */
@@ -17,12 +19,12 @@ export const partReferenceSchema = z.object({
 export type PartReference = z.infer<typeof partReferenceSchema>;
 
 /** `part` is an element of `score.drumParts`. A chart without double kicks has one best with that option on or off. */
-export function getPartReference(score: Score, part: DrumPart): PartReference {
+export function getPartReference(score: Score, part: DrumPart, variants: readonly PartVariant[] = []): PartReference {
   const hasDoubleKick = part.notes.some(({ articulation }) => articulation === 'doubleKick');
   return {
     difficulty: part.name,
     duplicateIndex: score.drumParts.filter(({ name }) => name === part.name).indexOf(part),
-    variants: hasDoubleKick ? ['doubleKick'] : [],
+    variants: hasDoubleKick && !variants.includes('automaticKick') ? ['doubleKick', ...variants] : [...variants],
   };
 }
 

@@ -34,6 +34,8 @@ export type NoteEvent = {
   hand?: Hand;
   /** The note lies in one of `Score.freePlaySpans`, so it is drawn and sounded but not judged. */
   isFreePlay?: boolean;
+  /** The app plays the note, also when drumless. Neither the note nor a hit in its lane is judged. */
+  isAutomatic?: boolean;
 };
 
 /** A stroke on an instrument that has no lane, such as a cowbell. It is never judged. */

@@ -4,6 +4,7 @@ import {
   getHighwayGeometry,
   type HighwayView,
   type VisibleLine,
+  type VisibleNote,
   type VisibleRoll,
 } from '@/lib/highway/highway-geometry';
 
@@ -87,6 +88,18 @@ function drawTargetEffects(canvas: SkCanvas, scene: HighwayScene, sceneLane: Sce
   if (perfectLevel > 0 && !scene.isMotionReduced) drawSparks(canvas, scene, sceneLane, perfectLevel);
 }
 
+function drawKickBars(canvas: SkCanvas, scene: HighwayScene, notes: VisibleNote[], frame: HighwayFrame): void {
+  'worklet';
+  const { kickBar, layout } = scene;
+  if (!kickBar) return;
+  for (const note of notes) {
+    if (note.isKickBar) drawUnitSprite(canvas, scene, note.isMissed ? kickBar.missed : kickBar.pending, note);
+  }
+  const strikeLine = { x: layout.centerX, y: layout.strikeY, scale: 1 };
+  drawUnitSprite(canvas, scene, kickBar.lit, { ...strikeLine, opacity: frame.hits.kick ?? 0 });
+  drawUnitSprite(canvas, scene, kickBar.error, { ...strikeLine, opacity: frame.errors.kick ?? 0 });
+}
+
 export function drawHighway(canvas: SkCanvas, scene: HighwayScene, frame: HighwayFrame): void {
   'worklet';
   const { notes, rolls, lines } = getHighwayGeometry(scene.track, scene.layout, frame);
@@ -97,7 +110,9 @@ export function drawHighway(canvas: SkCanvas, scene: HighwayScene, frame: Highwa
   }
   for (const line of lines) drawLine(canvas, scene, line);
   for (const roll of rolls) drawRoll(canvas, scene, roll);
+  drawKickBars(canvas, scene, notes, frame);
   for (const note of notes.reverse()) {
+    if (note.isKickBar) continue;
     const { pending, missed } = scene.noteSprites[note.styleIndex];
     drawUnitSprite(canvas, scene, note.isMissed ? missed : pending, note);
   }

@@ -7,6 +7,7 @@ import type { HighwayTrack } from '@/lib/highway/highway-track';
 import type { LaneId } from '@/lib/score/lanes';
 
 import { createDepthPaint, createPadPath, createStripPath, drawRoad } from './draw-road';
+import { createKickBarSprites, type KickBarSprites } from './kick-bar-sprites';
 import {
   createGlowLayer,
   createMissedSprite,
@@ -45,6 +46,7 @@ export type HighwayScene = {
   lanes: SceneLane[];
   /** Indexed like `track.styles`. */
   noteSprites: { pending: Sprite; missed: Sprite }[];
+  kickBar: KickBarSprites | null;
   spriteScale: { x: number; y: number };
   barLinePaint: SkPaint;
   beatLinePaint: SkPaint;
@@ -107,6 +109,7 @@ export function createHighwayScene(
       pending: createNoteSprite(style, colors),
       missed: createMissedSprite(style.lane, colors),
     })),
+    kickBar: layout.hasKickBar ? createKickBarSprites(layout, colors) : null,
     spriteScale: getSpriteScale(layout),
     barLinePaint: createStrokePaint(colors.labelMuted, 2.5),
     beatLinePaint: createStrokePaint(colors.labelMuted, 1),

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { emitTouchHit } from '@/input/emit-touch-hit';
 import { type SurfaceTouch, TouchSurface } from '@/input/touch-surface';
+import { getLaneLabel, WIDE_LANE_SUBSTITUTIONS } from '@/lib/highway/highway-lanes';
 import { findLaneAtPoint, getPadFrame, type HighwayLayout } from '@/lib/highway/highway-layout';
-import { LANE_LABELS, type LaneId } from '@/lib/score/lanes';
+import type { LaneId } from '@/lib/score/lanes';
 
 import { PadLabel } from '../pads/pad-label';
 import { getTouchVoice } from '../session/get-touch-voice';
@@ -13,12 +14,13 @@ import type { PracticeSession } from '../session/practice-session';
 
 const LARGE_PAD_SIZE = 72;
 
-type LanePadsProps = { session: PracticeSession; layout: HighwayLayout };
+type LanePadsProps = { session: PracticeSession; layout: HighwayLayout; hasWideLanes: boolean };
 
 /** The captions and touch input of the pads that the highway draws. A touch on a lane plays it too. */
-export function LanePads({ session, layout }: LanePadsProps): ReactElement {
+export function LanePads({ session, layout, hasWideLanes }: LanePadsProps): ReactElement {
   function strikeLane(lane: LaneId, timestampMs: number): void {
-    emitTouchHit({ voice: getTouchVoice(session, lane), timestampMs });
+    const voice = getTouchVoice(session, lane, hasWideLanes ? WIDE_LANE_SUBSTITUTIONS : {});
+    emitTouchHit({ lane, voice, timestampMs });
   }
 
   function handleTouch({ x, y, timestampMs }: SurfaceTouch): void {
@@ -30,14 +32,10 @@ export function LanePads({ session, layout }: LanePadsProps): ReactElement {
     <>
       {layout.lanes.map((lane) => {
         const frame = getPadFrame(layout, lane);
+        const label = getLaneLabel(lane, hasWideLanes);
         const isLarge = Math.min(frame.width, frame.height) >= LARGE_PAD_SIZE;
         return (
-          <PadLabel
-            key={lane}
-            name={LANE_LABELS[lane]}
-            frame={frame}
-            onActivate={() => strikeLane(lane, performance.now())}
-          >
+          <PadLabel key={lane} name={label} frame={frame} onActivate={() => strikeLane(lane, performance.now())}>
             <Text
               variant={isLarge ? 'card' : 'label'}
               numberOfLines={1}
@@ -45,7 +43,7 @@ export function LanePads({ session, layout }: LanePadsProps): ReactElement {
               allowFontScaling={isLarge}
               style={styles.caption}
             >
-              {LANE_LABELS[lane]}
+              {label}
             </Text>
           </PadLabel>
         );

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useActiveKitStore } from '@/input/active-kit-store';
 import type { NoteEvent } from '@/lib/score/score';
+import { substituteLanes } from '@/lib/score/substitute-lanes';
 
 import type { PracticeSession } from './practice-session';
 import { useSessionState } from './use-practice-session';
@@ -10,11 +11,5 @@ import { useSessionState } from './use-practice-session';
 export function useDisplayedNotes(session: PracticeSession): readonly NoteEvent[] {
   const notes = useSessionState(session, (state) => state.notes);
   const laneSubstitutions = useActiveKitStore((kit) => kit.laneSubstitutions);
-  return useMemo(() => {
-    if (Object.keys(laneSubstitutions).length === 0) return notes;
-    return notes.map((note) => {
-      const lane = laneSubstitutions[note.lane];
-      return lane && note.articulation !== 'pedal' ? { ...note, lane, articulation: undefined } : note;
-    });
-  }, [notes, laneSubstitutions]);
+  return useMemo(() => substituteLanes(notes, laneSubstitutions), [notes, laneSubstitutions]);
 }

@@ -5,7 +5,7 @@ import { readVersion1IsLeftHanded } from './version-1-handedness';
 
 export const SCROLL_SPEED_RANGE = { minimum: 0.5, maximum: 2 } as const;
 
-const playerOptionsSchema = z.object({
+const version1Schema = z.object({
   /** Mirrors the lanes, the pads, the Jam kit and the sticking of rudiments. */
   isLeftHanded: z.boolean(),
   /** Highway speed relative to the default. */
@@ -14,6 +14,23 @@ const playerOptionsSchema = z.object({
   playsDoubleKick: z.boolean(),
   isKitControlEnabled: z.boolean(),
 });
+
+const playerOptionsSchema = version1Schema.extend({
+  /** The game's four lanes for thumbs. It applies without a kit. */
+  hasWideLanes: z.boolean(),
+  isKickAutomatic: z.boolean(),
+  /** Draws the kick across the highway. It applies with a kit. */
+  showsKickBar: z.boolean(),
+  /** The user has changed `hasWideLanes` or `isKickAutomatic`, so Song Setup no longer suggests them. */
+  hasChosenLanes: z.boolean(),
+});
+
+const DEFAULT_LANE_OPTIONS = {
+  hasWideLanes: false,
+  isKickAutomatic: false,
+  showsKickBar: false,
+  hasChosenLanes: false,
+};
 
 export type PlayerOptions = z.infer<typeof playerOptionsSchema>;
 
@@ -28,13 +45,15 @@ export const playerOptionsDefinition = defineStore({
     acceptsAnyCymbal: false,
     playsDoubleKick: false,
     isKitControlEnabled: true,
+    ...DEFAULT_LANE_OPTIONS,
   },
   migrations: [
     defineMigration({
       fromVersion: 1,
-      schema: playerOptionsSchema,
+      schema: version1Schema,
       migrateState: (options, readOtherState) => ({
         ...options,
+        ...DEFAULT_LANE_OPTIONS,
         isLeftHanded: options.isLeftHanded || readVersion1IsLeftHanded(readOtherState),
       }),
     }),

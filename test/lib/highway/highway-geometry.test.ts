@@ -2,11 +2,19 @@ import { encodeNoteGrade } from '@/lib/engine/grades';
 import { getHighwayGeometry } from '@/lib/highway/highway-geometry';
 import { layoutHighway } from '@/lib/highway/highway-layout';
 import { buildHighwayTrack } from '@/lib/highway/highway-track';
+import { LANE_IDS } from '@/lib/score/lanes';
 import { buildPatternScore } from '@/lib/score/pattern';
 
 import { createScore } from '../../support/engine-simulation';
 
-const layout = layoutHighway({ width: 1000, height: 700, isLeftHanded: false, arePadsCollapsed: false });
+const layout = layoutHighway({
+  width: 1000,
+  height: 700,
+  lanes: LANE_IDS,
+  hasKickBar: false,
+  isLeftHanded: false,
+  arePadsCollapsed: false,
+});
 /** One note every 500 ms. */
 const quarters = buildPatternScore({ bpm: 120, barCount: 8, rows: { snare: 'xxxx' } });
 const SECOND_BAR = { startMs: 2000, endMs: 4000 };

@@ -8,7 +8,14 @@ import {
 } from '@/lib/highway/highway-layout';
 import { LANE_IDS } from '@/lib/score/lanes';
 
-const TABLET = { width: 1132, height: 700, isLeftHanded: false, arePadsCollapsed: false };
+const TABLET = {
+  width: 1132,
+  height: 700,
+  lanes: LANE_IDS,
+  hasKickBar: false,
+  isLeftHanded: false,
+  arePadsCollapsed: false,
+};
 const layout = layoutHighway(TABLET);
 
 test.each([
