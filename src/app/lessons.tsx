@@ -1,1 +1,1 @@
-export { LessonMapScreen as default } from '@/features/lessons/lesson-map-screen';
+export { LessonMapScreen as default } from '@/features/lessons/map/lesson-map-screen';

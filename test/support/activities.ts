@@ -8,6 +8,10 @@ export function createLessonActivity(lessonId = 'hihat-1'): ActivityOfKind<'less
   return { kind: 'lesson', lessonId };
 }
 
+export function createDrillActivity(level = 1, overrides: Partial<ActivityOfKind<'drill'>> = {}): ActivityOfKind<'drill'> {
+  return { kind: 'drill', level, isFirstReading: true, figureMissRates: {}, ...overrides };
+}
+
 export function createRudimentActivity(rudimentId = 16, scoreBpm = 100): ActivityOfKind<'rudiment'> {
   return { kind: 'rudiment', rudimentId, scoreBpm };
 }

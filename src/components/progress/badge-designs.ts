@@ -67,6 +67,34 @@ export const BADGE_DESIGNS: Record<AchievementId, BadgeDesign> = {
   },
   // Crown
   'all-stars': { metal: 'gold', gradient: 'pink', fill: 'M3 12L15 22L24 5L33 22L45 12L39 34H9Z', stroke: 'M10 40H38' },
+  // Medal on a ribbon
+  'first-gold-medal': {
+    metal: 'silver',
+    gradient: 'orange',
+    fill: `M9 3H19L24 12L29 3H39L30 18H18Z${createStarPath(24, 32, 7.5)}`,
+    stroke: createEllipsePath(24, 32, 12),
+  },
+  // Cup
+  'gold-medals': {
+    metal: 'gold',
+    gradient: 'red',
+    fill: 'M12 5H36V18A12 12 0 0 1 12 18ZM14 39H34V44H14Z',
+    stroke: 'M12 10H5Q5 21 14 23M36 10H43Q43 21 34 23M24 29V39',
+  },
+  // Music stand
+  'course-lessons': {
+    metal: 'gold',
+    gradient: 'teal',
+    fill: 'M8 5H40L43 25H5Z',
+    stroke: 'M24 25V44M14 44L24 36L34 44',
+  },
+  // Shooting star
+  'course-stars': {
+    metal: 'gold',
+    gradient: 'violet',
+    fill: createStarPath(30, 19, 17),
+    stroke: 'M5 43L15 33M4 31L11 24M17 44L24 37',
+  },
   // Crossed sticks
   'first-rudiment': {
     metal: 'bronze',

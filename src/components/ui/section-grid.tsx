@@ -8,9 +8,6 @@ import { splitIntoChunks } from '@/lib/split-into-chunks';
 
 import { VirtualList } from './virtual-list';
 
-/** A row near the top is visible without scrolling the list header away. */
-const MIN_INITIAL_ROW_INDEX = 3;
-
 type GridRow<Section, Item> = { section: Section; items: Item[] | null };
 
 type SectionGridProps<Section, Item> = Pick<FlashListProps<unknown>, 'ListHeaderComponent' | 'ListEmptyComponent'> & {
@@ -19,13 +16,11 @@ type SectionGridProps<Section, Item> = Pick<FlashListProps<unknown>, 'ListHeader
   columnCount: number;
   renderHeader: (section: Section) => ReactElement;
   renderItem: (item: Item) => ReactElement;
-  /** The list opens scrolled to this item. */
-  initialItem?: Item;
 };
 
 /** A virtualised grid of cards under section headers. */
 export function SectionGrid<Section, Item>(props: SectionGridProps<Section, Item>): ReactElement {
-  const { sections, columnCount, renderHeader, renderItem, initialItem, ...listProps } = props;
+  const { sections, columnCount, renderHeader, renderItem, ...listProps } = props;
   const paddingBottom = useBottomInset();
   const rows = useMemo(
     (): GridRow<Section, Item>[] =>
@@ -36,7 +31,6 @@ export function SectionGrid<Section, Item>(props: SectionGridProps<Section, Item
         ),
     [sections, columnCount],
   );
-  const initialRowIndex = rows.findIndex(({ items }) => items?.some((item) => item === initialItem));
 
   function renderRow({ item: { section, items } }: { item: GridRow<Section, Item> }): ReactElement {
     if (!items) return <YStack paddingVertical={SPACING.md}>{renderHeader(section)}</YStack>;
@@ -57,7 +51,6 @@ export function SectionGrid<Section, Item>(props: SectionGridProps<Section, Item
       data={rows}
       renderItem={renderRow}
       getItemType={({ items }) => (items ? 'items' : 'header')}
-      initialScrollIndex={initialRowIndex >= MIN_INITIAL_ROW_INDEX ? initialRowIndex - 1 : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

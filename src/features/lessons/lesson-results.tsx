@@ -1,45 +1,46 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
 
 import { navigateBack } from '@/components/ui/navigate-back';
 import { Notice } from '@/components/ui/notice';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatPercent } from '@/lib/format-text';
-import { getFollowingLessonId } from '@/lib/lessons/lessons';
-import { MAX_LESSON_STARS, STAR_THRESHOLDS } from '@/lib/progress/lesson-rewards';
+import { describeLessonResult } from '@/lib/lessons/describe-lesson-result';
+import { getFollowingLessonId, type Lesson } from '@/lib/lessons/lessons';
+import { getTempoLevel } from '@/lib/progress/lesson-rewards';
 import { getLessonStars } from '@/lib/progress/profile';
 import type { RunOutcome } from '@/lib/progress/run-outcome';
-import { isScoredRun } from '@/lib/progress/run-record';
 import { NewAchievements } from '@/player/results/new-achievements';
 import { type ResultAction, ResultsSheet } from '@/player/results/results-sheet';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
+import { MedalIcon } from './medal-icon';
+import { prepareScoredRun } from './player/exercise-session';
 import { Stars } from './stars';
+import { TempoLevelPicker } from './tempo-level-picker';
 
-const TITLES_BY_STARS = ['Keep at it', 'Good start', 'Solid groove', 'Nailed it'];
-const STAR_ORDINALS = ['first', 'second', 'third'];
 const SLOW_PRACTICE_RATE = 0.75;
 
-function getSubtitle({ run, stars }: RunOutcome, bestStars: number): string {
-  if (!isScoredRun(run)) return 'Practice isn’t scored. Play at full tempo to earn stars.';
-  if (stars === MAX_LESSON_STARS) return 'That’s all three stars.';
-  if (bestStars === MAX_LESSON_STARS) return 'You keep the three stars you earned before.';
-  return `Reach ${formatPercent(STAR_THRESHOLDS[bestStars])} for the ${STAR_ORDINALS[bestStars]} star.`;
+type LessonResultsProps = { lesson: Lesson; session: PracticeSession; outcome: RunOutcome; onPlay: () => void };
+
+function createNextAction(lessonId: string): ResultAction {
+  const nextLessonId = getFollowingLessonId(lessonId);
+  if (!nextLessonId) return { label: 'Finish', gesture: 'continue', icon: 'checkmark', onPress: navigateBack };
+  const onPress = (): void => router.setParams({ id: nextLessonId, tempoLevel: '1' });
+  return { label: 'Next', gesture: 'continue', icon: 'arrow-forward', onPress };
 }
 
-type LessonResultsProps = { lessonId: string; session: PracticeSession; outcome: RunOutcome; onPlay: () => void };
-
-export function LessonResults({ lessonId, session, outcome, onPlay }: LessonResultsProps): ReactElement {
+export function LessonResults({ lesson, session, outcome, onPlay }: LessonResultsProps): ReactElement {
   const { run, stars, xpGained, newLevel, newAchievements } = outcome;
-  const isScored = isScoredRun(run);
   const colors = useColors();
   const { isShort } = useWindowLayout();
   const result = useSessionState(session, (state) => state.result);
-  const bestStars = useProfileStore((profile) => getLessonStars(profile, lessonId));
+  const profile = useProfileStore();
+  const summary = describeLessonResult(lesson, outcome, profile);
+  const isPassed = getLessonStars(profile, lesson.id) > 0;
 
   function retryLesson(): void {
     session.resetPlayback();
@@ -47,43 +48,44 @@ export function LessonResults({ lessonId, session, outcome, onPlay }: LessonResu
   }
 
   function retryAtRate(rate: number): void {
-    session.setStepMode(false);
-    session.setRate(rate);
-    retryLesson();
+    prepareScoredRun(session, rate);
+    onPlay();
   }
 
   function getActions(): [primary: ResultAction, secondary: ResultAction] {
     const retry: ResultAction = { label: 'Retry', gesture: 'retry', icon: 'refresh', onPress: retryLesson };
-    if (!isScored)
+    if (summary.kind === 'practice')
       return [{ label: 'Play for stars', gesture: 'continue', icon: 'star', onPress: () => retryAtRate(1) }, retry];
-    if (bestStars === 0)
+    if (!isPassed)
       return [retry, { label: 'Try it slower', gesture: null, onPress: () => retryAtRate(SLOW_PRACTICE_RATE) }];
-    const nextLessonId = getFollowingLessonId(lessonId);
-    if (!nextLessonId)
-      return [{ label: 'Finish', gesture: 'continue', icon: 'checkmark', onPress: navigateBack }, retry];
-    return [
-      {
-        label: 'Next',
-        gesture: 'continue',
-        icon: 'arrow-forward',
-        onPress: () => router.setParams({ id: nextLessonId }),
-      },
-      retry,
-    ];
+    const next = createNextAction(lesson.id);
+    return summary.kind === 'medal' && !summary.isEarned ? [retry, next] : [next, retry];
   }
 
   const [primaryAction, secondaryAction] = getActions();
+  const headingSize = isShort ? 36 : 60;
   return (
     <ResultsSheet
       result={result}
       onClose={() => session.resetPlayback()}
-      heading={isScored && <Stars count={stars} size={isShort ? 36 : 60} isAnimated />}
-      title={isScored ? TITLES_BY_STARS[stars] : 'Nice practice'}
-      subtitle={getSubtitle(outcome, bestStars)}
-      stats={isScored ? [{ label: 'XP', value: `+${xpGained}`, color: colors.primary }] : []}
+      heading={
+        summary.kind === 'medal' ? (
+          <Animated.View entering={ZoomIn}>
+            <MedalIcon medal={summary.medal} isEarned={summary.isEarned} size={headingSize} />
+          </Animated.View>
+        ) : (
+          summary.kind === 'stars' && <Stars count={stars} size={headingSize} isAnimated />
+        )
+      }
+      title={summary.title}
+      subtitle={summary.subtitle}
+      stats={summary.kind === 'stars' ? [{ label: 'XP', value: `+${xpGained}`, color: colors.primary }] : []}
       primaryAction={primaryAction}
       secondaryAction={secondaryAction}
     >
+      {isPassed && summary.kind !== 'practice' && (
+        <TempoLevelPicker lesson={lesson} tempoLevel={getTempoLevel(run.minRate)} onSelect={retryAtRate} />
+      )}
       {newLevel !== null && (
         <Animated.View entering={FadeInDown.delay(800)}>
           <Notice icon="flash" message={`Level up! You’ve reached level ${newLevel}.`} />

@@ -6,18 +6,21 @@ import { CenteredScreen } from '@/components/ui/centered-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { buildLesson } from '@/lib/lessons/lessons';
-import { isLessonUnlocked } from '@/lib/progress/profile';
+import { TEMPO_LEVELS } from '@/lib/progress/lesson-rewards';
+import { getLessonAccess, getLessonStars } from '@/lib/progress/profile';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
-import { LOCKED_LESSON_MESSAGE } from './lesson-card';
+import { LOCKED_LESSON_MESSAGE } from './map/lesson-card';
 import { LessonPlayer } from './lesson-player';
 
 export function LessonScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, tempoLevel } = useLocalSearchParams<{ id: string; tempoLevel?: string }>();
   const lesson = useMemo(() => buildLesson(id), [id]);
-  const isUnlocked = useProfileStore((profile) => isLessonUnlocked(profile, id));
+  const isLocked = useProfileStore((profile) => getLessonAccess(profile, id) === 'locked');
+  const isPassed = useProfileStore((profile) => getLessonStars(profile, id) > 0);
+  const requestedRate = TEMPO_LEVELS.find((level) => level.tempoLevel === Number(tempoLevel))?.rate ?? 1;
   if (!lesson) return <NotFoundScreen />;
-  if (isUnlocked) return <LessonPlayer key={id} lesson={lesson} />;
+  if (!isLocked) return <LessonPlayer key={`${id}/${requestedRate}`} lesson={lesson} initialRate={isPassed ? requestedRate : 1} />;
   return (
     <CenteredScreen>
       <EmptyState icon="lock-closed" title="This lesson is locked" message={LOCKED_LESSON_MESSAGE}>

@@ -13,29 +13,30 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatDuration } from '@/lib/format-text';
 import { buildLesson } from '@/lib/lessons/lessons';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
-import { MAX_LESSON_STARS } from '@/lib/progress/lesson-rewards';
-import { getLessonStars, getNextLessonId, type Profile } from '@/lib/progress/profile';
+import { TEMPO_LEVELS } from '@/lib/progress/lesson-rewards';
+import { findNextMedal, getNextLessonId, type Profile } from '@/lib/progress/profile';
 import { getScoreDurationMs } from '@/lib/score/bars';
 import { NotationPreview } from '@/player/notation/notation-preview';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
-/** After the course, suggests the first lesson with a star left to earn, and then the closing piece. */
-function suggestLesson(profile: Profile): { lessonId: string; caption: string } {
+/** After the course, suggests the next medal, and then the closing piece. */
+function suggestLesson(profile: Profile): { lessonId: string; tempoLevel: number; caption: string } {
   const nextLessonId = getNextLessonId(profile);
-  if (nextLessonId) return { lessonId: nextLessonId, caption: profile.xp === 0 ? 'START HERE' : 'NEXT LESSON' };
-  const unfinished = COURSE_OUTLINE.find(({ id }) => getLessonStars(profile, id) < MAX_LESSON_STARS);
-  if (unfinished) return { lessonId: unfinished.id, caption: 'GO FOR THREE STARS' };
-  return { lessonId: COURSE_OUTLINE[COURSE_OUTLINE.length - 1].id, caption: 'COURSE COMPLETE' };
+  if (nextLessonId) return { lessonId: nextLessonId, tempoLevel: 1, caption: profile.xp === 0 ? 'START HERE' : 'NEXT LESSON' };
+  const nextMedal = findNextMedal(profile);
+  if (nextMedal) return { ...nextMedal, caption: `GO FOR ${TEMPO_LEVELS[nextMedal.tempoLevel - 1].medal.toUpperCase()}` };
+  return { lessonId: COURSE_OUTLINE[COURSE_OUTLINE.length - 1].id, tempoLevel: 1, caption: 'COURSE COMPLETE' };
 }
 
 /** Home's hero card. */
 export function NextLessonCard(): ReactElement | null {
   const colors = useColors();
   const { isWide, isTablet } = useWindowLayout();
-  const { lessonId, caption } = suggestLesson(useProfileStore());
+  const { lessonId, tempoLevel, caption } = suggestLesson(useProfileStore());
   const lesson = useMemo(() => buildLesson(lessonId), [lessonId]);
   if (!lesson) return null;
-  const openLesson = (): void => router.navigate(`/play/lesson/${lessonId}`);
+  const openLesson = (): void => router.navigate(`/play/lesson/${lessonId}?tempoLevel=${tempoLevel}`);
+  const { rate } = TEMPO_LEVELS[tempoLevel - 1];
 
   return (
     <Card flexGrow={1} justifyContent="center" padding={isTablet ? SPACING.xl : 20}>
@@ -49,7 +50,7 @@ export function NextLessonCard(): ReactElement | null {
             {lesson.title}
           </Text>
           <Text variant={isTablet ? 'body' : 'caption'} isMuted>
-            {`${lesson.unitTitle} · ${lesson.bpm} BPM · ${formatDuration(getScoreDurationMs(lesson.score))}`}
+            {`${lesson.unitTitle} · ${Math.round(lesson.bpm * rate)} BPM · ${formatDuration(getScoreDurationMs(lesson.score) / rate)}`}
           </Text>
           {isWide && <Button label="Start lesson" icon="play" onPress={openLesson} style={{ marginTop: SPACING.lg }} />}
         </YStack>

@@ -21,19 +21,20 @@ export function Stars({ count, size, isAnimated }: StarsProps): ReactElement {
       aria-label={`${count} of ${MAX_LESSON_STARS} stars`}
       style={{ flexDirection: 'row', gap: size / 8 }}
     >
-      {Array.from({ length: MAX_LESSON_STARS }, (_, index) => (
-        <View key={index}>
-          <Icon name="star" size={size} color={applyOpacity(colors.labelMuted, 0.28)} />
-          {index < count && (
-            <Animated.View
-              entering={isAnimated ? ZoomIn.delay((index + 1) * STAR_INTERVAL_MS) : undefined}
-              style={StyleSheet.absoluteFill}
-            >
-              <Icon name="star" size={size} color={STAR_COLORS[colors.themeName]} />
+      {Array.from({ length: MAX_LESSON_STARS }, (_, index) => {
+        const emptyStar = <Icon key={index} name="star" size={size} color={applyOpacity(colors.labelMuted, 0.28)} />;
+        const earnedStar = <Icon key={index} name="star" size={size} color={STAR_COLORS[colors.themeName]} />;
+        if (index >= count) return emptyStar;
+        if (!isAnimated) return earnedStar;
+        return (
+          <View key={index}>
+            {emptyStar}
+            <Animated.View entering={ZoomIn.delay((index + 1) * STAR_INTERVAL_MS)} style={StyleSheet.absoluteFill}>
+              {earnedStar}
             </Animated.View>
-          )}
-        </View>
-      ))}
+          </View>
+        );
+      })}
     </View>
   );
 }

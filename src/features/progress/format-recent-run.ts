@@ -7,9 +7,12 @@ function listConditions({ activity, isPartial, isStepMode, tempo, accuracy }: Re
   switch (activity.kind) {
     case 'lesson':
       if (isStepMode) return ['Step mode'];
-      if (tempo < 100) return [tempoText];
+      if (tempo !== 100) return [tempoText];
       if (isPartial) return [];
       return [accuracy === null ? 'Practice' : formatCount(getStars(accuracy), 'star')];
+    case 'drill':
+      if (isStepMode) return [`Level ${activity.level}`, 'Step mode'];
+      return [`Level ${activity.level}`, ...(tempo === 100 ? [] : [tempoText])];
     case 'rudiment':
       return [`${tempo} BPM`];
     case 'sheet':

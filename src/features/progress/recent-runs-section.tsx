@@ -17,6 +17,7 @@ import { type ListedRun, useRecentRuns } from './use-recent-runs';
 
 const ACTIVITY_ICONS: Record<ActivityKind, IconName> = {
   lesson: 'school',
+  drill: 'eye',
   rudiment: 'repeat',
   sheet: 'musical-notes',
   song: 'game-controller',

@@ -14,6 +14,7 @@ import { useColors } from '@/hooks/use-colors';
 import { getGraceCount } from '@/lib/engine/strokes';
 import { getBestBpm } from '@/lib/progress/rudiment-progress';
 import { buildRudimentScore } from '@/lib/rudiments/build-rudiment-score';
+import { getRudimentText, listGoalBpms } from '@/lib/rudiments/rudiment-guide';
 import type { RudimentFamily } from '@/lib/rudiments/rudiment-patterns';
 import { type Rudiment } from '@/lib/rudiments/rudiments';
 import { getOtherHand } from '@/lib/score/hands';
@@ -40,7 +41,7 @@ export function RudimentCard({ rudiment }: { rudiment: Rudiment }): ReactElement
       style={styles.fill}
     >
       <Card flexGrow={1} gap={SPACING.sm} padding={SPACING.md} borderRadius={RADIUS.lg}>
-        <XStack flexGrow={1} alignItems="center" gap={SPACING.md}>
+        <XStack alignItems="center" gap={SPACING.md}>
           <LinearGradient colors={GRADIENTS[FAMILY_GRADIENTS[family]]} end={{ x: 0.6, y: 0.6 }} style={styles.number}>
             <Text variant="section" weight="heavy" color="#FFFFFF" allowFontScaling={false}>
               {id}
@@ -59,8 +60,31 @@ export function RudimentCard({ rudiment }: { rudiment: Rudiment }): ReactElement
         <YStack padding={SPACING.sm} borderRadius={RADIUS.sm} backgroundColor={colors.background}>
           <NotationPreview score={score} hasClef={false} hasMeter={false} style={styles.notation} />
         </YStack>
+        <Text variant="caption" isMuted style={styles.description}>
+          {getRudimentText(id)}
+        </Text>
+        <GoalTempos rudimentId={id} bestBpm={bestBpm ?? 0} />
       </Card>
     </Touchable>
+  );
+}
+
+/** The goals that `bestBpm` has reached are ticked. */
+function GoalTempos({ rudimentId, bestBpm }: { rudimentId: number; bestBpm: number }): ReactElement {
+  const colors = useColors();
+  return (
+    <XStack flexWrap="wrap" alignItems="center" gap={6}>
+      <Text variant="label" isMuted>
+        Goal BPM
+      </Text>
+      {listGoalBpms(rudimentId).map((goalBpm) =>
+        bestBpm >= goalBpm ? (
+          <Badge key={goalBpm} label={String(goalBpm)} icon="checkmark" color={colors.perfect} />
+        ) : (
+          <Badge key={goalBpm} label={String(goalBpm)} />
+        ),
+      )}
+    </XStack>
   );
 }
 
@@ -90,6 +114,7 @@ function Sticking({ rudiment: { sticking, accents, ornaments } }: { rudiment: Ru
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  description: { flexGrow: 1 },
   sticking: { flexShrink: 1 },
   notation: { height: 64 },
   number: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.sm },

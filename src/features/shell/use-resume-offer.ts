@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { capitalizeFirstLetter } from '@/lib/format-text';
-import { COURSE_OUTLINE, LESSON_UNITS } from '@/lib/progress/course-outline';
 import { formatBarRangeLabel } from '@/lib/score/written-bars';
+import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import type { ResumeActivity } from '@/storage/definitions/resume';
 import { type ActivityDescription, useActivityLookup } from '@/stores/progress/describe-activity';
 import { useResumeStore } from '@/stores/resume-store';
@@ -13,14 +13,15 @@ const JAM_SUBTITLES = { none: 'Free play', audio: 'Playing along to a track', vi
 
 function formatLessonPosition(lessonId: string): string {
   const lesson = COURSE_OUTLINE.find(({ id }) => id === lessonId);
-  const unit = LESSON_UNITS.find(({ id }) => id === lesson?.unit);
-  return lesson && unit ? `${unit.title} · Lesson ${lesson.order}` : 'Lesson';
+  return lesson ? `${lesson.unitTitle} · Lesson ${lesson.order}` : 'Lesson';
 }
 
 function formatSubtitle(activity: ResumeActivity): string {
   switch (activity.kind) {
     case 'lesson':
       return formatLessonPosition(activity.lessonId);
+    case 'drill':
+      return 'A fresh line at your level';
     case 'rudiment':
       return `Rudiment ${activity.rudimentId} · ${activity.bpm} BPM`;
     case 'sheet':

@@ -91,6 +91,7 @@ export const GROOVE_LESSONS: LessonSource[] = [
     text: 'A fill is a short break from the beat that leads into the next phrase. Leave the hi-hat for two beats of snare, and be back in time for 1.',
     bpm: 72,
     barCount: 8,
+    coverBarIndex: 1,
     rows: { hihat: 'xx xx xx xx | xx xx -- --', snare: '-- x- -- x- | -- x- xx xx', kick: 'x- -- x- -- | x- -- -- --' },
     backing: { chords: 'C F C G', bass: '1==11=5= | 1===----', keys: 'C=C= | C=--' },
   },
@@ -100,6 +101,7 @@ export const GROOVE_LESSONS: LessonSource[] = [
     bpm: 70,
     barCount: 8,
     hidesCounts: true,
+    coverBarIndex: 1,
     rows: {
       hihat: 'xx xx xx xx | xx x- -- --',
       snare: '-- x- -- x- | -- x- -- --',
@@ -133,6 +135,7 @@ export const GROOVE_LESSONS: LessonSource[] = [
     bpm: 78,
     barCount: 8,
     hidesCounts: true,
+    coverBarIndex: 3,
     rows: { hihat: 'xx xx xx xx', snare: '-- x- -- x-', kick: 'x- -- x- -- | x- -- xx -- | x- -x x- -- | xx -- xx --' },
     backing: { chords: 'Bm G D A', bass: '1===1=== | 1===11== | 1==11=== | 11==11==', keys: 'C' },
   },
@@ -142,6 +145,7 @@ export const GROOVE_LESSONS: LessonSource[] = [
     bpm: 80,
     barCount: 9,
     hidesCounts: true,
+    coverBarIndex: 7,
     rows: {
       crash: '-        | -        | -        | -        | x        | -        | -        | -        | x---',
       hihat: 'xxxxxxxx | xxxxxxxo | xxxxxxxx | xxx----- | -        | -        | -        | -        | -',

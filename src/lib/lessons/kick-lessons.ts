@@ -7,6 +7,7 @@ export const KICK_LESSONS: LessonSource[] = [
     text: 'The kick is the lowest drum, so it sits in the bottom space. On a kit you play it with your foot; on the screen, use either thumb.',
     bpm: 66,
     barCount: 6,
+    coverBarIndex: 1,
     rows: { kick: 'x- x- x- x- | x- xx x- --' },
     newSymbols: [KIT_SYMBOLS.kick],
   },

@@ -1,38 +1,61 @@
-import type { DrumSymbol } from './drum-symbols';
+import { buildChartScore } from './chart-form';
+import { CHART_LESSONS } from './chart-lessons';
+import { DOT_LESSONS } from './dot-lessons';
+import { DYNAMICS_LESSONS } from './dynamics-lessons';
+import type { Exercise } from './exercise';
+import { FILL_LESSONS } from './fill-lessons';
 import { GROOVE_LESSONS } from './groove-lessons';
 import { HIHAT_LESSONS } from './hihat-lessons';
+import { INDEPENDENCE_LESSONS } from './independence-lessons';
 import { KICK_LESSONS } from './kick-lessons';
 import type { LessonSource } from './lesson-source';
+import { METER_LESSONS } from './meter-lessons';
+import { SIXTEENTH_LESSONS } from './sixteenth-lessons';
 import { SNARE_LESSONS } from './snare-lessons';
-import { COURSE_OUTLINE, LESSON_UNITS, type LessonUnitId } from '../progress/course-outline';
+import { STYLE_LESSONS } from './style-lessons';
+import { TRIPLET_LESSONS } from './triplet-lessons';
+import { COURSE_OUTLINE, getLessonIndex, type LessonUnitId, type OutlineLesson } from '../progress/course-outline';
 import { STAR_THRESHOLDS } from '../progress/lesson-rewards';
 import { buildBackingNotes } from '../score/accompaniment';
-import { buildPatternScore, countRowBars } from '../score/pattern';
-import type { BackingTrack, Bar, BarRange, NoteEvent, Score } from '../score/score';
+import { isCompoundMeter } from '../score/bars';
+import { buildPatternScore, countRowBars, selectRowBars } from '../score/pattern';
+import type { BackingTrack, Bar, BarRange, Score } from '../score/score';
 
 const LESSON_SOURCES: Record<LessonUnitId, LessonSource[]> = {
   hihat: HIHAT_LESSONS,
   snare: SNARE_LESSONS,
   kick: KICK_LESSONS,
   grooves: GROOVE_LESSONS,
+  dynamics: DYNAMICS_LESSONS,
+  dots: DOT_LESSONS,
+  sixteenths: SIXTEENTH_LESSONS,
+  fills: FILL_LESSONS,
+  triplets: TRIPLET_LESSONS,
+  meters: METER_LESSONS,
+  independence: INDEPENDENCE_LESSONS,
+  styles: STYLE_LESSONS,
+  charts: CHART_LESSONS,
 };
 
-export type Lesson = {
-  id: string;
-  unit: LessonUnitId;
-  unitTitle: string;
-  order: number;
-  title: string;
-  text: string;
-  notation: NoteEvent[];
-  bpm: number;
-  passAccuracy: number;
-  score: Score;
-  /** The bars that "Listen first" plays. */
-  demo: BarRange;
-  newSymbols: DrumSymbol[];
-  hasCounts: boolean;
-};
+const QUARTERS_PER_DOTTED_QUARTER = 1.5;
+
+export type Lesson = OutlineLesson &
+  Exercise & {
+    passAccuracy: number;
+    /** The bars that "Listen first" plays. */
+    demo: BarRange;
+  };
+
+/** What a card shows of a lesson. `score` is the one bar that shows what it teaches. */
+export type LessonCover = Pick<Exercise, 'title' | 'bpm' | 'score'>;
+
+function getLessonSource({ unit, order }: OutlineLesson): LessonSource {
+  return LESSON_SOURCES[unit][order - 1];
+}
+
+function getDisplayedBpm({ bpm, meter }: LessonSource): number {
+  return meter && isCompoundMeter(meter) ? bpm / QUARTERS_PER_DOTTED_QUARTER : bpm;
+}
 
 function buildBackingTracks({ backing }: LessonSource, bars: readonly Bar[]): BackingTrack[] {
   if (!backing) return [];
@@ -54,32 +77,38 @@ function buildBackingTracks({ backing }: LessonSource, bars: readonly Bar[]): Ba
 /** Builds the lesson with `lessonId`, or returns null when the course has none. */
 export function buildLesson(lessonId: string): Lesson | null {
   const outline = COURSE_OUTLINE.find(({ id }) => id === lessonId);
-  const unit = LESSON_UNITS.find(({ id }) => id === outline?.unit);
-  if (!outline || !unit) return null;
-  const source = LESSON_SOURCES[outline.unit][outline.order - 1];
-  const { title, text, bpm, newSymbols = [] } = source;
-  const score = buildPatternScore(source);
+  if (!outline) return null;
+  const source = getLessonSource(outline);
+  const { title, text, form, newSymbols = [] } = source;
+  const score = form ? buildChartScore(source, form) : buildPatternScore(source);
   return {
     ...outline,
     title,
     text,
-    bpm,
     newSymbols,
-    unitTitle: unit.title,
+    bpm: getDisplayedBpm(source),
     notation: score.drumParts[0].notes,
     passAccuracy: STAR_THRESHOLDS[0],
     score: { ...score, backingTracks: buildBackingTracks(source, score.bars) },
-    demo: { startBar: 0, endBar: countRowBars(source.rows) },
+    demo: { startBar: 0, endBar: form ? score.bars.length : countRowBars(source.rows) },
     hasCounts: !source.hidesCounts,
+    isChart: form !== undefined,
   };
+}
+
+/** Builds one bar and no backing, so that a list of lessons is quick to show. */
+export function buildLessonCover(lesson: OutlineLesson): LessonCover {
+  const source = getLessonSource(lesson);
+  const rows = selectRowBars(source.rows, [source.coverBarIndex ?? 0]);
+  return { title: source.title, bpm: getDisplayedBpm(source), score: buildPatternScore({ ...source, rows, barCount: 1 }) };
 }
 
 export function findLessonTitle(lessonId: string): string | undefined {
   const outline = COURSE_OUTLINE.find(({ id }) => id === lessonId);
-  return outline && LESSON_SOURCES[outline.unit][outline.order - 1].title;
+  return outline && getLessonSource(outline).title;
 }
 
 /** Returns the id of the lesson after `lessonId`, or undefined after the last. */
 export function getFollowingLessonId(lessonId: string): string | undefined {
-  return COURSE_OUTLINE[COURSE_OUTLINE.findIndex(({ id }) => id === lessonId) + 1]?.id;
+  return COURSE_OUTLINE[getLessonIndex(lessonId) + 1]?.id;
 }

@@ -58,6 +58,7 @@ export const SNARE_LESSONS: LessonSource[] = [
     text: 'The snare can land between beats too. Keep the hi-hat steady, and catch the extra note on the last “and” of every second bar.',
     bpm: 70,
     barCount: 6,
+    coverBarIndex: 1,
     rows: { hihat: 'xx xx xx xx', snare: '-- x- -- x- | -- x- -- xx' },
   },
 ];

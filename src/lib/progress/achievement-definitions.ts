@@ -1,4 +1,6 @@
 import type { AchievementMetric } from './achievement-metrics';
+import { COURSE_OUTLINE } from './course-outline';
+import { MAX_COURSE_STARS } from './lesson-rewards';
 
 export const ACHIEVEMENT_CATEGORIES = ['lessons', 'rudiments', 'sheet', 'songs', 'daily'] as const;
 export type AchievementCategory = (typeof ACHIEVEMENT_CATEGORIES)[number];
@@ -65,8 +67,8 @@ export const ACHIEVEMENT_DEFINITIONS = [
     id: 'first-groove',
     category: 'lessons',
     title: 'First groove',
-    rule: 'Reach and pass the first Grooves lesson.',
-    metric: 'passedLessonCount',
+    rule: 'Pass a lesson in Grooves or beyond.',
+    metric: 'furthestLessonNumber',
     target: 25,
     unit: 'lessons',
   },
@@ -74,8 +76,8 @@ export const ACHIEVEMENT_DEFINITIONS = [
     id: 'all-lessons',
     category: 'lessons',
     title: 'Graduate',
-    rule: 'Pass all 40 lessons.',
-    metric: 'passedLessonCount',
+    rule: 'Pass the 40 lessons from Hi-hat to Grooves.',
+    metric: 'passedFoundationLessonCount',
     target: 40,
     unit: 'lessons',
   },
@@ -83,9 +85,44 @@ export const ACHIEVEMENT_DEFINITIONS = [
     id: 'all-stars',
     category: 'lessons',
     title: 'Clean sweep',
+    rule: 'Earn every star from Hi-hat to Grooves.',
+    metric: 'foundationStarCount',
+    target: 120,
+    unit: 'stars',
+  },
+  {
+    id: 'first-gold-medal',
+    category: 'lessons',
+    title: 'Going for gold',
+    rule: 'Win a gold medal in a lesson.',
+    metric: 'goldMedalCount',
+    target: 1,
+  },
+  {
+    id: 'gold-medals',
+    category: 'lessons',
+    title: 'Trophy cabinet',
+    rule: 'Win 25 gold medals.',
+    metric: 'goldMedalCount',
+    target: 25,
+    unit: 'medals',
+  },
+  {
+    id: 'course-lessons',
+    category: 'lessons',
+    title: 'Session player',
+    rule: 'Pass every lesson in the course.',
+    metric: 'passedLessonCount',
+    target: COURSE_OUTLINE.length,
+    unit: 'lessons',
+  },
+  {
+    id: 'course-stars',
+    category: 'lessons',
+    title: 'Superstar',
     rule: 'Earn every star in the course.',
     metric: 'starCount',
-    target: 120,
+    target: MAX_COURSE_STARS,
     unit: 'stars',
   },
   {

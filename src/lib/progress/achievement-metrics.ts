@@ -2,8 +2,10 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { ActivityKind } from './activity';
 import { getLongestStreak } from './calendar-days';
+import { FOUNDATION_UNIT_IDS } from './course-outline';
 import { getPracticeMs, getTotalPracticeMs } from './history';
-import { countPassedLessons, countStars } from './profile';
+import { TEMPO_LEVELS } from './lesson-rewards';
+import { countPassedLessons, countStars, getNextLessonIndex } from './profile';
 import type { OverallProgress } from './progress-state';
 import { getOverallBestBpm } from './rudiment-progress';
 
@@ -17,11 +19,16 @@ function getMaximum<Item>(record: Record<string, Item>, getValue: (item: Item) =
 /** The values that achievements compare with their targets. None of them ever decreases. */
 export const ACHIEVEMENT_METRICS = {
   passedLessonCount: ({ profile }) => countPassedLessons(profile),
-  passedHihatLessonCount: ({ profile }) => countPassedLessons(profile, 'hihat'),
-  passedSnareLessonCount: ({ profile }) => countPassedLessons(profile, 'snare'),
-  passedKickLessonCount: ({ profile }) => countPassedLessons(profile, 'kick'),
+  passedHihatLessonCount: ({ profile }) => countPassedLessons(profile, ['hihat']),
+  passedSnareLessonCount: ({ profile }) => countPassedLessons(profile, ['snare']),
+  passedKickLessonCount: ({ profile }) => countPassedLessons(profile, ['kick']),
+  furthestLessonNumber: ({ profile }) => getNextLessonIndex(profile),
+  passedFoundationLessonCount: ({ profile }) => countPassedLessons(profile, FOUNDATION_UNIT_IDS),
   bestLessonStars: ({ profile }) => getMaximum(profile.lessons, ({ stars }) => stars),
+  foundationStarCount: ({ profile }) => countStars(profile, FOUNDATION_UNIT_IDS),
   starCount: ({ profile }) => countStars(profile),
+  goldMedalCount: ({ profile }) =>
+    Object.values(profile.lessons).filter(({ medalCount }) => medalCount === TEMPO_LEVELS.length).length,
 
   rudimentTempoCount: ({ rudiments }) =>
     Object.values(rudiments.tempos).filter(({ bestBpm }) => bestBpm !== null).length,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { drillLevelSchema, figureMissRatesSchema } from './drill-progress';
 import { partReferenceSchema } from './part-reference';
 import { DIFFICULTIES } from '../formats/song/song';
 
@@ -14,6 +15,7 @@ export type FileReference = z.infer<typeof fileReferenceSchema>;
 
 export const REFERENCE_SCHEMAS = {
   lesson: z.object({ kind: z.literal('lesson'), lessonId: z.string() }),
+  drill: z.object({ kind: z.literal('drill'), level: drillLevelSchema }),
   rudiment: z.object({ kind: z.literal('rudiment'), rudimentId: z.int() }),
   sheet: fileReferenceSchema.extend({ kind: z.literal('sheet') }),
   /** `difficulty` is null for a note-by-note run from format version 1. */
@@ -21,9 +23,9 @@ export const REFERENCE_SCHEMAS = {
   jam: z.object({ kind: z.literal('jam') }),
 };
 
-const { lesson, rudiment, sheet, song, jam } = REFERENCE_SCHEMAS;
+const { lesson, drill, rudiment, sheet, song, jam } = REFERENCE_SCHEMAS;
 
-export const activityReferenceSchema = z.discriminatedUnion('kind', [lesson, rudiment, sheet, song, jam]);
+export const activityReferenceSchema = z.discriminatedUnion('kind', [lesson, drill, rudiment, sheet, song, jam]);
 
 /** Identifies what was played, with enough to name and reopen it. */
 export type ActivityReference = z.infer<typeof activityReferenceSchema>;
@@ -35,6 +37,8 @@ const playedPartShape = { storageKey: z.string(), part: partReferenceSchema };
 
 export const activitySchema = z.discriminatedUnion('kind', [
   lesson,
+  /** Only the first reading of a line adapts the level and the figures. */
+  drill.extend({ isFirstReading: z.boolean(), figureMissRates: figureMissRatesSchema }),
   /** `scoreBpm` is the tempo at playback rate 1. */
   rudiment.extend({ scoreBpm: z.number().positive() }),
   /** A chart's bests belong to the game, so the sheet player sets none when `isChart`. */
@@ -63,7 +67,8 @@ export function getActivityKey(reference: ActivityReference): string {
     case 'sheet':
     case 'song':
       return `${reference.kind}/${reference.storageKey ?? reference.itemId}`;
+    case 'drill':
     case 'jam':
-      return 'jam';
+      return reference.kind;
   }
 }

@@ -1,19 +1,32 @@
+import { addDrillReading } from './drill-progress';
 import { awardAchievements } from './evaluate-achievements';
 import { addHistoryRun } from './history';
-import { addLessonScore } from './profile';
+import { addLessonMedal, addLessonScore, getDueDrillLevel, type Profile } from './profile';
 import type { ProgressState } from './progress-state';
 import { addRudimentRun } from './rudiment-progress';
-import { isPracticeRun, isScoredRun, type RunRecord } from './run-record';
+import { isBaseTempoRun, isPracticeRun, isScoredRun, type RunRecord } from './run-record';
 import { addSongRun } from './song-progress';
+
+function addCourseRun(profile: Profile, run: RunRecord): Profile {
+  const { activity, accuracy, minRate, runNumber } = run;
+  if (!isScoredRun(run)) return profile;
+  if (activity.kind === 'drill' && activity.isFirstReading) {
+    const reading = { ...activity, runNumber, accuracy };
+    return { ...profile, drills: addDrillReading(profile.drills, getDueDrillLevel(profile), reading) };
+  }
+  if (activity.kind !== 'lesson') return profile;
+  const { lessonId } = activity;
+  const scoredProfile = isBaseTempoRun(run) ? addLessonScore(profile, lessonId, accuracy, new Date(run.endedAt)) : profile;
+  return addLessonMedal(scoredProfile, lessonId, accuracy, minRate);
+}
 
 /** Returns `state` with `run` added. A part that already holds the run, or that the run does not affect, is kept. */
 export function applyRun(state: ProgressState, run: RunRecord): ProgressState {
   if (!isPracticeRun(run)) return state;
   const { activity } = run;
   const endedAt = new Date(run.endedAt);
-  const isScoredLesson = activity.kind === 'lesson' && isScoredRun(run);
   const nextState = {
-    profile: isScoredLesson ? addLessonScore(state.profile, activity.lessonId, run.accuracy, endedAt) : state.profile,
+    profile: addCourseRun(state.profile, run),
     history: addHistoryRun(state.history, run),
     rudiments:
       activity.kind === 'rudiment' ? addRudimentRun(state.rudiments, activity.rudimentId, run) : state.rudiments,
@@ -23,6 +36,6 @@ export function applyRun(state: ProgressState, run: RunRecord): ProgressState {
 }
 
 /** Returns a `runNumber` that no part of `state` has seen. */
-export function getNextRunNumber({ history, rudiments, fileProgress }: ProgressState): number {
-  return 1 + Math.max(...[history, rudiments, ...fileProgress].map(({ lastRunNumber }) => lastRunNumber));
+export function getNextRunNumber({ profile, history, rudiments, fileProgress }: ProgressState): number {
+  return 1 + Math.max(...[profile.drills, history, rudiments, ...fileProgress].map(({ lastRunNumber }) => lastRunNumber));
 }

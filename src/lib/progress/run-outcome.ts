@@ -1,9 +1,10 @@
 import type { Activity } from './activity';
 import { type Achievement, listNewAchievements } from './evaluate-achievements';
 import { getStars } from './lesson-rewards';
+import { getDueDrillLevel, getLessonAccess, getMedalCount } from './profile';
 import type { ProgressState } from './progress-state';
 import { getBestBpm } from './rudiment-progress';
-import { isScoredRun, type RunRecord } from './run-record';
+import { isBaseTempoRun, type RunRecord } from './run-record';
 import { findPartProgress } from './song-progress';
 
 /** What a recorded run changed, for its results. */
@@ -11,6 +12,12 @@ export type RunOutcome = {
   run: RunRecord;
   /** The stars of this lesson run, which can be fewer than the lesson's best. */
   stars: number;
+  /** This lesson run earned the medal of its tempo level for the first time. */
+  isNewMedal: boolean;
+  /** This lesson run passed a unit test. */
+  isTestedOut: boolean;
+  /** The due drill level after the run minus that before it. */
+  drillLevelChange: number;
   xpGained: number;
   /** The level that this run reached, or null without a level-up. */
   newLevel: number | null;
@@ -31,20 +38,30 @@ function getBest(state: ProgressState, activity: Activity): number {
       return findPartProgress(state.fileProgress, activity.part)?.bestAccuracy ?? 0;
     case 'song':
       return findPartProgress(state.fileProgress, activity.part)?.bestScore ?? 0;
+    case 'drill':
     case 'jam':
       return 0;
   }
 }
 
 export function getRunOutcome(run: RunRecord, previousState: ProgressState, state: ProgressState): RunOutcome {
-  const previousBest = getBest(previousState, run.activity);
+  const { activity } = run;
+  const previousBest = getBest(previousState, activity);
   return {
     run,
-    stars: run.activity.kind === 'lesson' && isScoredRun(run) ? getStars(run.accuracy) : 0,
+    stars: activity.kind === 'lesson' && isBaseTempoRun(run) ? getStars(run.accuracy) : 0,
+    isNewMedal:
+      activity.kind === 'lesson' &&
+      getMedalCount(state.profile, activity.lessonId) > getMedalCount(previousState.profile, activity.lessonId),
+    isTestedOut:
+      activity.kind === 'lesson' &&
+      getLessonAccess(previousState.profile, activity.lessonId) === 'unitTest' &&
+      getLessonAccess(state.profile, activity.lessonId) === 'unlocked',
+    drillLevelChange: getDueDrillLevel(state.profile) - getDueDrillLevel(previousState.profile),
     xpGained: state.profile.xp - previousState.profile.xp,
     newLevel: state.profile.level > previousState.profile.level ? state.profile.level : null,
     previousBest,
-    isNewBest: getBest(state, run.activity) > previousBest,
+    isNewBest: getBest(state, activity) > previousBest,
     newAchievements: listNewAchievements(previousState.profile, state.profile),
   };
 }

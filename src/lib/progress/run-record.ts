@@ -100,9 +100,14 @@ export function isUnassistedRun(run: RunRecord): boolean {
   return !run.isStepMode && run.minRate >= 1;
 }
 
-/** Only such a run earns stars or sets a piece's best. */
+/** Only such a run earns stars or a medal, or sets a piece's best. */
 export function isScoredRun(run: RunRecord): boolean {
   return run.isWhole && isUnassistedRun(run);
+}
+
+/** A lesson's stars and XP come only from such a run; a faster one earns a medal. */
+export function isBaseTempoRun(run: RunRecord): boolean {
+  return isScoredRun(run) && run.minRate === 1;
 }
 
 export function isFullCombo(run: RunRecord): boolean {

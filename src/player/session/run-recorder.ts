@@ -10,7 +10,7 @@ import type { PracticeSession } from './practice-session';
 
 type RunRecorderOptions = {
   session: PracticeSession;
-  getActivity: () => Activity;
+  getActivity: (result: RunResult) => Activity;
   /** Returns the fastest clean speed-trainer pass of the run in progress. */
   getCleanTempo: () => number | null;
   /** `outcome` is null for a run that a seek, a restart or leaving abandoned. */
@@ -30,7 +30,7 @@ export function attachRunRecorder({ session, getActivity, getCleanTempo, onRunEn
   }
 
   function endRun(result: RunResult): RunOutcome {
-    const outcome = recordRun(getActivity(), result, updateContext(result));
+    const outcome = recordRun(getActivity(result), result, updateContext(result));
     practiceTime = NO_PRACTICE_TIME;
     return outcome;
   }
@@ -45,7 +45,7 @@ export function attachRunRecorder({ session, getActivity, getCleanTempo, onRunEn
     session.store.subscribe(({ status }, previous) => {
       if (status !== 'paused' || previous.status === 'paused') return;
       const result = session.getResult();
-      savePendingRun(getActivity(), result, updateContext(result));
+      savePendingRun(getActivity(result), result, updateContext(result));
     }),
     session.events.on('finish', (result) => onRunEnd(endRun(result))),
     session.events.on('reset', (result) => {

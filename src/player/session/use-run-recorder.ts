@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import type { RunResult } from '@/lib/engine/run-result';
 import type { Activity } from '@/lib/progress/activity';
 import type { RunOutcome } from '@/lib/progress/run-outcome';
 import { getFasterTempo } from '@/lib/progress/run-record';
@@ -19,7 +20,7 @@ export type RunRecorder = {
  * Records each run of `session`. A session keeps the `getActivity` that it was created with, so that its last run
  * is not credited to the part or the piece that replaces it.
  */
-export function useRunRecorder(session: PracticeSession, getActivity: () => Activity): RunRecorder {
+export function useRunRecorder(session: PracticeSession, getActivity: (result: RunResult) => Activity): RunRecorder {
   const [outcome, setOutcome] = useState<RunOutcome | null>(null);
   const [cleanTempo, setCleanTempo] = useState<number | null>(null);
   // A run can end before the render that follows its last pass.

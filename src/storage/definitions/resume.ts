@@ -6,12 +6,13 @@ import type { BarRangeLabel } from '@/lib/score/written-bars';
 import { parseActivityV1, parseTempoV1, routeV1Schema } from './activity-v1';
 import { defineMigration, defineStore, type ReadOtherState } from '../store-definition';
 
-const { lesson, rudiment, sheet, song, jam } = REFERENCE_SCHEMAS;
+const { lesson, drill, rudiment, sheet, song, jam } = REFERENCE_SCHEMAS;
 
 const barLabelSchema = z.object({ number: z.int(), pass: z.int() });
 
 const resumeActivitySchema = z.discriminatedUnion('kind', [
   lesson,
+  drill,
   rudiment.extend({ bpm: z.int() }),
   /** `bars` is the loop, or the bar at the playhead, in the file's own numbers. */
   sheet.extend({ bars: z.object({ first: barLabelSchema, last: barLabelSchema }), rate: z.number().positive() }),

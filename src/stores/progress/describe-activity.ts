@@ -26,6 +26,8 @@ function describeActivity(reference: ActivityReference, library: Library): Activ
       const title = findLessonTitle(reference.lessonId);
       return title === undefined ? null : { title, path: `/play/lesson/${reference.lessonId}` };
     }
+    case 'drill':
+      return { title: 'Reading drill', path: '/play/drill' };
     case 'rudiment': {
       const rudiment = RUDIMENTS.find(({ id }) => id === reference.rudimentId);
       return rudiment ? { title: rudiment.name, path: `/play/rudiment/${rudiment.id}` } : null;

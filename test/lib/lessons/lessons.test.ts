@@ -1,23 +1,88 @@
-import { groupChords } from '@/lib/engine/chords';
-import { buildLesson } from '@/lib/lessons/lessons';
+import { buildLesson, buildLessonCover } from '@/lib/lessons/lessons';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { getStars } from '@/lib/progress/lesson-rewards';
 import { LANE_IDS } from '@/lib/score/lanes';
 
 import { createHits, playScore } from '../../support/engine-simulation';
+import { findCollisions } from '../../support/find-notation-defects';
+import { formatRhythm, measurePart } from '../../support/notation';
+import { findUnreachableNote } from '../../support/two-thumbs';
+
+const GOLD_RATE = 1.3;
 
 const lessons = COURSE_OUTLINE.map(({ id }) => buildLesson(id));
 
-test('the course has 40 lessons with distinct titles', () => {
-  expect(new Set(lessons.map(({ title }) => title)).size).toBe(40);
+function formatBars({ bars, drumParts }) {
+  return bars.map(({ startTick, numerator }, index) =>
+    drumParts[0].notes
+      .filter(({ bar }) => bar === index)
+      .map((note) => [numerator, note.tick - startTick, note.lane, note.velocity, note.ornament, note.tieEndTick].join())
+      .join(' '),
+  );
+}
+
+test('the course has 98 lessons with distinct titles', () => {
+  expect(new Set(lessons.map(({ title }) => title)).size).toBe(98);
+});
+
+test('no two lessons consist of the same bars', () => {
+  const barSets = lessons.map(({ score }) => [...new Set(formatBars(score))].sort().join('|'));
+  expect(lessons.filter((_, index) => barSets.indexOf(barSets[index]) !== index).map(({ id }) => id)).toEqual([]);
 });
 
 test('the course starts at 60 BPM', () => {
   expect(lessons[0].bpm).toBe(60);
 });
 
-test('only the last unit hides the counts', () => {
-  expect(new Set(lessons.filter(({ hasCounts }) => !hasCounts).map(({ unit }) => unit))).toEqual(new Set(['grooves']));
+test('a lesson in 6/8 gives its tempo in clicks per minute', () => {
+  const { bpm, score } = buildLesson('triplets-6');
+  expect(score.bars[0].endMs).toBeCloseTo((2 * 60_000) / bpm);
+});
+
+test('the first three units print their counts', () => {
+  expect(lessons.slice(0, 24).filter(({ hasCounts }) => !hasCounts)).toEqual([]);
+});
+
+test.each(['hihat-8', 'independence-6'])('%s, whose text says so, has eight different bars', (id) => {
+  expect(new Set(formatBars(buildLesson(id).score)).size).toBe(8);
+});
+
+test.each([
+  ['grooves-11', 'snare', 5],
+  ['grooves-12', 'tom3', 2],
+  ['fills-2', 'tom1', 1],
+  ['triplets-3', 'tom1', 3],
+  ['meters-6', 'tom3', 3],
+])('the cover of the fill lesson %s has its %s notes', (id, lane, noteCount) => {
+  const { score } = buildLessonCover(buildLesson(id));
+  expect(score.drumParts[0].notes.filter((note) => note.lane === lane)).toHaveLength(noteCount);
+});
+
+test.each([
+  ['dots-1', '8. 16 4 8. 16 4'],
+  ['dots-2', '16 8. 4 16 8. 4'],
+  ['dots-3', 'r16 16 16 16 4 r16 16 16 16 4'],
+  ['dots-4', '16 8 16 8 8 16 8 16 4'],
+  ['dots-5', '4 4 r2'],
+  ['triplets-5', '3[4 4 4] 4 4'],
+])('the cover of %s is written as %s', (id, expectedRhythm) => {
+  expect(formatRhythm(buildLessonCover(buildLesson(id)).score)).toBe(expectedRhythm);
+});
+
+test.each([
+  ['charts-1', [1, 2, 1, 2, 3, 4, 3, 4]],
+  ['charts-3', [1, 2, 3, 4, 1, 2, 3, 5, 6]],
+  ['charts-4', [1, 2, 3, 4, 1, 2, 3, 4, 5, 6, 7, 8, 5, 6, 7, 9, 10]],
+])('%s plays its written bars in the order %j', (id, expectedNumbers) => {
+  expect(buildLesson(id).score.bars.map(({ written }) => written.number)).toEqual(expectedNumbers);
+});
+
+test.each(['charts-2', 'charts-4'])('each bar repeat of %s holds the notes of the bar before it', (id) => {
+  const { score } = buildLesson(id);
+  const bars = formatBars(score);
+  const indices = score.bars.flatMap(({ written }, index) => (score.drumParts[0].barRepeatDistances[written.index] ? index : []));
+  expect(indices).not.toHaveLength(0);
+  expect(indices.map((index) => bars[index])).toEqual(indices.map((index) => bars[index - 1]));
 });
 
 test.each(LANE_IDS)('the first lesson with %s notes shows its symbol', (lane) => {
@@ -25,11 +90,11 @@ test.each(LANE_IDS)('the first lesson with %s notes shows its symbol', (lane) =>
   expect(lesson.newSymbols).toContainEqual(expect.objectContaining({ lane }));
 });
 
-test.each(lessons.filter(({ unit }) => unit === 'grooves'))('$id has bass and chord backing', ({ score }) => {
+test.each(lessons.slice(24))('$id has bass and chord backing', ({ score }) => {
   expect(score.backingTracks.map(({ notes }) => notes.length >= score.bars.length)).toEqual([true, true]);
 });
 
-describe.each(lessons)('$id', ({ notation, text, score }) => {
+describe.each(lessons)('$id', ({ notation, text, score, hasCounts }) => {
   test('has at least 24 notes', () => {
     expect(notation.length).toBeGreaterThanOrEqual(24);
   });
@@ -38,11 +103,15 @@ describe.each(lessons)('$id', ({ notation, text, score }) => {
     expect([2, 3]).toContain(text.match(/[.!?](\s|$)/g).length);
   });
 
-  test('needs at most two thumbs', () => {
-    expect(Math.max(...groupChords(notation).map(({ noteIndices }) => noteIndices.length))).toBeLessThanOrEqual(2);
+  test('is playable with two thumbs at the gold tempo', () => {
+    expect(findUnreachableNote(notation, GOLD_RATE)).toBeUndefined();
+  });
+
+  test('is engraved without collisions', () => {
+    expect(findCollisions(measurePart(score, { labels: hasCounts ? 'counts' : undefined }), 100)).toEqual([]);
   });
 
   test('earns three stars when played on time', () => {
-    expect(getStars(playScore(score, createHits(score), { frameMs: 50 }).accuracy)).toBe(3);
+    expect(getStars(playScore(score, createHits(score), { frameMs: 100 }).accuracy)).toBe(3);
   });
 });

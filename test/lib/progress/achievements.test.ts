@@ -44,10 +44,12 @@ test('every achievement starts at 0', () => {
 
 test('100 days of perfect play earn every achievement exactly once', () => {
   const result = createRunResult({ perfect: 100, durationMs: 600_000 });
-  let state = passLessons(40);
+  let state = passLessons(COURSE_OUTLINE.length);
+  const goldResult = createRunResult({ minRate: 1.3 });
   for (let dayIndex = 0; dayIndex < 100; dayIndex++) {
     const date = addDays(NOON, dayIndex);
     state = applyResult(state, createRudimentActivity(1 + (dayIndex % 40), 180), result, date, { cleanTempo: 180 });
+    state = applyResult(state, createLessonActivity(COURSE_OUTLINE[dayIndex % 40].id), goldResult, date);
     state = applyResult(state, SHEET, result, date);
     state = applyResult(state, SONG, result, date);
     state = applyResult(state, JAM_ACTIVITY, { durationMs: 60_000, hitCount: 100 }, date);
@@ -61,8 +63,11 @@ test.each([
   ['kick-unit', 24],
   ['first-groove', 25],
   ['all-lessons', 40],
+  ['all-stars', 40],
+  ['course-lessons', 98],
+  ['course-stars', 98],
 ])('%s is dated by the pass of lesson %d', (id, lessonNumber) => {
-  expect(passLessons(40).profile.earnedAtByAchievementId[id]).toBe(addDays(NOON, lessonNumber - 1).toISOString());
+  expect(passLessons(98).profile.earnedAtByAchievementId[id]).toBe(addDays(NOON, lessonNumber - 1).toISOString());
 });
 
 test('a locked achievement reports its progress', () => {

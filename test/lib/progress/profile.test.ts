@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { getAccuracy } from '@/lib/engine/run-result';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { getLevel, getStars } from '@/lib/progress/lesson-rewards';
-import { addLessonScore, countStars, getNextLessonId, INITIAL_PROFILE, isLessonUnlocked } from '@/lib/progress/profile';
+import { addLessonScore, countStars, getLessonAccess, getNextLessonId, INITIAL_PROFILE } from '@/lib/progress/profile';
 
 const DATE = new Date('2027-01-10T10:00:00Z');
 
@@ -14,8 +14,8 @@ function passLessons(lessonCount: number) {
   );
 }
 
-test('the outline has 40 lessons from hihat-1 to grooves-16', () => {
-  expect([COURSE_OUTLINE.length, COURSE_OUTLINE[0].id, COURSE_OUTLINE[39].id]).toEqual([40, 'hihat-1', 'grooves-16']);
+test('the outline starts with the 40 lessons from hihat-1 to grooves-16', () => {
+  expect([COURSE_OUTLINE[0].id, COURSE_OUTLINE[39].id]).toEqual(['hihat-1', 'grooves-16']);
 });
 
 test.each([
@@ -61,26 +61,27 @@ test('completedAt keeps the date of the first pass', () => {
 });
 
 test('a new profile has only the first lesson unlocked', () => {
-  const unlockedLessons = COURSE_OUTLINE.filter(({ id }) => isLessonUnlocked(INITIAL_PROFILE, id));
+  const unlockedLessons = COURSE_OUTLINE.filter(({ id }) => getLessonAccess(INITIAL_PROFILE, id) === 'unlocked');
   expect(unlockedLessons.map(({ id }) => id)).toEqual(['hihat-1']);
 });
 
 test('a result without a star unlocks nothing', () => {
-  expect(isLessonUnlocked(addLessonScore(INITIAL_PROFILE, 'hihat-1', 0.59, DATE), 'hihat-2')).toBe(false);
+  expect(getLessonAccess(addLessonScore(INITIAL_PROFILE, 'hihat-1', 0.59, DATE), 'hihat-2')).toBe('locked');
 });
 
 test('the last lesson of a unit unlocks the next unit', () => {
-  expect(isLessonUnlocked(passLessons(8), 'snare-1')).toBe(true);
+  expect(getLessonAccess(passLessons(8), 'snare-1')).toBe('unlocked');
 });
 
 test('an unknown lesson id is locked', () => {
-  expect(isLessonUnlocked(passLessons(40), 'hihat-9')).toBe(false);
+  expect(getLessonAccess(passLessons(40), 'hihat-9')).toBe('locked');
 });
 
 test.each([
   [0, 'hihat-1'],
   [24, 'grooves-1'],
-  [40, null],
+  [40, 'dynamics-1'],
+  [98, null],
 ])('getNextLessonId after %d passed lessons is %s', (lessonCount, expectedId) => {
   expect(getNextLessonId(passLessons(lessonCount))).toBe(expectedId);
 });

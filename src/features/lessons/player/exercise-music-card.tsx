@@ -4,25 +4,28 @@ import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { Lesson } from '@/lib/lessons/lessons';
+import type { Exercise } from '@/lib/lessons/exercise';
 import { NotationStrip } from '@/player/notation/notation-strip';
 import type { PracticeSession } from '@/player/session/practice-session';
 
-import { InstructionText, LessonInstruction, NewSymbols } from './lesson-instruction';
-import { LessonStatus } from './lesson-status';
+import { InstructionText, ExerciseInstruction, NewSymbols } from './exercise-instruction';
+import { ExerciseStatus } from './exercise-status';
 
-type LessonMusicCardProps = {
-  lesson: Lesson;
+/** Three lines of caption text. */
+const SHORT_INSTRUCTION_HEIGHT = 54;
+
+type ExerciseMusicCardProps = {
+  exercise: Exercise;
   session: PracticeSession;
   /** Shown beside the meter on a phone in portrait, whose header has no room for it. */
-  listenFirstChip: ReactNode;
+  chip: ReactNode;
 };
 
 /** The instruction, the new symbols and the notation strip above the touch pads. */
-export function LessonMusicCard({ lesson, session, listenFirstChip }: LessonMusicCardProps): ReactElement {
+export function ExerciseMusicCard({ exercise, session, chip }: ExerciseMusicCardProps): ReactElement {
   const { width, height, isTablet, isShort } = useWindowLayout();
-  const { text, newSymbols, hasCounts } = lesson;
-  const stripStyle = { flexGrow: 1, height: isTablet ? 200 : 130 };
+  const { text, newSymbols, hasCounts } = exercise;
+  const stripStyle = isShort ? { flex: 1 } : { flexGrow: 1, height: isTablet ? 200 : 130 };
   const strip = <NotationStrip session={session} labels={hasCounts ? 'counts' : undefined} style={stripStyle} />;
 
   if (isTablet) {
@@ -40,7 +43,7 @@ export function LessonMusicCard({ lesson, session, listenFirstChip }: LessonMusi
           </YStack>
           <NewSymbols symbols={newSymbols} height={76} />
           <YStack width={220}>
-            <LessonStatus session={session} />
+            <ExerciseStatus session={session} />
           </YStack>
         </XStack>
         {strip}
@@ -50,23 +53,21 @@ export function LessonMusicCard({ lesson, session, listenFirstChip }: LessonMusi
 
   if (isShort) {
     return (
-      <Card height={156} flexDirection="row" gap={SPACING.lg} paddingVertical={SPACING.sm}>
-        <YStack width="44%">
-          <LessonInstruction lesson={lesson} maxHeight="100%" />
-        </YStack>
-        <YStack flex={1}>{strip}</YStack>
+      <Card height={172} paddingTop={SPACING.sm} paddingBottom={0}>
+        <ExerciseInstruction exercise={exercise} isRow maxHeight={SHORT_INSTRUCTION_HEIGHT} />
+        {strip}
       </Card>
     );
   }
   return (
     <Card gap={SPACING.xs} paddingBottom={SPACING.md}>
-      <LessonInstruction lesson={lesson} />
+      <ExerciseInstruction exercise={exercise} />
       {strip}
       <XStack alignItems="center" gap={SPACING.lg}>
         <YStack flex={1}>
-          <LessonStatus session={session} />
+          <ExerciseStatus session={session} />
         </YStack>
-        {listenFirstChip}
+        {chip}
       </XStack>
     </Card>
   );

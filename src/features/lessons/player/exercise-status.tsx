@@ -8,7 +8,7 @@ import { useSessionState } from '@/player/session/use-practice-session';
 import { TimingMeter } from '@/player/timing-meter';
 
 /** The early/late meter, or what the player is doing while timing is not judged. */
-export function LessonStatus({ session }: { session: PracticeSession }): ReactElement {
+export function ExerciseStatus({ session }: { session: PracticeSession }): ReactElement {
   const colors = useColors();
   const isDemo = useSessionState(session, (state) => state.status === 'demo');
   const isStepMode = useSessionState(session, (state) => state.isStepMode);

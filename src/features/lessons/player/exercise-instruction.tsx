@@ -8,26 +8,26 @@ import type { TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { DrumSymbol } from '@/lib/lessons/drum-symbols';
-import type { Lesson } from '@/lib/lessons/lessons';
+import type { Exercise } from '@/lib/lessons/exercise';
 import { LANE_IDS, LANE_LABELS } from '@/lib/score/lanes';
 
-import { SymbolIllustration } from './symbol-illustration';
+import { SymbolIllustration } from '../symbol-illustration';
 
 const NON_BREAKING_HYPHEN = '\u2011';
 const LANE_NAME_PATTERN = new RegExp(`\\b(${Object.values(LANE_LABELS).join('|')})\\b`, 'i');
 
 const DEFAULT_MAX_HEIGHT_RATIO = 0.21;
 
-type LessonInstructionProps = {
-  lesson: Lesson;
+type ExerciseInstructionProps = {
+  exercise: Exercise;
   /** Puts the symbols beside the text instead of below it. */
   isRow?: boolean;
   /** Defaults to a fifth of the window. */
   maxHeight?: DimensionValue;
 };
 
-/** The text and the new symbols of `lesson`. They scroll when they exceed `maxHeight`. */
-export function LessonInstruction({ lesson, isRow, maxHeight }: LessonInstructionProps): ReactElement {
+/** The text and the new symbols of `exercise`. They scroll when they exceed `maxHeight`. */
+export function ExerciseInstruction({ exercise, isRow, maxHeight }: ExerciseInstructionProps): ReactElement {
   const { height, isTablet, isShort } = useWindowLayout();
   const phoneVariant = isShort ? 'caption' : 'body';
   return (
@@ -38,14 +38,14 @@ export function LessonInstruction({ lesson, isRow, maxHeight }: LessonInstructio
       }
     >
       <YStack flex={isRow ? 1 : undefined}>
-        <InstructionText text={lesson.text} variant={isTablet ? 'section' : phoneVariant} />
+        <InstructionText text={exercise.text} variant={isTablet ? 'section' : phoneVariant} />
       </YStack>
-      <NewSymbols symbols={lesson.newSymbols} height={isShort ? 56 : 64} />
+      <NewSymbols symbols={exercise.newSymbols} height={isShort ? 48 : 64} />
     </ScrollView>
   );
 }
 
-/** The lesson's text, with each pad name in its lane's colour. */
+/** An exercise's text, with each pad name in its lane's colour. */
 export function InstructionText({ text, variant }: { text: string; variant: TextVariant }): ReactElement {
   const colors = useColors();
   return (

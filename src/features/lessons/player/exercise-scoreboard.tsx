@@ -10,10 +10,10 @@ import { AccuracyStat, ComboStat } from '@/player/live-stats';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 
-import { LessonStatus } from './lesson-status';
+import { ExerciseStatus } from './exercise-status';
 
 /** The live figures of a run. On a phone in landscape the header holds the meter. */
-export function LessonScoreboard({ session }: { session: PracticeSession }): ReactElement {
+export function ExerciseScoreboard({ session }: { session: PracticeSession }): ReactElement {
   const { isTablet, isShort } = useWindowLayout();
   const barNumber = useSessionState(session, (state) => state.barIndex + 1);
   const hasStarted = useSessionState(session, (state) => state.status !== 'ready');
@@ -30,7 +30,7 @@ export function LessonScoreboard({ session }: { session: PracticeSession }): Rea
           <AccuracyStat session={session} isCompact={!isTablet} />
         </XStack>
         <YStack flex={1.4} flexBasis={0}>
-          {isShort ? progressBar : <LessonStatus session={session} />}
+          {isShort ? progressBar : <ExerciseStatus session={session} />}
         </YStack>
         <XStack flex={1} flexBasis={0} justifyContent="flex-end" gap={SPACING.xxl}>
           <ComboStat session={session} isCompact={!isTablet} />

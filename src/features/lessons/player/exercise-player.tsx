@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useIsKitConnected } from '@/input/active-kit-store';
+import type { Exercise } from '@/lib/lessons/exercise';
+import { CountInOverlay } from '@/player/count-in-overlay';
+import { FinishRunChip } from '@/player/finish-run-chip';
+import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
+import { KitPads } from '@/player/pads/kit-pads';
+import { PlayButton } from '@/player/play-button';
+import { PlayerFrame } from '@/player/player-frame';
+import { PlayerHeader } from '@/player/player-header';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+import { SessionKitControl } from '@/player/tools/kit-control';
+import { useOpenSheet } from '@/player/use-open-sheet';
+
+import { ExerciseKitStage } from './exercise-kit-stage';
+import { ExerciseMusicCard } from './exercise-music-card';
+import { formatPracticeMode } from './exercise-session';
+import { ExerciseStatus } from './exercise-status';
+import { PracticeSheet } from './practice-sheet';
+
+type ExercisePlayerProps = {
+  exercise: Exercise;
+  session: PracticeSession;
+  /** Shown unless the run is practice. */
+  subtitle: string;
+  /** The one option that stays in view. */
+  chip: ReactNode;
+  /** Shown first in the practice options. */
+  options: ReactNode;
+  onPlay: () => void;
+  /** The results sheet. */
+  children: ReactNode;
+};
+
+/** The screen of a lesson or a reading drill. */
+export function ExercisePlayer(props: ExercisePlayerProps): ReactElement {
+  const { exercise, session, subtitle, chip, options, onPlay, children } = props;
+  const { isTablet, isShort } = useWindowLayout();
+  const isKitConnected = useIsKitConnected();
+  const [openSheet, setOpenSheet] = useOpenSheet<'practice'>(session);
+  const practiceMode = useSessionState(session, (state) => formatPracticeMode(state, exercise.bpm));
+  const isPaused = useSessionState(session, (state) => state.status === 'paused');
+  const isLooping = useSessionState(session, (state) => state.loop !== null);
+
+  function restartExercise(): void {
+    session.resetPlayback();
+    onPlay();
+  }
+
+  const restartButton = isPaused && <IconButton icon="refresh" label="Restart" onPress={restartExercise} />;
+  return (
+    <PlayerFrame>
+      <PlayerHeader title={exercise.title} subtitle={practiceMode ?? subtitle}>
+        {isShort && (
+          <View style={styles.headerStatus}>
+            <ExerciseStatus session={session} />
+          </View>
+        )}
+        {(isTablet || isShort) && chip}
+        {isLooping ? <FinishRunChip session={session} fallback={restartButton} /> : restartButton}
+        <IconButton icon="options-outline" label="Practice options" onPress={() => setOpenSheet('practice')} />
+        <PlayButton session={session} onPlay={onPlay} size={TOUCH_TARGET_SIZE} />
+      </PlayerHeader>
+      {isKitConnected ? (
+        <ExerciseKitStage
+          exercise={exercise}
+          session={session}
+          chip={chip}
+          kitControl={
+            openSheet === null && <SessionKitControl session={session} onPlay={onPlay} onRestart={restartExercise} />
+          }
+        />
+      ) : (
+        <>
+          <ExerciseMusicCard exercise={exercise} session={session} chip={chip} />
+          <View style={styles.fill}>
+            <KitPads session={session} style={styles.fill} />
+            <CountInOverlay session={session} />
+          </View>
+        </>
+      )}
+
+      <PracticeSheet
+        session={session}
+        bpm={exercise.bpm}
+        isOpen={openSheet === 'practice'}
+        onClose={() => setOpenSheet(null)}
+      >
+        {options}
+      </PracticeSheet>
+      <KitDisconnectSheet session={session} onResume={onPlay} />
+      {children}
+    </PlayerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  headerStatus: { width: 160, marginRight: 8 },
+});

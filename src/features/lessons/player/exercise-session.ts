@@ -1,0 +1,36 @@
+import type { EngineState } from '@/lib/engine/engine-types';
+import type { Exercise } from '@/lib/lessons/exercise';
+import type { BarRange } from '@/lib/score/score';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { usePracticeSession } from '@/player/session/use-practice-session';
+
+/** Exercises count four in every meter. */
+const COUNT_IN_BEAT_COUNT = 4;
+
+export function useExerciseSession({ score, notation }: Exercise, initialRate = 1): PracticeSession {
+  return usePracticeSession({
+    score,
+    notes: notation,
+    initialPlayback: { rate: initialRate },
+    settings: { isDrumless: true, countsStraysAsMisses: true },
+  });
+}
+
+/** Starts or resumes after the count-in, which `demo` precedes. */
+export function startExercise(session: PracticeSession, demo?: BarRange): void {
+  void session.startPlayback({ countInBeatCount: COUNT_IN_BEAT_COUNT, demo });
+}
+
+/** Stops, and prepares a scored run at `rate`: once through and in time. */
+export function prepareScoredRun(session: PracticeSession, rate: number): void {
+  session.resetPlayback();
+  session.setStepMode(false);
+  session.setLoop(null);
+  session.setRate(rate);
+}
+
+/** Returns the subtitle of a run that will not be scored, or null for one that will. */
+export function formatPracticeMode({ isStepMode, loop, rate }: EngineState, bpm: number): string | null {
+  if (isStepMode) return 'Practice · step mode';
+  return loop || rate < 1 ? `Practice · ${loop ? 'loop · ' : ''}${Math.round(bpm * rate)} BPM` : null;
+}

@@ -1,0 +1,16 @@
+import type { DrumSymbol } from './drum-symbols';
+import type { NoteEvent, Score } from '../score/score';
+
+/** What the lesson player shows and plays: a lesson or a reading drill. */
+export type Exercise = {
+  title: string;
+  text: string;
+  /** Counts dotted quarter notes in a compound meter. */
+  bpm: number;
+  score: Score;
+  notation: NoteEvent[];
+  newSymbols: DrumSymbol[];
+  hasCounts: boolean;
+  /** The music is shown with its repeat signs instead of written out. */
+  isChart: boolean;
+};
