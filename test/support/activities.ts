@@ -8,7 +8,10 @@ export function createLessonActivity(lessonId = 'hihat-1'): ActivityOfKind<'less
   return { kind: 'lesson', lessonId };
 }
 
-export function createDrillActivity(level = 1, overrides: Partial<ActivityOfKind<'drill'>> = {}): ActivityOfKind<'drill'> {
+export function createDrillActivity(
+  level = 1,
+  overrides: Partial<ActivityOfKind<'drill'>> = {},
+): ActivityOfKind<'drill'> {
   return { kind: 'drill', level, isFirstReading: true, figureMissRates: {}, ...overrides };
 }
 

@@ -63,7 +63,11 @@ export function LessonPlayer({ lesson, initialRate }: { lesson: Lesson; initialR
       }
       options={
         <>
-          <TempoLevelPicker lesson={lesson} tempoLevel={tempoLevel} onSelect={(rate) => prepareScoredRun(session, rate)} />
+          <TempoLevelPicker
+            lesson={lesson}
+            tempoLevel={tempoLevel}
+            onSelect={(rate) => prepareScoredRun(session, rate)}
+          />
           <Text variant="caption" isMuted align="center">
             {isPassed
               ? `Reach ${formatPercent(MEDAL_ACCURACY)} at a tempo to win its medal. Stars come from the bronze tempo.`

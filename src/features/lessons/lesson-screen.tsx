@@ -10,8 +10,8 @@ import { TEMPO_LEVELS } from '@/lib/progress/lesson-rewards';
 import { getLessonAccess, getLessonStars } from '@/lib/progress/profile';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
-import { LOCKED_LESSON_MESSAGE } from './map/lesson-card';
 import { LessonPlayer } from './lesson-player';
+import { LOCKED_LESSON_MESSAGE } from './map/lesson-card';
 
 export function LessonScreen(): ReactElement {
   const { id, tempoLevel } = useLocalSearchParams<{ id: string; tempoLevel?: string }>();
@@ -20,7 +20,8 @@ export function LessonScreen(): ReactElement {
   const isPassed = useProfileStore((profile) => getLessonStars(profile, id) > 0);
   const requestedRate = TEMPO_LEVELS.find((level) => level.tempoLevel === Number(tempoLevel))?.rate ?? 1;
   if (!lesson) return <NotFoundScreen />;
-  if (!isLocked) return <LessonPlayer key={`${id}/${requestedRate}`} lesson={lesson} initialRate={isPassed ? requestedRate : 1} />;
+  if (!isLocked)
+    return <LessonPlayer key={`${id}/${requestedRate}`} lesson={lesson} initialRate={isPassed ? requestedRate : 1} />;
   return (
     <CenteredScreen>
       <EmptyState icon="lock-closed" title="This lesson is locked" message={LOCKED_LESSON_MESSAGE}>

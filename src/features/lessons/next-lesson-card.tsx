@@ -22,9 +22,11 @@ import { useProfileStore } from '@/stores/progress/progress-stores';
 /** After the course, suggests the next medal, and then the closing piece. */
 function suggestLesson(profile: Profile): { lessonId: string; tempoLevel: number; caption: string } {
   const nextLessonId = getNextLessonId(profile);
-  if (nextLessonId) return { lessonId: nextLessonId, tempoLevel: 1, caption: profile.xp === 0 ? 'START HERE' : 'NEXT LESSON' };
+  if (nextLessonId)
+    return { lessonId: nextLessonId, tempoLevel: 1, caption: profile.xp === 0 ? 'START HERE' : 'NEXT LESSON' };
   const nextMedal = findNextMedal(profile);
-  if (nextMedal) return { ...nextMedal, caption: `GO FOR ${TEMPO_LEVELS[nextMedal.tempoLevel - 1].medal.toUpperCase()}` };
+  if (nextMedal)
+    return { ...nextMedal, caption: `GO FOR ${TEMPO_LEVELS[nextMedal.tempoLevel - 1].medal.toUpperCase()}` };
   return { lessonId: COURSE_OUTLINE[COURSE_OUTLINE.length - 1].id, tempoLevel: 1, caption: 'COURSE COMPLETE' };
 }
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { capitalizeFirstLetter } from '@/lib/format-text';
-import { formatBarRangeLabel } from '@/lib/score/written-bars';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
+import { formatBarRangeLabel } from '@/lib/score/written-bars';
 import type { ResumeActivity } from '@/storage/definitions/resume';
 import { type ActivityDescription, useActivityLookup } from '@/stores/progress/describe-activity';
 import { useResumeStore } from '@/stores/resume-store';

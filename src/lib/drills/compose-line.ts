@@ -50,7 +50,10 @@ function composeGrooveBar(level: DrillLevel, grooves: Figure[], picker: FigurePi
     beatCount: GROOVE_BEAT_COUNT,
   });
   const opening = pickGroove(grooves.filter(startsWithNote));
-  return [opening, ...(hasFill ? composeRhythm(level, picker, BEATS_PER_BAR - GROOVE_BEAT_COUNT) : [pickGroove(grooves)])];
+  return [
+    opening,
+    ...(hasFill ? composeRhythm(level, picker, BEATS_PER_BAR - GROOVE_BEAT_COUNT) : [pickGroove(grooves)]),
+  ];
 }
 
 function formatBar(bar: Bar | undefined): string | undefined {
@@ -65,7 +68,9 @@ export function composeLine(level: DrillLevel, picker: FigurePicker): Bar[] {
   const bars: Bar[] = [];
   for (let barIndex = 0; barIndex < PHRASE_COUNT * BARS_PER_PHRASE; barIndex++) {
     const composeBar = (): Bar =>
-      level.grooves ? composeGrooveBar(level, level.grooves, picker, barIndex) : composeRhythmBar(level, picker, barIndex);
+      level.grooves
+        ? composeGrooveBar(level, level.grooves, picker, barIndex)
+        : composeRhythmBar(level, picker, barIndex);
     let bar = barIndex % BARS_PER_PHRASE === 2 ? bars[barIndex - 2] : composeBar();
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && formatBar(bar) === formatBar(bars.at(-1)); attempt++) {
       bar = composeBar();

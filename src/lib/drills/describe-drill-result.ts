@@ -17,7 +17,8 @@ export function describeDrillResult(
   const dueLevel = getDueDrillLevel(profile);
   const dueLevelText = `${dueLevel}: ${DRILL_LEVELS[dueLevel - 1].title}`;
   if (drillLevelChange > 0) return { title: 'Moving up', subtitle: `You’re now on level ${dueLevelText}.` };
-  if (drillLevelChange < 0) return { title: 'One step back', subtitle: `Build it up again from level ${dueLevelText}.` };
+  if (drillLevelChange < 0)
+    return { title: 'One step back', subtitle: `Build it up again from level ${dueLevelText}.` };
   if (accuracy < CLEAN_LINE_ACCURACY) {
     return { title: 'Keep reading', subtitle: `Reach ${formatPercent(CLEAN_LINE_ACCURACY)} for a clean line.` };
   }

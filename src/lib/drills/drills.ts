@@ -79,7 +79,10 @@ export function buildDrill(level: number, seed: number, missRates: FigureMissRat
     const step = beatCount * STEPS_PER_BEAT;
     strokes.push({ step, lane: 'crash', symbol: 'x' }, { step, lane: 'kick', symbol: 'x' });
   }
-  const score = buildPatternScore({ bpm, rows: buildRows(strokes, beatCount / BEATS_PER_BAR + (endsWithFill ? 1 : 0)) });
+  const score = buildPatternScore({
+    bpm,
+    rows: buildRows(strokes, beatCount / BEATS_PER_BAR + (endsWithFill ? 1 : 0)),
+  });
   const beatMs = score.bars[0].endMs / BEATS_PER_BAR;
   return {
     level,

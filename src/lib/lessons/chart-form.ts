@@ -23,9 +23,16 @@ function parseWrittenBar(marks: string, index: number): WrittenBar {
 export function buildChartScore(pattern: Pattern, form: string): Score {
   const barMarks = form.split('|');
   const writtenBars = barMarks.map(parseWrittenBar);
-  const repeatMarks = writtenBars.map((bar) => ({ ...bar, endingMask: bar.endings.length > 0 ? 2 ** (bar.endings[0] - 1) : 0 }));
+  const repeatMarks = writtenBars.map((bar) => ({
+    ...bar,
+    endingMask: bar.endings.length > 0 ? 2 ** (bar.endings[0] - 1) : 0,
+  }));
   const barOrder = expandRepeats(repeatMarks, 'standard');
-  const score = buildPatternScore({ ...pattern, rows: selectRowBars(pattern.rows, barOrder), barCount: barOrder.length });
+  const score = buildPatternScore({
+    ...pattern,
+    rows: selectRowBars(pattern.rows, barOrder),
+    barCount: barOrder.length,
+  });
   const bars = score.bars.map((bar, index) => {
     const writtenIndex = barOrder[index];
     const pass = barOrder.slice(0, index + 1).filter((earlierIndex) => earlierIndex === writtenIndex).length;

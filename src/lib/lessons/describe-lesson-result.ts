@@ -17,8 +17,7 @@ const TITLES_BY_STARS = ['Keep at it', 'Good start', 'Solid groove', 'Nailed it'
 const STAR_ORDINALS = ['first', 'second', 'third'];
 
 export type LessonResultSummary = { title: string; subtitle: string } & (
-  | { kind: 'practice' | 'failedTest' | 'stars' }
-  | { kind: 'medal'; medal: Medal; isEarned: boolean }
+  { kind: 'practice' | 'failedTest' | 'stars' } | { kind: 'medal'; medal: Medal; isEarned: boolean }
 );
 
 function describeStars({ stars }: RunOutcome, bestStars: number): string {
@@ -27,7 +26,11 @@ function describeStars({ stars }: RunOutcome, bestStars: number): string {
   return `Reach ${formatPercent(STAR_THRESHOLDS[bestStars])} for the ${STAR_ORDINALS[bestStars]} star.`;
 }
 
-function describeMedalRun({ run, isNewMedal }: RunOutcome, tempoLevel: number, medalCount: number): LessonResultSummary {
+function describeMedalRun(
+  { run, isNewMedal }: RunOutcome,
+  tempoLevel: number,
+  medalCount: number,
+): LessonResultSummary {
   const { medal } = TEMPO_LEVELS[tempoLevel - 1];
   const isEarned = run.accuracy >= MEDAL_ACCURACY;
   const summary = { kind: 'medal', medal, isEarned } as const;
@@ -43,7 +46,11 @@ function describeMedalRun({ run, isNewMedal }: RunOutcome, tempoLevel: number, m
 }
 
 /** Says what the run of `outcome` earned. `profile` already holds that run. */
-export function describeLessonResult(lesson: OutlineLesson, outcome: RunOutcome, profile: Profile): LessonResultSummary {
+export function describeLessonResult(
+  lesson: OutlineLesson,
+  outcome: RunOutcome,
+  profile: Profile,
+): LessonResultSummary {
   const { run, stars } = outcome;
   if (!isScoredRun(run)) {
     const subtitle = 'Practice isn’t scored. Play it once through at full tempo to earn stars.';
@@ -59,5 +66,9 @@ export function describeLessonResult(lesson: OutlineLesson, outcome: RunOutcome,
     const subtitle = `Every lesson up to the end of ${lesson.unitTitle} is now open.`;
     return { kind: 'stars', title: 'You tested out', subtitle };
   }
-  return { kind: 'stars', title: TITLES_BY_STARS[stars], subtitle: describeStars(outcome, getLessonStars(profile, lesson.id)) };
+  return {
+    kind: 'stars',
+    title: TITLES_BY_STARS[stars],
+    subtitle: describeStars(outcome, getLessonStars(profile, lesson.id)),
+  };
 }

@@ -63,6 +63,9 @@ export const HIHAT_LESSONS: LessonSource[] = [
     bpm: 70,
     barCount: 8,
     coverBarIndex: 2,
-    rows: { hihat: 'x- x- xx x- | xx xx x- -- | x- -x -x x- | xx x- -- x- | x- xx -- xx | -x x- xx x- | xx -x x- xx | x- xx xx --' },
+    rows: {
+      hihat:
+        'x- x- xx x- | xx xx x- -- | x- -x -x x- | xx x- -- x- | x- xx -- xx | -x x- xx x- | xx -x x- xx | x- xx xx --',
+    },
   },
 ];

@@ -19,7 +19,7 @@ import { STAR_THRESHOLDS } from '../progress/lesson-rewards';
 import { buildBackingNotes } from '../score/accompaniment';
 import { isCompoundMeter } from '../score/bars';
 import { buildPatternScore, countRowBars, selectRowBars } from '../score/pattern';
-import type { BackingTrack, Bar, BarRange, Score } from '../score/score';
+import type { BackingTrack, Bar, BarRange } from '../score/score';
 
 const LESSON_SOURCES: Record<LessonUnitId, LessonSource[]> = {
   hihat: HIHAT_LESSONS,
@@ -100,7 +100,11 @@ export function buildLesson(lessonId: string): Lesson | null {
 export function buildLessonCover(lesson: OutlineLesson): LessonCover {
   const source = getLessonSource(lesson);
   const rows = selectRowBars(source.rows, [source.coverBarIndex ?? 0]);
-  return { title: source.title, bpm: getDisplayedBpm(source), score: buildPatternScore({ ...source, rows, barCount: 1 }) };
+  return {
+    title: source.title,
+    bpm: getDisplayedBpm(source),
+    score: buildPatternScore({ ...source, rows, barCount: 1 }),
+  };
 }
 
 export function findLessonTitle(lessonId: string): string | undefined {

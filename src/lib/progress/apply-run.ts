@@ -16,7 +16,9 @@ function addCourseRun(profile: Profile, run: RunRecord): Profile {
   }
   if (activity.kind !== 'lesson') return profile;
   const { lessonId } = activity;
-  const scoredProfile = isBaseTempoRun(run) ? addLessonScore(profile, lessonId, accuracy, new Date(run.endedAt)) : profile;
+  const scoredProfile = isBaseTempoRun(run)
+    ? addLessonScore(profile, lessonId, accuracy, new Date(run.endedAt))
+    : profile;
   return addLessonMedal(scoredProfile, lessonId, accuracy, minRate);
 }
 
@@ -37,5 +39,7 @@ export function applyRun(state: ProgressState, run: RunRecord): ProgressState {
 
 /** Returns a `runNumber` that no part of `state` has seen. */
 export function getNextRunNumber({ profile, history, rudiments, fileProgress }: ProgressState): number {
-  return 1 + Math.max(...[profile.drills, history, rudiments, ...fileProgress].map(({ lastRunNumber }) => lastRunNumber));
+  return (
+    1 + Math.max(...[profile.drills, history, rudiments, ...fileProgress].map(({ lastRunNumber }) => lastRunNumber))
+  );
 }

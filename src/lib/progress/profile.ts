@@ -83,7 +83,9 @@ export function getLessonAccess(profile: Profile, lessonId: string): LessonAcces
 /** Returns the lowest medal that a passed lesson lacks, in the earliest such lesson, or null when none lacks one. */
 export function findNextMedal(profile: Profile): { lessonId: string; tempoLevel: number } | null {
   for (const { tempoLevel } of TEMPO_LEVELS) {
-    const lesson = COURSE_OUTLINE.find(({ id }) => isLessonPassed(profile, id) && getMedalCount(profile, id) < tempoLevel);
+    const lesson = COURSE_OUTLINE.find(
+      ({ id }) => isLessonPassed(profile, id) && getMedalCount(profile, id) < tempoLevel,
+    );
     if (lesson) return { lessonId: lesson.id, tempoLevel };
   }
   return null;

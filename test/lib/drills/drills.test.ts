@@ -35,12 +35,15 @@ function assertForDrills(level, checkDrill) {
 
 function formatBars({ notation, score }) {
   return score.bars.map(({ startTick }, index) =>
-    JSON.stringify(notation.filter(({ bar }) => bar === index).map((note) => [note.tick - startTick, note.lane, note.velocity])),
+    JSON.stringify(
+      notation.filter(({ bar }) => bar === index).map((note) => [note.tick - startTick, note.lane, note.velocity]),
+    ),
   );
 }
 
 function countFigure(figure, missRates) {
-  return SEEDS.flatMap((seed) => buildDrill(5, seed, missRates).figures).filter((item) => item.figure === figure).length;
+  return SEEDS.flatMap((seed) => buildDrill(5, seed, missRates).figures).filter((item) => item.figure === figure)
+    .length;
 }
 
 test('each level follows a later lesson than the level before it', () => {
@@ -102,10 +105,12 @@ test('a figure that is always missed occurs at least twice as often', () => {
 describe('measureFigureMissRates', () => {
   const drill = buildDrill(2, 1, {});
   const listSpans = (figure) => drill.figures.filter((item) => item.figure === figure);
-  const measureHits = (hits) => measureFigureMissRates(drill, playScore(drill.score, hits, { frameMs: 50 }).performance);
+  const measureHits = (hits) =>
+    measureFigureMissRates(drill, playScore(drill.score, hits, { frameMs: 50 }).performance);
 
   test('counts an omitted note against its figure only', () => {
-    const isSecondEighth = ({ timeMs }) => listSpans('xx').some(({ startMs, endMs }) => timeMs > startMs + 1 && timeMs < endMs - 1);
+    const isSecondEighth = ({ timeMs }) =>
+      listSpans('xx').some(({ startMs, endMs }) => timeMs > startMs + 1 && timeMs < endMs - 1);
     expect(measureHits(createHits(drill.score).filter((hit) => !isSecondEighth(hit)))).toEqual({ x: 0, xx: 1, '-': 0 });
   });
 

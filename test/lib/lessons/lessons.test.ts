@@ -16,7 +16,9 @@ function formatBars({ bars, drumParts }) {
   return bars.map(({ startTick, numerator }, index) =>
     drumParts[0].notes
       .filter(({ bar }) => bar === index)
-      .map((note) => [numerator, note.tick - startTick, note.lane, note.velocity, note.ornament, note.tieEndTick].join())
+      .map((note) =>
+        [numerator, note.tick - startTick, note.lane, note.velocity, note.ornament, note.tieEndTick].join(),
+      )
       .join(' '),
   );
 }
@@ -80,7 +82,9 @@ test.each([
 test.each(['charts-2', 'charts-4'])('each bar repeat of %s holds the notes of the bar before it', (id) => {
   const { score } = buildLesson(id);
   const bars = formatBars(score);
-  const indices = score.bars.flatMap(({ written }, index) => (score.drumParts[0].barRepeatDistances[written.index] ? index : []));
+  const indices = score.bars.flatMap(({ written }, index) =>
+    score.drumParts[0].barRepeatDistances[written.index] ? index : [],
+  );
   expect(indices).not.toHaveLength(0);
   expect(indices.map((index) => bars[index])).toEqual(indices.map((index) => bars[index - 1]));
 });

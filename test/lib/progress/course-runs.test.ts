@@ -2,7 +2,13 @@ import { describeDrillResult } from '@/lib/drills/describe-drill-result';
 import { describeLessonResult } from '@/lib/lessons/describe-lesson-result';
 import { buildLesson } from '@/lib/lessons/lessons';
 import { applyRun, getNextRunNumber } from '@/lib/progress/apply-run';
-import { findNextMedal, getDueDrillLevel, getLessonAccess, getMedalCount, getNextLessonId } from '@/lib/progress/profile';
+import {
+  findNextMedal,
+  getDueDrillLevel,
+  getLessonAccess,
+  getMedalCount,
+  getNextLessonId,
+} from '@/lib/progress/profile';
 import { getRunOutcome } from '@/lib/progress/run-outcome';
 import { createRunRecord } from '@/lib/progress/run-record';
 
@@ -142,9 +148,28 @@ describe('a missed figure', () => {
 test.each([
   [[['kick-8', 79]], 'Reach 80 % to test out of Kick.'],
   [[['kick-8', 80]], 'Every lesson up to the end of Kick is now open.'],
-  [[['hihat-1', 60], ['hihat-1', 79, 1.15]], 'Reach 80 % at this tempo for the silver medal.'],
-  [[['hihat-1', 60], ['hihat-1', 80, 1.3]], 'That’s the top tempo.'],
-  [[['hihat-1', 60], ['hihat-1', 80, 1.3], ['hihat-1', 50, 1.15]], 'You keep the silver medal you won before.'],
+  [
+    [
+      ['hihat-1', 60],
+      ['hihat-1', 79, 1.15],
+    ],
+    'Reach 80 % at this tempo for the silver medal.',
+  ],
+  [
+    [
+      ['hihat-1', 60],
+      ['hihat-1', 80, 1.3],
+    ],
+    'That’s the top tempo.',
+  ],
+  [
+    [
+      ['hihat-1', 60],
+      ['hihat-1', 80, 1.3],
+      ['hihat-1', 50, 1.15],
+    ],
+    'You keep the silver medal you won before.',
+  ],
 ])('the results of the lesson runs %j say "%s"', (runs, expectedSubtitle) => {
   const { outcome, profile } = applyRuns(...runs.map((run) => createLessonRun(...run)));
   const { subtitle } = describeLessonResult(buildLesson(runs[0][0]), outcome, profile);

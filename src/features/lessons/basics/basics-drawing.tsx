@@ -22,10 +22,19 @@ export function BasicsDrawing({ label, shapes, points }: BasicsDrawingProps): Re
   const draw = useCallback(
     (canvas: SkCanvas, size: Size) => {
       const [body, farBody] = GRADIENTS.blue;
-      const tones = { body, farBody, stick: GRADIENTS.orange[0], drum: colors.lanes.snare, hardware: colors.labelMuted };
+      const tones = {
+        body,
+        farBody,
+        stick: GRADIENTS.orange[0],
+        drum: colors.lanes.snare,
+        hardware: colors.labelMuted,
+      };
       canvas.scale(size.width / DRAWING_SIZE.width, size.width / DRAWING_SIZE.width);
       for (const { path, tone, width } of shapes) {
-        canvas.drawPath(parseSvgPath(path), width ? createStrokePaint(tones[tone], width) : createFillPaint(tones[tone]));
+        canvas.drawPath(
+          parseSvgPath(path),
+          width ? createStrokePaint(tones[tone], width) : createFillPaint(tones[tone]),
+        );
       }
     },
     [shapes, colors],
@@ -41,7 +50,10 @@ export function BasicsDrawing({ label, shapes, points }: BasicsDrawingProps): Re
               aria-hidden
               style={[
                 styles.marker,
-                { left: `${(100 * marker.x) / DRAWING_SIZE.width}%`, top: `${(100 * marker.y) / DRAWING_SIZE.height}%` },
+                {
+                  left: `${(100 * marker.x) / DRAWING_SIZE.width}%`,
+                  top: `${(100 * marker.y) / DRAWING_SIZE.height}%`,
+                },
               ]}
             >
               <PointNumber value={index + 1} />

@@ -22,7 +22,9 @@ export function BasicsScreen(): ReactElement {
   const { drawing, points } = BASICS_PAGES[pageIndex];
   const isSideBySide = drawing !== undefined && width > height;
   const columnStyle = isSideBySide ? { flex: 1, flexBasis: 0 } : undefined;
-  const topicControl = <SegmentedControl label="Topic" options={PAGE_OPTIONS} value={pageIndex} onChange={setPageIndex} />;
+  const topicControl = (
+    <SegmentedControl label="Topic" options={PAGE_OPTIONS} value={pageIndex} onChange={setPageIndex} />
+  );
   return (
     <Page title="Basics" hasBackButton actions={isWide && topicControl}>
       {!isWide && topicControl}
@@ -60,7 +62,9 @@ function PointCard({ point, pointNumber }: { point: BasicsPoint; pointNumber: nu
           <Text isMuted>{text}</Text>
         </YStack>
       </XStack>
-      {score && <NotationPreview score={score} labels="counts" label={`${title} with counts`} style={{ height: 110 }} />}
+      {score && (
+        <NotationPreview score={score} labels="counts" label={`${title} with counts`} style={{ height: 110 }} />
+      )}
     </Card>
   );
 }

@@ -26,8 +26,18 @@ export function CourseSummary(): ReactElement {
         <LevelProgress level={level} xp={xp} />
       </Card>
       <View style={[styles.group, isWide ? styles.fill : styles.row]}>
-        <CourseLink icon="eye" title="Reading drill" subtitle={`Level ${drillLevel} of ${MAX_DRILL_LEVEL}`} href="/play/drill" />
-        <CourseLink icon="body" title="Basics" subtitle={isWide ? 'Grip, posture, counting' : 'Grip and more'} href="/basics" />
+        <CourseLink
+          icon="eye"
+          title="Reading drill"
+          subtitle={`Level ${drillLevel} of ${MAX_DRILL_LEVEL}`}
+          href="/play/drill"
+        />
+        <CourseLink
+          icon="body"
+          title="Basics"
+          subtitle={isWide ? 'Grip, posture, counting' : 'Grip and more'}
+          href="/basics"
+        />
       </View>
     </View>
   );

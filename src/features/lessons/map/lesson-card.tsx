@@ -48,7 +48,9 @@ export function LessonCard({ lesson, isNext }: { lesson: OutlineLesson; isNext: 
     <Touchable
       aria-label={title + ACCESS_LABEL_SUFFIXES[access]}
       accessibilityHint={medal && `Has the ${medal} medal`}
-      onPress={() => (access === 'locked' ? presentToast(LOCKED_LESSON_MESSAGE) : router.navigate(`/play/lesson/${id}`))}
+      onPress={() =>
+        access === 'locked' ? presentToast(LOCKED_LESSON_MESSAGE) : router.navigate(`/play/lesson/${id}`)
+      }
       style={[styles.card, { backgroundColor: colors.surface, borderColor: isNext ? colors.primary : colors.border }]}
     >
       {isUnlocked ? (

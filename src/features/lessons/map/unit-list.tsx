@@ -50,7 +50,9 @@ export function UnitList({ columnCount, header }: UnitListProps): ReactElement {
     >
       {Array.from({ length: columnCount }, (_, column) => (
         <View key={column} style={styles.cell}>
-          {column < lessons.length && <LessonCard lesson={lessons[column]} isNext={lessons[column].id === nextLessonId} />}
+          {column < lessons.length && (
+            <LessonCard lesson={lessons[column]} isNext={lessons[column].id === nextLessonId} />
+          )}
         </View>
       ))}
     </View>

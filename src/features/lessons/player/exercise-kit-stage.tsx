@@ -37,7 +37,7 @@ export function ExerciseKitStage({ exercise, session, kitControl, chip }: Exerci
       <>
         <Card flex={1} gap={SPACING.sm} paddingVertical={SPACING.sm}>
           <ExerciseInstruction exercise={exercise} isRow />
-          <NotationStrip session={session} labels={labels} style={styles.music} />
+          <NotationStrip session={session} labels={labels} isChart={exercise.isChart} style={styles.music} />
           <CountInOverlay session={session} />
         </Card>
         <XStack alignItems="center" gap={SPACING.sm}>
@@ -65,6 +65,7 @@ export function ExerciseKitStage({ exercise, session, kitControl, chip }: Exerci
         <NotationSheet
           session={session}
           labels={labels}
+          isChart={exercise.isChart}
           scrollMode="scroll"
           zoom={isTablet ? ZOOMS.tablet : ZOOMS.phone}
           style={styles.music}

@@ -24,9 +24,11 @@ type ExerciseMusicCardProps = {
 /** The instruction, the new symbols and the notation strip above the touch pads. */
 export function ExerciseMusicCard({ exercise, session, chip }: ExerciseMusicCardProps): ReactElement {
   const { width, height, isTablet, isShort } = useWindowLayout();
-  const { text, newSymbols, hasCounts } = exercise;
+  const { text, newSymbols, hasCounts, isChart } = exercise;
   const stripStyle = isShort ? { flex: 1 } : { flexGrow: 1, height: isTablet ? 200 : 130 };
-  const strip = <NotationStrip session={session} labels={hasCounts ? 'counts' : undefined} style={stripStyle} />;
+  const strip = (
+    <NotationStrip session={session} labels={hasCounts ? 'counts' : undefined} isChart={isChart} style={stripStyle} />
+  );
 
   if (isTablet) {
     return (

@@ -8,7 +8,13 @@ import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 
-type PracticeSheetProps = { session: PracticeSession; bpm: number; isOpen: boolean; onClose: () => void; children: ReactNode };
+type PracticeSheetProps = {
+  session: PracticeSession;
+  bpm: number;
+  isOpen: boolean;
+  onClose: () => void;
+  children: ReactNode;
+};
 
 export function PracticeSheet({ session, bpm, isOpen, onClose, children }: PracticeSheetProps): ReactElement {
   const rate = useSessionState(session, (state) => state.rate);
@@ -35,17 +41,25 @@ export function PracticeSheet({ session, bpm, isOpen, onClose, children }: Pract
     <Sheet isOpen={isOpen} onClose={onClose} title="Practice options">
       {children}
       <RowGroup footer="Practise as long as you like. Slow, looped and step mode runs aren’t scored.">
-        {rate <= 1 && <SliderRow
-          title="Tempo"
-          icon="speedometer"
-          value={Math.round(rate * 100)}
-          valueText={`${Math.round(rate * bpm)} BPM`}
-          minimum={50}
-          maximum={100}
-          step={5}
-          onChange={setTempoPercent}
-        />}
-        <SwitchRow title="Loop" subtitle="Repeats until you pause" icon="repeat" value={isLooping} onChange={setLooping} />
+        {rate <= 1 && (
+          <SliderRow
+            title="Tempo"
+            icon="speedometer"
+            value={Math.round(rate * 100)}
+            valueText={`${Math.round(rate * bpm)} BPM`}
+            minimum={50}
+            maximum={100}
+            step={5}
+            onChange={setTempoPercent}
+          />
+        )}
+        <SwitchRow
+          title="Loop"
+          subtitle="Repeats until you pause"
+          icon="repeat"
+          value={isLooping}
+          onChange={setLooping}
+        />
         <SwitchRow
           title="Step mode"
           subtitle="The music waits for each note"
