@@ -37,6 +37,14 @@ export function engravePage(score: Score, pageWidth = 100, options: Partial<Nota
   return layoutNotation(measured, pageWidth).map((frame) => ({ ...engraveSystem(measured, frame), frame }));
 }
 
+/** Returns the texts of `kind` in a system from left to right. */
+export function getTexts({ staff, music }, kind) {
+  return [...staff.texts, ...music.texts]
+    .filter((text) => text.kind === kind)
+    .sort((first, second) => first.x - second.x)
+    .map(({ text }) => text);
+}
+
 /**
  * Formats the rhythm as note values, such as `8. 16 r4 3[8 r8 8] 4 | r1`. `r` is a rest, `3[…]` a triplet and `~` a
  * tied note, and `/` separates the hands from the feet.

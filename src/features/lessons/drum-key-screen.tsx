@@ -14,6 +14,7 @@ import { scheduleNote } from '@/lib/engine/schedule-sounds';
 import {
   buildSymbolScore,
   type DrumSymbol,
+  EXTRA_INSTRUMENT_SYMBOLS,
   KIT_SYMBOLS,
   RHYTHM_SYMBOLS,
   TECHNIQUE_SYMBOLS,
@@ -29,18 +30,25 @@ const START_DELAY_MS = 80;
 
 const SECTIONS: { title: string; items: DrumSymbol[] }[] = [
   { title: 'The kit', items: Object.values(KIT_SYMBOLS) },
+  { title: 'More instruments', items: Object.values(EXTRA_INSTRUMENT_SYMBOLS) },
   { title: 'Rhythm', items: Object.values(RHYTHM_SYMBOLS) },
   { title: 'Techniques', items: Object.values(TECHNIQUE_SYMBOLS) },
 ];
 
 async function playSymbol(audioOutput: AudioOutput, symbol: DrumSymbol): Promise<void> {
-  if (!(await prepareAudio(audioOutput, []))) return;
+  const { drumParts, backingTracks } = buildSymbolScore(symbol);
+  if (!(await prepareAudio(audioOutput, backingTracks))) return;
   audioOutput.stopScheduledSounds();
   const startMs = audioOutput.getCurrentTimeMs() + START_DELAY_MS;
   const { useKitSounds } = useSettingsStore.getState();
-  for (const note of buildSymbolScore(symbol).drumParts[0].notes) {
+  for (const note of drumParts[0].notes) {
     scheduleNote(audioOutput, note, { timeMs: startMs + note.timeMs, rate: 1, useKitSounds });
   }
+  audioOutput.setBackingVolumes([]);
+  backingTracks.forEach(({ program, notes }, trackIndex) => {
+    for (const note of notes)
+      audioOutput.scheduleBackingNote({ ...note, timeMs: startMs + note.timeMs, trackIndex, program });
+  });
 }
 
 export function DrumKeyScreen(): ReactElement {
@@ -72,7 +80,7 @@ export function DrumKeyScreen(): ReactElement {
 
   return (
     <Page title="Drum key" subtitle="Tap a symbol to hear it" hasBackButton isScrollable={false}>
-      {hasOwnKitSounds && <Notice message="“Use own kit sounds” is on, so each symbol plays as a click." />}
+      {hasOwnKitSounds && <Notice message="“Use own kit sounds” is on, so each drum and cymbal plays as a click." />}
       <SectionGrid
         sections={SECTIONS}
         columnCount={isWide ? 4 : 2}

@@ -10,11 +10,12 @@ import { buildSymbolScore, type DrumSymbol } from '@/lib/lessons/drum-symbols';
 import { NotationPreview } from '@/player/notation/notation-preview';
 import { createPadScene, drawPads } from '@/player/pads/draw-pads';
 
-/** A symbol on the staff, beside the pad that it means. A rhythm symbol has no pad. */
+/** A symbol on the staff, beside the pad that it means. Rhythm symbols and other percussion have no pad. */
 export function SymbolIllustration({ symbol, height }: { symbol: DrumSymbol; height: number }): ReactElement {
   const colors = useColors();
   const { lane, name } = symbol;
   const isRhythm = symbol.beatCount !== undefined;
+  const hasPad = !isRhythm && symbol.percussionPitch === undefined;
   const score = useMemo(() => buildSymbolScore(symbol), [symbol]);
   const drawPad = useCallback(
     (canvas: SkCanvas, size: Size) => {
@@ -35,7 +36,7 @@ export function SymbolIllustration({ symbol, height }: { symbol: DrumSymbol; hei
         hasLaneColors={!isRhythm}
         style={{ height, width: Math.round(height * (isRhythm ? 1.5 : 0.8)) }}
       />
-      {!isRhythm && <StaticCanvas draw={drawPad} style={{ width: padSize, height: padSize }} />}
+      {hasPad && <StaticCanvas draw={drawPad} style={{ width: padSize, height: padSize }} />}
     </XStack>
   );
 }

@@ -10,6 +10,7 @@ import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
+import { NotationStyleGroup } from './notation-style-group';
 import type { SheetDocument } from './sheet-document';
 import { updateSheetView, useSheetViewStore } from './sheet-view-store';
 import { BackingTrackGroup, DrumPartGroup } from './track-groups';
@@ -44,6 +45,7 @@ export function OptionsSheet({ isOpen, onClose, sheet, part, children }: Options
     <Sheet isOpen={isOpen} onClose={onClose} title="Options">
       {children}
       <DrumPartGroup sheet={sheet} selectedPart={part} />
+      {isNotation && <NotationStyleGroup />}
       <RowGroup title="Display">
         {isNotation && <Row title="Page turning" icon="book" trailing={<ScrollModeSwitch />} />}
         {isNotation && <Row title="Zoom" icon="search" trailing={zoomStepper} />}

@@ -62,6 +62,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
       {notice}
       <SheetStage
         session={session}
+        part={part}
         hasPads={padVisibility.isVisible}
         hasKitControl={openSheet === null}
         transport={isShort ? null : transport}

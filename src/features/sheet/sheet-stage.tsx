@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { LANE_IDS } from '@/lib/score/lanes';
+import type { DrumPart } from '@/lib/score/score';
 import { CountInOverlay } from '@/player/count-in-overlay';
 import { Highway } from '@/player/highway/highway';
 import { NotationSheet } from '@/player/notation/notation-sheet';
@@ -21,12 +22,18 @@ import { SkipIntroButton } from './skip-intro-button';
 /** The pads' share of the window height in portrait. In landscape they form one row. */
 const PAD_HEIGHT_RATIO = 0.23;
 
-type SheetStageProps = { session: PracticeSession; hasPads: boolean; hasKitControl: boolean; transport: ReactNode };
+type SheetStageProps = {
+  session: PracticeSession;
+  part: DrumPart;
+  hasPads: boolean;
+  hasKitControl: boolean;
+  transport: ReactNode;
+};
 
 /** The music, the pads and the transport. On a tablet without pads, the transport floats over the page. */
-export function SheetStage({ session, hasPads, hasKitControl, transport }: SheetStageProps): ReactElement {
+export function SheetStage({ session, part, hasPads, hasKitControl, transport }: SheetStageProps): ReactElement {
   const { width, height, isTablet, isShort } = useWindowLayout();
-  const { view, scrollMode, zoom, isSightReading } = useSheetViewStore();
+  const { view, scrollMode, zoom, isSightReading, isChart, hasTwoVoices, hasLaneColors } = useSheetViewStore();
   const isNotation = view === 'notation';
   const isTransportFloating = isNotation && isTablet && !hasPads;
   const padStyle = isShort
@@ -41,6 +48,10 @@ export function SheetStage({ session, hasPads, hasKitControl, transport }: Sheet
           {isNotation ? (
             <NotationSheet
               session={session}
+              part={part}
+              isChart={isChart}
+              hasTwoVoices={hasTwoVoices}
+              hasLaneColors={hasLaneColors}
               scrollMode={scrollMode}
               zoom={zoom}
               onZoomChange={(value) => updateSheetView({ zoom: value })}

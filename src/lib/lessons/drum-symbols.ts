@@ -1,12 +1,18 @@
+import { createPercussionTracks, OTHER_PERCUSSION_NAME } from '../score/drum-backing';
+import { COWBELL_PITCH } from '../score/general-midi';
 import type { LaneId } from '../score/lanes';
 import { buildPatternScore } from '../score/pattern';
-import type { Score } from '../score/score';
+import type { Articulation, Score } from '../score/score';
 
 export type DrumSymbol = {
   name: string;
   description: string;
   /** The pad that plays the example. */
   lane: LaneId;
+  /** Selects one of the instruments that share `lane`. */
+  articulation?: Articulation;
+  /** Set for an instrument without a pad, which replaces `lane`: its General MIDI note. */
+  percussionPitch?: number;
   /** The example in pattern format. */
   row: string;
   /** Set for a rhythm symbol: the example fills this many beats and shows its rests. */
@@ -22,6 +28,25 @@ export const KIT_SYMBOLS = {
   tom1: { name: 'Tom 1', description: 'The top space', lane: 'tom1', row: 'x---' },
   tom2: { name: 'Tom 2', description: 'Second line from the top', lane: 'tom2', row: 'x---' },
   tom3: { name: 'Tom 3', description: 'Second space from the bottom', lane: 'tom3', row: 'x---' },
+} satisfies Record<string, DrumSymbol>;
+
+export const EXTRA_INSTRUMENT_SYMBOLS = {
+  secondCrash: {
+    name: 'Second crash',
+    description: 'A heavy cross above the crash',
+    lane: 'crash',
+    articulation: 'secondCrash',
+    row: 'x---',
+  },
+  china: { name: 'China', description: 'A cross in a circle', lane: 'crash', articulation: 'china', row: 'x---' },
+  splash: { name: 'Splash', description: 'A hollow diamond', lane: 'crash', articulation: 'splash', row: 'x---' },
+  cowbell: {
+    name: 'Cowbell',
+    description: 'A triangle: the app plays it',
+    lane: 'tom1',
+    percussionPitch: COWBELL_PITCH,
+    row: 'x---',
+  },
 } satisfies Record<string, DrumSymbol>;
 
 export const TECHNIQUE_SYMBOLS = {
@@ -60,6 +85,19 @@ export const RHYTHM_SYMBOLS = {
   },
 } satisfies Record<string, DrumSymbol>;
 
-export function buildSymbolScore({ lane, row, beatCount = 4 }: DrumSymbol): Score {
-  return buildPatternScore({ bpm: 80, rows: { [lane]: row }, meter: { numerator: beatCount, denominator: 4 } });
+export function buildSymbolScore({
+  lane,
+  articulation,
+  percussionPitch: pitch,
+  row,
+  beatCount = 4,
+}: DrumSymbol): Score {
+  const score = buildPatternScore({ bpm: 80, rows: { [lane]: row }, meter: { numerator: beatCount, denominator: 4 } });
+  const [part] = score.drumParts;
+  if (articulation)
+    return { ...score, drumParts: [{ ...part, notes: part.notes.map((note) => ({ ...note, articulation })) }] };
+  if (pitch === undefined) return score;
+  const percussionNotes = part.notes.map(({ timeMs, tick, velocity, bar }) => ({ timeMs, tick, velocity, bar, pitch }));
+  const backingTracks = createPercussionTracks(OTHER_PERCUSSION_NAME, percussionNotes);
+  return { ...score, drumParts: [{ ...part, notes: [], percussionNotes }], backingTracks };
 }

@@ -2,11 +2,12 @@ import metadata from '@vexflow-fonts/bravura/metadata.json';
 import * as fc from 'fast-check';
 
 import { GLYPHS } from '@/lib/notation/glyphs';
+import { COWBELL_PITCH } from '@/lib/score/general-midi';
 import { LANE_IDS } from '@/lib/score/lanes';
 import { buildPatternScore } from '@/lib/score/pattern';
 
 import { findCollisions, findUnbalancedBars, findUnprintedNotes } from '../../support/find-notation-defects';
-import { buildTickScore, engravePage, measurePart } from '../../support/notation';
+import { buildTickScore, engravePage, getTexts, measurePart } from '../../support/notation';
 
 function engraveRows(rows, pattern = {}, options = {}) {
   return engravePage(buildPatternScore({ bpm: 90, rows, ...pattern }), 100, options)[0];
@@ -18,13 +19,6 @@ function getGlyphNames({ gradedGlyphs, music }) {
 
 function getRules({ music }, kind) {
   return music.rules.filter((rule) => rule.kind === kind);
-}
-
-function getTexts({ staff, music }, kind) {
-  return [...staff.texts, ...music.texts]
-    .filter((text) => text.kind === kind)
-    .sort((first, second) => first.x - second.x)
-    .map(({ text }) => text);
 }
 
 test('glyph boxes match the Bravura metadata', () => {
@@ -101,6 +95,76 @@ describe('symbols', () => {
   test('a tuplet has a bracket only when no beam spans it', () => {
     expect(getRules(engraveRows({ snare: 'xxx---------' }), 'bracket')).toHaveLength(0);
     expect(getRules(engraveRows({ snare: 'xxx---' }), 'bracket')).not.toHaveLength(0);
+  });
+});
+
+describe('cymbals and other percussion', () => {
+  const cymbals = [undefined, 'secondCrash', 'china', 'splash'].map((articulation) => ({
+    tick: 0,
+    lane: 'crash',
+    articulation,
+  }));
+
+  function addPercussion(score, pitch) {
+    score.drumParts[0].percussionNotes = [{ tick: 0, timeMs: 0, bar: 0, velocity: 96, pitch }];
+    return score;
+  }
+
+  test('crash, second crash, china and splash have different heads, also when struck together', () => {
+    expect(new Set(engravePage(buildTickScore(cymbals))[0].gradedGlyphs.map(({ name }) => name)).size).toBe(4);
+  });
+
+  test('a cowbell is a triangle that is not graded', () => {
+    const [{ gradedGlyphs }] = engravePage(addPercussion(buildTickScore([480]), COWBELL_PITCH));
+    expect(gradedGlyphs[0]).toMatchObject({ name: 'noteheadTriangleUpBlack', y: 0.5, noteIndices: [] });
+  });
+
+  test('a cowbell stays clear of the drums and cymbals around it', () => {
+    const score = buildTickScore([...cymbals, ...LANE_IDS.map((lane) => ({ tick: 0, lane }))]);
+    expect(findCollisions(measurePart(addPercussion(score, COWBELL_PITCH)), 60)).toEqual([]);
+  });
+
+  test('the shaker of a MIDI drum channel is not printed', () => {
+    expect(engravePage(addPercussion(buildTickScore([480]), 70))[0].gradedGlyphs).toHaveLength(1);
+  });
+});
+
+describe('clearances', () => {
+  test('the parenthesis of a ghost note does not touch its stem', () => {
+    const system = engraveRows({ snare: 'g', kick: 'x' });
+    const [stem] = getRules(system, 'stem');
+    const { x } = system.music.glyphs.find(({ name }) => name === 'noteheadParenthesisRight');
+    expect(x + GLYPHS.noteheadParenthesisRight.left).toBeGreaterThan(stem.x + stem.width + 0.1);
+  });
+
+  test('the crosses of a crash and a hi-hat do not touch', () => {
+    const [hihat, crash] = engraveRows({ hihat: 'x', crash: 'x' }).gradedGlyphs;
+    expect(crash.x).toBeGreaterThan(hihat.x + GLYPHS.noteheadXBlack.right + 0.2);
+  });
+
+  test('two sextuplets in one beat have three beams each', () => {
+    expect(getRules(engraveRows({ snare: 'x'.repeat(12) + '-'.repeat(36) }), 'beam')).toHaveLength(6);
+  });
+
+  test('the buzz of a snare under a ride is beside the snare', () => {
+    const { music } = engraveRows({ ride: 'x---', snare: 'z---' });
+    expect(music.glyphs.find(({ name }) => name === 'buzzRoll').y).toBe(1.5);
+  });
+});
+
+describe('long notes', () => {
+  test.each([
+    [960, 'noteheadHalf', 1],
+    [1920, 'noteheadWhole', 0],
+  ])('a note of %d ticks is a %s with %d stems', (tieEndTick, name, stemCount) => {
+    const [system] = engravePage(buildTickScore([{ tick: 0, tieEndTick }]));
+    expect([system.gradedGlyphs[0].name, getRules(system, 'stem').length]).toEqual([name, stemCount]);
+  });
+
+  test('a tie crosses the bar line from head to head', () => {
+    const [{ music, gradedGlyphs }] = engravePage(buildTickScore([{ tick: 1440, tieEndTick: 2400 }, 2400]));
+    const [{ x, width }] = music.ties;
+    expect([x - gradedGlyphs[0].x < 1.2, x + width]).toEqual([true, expect.closeTo(gradedGlyphs[1].x)]);
   });
 });
 

@@ -82,6 +82,19 @@ describe('exact rhythms', () => {
   });
 });
 
+describe('sustained notes', () => {
+  test.each([
+    [0, 720, '4. 8 r2'],
+    [0, 960, '2 4 r4'],
+    [0, 1440, '2. 4'],
+    [480, 1440, 'r4 4 ~4 4'],
+    [720, 1200, 'r4 r8 8 ~8 8 r4'],
+    [1680, 2400, 'r2 r4 r8 8 | ~4 4 r2'],
+  ])('a note from tick %d to the next at %d is written in %s', (tick, tieEndTick, expected) => {
+    expect(formatRhythm(buildTickScore([{ tick, tieEndTick }, tieEndTick]))).toBe(expected);
+  });
+});
+
 describe('played rhythms', () => {
   test('errors of up to 25 ms do not change a rhythm of sixteenths', () => {
     const ticks = [480, 720, 840, 960, 1320, 1440, 1560, 1680, 1800];
