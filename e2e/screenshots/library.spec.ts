@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { zipSync } from 'fflate';
+
 import { getItemId } from '@/lib/library/library-item';
 
 import { buildSngFile } from '../../scripts/lib/build-sng-file';
@@ -121,19 +123,33 @@ defineScreenshotTour('library', async (page, captureScreen) => {
   await captureScreen('library-no-matches');
 });
 
+/** Makes the preview's writes to a path that contains `pathPart` never end, which keeps their task on screen. */
+function stallWrites(page, pathPart) {
+  return page.evaluate((text) => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function putWithoutEnd(value, path) {
+      if (path.includes(text)) Object.defineProperty(this.transaction, 'oncomplete', { set: () => undefined });
+      return put.call(this, value, path);
+    };
+  }, pathPart);
+}
+
 defineScreenshotTour('library scan', async (page, captureScreen) => {
-  await addLibraryFiles(page, { 'Linear Funk.mid': buildGrooveMidi() });
+  const archive = zipSync({ 'Rock.mid': buildGrooveMidi() });
+  await addLibraryFiles(page, { 'Linear Funk.mid': buildGrooveMidi(), 'Rock grooves.zip': archive });
   await page.reload();
-  const longChart = buildGrooveChart({ noteCount: 60_000 });
-  await copyToLibraryDirectory(page, { 'b.chart': longChart, 'c.chart': longChart });
-  // A scan continues through zero-delay timers, so postponing those keeps it on screen.
-  await getButton(page, 'Refresh').evaluate((button) => {
-    const { setTimeout } = window;
-    window.setTimeout = (handler, delayMs) => setTimeout(handler, delayMs === 0 ? 60_000 : delayMs);
-    button.click();
-  });
+  await copyToLibraryDirectory(page, { 'Slow Blues.mid': buildGrooveMidi('', { bpm: 60 }) });
+  await stallWrites(page, 'library-index');
+  await getButton(page, 'Refresh').click();
   await getButton(page, 'Stop refreshing').waitFor();
   await captureScreen('library-scanning');
+
+  await page.goto('/library?kind=chart');
+  await stallWrites(page, 'Rock.mid');
+  await getButton(page, 'Rock grooves').click();
+  await getButton(page, 'Unpack').click();
+  await getButton(page, 'Cancel unpacking').waitFor();
+  await captureScreen('library-unpacking');
 });
 
 defineScreenshotTour('library on Android', async (page, captureScreen) => {

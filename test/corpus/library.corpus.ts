@@ -9,13 +9,17 @@ const SONGS_DIRECTORY = path.join(process.env.CORPUS_DIRECTORY, 'songs');
 
 let items;
 
-beforeAll(async () => {
+async function scanCorpus(corpusPath) {
   const directory = new MemoryDirectory('library');
-  for (const relativePath of readdirSync(SONGS_DIRECTORY, { recursive: true })) {
-    const filePath = path.join(SONGS_DIRECTORY, relativePath);
+  for (const relativePath of readdirSync(corpusPath, { recursive: true })) {
+    const filePath = path.join(corpusPath, relativePath);
     if (statSync(filePath).isFile()) await directory.writeFile(relativePath, readFileSync(filePath));
   }
-  ({ items } = await scanLibrary(directory, []));
+  return (await scanLibrary(directory, [])).items;
+}
+
+beforeAll(async () => {
+  items = await scanCorpus(SONGS_DIRECTORY);
 });
 
 test('each song directory is exactly one library item', () => {
@@ -30,4 +34,10 @@ test('only the song without drums cannot be opened', () => {
 
 test('no two songs share a fingerprint', () => {
   expect(new Set(items.map((item) => item.fingerprint)).size).toBe(items.length);
+});
+
+test.each(['guitar-pro', 'midi', 'musicxml'])('each score in %s has a groove or has no drums', async (name) => {
+  const scores = await scanCorpus(path.join(process.env.CORPUS_DIRECTORY, name));
+  expect(scores.length).toBeGreaterThan(0);
+  expect(scores.filter(({ groove, parseError }) => !groove && !parseError?.includes('no drum part'))).toEqual([]);
 });

@@ -21,7 +21,7 @@ export function AddSheet({ onImport, onClose }: AddSheetProps): ReactElement {
         <Row
           icon="document-text"
           title="Import files"
-          subtitle="Scores, songs, backing tracks or a ZIP of them"
+          subtitle="Scores, songs, audio or ZIP archives"
           onPress={() => onImport(importFiles)}
         />
         <Row

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -12,8 +11,9 @@ import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
 import type { SongProgress } from '@/lib/progress/song-progress';
 
 import { cellStyles, ROW_ARTWORK_SIZE } from './cell-styles';
+import { ErrorBadge } from './error-badge';
 import { ItemArtwork } from './item-artwork';
-import { ERROR_LABEL, type ItemCellProps, useItemSummary } from './use-item-summary';
+import { type ItemCellProps, useItemSummary } from './use-item-summary';
 import { VersionLabel } from './version-label';
 
 export function ItemRow(props: ItemCellProps): ReactElement {
@@ -42,7 +42,7 @@ export function ItemRow(props: ItemCellProps): ReactElement {
         </Text>
         {versionLabel !== undefined && <VersionLabel label={versionLabel} />}
       </View>
-      {hasError && <Badge icon="alert-circle" label={ERROR_LABEL} color={colors.miss} />}
+      {hasError && <ErrorBadge item={item} />}
       {isSteppedThrough && <Icon name="footsteps" size={16} color={colors.perfect} />}
       {best && <BestScore progress={best} />}
     </Touchable>

@@ -13,8 +13,9 @@ import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
 import { useCoverUri } from '@/stores/library/use-cover-uri';
 
 import { cellStyles } from './cell-styles';
+import { ErrorBadge } from './error-badge';
 import { GeneratedCover } from './generated-cover';
-import { ERROR_LABEL, type ItemCellProps, STEPPED_THROUGH_LABEL, useItemSummary } from './use-item-summary';
+import { type ItemCellProps, STEPPED_THROUGH_LABEL, useItemSummary } from './use-item-summary';
 import { VersionLabel } from './version-label';
 
 /** The tablet's form of `ItemRow`: a large cover above the details. */
@@ -46,7 +47,7 @@ export function ItemTile(props: ItemCellProps): ReactElement {
           />
         )}
         <View style={[styles.status, { backgroundColor: colors.surface }]}>
-          {hasError && <Badge icon="alert-circle" label={ERROR_LABEL} color={colors.miss} />}
+          {hasError && <ErrorBadge item={item} />}
           {best && (
             <Badge
               icon="trophy"
@@ -81,5 +82,12 @@ export function ItemTile(props: ItemCellProps): ReactElement {
 
 const styles = StyleSheet.create({
   status: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm, borderRadius: RADIUS.pill },
-  stepMark: { position: 'absolute', left: SPACING.sm, top: SPACING.sm, borderRadius: RADIUS.pill },
+  stepMark: {
+    position: 'absolute',
+    left: SPACING.sm,
+    top: SPACING.sm,
+    maxWidth: '75%',
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
 });

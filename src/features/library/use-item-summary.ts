@@ -4,7 +4,8 @@ import type { SongProgress } from '@/lib/progress/song-progress';
 import { getFormatLabel } from '@/stores/library/item-text';
 import { useSongProgress } from '@/stores/progress/song-progress-store';
 
-export const ERROR_LABEL = 'Can’t open';
+import { getErrorLabel } from './error-badge';
+
 export const STEPPED_THROUGH_LABEL = 'Stepped through';
 
 export type ItemCellProps = {
@@ -42,7 +43,7 @@ export function useItemSummary({ item, versionLabel }: ItemCellProps): ItemSumma
   const duration = item.durationMs !== undefined && formatDuration(item.durationMs);
   const tempo = item.bpm !== undefined && `${item.bpm} BPM`;
   const format = getFormatLabel(item);
-  const status = item.parseError ? ERROR_LABEL : best && `Best score ${formatInteger(best.bestScore)}`;
+  const status = item.parseError ? getErrorLabel(item) : best && `Best score ${formatInteger(best.bestScore)}`;
   return {
     best,
     isSteppedThrough,
