@@ -9,8 +9,8 @@ const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
 const LOCAL_HEADER_BYTES = 30;
 const READ_BYTES = 1024 * 1024;
-/** Deflate expands at most 1,032 times, so one step yields at most 16 MB, and for audio about this much. */
-const STEP_BYTES = 16 * 1024;
+/** Deflate expands up to 1,032 times, and one step is not interrupted. */
+const STEP_BYTES = 2048;
 
 export function assertReadableEntry({ name, isEncrypted, method }: ZipEntry): void {
   if (isEncrypted) throw new ArchiveError('encrypted', `entry "${name}" is encrypted`);
