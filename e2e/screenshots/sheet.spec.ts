@@ -1,5 +1,7 @@
+import { buildMidiFile } from '../../scripts/lib/build-midi-file';
+import { createEighths } from '../../test/support/midi-fixtures';
 import { startKitReplay, unplugKit } from '../support/kit';
-import { addStarterSongs, openLibraryItem } from '../support/library';
+import { addLibraryFiles, addStarterSongs, openLibraryItem } from '../support/library';
 import { getButton } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';
 
@@ -45,4 +47,22 @@ defineScreenshotTour('sheet player', async (page, captureScreen) => {
   await getButton(page, 'Play again').click();
   await unplugKit(page);
   await captureScreen('sheet-kit-disconnected');
+});
+
+defineScreenshotTour('MIDI choices', async (page, captureScreen) => {
+  const fill = createEighths('38 38 48 48 45 45 43 36 4', { channel: 0, durationTicks: 240 });
+  const melody = createEighths('72 74 76 79', { channel: 1, durationTicks: 240 });
+  const cowbell = createEighths('56 - 56');
+  const tracks = [fill, melody, cowbell].map((events, index) => ({ name: `Instrument ${index + 1}`, events }));
+  await addLibraryFiles(page, { 'Groove Pack/Fill 01.mid': buildMidiFile(tracks) });
+  await page.getByRole('button', { name: /^Fill 01/ }).click();
+  await getButton(page, 'Find the drums').click();
+  await page.getByRole('radio', { name: 'Instrument 1' }).waitFor();
+  await captureScreen('sheet-find-drums');
+
+  await page.getByRole('radio', { name: 'Instrument 1' }).click();
+  await getButton(page, 'Options').click();
+  await getButton(page, 'Note map').click();
+  await page.getByRole('switch', { name: 'Use for the whole folder' }).click();
+  await captureScreen('sheet-note-map');
 });

@@ -6,6 +6,7 @@ import { kitsDefinition } from './definitions/kits';
 import { lessonOptionsDefinition } from './definitions/lesson-options';
 import { libraryViewDefinition } from './definitions/library-view';
 import { metronomeOptionsDefinition } from './definitions/metronome-options';
+import { midiChoicesDefinition } from './definitions/midi-choices';
 import { pendingRunDefinition } from './definitions/pending-run';
 import { playerOptionsDefinition } from './definitions/player-options';
 import { practiceHistoryDefinition } from './definitions/practice-history';
@@ -32,6 +33,7 @@ export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   lessonOptionsDefinition,
   libraryViewDefinition,
   metronomeOptionsDefinition,
+  midiChoicesDefinition,
   pendingRunDefinition,
   playerOptionsDefinition,
   practiceHistoryDefinition,

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -19,6 +20,10 @@ export function ItemErrorSheet({ item, onImport, onClose }: ItemErrorSheetProps)
     onClose();
     onImport(createArchiveImport(item.path));
   };
+  const handleFindDrums = (): void => {
+    onClose();
+    router.navigate(`/play/sheet/${item.id}`);
+  };
   return (
     <Sheet isOpen title={`${isArchive ? 'Unpack' : 'Can’t open'} “${item.title}”`} maxWidth={480} onClose={onClose}>
       {item.parseError ? <Notice tone={isArchive ? 'info' : 'error'} message={item.parseError} /> : null}
@@ -26,6 +31,7 @@ export function ItemErrorSheet({ item, onImport, onClose }: ItemErrorSheetProps)
         <Row icon="document" title={getBaseName(item.path)} subtitle={formatDirectoryPath(getParentPath(item.path))} />
       </RowGroup>
       {isArchive && <Button icon="archive" label="Unpack" onPress={handleUnpack} />}
+      {item.canChooseDrums && <Button icon="search" label="Find the drums" onPress={handleFindDrums} />}
     </Sheet>
   );
 }

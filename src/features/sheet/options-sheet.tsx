@@ -5,12 +5,13 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
 import { MAX_ZOOM, MIN_ZOOM } from '@/lib/notation/zoom';
-import type { DrumPart } from '@/lib/score/score';
+import type { BackingTrack, DrumPart } from '@/lib/score/score';
 import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
 import { NotationStyleGroup } from './notation-style-group';
+import { DrumReadingGroup } from './drum-reading-group';
 import type { SheetDocument } from './sheet-document';
 import { updateSheetView, useSheetViewStore } from './sheet-view-store';
 import { BackingTrackGroup, DrumPartGroup } from './track-groups';
@@ -23,10 +24,18 @@ type OptionsSheetProps = {
   onClose: () => void;
   sheet: SheetDocument;
   part: DrumPart;
+  backingTracks: readonly BackingTrack[];
   children: ReactNode;
 };
 
-export function OptionsSheet({ isOpen, onClose, sheet, part, children }: OptionsSheetProps): ReactElement {
+export function OptionsSheet({
+  isOpen,
+  onClose,
+  sheet,
+  part,
+  backingTracks,
+  children,
+}: OptionsSheetProps): ReactElement {
   const { view, zoom } = useSheetViewStore();
   const theme = useSettingsStore((settings) => settings.theme);
   const isNotation = view === 'notation';
@@ -46,6 +55,7 @@ export function OptionsSheet({ isOpen, onClose, sheet, part, children }: Options
       {children}
       <DrumPartGroup sheet={sheet} selectedPart={part} />
       {isNotation && <NotationStyleGroup />}
+      <DrumReadingGroup item={sheet.item} score={sheet.score} />
       <RowGroup title="Display">
         {isNotation && <Row title="Page turning" icon="book" trailing={<ScrollModeSwitch />} />}
         {isNotation && <Row title="Zoom" icon="search" trailing={zoomStepper} />}
@@ -56,7 +66,7 @@ export function OptionsSheet({ isOpen, onClose, sheet, part, children }: Options
           onChange={(isPaper) => updateSettings({ theme: isPaper ? 'paper' : 'dark' })}
         />
       </RowGroup>
-      <BackingTrackGroup sheet={sheet} />
+      <BackingTrackGroup storageKey={sheet.storageKey} tracks={backingTracks} />
       <MetronomeOptionRows />
       <PlayerOptionRows
         names={[

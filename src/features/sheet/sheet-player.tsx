@@ -68,7 +68,13 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
         transport={isShort ? null : transport}
       />
 
-      <OptionsSheet isOpen={openSheet === 'options'} onClose={closeSheet} sheet={sheet} part={part}>
+      <OptionsSheet
+        isOpen={openSheet === 'options'}
+        onClose={closeSheet}
+        sheet={sheet}
+        part={part}
+        backingTracks={session.score.backingTracks}
+      >
         {isShort && modeControls}
         {options}
       </OptionsSheet>

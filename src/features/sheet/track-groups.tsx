@@ -10,7 +10,7 @@ import { formatCount, formatPercent } from '@/lib/format-text';
 import { getPartReference } from '@/lib/progress/part-reference';
 import { findPartProgress } from '@/lib/progress/song-progress';
 import { formatPartName } from '@/lib/score/format-part-name';
-import type { DrumPart } from '@/lib/score/score';
+import type { BackingTrack, DrumPart } from '@/lib/score/score';
 import type { TrackMix } from '@/storage/definitions/sheet-files';
 import { useSongProgress } from '@/stores/progress/song-progress-store';
 import { DEFAULT_TRACK_MIX, updateSheetFile, useSheetFile } from '@/stores/sheet-file-store';
@@ -46,9 +46,11 @@ export function DrumPartGroup({
   );
 }
 
-export function BackingTrackGroup({ sheet: { storageKey, score } }: { sheet: SheetDocument }): ReactElement | null {
+type BackingTrackGroupProps = { storageKey: string; tracks: readonly BackingTrack[] };
+
+export function BackingTrackGroup({ storageKey, tracks }: BackingTrackGroupProps): ReactElement | null {
   const storedMixes = useSheetFile(storageKey, (file) => file.trackMixes);
-  const trackMixes = score.backingTracks.map((_, index) => storedMixes[index] ?? DEFAULT_TRACK_MIX);
+  const trackMixes = tracks.map((_, index) => storedMixes[index] ?? DEFAULT_TRACK_MIX);
   if (trackMixes.length === 0) return null;
 
   function setTrackMix(trackIndex: number, trackMix: TrackMix): void {
@@ -59,7 +61,7 @@ export function BackingTrackGroup({ sheet: { storageKey, score } }: { sheet: She
 
   return (
     <RowGroup title="Backing tracks">
-      {score.backingTracks.map(({ name }, index) => {
+      {tracks.map(({ name }, index) => {
         const { volume, isMuted } = trackMixes[index];
         return (
           <XStack key={index} alignItems="center" paddingRight={SPACING.md}>

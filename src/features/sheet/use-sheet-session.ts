@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useServices } from '@/hooks/use-services';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
 import { getPartReference } from '@/lib/progress/part-reference';
+import { addOtherDrumsTrack } from '@/lib/score/drum-backing';
 import type { DrumPart } from '@/lib/score/score';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useFeedback } from '@/player/session/use-feedback';
@@ -22,6 +23,10 @@ type SheetSession = { session: PracticeSession; part: DrumPart; recorder: RunRec
 export function useSheetSession(sheet: SheetDocument, recordingSettings?: RecordingSettings): SheetSession {
   const { item, storageKey, score } = sheet;
   const part = score.drumParts[useSheetFile(storageKey, (file) => file.partIndex)] ?? score.drumParts[0];
+  const playedScore = useMemo(
+    () => (item.kind === 'chart' ? score : addOtherDrumsTrack(score, part)),
+    [item.kind, score, part],
+  );
   const { isDrumless, isMetronomeEnabled, isSightReading } = useSheetViewStore();
   const metronomeOptions = useMetronomeOptionsStore();
   const settings = useMemo(
@@ -31,7 +36,7 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
   // A run is sight-read only when the mode was on for every note of it.
   const isRunSightRead = useRef(true);
   const session = usePracticeSession({
-    score,
+    score: playedScore,
     notes: part.notes,
     initialPlayback: getSheetFile(storageKey),
     settings,

@@ -20,6 +20,8 @@ export const storedItemSchema = z.object({
   difficulties: z.array(z.enum(DIFFICULTIES)),
   /** Why the item cannot be opened, in the user's words. */
   parseError: z.string().optional(),
+  /** Set with the `parseError` of a MIDI file without drums, in which the user can still choose a track or note map. */
+  canChooseDrums: z.boolean().optional(),
   addedAt: z.string(),
   /** Of a song's recording, or of the music when there is none. */
   durationMs: z.number().optional(),

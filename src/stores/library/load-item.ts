@@ -1,3 +1,4 @@
+import type { MidiOptions } from '@/lib/formats/midi/midi-reading';
 import { ParseError } from '@/lib/formats/parse-error';
 import { createScoreTask } from '@/lib/formats/parse-score';
 import { loadSong } from '@/lib/formats/song/load-song';
@@ -8,6 +9,7 @@ import { runTaskInSlices, type TaskOptions } from '@/lib/task';
 import type { FileStore } from '@/services/files/file-store';
 
 import { openSongSource, readSheetBytes, requireEntryInfo } from './item-files';
+import { getMidiChoices } from './midi-choices-store';
 
 /** `source.readFile` reads the stems that `song` names. */
 export type LoadedSong = { song: Song; source: SongSource };
@@ -23,10 +25,15 @@ export async function loadItemSong(
 }
 
 /** Loads sheet music, or the score of a chart. */
-export async function loadItemScore(fileStore: FileStore, item: LibraryItem, options?: TaskOptions): Promise<Score> {
+export async function loadItemScore(
+  fileStore: FileStore,
+  item: LibraryItem,
+  options?: TaskOptions,
+  midiOptions: MidiOptions = getMidiChoices(item),
+): Promise<Score> {
   if (item.kind === 'chart') return (await loadItemSong(fileStore, item, options)).song.score;
   const bytes = await readSheetBytes(fileStore.libraryDirectory, item);
-  return runTaskInSlices(createScoreTask(bytes), options);
+  return runTaskInSlices(createScoreTask(bytes, midiOptions), options);
 }
 
 export async function readBackingTrack({ libraryDirectory }: FileStore, item: LibraryItem): Promise<Uint8Array> {

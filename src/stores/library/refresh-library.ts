@@ -1,5 +1,5 @@
 import { getErrorMessage } from '@/lib/format-text';
-import type { LibraryItem } from '@/lib/library/library-item';
+import { createLibraryItem, type LibraryItem } from '@/lib/library/library-item';
 import { isOutdatedRevision } from '@/lib/library/revision';
 import { createPromiseQueue } from '@/lib/promise-queue';
 import { createTimeSlicer } from '@/lib/task';
@@ -8,6 +8,7 @@ import type { FileStore } from '@/services/files/file-store';
 
 import { readLibraryIndex, writeLibraryIndex } from './library-index';
 import { isLocationReadable, type ScanStatus, useLibraryStore } from './library-store';
+import { readItemDetails } from './scan/read-item-details';
 import { scanLibrary } from './scan/scan-library';
 import { updateStorageKeys } from './storage-keys-store';
 
@@ -99,4 +100,21 @@ export async function refreshLibrary(fileStore: FileStore): Promise<ScanStatus> 
   const scanStatus = await enqueueOperation(() => runScan(fileStore, scan.signal));
   if (latestScan === scan) useLibraryStore.setState({ scanProgress: null, scanStatus });
   return scanStatus;
+}
+
+/** Reads the file of `item` again although it has not changed, as a changed choice of how to read it requires. */
+export function rereadItem(fileStore: FileStore, item: LibraryItem): Promise<void> {
+  return enqueueOperation(async () => {
+    try {
+      const { parseError: _parseError, canChooseDrums: _canChooseDrums, ...storedItem } = item;
+      const details = await readItemDetails(fileStore.libraryDirectory, { ...storedItem, isDirectory: false }, {});
+      const updatedItem = createLibraryItem({ ...storedItem, ...details, title: item.title });
+      if (updatedItem.parseError) return;
+      const items = useLibraryStore.getState().items.map((other) => (other === item ? updatedItem : other));
+      useLibraryStore.setState({ items });
+      await saveIndex(fileStore, items);
+    } catch (error) {
+      writeLog('error', 'library', `Reading "${item.path}" again failed: ${getErrorMessage(error)}`);
+    }
+  });
 }

@@ -11,13 +11,14 @@ import type { FileStore } from '@/services/files/file-store';
 import { describeLoadError, LIBRARY_MESSAGES } from './describe-load-error';
 import { useIsLibraryLoading, useLibraryItem } from './library-store';
 import { type LoadedSong, loadItemScore, loadItemSong } from './load-item';
+import { useMidiChoices } from './midi-choices-store';
 import { refreshLibrary } from './refresh-library';
 import { getStorageKey } from './storage-keys-store';
 
 export type ItemContentState<Content> =
   | { status: 'loading'; item: LibraryItem | null; progress: number }
   /** `message` is in the user's words. `retry` rescans first, so it also finds a moved or restored file. */
-  | { status: 'failed'; item: LibraryItem | null; message: string; retry: () => void }
+  | { status: 'failed'; item: LibraryItem | null; message: string; error?: unknown; retry: () => void }
   /** Per-file preferences that are stored under `storageKey` follow the file when it is renamed. */
   | { status: 'ready'; item: LibraryItem; storageKey: string; content: Content };
 
@@ -44,13 +45,19 @@ function useItemContent<Content>(id: string | undefined, loadContent: LoadConten
     const updateState = (nextState: ItemContentState<Content>): void => {
       if (!signal.aborted) setState(nextState);
     };
-    const onProgress = (progress: number): void => updateState({ status: 'loading', item, progress });
+    // When the same item is read again with other options, the previous result stays on screen until it is replaced.
+    const onProgress = (progress: number): void => {
+      if (signal.aborted) return;
+      setState((previous) =>
+        previous?.item === item && previous.status !== 'loading' ? previous : { status: 'loading', item, progress },
+      );
+    };
     loadContent(fileStore, item, { signal, onProgress }).then(
       (content) => updateState({ status: 'ready', item, storageKey: getStorageKey(item), content }),
       (error: unknown) => {
         if (signal.aborted) return;
         writeLog('error', 'library', `Loading "${item.path}" failed: ${getErrorMessage(error)}`);
-        setState({ status: 'failed', item, message: describeLoadError(error), retry });
+        setState({ status: 'failed', item, message: describeLoadError(error), error, retry });
       },
     );
     return () => controller.abort();
@@ -63,7 +70,12 @@ function useItemContent<Content>(id: string | undefined, loadContent: LoadConten
 
 /** Loads the score of a sheet or chart item. It waits for the library after start-up, and unmounting cancels it. */
 export function useItemScore(id: string | undefined): ItemContentState<Score> {
-  return useItemContent(id, loadItemScore);
+  const { noteMapId, drumTrackId } = useMidiChoices(useLibraryItem(id));
+  const loadScore = useCallback<LoadContent<Score>>(
+    (fileStore, item, options) => loadItemScore(fileStore, item, options, { noteMapId, drumTrackId }),
+    [noteMapId, drumTrackId],
+  );
+  return useItemContent(id, loadScore);
 }
 
 /** Like `useItemScore`, for a chart with its metadata and stems. */

@@ -1,6 +1,7 @@
 import { readAudioDurationMs } from '@/lib/audio/read-audio-duration';
 import { getExtension, joinPath } from '@/lib/file-path';
 import { isScoreXml } from '@/lib/formats/musicxml/read-musicxml';
+import { NoMidiDrumsError } from '@/lib/formats/midi/midi-reading';
 import { ParseError } from '@/lib/formats/parse-error';
 import { createScoreTask } from '@/lib/formats/parse-score';
 import { loadSong, readSongNames } from '@/lib/formats/song/load-song';
@@ -23,6 +24,7 @@ import {
   readSheetBytes,
   requireEntryInfo,
 } from '../item-files';
+import { getMidiChoices } from '../midi-choices-store';
 import { identifyContent } from '../storage-keys-store';
 
 /** Holds the declaration and comments before a root element. */
@@ -47,8 +49,15 @@ function getScoreDetails({ title, artist, embeddedName, bars, tempoChanges, drum
 
 const readSheetDetails: ReadDetails = async (directory, candidate, options) => {
   const bytes = await readSheetBytes(directory, candidate);
-  const score = await runTaskInSlices(createScoreTask(bytes), options);
-  return { ...getScoreDetails(score), groove: encodeFirstGroove(score), fingerprint: identifyContent([bytes]) };
+  const fingerprint = identifyContent([bytes]);
+  try {
+    const task = createScoreTask(bytes, getMidiChoices({ path: candidate.path, fingerprint }));
+    const score = await runTaskInSlices(task, options);
+    return { ...getScoreDetails(score), groove: encodeFirstGroove(score), fingerprint };
+  } catch (error) {
+    if (!(error instanceof NoMidiDrumsError)) throw error;
+    return { ...describeParseError(candidate, error), fingerprint, canChooseDrums: true };
+  }
 };
 
 /** Stems start together and nearly always end together, so one of them is measured. */
