@@ -10,8 +10,8 @@ import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 
-import { NotationStyleGroup } from './notation-style-group';
 import { DrumReadingGroup } from './drum-reading-group';
+import { NotationStyleGroup } from './notation-style-group';
 import type { SheetDocument } from './sheet-document';
 import { updateSheetView, useSheetViewStore } from './sheet-view-store';
 import { BackingTrackGroup, DrumPartGroup } from './track-groups';

@@ -1,7 +1,7 @@
 import { readAudioDurationMs } from '@/lib/audio/read-audio-duration';
 import { getExtension, joinPath } from '@/lib/file-path';
-import { isScoreXml } from '@/lib/formats/musicxml/read-musicxml';
 import { NoMidiDrumsError } from '@/lib/formats/midi/midi-reading';
+import { isScoreXml } from '@/lib/formats/musicxml/read-musicxml';
 import { ParseError } from '@/lib/formats/parse-error';
 import { createScoreTask } from '@/lib/formats/parse-score';
 import { loadSong, readSongNames } from '@/lib/formats/song/load-song';
