@@ -7,7 +7,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { clamp } from '@/lib/math';
 
-const THUMB_WIDTH = 32;
+export const SLIDER_THUMB_WIDTH = 32;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type SliderProps = {
@@ -24,7 +24,7 @@ type SliderProps = {
 export function Slider({ label, value, minimum, maximum, step = 1, onChange, style }: SliderProps): ReactElement {
   const colors = useColors();
   const [size, handleLayout] = useMeasuredSize();
-  const travel = Math.max(1, (size?.width ?? 0) - THUMB_WIDTH);
+  const travel = Math.max(1, (size?.width ?? 0) - SLIDER_THUMB_WIDTH);
   const thumbX = clamp((value - minimum) / (maximum - minimum || 1), 0, 1) * travel;
 
   // The native accessibility range holds only integers.
@@ -36,7 +36,7 @@ export function Slider({ label, value, minimum, maximum, step = 1, onChange, sty
   }
 
   function handleTouch({ x }: { x: number }): void {
-    changeValue(minimum + ((x - THUMB_WIDTH / 2) / travel) * (maximum - minimum));
+    changeValue(minimum + ((x - SLIDER_THUMB_WIDTH / 2) / travel) * (maximum - minimum));
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -63,7 +63,7 @@ export function Slider({ label, value, minimum, maximum, step = 1, onChange, sty
         style={[styles.slider, style]}
       >
         <View style={[styles.track, { backgroundColor: colors.surfaceRaised }]}>
-          <View style={[styles.track, { width: thumbX + THUMB_WIDTH / 2, backgroundColor: colors.primary }]} />
+          <View style={[styles.track, { width: thumbX + SLIDER_THUMB_WIDTH / 2, backgroundColor: colors.primary }]} />
         </View>
         <View style={[styles.thumb, { transform: [{ translateX: thumbX }] }]} />
       </View>
@@ -72,11 +72,11 @@ export function Slider({ label, value, minimum, maximum, step = 1, onChange, sty
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TOUCH_TARGET_SIZE, minWidth: 2 * THUMB_WIDTH, justifyContent: 'center' },
+  slider: { height: TOUCH_TARGET_SIZE, minWidth: 2 * SLIDER_THUMB_WIDTH, justifyContent: 'center' },
   track: { height: 6, borderRadius: RADIUS.pill },
   thumb: {
     position: 'absolute',
-    width: THUMB_WIDTH,
+    width: SLIDER_THUMB_WIDTH,
     height: 22,
     borderRadius: RADIUS.pill,
     backgroundColor: '#FFFFFF',

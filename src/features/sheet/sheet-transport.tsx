@@ -15,10 +15,9 @@ import { clearLoop } from '@/player/clear-loop';
 import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
-import { PERCENT_TEMPO_SCALE } from '@/player/tools/use-speed-trainer';
+import { PERCENT_TEMPO_SCALE, TEMPO_STEP_PERCENT } from '@/player/tools/use-speed-trainer';
 
 export const TRANSPORT_HEIGHT = 72;
-const TEMPO_STEP_PERCENT = 5;
 
 type SheetTransportProps = { session: PracticeSession; onOpenLoop: () => void };
 

@@ -3,12 +3,10 @@ import { useCallback, useEffect, useMemo } from 'react';
 
 import { useServices } from '@/hooks/use-services';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
-import { STEM_NAMES } from '@/lib/formats/song/song';
-import type { StemFile } from '@/services/audio/audio-output';
-import { MAX_STEM_VOLUME, type StemVolumes } from '@/storage/definitions/song-preferences';
-import type { LoadedSong } from '@/stores/library/load-item';
+import { type StemVolumes } from '@/storage/definitions/song-preferences';
 import { useSongPreferences } from '@/stores/song-preferences-store';
 
+import { listStemFiles } from './list-stem-files';
 import {
   INITIAL_AUDIO_STATE,
   loadSongAudio,
@@ -25,17 +23,6 @@ export type SongAudio = {
   recordingSettings: RecordingSettings;
   reloadAudio: () => void;
 };
-
-function listStemFiles({ song, source }: LoadedSong, volumes: StemVolumes): StemFile[] {
-  return STEM_NAMES.flatMap((stemName) =>
-    (song.stemFileNames[stemName] ?? []).map((name) => ({
-      name,
-      gain: volumes[stemName] / MAX_STEM_VOLUME,
-      getByteCount: () => source.getFileSize(name),
-      readBytes: () => source.readFile(name),
-    })),
-  );
-}
 
 /**
  * Loads the song's stems unless a screen below already has, and keeps them while any such screen is mounted.

@@ -9,6 +9,7 @@ import type { PracticeSession } from '../session/practice-session';
 export type TempoScale = { unit: '%' | 'BPM'; writtenTempo: number; minimum: number; maximum: number };
 
 export const PERCENT_TEMPO_SCALE: TempoScale = { unit: '%', writtenTempo: 100, minimum: 25, maximum: 200 };
+export const TEMPO_STEP_PERCENT = 5;
 
 export type SpeedTrainer = {
   session: PracticeSession;

@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,10 +12,12 @@ import { Text } from '@/components/ui/text';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatDuration } from '@/lib/format-text';
+import { formatDuration, formatPercent } from '@/lib/format-text';
 
 import { updateJamOptions, useJamOptionsStore } from '../jam-stores';
 import type { TrackPlayer } from './track-player';
+import { TrackPositionSlider } from './track-position-slider';
+import { TrackSpeedSheet } from './track-speed-sheet';
 
 export function TrackControls({ player, title }: { player: TrackPlayer; title: string }): ReactElement {
   const colors = useColors();
@@ -25,17 +27,12 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
   const durationMs = useStore(player.store, (state) => state.durationMs);
   const positionSeconds = useStore(player.store, (state) => Math.floor(state.positionMs / 1000));
+  const rate = useStore(player.store, (state) => state.rate);
+  const [isSpeedSheetOpen, setIsSpeedSheetOpen] = useState(false);
 
   const sliders = (
     <XStack flexGrow={isWide ? 3 : 0} alignItems="center" gap={SPACING.sm} paddingHorizontal={SPACING.sm}>
-      <Slider
-        label="Track position"
-        value={positionSeconds}
-        minimum={0}
-        maximum={Math.floor(durationMs / 1000)}
-        onChange={(seconds) => player.seekToTime(seconds * 1000)}
-        style={{ flex: 1, marginRight: SPACING.sm }}
-      />
+      <TrackPositionSlider player={player} />
       <Icon name={trackVolume === 0 ? 'volume-mute' : 'volume-medium'} color={colors.labelMuted} />
       <Slider
         label="Track volume"
@@ -51,7 +48,7 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
 
   return (
     <Card padding={isShort ? SPACING.xs : SPACING.sm}>
-      <XStack alignItems="center" gap={SPACING.md}>
+      <XStack alignItems="center" gap={isTablet ? SPACING.md : SPACING.sm}>
         {isLoading ? (
           <ActivityIndicator color={colors.primary} style={{ width: TOUCH_TARGET_SIZE }} />
         ) : (
@@ -62,7 +59,7 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
             onPress={() => (isPlaying ? player.pausePlayback() : void player.startPlayback())}
           />
         )}
-        <YStack flex={1} flexBasis={130}>
+        <YStack flex={1} flexBasis={isWide ? 130 : 0}>
           <Text weight="semibold" numberOfLines={1}>
             {title}
           </Text>
@@ -72,6 +69,13 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
         </YStack>
         {isWide && sliders}
         <Chip
+          label={formatPercent(rate)}
+          accessibilityLabel={`Speed: ${formatPercent(rate)}`}
+          icon={isTablet ? 'speedometer-outline' : undefined}
+          onPress={() => setIsSpeedSheetOpen(true)}
+        />
+        <LoopMarksChip player={player} isDisabled={isLoading} />
+        <Chip
           label="Loop"
           icon="repeat"
           isIconOnly={!isTablet}
@@ -80,6 +84,21 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
         />
       </XStack>
       {!isWide && sliders}
+      {isSpeedSheetOpen && <TrackSpeedSheet player={player} onClose={() => setIsSpeedSheetOpen(false)} />}
     </Card>
+  );
+}
+
+function LoopMarksChip({ player, isDisabled }: { player: TrackPlayer; isDisabled: boolean }): ReactElement {
+  const marks = useStore(player.store, (state) => state.loopMarks);
+  const isAwaitingEnd = marks?.endMs === null;
+  return (
+    <Chip
+      label={isAwaitingEnd ? 'Set B' : 'A–B'}
+      accessibilityLabel={isAwaitingEnd ? 'Set B, the end of the loop' : 'A–B loop'}
+      isSelected={marks !== null}
+      isDisabled={isDisabled}
+      onPress={() => player.advanceLoopMarks()}
+    />
   );
 }

@@ -1,18 +1,26 @@
 import { createStore } from 'zustand';
 
-import { TrackPlayback } from '@/lib/jam/track-playback';
+import { getSpanPositionMs, type RecordingSpan } from '@/lib/audio/recording-span';
+import { START_DELAY_MS } from '@/lib/engine/practice-engine';
+import { advanceLoopMarks, getMarkedLoop, type LoopMarks, MIN_LOOP_MS } from '@/lib/jam/loop-marks';
 import type { LibraryItem } from '@/lib/library/library-item';
+import type { TimeSpan } from '@/lib/score/score';
 import { prepareAudio } from '@/player/session/prepare-audio';
 import type { Recording } from '@/services/audio/audio-output';
 import type { Services } from '@/services/services';
 
 import { loadTrack } from './load-track';
 
-/** Leaves the audio thread time to receive the first span. */
-const START_DELAY_MS = 30;
 const UPDATE_INTERVAL_MS = 200;
 
-type TrackState = {
+type TrackOptions = {
+  rate: number;
+  loopMarks: LoopMarks;
+  /** Repeats the whole track while no A/B loop is marked. */
+  isLooping: boolean;
+};
+
+type TrackState = TrackOptions & {
   isLoading: boolean;
   /** The user has asked for playback. It starts when the track and the output are ready. */
   isPlaying: boolean;
@@ -22,7 +30,7 @@ type TrackState = {
   errorMessage: string | null;
 };
 
-/** Loads and plays one backing track on the audio clock, independently of the metronome. */
+/** Loads one backing track and plays it as a single recording span, independently of the metronome. */
 export class TrackPlayer {
   readonly store = createStore<TrackState>(() => ({
     isLoading: true,
@@ -30,16 +38,18 @@ export class TrackPlayer {
     positionMs: 0,
     durationMs: 0,
     errorMessage: null,
+    rate: 1,
+    loopMarks: null,
+    isLooping: false,
   }));
 
   private readonly services: Services;
   private readonly item: LibraryItem;
   private loadController = new AbortController();
   private recording: Recording | null = null;
-  private playback: TrackPlayback | null = null;
+  private span: RecordingSpan | null = null;
   private updateInterval: ReturnType<typeof setInterval> | undefined;
   private volume = 1;
-  private isLooping = false;
 
   constructor(services: Services, item: LibraryItem) {
     this.services = services;
@@ -62,7 +72,7 @@ export class TrackPlayer {
     this.store.setState({ isLoading: false, durationMs: recording?.durationMs ?? 0, errorMessage });
   }
 
-  /** Pauses and frees the decoded audio. The position stays, and `startPlayback` loads the track again. */
+  /** Pauses and frees the audio. The position stays, and `startPlayback` loads the track again. */
   releaseBuffers(): void {
     this.pausePlayback();
     this.loadController.abort();
@@ -77,19 +87,22 @@ export class TrackPlayer {
     if (!this.recording) return;
     const isReady = await prepareAudio(this.services.audioOutput, []);
     // `pausePlayback` clears the flag to cancel a start that is still waiting.
-    if (isReady && this.store.getState().isPlaying) this.scheduleFromPosition();
+    if (isReady && this.store.getState().isPlaying) this.replaceSpan();
     else this.pausePlayback();
   }
 
   pausePlayback(): void {
-    const positionMs = this.playback?.getPositionMs(this.getCurrentTimeMs()) ?? this.store.getState().positionMs;
-    this.stopSound();
+    const nowMs = this.getCurrentTimeMs();
+    const positionMs = this.getPositionMs(nowMs);
+    clearInterval(this.updateInterval);
+    this.recording?.endSpans(nowMs);
+    this.span = null;
     this.store.setState({ isPlaying: false, positionMs });
   }
 
   seekToTime(positionMs: number): void {
-    this.store.setState({ positionMs: Math.min(positionMs, this.store.getState().durationMs) });
-    if (this.playback) this.scheduleFromPosition();
+    if (this.span) this.replaceSpan(positionMs);
+    else this.store.setState({ positionMs });
   }
 
   setVolume(volume: number): void {
@@ -97,32 +110,50 @@ export class TrackPlayer {
     this.recording?.setVolume(volume);
   }
 
-  setLooping(isLooping: boolean): void {
-    this.isLooping = isLooping;
-    this.updatePlayback();
+  /** Playback continues without a break. */
+  updateOptions(changes: Partial<TrackOptions>): void {
+    this.store.setState(changes);
+    if (this.span) this.replaceSpan();
   }
 
-  private scheduleFromPosition(): void {
-    this.stopSound();
-    if (!this.recording) return;
-    const startTimeMs = this.getCurrentTimeMs() + START_DELAY_MS;
-    this.playback = new TrackPlayback(this.recording, startTimeMs, this.store.getState().positionMs);
-    this.updateInterval = setInterval(() => this.updatePlayback(), UPDATE_INTERVAL_MS);
-    this.updatePlayback();
+  /** Marks A, then B, at the current position, and then clears both. */
+  advanceLoopMarks(): void {
+    const positionMs = this.getPositionMs(this.getCurrentTimeMs());
+    this.updateOptions({ loopMarks: advanceLoopMarks(this.store.getState().loopMarks, positionMs) });
   }
 
-  private updatePlayback(): void {
-    if (!this.playback) return;
-    const nowMs = this.getCurrentTimeMs();
-    this.playback.updateSchedule(nowMs, this.isLooping);
-    if (this.playback.isFinished(nowMs)) this.pausePlayback();
-    else this.store.setState({ positionMs: this.playback.getPositionMs(nowMs) });
-  }
-
-  private stopSound(): void {
+  /** Plays from `requestedPositionMs`, or else from where playback would be, with the current options. */
+  private replaceSpan(requestedPositionMs?: number): void {
+    const { rate, durationMs } = this.store.getState();
+    const loop = this.getLoop();
+    const timeMs = this.getCurrentTimeMs() + START_DELAY_MS;
+    let positionMs = requestedPositionMs ?? this.getPositionMs(timeMs);
+    if (loop && positionMs >= loop.endMs) positionMs = loop.startMs;
+    this.span = { timeMs, positionMs, rate, loop, durationMs: loop ? Infinity : Math.max(0, durationMs - positionMs) / rate };
+    this.recording?.endSpans(timeMs);
+    this.recording?.scheduleSpan(this.span);
+    this.store.setState({ positionMs });
     clearInterval(this.updateInterval);
-    this.playback?.stopPlayback(this.getCurrentTimeMs());
-    this.playback = null;
+    this.updateInterval = setInterval(() => this.updatePosition(), UPDATE_INTERVAL_MS);
+  }
+
+  private getLoop(): TimeSpan | undefined {
+    const { loopMarks, isLooping, durationMs } = this.store.getState();
+    return getMarkedLoop(loopMarks) ?? (isLooping ? { startMs: 0, endMs: Math.max(durationMs, MIN_LOOP_MS) } : undefined);
+  }
+
+  private updatePosition(): void {
+    const nowMs = this.getCurrentTimeMs();
+    if (this.span && nowMs >= this.span.timeMs + this.span.durationMs) {
+      this.pausePlayback();
+      this.seekToTime(0);
+    } else {
+      this.store.setState({ positionMs: this.getPositionMs(nowMs) });
+    }
+  }
+
+  private getPositionMs(timeMs: number): number {
+    return this.span ? getSpanPositionMs(this.span, timeMs) : this.store.getState().positionMs;
   }
 
   private getCurrentTimeMs(): number {

@@ -18,7 +18,7 @@ export function useTrackPlayer(item: LibraryItem): TrackPlayer {
     return () => player.releaseBuffers();
   }, [player]);
   useEffect(() => player.setVolume(trackVolume), [player, trackVolume]);
-  useEffect(() => player.setLooping(isTrackLooping), [player, isTrackLooping]);
+  useEffect(() => player.updateOptions({ isLooping: isTrackLooping }), [player, isTrackLooping]);
   useEffect(() => inputEvents.on('kitDisconnect', () => player.pausePlayback()), [player]);
   useSuspension(() => player.releaseBuffers());
   return player;

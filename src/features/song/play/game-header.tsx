@@ -27,6 +27,7 @@ export function GameHeader({ session, title, difficultyLabel, coverUri, onPause 
   const colors = useColors();
   const { isTablet, isShort } = useWindowLayout();
   const isStepMode = useSessionState(session, (state) => state.isStepMode);
+  const rate = useSessionState(session, (state) => state.rate);
   const sections = useMemo(() => getSections(session.score.bars), [session]);
   const sectionName = useSessionState(
     session,
@@ -41,7 +42,7 @@ export function GameHeader({ session, title, difficultyLabel, coverUri, onPause 
           {title}
         </Text>
         <Text variant={isTablet ? 'body' : 'caption'} numberOfLines={1}>
-          {sectionName ? `${difficultyLabel} · ${sectionName}` : difficultyLabel}
+          {[difficultyLabel, rate !== 1 && `${formatPercent(rate)} speed`, sectionName].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <View style={styles.score}>

@@ -12,7 +12,7 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatInteger } from '@/lib/format-text';
 import type { PracticeLoop } from '@/lib/practice/weak-bars';
 import type { RunOutcome } from '@/lib/progress/run-outcome';
-import { isFullCombo } from '@/lib/progress/run-record';
+import { getRunTempo, isFullCombo } from '@/lib/progress/run-record';
 import { formatPartName } from '@/lib/score/format-part-name';
 import type { DrumPart } from '@/lib/score/score';
 import type { SongDocument } from '@/player/recording/song-document';
@@ -25,7 +25,9 @@ import { saveSuggestedLoop, updateSheetFile } from '@/stores/sheet-file-store';
 
 function getSubtitle(part: DrumPart, { run, isNewBest, previousBest }: RunOutcome): string {
   const difficultyLabel = formatPartName(part);
-  if (run.isStepMode || previousBest === 0) return difficultyLabel;
+  if (run.isStepMode) return difficultyLabel;
+  if (run.minRate < 1) return `${difficultyLabel} · Slowed to ${getRunTempo(run)}\u00A0%, so it sets no best`;
+  if (previousBest === 0) return difficultyLabel;
   return `${difficultyLabel} · Your best ${isNewBest ? 'was' : 'is'} ${formatInteger(previousBest)}`;
 }
 
@@ -41,6 +43,7 @@ export function GameResults({ session, song, chart, outcome, onRestart }: GameRe
   const { item, storageKey } = song;
   const { score, part, partIndex } = chart;
   const result = useSessionState(session, (state) => state.result);
+  const finalRate = useSessionState(session, (state) => state.rate);
   if (!result) return null;
 
   function openPracticeLoop(loop: PracticeLoop): void {
@@ -57,7 +60,7 @@ export function GameResults({ session, song, chart, outcome, onRestart }: GameRe
       title={item.title}
       subtitle={getSubtitle(part, outcome)}
       stats={[{ label: 'Max combo', value: formatInteger(result.maxCombo) }]}
-      weakBars={{ bars: score.bars, finalRate: 1, onPractise: openPracticeLoop }}
+      weakBars={{ bars: score.bars, finalRate, onPractise: openPracticeLoop }}
       primaryAction={{ label: 'Done', gesture: 'continue', icon: 'checkmark', onPress: navigateBack }}
       secondaryAction={{ label: 'Play again', gesture: 'retry', icon: 'refresh', onPress: onRestart }}
     >

@@ -1,9 +1,8 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { presentToast } from '@/components/ui/toast-store';
-import { useColors } from '@/hooks/use-colors';
+import type { InitialPlayback } from '@/lib/engine/engine-types';
 import { formatPartName } from '@/lib/score/format-part-name';
 import { ItemStatusScreen } from '@/player/item-status-screen';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
@@ -24,27 +23,27 @@ import { PauseMenu } from './pause-menu';
 import { SongProgressBar } from './song-progress-bar';
 import { useGameLifecycle } from './use-game-lifecycle';
 import { useGameSession } from './use-game-session';
+import { parseSpeedParameter } from '../game-speed';
 import { SongBackdrop } from '../song-backdrop';
 
 export function GameScreen(): ReactElement {
-  const { id, mode } = useLocalSearchParams<{ id: string; mode?: string }>();
+  const { id, mode, speed } = useLocalSearchParams<{ id: string; mode?: string; speed?: string }>();
   const state = useItemSong(id);
   if (state.status !== 'ready') return <ItemStatusScreen state={state} />;
-  return <HighwayGame song={state} isStepMode={mode === STEP_MODE_PARAMETER} />;
+  return <HighwayGame song={state} initialPlayback={{ isStepMode: mode === STEP_MODE_PARAMETER, rate: parseSpeedParameter(speed) }} />;
 }
 
-function HighwayGame({ song, isStepMode }: { song: SongDocument; isStepMode: boolean }): ReactElement {
+function HighwayGame({ song, initialPlayback }: { song: SongDocument; initialPlayback: InitialPlayback }): ReactElement {
   const { item, storageKey } = song;
-  const colors = useColors();
   const isFocused = useIsFocused();
   const coverUri = useCoverUri(item);
   const chart = usePlayableChart(song);
   const audio = useSongAudio(song, useSongMix(storageKey).volumes);
   const { recordingSettings } = audio;
-  const { session, outcome } = useGameSession({ song, chart, recordingSettings, isStepMode });
+  const { session, outcome } = useGameSession({ song, chart, recordingSettings, initialPlayback });
   const { isPauseMenuOpen, pauseGame, resumeGame, restartGame } = useGameLifecycle(session, audio.isReady);
 
-  const audioProblem = describeAudioProblem(audio.state, !isStepMode);
+  const audioProblem = describeAudioProblem(audio.state, !initialPlayback.isStepMode);
   useEffect(() => {
     if (audioProblem) presentToast(audioProblem);
   }, [audioProblem]);
@@ -58,24 +57,18 @@ function HighwayGame({ song, isStepMode }: { song: SongDocument; isStepMode: boo
       onPause={pauseGame}
     />
   );
-  const loadingIndicator =
-    audio.state.status === 'loading' ? (
-      <AudioStatus audio={audio} />
-    ) : (
-      <ActivityIndicator aria-label="Applying your mix" size="large" color={colors.primary} />
-    );
 
   return (
     <PlayerFrame background={<SongBackdrop title={item.title} coverUri={coverUri} />}>
       <SongProgressBar session={session} recordingDurationMs={recordingSettings.recordingDurationMs} />
       <GameStage session={session} header={header}>
-        {!audio.isReady && !isPauseMenuOpen && loadingIndicator}
+        {!audio.isReady && !isPauseMenuOpen && <AudioStatus audio={audio} />}
       </GameStage>
       {isPauseMenuOpen && isFocused && (
         <PauseMenu
+          session={session}
           storageKey={storageKey}
           audio={audio}
-          isStepMode={isStepMode}
           onResume={resumeGame}
           onRestart={restartGame}
         />

@@ -11,20 +11,27 @@ import { SPACING } from '@/constants/layout';
 import { AudioStatus } from '@/player/recording/audio-status';
 import { SongOffsetRow } from '@/player/recording/song-offset-row';
 import type { SongAudio } from '@/player/recording/use-song-audio';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
 import { KitControl } from '@/player/tools/kit-control';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
+import { SpeedRow } from '@/player/tools/speed-row';
+
+import { GAME_SPEED_HINT } from '../game-speed';
 
 type PauseMenuProps = {
+  session: PracticeSession;
   storageKey: string;
   audio: SongAudio;
-  isStepMode: boolean;
   onResume: () => void;
   onRestart: () => void;
 };
 
 /** The options are a second page of the same sheet. Double kick is not among them, because it would end the run. */
-export function PauseMenu({ storageKey, audio, isStepMode, onResume, onRestart }: PauseMenuProps): ReactElement {
+export function PauseMenu({ session, storageKey, audio, onResume, onRestart }: PauseMenuProps): ReactElement {
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const rate = useSessionState(session, (state) => state.rate);
+  const isStepMode = useSessionState(session, (state) => state.isStepMode);
   if (areOptionsOpen) {
     return (
       <Sheet isOpen onClose={() => setAreOptionsOpen(false)} title="Options">
@@ -43,6 +50,7 @@ export function PauseMenu({ storageKey, audio, isStepMode, onResume, onRestart }
           <Button label="Quit" icon="exit-outline" variant="destructive" onPress={navigateBack} style={styles.button} />
         </XStack>
         <RowGroup>
+          <SpeedRow subtitle={GAME_SPEED_HINT} rate={rate} onChange={(value) => session.setRate(value)} />
           <Row title="Options" icon="options" onPress={() => setAreOptionsOpen(true)} />
         </RowGroup>
         <AudioStatus audio={audio} hasMetronomeFallback={!isStepMode} />

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
+import type { InitialPlayback } from '@/lib/engine/engine-types';
 import { getPartReference } from '@/lib/progress/part-reference';
 import type { RunOutcome } from '@/lib/progress/run-outcome';
 import type { SongDocument } from '@/player/recording/song-document';
@@ -14,13 +15,13 @@ type GameSessionOptions = {
   song: SongDocument;
   chart: PlayableChart;
   recordingSettings: RecordingSettings;
-  isStepMode: boolean;
+  initialPlayback: InitialPlayback;
 };
 
 type GameSession = { session: PracticeSession; outcome: RunOutcome | null };
 
 /** Creates the session for the chosen difficulty and records each of its runs. */
-export function useGameSession({ song, chart, recordingSettings, isStepMode }: GameSessionOptions): GameSession {
+export function useGameSession({ song, chart, recordingSettings, initialPlayback }: GameSessionOptions): GameSession {
   const { score, difficulties, partIndex, part } = chart;
   const difficulty = difficulties[partIndex];
   const { storageKey } = song;
@@ -32,7 +33,7 @@ export function useGameSession({ song, chart, recordingSettings, isStepMode }: G
   const session = usePracticeSession({
     score,
     notes: part.notes,
-    initialPlayback: { isStepMode },
+    initialPlayback,
     settings,
   });
   const { outcome } = useRunRecorder(session, () => ({

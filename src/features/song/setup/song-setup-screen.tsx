@@ -19,6 +19,7 @@ import { usePlayableChart } from '@/player/recording/use-playable-chart';
 import { useSongAudio } from '@/player/recording/use-song-audio';
 import { useSongMix } from '@/player/recording/use-song-mix';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
+import { SpeedRow } from '@/player/tools/speed-row';
 import { useCoverUri } from '@/stores/library/use-cover-uri';
 import { useItemSong } from '@/stores/library/use-item-content';
 import { discardSuggestedLoop, updateSheetFile } from '@/stores/sheet-file-store';
@@ -28,6 +29,7 @@ import { DifficultyPicker } from './difficulty-picker';
 import { Mixer } from './mixer';
 import { SetupLayout } from './setup-layout';
 import { SongHero } from './song-hero';
+import { GAME_SPEED_HINT } from '../game-speed';
 import { SongBackdrop } from '../song-backdrop';
 
 export function SongSetupScreen(): ReactElement {
@@ -42,10 +44,15 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
   const mix = useSongMix(storageKey);
   const audio = useSongAudio(song, mix.volumes);
   const [isStepMode, setIsStepMode] = useState(false);
+  const [rate, setRate] = useState(1);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
   function openGame(): void {
-    const params = isStepMode ? { id: item.id, mode: STEP_MODE_PARAMETER } : { id: item.id };
+    const params = {
+      id: item.id,
+      ...(isStepMode && { mode: STEP_MODE_PARAMETER }),
+      ...(rate !== 1 && { speed: Math.round(rate * 100) }),
+    };
     router.navigate({ pathname: '/play/game/[id]', params });
   }
 
@@ -94,6 +101,7 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
           <SectionTitle title="Difficulty" />
           <DifficultyPicker song={song} chart={chart} />
           <RowGroup>
+            <SpeedRow subtitle={GAME_SPEED_HINT} rate={rate} onChange={setRate} />
             <SwitchRow
               title="Note-by-note"
               subtitle="The song waits for you. No score"

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import { Stepper } from '@/components/ui/stepper';
+import { formatDuration } from '@/lib/format-text';
+import { getMarkedLoop, MIN_LOOP_MS } from '@/lib/jam/loop-marks';
+import { SpeedRow } from '@/player/tools/speed-row';
+
+import type { TrackPlayer } from './track-player';
+
+const MARK_STEP_MS = 50;
+
+/** The track's speed, and fine adjustment of its A/B loop. */
+export function TrackSpeedSheet({ player, onClose }: { player: TrackPlayer; onClose: () => void }): ReactElement {
+  const rate = useStore(player.store, (state) => state.rate);
+  const durationMs = useStore(player.store, (state) => state.durationMs);
+  const loop = getMarkedLoop(useStore(player.store, (state) => state.loopMarks));
+  return (
+    <Sheet isOpen onClose={onClose} title="Speed and loop">
+      <RowGroup footer={loop ? undefined : 'To loop a passage, tap A–B where it starts and again where it ends.'}>
+        <SpeedRow subtitle="The pitch stays the same" rate={rate} onChange={(value) => player.updateOptions({ rate: value })} />
+        {loop && (
+          <MarkRow
+            title="Loop start"
+            value={loop.startMs}
+            minimum={0}
+            maximum={loop.endMs - MIN_LOOP_MS}
+            onChange={(startMs) => player.updateOptions({ loopMarks: { ...loop, startMs } })}
+          />
+        )}
+        {loop && (
+          <MarkRow
+            title="Loop end"
+            value={loop.endMs}
+            minimum={loop.startMs + MIN_LOOP_MS}
+            maximum={durationMs}
+            onChange={(endMs) => player.updateOptions({ loopMarks: { ...loop, endMs } })}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+type MarkRowProps = { title: string; value: number; minimum: number; maximum: number; onChange: (timeMs: number) => void };
+
+function MarkRow({ title, ...stepperProps }: MarkRowProps): ReactElement {
+  const valueText = formatMark(stepperProps.value);
+  return (
+    <Row
+      title={title}
+      trailing={<Stepper label={title.toLowerCase()} valueText={valueText} step={MARK_STEP_MS} {...stepperProps} />}
+    />
+  );
+}
+
+/** Formats minutes, seconds and hundredths: "1:05.25". */
+function formatMark(timeMs: number): string {
+  const hundredths = Math.round(timeMs / 10);
+  return `${formatDuration(Math.floor(hundredths / 100) * 1000)}.${String(hundredths % 100).padStart(2, '0')}`;
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/ui/row';
+import { Stepper } from '@/components/ui/stepper';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatPercent } from '@/lib/format-text';
+
+import { PERCENT_TEMPO_SCALE, TEMPO_STEP_PERCENT } from './use-speed-trainer';
+
+type SpeedRowProps = { subtitle: string; rate: number; onChange: (rate: number) => void };
+
+export function SpeedRow({ subtitle, rate, onChange }: SpeedRowProps): ReactElement {
+  const { isWide } = useWindowLayout();
+  const stepper = (
+    <Stepper
+      label="speed"
+      value={Math.round(rate * 100)}
+      valueText={formatPercent(rate)}
+      minimum={PERCENT_TEMPO_SCALE.minimum}
+      maximum={PERCENT_TEMPO_SCALE.maximum}
+      step={TEMPO_STEP_PERCENT}
+      onChange={(percent) => onChange(percent / 100)}
+    />
+  );
+  return <Row title="Speed" subtitle={subtitle} icon={isWide ? 'speedometer' : undefined} trailing={stepper} />;
+}
