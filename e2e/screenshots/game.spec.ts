@@ -51,3 +51,17 @@ defineScreenshotTour('rhythm game with a chart that has no audio', async (page, 
   await getButton(page, 'Pause').waitFor();
   await captureScreen('game-note-by-note');
 });
+
+defineScreenshotTour('rhythm game at a lower speed', async (page, captureScreen) => {
+  await addLibraryFiles(page, { 'Groove/notes.chart': buildGrooveChart({ noteCount: 12 }) });
+  await openLibraryItem(page, 'chart', 'Groove');
+  await getButton(page, 'Decrease speed').click();
+  await captureScreen('game-setup-slowed');
+  await startKitReplay(page);
+  await getButton(page, 'Play').click();
+  await getButton(page, 'Pause').click();
+  await captureScreen('game-paused-slowed');
+  await getButton(page, 'Restart').click();
+  await getButton(page, 'Done').waitFor();
+  await captureScreen('game-results-slowed');
+});

@@ -71,3 +71,25 @@ defineScreenshotTour('jam video', async (page, captureScreen) => {
   await getButton(page, 'Enlarge video').click();
   await captureScreen('jam-video-enlarged');
 });
+
+defineScreenshotTour('jam song', async (page, captureScreen) => {
+  await page.goto('/play/jam');
+  await getButton(page, 'Backing').click();
+  await chooseOption(page, 'Local audio file');
+  await getButton(page, 'Add starter songs').click();
+  await page.getByRole('radio', { name: 'Night Drive' }).waitFor();
+  await captureScreen('jam-songs');
+  await chooseOption(page, 'Night Drive');
+  await getButton(page, 'Play track').waitFor();
+  const position = page.getByRole('slider', { name: 'Track position' });
+  await position.click({ position: { x: 90, y: 22 } });
+  await page.getByRole('switch', { name: 'A–B loop' }).click();
+  await position.click({ position: { x: 170, y: 22 } });
+  await page.getByRole('switch', { name: /^Set B/ }).click();
+  await getButton(page, 'Speed: 100 %').click();
+  await getButton(page, 'Decrease speed').click();
+  await captureScreen('jam-speed');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Play track').click();
+  await captureScreen('jam-song');
+});

@@ -20,6 +20,7 @@ export function createSignal(samples, sampleRate) {
     values.reduce((maximum, value, index) => Math.max(maximum, Math.abs(getValue(value, index))), 0);
 
   return {
+    samples,
     getValue: (timeMs) => samples[getFrame(timeMs)],
     getPeak: (fromMs, toMs) => getMaximum(getSpan(fromMs, toMs), (value) => value),
     getMaxError: (fromMs, toMs, getExpectedValue) =>

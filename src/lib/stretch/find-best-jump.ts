@@ -2,11 +2,13 @@ import { convertMsToFrames, type PcmSource } from '../audio/pcm-source';
 import { clamp } from '../math';
 
 /** The spacing of the jumps that are compared. */
-const STEP_MS = 0.25;
-/** Two positions are compared at every third step of the 24 ms around them, of which 16 ms are before them. */
-const POINT_STEP_COUNT = 3;
-const WINDOW_STEP_COUNT = 96;
-const LEADING_STEP_COUNT = 64;
+const STEP_MS = 1 / 3;
+/** Two positions are compared over the 30 ms around them, of which 22 ms are before them. */
+const WINDOW_STEP_COUNT = 90;
+const LEADING_STEP_COUNT = 66;
+/** The steps of the window that are compared. They are uneven, so that no frequency is sampled only at its zeros. */
+const POINT_STEPS = Int32Array.of(0, 2, 7, 10, 16, 17, 21, 28, 31, 33, 38, 42, 43, 49, 52, 57, 59, 66, 70, 71, 76, 82, 85, 89);
+const OFF_GRID_SHARE = 0.05;
 /** Without a JIT, integer arithmetic is the fastest; at this scale the sums stay within 31 bits. */
 const SAMPLE_SCALE = 2048;
 
@@ -18,35 +20,47 @@ export function findBestJump(source: PcmSource, frame: number, minJump: number, 
   const step = Math.max(1, convertMsToFrames(source, STEP_MS));
   const jumpCount = Math.floor((maxJump - minJump) / step) + 1;
   const windowFrame = frame - LEADING_STEP_COUNT * step;
-  const pattern = readPoints(source, windowFrame, step * POINT_STEP_COUNT, WINDOW_STEP_COUNT / POINT_STEP_COUNT);
+  const points = readPoints(source, windowFrame, step, WINDOW_STEP_COUNT);
+  const pattern = POINT_STEPS.map((pointStep) => points[pointStep]);
   // One extra step on each side serves the interpolation.
   const firstJump = minJump - step;
   const candidates = readPoints(source, windowFrame + firstJump, step, jumpCount + WINDOW_STEP_COUNT + 2);
+  // A perfect match that lies between two steps differs by about this much at the nearer one.
+  const offGridDifference = OFF_GRID_SHARE * pattern.reduce((sum, point) => sum + point * point, 0);
 
-  let bestIndex = 1;
+  const direction = Math.sign(minJump);
+  let bestJump = minJump;
   let bestCost = Infinity;
+  let previousDifference = Infinity;
   for (let index = 1; index <= jumpCount; index++) {
-    const distance = Math.abs(firstJump + index * step);
-    const cost = (measureDifference(pattern, candidates, index, bestCost * distance) + 1) / distance;
+    const distance = direction * (firstJump + index * step);
+    const limit = bestCost * distance + offGridDifference;
+    const difference = measureDifference(pattern, candidates, index, limit);
+    const isDescending = difference <= previousDifference;
+    previousDifference = difference;
+    if (difference >= limit || !isDescending) continue;
+    const after = measureDifference(pattern, candidates, index + 1, Infinity);
+    if (after < difference && index < jumpCount) continue;
+    const before = measureDifference(pattern, candidates, index - 1, Infinity);
+    // The minimum of the parabola through the three values, within half a step.
+    const curvature = before - 2 * difference + after;
+    const offset = curvature > 0 ? clamp((before - after) / (2 * curvature), -0.5, 0.5) : 0;
+    const minDifference = difference + ((after - before + curvature * offset) * offset) / 2;
+    const cost = (Math.max(0, minDifference) + 1) / distance;
     if (cost >= bestCost) continue;
     bestCost = cost;
-    bestIndex = index;
+    bestJump = Math.round(firstJump + (index + offset) * step);
   }
-
-  const [before, best, after] = [-1, 0, 1].map((offset) =>
-    measureDifference(pattern, candidates, bestIndex + offset, Infinity),
-  );
-  const curvature = before - 2 * best + after;
-  const vertexOffset = curvature > 0 ? clamp((before - after) / (2 * curvature), -0.5, 0.5) : 0;
-  return clamp(Math.round(firstJump + (bestIndex + vertexOffset) * step), minJump, maxJump);
+  return clamp(bestJump, minJump, maxJump);
 }
 
 /** Returns the sum of squared differences, or a partial sum as soon as that exceeds `limit`. */
 function measureDifference(pattern: Int32Array, candidates: Int32Array, startIndex: number, limit: number): number {
-  const pointCount = pattern.length;
+  const steps = POINT_STEPS;
+  const pointCount = steps.length;
   let sum = 0;
-  for (let point = 0, index = startIndex; point < pointCount && sum <= limit; point++, index += POINT_STEP_COUNT) {
-    const difference = pattern[point] - candidates[index];
+  for (let point = 0; point < pointCount && sum <= limit; point++) {
+    const difference = pattern[point] - candidates[startIndex + steps[point]];
     sum += difference * difference;
   }
   return sum;

@@ -7,7 +7,7 @@ const HOP_MS = 2;
 /** The level at a hop is the energy of this many hops from it on. */
 const LEVEL_HOP_COUNT = 3;
 /** A level is compared with the highest one of this many earlier hops, which span the period of a low bass note. */
-const HISTORY_HOP_COUNT = 15;
+const HISTORY_HOP_COUNT = 18;
 /** The rise in energy that counts as an onset. */
 const MIN_RISE_RATIO = 2.2;
 /** The mean energy of a signal near -80 dBFS. */
@@ -25,7 +25,7 @@ type Band = { spacingMs: number; strideMs: number };
 /** Cymbals and stick noise; drum bodies; kick and bass. An earlier band locates an onset more exactly. */
 const BANDS: readonly Band[] = [
   { spacingMs: 0.02, strideMs: 1 / 6 },
-  { spacingMs: 0.25, strideMs: 1 / 4 },
+  { spacingMs: 1 / 3, strideMs: 1 / 3 },
   { spacingMs: 2, strideMs: 1 / 2 },
 ];
 
@@ -56,7 +56,7 @@ function findRises(source: PcmSource, band: Band, startFrame: number, endFrame: 
   const levels = measureEnergies(source, band, firstFrame, hopFrameCount, hopCount + LEVEL_HOP_COUNT);
   const riseFrames: number[] = [];
   for (let hop = 0; hop < hopCount; hop++) {
-    for (let offset = 1; offset < LEVEL_HOP_COUNT; offset++) levels[hop] += levels[hop + offset];
+    levels[hop] += levels[hop + 1] + levels[hop + 2];
     if (hop < HISTORY_HOP_COUNT) continue;
     const maxEarlierLevel = levels[hop] / MIN_RISE_RATIO - SILENCE_ENERGY;
     let age = LEVEL_HOP_COUNT;
@@ -70,7 +70,7 @@ function findRises(source: PcmSource, band: Band, startFrame: number, endFrame: 
 function isRiseConfirmed(source: PcmSource, band: Band, riseFrame: number): boolean {
   if (band.strideMs <= band.spacingMs) return true;
   const levelFrameCount = convertMsToFrames(source, HOP_MS * LEVEL_HOP_COUNT);
-  const historyCount = HISTORY_HOP_COUNT / LEVEL_HOP_COUNT - 1;
+  const historyCount = HISTORY_HOP_COUNT / LEVEL_HOP_COUNT - 2;
   const denseBand = { ...band, strideMs: 2 * band.spacingMs };
   const firstFrame = riseFrame - historyCount * levelFrameCount;
   const levels = measureEnergies(source, denseBand, firstFrame, levelFrameCount, historyCount + 1);

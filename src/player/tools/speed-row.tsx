@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/ui/row';
 import { Stepper } from '@/components/ui/stepper';
-import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatPercent } from '@/lib/format-text';
 
 import { PERCENT_TEMPO_SCALE, TEMPO_STEP_PERCENT } from './use-speed-trainer';
@@ -10,7 +9,6 @@ import { PERCENT_TEMPO_SCALE, TEMPO_STEP_PERCENT } from './use-speed-trainer';
 type SpeedRowProps = { subtitle: string; rate: number; onChange: (rate: number) => void };
 
 export function SpeedRow({ subtitle, rate, onChange }: SpeedRowProps): ReactElement {
-  const { isWide } = useWindowLayout();
   const stepper = (
     <Stepper
       label="speed"
@@ -22,5 +20,5 @@ export function SpeedRow({ subtitle, rate, onChange }: SpeedRowProps): ReactElem
       onChange={(percent) => onChange(percent / 100)}
     />
   );
-  return <Row title="Speed" subtitle={subtitle} icon={isWide ? 'speedometer' : undefined} trailing={stepper} />;
+  return <Row title="Speed" subtitle={subtitle} icon="speedometer" trailing={stepper} />;
 }

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { START_DELAY_MS } from '@/lib/engine/practice-engine';
+
 import { createFakeAudioBytes } from '../../support/fake-audio-output';
 import { VIDEO_LOAD_DURATION_MS } from '../../support/fake-video-embed';
+import { renderSong } from '../../support/game';
 import { renderAppWithFiles } from '../../support/library';
 import { tapPads } from '../../support/play-pads';
 import { adjustSlider, advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
@@ -92,21 +95,52 @@ describe('backing track', () => {
     expect(audioOutput.getRecordingSpans()).toMatchObject([{ positionMs: 3000, durationMs: 1000 }]);
   });
 
-  test('each pass of a loop starts where the previous one ends', async () => {
+  test('Loop repeats the whole track', async () => {
     const { audioOutput } = await openTrack();
     await pressControl('switch', 'Loop');
     await pressButton('Play track');
-    await advanceTime(2 * TRACK_DURATION_MS);
-    expect(getIntervalsMs(audioOutput.getRecordingSpans())).toEqual([TRACK_DURATION_MS, TRACK_DURATION_MS]);
+    await advanceTime(2 * TRACK_DURATION_MS + 1500);
+    expect(audioOutput.getRecordingSpans()).toMatchObject([{ loop: { startMs: 0, endMs: TRACK_DURATION_MS } }]);
+    expect(screen.getByText('0:01 / 0:04')).toBeOnTheScreen();
   });
 
-  test('turning the loop off cancels the pass that is already scheduled', async () => {
+  test('turning Loop off plays on to the end of the track', async () => {
     const { audioOutput } = await openTrack();
     await pressControl('switch', 'Loop');
     await pressButton('Play track');
-    await advanceTime(TRACK_DURATION_MS - 200);
+    await advanceTime(TRACK_DURATION_MS + 1000);
     await pressControl('switch', 'Loop');
-    expect(audioOutput.getRecordingSpans()).toMatchObject([{ durationMs: TRACK_DURATION_MS }]);
+    expect(audioOutput.getRecordingSpans()[1]).toMatchObject({ positionMs: 1000, durationMs: 3000, loop: undefined });
+  });
+
+  test('a change of speed continues from the same position', async () => {
+    const { audioOutput } = await openTrack();
+    await pressButton('Play track');
+    await advanceTime(1000);
+    await pressButton('Speed: 100 %');
+    await pressButton('Decrease speed');
+    const [first, second] = audioOutput.getRecordingSpans();
+    expect(second).toMatchObject({ timeMs: first.timeMs + first.durationMs, positionMs: first.durationMs, rate: 0.95 });
+  });
+
+  test('marking A and B while playing returns to A and loops the passage', async () => {
+    const { audioOutput } = await openTrack();
+    await pressButton('Play track');
+    await advanceTime(1000 + START_DELAY_MS);
+    await pressControl('switch', 'A–B loop');
+    await advanceTime(1500);
+    await pressControl('switch', 'Set B, the end of the loop');
+    expect(audioOutput.getRecordingSpans().at(-1)).toMatchObject({
+      positionMs: 1000,
+      loop: { startMs: 1000, endMs: 2500 },
+    });
+  });
+
+  test('a song plays without its drum stem', async () => {
+    const { audioOutput } = await renderSong('/play/jam');
+    await chooseSource('Local audio file');
+    await pressControl('radio', 'Backbeat');
+    expect(audioOutput.getLoadedRecording().gains).toEqual({ 'song.ogg': 1 });
   });
 
   test('the track and its volume are restored after a restart', async () => {

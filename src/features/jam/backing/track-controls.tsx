@@ -19,9 +19,13 @@ import type { TrackPlayer } from './track-player';
 import { TrackPositionSlider } from './track-position-slider';
 import { TrackSpeedSheet } from './track-speed-sheet';
 
+/** In a narrower window, one row would leave the position slider too short to use. */
+const MIN_SINGLE_ROW_WIDTH = 1000;
+
 export function TrackControls({ player, title }: { player: TrackPlayer; title: string }): ReactElement {
   const colors = useColors();
-  const { isWide, isTablet, isShort } = useWindowLayout();
+  const { width, isTablet, isShort } = useWindowLayout();
+  const isSingleRow = isShort || width >= MIN_SINGLE_ROW_WIDTH;
   const { isTrackLooping, trackVolume } = useJamOptionsStore();
   const isLoading = useStore(player.store, (state) => state.isLoading);
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
@@ -31,7 +35,7 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
   const [isSpeedSheetOpen, setIsSpeedSheetOpen] = useState(false);
 
   const sliders = (
-    <XStack flexGrow={isWide ? 3 : 0} alignItems="center" gap={SPACING.sm} paddingHorizontal={SPACING.sm}>
+    <XStack flexGrow={isSingleRow ? 3 : 0} alignItems="center" gap={SPACING.sm} paddingHorizontal={SPACING.sm}>
       <TrackPositionSlider player={player} />
       <Icon name={trackVolume === 0 ? 'volume-mute' : 'volume-medium'} color={colors.labelMuted} />
       <Slider
@@ -59,7 +63,7 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
             onPress={() => (isPlaying ? player.pausePlayback() : void player.startPlayback())}
           />
         )}
-        <YStack flex={1} flexBasis={isWide ? 130 : 0}>
+        <YStack flex={1} flexBasis={isSingleRow ? 130 : 0}>
           <Text weight="semibold" numberOfLines={1}>
             {title}
           </Text>
@@ -67,7 +71,7 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
             {isLoading ? 'Loading…' : `${formatDuration(positionSeconds * 1000)} / ${formatDuration(durationMs)}`}
           </Text>
         </YStack>
-        {isWide && sliders}
+        {isSingleRow && sliders}
         <Chip
           label={formatPercent(rate)}
           accessibilityLabel={`Speed: ${formatPercent(rate)}`}
@@ -83,7 +87,7 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
           onPress={() => updateJamOptions({ isTrackLooping: !isTrackLooping })}
         />
       </XStack>
-      {!isWide && sliders}
+      {!isSingleRow && sliders}
       {isSpeedSheetOpen && <TrackSpeedSheet player={player} onClose={() => setIsSpeedSheetOpen(false)} />}
     </Card>
   );

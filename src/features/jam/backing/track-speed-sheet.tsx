@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
@@ -21,10 +22,11 @@ export function TrackSpeedSheet({ player, onClose }: { player: TrackPlayer; onCl
   return (
     <Sheet isOpen onClose={onClose} title="Speed and loop">
       <RowGroup footer={loop ? undefined : 'To loop a passage, tap A–B where it starts and again where it ends.'}>
-        <SpeedRow subtitle="The pitch stays the same" rate={rate} onChange={(value) => player.updateOptions({ rate: value })} />
+        <SpeedRow subtitle="Same pitch" rate={rate} onChange={(value) => player.updateOptions({ rate: value })} />
         {loop && (
           <MarkRow
             title="Loop start"
+ icon="play-skip-back"
             value={loop.startMs}
             minimum={0}
             maximum={loop.endMs - MIN_LOOP_MS}
@@ -34,6 +36,7 @@ export function TrackSpeedSheet({ player, onClose }: { player: TrackPlayer; onCl
         {loop && (
           <MarkRow
             title="Loop end"
+ icon="play-skip-forward"
             value={loop.endMs}
             minimum={loop.startMs + MIN_LOOP_MS}
             maximum={durationMs}
@@ -45,13 +48,14 @@ export function TrackSpeedSheet({ player, onClose }: { player: TrackPlayer; onCl
   );
 }
 
-type MarkRowProps = { title: string; value: number; minimum: number; maximum: number; onChange: (timeMs: number) => void };
+type MarkRowProps = { title: string; icon: IconName; value: number; minimum: number; maximum: number; onChange: (timeMs: number) => void };
 
-function MarkRow({ title, ...stepperProps }: MarkRowProps): ReactElement {
+function MarkRow({ title, icon, ...stepperProps }: MarkRowProps): ReactElement {
   const valueText = formatMark(stepperProps.value);
   return (
     <Row
       title={title}
+      icon={icon}
       trailing={<Stepper label={title.toLowerCase()} valueText={valueText} step={MARK_STEP_MS} {...stepperProps} />}
     />
   );

@@ -26,7 +26,7 @@ import { saveSuggestedLoop, updateSheetFile } from '@/stores/sheet-file-store';
 function getSubtitle(part: DrumPart, { run, isNewBest, previousBest }: RunOutcome): string {
   const difficultyLabel = formatPartName(part);
   if (run.isStepMode) return difficultyLabel;
-  if (run.minRate < 1) return `${difficultyLabel} · Slowed to ${getRunTempo(run)}\u00A0%, so it sets no best`;
+  if (run.minRate < 1) return `${difficultyLabel} · No best at ${getRunTempo(run)}\u00A0% speed`;
   if (previousBest === 0) return difficultyLabel;
   return `${difficultyLabel} · Your best ${isNewBest ? 'was' : 'is'} ${formatInteger(previousBest)}`;
 }

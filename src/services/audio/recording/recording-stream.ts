@@ -2,6 +2,7 @@ import type { BaseAudioContext } from 'react-native-audio-api';
 
 import { convertMsToFrames } from '@/lib/audio/pcm-source';
 import { type RecordingSpan, splitFirstPass } from '@/lib/audio/recording-span';
+import { yieldToEventLoop } from '@/lib/event-loop';
 
 import type { Stem } from './stem';
 import { LOOKAHEAD_MS, StemStream } from './stem-stream';
@@ -9,7 +10,7 @@ import type { TrackBuses } from '../bus';
 
 const UPDATE_INTERVAL_MS = 100;
 /** An update starts no further window after this time, so that it does not delay a hit. */
-const UPDATE_BUDGET_MS = 2;
+const UPDATE_BUDGET_MS = 1;
 /** Spans outside these rates, which only a faulty `RecordingMap` produces, are silent. */
 const MIN_RATE = 0.1;
 const MAX_RATE = 3;
@@ -54,7 +55,8 @@ export class RecordingStream {
     for (const stream of this.streams) stream.freeFinishedNodes();
     this.streams = this.streams.filter((stream) => !stream.isFinished());
     if (this.streams.length === 0 && this.pendingSpans.length === 0) return;
-    this.updateTimeout = setTimeout(() => this.updateStreams(), isComplete ? UPDATE_INTERVAL_MS : 0);
+    this.updateTimeout = setTimeout(() => this.updateStreams(), UPDATE_INTERVAL_MS);
+    if (!isComplete) void yieldToEventLoop().then(() => this.updateStreams());
   }
 
   private startDueSpans(): void {

@@ -134,7 +134,9 @@ export class StemStream {
   }
 
   private getWindowEndFrame(): number {
-    return Math.min(this.stopFrame, this.nextFrame + convertMsToFrames(this.context, WINDOW_DURATION_MS));
+    // The work for a window grows with both its output and its source.
+    const durationMs = WINDOW_DURATION_MS / Math.max(1, this.span.rate);
+    return Math.min(this.stopFrame, this.nextFrame + convertMsToFrames(this.context, durationMs));
   }
 
   private getWindowSourceRange(): [startFrame: number, endFrame: number] {

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { parseSpeedParameter } from '@/features/song/game-speed';
+
+import { GAME_URL, renderSong, SETUP_URL } from '../../support/game';
+import { playAllNotes } from '../../support/play-pads';
+import { advanceTime, pressButton } from '../../support/render-app';
+
+test('a speed from Song Setup slows the recording, and the run sets no best', async () => {
+  const { audioOutput } = await renderSong(SETUP_URL);
+  await pressButton('Decrease speed');
+  await pressButton('Play');
+  await playAllNotes();
+  await advanceTime(2000);
+  expect(audioOutput.getSounds('recording')).toMatchObject([{ rate: expect.closeTo(0.95) }]);
+  expect(screen.getByText(/No best at 95\s% speed/)).toBeOnTheScreen();
+  expect(screen.queryByText('New best')).toBeNull();
+});
+
+test('a speed from the pause menu applies on Resume', async () => {
+  const { audioOutput } = await renderSong(GAME_URL);
+  await pressButton('Pause');
+  await pressButton('Increase speed');
+  await pressButton('Resume');
+  await advanceTime(2500);
+  expect(audioOutput.getSounds('recording')).toMatchObject([{ rate: expect.closeTo(1.05) }]);
+});
+
+test.each([
+  [undefined, 1],
+  ['fast', 1],
+  ['70', 0.7],
+  ['1', 0.25],
+  ['900', 2],
+])('the speed parameter %s gives rate %d', (speed, expectedRate) => {
+  expect(parseSpeedParameter(speed)).toBe(expectedRate);
+});
