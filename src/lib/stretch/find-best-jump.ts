@@ -7,7 +7,32 @@ const STEP_MS = 1 / 3;
 const WINDOW_STEP_COUNT = 90;
 const LEADING_STEP_COUNT = 66;
 /** The steps of the window that are compared. They are uneven, so that no frequency is sampled only at its zeros. */
-const POINT_STEPS = Int32Array.of(0, 2, 7, 10, 16, 17, 21, 28, 31, 33, 38, 42, 43, 49, 52, 57, 59, 66, 70, 71, 76, 82, 85, 89);
+const POINT_STEPS = Int32Array.of(
+  0,
+  2,
+  7,
+  10,
+  16,
+  17,
+  21,
+  28,
+  31,
+  33,
+  38,
+  42,
+  43,
+  49,
+  52,
+  57,
+  59,
+  66,
+  70,
+  71,
+  76,
+  82,
+  85,
+  89,
+);
 const OFF_GRID_SHARE = 0.05;
 /** Without a JIT, integer arithmetic is the fastest; at this scale the sums stay within 31 bits. */
 const SAMPLE_SCALE = 2048;

@@ -45,16 +45,30 @@ test('the volume applies to independent spans', async () => {
 
 test('a looped track is back at full level 10 ms after each loop point', async () => {
   const { recording, renderSignal } = await loadConstantSignal(500);
-  recording.scheduleSpan({ rate: 1, timeMs: 100, positionMs: 0, durationMs: Infinity, loop: { startMs: 0, endMs: 500 } });
+  recording.scheduleSpan({
+    rate: 1,
+    timeMs: 100,
+    positionMs: 0,
+    durationMs: Infinity,
+    loop: { startMs: 0, endMs: 500 },
+  });
   const signal = await renderSignal();
   for (const startMs of [600, 1100, 1600]) {
-    expect(signal.getMaxError(startMs + 10, Math.min(2000, startMs + 499), () => FULL_SCALE * LEVEL)).toBeLessThan(MAX_ERROR);
+    expect(signal.getMaxError(startMs + 10, Math.min(2000, startMs + 499), () => FULL_SCALE * LEVEL)).toBeLessThan(
+      MAX_ERROR,
+    );
   }
 });
 
 test('ending a loop cancels its later passes', async () => {
   const { recording, renderSignal } = await loadConstantSignal(500);
-  recording.scheduleSpan({ rate: 1, timeMs: 100, positionMs: 0, durationMs: Infinity, loop: { startMs: 0, endMs: 500 } });
+  recording.scheduleSpan({
+    rate: 1,
+    timeMs: 100,
+    positionMs: 0,
+    durationMs: Infinity,
+    loop: { startMs: 0, endMs: 500 },
+  });
   recording.endSpans(1300);
   const signal = await renderSignal();
   expect(signal.getValue(1290)).toBeCloseTo(FULL_SCALE * LEVEL);

@@ -129,7 +129,13 @@ export class TrackPlayer {
     const timeMs = this.getCurrentTimeMs() + START_DELAY_MS;
     let positionMs = requestedPositionMs ?? this.getPositionMs(timeMs);
     if (loop && positionMs >= loop.endMs) positionMs = loop.startMs;
-    this.span = { timeMs, positionMs, rate, loop, durationMs: loop ? Infinity : Math.max(0, durationMs - positionMs) / rate };
+    this.span = {
+      timeMs,
+      positionMs,
+      rate,
+      loop,
+      durationMs: loop ? Infinity : Math.max(0, durationMs - positionMs) / rate,
+    };
     this.recording?.endSpans(timeMs);
     this.recording?.scheduleSpan(this.span);
     this.store.setState({ positionMs });
@@ -139,7 +145,9 @@ export class TrackPlayer {
 
   private getLoop(): TimeSpan | undefined {
     const { loopMarks, isLooping, durationMs } = this.store.getState();
-    return getMarkedLoop(loopMarks) ?? (isLooping ? { startMs: 0, endMs: Math.max(durationMs, MIN_LOOP_MS) } : undefined);
+    return (
+      getMarkedLoop(loopMarks) ?? (isLooping ? { startMs: 0, endMs: Math.max(durationMs, MIN_LOOP_MS) } : undefined)
+    );
   }
 
   private updatePosition(): void {

@@ -16,7 +16,8 @@ export function TrackPositionSlider({ player }: { player: TrackPlayer }): ReactE
   const durationSeconds = useStore(player.store, (state) => Math.floor(state.durationMs / 1000));
   const positionSeconds = useStore(player.store, (state) => Math.floor(state.positionMs / 1000));
   const marks = useStore(player.store, (state) => state.loopMarks);
-  const getPercentage = (timeMs: number): `${number}%` => `${Math.min(100, timeMs / 10 / Math.max(1, durationSeconds))}%`;
+  const getPercentage = (timeMs: number): `${number}%` =>
+    `${Math.min(100, timeMs / 10 / Math.max(1, durationSeconds))}%`;
   return (
     <View style={styles.container}>
       {marks && (

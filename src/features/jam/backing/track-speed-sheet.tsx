@@ -26,7 +26,7 @@ export function TrackSpeedSheet({ player, onClose }: { player: TrackPlayer; onCl
         {loop && (
           <MarkRow
             title="Loop start"
- icon="play-skip-back"
+            icon="play-skip-back"
             value={loop.startMs}
             minimum={0}
             maximum={loop.endMs - MIN_LOOP_MS}
@@ -36,7 +36,7 @@ export function TrackSpeedSheet({ player, onClose }: { player: TrackPlayer; onCl
         {loop && (
           <MarkRow
             title="Loop end"
- icon="play-skip-forward"
+            icon="play-skip-forward"
             value={loop.endMs}
             minimum={loop.startMs + MIN_LOOP_MS}
             maximum={durationMs}
@@ -48,7 +48,14 @@ export function TrackSpeedSheet({ player, onClose }: { player: TrackPlayer; onCl
   );
 }
 
-type MarkRowProps = { title: string; icon: IconName; value: number; minimum: number; maximum: number; onChange: (timeMs: number) => void };
+type MarkRowProps = {
+  title: string;
+  icon: IconName;
+  value: number;
+  minimum: number;
+  maximum: number;
+  onChange: (timeMs: number) => void;
+};
 
 function MarkRow({ title, icon, ...stepperProps }: MarkRowProps): ReactElement {
   const valueText = formatMark(stepperProps.value);

@@ -30,10 +30,21 @@ export function GameScreen(): ReactElement {
   const { id, mode, speed } = useLocalSearchParams<{ id: string; mode?: string; speed?: string }>();
   const state = useItemSong(id);
   if (state.status !== 'ready') return <ItemStatusScreen state={state} />;
-  return <HighwayGame song={state} initialPlayback={{ isStepMode: mode === STEP_MODE_PARAMETER, rate: parseSpeedParameter(speed) }} />;
+  return (
+    <HighwayGame
+      song={state}
+      initialPlayback={{ isStepMode: mode === STEP_MODE_PARAMETER, rate: parseSpeedParameter(speed) }}
+    />
+  );
 }
 
-function HighwayGame({ song, initialPlayback }: { song: SongDocument; initialPlayback: InitialPlayback }): ReactElement {
+function HighwayGame({
+  song,
+  initialPlayback,
+}: {
+  song: SongDocument;
+  initialPlayback: InitialPlayback;
+}): ReactElement {
   const { item, storageKey } = song;
   const isFocused = useIsFocused();
   const coverUri = useCoverUri(item);

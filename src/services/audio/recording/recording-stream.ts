@@ -24,6 +24,7 @@ export class RecordingStream {
   private pendingSpans: RecordingSpan[] = [];
   private streams: StemStream[] = [];
   private updateTimeout: ReturnType<typeof setTimeout> | undefined;
+  private isUpdateQueued = false;
 
   constructor(context: BaseAudioContext, stemBuses: TrackBuses, getStems: () => readonly (Stem | null)[]) {
     this.context = context;
@@ -56,7 +57,16 @@ export class RecordingStream {
     this.streams = this.streams.filter((stream) => !stream.isFinished());
     if (this.streams.length === 0 && this.pendingSpans.length === 0) return;
     this.updateTimeout = setTimeout(() => this.updateStreams(), UPDATE_INTERVAL_MS);
-    if (!isComplete) void yieldToEventLoop().then(() => this.updateStreams());
+    if (!isComplete) void this.continueUpdate();
+  }
+
+  /** Several waiting updates would run in one task, so there is at most one. */
+  private async continueUpdate(): Promise<void> {
+    if (this.isUpdateQueued) return;
+    this.isUpdateQueued = true;
+    await yieldToEventLoop();
+    this.isUpdateQueued = false;
+    this.updateStreams();
   }
 
   private startDueSpans(): void {
