@@ -16,7 +16,7 @@ const MIN_REPEATABLE_MS = 55;
 /** Planning starts this long before the first frame, so that an onset at or just before it is aligned too. */
 const PRE_ROLL_MS = 2 * MIN_ONSET_GAP_MS;
 /** No segment is longer, which bounds how far ahead onsets must be known. */
-const MAX_SEGMENT_MS = 200;
+const MAX_SEGMENT_MS = 130;
 const ONSET_BLOCK_MS = 250;
 
 /** From `outputFrame` until the next splice, the source is copied unchanged from `sourceFrame`. */

@@ -8,7 +8,7 @@ import type { Score } from '@/lib/score/score';
 import { runTaskInSlices, type TaskOptions } from '@/lib/task';
 import type { FileStore } from '@/services/files/file-store';
 
-import { openSongSource, readSheetBytes, requireEntryInfo } from './item-files';
+import { openSongSource, readSheetBytes } from './item-files';
 import { getMidiChoices } from './midi-choices-store';
 
 /** `source.readFile` reads the stems that `song` names. */
@@ -34,9 +34,4 @@ export async function loadItemScore(
   if (item.kind === 'chart') return (await loadItemSong(fileStore, item, options)).song.score;
   const bytes = await readSheetBytes(fileStore.libraryDirectory, item);
   return runTaskInSlices(createScoreTask(bytes, midiOptions), options);
-}
-
-export async function readBackingTrack({ libraryDirectory }: FileStore, item: LibraryItem): Promise<Uint8Array> {
-  await requireEntryInfo(libraryDirectory, item.path);
-  return libraryDirectory.readFile(item.path);
 }

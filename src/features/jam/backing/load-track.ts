@@ -9,7 +9,7 @@ import type { Services } from '@/services/services';
 import { MAX_STEM_VOLUME } from '@/storage/definitions/song-preferences';
 import { describeLoadError } from '@/stores/library/describe-load-error';
 import { requireEntryInfo } from '@/stores/library/item-files';
-import { loadItemSong, readBackingTrack } from '@/stores/library/load-item';
+import { loadItemSong } from '@/stores/library/load-item';
 
 const FAILURE_MESSAGES = {
   undecodable: 'This track can’t be played. The file may be damaged.',
@@ -29,7 +29,7 @@ const DRUMLESS_VOLUMES = {
 async function listTrackFiles(fileStore: FileStore, item: LibraryItem, signal: AbortSignal): Promise<StemFile[]> {
   if (item.kind === 'chart') return listStemFiles(await loadItemSong(fileStore, item, { signal }), DRUMLESS_VOLUMES);
   const { size } = await requireEntryInfo(fileStore.libraryDirectory, item.path);
-  const readBytes = (): Promise<Uint8Array> => readBackingTrack(fileStore, item);
+  const readBytes = (): Promise<Uint8Array> => fileStore.libraryDirectory.readFile(item.path);
   return [{ name: item.path, gain: 1, getByteCount: async () => size, readBytes }];
 }
 

@@ -87,8 +87,8 @@ export class RecordingStream {
   private startStreams(span: RecordingSpan): void {
     const { context, stemBuses } = this;
     this.getStems().forEach((stem, index) => {
-      if (stem)
-        this.streams.push(new StemStream(context, stemBuses.getInput(index), stem, span, () => this.updateStreams()));
+      if (!stem) return;
+      this.streams.push(new StemStream(context, stemBuses.getInput(index), stem, span, () => this.updateStreams()));
     });
   }
 

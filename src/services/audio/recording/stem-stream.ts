@@ -23,8 +23,8 @@ const FADE_TIME_CONSTANT_MS = 1;
 type SourceWindow = { source: AudioBufferSourceNode; endFrame: number };
 
 /**
- * Plays one span without a loop, of one stem, as consecutive frame-aligned windows, because starting a source node copies its buffer.
- * Frames are on the audio clock unless they are named `source`.
+ * Plays one span without a loop, of one stem, as consecutive frame-aligned windows, because starting a source node
+ * copies its buffer. Frames are on the audio clock unless they are named `source`.
  */
 export class StemStream {
   /** The start of the next window. */
