@@ -43,6 +43,7 @@ defineScreenshotTour('jam track', async (page, captureScreen) => {
   });
   await page.goto('/play/jam');
   await getButton(page, 'Backing').click();
+  await chooseOption(page, 'Local audio file');
   await captureScreen('jam-tracks');
   await chooseOption(page, 'Damaged');
   await getButton(page, 'Retry').waitFor();

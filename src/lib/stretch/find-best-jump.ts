@@ -7,7 +7,9 @@ const STEP_MS = 1 / 3;
 const WINDOW_STEP_COUNT = 90;
 const LEADING_STEP_COUNT = 66;
 /** The steps of the window that are compared. They are uneven, so that no frequency is sampled only at its zeros. */
-const POINT_STEPS = new Int32Array([0, 2, 7, 10, 16, 17, 21, 28, 31, 33, 38, 42, 43, 49, 52, 57, 59, 66, 70, 71, 76, 82, 85, 89,]);
+const POINT_STEPS = new Int32Array([
+  0, 2, 7, 10, 16, 17, 21, 28, 31, 33, 38, 42, 43, 49, 52, 57, 59, 66, 70, 71, 76, 82, 85, 89,
+]);
 /** A perfect match between two steps differs at the nearer one by about this share of the energy. */
 const OFF_GRID_SHARE = 0.05;
 /** Without a JIT, integer arithmetic is the fastest; at this scale the sums stay within 31 bits. */
