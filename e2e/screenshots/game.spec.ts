@@ -1,5 +1,5 @@
 import { buildGrooveChart } from '../../test/support/library-files';
-import { startKitReplay, stopKitReplay, unplugKit } from '../support/kit';
+import { plugKit, startKitReplay, stopKitReplay, unplugKit } from '../support/kit';
 import { addLibraryFiles, addStarterSongs, openLibraryItem } from '../support/library';
 import { getButton } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';
@@ -64,4 +64,25 @@ defineScreenshotTour('rhythm game at a lower speed', async (page, captureScreen)
   await getButton(page, 'Restart').click();
   await getButton(page, 'Done').waitFor();
   await captureScreen('game-results-slowed');
+});
+
+defineScreenshotTour('rhythm game lanes', async (page, captureScreen) => {
+  await addStarterSongs(page);
+  await openLibraryItem(page, 'chart', 'Night Drive');
+  await page.getByRole('radio', { name: 'Expert' }).click();
+  await page.getByRole('switch', { name: 'Note-by-note' }).click();
+  await captureScreen('game-lanes-setup');
+
+  await page.getByRole('switch', { name: 'Four wide lanes' }).click();
+  await getButton(page, 'Play').click();
+  await getButton(page, 'Pause').waitFor();
+  await captureScreen('game-lanes-wide');
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Quit').click();
+
+  await plugKit(page);
+  await page.getByRole('switch', { name: 'Kick as a bar' }).click();
+  await getButton(page, 'Play').click();
+  await getButton(page, 'Pause').waitFor();
+  await captureScreen('game-lanes-kick-bar');
 });

@@ -1,6 +1,8 @@
-import { DIFFICULTIES, type Difficulty } from '@/lib/formats/song/song';
+import { DIFFICULTIES } from '@/lib/formats/song/song';
 import type { LaneId } from '@/lib/score/lanes';
 import type { NoteEvent, Score } from '@/lib/score/score';
+
+import { reduceNotes } from './reduce-notes';
 
 /** The .chart note type of each lane, then its cymbal marker. */
 const NOTE_TYPES: Record<LaneId, number[]> = {
@@ -17,17 +19,6 @@ const NOTE_TYPES: Record<LaneId, number[]> = {
 /** Added to a pad's note type to get its modifier. */
 const DYNAMIC_OFFSETS = { accent: 33, ghost: 39 };
 
-/** Easy has the hands on beats, Medium adds the kick and eighths, and Hard adds the syncopated kicks. */
-function isInDifficulty(note: NoteEvent, difficulty: Difficulty, ticksPerQuarter: number): boolean {
-  if (difficulty === 'expert') return true;
-  if (note.dynamic === 'ghost') return false;
-  const isOnBeat = note.tick % ticksPerQuarter === 0;
-  const isOnEighth = note.tick % (ticksPerQuarter / 2) === 0;
-  if (difficulty === 'hard') return isOnEighth || note.lane === 'kick';
-  if (difficulty === 'medium') return note.lane === 'kick' ? isOnBeat : isOnEighth;
-  return isOnBeat && note.lane !== 'kick';
-}
-
 function formatNote({ tick, lane, dynamic }: NoteEvent): string[] {
   const modifiers = dynamic ? [NOTE_TYPES[lane][0] + DYNAMIC_OFFSETS[dynamic]] : [];
   return [...NOTE_TYPES[lane], ...modifiers].map((type) => `${tick} = N ${type} 0`);
@@ -39,10 +30,11 @@ function formatSection(name: string, lines: string[]): string {
 
 /** Returns the notes.chart text of a 4/4 `score`, with four difficulties reduced from its drum part. */
 export function buildChart({ ticksPerQuarter, tempoChanges, bars, drumParts }: Score): string {
-  const difficultySections = DIFFICULTIES.map((difficulty) =>
+  const notesByDifficulty = reduceNotes(drumParts[0].notes, ticksPerQuarter);
+  const difficultySections = DIFFICULTIES.map((difficulty, index) =>
     formatSection(
       `${difficulty[0].toUpperCase()}${difficulty.slice(1)}Drums`,
-      drumParts[0].notes.filter((note) => isInDifficulty(note, difficulty, ticksPerQuarter)).flatMap(formatNote),
+      notesByDifficulty[index].flatMap(formatNote),
     ),
   );
   return [

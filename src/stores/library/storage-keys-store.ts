@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { FORMER_FINGERPRINTS } from '@/lib/library/former-fingerprints';
 import { getFingerprint, getMd5Fingerprint, isMd5Fingerprint } from '@/lib/library/hash';
 import { getItemId, type LibraryItem } from '@/lib/library/library-item';
 import { storageKeysDefinition, type TrackedFile } from '@/storage/definitions/storage-keys';
@@ -58,7 +59,8 @@ function isEditOf(item: LibraryItem, file: TrackedFile | undefined): boolean {
 }
 
 function findStorageKey(item: LibraryItem, keys: StorageKeys): string | undefined {
-  const keyByContent = keys.keysByFingerprint.get(item.fingerprint);
+  const formerFingerprint = FORMER_FINGERPRINTS.get(item.fingerprint) ?? item.fingerprint;
+  const keyByContent = keys.keysByFingerprint.get(item.fingerprint) ?? keys.keysByFingerprint.get(formerFingerprint);
   if (keyByContent !== undefined) return keyByContent;
   const keyByPath = keys.keysByItemId.get(item.id);
   return keyByPath !== undefined && isEditOf(item, trackedFiles.getValue(keyByPath)) ? keyByPath : undefined;

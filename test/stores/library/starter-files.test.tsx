@@ -37,9 +37,15 @@ describe.each(songFiles)('$path', ({ path, moduleId }) => {
     expect(Math.abs(getScoreDurationMs(song.score) - 75_000)).toBeLessThanOrEqual(15_000);
   });
 
-  test('has four difficulties with rising note counts', () => {
+  test('has four difficulties whose largest step in note count is under twice the smallest', () => {
     const [easy, medium, hard, expert] = song.score.drumParts.map(({ notes }) => notes.length);
-    expect([easy < medium, medium < hard, hard < expert]).toEqual([true, true, true]);
+    const steps = [medium - easy, hard - medium, expert - hard];
+    expect(Math.max(...steps)).toBeLessThan(2 * Math.min(...steps));
+  });
+
+  test('has at most two simultaneous notes on Easy', () => {
+    const { notes } = song.score.drumParts[0];
+    expect(notes.filter((note, index) => note.tick === notes[index + 2]?.tick)).toEqual([]);
   });
 
   test('has four stems and a cover', () => {

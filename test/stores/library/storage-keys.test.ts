@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import { getItemId } from '@/lib/library/library-item';
 import { loadPersistentStores } from '@/storage/persistent-store';
@@ -128,4 +129,17 @@ test('a file that version 1 stored keeps its key when it returns under another n
   );
   await addFiles({ 'Found/again.mid': FUNK });
   expect(getKey('Found/again.mid')).toBe('old-key');
+});
+
+test.each([
+  ['night-drive', 'c49e78678f8b93a6'],
+  ['pocket-change', '415c414a9bef1bd7'],
+  ['iron-sprint', '33b398fbc849d36d'],
+])('the starter song %s finds the key of its version 1 chart', async (slug, version1Fingerprint) => {
+  const state = { keysByFingerprint: { [version1Fingerprint]: 'old-key' }, keysByItemId: {}, keysByFormerItemId: {} };
+  await loadPersistentStores(
+    createMemoryKeyValueStore({ 'store/storage-keys': JSON.stringify({ version: 1, state }) }),
+  );
+  await addFiles({ 'song.sng': new Uint8Array(readFileSync(`assets/starters/${slug}-song.sng`)) });
+  expect(getKey('song.sng')).toBe('old-key');
 });

@@ -51,7 +51,7 @@ function HighwayGame({
   const chart = usePlayableChart(song);
   const audio = useSongAudio(song, useSongMix(storageKey).volumes);
   const { recordingSettings } = audio;
-  const { session, outcome } = useGameSession({ song, chart, recordingSettings, initialPlayback });
+  const { session, outcome, hasWideLanes } = useGameSession({ song, chart, recordingSettings, initialPlayback });
   const { isPauseMenuOpen, pauseGame, resumeGame, restartGame } = useGameLifecycle(session, audio.isReady);
 
   const audioProblem = describeAudioProblem(audio.state, !initialPlayback.isStepMode);
@@ -72,7 +72,7 @@ function HighwayGame({
   return (
     <PlayerFrame background={<SongBackdrop title={item.title} coverUri={coverUri} />}>
       <SongProgressBar session={session} recordingDurationMs={recordingSettings.recordingDurationMs} />
-      <GameStage session={session} header={header}>
+      <GameStage session={session} header={header} hasWideLanes={hasWideLanes}>
         {!audio.isReady && !isPauseMenuOpen && <AudioStatus audio={audio} />}
       </GameStage>
       {isPauseMenuOpen && isFocused && (

@@ -16,12 +16,13 @@ import { ComboMeter } from './combo-meter';
 type GameStageProps = {
   session: PracticeSession;
   header: ReactNode;
+  hasWideLanes: boolean;
   /** Centred over the highway. */
   children: ReactNode;
 };
 
 /** The highway and its meters, which use the free top corners of the highway wherever there are any. */
-export function GameStage({ session, header, children }: GameStageProps): ReactElement {
+export function GameStage({ session, header, hasWideLanes, children }: GameStageProps): ReactElement {
   const { isTablet, isShort } = useWindowLayout();
   const hasFreeCorners = isTablet || isShort;
   return (
@@ -29,7 +30,7 @@ export function GameStage({ session, header, children }: GameStageProps): ReactE
       <View style={isShort && styles.floatingHeader}>{header}</View>
       {!hasFreeCorners && <MeterRow session={session} />}
       <View style={styles.fill}>
-        <Highway session={session} style={styles.fill} />
+        <Highway session={session} hasWideLanes={hasWideLanes} style={styles.fill} />
         {hasFreeCorners && <CornerMeters session={session} />}
         <CountInOverlay session={session} />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>

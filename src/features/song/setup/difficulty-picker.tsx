@@ -20,18 +20,24 @@ import type { PlayableChart } from '@/player/recording/use-playable-chart';
 import { useSongProgress } from '@/stores/progress/song-progress-store';
 import { updateSongPreferences } from '@/stores/song-preferences-store';
 
+import { getLaneVariants, useLaneChoice } from '../lane-variants';
+
 type DifficultyPickerProps = { song: SongDocument; chart: PlayableChart };
 
 /** One tile per difficulty that the chart has, with its best score. */
 export function DifficultyPicker({ song: { item, storageKey }, chart }: DifficultyPickerProps): ReactElement {
   const progressEntries = useSongProgress(item);
+  const laneChoice = useLaneChoice();
   return (
     <View role="radiogroup" aria-label="Difficulty" style={styles.tiles}>
       {chart.score.drumParts.map((part, index) => (
         <DifficultyTile
           key={part.name}
           part={part}
-          progress={findPartProgress(progressEntries, getPartReference(chart.score, part))}
+          progress={findPartProgress(
+            progressEntries,
+            getPartReference(chart.score, part, getLaneVariants(part, laneChoice)),
+          )}
           isSelected={part === chart.part}
           onPress={() => updateSongPreferences(storageKey, { difficulty: chart.difficulties[index] })}
         />

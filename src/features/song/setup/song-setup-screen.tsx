@@ -26,6 +26,7 @@ import { discardSuggestedLoop, updateSheetFile } from '@/stores/sheet-file-store
 
 import { DensityCard } from './density-card';
 import { DifficultyPicker } from './difficulty-picker';
+import { LaneOptions, LaneSuggestion } from './lane-options';
 import { Mixer } from './mixer';
 import { SetupLayout } from './setup-layout';
 import { SongHero } from './song-hero';
@@ -97,6 +98,7 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
         summary={summary}
         footer={footer}
       >
+        <LaneSuggestion />
         <YStack gap={SPACING.md}>
           <SectionTitle title="Difficulty" />
           <DifficultyPicker song={song} chart={chart} />
@@ -112,6 +114,7 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
           </RowGroup>
         </YStack>
         <Mixer stemFileNames={content.song.stemFileNames} mix={mix} />
+        <LaneOptions />
         <DensityCard chart={chart} />
       </SetupLayout>
       <Sheet isOpen={areOptionsOpen} onClose={() => setAreOptionsOpen(false)} title="Options">
