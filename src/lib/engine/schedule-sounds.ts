@@ -5,6 +5,7 @@ import type { ClickKind, PlaybackOutput } from './playback-output';
 import { getStrokes } from './strokes';
 import { convertToAudioTimeMs, convertToScoreTimeMs, type Segment } from './timeline';
 import { getBarIndexAtMs, getFirstPulseIndex, getPulseTimesMs } from '../score/bars';
+import { GENERAL_MIDI_KIT, PERCUSSION_PROGRAM } from '../score/general-midi';
 import type { BarRange, NoteEvent, Score } from '../score/score';
 import type { DrumVoice } from '../score/voices';
 
@@ -85,9 +86,11 @@ export function scheduleNote(output: PlaybackOutput, note: NoteEvent, schedule: 
   for (const sound of getNoteSounds(note, schedule)) scheduleNoteSound(output, sound);
 }
 
-function scheduleBacking({ score, output }: ScheduleContext, window: ScheduleWindow): void {
+function scheduleBacking({ score, settings, output }: ScheduleContext, window: ScheduleWindow): void {
   score.backingTracks.forEach(({ notes, program }, trackIndex) => {
     visitEvents(notes, window, ({ pitch, velocity, durationMs }, timeMs) => {
+      const isDrumVoice = program === PERCUSSION_PROGRAM && GENERAL_MIDI_KIT[pitch] !== undefined;
+      if (isDrumVoice && settings.useKitSounds) return;
       const scaledDurationMs = durationMs / window.segment.rate;
       output.scheduleBackingNote({ trackIndex, program, pitch, velocity, timeMs, durationMs: scaledDurationMs });
     });
