@@ -33,11 +33,22 @@ export function layoutPreviewLine(measured: MeasuredScore, size: Size): LineLayo
   return centerLine(measured, size, staffSpace, top, Math.min(size.width / staffSpace, idealWidth * MAX_STRETCH));
 }
 
-/** Fits all bars to `size` if they stay readable; otherwise the line is wider than `size` and must scroll. */
-export function layoutStripLine(measured: MeasuredScore, size: Size): LineLayout {
+/** Returns the staff spaces that a scrolling strip needs to show any `barCount` adjacent bars at once. */
+function getVisibleWidth({ printedBars, options }: MeasuredScore, barCount: number): number {
+  const widths = printedBars.map(
+    (_, index) => measureLine(printedBars.slice(index, index + barCount), options).idealWidth * SCROLLING_STRETCH,
+  );
+  return Math.max(MIN_VISIBLE_STRIP_WIDTH, ...widths);
+}
+
+/**
+ * Fits all bars to `size` if they stay readable; otherwise the line is wider than `size` and must scroll, with at
+ * least `minVisibleBarCount` bars in view.
+ */
+export function layoutStripLine(measured: MeasuredScore, size: Size, minVisibleBarCount = 0): LineLayout {
   const { idealWidth, top } = measureLine(measured.printedBars, measured.options);
   const maxStaffSpace = getMaxStaffSpace(measured, top - 2 * LINE_MARGIN, size.height);
-  const scrollingSpace = Math.min(maxStaffSpace, size.width / MIN_VISIBLE_STRIP_WIDTH);
+  const scrollingSpace = Math.min(maxStaffSpace, size.width / getVisibleWidth(measured, minVisibleBarCount));
   const staticSpace = Math.min(maxStaffSpace, size.width / idealWidth);
   const minStaticSpace = Math.max(Math.min(scrollingSpace, MIN_STATIC_STAFF_SPACE), scrollingSpace * MIN_STATIC_SHRINK);
   return staticSpace >= minStaticSpace

@@ -22,12 +22,15 @@ type NotationStripProps = {
   /** Prints repeats as signs, which the playhead follows. */
   isChart?: boolean;
   hasLaneColors?: boolean;
+  /** The staff shrinks until this many bars are in view. */
+  minVisibleBarCount?: number;
   /** Must give the view a size. The staff scales with the height. */
   style: StyleProp<ViewStyle>;
 };
 
 /** A short piece on one line, with playhead and judgements. It scrolls when the piece does not fit. */
-export function NotationStrip({ session, labels, isChart, hasLaneColors, style }: NotationStripProps): ReactElement {
+export function NotationStrip(props: NotationStripProps): ReactElement {
+  const { session, labels, isChart, hasLaneColors, minVisibleBarCount, style } = props;
   const { position, noteGrades } = session;
   const score = useSessionState(session, (state) => state.score);
   const [size, handleLayout] = useMeasuredSize();
@@ -48,10 +51,10 @@ export function NotationStrip({ session, labels, isChart, hasLaneColors, style }
   );
   const scene = useMemo((): StripScene | null => {
     if (!size || !notationStyle) return null;
-    const { frame, staffSpace } = layoutStripLine(measured, size);
+    const { frame, staffSpace } = layoutStripLine(measured, size, minVisibleBarCount);
     const system = recordSystem(measured, frame, notationStyle);
     return { system, style: notationStyle, staffSpace, viewWidth: size.width / staffSpace, loop };
-  }, [measured, size, notationStyle, loop]);
+  }, [measured, size, minVisibleBarCount, notationStyle, loop]);
   const frame = useDerivedValue(() => ({ position: position.get(), grades: noteGrades.get() }));
 
   return (

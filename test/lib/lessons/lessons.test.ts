@@ -1,4 +1,6 @@
 import { buildLesson, buildLessonCover } from '@/lib/lessons/lessons';
+import { engraveSystem } from '@/lib/notation/engrave-system';
+import { layoutStripLine } from '@/lib/notation/layout-line';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { getStars } from '@/lib/progress/lesson-rewards';
 import { LANE_IDS } from '@/lib/score/lanes';
@@ -9,6 +11,8 @@ import { formatRhythm, measurePart } from '../../support/notation';
 import { findUnreachableNote } from '../../support/two-thumbs';
 
 const GOLD_RATE = 1.3;
+/** The strip of a 667-point phone in landscape. */
+const LANDSCAPE_STRIP_SIZE = { width: 600, height: 110 };
 
 const lessons = COURSE_OUTLINE.map(({ id }) => buildLesson(id));
 
@@ -65,6 +69,8 @@ test.each([
   ['dots-2', '16 8. 4 16 8. 4'],
   ['dots-3', 'r16 16 16 16 4 r16 16 16 16 4'],
   ['dots-4', '16 8 16 8 8 16 8 16 4'],
+  ['dots-6', '4. 8 4 4'],
+  ['dots-7', '4 8 8 ~4 4'],
   ['dots-5', '4 4 r2'],
   ['triplets-5', '3[4 4 4] 4 4'],
 ])('the cover of %s is written as %s', (id, expectedRhythm) => {
@@ -89,6 +95,24 @@ test.each(['charts-2', 'charts-4'])('each bar repeat of %s holds the notes of th
   expect(indices.map((index) => bars[index])).toEqual(indices.map((index) => bars[index - 1]));
 });
 
+test.each(['fills-1', 'fills-2', 'fills-3', 'fills-4', 'fills-5', 'fills-6'])(
+  '%s is perfect when every grace and roll stroke is played',
+  (id) => {
+    const { score, notation } = buildLesson(id);
+    const listRollOffsetsMs = ({ timeMs, rollEndMs }) => [1, 2, 3, 4, 5, 6, 7].map((step) => (step * (rollEndMs - timeMs)) / 8);
+    const extraHits = notation.flatMap((note) =>
+      ({ flam: [-25], drag: [-90, -45], roll: listRollOffsetsMs(note) })[note.ornament]?.map((offsetMs) => ({
+        lane: note.lane,
+        timeMs: note.timeMs + offsetMs,
+      })) ?? [],
+    );
+    // The simulation starts without a count-in, at the first note.
+    const hits = [...createHits(score), ...extraHits.filter(({ timeMs }) => timeMs > 0)];
+    hits.sort((first, second) => first.timeMs - second.timeMs);
+    expect(playScore(score, hits, { settings: { countsStraysAsMisses: true } }).accuracy).toBe(1);
+  },
+);
+
 test.each(LANE_IDS)('the first lesson with %s notes shows its symbol', (lane) => {
   const lesson = lessons.find(({ notation }) => notation.some((note) => note.lane === lane));
   expect(lesson.newSymbols).toContainEqual(expect.objectContaining({ lane }));
@@ -98,7 +122,7 @@ test.each(lessons.slice(24))('$id has bass and chord backing', ({ score }) => {
   expect(score.backingTracks.map(({ notes }) => notes.length >= score.bars.length)).toEqual([true, true]);
 });
 
-describe.each(lessons)('$id', ({ notation, text, score, hasCounts }) => {
+describe.each(lessons)('$id', ({ notation, text, score, hasCounts, isChart }) => {
   test('has at least 24 notes', () => {
     expect(notation.length).toBeGreaterThanOrEqual(24);
   });
@@ -113,6 +137,14 @@ describe.each(lessons)('$id', ({ notation, text, score, hasCounts }) => {
 
   test('is engraved without collisions', () => {
     expect(findCollisions(measurePart(score, { labels: hasCounts ? 'counts' : undefined }), 100)).toEqual([]);
+  });
+
+  test('shows any two adjacent bars at once on a phone in landscape', () => {
+    const measured = measurePart(score, { labels: hasCounts ? 'counts' : undefined, isChart, hasPageMarks: false });
+    const { frame, staffSpace } = layoutStripLine(measured, LANDSCAPE_STRIP_SIZE, 2);
+    const { bars } = engraveSystem(measured, frame);
+    const widths = bars.slice(1).map(({ right }, index) => bars[0].musicLeft + right - bars[index].musicLeft);
+    expect(Math.max(...widths) * staffSpace).toBeLessThanOrEqual(LANDSCAPE_STRIP_SIZE.width);
   });
 
   test('earns three stars when played on time', () => {

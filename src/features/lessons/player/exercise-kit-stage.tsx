@@ -8,11 +8,10 @@ import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Exercise } from '@/lib/lessons/exercise';
 import { CountInOverlay } from '@/player/count-in-overlay';
-import { NotationSheet } from '@/player/notation/notation-sheet';
-import { NotationStrip } from '@/player/notation/notation-strip';
 import type { PracticeSession } from '@/player/session/practice-session';
 
 import { ExerciseInstruction } from './exercise-instruction';
+import { ExerciseNotation } from './exercise-notation';
 import { ExerciseScoreboard } from './exercise-scoreboard';
 
 /** The drummer reads from behind the kit, so the staff is larger than in the sheet player. */
@@ -30,14 +29,13 @@ type ExerciseKitStageProps = {
 export function ExerciseKitStage({ exercise, session, kitControl, chip }: ExerciseKitStageProps): ReactElement {
   const colors = useColors();
   const { isTablet, isShort } = useWindowLayout();
-  const labels = exercise.hasCounts ? 'counts' : undefined;
 
   if (isShort) {
     return (
       <>
         <Card flex={1} gap={SPACING.sm} paddingVertical={SPACING.sm}>
           <ExerciseInstruction exercise={exercise} isRow />
-          <NotationStrip session={session} labels={labels} isChart={exercise.isChart} style={styles.music} />
+          <ExerciseNotation exercise={exercise} session={session} style={styles.music} />
           <CountInOverlay session={session} />
         </Card>
         <XStack alignItems="center" gap={SPACING.sm}>
@@ -62,14 +60,7 @@ export function ExerciseKitStage({ exercise, session, kitControl, chip }: Exerci
           <ExerciseInstruction exercise={exercise} isRow={isTablet} />
           {!isTablet && chip}
         </YStack>
-        <NotationSheet
-          session={session}
-          labels={labels}
-          isChart={exercise.isChart}
-          scrollMode="scroll"
-          zoom={isTablet ? ZOOMS.tablet : ZOOMS.phone}
-          style={styles.music}
-        />
+        <ExerciseNotation exercise={exercise} session={session} pageZoom={isTablet ? ZOOMS.tablet : ZOOMS.phone} style={styles.music} />
         <View style={styles.kitControl}>{kitControl}</View>
         <CountInOverlay session={session} />
       </Card>
@@ -79,7 +70,6 @@ export function ExerciseKitStage({ exercise, session, kitControl, chip }: Exerci
 }
 
 const styles = StyleSheet.create({
-  // An exercise is scored from its first bar to its last, so the page accepts no seek or loop gesture.
-  music: { flex: 1, pointerEvents: 'none' },
+  music: { flex: 1 },
   kitControl: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
 });

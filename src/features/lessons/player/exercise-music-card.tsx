@@ -5,14 +5,16 @@ import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Exercise } from '@/lib/lessons/exercise';
-import { NotationStrip } from '@/player/notation/notation-strip';
 import type { PracticeSession } from '@/player/session/practice-session';
 
 import { InstructionText, ExerciseInstruction, NewSymbols } from './exercise-instruction';
+import { ExerciseNotation } from './exercise-notation';
 import { ExerciseStatus } from './exercise-status';
 
 /** Three lines of caption text. */
 const SHORT_INSTRUCTION_HEIGHT = 54;
+const CHART_HEIGHT_RATIO = 0.33;
+const CHART_ZOOM = 0.8;
 
 type ExerciseMusicCardProps = {
   exercise: Exercise;
@@ -21,13 +23,20 @@ type ExerciseMusicCardProps = {
   chip: ReactNode;
 };
 
-/** The instruction, the new symbols and the notation strip above the touch pads. */
+/** The instruction, the new symbols and the notation above the touch pads. */
 export function ExerciseMusicCard({ exercise, session, chip }: ExerciseMusicCardProps): ReactElement {
   const { width, height, isTablet, isShort } = useWindowLayout();
-  const { text, newSymbols, hasCounts, isChart } = exercise;
-  const stripStyle = isShort ? { flex: 1 } : { flexGrow: 1, height: isTablet ? 200 : 130 };
-  const strip = (
-    <NotationStrip session={session} labels={hasCounts ? 'counts' : undefined} isChart={isChart} style={stripStyle} />
+  const { text, newSymbols, isChart } = exercise;
+  // A repeat jumps between bars that a strip cannot show together.
+  const isPage = isChart && !isShort;
+  const stripHeight = isTablet ? 200 : 130;
+  const notation = (
+    <ExerciseNotation
+      exercise={exercise}
+      session={session}
+      pageZoom={isPage ? CHART_ZOOM : undefined}
+      style={isShort ? { flex: 1 } : { height: isPage ? height * CHART_HEIGHT_RATIO : stripHeight }}
+    />
   );
 
   if (isTablet) {
@@ -48,7 +57,7 @@ export function ExerciseMusicCard({ exercise, session, chip }: ExerciseMusicCard
             <ExerciseStatus session={session} />
           </YStack>
         </XStack>
-        {strip}
+        {notation}
       </Card>
     );
   }
@@ -57,14 +66,14 @@ export function ExerciseMusicCard({ exercise, session, chip }: ExerciseMusicCard
     return (
       <Card height={172} paddingTop={SPACING.sm} paddingBottom={0}>
         <ExerciseInstruction exercise={exercise} isRow maxHeight={SHORT_INSTRUCTION_HEIGHT} />
-        {strip}
+        {notation}
       </Card>
     );
   }
   return (
     <Card gap={SPACING.xs} paddingBottom={SPACING.md}>
       <ExerciseInstruction exercise={exercise} />
-      {strip}
+      {notation}
       <XStack alignItems="center" gap={SPACING.lg}>
         <YStack flex={1}>
           <ExerciseStatus session={session} />
