@@ -38,7 +38,8 @@ function getVisibleWidth({ printedBars, options }: MeasuredScore, barCount: numb
   const widths = printedBars.map(
     (_, index) => measureLine(printedBars.slice(index, index + barCount), options).idealWidth * SCROLLING_STRETCH,
   );
-  return Math.max(MIN_VISIBLE_STRIP_WIDTH, ...widths);
+  // The opening time signature stays in view beside the clef.
+  return Math.max(MIN_VISIBLE_STRIP_WIDTH, Math.max(...widths) + printedBars[0].meterWidth);
 }
 
 /**
