@@ -4,7 +4,7 @@ import type { LaneId } from '../score/lanes';
 
 export const BEATS_PER_BAR = 4;
 const BARS_PER_PHRASE = 4;
-const PHRASE_COUNT = 2;
+const LAST_BAR_INDEX = 2 * BARS_PER_PHRASE - 1;
 const GROOVE_BEAT_COUNT = 2;
 /** Bounds the search for a bar that differs from the one before it. */
 const MAX_ATTEMPT_COUNT = 20;
@@ -44,7 +44,7 @@ function composeRhythmBar(level: DrillLevel, picker: FigurePicker, barIndex: num
 /** A bar starts on the kick. With `rhythms`, a phrase ends in a fill: half a bar, or a whole one at the line's end. */
 function composeGrooveBar(level: DrillLevel, grooves: Figure[], picker: FigurePicker, barIndex: number): Bar {
   const hasFill = level.rhythms.length > 0 && barIndex % BARS_PER_PHRASE === BARS_PER_PHRASE - 1;
-  if (hasFill && barIndex === PHRASE_COUNT * BARS_PER_PHRASE - 1) return composeRhythm(level, picker, BEATS_PER_BAR);
+  if (hasFill && barIndex === LAST_BAR_INDEX) return composeRhythm(level, picker, BEATS_PER_BAR);
   const pickGroove = (figures: Figure[]): PlacedFigure => ({
     figure: picker.pickFigure(figures),
     beatCount: GROOVE_BEAT_COUNT,
@@ -54,6 +54,12 @@ function composeGrooveBar(level: DrillLevel, grooves: Figure[], picker: FigurePi
     opening,
     ...(hasFill ? composeRhythm(level, picker, BEATS_PER_BAR - GROOVE_BEAT_COUNT) : [pickGroove(grooves)]),
   ];
+}
+
+/** A phone shows only the pads that a line uses, so one bar on every lane keeps their positions from line to line. */
+function spreadOverLanes(bar: Bar, lanes: readonly LaneId[]): Bar {
+  if (lanes.length !== BEATS_PER_BAR) return bar;
+  return bar.map((placed, beat) => ({ ...placed, lane: lanes[beat] }));
 }
 
 function formatBar(bar: Bar | undefined): string | undefined {
@@ -66,11 +72,14 @@ function formatBar(bar: Bar | undefined): string | undefined {
  */
 export function composeLine(level: DrillLevel, picker: FigurePicker): Bar[] {
   const bars: Bar[] = [];
-  for (let barIndex = 0; barIndex < PHRASE_COUNT * BARS_PER_PHRASE; barIndex++) {
-    const composeBar = (): Bar =>
-      level.grooves
-        ? composeGrooveBar(level, level.grooves, picker, barIndex)
+  for (let barIndex = 0; barIndex <= LAST_BAR_INDEX; barIndex++) {
+    const composeBar = (): Bar => {
+      const { grooves, lanes } = level;
+      const bar = grooves
+        ? composeGrooveBar(level, grooves, picker, barIndex)
         : composeRhythmBar(level, picker, barIndex);
+      return barIndex === LAST_BAR_INDEX ? spreadOverLanes(bar, lanes) : bar;
+    };
     let bar = barIndex % BARS_PER_PHRASE === 2 ? bars[barIndex - 2] : composeBar();
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && formatBar(bar) === formatBar(bars.at(-1)); attempt++) {
       bar = composeBar();

@@ -5,7 +5,6 @@ export const CHART_LESSONS: LessonSource[] = [
     title: 'Repeat signs',
     text: 'Two dots beside a thick bar line are a repeat sign. At the closing one, jump back to the opening one and play those bars once more, then carry on.',
     bpm: 88,
-    coverBarIndex: 2,
     form: '[ | ] | [ | ]',
     rows: {
       hihat: 'xxxx | xxxx | - | -',
@@ -19,7 +18,6 @@ export const CHART_LESSONS: LessonSource[] = [
     title: 'Bar repeats',
     text: 'A slash between two dots means “play the last bar again”. Use those bars to look ahead, because the next written one is different.',
     bpm: 96,
-    coverBarIndex: 3,
     form: ' | % | % | | | % | % | ',
     rows: {
       hihat: 'xxxx | xxxx | xxxx | xx--',
@@ -32,7 +30,7 @@ export const CHART_LESSONS: LessonSource[] = [
     title: 'First and second endings',
     text: 'Play the bar under bracket 1 and go back to the repeat sign. The second time, skip that bar and play the one under bracket 2.',
     bpm: 88,
-    coverBarIndex: 4,
+    coverBarIndex: 3,
     form: '[ | | | 1. ] | 2. | ',
     rows: {
       crash: '- | - | - | - | - | x',
@@ -45,9 +43,8 @@ export const CHART_LESSONS: LessonSource[] = [
   },
   {
     title: 'The whole chart',
-    text: 'This is how a song looks on a music stand: a verse with bar repeats, then a chorus with two endings. Trace the route with your eyes before you press play.',
+    text: 'This is how a song looks on a music stand: a verse with bar repeats, then a chorus with two endings. As each repeat sign comes up, know where you are jumping to.',
     bpm: 100,
-    coverBarIndex: 8,
     hidesCounts: true,
     form: '[ Verse | % | % | ] | [ Chorus | | % | 1. ] | 2. | ',
     rows: {

@@ -19,7 +19,7 @@ import { STAR_THRESHOLDS } from '../progress/lesson-rewards';
 import { buildBackingNotes } from '../score/accompaniment';
 import { isCompoundMeter } from '../score/bars';
 import { buildPatternScore, countRowBars, selectRowBars } from '../score/pattern';
-import type { BackingTrack, Bar, BarRange } from '../score/score';
+import type { BackingTrack, Bar, BarRange, Score } from '../score/score';
 
 const LESSON_SOURCES: Record<LessonUnitId, LessonSource[]> = {
   hihat: HIHAT_LESSONS,
@@ -46,7 +46,7 @@ export type Lesson = OutlineLesson &
     demo: BarRange;
   };
 
-/** What a card shows of a lesson. `score` is the one bar that shows what it teaches. */
+/** What a card shows of a lesson. `score` is the excerpt that shows what it teaches. */
 export type LessonCover = Pick<Exercise, 'title' | 'bpm' | 'score'>;
 
 function getLessonSource({ unit, order }: OutlineLesson): LessonSource {
@@ -96,15 +96,20 @@ export function buildLesson(lessonId: string): Lesson | null {
   };
 }
 
-/** Builds one bar and no backing, so that a list of lessons is quick to show. */
+/** A chart's cover has a second bar, because its signs span two. */
+function buildCoverScore(source: LessonSource): Score {
+  const { form, coverBarIndex = 0 } = source;
+  const barIndices = form ? [coverBarIndex, coverBarIndex + 1] : [coverBarIndex];
+  const pattern = { ...source, rows: selectRowBars(source.rows, barIndices), barCount: barIndices.length };
+  if (!form) return buildPatternScore(pattern);
+  const barMarks = form.split('|');
+  return buildChartScore(pattern, barIndices.map((index) => barMarks[index]).join('|'));
+}
+
+/** Builds no backing and only the cover's bars, so that a list of lessons is quick to show. */
 export function buildLessonCover(lesson: OutlineLesson): LessonCover {
   const source = getLessonSource(lesson);
-  const rows = selectRowBars(source.rows, [source.coverBarIndex ?? 0]);
-  return {
-    title: source.title,
-    bpm: getDisplayedBpm(source),
-    score: buildPatternScore({ ...source, rows, barCount: 1 }),
-  };
+  return { title: source.title, bpm: getDisplayedBpm(source), score: buildCoverScore(source) };
 }
 
 export function findLessonTitle(lessonId: string): string | undefined {

@@ -82,6 +82,11 @@ describe.each(LEVELS)('level %d', (level) => {
     });
   });
 
+  test('uses the same pads in every line', () => {
+    const listLanes = ({ notation }) => [...new Set(notation.map(({ lane }) => lane))].sort();
+    assertForDrills(level, (drill) => expect(listLanes(drill)).toEqual(listLanes(buildDrill(level, 0, {}))));
+  });
+
   test('never writes a bar twice in a row', () => {
     assertForDrills(level, (drill) => {
       expect(formatBars(drill).filter((bar, index, bars) => bar === bars[index - 1])).toEqual([]);

@@ -99,12 +99,14 @@ test.each(['fills-1', 'fills-2', 'fills-3', 'fills-4', 'fills-5', 'fills-6'])(
   '%s is perfect when every grace and roll stroke is played',
   (id) => {
     const { score, notation } = buildLesson(id);
-    const listRollOffsetsMs = ({ timeMs, rollEndMs }) => [1, 2, 3, 4, 5, 6, 7].map((step) => (step * (rollEndMs - timeMs)) / 8);
-    const extraHits = notation.flatMap((note) =>
-      ({ flam: [-25], drag: [-90, -45], roll: listRollOffsetsMs(note) })[note.ornament]?.map((offsetMs) => ({
-        lane: note.lane,
-        timeMs: note.timeMs + offsetMs,
-      })) ?? [],
+    const listRollOffsetsMs = ({ timeMs, rollEndMs }) =>
+      [1, 2, 3, 4, 5, 6, 7].map((step) => (step * (rollEndMs - timeMs)) / 8);
+    const extraHits = notation.flatMap(
+      (note) =>
+        ({ flam: [-25], drag: [-90, -45], roll: listRollOffsetsMs(note) })[note.ornament]?.map((offsetMs) => ({
+          lane: note.lane,
+          timeMs: note.timeMs + offsetMs,
+        })) ?? [],
     );
     // The simulation starts without a count-in, at the first note.
     const hits = [...createHits(score), ...extraHits.filter(({ timeMs }) => timeMs > 0)];

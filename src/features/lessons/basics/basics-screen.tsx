@@ -22,6 +22,7 @@ export function BasicsScreen(): ReactElement {
   const { drawing, points } = BASICS_PAGES[pageIndex];
   const isSideBySide = drawing !== undefined && width > height;
   const columnStyle = isSideBySide ? { flex: 1, flexBasis: 0 } : undefined;
+  const drawingFlex = isShort ? 1 : 2;
   const topicControl = (
     <SegmentedControl label="Topic" options={PAGE_OPTIONS} value={pageIndex} onChange={setPageIndex} />
   );
@@ -30,7 +31,11 @@ export function BasicsScreen(): ReactElement {
       {!isWide && topicControl}
       <YStack flexDirection={isSideBySide ? 'row' : 'column'} gap={SPACING.md}>
         {drawing && (
-          <Card {...columnStyle} justifyContent={isShort ? 'flex-start' : 'center'}>
+          <Card
+            flex={isSideBySide ? drawingFlex : undefined}
+            flexBasis={columnStyle?.flexBasis}
+            justifyContent={isShort ? 'flex-start' : 'center'}
+          >
             <BasicsDrawing {...drawing} points={points} />
           </Card>
         )}

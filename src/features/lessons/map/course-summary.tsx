@@ -15,16 +15,24 @@ import { MAX_DRILL_LEVEL } from '@/lib/progress/drill-progress';
 import { getDueDrillLevel } from '@/lib/progress/profile';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
+export function LevelCard(): ReactElement {
+  const { level, xp } = useProfileStore();
+  return (
+    <Card flexGrow={1} justifyContent="center">
+      <LevelProgress level={level} xp={xp} />
+    </Card>
+  );
+}
+
 /** The level and XP, with the links to the reading drill and the basics. */
 export function CourseSummary(): ReactElement {
   const { isWide } = useWindowLayout();
-  const { level, xp } = useProfileStore();
   const drillLevel = useProfileStore(getDueDrillLevel);
   return (
     <View style={[styles.group, isWide && styles.row]}>
-      <Card flex={isWide ? 2 : undefined} flexBasis={isWide ? 0 : 'auto'} justifyContent="center">
-        <LevelProgress level={level} xp={xp} />
-      </Card>
+      <View style={isWide && styles.levelColumn}>
+        <LevelCard />
+      </View>
       <View style={[styles.group, isWide ? styles.fill : styles.row]}>
         <CourseLink
           icon="eye"
@@ -69,6 +77,7 @@ function CourseLink({ icon, title, subtitle, href }: CourseLinkProps): ReactElem
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  levelColumn: { flex: 2 },
   group: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
   link: {

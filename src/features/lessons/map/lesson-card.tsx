@@ -37,6 +37,8 @@ export function LessonCard({ lesson, isNext }: { lesson: OutlineLesson; isNext: 
   const preview = (
     <NotationPreview
       score={score}
+      barCount={score.bars.length}
+      isChart={score.bars[0].written !== undefined}
       hasClef={false}
       hasMeter={score.bars[0].numerator !== 4}
       color={isUnlocked ? '#FFFFFF' : colors.labelMuted}

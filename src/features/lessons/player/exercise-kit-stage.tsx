@@ -1,6 +1,6 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/layout';
@@ -60,10 +60,15 @@ export function ExerciseKitStage({ exercise, session, kitControl, chip }: Exerci
           <ExerciseInstruction exercise={exercise} isRow={isTablet} />
           {!isTablet && chip}
         </YStack>
-        <ExerciseNotation exercise={exercise} session={session} pageZoom={isTablet ? ZOOMS.tablet : ZOOMS.phone} style={styles.music} />
-        <View style={styles.kitControl}>{kitControl}</View>
+        <ExerciseNotation
+          exercise={exercise}
+          session={session}
+          pageZoom={isTablet ? ZOOMS.tablet : ZOOMS.phone}
+          style={styles.music}
+        />
         <CountInOverlay session={session} />
       </Card>
+      {kitControl}
       <ExerciseScoreboard session={session} />
     </>
   );
@@ -71,5 +76,4 @@ export function ExerciseKitStage({ exercise, session, kitControl, chip }: Exerci
 
 const styles = StyleSheet.create({
   music: { flex: 1 },
-  kitControl: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
 });
