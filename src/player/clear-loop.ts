@@ -9,3 +9,10 @@ export function clearLoop(session: PracticeSession): void {
   session.setLoop(null);
   presentUndoToast('Loop cleared', () => session.setLoop(loop));
 }
+
+/** Seeks to `barIndex`, and clears a loop that excludes it, because the engine keeps the playhead inside the loop. */
+export function seekToAnyBar(session: PracticeSession, barIndex: number): void {
+  const { loop } = session.getState();
+  if (loop && (barIndex < loop.startBar || barIndex >= loop.endBar)) clearLoop(session);
+  session.seekToBar(barIndex);
+}

@@ -9,17 +9,26 @@ import { useSessionState } from './session/use-practice-session';
 
 type LiveStatProps = { session: PracticeSession; isCompact: boolean };
 
-/** The accuracy so far, or that of the last pass of a loop. */
-export function AccuracyStat({ session, isCompact }: LiveStatProps): ReactElement {
+type LiveStat = { label: string; value: string };
+
+/** Returns the accuracy so far, or that of the last pass of a loop. */
+export function useLiveAccuracy(session: PracticeSession): LiveStat {
   const hasPass = useSessionState(session, (state) => state.lastPass !== null);
   const value = useSessionState(session, ({ lastPass, stats }) => {
     const { counts, accuracy } = lastPass ?? stats;
     return getNoteCount(counts) === 0 ? '–' : formatPercent(accuracy);
   });
-  return <Stat isCompact={isCompact} label={hasPass ? 'Last pass' : 'Accuracy'} value={value} />;
+  return { label: hasPass ? 'Last pass' : 'Accuracy', value };
+}
+
+export function useLiveCombo(session: PracticeSession): LiveStat {
+  return { label: 'Combo', value: formatInteger(useSessionState(session, (state) => state.stats.combo)) };
+}
+
+export function AccuracyStat({ session, isCompact }: LiveStatProps): ReactElement {
+  return <Stat isCompact={isCompact} {...useLiveAccuracy(session)} />;
 }
 
 export function ComboStat({ session, isCompact }: LiveStatProps): ReactElement {
-  const combo = useSessionState(session, (state) => state.stats.combo);
-  return <Stat isCompact={isCompact} align="right" label="Combo" value={formatInteger(combo)} />;
+  return <Stat isCompact={isCompact} align="right" {...useLiveCombo(session)} />;
 }

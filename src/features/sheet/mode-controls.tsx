@@ -4,41 +4,31 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { Toolbar, type ToolbarItem } from '@/components/ui/toolbar';
 import { SPACING } from '@/constants/layout';
-import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
-import { getSpeedTrainerChipProps } from '@/player/tools/speed-trainer-chip';
-import type { SpeedTrainer } from '@/player/tools/use-speed-trainer';
+import type { RecedingControls } from '@/player/stage/use-receding-controls';
 
 import { updateSheetView, useSheetViewStore } from './sheet-view-store';
-import type { PadVisibility } from './use-pad-visibility';
 
-/** A narrower window cannot hold the six labelled chips in one row. */
+/** A narrower window cannot hold six labelled chips in one row. */
 const CHIP_ROW_MIN_WIDTH = 960;
 
-type ModeControlsProps = { trainer: SpeedTrainer; padVisibility: PadVisibility; onOpenTrainer: () => void };
-
-export function ModeControls({ trainer, padVisibility, onOpenTrainer }: ModeControlsProps): ReactElement {
-  const { session } = trainer;
-  const colors = useColors();
-  const { width } = useWindowLayout();
-  const { view, isDrumless, isSightReading, isMetronomeEnabled } = useSheetViewStore();
+/** Returns the toggles for Drumless, Step mode, Sight-reading and Metronome. */
+export function useModeToggles(session: PracticeSession, controls: RecedingControls): ToolbarItem[] {
+  const { isDrumless, isSightReading, isMetronomeEnabled } = useSheetViewStore();
   const isStepMode = useSessionState(session, (state) => state.isStepMode);
 
   function toggleStepMode(): void {
     session.pausePlayback();
     session.setStepMode(!isStepMode);
-    // Step mode only waits for a hit, so it needs no Play.
-    if (!isStepMode) void session.startPlayback();
+    if (isStepMode) return;
+    // Step mode only waits for a hit, so it needs no Play. The toggle stays in view to show its new state.
+    void session.startPlayback();
+    controls.revealControls();
   }
 
-  const padsItem = {
-    label: 'Pads',
-    icon: 'grid-outline',
-    isSelected: padVisibility.isVisible,
-    onPress: padVisibility.toggleVisibility,
-  } as const;
-  const items: ToolbarItem[] = [
+  return [
     {
       label: 'Drumless',
       icon: 'volume-mute-outline',
@@ -65,14 +55,11 @@ export function ModeControls({ trainer, padVisibility, onOpenTrainer }: ModeCont
       isSelected: isMetronomeEnabled,
       onPress: () => updateSheetView({ isMetronomeEnabled: !isMetronomeEnabled }),
     },
-    {
-      ...getSpeedTrainerChipProps(trainer, colors),
-      shortLabel: trainer.state ? `${trainer.state.tempo} ${trainer.scale.unit}` : 'Trainer',
-      onPress: onOpenTrainer,
-    },
-    ...(view === 'notation' ? [padsItem] : []),
   ];
+}
 
+export function ModeControls({ items }: { items: readonly ToolbarItem[] }): ReactElement {
+  const { width } = useWindowLayout();
   if (width < CHIP_ROW_MIN_WIDTH) return <Toolbar items={items} />;
   return (
     <XStack flexWrap="wrap" gap={SPACING.sm}>

@@ -4,7 +4,7 @@ import { Row, SwitchRow } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
-import { MAX_ZOOM, MIN_ZOOM } from '@/lib/notation/zoom';
+import { MIN_ZOOM } from '@/lib/notation/zoom';
 import type { BackingTrack, DrumPart } from '@/lib/score/score';
 import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
@@ -13,8 +13,9 @@ import { updateSettings, useSettingsStore } from '@/stores/settings-store';
 import { DrumReadingGroup } from './drum-reading-group';
 import { NotationStyleGroup } from './notation-style-group';
 import type { SheetDocument } from './sheet-document';
-import { updateSheetView, useSheetViewStore } from './sheet-view-store';
+import { updateSheetView, useSheetViewStore, useSheetZoom } from './sheet-view-store';
 import { BackingTrackGroup, DrumPartGroup } from './track-groups';
+import type { PadVisibility } from './use-pad-visibility';
 import { ScrollModeSwitch } from './view-switches';
 
 const ZOOM_STEP = 0.1;
@@ -25,6 +26,7 @@ type OptionsSheetProps = {
   sheet: SheetDocument;
   part: DrumPart;
   backingTracks: readonly BackingTrack[];
+  padVisibility: PadVisibility;
   children: ReactNode;
 };
 
@@ -34,9 +36,11 @@ export function OptionsSheet({
   sheet,
   part,
   backingTracks,
+  padVisibility,
   children,
 }: OptionsSheetProps): ReactElement {
-  const { view, zoom } = useSheetViewStore();
+  const view = useSheetViewStore((state) => state.view);
+  const { zoom, maxZoom } = useSheetZoom();
   const theme = useSettingsStore((settings) => settings.theme);
   const isNotation = view === 'notation';
   const zoomStepper = (
@@ -45,7 +49,7 @@ export function OptionsSheet({
       value={zoom}
       valueText={`${Math.round(zoom * 100)} %`}
       minimum={MIN_ZOOM}
-      maximum={MAX_ZOOM}
+      maximum={maxZoom}
       step={ZOOM_STEP}
       onChange={(value) => updateSheetView({ zoom: value })}
     />
@@ -59,6 +63,7 @@ export function OptionsSheet({
       <RowGroup title="Display">
         {isNotation && <Row title="Page turning" icon="book" trailing={<ScrollModeSwitch />} />}
         {isNotation && <Row title="Zoom" icon="search" trailing={zoomStepper} />}
+        {isNotation && <SwitchRow title="Pads" icon="grid" value={padVisibility.isVisible} onChange={padVisibility.setIsVisible} />}
         <SwitchRow
           title="Paper theme"
           icon="sunny"

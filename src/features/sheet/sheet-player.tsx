@@ -1,27 +1,39 @@
 import { type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { Toolbar, type ToolbarItem } from '@/components/ui/toolbar';
+import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
 import { getFasterTempo } from '@/lib/progress/run-record';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
 import { PlayerFrame } from '@/player/player-frame';
+import { ControlGroup } from '@/player/stage/reveal-area';
+import { StageBar } from '@/player/stage/stage-bar';
+import { useRecedingControls } from '@/player/stage/use-receding-controls';
+import { SessionKitControl } from '@/player/tools/kit-control';
+import { getSpeedTrainerChipProps } from '@/player/tools/speed-trainer-chip';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
+import { usePlaybackGestures } from '@/player/tools/use-playback-gestures';
 import { PERCENT_TEMPO_SCALE, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
 import { useOpenSheet } from '@/player/use-open-sheet';
 import { useSheetFile } from '@/stores/sheet-file-store';
 
 import { LoopSheet } from './loop-sheet';
-import { ModeControls } from './mode-controls';
+import { ModeControls, useModeToggles } from './mode-controls';
 import { OptionsSheet } from './options-sheet';
 import type { SheetDocument } from './sheet-document';
 import { SheetHeader } from './sheet-header';
 import { SheetResults } from './sheet-results';
 import { SheetStage } from './sheet-stage';
 import { SheetTransport } from './sheet-transport';
+import { SkipChip, useSkipAction } from './skip-action';
 import { usePadVisibility } from './use-pad-visibility';
 import { useSheetSession } from './use-sheet-session';
 import { ScrollModeSwitch, ViewSwitch } from './view-switches';
+
+const HEADER_TOGGLES_WIDTH = 280;
 
 type SheetPlayerProps = {
   /** Memoise it: a new identity restores the remembered position. */
@@ -35,6 +47,7 @@ type SheetPlayerProps = {
 
 export function SheetPlayer({ sheet, recordingSettings, notice, options }: SheetPlayerProps): ReactElement {
   const { item, storageKey } = sheet;
+  const colors = useColors();
   const { isTablet, isShort } = useWindowLayout();
   const { session, part, recorder } = useSheetSession(sheet, recordingSettings);
   const { outcome } = recorder;
@@ -42,31 +55,49 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
   const padVisibility = usePadVisibility();
   const bestCleanTempo = useSheetFile(storageKey, (file) => file.bestCleanTempo);
   const trainer = useSpeedTrainer(session, PERCENT_TEMPO_SCALE, recorder.addCleanTempo);
+  const controls = useRecedingControls(session);
+  const gestures = usePlaybackGestures(session, { tempoScale: PERCENT_TEMPO_SCALE });
+  const skipAction = useSkipAction(session);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const transport = <SheetTransport session={session} onOpenLoop={() => setOpenSheet('loop')} />;
-  const modeControls = (
-    <ModeControls trainer={trainer} padVisibility={padVisibility} onOpenTrainer={() => setOpenSheet('trainer')} />
-  );
+  const modeToggles = useModeToggles(session, controls);
+  const tools: ToolbarItem[] = [
+    {
+      ...getSpeedTrainerChipProps(trainer, colors),
+      shortLabel: trainer.state ? `${trainer.state.tempo} ${trainer.scale.unit}` : 'Trainer',
+      onPress: () => setOpenSheet('trainer'),
+    },
+  ];
 
-  // A phone in landscape has room for one row of controls: the transport joins the header, the modes the options.
+  // A phone in landscape has no row for the modes: the toggles join the header, and the tools the options.
   return (
-    <PlayerFrame>
-      <SheetHeader session={session} title={item.title} part={part}>
-        {isShort && transport}
-        {isTablet && <ScrollModeSwitch />}
-        <ViewSwitch isCompact={!isTablet} />
-        <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
-      </SheetHeader>
-      {!isShort && modeControls}
-      {notice}
-      <SheetStage
-        session={session}
-        part={part}
-        hasPads={padVisibility.isVisible}
-        hasKitControl={openSheet === null}
-        transport={isShort ? null : transport}
-      />
+    <PlayerFrame isImmersive={controls.isReceded && !padVisibility.isVisible}>
+      <ControlGroup controls={controls}>
+        <SheetHeader session={session} title={item.title} part={part}>
+          {isShort && (
+            <View style={{ width: HEADER_TOGGLES_WIDTH }}>
+              <Toolbar items={modeToggles} />
+            </View>
+          )}
+          {isTablet && <ScrollModeSwitch />}
+          <ViewSwitch isCompact={!isTablet} />
+          <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
+        </SheetHeader>
+        {!isShort && <ModeControls items={[...modeToggles, ...tools]} />}
+        {notice}
+      </ControlGroup>
+      {controls.isReceded && (
+        <StageBar
+          session={session}
+          controls={controls}
+          gestures={gestures}
+          action={skipAction && <SkipChip action={skipAction} />}
+        />
+      )}
+      <SheetStage session={session} part={part} controls={controls} hasPads={padVisibility.isVisible}>
+        {openSheet === null && <SessionKitControl session={session} />}
+        <SheetTransport session={session} onOpenLoop={() => setOpenSheet('loop')} />
+      </SheetStage>
 
       <OptionsSheet
         isOpen={openSheet === 'options'}
@@ -74,8 +105,9 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
         sheet={sheet}
         part={part}
         backingTracks={session.score.backingTracks}
+        padVisibility={padVisibility}
       >
-        {isShort && modeControls}
+        {isShort && <Toolbar items={tools} />}
         {options}
       </OptionsSheet>
       {openSheet === 'loop' && <LoopSheet session={session} onClose={closeSheet} />}

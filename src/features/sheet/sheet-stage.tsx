@@ -1,50 +1,57 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { LANE_IDS } from '@/lib/score/lanes';
 import type { DrumPart } from '@/lib/score/score';
-import { CountInOverlay } from '@/player/count-in-overlay';
 import { Highway } from '@/player/highway/highway';
 import { NotationSheet } from '@/player/notation/notation-sheet';
 import { KitPads } from '@/player/pads/kit-pads';
 import type { PracticeSession } from '@/player/session/practice-session';
-import { SkipOutroButton } from '@/player/skip-outro-button';
-import { SessionKitControl } from '@/player/tools/kit-control';
+import { OverviewTrack } from '@/player/stage/overview-track';
+import { ControlGroup } from '@/player/stage/reveal-area';
+import { StageCard } from '@/player/stage/stage-card';
+import type { RecedingControls } from '@/player/stage/use-receding-controls';
 
-import { RunStatus } from './run-status';
-import { TRANSPORT_HEIGHT } from './sheet-transport';
-import { updateSheetView, useSheetViewStore } from './sheet-view-store';
-import { SkipIntroButton } from './skip-intro-button';
+import { OverviewRow } from './overview-row';
+import { updateSheetView, useSheetViewStore, useSheetZoom } from './sheet-view-store';
 
 /** The pads' share of the window height in portrait. In landscape they form one row. */
 const PAD_HEIGHT_RATIO = 0.23;
+/** The share of the window height that two lines of music fit at zoom 1. */
+const REFERENCE_HEIGHT_RATIO = 0.65;
+const SLIM_OVERVIEW_HEIGHTS = { tablet: 6, phone: 4 };
 
 type SheetStageProps = {
   session: PracticeSession;
   part: DrumPart;
+  controls: RecedingControls;
+  /** True while either view shows touch pads. */
   hasPads: boolean;
-  hasKitControl: boolean;
-  transport: ReactNode;
+  /** The controls below the music. */
+  children: ReactNode;
 };
 
-/** The music, the pads and the transport. On a tablet without pads, the transport floats over the page. */
-export function SheetStage({ session, part, hasPads, hasKitControl, transport }: SheetStageProps): ReactElement {
+/** The music and the pads. Below a page the pads come last, so that they stay still when the controls recede. */
+export function SheetStage({ session, part, controls, hasPads, children }: SheetStageProps): ReactElement {
   const { width, height, isTablet, isShort } = useWindowLayout();
-  const { view, scrollMode, zoom, isSightReading, isChart, hasTwoVoices, hasLaneColors } = useSheetViewStore();
+  const { view, scrollMode, isSightReading, isChart, hasTwoVoices, hasLaneColors } = useSheetViewStore();
+  const { zoom } = useSheetZoom();
   const isNotation = view === 'notation';
-  const isTransportFloating = isNotation && isTablet && !hasPads;
   const padStyle = isShort
     ? styles.sidePads
     : { height: width > height ? width / LANE_IDS.length : height * PAD_HEIGHT_RATIO };
+  const pads = isNotation && hasPads && <KitPads session={session} style={padStyle} />;
 
   return (
     <>
-      <View style={[styles.stage, { flexDirection: isShort ? 'row' : 'column' }]}>
-        <Card flex={1} padding={0}>
-          <RunStatus session={session} />
+      <View style={styles.stage}>
+        <StageCard controls={controls} isFullWidth={!hasPads} containsPads={!isNotation && hasPads}>
+          {controls.isReceded && (
+            <OverviewTrack session={session} height={SLIM_OVERVIEW_HEIGHTS[isTablet ? 'tablet' : 'phone']} />
+          )}
+          {!controls.isReceded && !isShort && <OverviewRow session={session} />}
           {isNotation ? (
             <NotationSheet
               session={session}
@@ -56,43 +63,24 @@ export function SheetStage({ session, part, hasPads, hasKitControl, transport }:
               zoom={zoom}
               onZoomChange={(value) => updateSheetView({ zoom: value })}
               isSightReading={isSightReading}
-              bottomInset={isTransportFloating ? TRANSPORT_HEIGHT + SPACING.sm : 0}
-              style={styles.notation}
+              referenceHeight={height * REFERENCE_HEIGHT_RATIO}
+              style={styles.music}
             />
           ) : (
-            <Highway session={session} isSightReading={isSightReading} style={styles.highway} />
+            <Highway session={session} isSightReading={isSightReading} style={[styles.music, hasPads && styles.inset]} />
           )}
-          <View style={styles.floatingControls}>
-            {isNotation && <SkipIntroButton session={session} style={styles.notationSkip} />}
-            {isNotation && <SkipOutroButton session={session} style={styles.notationSkip} />}
-            {hasKitControl && <SessionKitControl session={session} />}
-            {isTransportFloating && transport}
-          </View>
-          {!isNotation && <SkipIntroButton session={session} style={styles.highwaySkip} />}
-          {!isNotation && <SkipOutroButton session={session} style={styles.highwaySkip} />}
-          <CountInOverlay session={session} />
-        </Card>
-        {isNotation && hasPads && <KitPads session={session} style={padStyle} />}
+        </StageCard>
+        {isShort && pads}
       </View>
-      {!isTransportFloating && transport}
+      <ControlGroup controls={controls}>{children}</ControlGroup>
+      {!isShort && pads}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, gap: SPACING.sm },
-  notation: { flex: 1 },
-  highway: { flex: 1, margin: SPACING.sm },
-  notationSkip: { alignSelf: 'center' },
-  // The highway's pads are at the bottom of the card.
-  highwaySkip: { position: 'absolute', top: '20%', alignSelf: 'center' },
+  stage: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
+  music: { flex: 1 },
+  inset: { margin: SPACING.sm },
   sidePads: { width: '38%' },
-  floatingControls: {
-    position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
-    bottom: SPACING.sm,
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
 });

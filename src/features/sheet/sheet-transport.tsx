@@ -17,7 +17,9 @@ import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { PERCENT_TEMPO_SCALE, TEMPO_STEP_PERCENT } from '@/player/tools/use-speed-trainer';
 
-export const TRANSPORT_HEIGHT = 72;
+import { OverviewRow } from './overview-row';
+
+const TRANSPORT_HEIGHT = 72;
 
 type SheetTransportProps = { session: PracticeSession; onOpenLoop: () => void };
 
@@ -25,6 +27,7 @@ export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): Re
   const { isTablet, isShort } = useWindowLayout();
   const buttons = (
     <XStack alignItems="center" gap={isTablet ? SPACING.sm : 0}>
+      <IconButton variant="plain" icon="refresh" label="Restart" onPress={() => void session.restartPlayback()} />
       <IconButton variant="plain" icon="play-skip-back" label="Previous note" onPress={() => session.stepToNote(-1)} />
       <PlayButton session={session} size={isTablet ? undefined : TOUCH_TARGET_SIZE} />
       <IconButton variant="plain" icon="play-skip-forward" label="Next note" onPress={() => session.stepToNote(1)} />
@@ -36,9 +39,10 @@ export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): Re
     return (
       <XStack alignItems="center" gap={SPACING.sm}>
         {buttons}
-        <XStack width={190}>
+        <XStack width="24%">
           <TempoControl session={session} />
         </XStack>
+        <OverviewRow session={session} />
         {loopControl}
       </XStack>
     );

@@ -8,8 +8,11 @@ export type ScrollMode = 'page' | 'scroll';
 /** The lines in page order and in playback order. */
 export type SheetLines = { systems: readonly SystemFrame[]; visits: readonly SystemVisit[] };
 
-/** Lengths are in staff spaces. `height` excludes the part of the view that a floating control covers. */
+/** Lengths are in staff spaces. */
 export type SheetViewport = SheetLines & { height: number; loop: BarRange | null };
+
+/** The next line to play, drawn at page y `top` in place of the lines from there on. */
+export type LinePreview = { frame: SystemFrame; top: number };
 
 export function findSystemAtY(systems: readonly SystemFrame[], y: number): number {
   'worklet';
@@ -67,9 +70,40 @@ function revealRange(scrollY: number, height: number, top: number, bottom: numbe
   return top >= scrollY && bottom <= scrollY + height ? scrollY : top;
 }
 
+/** Returns the line that is played after the visit at `visitIndex`: at the end of the loop, the loop's first line. */
+function getNextSystem(viewport: SheetViewport, visitIndex: number): SystemFrame {
+  'worklet';
+  const { systems, visits, loop } = viewport;
+  if (loop && visits[visitIndex].endBar >= loop.endBar) return findSystemOfBar(viewport, loop.startBar);
+  return systems[visits[Math.min(visitIndex + 1, visits.length - 1)].systemIndex];
+}
+
+function isJump(current: SystemFrame, next: SystemFrame): boolean {
+  'worklet';
+  return next.top < current.top || next.top > current.bottom;
+}
+
+function getCombinedExtent(first: SystemFrame, second: SystemFrame): { top: number; bottom: number } {
+  'worklet';
+  return { top: Math.min(first.top, second.top), bottom: Math.max(first.bottom, second.bottom) };
+}
+
+/**
+ * Returns the preview to draw while the visit at `visitIndex` plays. It is null unless a loop, repeat or jump leads
+ * to a line that the viewport cannot show together with the current one.
+ */
+export function findLinePreview(viewport: SheetViewport, visitIndex: number): LinePreview | null {
+  'worklet';
+  const current = viewport.systems[viewport.visits[visitIndex].systemIndex];
+  const next = getNextSystem(viewport, visitIndex);
+  const { top, bottom } = getCombinedExtent(current, next);
+  return isJump(current, next) && bottom - top > viewport.height ? { frame: next, top: current.bottom } : null;
+}
+
 /**
  * Returns the scroll position that follows the playhead from `scrollY`. A page turns as soon as the line after
- * the current one is not fully visible. A loop that fits the viewport stays still in both modes.
+ * the current one is not fully visible. A loop that fits the viewport stays still in both modes. The result exceeds
+ * `getMaxScrollY` only to show a preview below the last line.
  */
 export function getFollowScrollY(viewport: SheetViewport, mode: ScrollMode, timeMs: number, scrollY: number): number {
   'worklet';
@@ -82,13 +116,15 @@ export function getFollowScrollY(viewport: SheetViewport, mode: ScrollMode, time
   const index = findFloorIndex(visits, timeMs, (visit) => visit.startMs);
   const { systemIndex, startMs, endMs } = visits[index];
   const current = systems[systemIndex];
-  const next = systems[visits[Math.min(index + 1, visits.length - 1)].systemIndex];
-  if (next.top < current.top || next.top > current.bottom) {
-    // A repeat or jump follows. Its target is shown too if both lines fit.
-    const top = Math.min(current.top, next.top);
-    const bottom = Math.max(current.bottom, next.bottom);
-    const range = bottom - top <= height ? { top, bottom } : current;
-    return clamp(revealRange(scrollY, height, range.top, range.bottom), 0, maxScrollY);
+  const preview = findLinePreview(viewport, index);
+  if (preview) {
+    const previewBottom = preview.top + preview.frame.bottom - preview.frame.top;
+    return Math.min(current.top, Math.max(0, scrollY, previewBottom - height));
+  }
+  const next = getNextSystem(viewport, index);
+  if (isJump(current, next)) {
+    const { top, bottom } = getCombinedExtent(current, next);
+    return clamp(revealRange(scrollY, height, top, bottom), 0, maxScrollY);
   }
   if (mode === 'page') return clamp(revealRange(scrollY, height, current.top, next.bottom), 0, maxScrollY);
   // The current line rises from the second row to the first while it plays.

@@ -1,14 +1,19 @@
 import type { LaneId, LaneSubstitutions } from '../score/lanes';
 
-export const KIT_GESTURES = ['continue', 'retry'] as const;
+const KIT_GESTURES = ['continue', 'retry', 'slower', 'faster'] as const;
 export type KitGesture = (typeof KIT_GESTURES)[number];
 
-/** Neither sequence has a kick or snare or ends on a cymbal, unlike grooves, fills and endings. */
+/**
+ * No sequence has a kick or snare or ends on a cymbal, unlike grooves, fills and endings. Each has its own order of
+ * cymbals and toms, so they stay distinct on a kit with one of each.
+ */
 const GESTURE_LANES: Record<KitGesture, readonly LaneId[]> = {
   continue: ['crash', 'tom1', 'crash', 'tom1'],
   retry: ['tom1', 'hihat', 'hihat', 'tom1'],
+  slower: ['crash', 'tom1', 'tom1', 'tom1'],
+  faster: ['crash', 'crash', 'crash', 'tom1'],
 };
-const GESTURE_HIT_COUNT = 4;
+export const GESTURE_HIT_COUNT = 4;
 
 const LEADING_SILENCE_MS = 1000;
 /** Closer hits are a chord, a flam or a fast fill. */
@@ -56,9 +61,18 @@ export class KitGestureDetector {
     return this.findCandidate();
   }
 
+  /** Returns the gestures that the hits since the last silence begin or complete. */
+  getPossibleGestures(): KitGesture[] {
+    const { lanes, laneSubstitutions } = this;
+    if (!lanes) return [];
+    return KIT_GESTURES.filter((gesture) => {
+      const gestureLanes = getGestureLanes(gesture, laneSubstitutions);
+      return lanes.every((lane, index) => lane === gestureLanes[index]);
+    });
+  }
+
   private findCandidate(): GestureCandidate | null {
-    const sequence = this.lanes?.join();
-    const gesture = KIT_GESTURES.find((name) => getGestureLanes(name, this.laneSubstitutions).join() === sequence);
+    const gesture = this.lanes?.length === GESTURE_HIT_COUNT ? this.getPossibleGestures().at(0) : undefined;
     const confirmationDelayMs = Math.max(MIN_TRAILING_SILENCE_MS, TRAILING_INTERVAL_RATIO * this.maxIntervalMs);
     return gesture ? { gesture, confirmationDelayMs } : null;
   }

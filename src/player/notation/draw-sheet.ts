@@ -25,6 +25,8 @@ const HANDLE_LABEL_SIZE = 13;
 export type SheetScene = {
   /** The systems in and near the viewport. */
   systems: RecordedSystem[];
+  /** The next line to play, which replaces the lines from page y `top` on. */
+  preview: { system: RecordedSystem; top: number } | null;
   barCount: number;
   style: NotationStyle;
   size: Size;
@@ -93,6 +95,18 @@ function drawSystem(
   canvas.restore();
 }
 
+function drawPreview(canvas: SkCanvas, scene: SheetScene, sheetFrame: SheetFrame): void {
+  'worklet';
+  if (!scene.preview) return;
+  const { system, top } = scene.preview;
+  const { timeMs, scrollTimeMs, passIndex } = sheetFrame.position;
+  canvas.save();
+  canvas.translate(0, top - system.frame.top);
+  // No grade belongs to the next pass yet, so the line is drawn ungraded.
+  drawSystem(canvas, system, scene, { ...sheetFrame, position: { timeMs, scrollTimeMs, passIndex: passIndex + 1 } });
+  canvas.restore();
+}
+
 export function drawSheet(canvas: SkCanvas, scene: SheetScene, sheetFrame: SheetFrame): void {
   'worklet';
   const { size, margin } = scene;
@@ -103,9 +117,12 @@ export function drawSheet(canvas: SkCanvas, scene: SheetScene, sheetFrame: Sheet
   canvas.translate(size.width / 2 + (margin - size.width / 2) * pinchScale, 0);
   canvas.scale(scale, scale);
   canvas.translate(0, -scrollY);
+  const previewTop = scene.preview?.top ?? Infinity;
   for (const system of scene.systems) {
+    if (system.frame.top >= previewTop) break;
     if (isSystemVisible(system.frame, scrollY, size.height / scale)) drawSystem(canvas, system, scene, sheetFrame);
   }
+  drawPreview(canvas, scene, sheetFrame);
   drawLoopHandles(canvas, scene);
   canvas.restore();
 }

@@ -5,6 +5,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import type { NotationOptions } from '@/lib/notation/layout-types';
 import { PAGE_OPTIONS } from '@/lib/notation/measure-score';
+import { getAutomaticLanes } from '@/lib/score/automatic-notes';
 import type { DrumPart } from '@/lib/score/score';
 
 import { type SheetOptions, SheetPage } from './sheet-page';
@@ -27,9 +28,10 @@ export function NotationSheet(props: NotationSheetProps): ReactElement {
   const { part, labels, isChart, hasTwoVoices, hasLaneColors, style, ...options } = props;
   const colors = useColors();
   const [size, handleLayout] = useMeasuredSize();
-  const notationStyle = useNotationStyle({ hasLaneColors });
   const score = useSessionState(options.session, (state) => state.score);
   const notes = useDisplayedNotes(options.session);
+  const mutedLanes = useMemo(() => getAutomaticLanes(notes), [notes]);
+  const notationStyle = useNotationStyle({ hasLaneColors, mutedLanes });
   const measured = useMeasuredScore(
     useMemo(
       () => ({

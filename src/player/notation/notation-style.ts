@@ -13,7 +13,9 @@ type PaintName =
 /** The paint of a lane is that of its unjudged noteheads. */
 export type NotationStyle = { fonts: NotationFonts; paints: Record<PaintName | HitGrade | LaneId, SkPaint> };
 
-export type InkColors = { color?: HexColor; hasLaneColors?: boolean };
+export type InkColors = { color?: HexColor; hasLaneColors?: boolean; mutedLanes?: readonly LaneId[] };
+
+const MUTED_LANE_OPACITY = 0.3;
 
 /** Stroke widths are in staff spaces. */
 export function createNotationStyle(
@@ -21,9 +23,12 @@ export function createNotationStyle(
   colors: ThemeColors,
   inkColors: InkColors = {},
 ): NotationStyle {
-  const { color = colors.label, hasLaneColors } = inkColors;
+  const { color = colors.label, hasLaneColors, mutedLanes = [] } = inkColors;
   const ink = createFillPaint(color);
-  const lanePaints = LANE_IDS.map((lane) => [lane, hasLaneColors ? createFillPaint(colors.lanes[lane]) : ink]);
+  const lanePaints = LANE_IDS.map((lane) => {
+    if (mutedLanes.includes(lane)) return [lane, createFillPaint(applyOpacity(color, MUTED_LANE_OPACITY))];
+    return [lane, hasLaneColors ? createFillPaint(colors.lanes[lane]) : ink];
+  });
   return {
     fonts,
     paints: {

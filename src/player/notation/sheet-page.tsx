@@ -13,6 +13,7 @@ import { getNearbySystems, type ScrollMode } from '@/lib/notation/sheet-scroll';
 import { drawSheet, type SheetScene } from './draw-sheet';
 import type { NotationStyle } from './notation-style';
 import { createSystemRecorder, type RecordedSystem } from './record-system';
+import { useLinePreview } from './use-line-preview';
 import { useLoopSelection } from './use-loop-selection';
 import { useSheetGestures } from './use-sheet-gestures';
 import { useSheetScroll } from './use-sheet-scroll';
@@ -29,26 +30,25 @@ export type SheetOptions = {
   onZoomChange?: (zoom: number) => void;
   /** Hides each bar until one beat before its downbeat. */
   isSightReading?: boolean;
-  /** Height at the bottom of the view that a floating control covers. */
-  bottomInset?: number;
+  /** Replaces the view's height in choosing the staff size, so that a view that resizes keeps its line breaks. */
+  referenceHeight?: number;
 };
 
 type SheetPageProps = SheetOptions & { measured: MeasuredScore; size: Size; notationStyle: NotationStyle };
 
 /** The interactive page of `NotationSheet`, once its size, fonts and measurements are known. */
 export function SheetPage(props: SheetPageProps): ReactElement {
-  const { session, scrollMode, zoom, onZoomChange, isSightReading = false, bottomInset = 0 } = props;
-  const { measured, size, notationStyle: style } = props;
+  const { session, scrollMode, zoom, onZoomChange, isSightReading = false } = props;
+  const { measured, size, notationStyle: style, referenceHeight = size.height } = props;
   const { position, noteGrades } = session;
   const loop = useSessionState(session, (state) => state.loop);
-  const clearHeight = Math.max(1, size.height - bottomInset);
   const layout = useMemo(
-    () => layoutSheet(measured, size.width, clearHeight, zoom),
-    [measured, size.width, clearHeight, zoom],
+    () => layoutSheet(measured, size.width, referenceHeight, zoom),
+    [measured, size.width, referenceHeight, zoom],
   );
   const viewport = useMemo(
-    () => ({ systems: layout.systems, visits: layout.visits, height: clearHeight / layout.staffSpace, loop }),
-    [layout, clearHeight, loop],
+    () => ({ systems: layout.systems, visits: layout.visits, height: size.height / layout.staffSpace, loop }),
+    [layout, size.height, loop],
   );
   const scroll = useSheetScroll(session, viewport, scrollMode);
   const selection = useLoopSelection(session, layout, loop);
@@ -56,12 +56,13 @@ export function SheetPage(props: SheetPageProps): ReactElement {
 
   const { scrollY } = scroll;
   const { displayedLoop, loopHandles } = selection;
-  const systems = useNearbySystems(layout, style, scrollY, size.height / layout.staffSpace);
+  const systems = useNearbySystems(layout, style, scrollY, viewport.height);
+  const preview = useLinePreview(session, layout, viewport, style);
   const scene = useMemo((): SheetScene => {
     const { staffSpace, margin } = layout;
     const barCount = layout.measured.playedBars.length;
-    return { systems, barCount, style, size, staffSpace, margin, loop: displayedLoop, loopHandles, isSightReading };
-  }, [layout, systems, style, size, displayedLoop, loopHandles, isSightReading]);
+    return { systems, preview, barCount, style, size, staffSpace, margin, loop: displayedLoop, loopHandles, isSightReading };
+  }, [layout, systems, preview, style, size, displayedLoop, loopHandles, isSightReading]);
   const frame = useDerivedValue(() => ({
     position: position.get(),
     grades: noteGrades.get(),

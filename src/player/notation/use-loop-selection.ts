@@ -6,7 +6,7 @@ import { findBarAtPoint, getLoopHandles, type PagePoint, type SheetLayout } from
 import { getDraggedLoop, type LoopDrag } from '@/lib/notation/loop-drag';
 import type { BarRange } from '@/lib/score/score';
 
-import { clearLoop } from '../clear-loop';
+import { seekToAnyBar } from '../clear-loop';
 import type { PracticeSession } from '../session/practice-session';
 
 export type LoopSelection = {
@@ -55,13 +55,9 @@ export function useLoopSelection(session: PracticeSession, layout: SheetLayout, 
 
   const seekToPoint = useCallback(
     (point: PagePoint) => {
-      if (isRunning(session)) return;
-      const { barIndex } = findBarAtPoint(layout, point);
-      // The engine keeps the playhead inside the loop.
-      if (loop && (barIndex < loop.startBar || barIndex >= loop.endBar)) clearLoop(session);
-      session.seekToBar(barIndex);
+      if (!isRunning(session)) seekToAnyBar(session, findBarAtPoint(layout, point).barIndex);
     },
-    [session, layout, loop],
+    [session, layout],
   );
 
   return { displayedLoop, loopHandles, updateDrag, finishDrag, seekToPoint };

@@ -6,11 +6,11 @@ import { useNotationFonts } from './notation-fonts';
 import { createNotationStyle, type InkColors, type NotationStyle } from './notation-style';
 
 /** Returns the fonts and paints of the current theme, or null while the fonts load. */
-export function useNotationStyle({ color, hasLaneColors }: InkColors = {}): NotationStyle | null {
+export function useNotationStyle({ color, hasLaneColors, mutedLanes }: InkColors = {}): NotationStyle | null {
   const fonts = useNotationFonts();
   const colors = useColors();
   return useMemo(
-    () => fonts && createNotationStyle(fonts, colors, { color, hasLaneColors }),
-    [fonts, colors, color, hasLaneColors],
+    () => fonts && createNotationStyle(fonts, colors, { color, hasLaneColors, mutedLanes }),
+    [fonts, colors, color, hasLaneColors, mutedLanes],
   );
 }

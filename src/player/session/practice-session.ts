@@ -11,7 +11,8 @@ import {
   type PlayOptions,
 } from '@/lib/engine/engine-types';
 import type { NoteGrades } from '@/lib/engine/grades';
-import type { HitSource } from '@/lib/engine/hit-source';
+import { type HitSource, subscribeToStrokes } from '@/lib/engine/hit-source';
+import type { LaneHit } from '@/lib/engine/lane-hit';
 import type { Feedback } from '@/lib/engine/playback';
 import { PracticeEngine } from '@/lib/engine/practice-engine';
 import type { PassResult, RunResult, RunStats } from '@/lib/engine/run-result';
@@ -46,6 +47,9 @@ export type SessionState = EngineState & {
   isKitLost: boolean;
 };
 
+/** Returns the hit to judge in place of `hit`. */
+type HitInterceptor = (hit: LaneHit) => LaneHit;
+
 /** Connects one `PracticeEngine` to React, through `store`, and to the UI thread, through shared values. */
 export class PracticeSession {
   readonly events: Subscribable<EngineEvents>;
@@ -62,6 +66,7 @@ export class PracticeSession {
   private publishedTimeline: Timeline;
   private publishedOffsetMs = 0;
   private latestStartId = 0;
+  private interceptHit: HitInterceptor | null = null;
 
   constructor({ audioOutput, hitSource, ...options }: SessionOptions) {
     const { score, notes } = options;
@@ -111,7 +116,9 @@ export class PracticeSession {
     const { engine, hitSource } = this;
     const interval = setInterval(() => engine.updatePlayback(), UPDATE_INTERVAL_MS);
     const subscriptions = [
-      engine.connectHitSource(hitSource),
+      subscribeToStrokes(hitSource, (hit, kind) =>
+        engine.handleHit(kind === 'hit' && this.interceptHit ? this.interceptHit(hit) : hit, kind),
+      ),
       hitSource.on('kitDisconnect', () => this.handleKitDisconnect()),
     ];
     return () => {
@@ -119,6 +126,11 @@ export class PracticeSession {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       this.pausePlayback();
     };
+  }
+
+  /** Passes each hit through `interceptHit` before it is judged. Null removes the interceptor. */
+  setHitInterceptor(interceptHit: HitInterceptor | null): void {
+    this.interceptHit = interceptHit;
   }
 
   /** Loads the sounds that the score needs, then starts or resumes with a count-in. */

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
-import { useColors } from '@/hooks/use-colors';
-import { useActiveKitStore, useIsKitConnected } from '@/input/active-kit-store';
-import { getGestureLanes, type KitGesture } from '@/lib/practice/kit-gestures';
-import { LANE_LABELS } from '@/lib/score/lanes';
-import { usePlayerOptionsStore } from '@/stores/player-options-store';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { KitGesture } from '@/lib/practice/kit-gestures';
 
-import { useKitGestures } from './use-kit-gestures';
+import { GestureHint } from './gesture-hint';
+import { useIsKitControlActive, useKitGestures } from './use-kit-gestures';
 import type { PracticeSession } from '../session/practice-session';
 import { useSessionState } from '../session/use-practice-session';
 
@@ -22,9 +19,7 @@ type KitControlProps = { actions: readonly KitAction[] };
 
 /** Shows each action's pad gesture and listens for it. It does neither without a kit or with the option off. */
 export function KitControl({ actions }: KitControlProps): ReactElement | null {
-  const isKitConnected = useIsKitConnected();
-  const isEnabled = usePlayerOptionsStore((options) => options.isKitControlEnabled);
-  return isKitConnected && isEnabled ? <ActiveKitControl actions={actions} /> : null;
+  return useIsKitControlActive() ? <ActiveKitControl actions={actions} /> : null;
 }
 
 type SessionKitControlProps = {
@@ -54,54 +49,26 @@ export function SessionKitControl({ session, onPlay, onRestart }: SessionKitCont
 }
 
 function ActiveKitControl({ actions }: KitControlProps): ReactElement {
-  const colors = useColors();
+  const { isShort, isTablet } = useWindowLayout();
   useKitGestures((gesture) => actions.find((action) => action.gesture === gesture)?.onPress());
   return (
-    <View style={[styles.panel, { borderColor: colors.border, backgroundColor: colors.surface }]}>
-      <Text variant="label" weight="medium" isMuted align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-        From your kit: rest, play the four pads, rest
-      </Text>
+    <View style={styles.panel}>
+      {!isShort && (
+        <Text variant={isTablet ? 'body' : 'caption'} isMuted align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          From your kit: rest, play the four pads, rest
+        </Text>
+      )}
       <View style={styles.hints}>
-        {actions.map(({ gesture, label }) => gesture && <GestureHint key={gesture} gesture={gesture} label={label} />)}
+        {actions.map(
+          ({ gesture, label }) => gesture && <GestureHint key={gesture} gesture={gesture} label={label} isLarge={isTablet} />,
+        )}
       </View>
     </View>
   );
 }
 
-function GestureHint({ gesture, label }: { gesture: KitGesture; label: string }): ReactElement {
-  const colors = useColors();
-  const laneSubstitutions = useActiveKitStore((kit) => kit.laneSubstitutions);
-  const lanes = getGestureLanes(gesture, laneSubstitutions);
-  const padNames = lanes.map((lane) => LANE_LABELS[lane]);
-  return (
-    <View accessible role="group" aria-label={`${label}: play ${padNames.join(', ')}`} style={styles.hint}>
-      <Text
-        variant="caption"
-        weight="bold"
-        numberOfLines={1}
-        style={styles.actionLabel}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
-        {label}
-      </Text>
-      {lanes.map((lane, index) => (
-        <Badge key={index} label={padNames[index]} color={colors.lanes[lane]} />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  panel: {
-    alignSelf: 'center',
-    maxWidth: '100%',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 6,
-    borderRadius: RADIUS.md,
-    borderWidth: 1,
-    pointerEvents: 'none',
-  },
+  panel: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.xs, paddingBottom: SPACING.xs, pointerEvents: 'none' },
   hints: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -109,6 +76,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xl,
     rowGap: SPACING.xs,
   },
-  hint: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 2 },
-  actionLabel: { flexShrink: 1, marginRight: SPACING.xs },
 });

@@ -1,9 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useActiveKitStore } from '@/input/active-kit-store';
+import { useActiveKitStore, useIsKitConnected } from '@/input/active-kit-store';
 import { inputEvents } from '@/input/input-events';
 import { type KitGesture, KitGestureDetector } from '@/lib/practice/kit-gestures';
+import { usePlayerOptionsStore } from '@/stores/player-options-store';
+
+export function useIsKitControlActive(): boolean {
+  const isKitConnected = useIsKitConnected();
+  const isEnabled = usePlayerOptionsStore((options) => options.isKitControlEnabled);
+  return isKitConnected && isEnabled;
+}
 
 /** Calls `onGesture` for each confirmed kit gesture while the screen is focused. */
 export function useKitGestures(onGesture: (gesture: KitGesture) => void): void {

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { KitGesture } from '@/lib/practice/kit-gestures';
+
+import { CountInBeat } from './count-in-beat';
+import { StageStat } from './stage-stat';
+import type { RecedingControls } from './use-receding-controls';
+import { useLiveAccuracy, useLiveCombo } from '../live-stats';
+import type { PracticeSession } from '../session/practice-session';
+import { useSessionState } from '../session/use-practice-session';
+import { TimingMeter } from '../timing-meter';
+import { PlaybackGestureHint, useIsDrummerIdle } from '../tools/playback-gesture-hint';
+
+/** With these heights the music keeps 85 % of the window. */
+const HEIGHTS = { tablet: 64, phone: 48 };
+
+export const STEP_MODE_MESSAGE = 'The music waits until you play each note.';
+
+type StageBarProps = {
+  session: PracticeSession;
+  controls: RecedingControls;
+  /** The result of `usePlaybackGestures`. */
+  gestures: readonly KitGesture[];
+  /** False when the player shows its own figures and meter. */
+  hasStats?: boolean;
+  /** Replaces the timing meter. */
+  action?: ReactNode;
+};
+
+/** Replaces a player's controls while they are receded: Pause, and the figures to read from behind the kit. */
+export function StageBar({ session, controls, gestures, hasStats = true, action }: StageBarProps): ReactElement {
+  const { isTablet, isWide, isShort } = useWindowLayout();
+  const isStepMode = useSessionState(session, (state) => state.isStepMode);
+  const isCountingIn = useSessionState(session, (state) => state.countInBeat > 0);
+  const hasHint = useIsDrummerIdle(session) && gestures.length > 0 && !action && !isCountingIn;
+  const showsStats = hasStats && !isStepMode && (!hasHint || isWide || isShort);
+
+  function renderCenter(): ReactNode {
+    if (isCountingIn) return <CountInBeat session={session} />;
+    if (action) return action;
+    if (hasHint) return <PlaybackGestureHint gestures={gestures} />;
+    if (!isStepMode) return hasStats && <TimingMeter session={session} style={styles.meter} />;
+    return (
+      <Text variant={isTablet ? 'section' : 'caption'} isMuted align="center" numberOfLines={2}>
+        {STEP_MODE_MESSAGE}
+      </Text>
+    );
+  }
+
+  return (
+    <View style={[styles.bar, isTablet ? styles.tabletBar : styles.phoneBar]}>
+      <IconButton variant="tinted" icon="pause" label="Pause" onPress={() => session.pausePlayback()} />
+      {showsStats && <StageAccuracy session={session} />}
+      <View style={styles.center}>{renderCenter()}</View>
+      {showsStats && <StageCombo session={session} />}
+      <IconButton variant="plain" icon="ellipsis-horizontal" label="Show controls" onPress={controls.revealControls} />
+    </View>
+  );
+}
+
+function StageAccuracy({ session }: { session: PracticeSession }): ReactElement {
+  return <StageStat {...useLiveAccuracy(session)} align="left" />;
+}
+
+function StageCombo({ session }: { session: PracticeSession }): ReactElement {
+  return <StageStat {...useLiveCombo(session)} align="right" />;
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  tabletBar: { height: HEIGHTS.tablet, gap: SPACING.lg },
+  phoneBar: { height: HEIGHTS.phone, gap: SPACING.sm },
+  center: { flex: 1, alignItems: 'center' },
+  meter: { width: '100%', maxWidth: 280 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+
+import { RevealArea } from './reveal-area';
+import type { RecedingControls } from './use-receding-controls';
+import { useFramePadding } from '../player-frame';
+
+type StageCardProps = {
+  controls: RecedingControls;
+  /** Spans the safe area, also while stopped, so that Play does not change the line breaks. */
+  isFullWidth: boolean;
+  /** A touch then plays a drum and does not reveal the controls. */
+  containsPads?: boolean;
+  children: ReactNode;
+};
+
+/** The card that holds the music. It takes the height that the controls leave in `PlayerFrame`. */
+export function StageCard({ controls, isFullWidth, containsPads, children }: StageCardProps): ReactElement {
+  const framePadding = useFramePadding();
+  const isBorderless = isFullWidth && controls.isReceded;
+  return (
+    <RevealArea
+      controls={controls}
+      isDisabled={containsPads}
+      style={{ flex: 1, marginHorizontal: isFullWidth ? -framePadding : 0 }}
+    >
+      <Card
+        flex={1}
+        padding={0}
+        {...(isFullWidth && { borderLeftWidth: 0, borderRightWidth: 0, borderRadius: 0 })}
+        {...(isBorderless && { borderTopWidth: 0, borderBottomWidth: 0 })}
+      >
+        {children}
+      </Card>
+    </RevealArea>
+  );
+}

@@ -1,0 +1,45 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useHits } from '@/input/use-hits';
+import type { KitGesture } from '@/lib/practice/kit-gestures';
+
+import { GestureHint } from './gesture-hint';
+import type { PracticeSession } from '../session/practice-session';
+import { useFeedback } from '../session/use-feedback';
+
+const GESTURE_LABELS: Record<KitGesture, string> = {
+  continue: 'Pause',
+  retry: 'Restart',
+  slower: 'Slower',
+  faster: 'Faster',
+};
+const HINT_DURATION_MS = 4000;
+const IDLE_TIMEOUT_MS = 2000;
+/** A narrower `StageBar` has no room for a large hint between its figures. */
+const LARGE_HINT_MIN_WIDTH = 1080;
+
+/** Returns true from a note that passes `IDLE_TIMEOUT_MS` after the last hit until a note is hit again. */
+export function useIsDrummerIdle(session: PracticeSession): boolean {
+  const [isIdle, setIsIdle] = useState(false);
+  const idleStartMs = useRef<number | null>(null);
+  useHits(() => (idleStartMs.current = null), session.hitSource);
+  useFeedback(session, ({ grade }) => {
+    if (grade !== 'miss') return setIsIdle(false);
+    idleStartMs.current ??= performance.now();
+    if (performance.now() - idleStartMs.current >= IDLE_TIMEOUT_MS) setIsIdle(true);
+  });
+  return isIdle;
+}
+
+/** Shows each of `gestures` in turn. */
+export function PlaybackGestureHint({ gestures }: { gestures: readonly KitGesture[] }): ReactElement {
+  const { width } = useWindowLayout();
+  const [changeCount, setChangeCount] = useState(0);
+  useEffect(() => {
+    const interval = setInterval(() => setChangeCount((count) => count + 1), HINT_DURATION_MS);
+    return () => clearInterval(interval);
+  }, []);
+  const gesture = gestures[changeCount % gestures.length];
+  return <GestureHint gesture={gesture} label={GESTURE_LABELS[gesture]} isLarge={width >= LARGE_HINT_MIN_WIDTH} />;
+}
