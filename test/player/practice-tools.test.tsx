@@ -101,7 +101,7 @@ describe('kit control', () => {
     expect(getEngineState().status).toBe('ready');
   });
 
-  test('the restart gesture is ignored during playback', async () => {
+  test('the gestures of a stopped player are ignored during playback', async () => {
     await renderWithKit({ barCount: 8 });
     await pressButton('Play');
     await playGesture(['tom1', 'hihat', 'hihat', 'tom1']);

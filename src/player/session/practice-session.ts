@@ -1,3 +1,4 @@
+import { createNanoEvents } from 'nanoevents';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -11,7 +12,7 @@ import {
   type PlayOptions,
 } from '@/lib/engine/engine-types';
 import type { NoteGrades } from '@/lib/engine/grades';
-import { type HitSource, subscribeToStrokes } from '@/lib/engine/hit-source';
+import type { HitEvents, HitSource } from '@/lib/engine/hit-source';
 import type { LaneHit } from '@/lib/engine/lane-hit';
 import type { Feedback } from '@/lib/engine/playback';
 import { PracticeEngine } from '@/lib/engine/practice-engine';
@@ -115,10 +116,12 @@ export class PracticeSession {
   connectInput(): () => void {
     const { engine, hitSource } = this;
     const interval = setInterval(() => engine.updatePlayback(), UPDATE_INTERVAL_MS);
+    const judgedEvents = createNanoEvents<HitEvents>();
     const subscriptions = [
-      subscribeToStrokes(hitSource, (hit, kind) =>
-        engine.handleHit(kind === 'hit' && this.interceptHit ? this.interceptHit(hit) : hit, kind),
-      ),
+      engine.connectHitSource(judgedEvents),
+      hitSource.on('hit', (hit) => judgedEvents.emit('hit', this.interceptHit?.(hit) ?? hit)),
+      hitSource.on('softHit', (hit) => judgedEvents.emit('softHit', hit)),
+      hitSource.on('pedal', (stroke) => judgedEvents.emit('pedal', stroke)),
       hitSource.on('kitDisconnect', () => this.handleKitDisconnect()),
     ];
     return () => {

@@ -122,8 +122,7 @@ describe('modes', () => {
 
   test('opening the options pauses', async () => {
     await renderSheetPlayer();
-    await pressButton('Play');
-    await pressButton('Options');
+    for (const name of ['Play', 'Show controls', 'Options']) await pressButton(name);
     expect(getEngineState().status).toBe('paused');
   });
 
@@ -131,6 +130,7 @@ describe('modes', () => {
     await renderSheetPlayer();
     await pressButton('Play');
     await advanceTime(4500);
+    await pressButton('Show controls');
     await pressControl('radio', 'Highway');
     expect(screen.getByLabelText('Note highway')).toBeOnTheScreen();
     expect(getEngineState()).toMatchObject({ status: 'playing', barIndex: 1 });
@@ -212,8 +212,7 @@ describe('kit', () => {
   test('a disconnect leaves the options open, because they have paused the run', async () => {
     const services = await renderSheetPlayer();
     await plugKit(services);
-    await pressButton('Play');
-    await pressButton('Options');
+    for (const name of ['Play', 'Show controls', 'Options']) await pressButton(name);
     await unplugKit(services);
     expect(screen.getByRole('heading', { name: 'Options' })).toBeOnTheScreen();
     expect(getEngineState().status).toBe('paused');
@@ -233,6 +232,7 @@ test.each([
   await startKitReplay(await renderSheetPlayer(buildBackbeatMidi(1)));
   await pressButton('Play');
   await advanceTime(delayMs);
+  await pressButton('Show controls');
   await pressControl('switch', 'Sight-reading');
   await waitForRunEnd();
   expect(useHistoryStore.getState().lifetimeStats.bestSightReadingAccuracy).toBe(expectedAccuracy);

@@ -3,7 +3,7 @@ import { layoutPreviewLine, layoutStripLine } from '@/lib/notation/layout-line';
 import { getSystemVisits, layoutNotation } from '@/lib/notation/layout-notation';
 import { NOTEHEAD_WIDTH } from '@/lib/notation/metrics';
 import { getNoteheadGrade, getPlayheadX, getRevealedWidth, getStripScrollX } from '@/lib/notation/playhead';
-import { getFollowScrollY } from '@/lib/notation/sheet-scroll';
+import { findLinePreview, getFollowScrollY } from '@/lib/notation/sheet-scroll';
 import { buildPatternScore } from '@/lib/score/pattern';
 
 import { buildTickScore, engravePage, measurePart } from '../../support/notation';
@@ -54,6 +54,26 @@ describe('following', () => {
   test('a visible loop does not scroll', () => {
     const looped = { ...viewport, loop: { startBar: 2, endBar: 10 } };
     expect(getFollowScrollY(looped, 'scroll', visits[2].startMs, 0)).toBe(0);
+  });
+
+  describe('a loop that is taller than the view', () => {
+    const looped = { ...viewport, loop: { startBar: visits[1].startBar, endBar: 40 } };
+    const lastIndex = visits.length - 1;
+
+    test('previews its first line below its last', () => {
+      expect(findLinePreview(looped, lastIndex)).toEqual({ frame: systems[1], top: systems[lastIndex].bottom });
+    });
+
+    test('has no preview before its last line', () => {
+      expect(findLinePreview(looped, lastIndex - 1)).toBeNull();
+    });
+
+    test.each(['page', 'scroll'])('shows its last line and the whole preview in %s mode', (mode) => {
+      const scrollY = getFollowScrollY(looped, mode, visits[lastIndex].startMs, 0);
+      const previewBottom = systems[lastIndex].bottom + systems[1].bottom - systems[1].top;
+      expect(scrollY).toBeLessThanOrEqual(systems[lastIndex].top);
+      expect(scrollY + looped.height).toBeCloseTo(previewBottom);
+    });
   });
 });
 

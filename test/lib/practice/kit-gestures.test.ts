@@ -13,8 +13,12 @@ test.each([120, 350, 800])('the continue gesture is detected with %i ms between 
   expect(detectKitGestures(createStrokes(CONTINUE_LANES, intervalMs))).toEqual(['continue']);
 });
 
-test('the retry gesture is detected', () => {
-  expect(detectKitGestures(createStrokes(['tom1', 'hihat', 'hihat', 'tom1']))).toEqual(['retry']);
+test.each([
+  ['retry', ['tom1', 'hihat', 'hihat', 'tom1']],
+  ['slower', ['crash', 'tom1', 'tom1', 'tom1']],
+  ['faster', ['crash', 'crash', 'crash', 'tom1']],
+])('the %s gesture is detected', (gesture, lanes) => {
+  expect(detectKitGestures(createStrokes(lanes))).toEqual([gesture]);
 });
 
 test('a kit without a crash uses the substituted pad', () => {

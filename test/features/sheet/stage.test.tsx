@@ -1,0 +1,109 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { buildPatternMidi } from '../../support/build-pattern-midi';
+import { playKitGesture, plugKit, startKitReplay, stopKitReplay } from '../../support/kit';
+import { dragLoop } from '../../support/notation-gestures';
+import { getActiveSession } from '../../support/play-pads';
+import { advanceTime, pressButton } from '../../support/render-app';
+import { buildBackbeatMidi, renderSheetPlayer } from '../../support/sheet';
+
+const getEngineState = () => getActiveSession().getState();
+const queryOptionsButton = () => screen.queryByRole('button', { name: 'Options' });
+
+/** The overview is 1,000 points wide. */
+async function tapOverview(x) {
+  act(() => fireGestureHandler(getByGestureTestId('overview-tap'), [{ x }]));
+  await advanceTime(100);
+}
+
+describe('during playback', () => {
+  beforeEach(async () => {
+    await renderSheetPlayer();
+    await pressButton('Play');
+  });
+
+  test('the controls recede', () => {
+    expect(queryOptionsButton()).toBeNull();
+  });
+
+  test('a pause restores the controls', async () => {
+    await pressButton('Pause');
+    expect(queryOptionsButton()).toBeOnTheScreen();
+  });
+
+  test('a touch on the music reveals the controls', () => {
+    fireEvent(screen.getByLabelText('Sheet music'), 'startShouldSetResponderCapture');
+    expect(queryOptionsButton()).toBeOnTheScreen();
+  });
+
+  test('revealed controls recede after four seconds', async () => {
+    await pressButton('Show controls');
+    await advanceTime(4000);
+    expect(queryOptionsButton()).toBeNull();
+  });
+
+  test('the overview does not seek', async () => {
+    await pressButton('Show controls');
+    await tapOverview(550);
+    expect(getEngineState().barIndex).toBe(0);
+  });
+});
+
+test('a tap on the overview seeks to that share of the piece', async () => {
+  await renderSheetPlayer();
+  await tapOverview(550);
+  expect(getEngineState().barIndex).toBe(3);
+});
+
+test('Restart counts in to the first bar', async () => {
+  await renderSheetPlayer();
+  await tapOverview(550);
+  await pressButton('Restart');
+  expect(getEngineState()).toMatchObject({ status: 'countIn', barIndex: 0 });
+});
+
+describe('kit gestures during playback', () => {
+  async function startWithKit(bytes = buildBackbeatMidi(12)) {
+    const services = await renderSheetPlayer(bytes);
+    await plugKit(services);
+    await pressButton('Play');
+    return services;
+  }
+
+  test.each([
+    ['continue', { status: 'paused' }],
+    ['retry', { status: 'countIn', barIndex: 0 }],
+    ['slower', { status: 'playing', rate: 0.9 }],
+    ['faster', { status: 'playing', rate: 1.1 }],
+  ])('%s gives %j', async (gesture, expectedState) => {
+    const services = await startWithKit();
+    await advanceTime(4000);
+    await playKitGesture(services, gesture);
+    expect(getEngineState()).toMatchObject(expectedState);
+  });
+
+  test('a part that contains a gesture does not trigger it', async () => {
+    const rows = { crash: '-|x-x-|-|-', tom1: '-|-x-x|-|-', kick: '-|-|-|---x' };
+    await startKitReplay(await startWithKit(buildPatternMidi({ bpm: 120, rows })));
+    await advanceTime(8000);
+    expect(getEngineState().status).toBe('playing');
+  });
+
+  test('pausing a loop from the kit adds no miss', async () => {
+    const services = await renderSheetPlayer();
+    await dragLoop(1, 2);
+    await startKitReplay(services);
+    await pressButton('Play');
+    await advanceTime(4300);
+    stopKitReplay();
+    await playKitGesture(services, 'continue');
+    expect(getActiveSession().getResult()).toMatchObject({ strayCount: 0, counts: { miss: 0 } });
+  });
+
+  test('a hint appears once the drummer has stopped', async () => {
+    await startWithKit();
+    await advanceTime(5000);
+    expect(screen.getByLabelText('Pause: play Crash, Tom 1, Crash, Tom 1')).toBeOnTheScreen();
+  });
+});
