@@ -7,7 +7,7 @@ import { getItemId } from '@/lib/library/library-item';
 import { createFakeAudioBytes } from '../support/fake-audio-output';
 import { buildSongFiles, GAME_URL } from '../support/game';
 import { renderAppWithFiles } from '../support/library';
-import { advanceTime, pressButton, pressControl } from '../support/render-app';
+import { advanceTime, pressButton, pressControl, revealControls } from '../support/render-app';
 import { buildBackbeatMidi, SHEET_PATH, SHEET_URL } from '../support/sheet';
 
 const DEFAULT_BUTTONS = { startButtons: ['Play'], resumeButton: 'Play', closeButtons: ['Close player'] };
@@ -63,8 +63,9 @@ export async function openPlayer({ url, startButtons, startSwitch }) {
   if (startSwitch) await pressControl('switch', startSwitch);
 }
 
-export function closePlayer({ closeButtons }) {
-  return pressButtons(closeButtons);
+export async function closePlayer({ closeButtons }) {
+  await revealControls();
+  await pressButtons(closeButtons);
 }
 
 /** Returns the scheduled sounds that end after `fromTimeMs`. */

@@ -106,6 +106,11 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Shows a player's controls if they have receded. */
+export async function revealControls() {
+  if (screen.queryByRole('button', { name: 'Show controls' })) await pressButton('Show controls');
+}
+
 /** Moves a slider by `stepCount` steps, as a screen reader does. */
 export async function adjustSlider(name, stepCount) {
   const nativeEvent = { actionName: stepCount > 0 ? 'increment' : 'decrement' };

@@ -63,7 +63,9 @@ export function OptionsSheet({
       <RowGroup title="Display">
         {isNotation && <Row title="Page turning" icon="book" trailing={<ScrollModeSwitch />} />}
         {isNotation && <Row title="Zoom" icon="search" trailing={zoomStepper} />}
-        {isNotation && <SwitchRow title="Pads" icon="grid" value={padVisibility.isVisible} onChange={padVisibility.setIsVisible} />}
+        {isNotation && (
+          <SwitchRow title="Pads" icon="grid" value={padVisibility.isVisible} onChange={padVisibility.setIsVisible} />
+        )}
         <SwitchRow
           title="Paper theme"
           icon="sunny"

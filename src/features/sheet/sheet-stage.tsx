@@ -67,7 +67,11 @@ export function SheetStage({ session, part, controls, hasPads, children }: Sheet
               style={styles.music}
             />
           ) : (
-            <Highway session={session} isSightReading={isSightReading} style={[styles.music, hasPads && styles.inset]} />
+            <Highway
+              session={session}
+              isSightReading={isSightReading}
+              style={[styles.music, hasPads && styles.inset]}
+            />
           )}
         </StageCard>
         {isShort && pads}

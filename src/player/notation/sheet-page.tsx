@@ -61,7 +61,18 @@ export function SheetPage(props: SheetPageProps): ReactElement {
   const scene = useMemo((): SheetScene => {
     const { staffSpace, margin } = layout;
     const barCount = layout.measured.playedBars.length;
-    return { systems, preview, barCount, style, size, staffSpace, margin, loop: displayedLoop, loopHandles, isSightReading };
+    return {
+      systems,
+      preview,
+      barCount,
+      style,
+      size,
+      staffSpace,
+      margin,
+      loop: displayedLoop,
+      loopHandles,
+      isSightReading,
+    };
   }, [layout, systems, preview, style, size, displayedLoop, loopHandles, isSightReading]);
   const frame = useDerivedValue(() => ({
     position: position.get(),

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import { findFloorIndex } from '@/lib/binary-search';
+import { isRunningStatus } from '@/lib/engine/engine-types';
 import type { SheetLayout } from '@/lib/notation/layout-sheet';
 import { findLinePreview, type SheetViewport } from '@/lib/notation/sheet-scroll';
 
 import type { SheetScene } from './draw-sheet';
 import type { NotationStyle } from './notation-style';
 import { recordSystem } from './record-system';
-import { isRunningStatus } from '@/lib/engine/engine-types';
 import type { PracticeSession } from '../session/practice-session';
 import { useSessionState } from '../session/use-practice-session';
 

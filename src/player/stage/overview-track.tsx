@@ -68,7 +68,13 @@ export function OverviewTrack({ session, height, hasLabels }: OverviewTrackProps
       })}
       {loop && <View style={[styles.span, styles.loop, loopStyle, getFrame(loop)]} />}
       <Animated.View
-        style={[styles.span, styles.marker, hasLabels && styles.tallMarker, { backgroundColor: colors.primary }, markerStyle]}
+        style={[
+          styles.span,
+          styles.marker,
+          hasLabels && styles.tallMarker,
+          { backgroundColor: colors.primary },
+          markerStyle,
+        ]}
       />
     </View>
   );

@@ -22,7 +22,12 @@ export function GestureHint({ gesture, label, isLarge }: GestureHintProps): Reac
   const laneSubstitutions = useActiveKitStore((kit) => kit.laneSubstitutions);
   const lanes = getGestureLanes(gesture, laneSubstitutions);
   const padNames = lanes.map((lane) => LANE_LABELS[lane]);
-  const textProps = { variant: isLarge ? 'section' : 'caption', weight: 'bold', numberOfLines: 1, allowFontScaling: false } as const;
+  const textProps = {
+    variant: isLarge ? 'section' : 'caption',
+    weight: 'bold',
+    numberOfLines: 1,
+    allowFontScaling: false,
+  } as const;
   return (
     <View accessible role="group" aria-label={`${label}: play ${padNames.join(', ')}`} style={styles.hint}>
       <Text {...textProps} style={styles.actionLabel}>

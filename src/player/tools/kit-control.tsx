@@ -54,13 +54,19 @@ function ActiveKitControl({ actions }: KitControlProps): ReactElement {
   return (
     <View style={styles.panel}>
       {!isShort && (
-        <Text variant={isTablet ? 'body' : 'caption'} isMuted align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <Text
+          variant={isTablet ? 'body' : 'caption'}
+          isMuted
+          align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           From your kit: rest, play the four pads, rest
         </Text>
       )}
       <View style={styles.hints}>
         {actions.map(
-          ({ gesture, label }) => gesture && <GestureHint key={gesture} gesture={gesture} label={label} isLarge={isTablet} />,
+          ({ gesture, label }) =>
+            gesture && <GestureHint key={gesture} gesture={gesture} label={label} isLarge={isTablet} />,
         )}
       </View>
     </View>
