@@ -113,7 +113,7 @@ function createStaff(width: number, hasClef: boolean): Layer {
 }
 
 /** Spreads `bars` from `startX` to `endX`. */
-function placeBars(bars: readonly PrintedBar[], startX: number, endX: number): BarPlacement[] {
+export function placeBars(bars: readonly PrintedBar[], startX: number, endX: number): BarPlacement[] {
   const stretch = solveStretch(bars, endX - startX);
   let x = startX;
   let tieStartX = startX - 1;

@@ -1,4 +1,5 @@
-import { measureLine } from './layout-notation';
+import { placeBars } from './engrave-system';
+import { getClefWidth, measureLine } from './layout-notation';
 import type { MeasuredScore, PrintedBar, SystemFrame } from './layout-types';
 import { LABEL_BASELINE } from './metrics';
 
@@ -33,13 +34,11 @@ export function layoutPreviewLine(measured: MeasuredScore, size: Size): LineLayo
   return centerLine(measured, size, staffSpace, top, Math.min(size.width / staffSpace, idealWidth * MAX_STRETCH));
 }
 
-/** Returns the staff spaces that a scrolling strip needs to show any `barCount` adjacent bars at once. */
-function getVisibleWidth({ printedBars, options }: MeasuredScore, barCount: number): number {
-  const widths = printedBars.map(
-    (_, index) => measureLine(printedBars.slice(index, index + barCount), options).idealWidth * SCROLLING_STRETCH,
-  );
-  // The opening time signature stays in view beside the clef.
-  return Math.max(MIN_VISIBLE_STRIP_WIDTH, Math.max(...widths) + printedBars[0].meterWidth);
+/** Returns the staff spaces that show any `barCount` adjacent bars of a line of `lineWidth` beside its fixed start. */
+function getVisibleWidth({ printedBars, options }: MeasuredScore, lineWidth: number, barCount: number): number {
+  const bars = placeBars(printedBars, getClefWidth(options), lineWidth);
+  const widths = bars.slice(barCount - 1).map(({ right }, index) => right - bars[index].musicLeft);
+  return bars[0].musicLeft + Math.max(0, ...widths);
 }
 
 /**
@@ -49,12 +48,14 @@ function getVisibleWidth({ printedBars, options }: MeasuredScore, barCount: numb
 export function layoutStripLine(measured: MeasuredScore, size: Size, minVisibleBarCount = 0): LineLayout {
   const { idealWidth, top } = measureLine(measured.printedBars, measured.options);
   const maxStaffSpace = getMaxStaffSpace(measured, top - 2 * LINE_MARGIN, size.height);
-  const scrollingSpace = Math.min(maxStaffSpace, size.width / getVisibleWidth(measured, minVisibleBarCount));
+  const scrollingWidth = idealWidth * SCROLLING_STRETCH;
+  const barsWidth = minVisibleBarCount > 0 ? getVisibleWidth(measured, scrollingWidth, minVisibleBarCount) : 0;
+  const scrollingSpace = Math.min(maxStaffSpace, size.width / Math.max(MIN_VISIBLE_STRIP_WIDTH, barsWidth));
   const staticSpace = Math.min(maxStaffSpace, size.width / idealWidth);
   const minStaticSpace = Math.max(Math.min(scrollingSpace, MIN_STATIC_STAFF_SPACE), scrollingSpace * MIN_STATIC_SHRINK);
   return staticSpace >= minStaticSpace
     ? centerLine(measured, size, staticSpace, top, size.width / staticSpace)
-    : centerLine(measured, size, scrollingSpace, top, idealWidth * SCROLLING_STRETCH);
+    : centerLine(measured, size, scrollingSpace, top, scrollingWidth);
 }
 
 function isSingleEvent({ content, columns, opening }: PrintedBar): boolean {
