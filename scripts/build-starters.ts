@@ -1,7 +1,7 @@
 /** Writes the starter scores and game songs to assets/starters. Needs fluidsynth, its General MIDI soundfont and ffmpeg. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 
-import { buildScoreMidi } from './lib/build-score-midi';
+import { buildScoreMidi } from '../src/lib/formats/midi/build-score-midi';
 import { buildSngFile } from './lib/build-sng-file';
 import { renderSvg } from './lib/render-svg';
 import { BACK_PORCH, IRON_SPRINT, POCKET_CHANGE } from './starters/advanced-compositions';

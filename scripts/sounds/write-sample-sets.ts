@@ -30,7 +30,7 @@ import {
   trimSample,
 } from './edit-samples';
 import { DRUM_LEVELS, type DrumKit, INSTRUMENT_SOURCES } from './sample-sources';
-import { buildMidiFile, type MidiFileEvent } from '../lib/build-midi-file';
+import { buildMidiFile, type MidiFileEvent } from '../../src/lib/formats/midi/build-midi-file';
 import { FLUID_SOUNDFONT_FILE, renderMidi, writeAudioFile } from '../lib/render-midi';
 
 const FLUID_LICENCE_FILE = '/usr/share/doc/fluid-soundfont-gm/copyright';

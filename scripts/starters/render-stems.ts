@@ -5,7 +5,7 @@ import { getScoreDurationMs } from '@/lib/score/bars';
 import type { Score } from '@/lib/score/score';
 
 import type { InstrumentName } from './composition';
-import { buildScoreMidi } from '../lib/build-score-midi';
+import { buildScoreMidi } from '../../src/lib/formats/midi/build-score-midi';
 import { renderMidi } from '../lib/render-midi';
 
 const SAMPLE_RATE = 48_000;

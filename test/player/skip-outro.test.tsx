@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMidiFile } from '../../scripts/lib/build-midi-file';
+import { buildMidiFile } from '../../src/lib/formats/midi/build-midi-file';
 import { createFakeAudioBytes } from '../support/fake-audio-output';
 import { GAME_URL, renderSong } from '../support/game';
 import { startKitReplay } from '../support/kit';

@@ -1,6 +1,6 @@
 import { buildPatternScore, type Pattern } from '@/lib/score/pattern';
 
-import { buildScoreMidi } from '../../scripts/lib/build-score-midi';
+import { buildScoreMidi } from '../../src/lib/formats/midi/build-score-midi';
 
 /** Returns the bytes of a .mid file that plays `pattern`. */
 export function buildPatternMidi(pattern: Pattern): Uint8Array {

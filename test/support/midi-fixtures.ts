@@ -1,7 +1,7 @@
 import { parseScore } from '@/lib/formats/parse-score';
 import type { Score } from '@/lib/score/score';
 
-import { buildMidiFile, type MidiFileEvent } from '../../scripts/lib/build-midi-file';
+import { buildMidiFile, type MidiFileEvent } from '../../src/lib/formats/midi/build-midi-file';
 
 type NoteOptions = { velocity?: number; durationTicks?: number; channel?: number };
 

@@ -4,8 +4,8 @@ import { buildBackingNotes } from '@/lib/score/accompaniment';
 import { buildPatternScore } from '@/lib/score/pattern';
 import { useHistoryStore } from '@/stores/progress/progress-stores';
 
-import { buildMidiFile } from '../../../scripts/lib/build-midi-file';
-import { buildScoreMidi } from '../../../scripts/lib/build-score-midi';
+import { buildMidiFile } from '../../../src/lib/formats/midi/build-midi-file';
+import { buildScoreMidi } from '../../../src/lib/formats/midi/build-score-midi';
 import { plugKit, startKitReplay, unplugKit, waitForRunEnd } from '../../support/kit';
 import { createNote } from '../../support/midi-fixtures';
 import { dragLoop, tapBar } from '../../support/notation-gestures';

@@ -1,6 +1,6 @@
 import { INPUT_LIMITS } from '@/lib/formats/parse-error';
 
-import type { MidiFileEvent } from '../../../scripts/lib/build-midi-file';
+import type { MidiFileEvent } from '../../../src/lib/formats/midi/build-midi-file';
 import { createNote, parseMidiTracks } from '../../support/midi-fixtures';
 
 const KICK = createNote(0, 36);

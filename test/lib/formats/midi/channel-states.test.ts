@@ -1,4 +1,4 @@
-import type { MidiFileEvent } from '../../../../scripts/lib/build-midi-file';
+import type { MidiFileEvent } from '../../../../src/lib/formats/midi/build-midi-file';
 import { createNote, parseMidiTracks } from '../../../support/midi-fixtures';
 
 const SETUP_TICK = 120;

@@ -1,7 +1,7 @@
 import { type NoMidiDrumsError } from '@/lib/formats/midi/midi-reading';
 import { parseScore } from '@/lib/formats/parse-score';
 
-import { buildMidiFile, type MidiFileTrack } from '../../../../scripts/lib/build-midi-file';
+import { buildMidiFile, type MidiFileTrack } from '../../../../src/lib/formats/midi/build-midi-file';
 import { getParseOutcome } from '../../../support/guitar-pro/parse-tab';
 import { createEighths } from '../../../support/midi-fixtures';
 

@@ -1,7 +1,7 @@
 import { INPUT_LIMITS } from '@/lib/formats/parse-error';
 import { createScoreTask, parseScore } from '@/lib/formats/parse-score';
 
-import { buildMidiFile } from '../../../../scripts/lib/build-midi-file';
+import { buildMidiFile } from '../../../../src/lib/formats/midi/build-midi-file';
 import { createNote } from '../../../support/midi-fixtures';
 
 const HEADER_BYTES = 14;

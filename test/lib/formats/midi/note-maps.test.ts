@@ -1,7 +1,7 @@
 import type { MidiOptions } from '@/lib/formats/midi/midi-reading';
 import { parseScore } from '@/lib/formats/parse-score';
 
-import { buildMidiFile, type MidiFileEvent } from '../../../../scripts/lib/build-midi-file';
+import { buildMidiFile, type MidiFileEvent } from '../../../../src/lib/formats/midi/build-midi-file';
 import { createEighths, parseMidiTracks } from '../../../support/midi-fixtures';
 
 function describeNotes(events: MidiFileEvent[], options?: MidiOptions): string {

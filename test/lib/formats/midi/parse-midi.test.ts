@@ -1,6 +1,6 @@
 import { parseScore } from '@/lib/formats/parse-score';
 
-import { buildMidiFile } from '../../../../scripts/lib/build-midi-file';
+import { buildMidiFile } from '../../../../src/lib/formats/midi/build-midi-file';
 import { buildPatternMidi } from '../../../support/build-pattern-midi';
 import { createNote, parseMidiTracks } from '../../../support/midi-fixtures';
 

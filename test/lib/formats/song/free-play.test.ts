@@ -1,4 +1,4 @@
-import { buildMidiFile } from '../../../../scripts/lib/build-midi-file';
+import { buildMidiFile } from '../../../../src/lib/formats/midi/build-midi-file';
 import { createNote } from '../../../support/midi-fixtures';
 import { buildChartText, loadExpertNotes, loadSongFiles } from '../../../support/song-fixtures';
 

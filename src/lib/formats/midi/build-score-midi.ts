@@ -1,8 +1,8 @@
-import { findFloorIndex } from '@/lib/binary-search';
-import { DRUM_CHANNEL } from '@/lib/formats/midi/midi-codes';
-import { GENERAL_MIDI_NOTES } from '@/lib/score/general-midi';
-import type { BackingTrack, DrumPart, Score } from '@/lib/score/score';
-import { getDrumVoice } from '@/lib/score/voices';
+import { findFloorIndex } from '../../binary-search';
+import { DRUM_CHANNEL } from './midi-codes';
+import { GENERAL_MIDI_NOTES } from '../../score/general-midi';
+import type { BackingTrack, DrumPart, Score } from '../../score/score';
+import { getDrumVoice } from '../../score/voices';
 
 import { buildMidiFile, type MidiFileEvent, type MidiFileTrack } from './build-midi-file';
 

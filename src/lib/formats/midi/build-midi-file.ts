@@ -8,7 +8,7 @@ import {
   NOTE_ON,
   PROGRAM_CHANGE,
   SYSEX,
-} from '@/lib/formats/midi/midi-codes';
+} from './midi-codes';
 
 const END_OF_SYSEX = 0xf7;
 

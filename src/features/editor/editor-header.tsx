@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatCount } from '@/lib/format-text';
+import { hasNotes } from '@/lib/groove/groove';
+import { PlayerHeader } from '@/player/player-header';
+import { useGrooveDraftStore } from '@/stores/grooves/groove-draft-store';
+import { useSettingsStore } from '@/stores/settings-store';
+
+import { formatTitle } from './labels';
+import type { FileActions } from './use-file-actions';
+
+type EditorHeaderProps = { isRecording: boolean; fileActions: FileActions; onOpenSheet: (name: 'details' | 'menu') => void };
+
+export function EditorHeader({ isRecording, fileActions, onOpenSheet }: EditorHeaderProps): ReactElement {
+  const { isWide } = useWindowLayout();
+  const { groove, file, hasUnsavedChanges } = useGrooveDraftStore();
+  const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
+  const title = formatTitle(groove.title);
+  if (isRecording) return <PlayerHeader title={title} subtitle="Recording. Add one drum on each pass if you like." />;
+
+  const isSaved = file !== null && !hasUnsavedChanges;
+  const isEmpty = !hasNotes(groove.bars);
+  const status = hasOwnKitSounds ? 'Silent with own kit sounds' : formatCount(groove.bars.length, 'bar');
+  // An untitled groove asks for a title first, because the title becomes the file name.
+  const handleSave = groove.title.trim() === '' && !file ? () => onOpenSheet('details') : fileActions.saveDraft;
+  return (
+    <PlayerHeader title={title} subtitle={`${isSaved ? 'Saved' : 'Draft'} · ${status}`}>
+      <IconButton icon="ellipsis-horizontal" label="Groove menu" onPress={() => onOpenSheet('menu')} />
+      {isWide && <Chip label="Title and note" icon="text" onPress={() => onOpenSheet('details')} />}
+      <Button
+        label={isSaved ? 'Practise' : 'Save'}
+        isDisabled={isEmpty || fileActions.isWriting}
+        onPress={isSaved ? fileActions.practiseDraft : handleSave}
+        style={{ minHeight: TOUCH_TARGET_SIZE }}
+      />
+    </PlayerHeader>
+  );
+}

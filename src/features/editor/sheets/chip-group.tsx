@@ -1,0 +1,18 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+
+export function ChipGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <YStack gap={SPACING.sm}>
+      <Text role="heading" variant="caption" weight="semibold" isMuted>
+        {title}
+      </Text>
+      <XStack flexWrap="wrap" gap={SPACING.sm}>
+        {children}
+      </XStack>
+    </YStack>
+  );
+}
