@@ -1,5 +1,6 @@
 import { backupStatusDefinition } from './definitions/backup-status';
 import { favouritesDefinition } from './definitions/favourites';
+import { grooveDraftDefinition } from './definitions/groove-draft';
 import { jamLayoutDefinition } from './definitions/jam-layout';
 import { jamOptionsDefinition } from './definitions/jam-options';
 import { kitsDefinition } from './definitions/kits';
@@ -27,6 +28,7 @@ import type { StoreDefinition } from './store-definition';
 export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   backupStatusDefinition,
   favouritesDefinition,
+  grooveDraftDefinition,
   jamLayoutDefinition,
   jamOptionsDefinition,
   kitsDefinition,

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { presentToast } from '@/components/ui/toast-store';
 import { getBarTicks, getMsPerTick, type Groove } from '@/lib/groove/groove';
 import { overdubHits } from '@/lib/groove/transcribe-hits';
 import { type HitRecorder, type TimedHit, useHitRecorder } from '@/player/groove/use-hit-recorder';
@@ -26,10 +25,7 @@ export function useOverdub(session: PracticeSession): Omit<HitRecorder, 'getHits
     editGroove(() => overdubHits(take.baseGroove, hits), take);
   }
 
-  const { isRecording, startRecording, getHits } = useHitRecorder(session, (hits) => {
-    writeHits(hits);
-    if (hits.length === 0) presentToast('Nothing was recorded. Start playing after the count-in.');
-  });
+  const { isRecording, startRecording, getHits } = useHitRecorder(session, writeHits);
 
   const updateTake = useEffectEvent(() => {
     const latestMs = performance.now() - WRITE_DELAY_MS;

@@ -5,6 +5,8 @@ import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
+import { CountInOverlay } from '@/player/count-in-overlay';
+import { RecordChip } from '@/player/groove/record-chip';
 import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
 import { useLibraryItem } from '@/stores/library/library-store';
@@ -22,6 +24,7 @@ import { VoiceSheet } from './kit/voice-sheet';
 import { MetronomeBar } from './metronome/metronome-bar';
 import { MetronomeSheet } from './metronome/metronome-sheet';
 import { useMetronomeSession } from './metronome/use-metronome-session';
+import { useJamRecording } from './use-jam-recording';
 import { useJamSession } from './use-jam-session';
 
 export function JamScreen(): ReactElement {
@@ -33,6 +36,7 @@ export function JamScreen(): ReactElement {
   const [stageSize, handleStageLayout] = useMeasuredSize();
   const editor = useKitEditor(stageSize);
   const metronomeSession = useMetronomeSession();
+  const { isRecording, startRecording, stopRecording, keepLastBars } = useJamRecording(metronomeSession);
 
   const backingSource = useJamOptionsStore((options) => options.backingSource);
   const trackId = useJamLayoutStore((layout) => (backingSource === 'audio' ? layout.backingItemId : undefined));
@@ -45,6 +49,8 @@ export function JamScreen(): ReactElement {
   // Without a kit, `PlayerFrame` gives the reason.
   const playingHint = hasOwnKitSounds && isKitConnected ? 'Own kit sounds: pads are silent' : subtitle;
   const isVideoLarge = videoUrl !== undefined && isVideoEnlarged && !isEditing;
+  // A phone's header has no room for the recording controls beside those of a video.
+  const canRecord = !isEditing && (isTablet || videoUrl === undefined);
   const hasRoomForPads = !(isVideoLarge && isShort);
 
   const openBackingSheet = (): void => setOpenSheet('backing');
@@ -60,7 +66,7 @@ export function JamScreen(): ReactElement {
     <PlayerFrame>
       <PlayerHeader
         title={isEditing ? 'Edit kit' : 'Jam'}
-        subtitle={isEditing ? 'Drag a pad, or tap to edit' : playingHint}
+        subtitle={isEditing ? 'Drag a pad, or tap to edit' : isRecording ? 'Recording' : playingHint}
       >
         {isShort && controls}
         {!isEditing && videoUrl !== undefined && (
@@ -70,6 +76,12 @@ export function JamScreen(): ReactElement {
             isIconOnly
             onPress={() => setIsVideoEnlarged(!isVideoEnlarged)}
           />
+        )}
+        {canRecord && !isRecording && (
+          <Chip label="Keep that" icon="bookmark" isIconOnly={!isTablet} onPress={keepLastBars} />
+        )}
+        {(canRecord || isRecording) && (
+          <RecordChip isRecording={isRecording} isIconOnly={!isTablet} onStart={startRecording} onStop={stopRecording} />
         )}
         {!isEditing && <Chip label="Backing" icon="musical-notes" isIconOnly={!isTablet} onPress={openBackingSheet} />}
         <Chip
@@ -86,6 +98,7 @@ export function JamScreen(): ReactElement {
       )}
       {hasRoomForPads && <JamStage editor={editor} isEditing={isEditing} onLayout={handleStageLayout} />}
       {!isShort && controls}
+      <CountInOverlay session={metronomeSession} />
 
       <BackingSheet isOpen={openSheet === 'backing'} onClose={closeSheet} />
       {openSheet === 'metronome' && <MetronomeSheet onClose={closeSheet} />}

@@ -14,6 +14,8 @@ import { formatBarLabel, formatBarRange, getBarLabel } from '@/lib/score/written
 import { clearLoop } from '@/player/clear-loop';
 import type { PracticeSession } from '@/player/session/practice-session';
 
+import { copyBarsToEditor } from './groove-actions';
+
 const DEFAULT_LOOP_BAR_COUNT = 2;
 /** The list is not virtualised, and only a generated file has more. */
 const MAX_LISTED_SECTION_COUNT = 200;
@@ -35,6 +37,11 @@ export function LoopSheet({ session, onClose }: LoopSheetProps): ReactElement {
   function applyLoop({ startBar, endBar }: BarRange): void {
     onClose();
     session.setLoop({ startBar, endBar });
+  }
+
+  function copyBars(): void {
+    onClose();
+    copyBarsToEditor(session, range);
   }
 
   function jumpToBar(barIndex: number): void {
@@ -74,6 +81,9 @@ export function LoopSheet({ session, onClose }: LoopSheetProps): ReactElement {
         {renderBarRow('Last bar', range.endBar, (barNumber) =>
           setRange({ startBar: Math.min(barNumber - 1, range.startBar), endBar: barNumber }),
         )}
+      </RowGroup>
+      <RowGroup>
+        <Row icon="create" title="Copy these bars to a new groove" onPress={copyBars} />
       </RowGroup>
       {sections.length > 0 && (
         <RowGroup title="Jump to a section">

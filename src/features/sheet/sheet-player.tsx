@@ -20,6 +20,7 @@ import { PERCENT_TEMPO_SCALE, useSpeedTrainer } from '@/player/tools/use-speed-t
 import { useOpenSheet } from '@/player/use-open-sheet';
 import { useSheetFile } from '@/stores/sheet-file-store';
 
+import { AssignmentNotice, EditGrooveGroup, useGrooveOutline } from './groove-actions';
 import { LoopSheet } from './loop-sheet';
 import { ModeControls, useModeToggles } from './mode-controls';
 import { OptionsSheet } from './options-sheet';
@@ -58,6 +59,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
   const controls = useRecedingControls(session);
   const gestures = usePlaybackGestures(session, { tempoScale: PERCENT_TEMPO_SCALE });
   const skipAction = useSkipAction(session);
+  const grooveOutline = useGrooveOutline(item);
   const closeSheet = (): void => setOpenSheet(null);
 
   const modeToggles = useModeToggles(session, controls);
@@ -85,6 +87,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
         </SheetHeader>
         {!isShort && <ModeControls items={[...modeToggles, ...tools]} />}
         {notice}
+        {grooveOutline && <AssignmentNotice outline={grooveOutline} />}
       </ControlGroup>
       {controls.isReceded && (
         <StageBar
@@ -108,6 +111,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
         padVisibility={padVisibility}
       >
         {isShort && <Toolbar items={tools} />}
+        {grooveOutline && <EditGrooveGroup item={item} session={session} onClose={closeSheet} />}
         {options}
       </OptionsSheet>
       {openSheet === 'loop' && <LoopSheet session={session} onClose={closeSheet} />}

@@ -18,7 +18,7 @@ const CHECKSUM_PATTERN = /<!-- stickwork-checksum (\w+) -->\n$/;
 const NON_XML_CHARACTERS = /[^\t\n\x20-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 /** What FAT, APFS or Android's document provider rejects, and unpaired surrogates. */
 const UNSAFE_NAME_CHARACTERS = /[\s\p{Cc}\p{Cs}"*/:<>?\\|%#\ufffe\uffff]+/gu;
-const RESERVED_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d|notes)$/i;
+const RESERVED_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 /** 50 characters of four UTF-8 bytes leave room for a number and an extension within 255 bytes. */
 const MAX_NAME_LENGTH = 50;
 const DEFAULT_NAME = 'Groove';

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { presentToast } from '@/components/ui/toast-store';
 import { isRunningStatus } from '@/lib/engine/engine-types';
 import { GOOD_WINDOW_MS } from '@/lib/engine/grades';
 import type { InputTime } from '@/lib/engine/lane-hit';
@@ -63,7 +64,10 @@ export function useHitRecorder(session: PracticeSession, onRecordingEnd: (hits: 
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [session]);
 
-  const endRecording = useEffectEvent(() => onRecordingEnd(hitsRef.current));
+  const endRecording = useEffectEvent(() => {
+    if (hitsRef.current.length === 0) presentToast('Nothing was recorded. Start playing after the count-in.');
+    onRecordingEnd(hitsRef.current);
+  });
   useEffect(() => (isRecording ? () => endRecording() : undefined), [isRecording]);
 
   function startRecording(barIndex: number): void {

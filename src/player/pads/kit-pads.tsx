@@ -16,8 +16,12 @@ import { useLaneFlashes } from '../use-lane-flashes';
 import { layoutKitPads } from './layout-kit-pads';
 import { PadView } from './pad-view';
 
+const NO_NOTES: readonly NoteEvent[] = [];
+
 type KitPadsProps = {
   session: PracticeSession;
+  /** Offers every pad, whatever the piece uses. */
+  hasAllLanes?: boolean;
   /** Must give the view a size. */
   style: StyleProp<ViewStyle>;
 };
@@ -28,12 +32,12 @@ function getPlayedLanes(notes: readonly NoteEvent[]): readonly LaneId[] {
 }
 
 /** The touch kit of a player. A tablet dims the pads that the piece does not use; a phone omits them. */
-export function KitPads({ session, style }: KitPadsProps): ReactElement {
+export function KitPads({ session, hasAllLanes, style }: KitPadsProps): ReactElement {
   const { isTablet } = useWindowLayout();
   const isLeftHanded = usePlayerOptionsStore((options) => options.isLeftHanded);
   const [size, handleLayout] = useMeasuredSize();
   const flashes = useLaneFlashes(session);
-  const notes = useSessionState(session, (state) => state.notes);
+  const notes = useSessionState(session, (state) => (hasAllLanes ? NO_NOTES : state.notes));
   const pads = useMemo(() => {
     if (!size) return null;
     const playedLanes = getPlayedLanes(notes);

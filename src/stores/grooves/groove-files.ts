@@ -5,10 +5,12 @@ import {
   findValidChecksum,
   getSafeFileName,
   readGrooveFile,
+  readGrooveOutline,
   writeGrooveFile,
   writeGrooveMidi,
 } from '@/lib/groove/groove-file';
 import { getAvailableName, isVariantOfName } from '@/lib/library/get-available-name';
+import type { LibraryItem } from '@/lib/library/library-item';
 import { writeLog } from '@/logging/logger';
 import type { FileStore, LibraryDirectory } from '@/services/files/file-store';
 import type { GrooveDraft, SavedFile } from '@/storage/definitions/groove-draft';
@@ -18,6 +20,8 @@ import { refreshLibrary } from '../library/refresh-library';
 import { releaseItemPath } from '../library/storage-keys-store';
 
 const GROOVES_PATH = 'My Grooves';
+/** The outline of 32 bars of 7/4 ends within this many bytes of the start. */
+const OUTLINE_BYTE_COUNT = 32 * 1024;
 
 /** `message` is in the user's words. */
 export type WriteResult<Value> = { isWritten: true; value: Value } | { isWritten: false; message: string };
@@ -83,9 +87,20 @@ export function exportGrooveMidi(fileStore: FileStore, groove: Groove): Promise<
   return writeToLibrary(fileStore, () => createUniqueFile(fileStore.libraryDirectory, name, writeGrooveMidi(groove)));
 }
 
+function logReadError(error: unknown): null {
+  writeLog('error', 'groove', `Reading a groove failed: ${getErrorMessage(error)}`);
+  return null;
+}
+
+/** Resolves to the groove of `item` without its notes, or to null when the editor did not write the file. */
+export async function readItemOutline({ libraryDirectory }: FileStore, item: LibraryItem): Promise<Groove | null> {
+  if (item.format !== 'musicxml') return null;
+  return libraryDirectory.readFileRange(item.path, 0, OUTLINE_BYTE_COUNT).then(readGrooveOutline, logReadError);
+}
+
 /** Resolves to null unless the file is as the app wrote it. Outside `GROOVES_PATH`, a save makes a copy. */
 export async function readGrooveDraft({ libraryDirectory }: FileStore, path: string): Promise<GrooveDraft | null> {
-  const content = readGrooveFile(await libraryDirectory.readFile(path));
+  const content = await libraryDirectory.readFile(path).then(readGrooveFile).catch(logReadError);
   if (!content) return null;
   const file = getParentPath(path) === GROOVES_PATH ? { path, checksum: content.checksum } : null;
   return { groove: content.groove, file, hasUnsavedChanges: false };
