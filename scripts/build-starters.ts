@@ -1,7 +1,6 @@
 /** Writes the starter scores and game songs to assets/starters. Needs fluidsynth, its General MIDI soundfont and ffmpeg. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 
-import { buildScoreMidi } from '../src/lib/formats/midi/build-score-midi';
 import { buildSngFile } from './lib/build-sng-file';
 import { renderSvg } from './lib/render-svg';
 import { BACK_PORCH, IRON_SPRINT, POCKET_CHANGE } from './starters/advanced-compositions';
@@ -10,6 +9,7 @@ import { buildChart } from './starters/build-chart';
 import { buildCompositionScore, STARTER_ARTIST } from './starters/composition';
 import { COVER_SIZE, COVERS } from './starters/covers';
 import { renderStems } from './starters/render-stems';
+import { buildScoreMidi } from '../src/lib/formats/midi/build-score-midi';
 
 const OUTPUT_DIRECTORY = 'assets/starters';
 

@@ -1,6 +1,6 @@
 import type { FuzzInput } from './check-input';
-import { writeMxl, writeVariedMusicXml } from '../../test/support/musicxml';
 import { buildMidiFile, type MidiFileEvent } from '../../src/lib/formats/midi/build-midi-file';
+import { writeMxl, writeVariedMusicXml } from '../../test/support/musicxml';
 import { buildSngFile } from '../lib/build-sng-file';
 import { encodeContents } from '../lib/song-sources';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   getAvailableGrids,
@@ -34,7 +34,10 @@ function createBeatArbitrary(span) {
 }
 
 const textArbitrary = fc.string({
-  unit: fc.oneof(fc.constantFrom(...'<>&"\'/\\.:% \n\0', ']]>', '-->', '\ud83e'), fc.string({ unit: 'binary', maxLength: 1 })),
+  unit: fc.oneof(
+    fc.constantFrom(...'<>&"\'/\\.:% \n\0', ']]>', '-->', '\ud83e'),
+    fc.string({ unit: 'binary', maxLength: 1 }),
+  ),
   maxLength: 20,
 });
 

@@ -57,7 +57,15 @@ export function BarStrip(props: BarStripProps): ReactElement {
     const isPlaying = index === playingIndex;
     if (index !== barIndex || pages.length === 1) {
       return [
-        <BarTab key={index} label={`Bar ${index + 1}`} caption="Bar" text={String(index + 1)} isSelected={index === barIndex} isPlaying={isPlaying} onPress={() => selectBar(index)} />,
+        <BarTab
+          key={index}
+          label={`Bar ${index + 1}`}
+          caption="Bar"
+          text={String(index + 1)}
+          isSelected={index === barIndex}
+          isPlaying={isPlaying}
+          onPress={() => selectBar(index)}
+        />,
       ];
     }
     return pages.map((page, tabIndex) => (
@@ -76,24 +84,70 @@ export function BarStrip(props: BarStripProps): ReactElement {
 
   return (
     <XStack width="100%" height={TOUCH_TARGET_SIZE} gap={isTablet ? SPACING.sm : SPACING.xs}>
-      <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} style={styles.tabs} contentContainerStyle={{ gap: TAB_GAP }}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.tabs}
+        contentContainerStyle={{ gap: TAB_GAP }}
+      >
         {Array.from({ length: barCount }).flatMap((_, index) => renderTabs(index))}
       </ScrollView>
-      <Chip label="Add bar" icon="add" isIconOnly={!isTablet} isDisabled={isDisabled || isFull} onPress={() => insertBar(addBar)} />
-      <Chip label="Duplicate bar" icon="copy-outline" isIconOnly={!isTablet} isDisabled={isDisabled || isFull} onPress={() => insertBar(duplicateBar)} />
-      <Chip label="Bar options" icon="grid-outline" isIconOnly={!isTablet} isDisabled={isDisabled} onPress={onOpenOptions} />
+      <Chip
+        label="Add bar"
+        icon="add"
+        isIconOnly={!isTablet}
+        isDisabled={isDisabled || isFull}
+        onPress={() => insertBar(addBar)}
+      />
+      <Chip
+        label="Duplicate bar"
+        icon="copy-outline"
+        isIconOnly={!isTablet}
+        isDisabled={isDisabled || isFull}
+        onPress={() => insertBar(duplicateBar)}
+      />
+      <Chip
+        label="Bar options"
+        icon="grid-outline"
+        isIconOnly={!isTablet}
+        isDisabled={isDisabled}
+        onPress={onOpenOptions}
+      />
     </XStack>
   );
 }
 
-type BarTabProps = { label: string; caption: string; text: string; width?: number; isSelected: boolean; isPlaying: boolean; onPress: () => void };
+type BarTabProps = {
+  label: string;
+  caption: string;
+  text: string;
+  width?: number;
+  isSelected: boolean;
+  isPlaying: boolean;
+  onPress: () => void;
+};
 
-function BarTab({ label, caption, text, width = TOUCH_TARGET_SIZE, isSelected, isPlaying, onPress }: BarTabProps): ReactElement {
+function BarTab({
+  label,
+  caption,
+  text,
+  width = TOUCH_TARGET_SIZE,
+  isSelected,
+  isPlaying,
+  onPress,
+}: BarTabProps): ReactElement {
   const colors = useColors();
   const backgroundColor = isSelected ? colors.primary : colors.surface;
   const color = isSelected ? colors.onPrimary : colors.label;
   return (
-    <Touchable role="tab" aria-label={label} aria-selected={isSelected} onPress={() => onPress()} style={[styles.tab, { width, backgroundColor, borderColor: isSelected ? colors.primary : colors.border }]}>
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={[styles.tab, { width, backgroundColor, borderColor: isSelected ? colors.primary : colors.border }]}
+    >
       <Text variant="label" color={isSelected ? color : colors.labelMuted} allowFontScaling={false}>
         {caption}
       </Text>
@@ -107,7 +161,13 @@ function BarTab({ label, caption, text, width = TOUCH_TARGET_SIZE, isSelected, i
 
 const styles = StyleSheet.create({
   tabs: { flex: 1 },
-  tab: { height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.sm, borderWidth: 1 },
+  tab: {
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+  },
   text: { lineHeight: 18 },
   playingMark: { position: 'absolute', bottom: 1, width: 20, height: 3, borderRadius: 2 },
 });

@@ -14,7 +14,11 @@ import { useSettingsStore } from '@/stores/settings-store';
 import { formatTitle } from './labels';
 import type { FileActions } from './use-file-actions';
 
-type EditorHeaderProps = { isRecording: boolean; fileActions: FileActions; onOpenSheet: (name: 'details' | 'menu') => void };
+type EditorHeaderProps = {
+  isRecording: boolean;
+  fileActions: FileActions;
+  onOpenSheet: (name: 'details' | 'menu') => void;
+};
 
 export function EditorHeader({ isRecording, fileActions, onOpenSheet }: EditorHeaderProps): ReactElement {
   const { isWide } = useWindowLayout();

@@ -34,7 +34,10 @@ import { useOverdub } from './use-overdub';
 
 const SHORT_SIDEBAR_WIDTH = 316;
 
-type OpenSheet = { name: 'menu' | 'details' | 'starters' | 'tempo' } | { name: 'bar'; beatIndex?: number } | { name: 'note'; cell: Cell };
+type OpenSheet =
+  | { name: 'menu' | 'details' | 'starters' | 'tempo' }
+  | { name: 'bar'; beatIndex?: number }
+  | { name: 'note'; cell: Cell };
 
 export function EditorScreen(): ReactElement {
   const { loadCount, pendingDraft } = useDraftLoadStore();
@@ -67,7 +70,10 @@ function GrooveEditor(): ReactElement {
   const session = useEditorSession();
   const { isRecording, startRecording } = useOverdub(session);
   const fileActions = useFileActions();
-  useEffect(() => session.updateSettings({ isMetronomeEnabled: hasClick || isRecording }), [session, hasClick, isRecording]);
+  useEffect(
+    () => session.updateSettings({ isMetronomeEnabled: hasClick || isRecording }),
+    [session, hasClick, isRecording],
+  );
   useEffect(() => resetEditor, []);
 
   const barIndex = Math.min(selection.barIndex, groove.bars.length - 1);
@@ -84,19 +90,50 @@ function GrooveEditor(): ReactElement {
 
   const overview = (
     <>
-      <NotationCard groove={groove} barIndex={barIndex} isRecording={isRecording} onOpenStarters={() => setOpenSheet({ name: 'starters' })} />
-      <BarStrip session={session} barCount={groove.bars.length} barIndex={barIndex} pages={pages} pageIndex={pageIndex} isDisabled={isRecording} onOpenOptions={() => setOpenSheet({ name: 'bar' })} />
+      <NotationCard
+        groove={groove}
+        barIndex={barIndex}
+        isRecording={isRecording}
+        onOpenStarters={() => setOpenSheet({ name: 'starters' })}
+      />
+      <BarStrip
+        session={session}
+        barCount={groove.bars.length}
+        barIndex={barIndex}
+        pages={pages}
+        pageIndex={pageIndex}
+        isDisabled={isRecording}
+        onOpenOptions={() => setOpenSheet({ name: 'bar' })}
+      />
     </>
   );
   const transport = (
-    <EditorTransport session={session} groove={groove} barIndex={barIndex} isRecording={isRecording} onRecord={() => startRecording(barIndex)} onOpenTempo={() => setOpenSheet({ name: 'tempo' })} />
+    <EditorTransport
+      session={session}
+      groove={groove}
+      barIndex={barIndex}
+      isRecording={isRecording}
+      onRecord={() => startRecording(barIndex)}
+      onOpenTempo={() => setOpenSheet({ name: 'tempo' })}
+    />
   );
   // On a phone the grid extends into the side margins, so that eight columns fit in 360 points.
   const stage = (
-    <View onLayout={handleGridLayout} style={[styles.fill, !isTablet && !isShort && styles.fullBleed, isRecording && !hasPads && styles.readOnly]}>
+    <View
+      onLayout={handleGridLayout}
+      style={[styles.fill, !isTablet && !isShort && styles.fullBleed, isRecording && !hasPads && styles.readOnly]}
+    >
       {hasPads && <KitPads session={session} hasAllLanes style={styles.fill} />}
       {!hasPads && gridSize && (
-        <StepGrid session={session} groove={groove} barIndex={barIndex} columns={pages[pageIndex]} size={gridSize} onOpenBeat={(beatIndex) => setOpenSheet({ name: 'bar', beatIndex })} onOpenCell={openNoteSheet} />
+        <StepGrid
+          session={session}
+          groove={groove}
+          barIndex={barIndex}
+          columns={pages[pageIndex]}
+          size={gridSize}
+          onOpenBeat={(beatIndex) => setOpenSheet({ name: 'bar', beatIndex })}
+          onOpenCell={openNoteSheet}
+        />
       )}
       <CountInOverlay session={session} />
     </View>
@@ -104,7 +141,11 @@ function GrooveEditor(): ReactElement {
 
   return (
     <PlayerFrame>
-      <EditorHeader isRecording={isRecording} fileActions={fileActions} onOpenSheet={(name) => setOpenSheet({ name })} />
+      <EditorHeader
+        isRecording={isRecording}
+        fileActions={fileActions}
+        onOpenSheet={(name) => setOpenSheet({ name })}
+      />
       {isShort ? (
         <XStack flex={1} gap={SPACING.md}>
           <YStack width={SHORT_SIDEBAR_WIDTH} gap={SPACING.sm}>
@@ -122,11 +163,19 @@ function GrooveEditor(): ReactElement {
       )}
 
       {openSheet?.name === 'note' && <NoteSheet groove={groove} cell={openSheet.cell} onClose={closeSheet} />}
-      {openSheet?.name === 'bar' && <BarSheet groove={groove} barIndex={barIndex} beatIndex={openSheet.beatIndex} onClose={closeSheet} />}
-      {openSheet?.name === 'tempo' && <TempoSheet groove={groove} hasClick={hasClick} onClickChange={setHasClick} onClose={closeSheet} />}
+      {openSheet?.name === 'bar' && (
+        <BarSheet groove={groove} barIndex={barIndex} beatIndex={openSheet.beatIndex} onClose={closeSheet} />
+      )}
+      {openSheet?.name === 'tempo' && (
+        <TempoSheet groove={groove} hasClick={hasClick} onClickChange={setHasClick} onClose={closeSheet} />
+      )}
       {openSheet?.name === 'details' && <DetailsSheet groove={groove} onSave={saveFromDetails} onClose={closeSheet} />}
-      {openSheet?.name === 'menu' && <MenuSheet fileActions={fileActions} onOpenSheet={(name) => setOpenSheet({ name })} onClose={closeSheet} />}
-      {openSheet?.name === 'starters' && <StartersSheet onPractise={fileActions.practiseStarter} onClose={closeSheet} />}
+      {openSheet?.name === 'menu' && (
+        <MenuSheet fileActions={fileActions} onOpenSheet={(name) => setOpenSheet({ name })} onClose={closeSheet} />
+      )}
+      {openSheet?.name === 'starters' && (
+        <StartersSheet onPractise={fileActions.practiseStarter} onClose={closeSheet} />
+      )}
     </PlayerFrame>
   );
 }

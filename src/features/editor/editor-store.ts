@@ -47,7 +47,8 @@ export function editGroove(applyEdit: (groove: Groove) => Groove, mergeKey: Edit
   const editedGroove = applyEdit(groove);
   if (editedGroove === groove) return;
   useEditorStore.setState(({ undoStack, selection, mergeKey: previousKey }) => ({
-    undoStack: mergeKey && mergeKey === previousKey ? undoStack : [...undoStack, { groove, selection }].slice(-MAX_UNDO_COUNT),
+    undoStack:
+      mergeKey && mergeKey === previousKey ? undoStack : [...undoStack, { groove, selection }].slice(-MAX_UNDO_COUNT),
     redoStack: [],
     mergeKey,
   }));

@@ -22,7 +22,14 @@ type EditorTransportProps = {
   onOpenTempo: () => void;
 };
 
-export function EditorTransport({ session, groove, barIndex, isRecording, onRecord, onOpenTempo }: EditorTransportProps): ReactElement {
+export function EditorTransport({
+  session,
+  groove,
+  barIndex,
+  isRecording,
+  onRecord,
+  onOpenTempo,
+}: EditorTransportProps): ReactElement {
   const { isTablet } = useWindowLayout();
   const canUndo = useEditorStore(({ undoStack }) => undoStack.length > 0);
   const canRedo = useEditorStore(({ redoStack }) => redoStack.length > 0);
@@ -42,10 +49,27 @@ export function EditorTransport({ session, groove, barIndex, isRecording, onReco
       paddingHorizontal={SPACING.sm}
       borderRadius={RADIUS.pill}
     >
-      <IconButton variant="plain" icon="arrow-undo" label="Undo" isDisabled={isRecording || !canUndo} onPress={undoEdit} />
-      <IconButton variant="plain" icon="arrow-redo" label="Redo" isDisabled={isRecording || !canRedo} onPress={redoEdit} />
+      <IconButton
+        variant="plain"
+        icon="arrow-undo"
+        label="Undo"
+        isDisabled={isRecording || !canUndo}
+        onPress={undoEdit}
+      />
+      <IconButton
+        variant="plain"
+        icon="arrow-redo"
+        label="Redo"
+        isDisabled={isRecording || !canRedo}
+        onPress={redoEdit}
+      />
       <PlayButton session={session} size={52} onPlay={playFromSelectedBar} />
-      <RecordChip isRecording={isRecording} isIconOnly={!isTablet} onStart={onRecord} onStop={() => session.pausePlayback()} />
+      <RecordChip
+        isRecording={isRecording}
+        isIconOnly={!isTablet}
+        onStart={onRecord}
+        onStop={() => session.pausePlayback()}
+      />
       <Chip
         caption={`${formatMeter(groove.meter)}${groove.swing ? ' swing' : ''}`}
         label={`${groove.bpm} BPM`}

@@ -3,7 +3,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { buildGrooveScore } from '@/lib/groove/build-groove-score';
 import type { Groove } from '@/lib/groove/groove';
-
 import { NotationPreview } from '@/player/notation/notation-preview';
 
 type GrooveNotationProps = {

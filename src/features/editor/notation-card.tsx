@@ -20,13 +20,32 @@ export function NotationCard({ groove, barIndex, isRecording, onOpenStarters }: 
   const { isTablet, isShort, height } = useWindowLayout();
   const barCount = isTablet ? 2 : 1;
   const startBar = barIndex - (barIndex % barCount);
-  const sizeProps = isShort ? { flex: 1 } : { height: isTablet ? Math.round(height * TABLET_HEIGHT_RATIO) : PHONE_HEIGHT };
+  const sizeProps = isShort
+    ? { flex: 1 }
+    : { height: isTablet ? Math.round(height * TABLET_HEIGHT_RATIO) : PHONE_HEIGHT };
   return (
-    <Card {...sizeProps} paddingHorizontal={SPACING.md} paddingVertical={SPACING.xs} borderRadius={RADIUS.lg} justifyContent="center">
+    <Card
+      {...sizeProps}
+      paddingHorizontal={SPACING.md}
+      paddingVertical={SPACING.xs}
+      borderRadius={RADIUS.lg}
+      justifyContent="center"
+    >
       {hasNotes(groove.bars) || isRecording ? (
         <>
-          <GrooveNotation groove={groove} startBar={startBar} barCount={barCount} label={`Notation from bar ${startBar + 1}`} style={{ flex: 1 }} />
-          <Text variant="label" isMuted allowFontScaling={false} style={{ position: 'absolute', top: SPACING.sm, left: SPACING.md }}>
+          <GrooveNotation
+            groove={groove}
+            startBar={startBar}
+            barCount={barCount}
+            label={`Notation from bar ${startBar + 1}`}
+            style={{ flex: 1 }}
+          />
+          <Text
+            variant="label"
+            isMuted
+            allowFontScaling={false}
+            style={{ position: 'absolute', top: SPACING.sm, left: SPACING.md }}
+          >
             {startBar + 1}
           </Text>
         </>
@@ -40,7 +59,12 @@ export function NotationCard({ groove, barIndex, isRecording, onOpenStarters }: 
               Drag sideways to paint. Hold for accents, flams and more.
             </Text>
           </YStack>
-          <Chip label={isTablet ? 'Starter grooves' : 'Starters'} accessibilityLabel="Starter grooves" icon="sparkles" onPress={onOpenStarters} />
+          <Chip
+            label={isTablet ? 'Starter grooves' : 'Starters'}
+            accessibilityLabel="Starter grooves"
+            icon="sparkles"
+            onPress={onOpenStarters}
+          />
         </XStack>
       )}
     </Card>

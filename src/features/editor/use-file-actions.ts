@@ -30,7 +30,11 @@ export function useFileActions(): FileActions {
   const { fileStore } = useServices();
   const [isWriting, setIsWriting] = useState(false);
 
-  async function runWrite<Value>(groove: Groove, writeFile: () => Promise<WriteResult<Value>>, onWritten: (value: Value) => void): Promise<void> {
+  async function runWrite<Value>(
+    groove: Groove,
+    writeFile: () => Promise<WriteResult<Value>>,
+    onWritten: (value: Value) => void,
+  ): Promise<void> {
     if (isWriting) return;
     if (!hasNotes(groove.bars)) return presentToast('Add at least one note first.');
     setIsWriting(true);
@@ -50,18 +54,22 @@ export function useFileActions(): FileActions {
         const isSameDraft = useDraftLoadStore.getState().loadCount === loadCount;
         if (isSameDraft) useGrooveDraftStore.setState({ file, hasUnsavedChanges: getGroove() !== groove });
         onSaved(file);
-        if (isCopy) presentToast(`The file changed outside Stickwork, so yours is saved as “${getBaseName(file.path)}”.`);
+        if (isCopy)
+          presentToast(`The file changed outside Stickwork, so yours is saved as “${getBaseName(file.path)}”.`);
       },
     );
   }
 
   return {
     isWriting,
-    saveDraft: () =>
-      writeDraft(() => presentToast('Saved in My Grooves')),
+    saveDraft: () => writeDraft(() => presentToast('Saved in My Grooves')),
     practiseDraft: () => writeDraft(openSheetPlayer),
     practiseStarter: (groove) =>
-      void runWrite(groove, () => saveGroove(fileStore, groove, null), ({ file }) => openSheetPlayer(file)),
+      void runWrite(
+        groove,
+        () => saveGroove(fileStore, groove, null),
+        ({ file }) => openSheetPlayer(file),
+      ),
     exportMidi: () =>
       void runWrite(
         getGroove(),

@@ -81,7 +81,12 @@ export function JamScreen(): ReactElement {
           <Chip label="Keep that" icon="bookmark" isIconOnly={!isTablet} onPress={keepLastBars} />
         )}
         {(canRecord || isRecording) && (
-          <RecordChip isRecording={isRecording} isIconOnly={!isTablet} onStart={startRecording} onStop={stopRecording} />
+          <RecordChip
+            isRecording={isRecording}
+            isIconOnly={!isTablet}
+            onStart={startRecording}
+            onStop={stopRecording}
+          />
         )}
         {!isEditing && <Chip label="Backing" icon="musical-notes" isIconOnly={!isTablet} onPress={openBackingSheet} />}
         <Chip

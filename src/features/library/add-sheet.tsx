@@ -25,7 +25,12 @@ export function AddSheet({ onImport, onClose }: AddSheetProps): ReactElement {
     <Sheet isOpen title="Add music" onClose={onClose}>
       {isImporting && <ImportNotice />}
       <RowGroup>
-        <Row icon="create" title="New groove" subtitle="Write or record your own, or start from 40 beats" onPress={startGroove} />
+        <Row
+          icon="create"
+          title="New groove"
+          subtitle="Write or record your own, or start from 40 beats"
+          onPress={startGroove}
+        />
       </RowGroup>
       <RowGroup footer="Stickwork copies what you import into the app folder. Your own files are never changed.">
         <Row

@@ -35,7 +35,8 @@ export function convertNoteEvent(event: NoteEvent, tick: number): GrooveNote {
 function convertMeter(meter: Meter): GrooveMeter | null {
   const denominator = meter.denominator >= 8 ? 8 : 4;
   const numerator = (meter.numerator * denominator) / meter.denominator;
-  const isSupported = Number.isInteger(numerator) && numerator >= MIN_NUMERATOR && numerator <= MAX_NUMERATORS[denominator];
+  const isSupported =
+    Number.isInteger(numerator) && numerator >= MIN_NUMERATOR && numerator <= MAX_NUMERATORS[denominator];
   return isSupported ? { numerator, denominator } : null;
 }
 
@@ -71,7 +72,10 @@ export function convertScoreToGroove(score: Score, notes: readonly NoteEvent[], 
     swing: meter.denominator === 4 ? getSwing(score, range.startBar) : null,
     bars: createEmptyBars(meter, barCount),
   };
-  return overdubNotes(groove, snappedNotes.filter(({ tick }) => tick >= 0 && tick < tickCount));
+  return overdubNotes(
+    groove,
+    snappedNotes.filter(({ tick }) => tick >= 0 && tick < tickCount),
+  );
 }
 
 function getSwing({ bars, ticksPerQuarter }: Score, barIndex: number): Groove['swing'] {

@@ -19,7 +19,11 @@ import { overdubNotes } from './overdub-notes';
 /** `tick` counts from the start of the beat. */
 export type Cell = { barIndex: number; beatIndex: number; tick: number; row: GrooveRow };
 
-function updateBar(groove: Groove, barIndex: number, updateBeat: (beat: GrooveBeat, beatIndex: number) => GrooveBeat): Groove {
+function updateBar(
+  groove: Groove,
+  barIndex: number,
+  updateBeat: (beat: GrooveBeat, beatIndex: number) => GrooveBeat,
+): Groove {
   return { ...groove, bars: groove.bars.map((bar, index) => (index === barIndex ? bar.map(updateBeat) : bar)) };
 }
 

@@ -32,7 +32,10 @@ function escapeXml(text: string): string {
 /** Returns a file name for `title`, without an extension, that every file system accepts and no scan skips. */
 export function getSafeFileName(title: string): string {
   const characters = [...title.replace(UNSAFE_NAME_CHARACTERS, ' ').replace(/^[ .~$]+/, '')];
-  const name = characters.slice(0, MAX_NAME_LENGTH).join('').replace(/[ .]+$/, '');
+  const name = characters
+    .slice(0, MAX_NAME_LENGTH)
+    .join('')
+    .replace(/[ .]+$/, '');
   return RESERVED_NAME_PATTERN.test(name) ? `${name} groove` : name || DEFAULT_NAME;
 }
 

@@ -1,11 +1,4 @@
-import {
-  getAvailableGrids,
-  getMsPerTick,
-  type Grid,
-  type Groove,
-  type GrooveNote,
-  STEP_TICKS,
-} from './groove';
+import { getAvailableGrids, getMsPerTick, type Grid, type Groove, type GrooveNote, STEP_TICKS } from './groove';
 import { type BeatNotes, groupNotesByBeat, roundToGrid } from './overdub-notes';
 
 // A grid costs its reading difficulty plus its squared timing errors. An error of one tolerance costs 1.

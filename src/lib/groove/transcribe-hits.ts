@@ -1,12 +1,5 @@
 import { convertNoteEvent } from './convert-score';
-import {
-  createBlankGroove,
-  createEmptyBars,
-  getBarTicks,
-  getMsPerTick,
-  type Groove,
-  type GrooveNote,
-} from './groove';
+import { createBlankGroove, createEmptyBars, getBarTicks, getMsPerTick, type Groove, type GrooveNote } from './groove';
 import { overdubNotes } from './overdub-notes';
 import { snapNotes } from './snap-notes';
 import { markDynamics } from '../formats/midi/mark-dynamics';
@@ -35,7 +28,8 @@ function transcribeHits(hits: readonly PlayedHit[], groove: Groove): GrooveNote[
       }),
   );
   runTask(markDynamics(events));
-  for (const event of events) if (event.lane === 'snare' && event.velocity <= MAX_GHOST_VELOCITY) event.dynamic = 'ghost';
+  for (const event of events)
+    if (event.lane === 'snare' && event.velocity <= MAX_GHOST_VELOCITY) event.dynamic = 'ghost';
   const notes = events.map((event) => convertNoteEvent(event, event.tick));
   return snapNotes(notes, groove).filter(({ tick }) => tick >= 0);
 }
@@ -79,7 +73,9 @@ export function transcribeLastBars(hits: readonly PlayedHit[], bpm: number, sele
   const lastNote = notes.findLast(({ tick }) => tick % barTicks !== 0) ?? notes.at(-1);
   if (!lastNote) return null;
   const endBar = getBarIndex(lastNote) + 1;
-  const keptNotes = notes.filter((note) => getBarIndex(note) < endBar && getBarIndex(note) >= endBar - selection.maxBarCount);
+  const keptNotes = notes.filter(
+    (note) => getBarIndex(note) < endBar && getBarIndex(note) >= endBar - selection.maxBarCount,
+  );
   const startBar = Math.min(...keptNotes.map(getBarIndex));
   return overdubNotes(
     { ...blankGroove, bars: createEmptyBars(blankGroove.meter, endBar - startBar) },

@@ -102,7 +102,11 @@ function writeGraceNotes(notes: readonly GrooveNote[]): string[] {
   );
 }
 
-function writeEvent({ notes, durationTicks, value }: BeatEvent, timeModification: string, tupletMark: string): string[] {
+function writeEvent(
+  { notes, durationTicks, value }: BeatEvent,
+  timeModification: string,
+  tupletMark: string,
+): string[] {
   const duration = `<duration>${durationTicks}</duration>`;
   const rhythm = `<voice>1</voice><type>${value.type}</type>${value.isDotted ? '<dot/>' : ''}${timeModification}`;
   if (notes.length === 0) return [`<note><rest/>${duration}${rhythm}${writeNotations([tupletMark])}</note>`];

@@ -41,7 +41,10 @@ function getPlayedTick(session: PracticeSession, { timestampMs, latencyMs }: Inp
  * Collects what is played while `session` loops its whole score. A recording ends when playback stops for any reason
  * or the screen closes; `onRecordingEnd` then receives its hits.
  */
-export function useHitRecorder(session: PracticeSession, onRecordingEnd: (hits: readonly TimedHit[]) => void): HitRecorder {
+export function useHitRecorder(
+  session: PracticeSession,
+  onRecordingEnd: (hits: readonly TimedHit[]) => void,
+): HitRecorder {
   const hitsRef = useRef<TimedHit[]>([]);
   const [isRecording, setIsRecording] = useState(false);
 
@@ -49,7 +52,12 @@ export function useHitRecorder(session: PracticeSession, onRecordingEnd: (hits: 
     function addHit(stroke: InputTime & { velocity: number }, voice: DrumVoice): void {
       const tick = getPlayedTick(session, stroke);
       if (tick === null) return;
-      const hitCount = hitsRef.current.push({ tick, voice, velocity: stroke.velocity, timestampMs: stroke.timestampMs });
+      const hitCount = hitsRef.current.push({
+        tick,
+        voice,
+        velocity: stroke.velocity,
+        timestampMs: stroke.timestampMs,
+      });
       if (hitCount > 2 * RETAINED_HIT_COUNT) hitsRef.current = hitsRef.current.slice(-RETAINED_HIT_COUNT);
     }
     const subscriptions = [

@@ -45,7 +45,11 @@ async function hasChecksum(directory: LibraryDirectory, { path, checksum }: Save
   return info !== null && !info.isDirectory && findValidChecksum(await directory.readFile(path)) === checksum;
 }
 
-async function writeGroove(directory: LibraryDirectory, groove: Groove, previousFile: SavedFile | null): Promise<SavedGroove> {
+async function writeGroove(
+  directory: LibraryDirectory,
+  groove: Groove,
+  previousFile: SavedFile | null,
+): Promise<SavedGroove> {
   const { bytes, checksum } = writeGrooveFile(groove);
   if (previousFile && (await hasChecksum(directory, previousFile))) {
     if (checksum !== previousFile.checksum) await directory.replaceFile(previousFile.path, bytes);
@@ -62,7 +66,10 @@ async function writeGroove(directory: LibraryDirectory, groove: Groove, previous
 }
 
 /** Runs `writeFile`, then starts a scan that lists the file. It never rejects. */
-async function writeToLibrary<Value>(fileStore: FileStore, writeFile: () => Promise<Value>): Promise<WriteResult<Value>> {
+async function writeToLibrary<Value>(
+  fileStore: FileStore,
+  writeFile: () => Promise<Value>,
+): Promise<WriteResult<Value>> {
   try {
     if (!isLocationReadable(await fileStore.getLibraryLocation())) {
       return { isWritten: false, message: 'Not saved. Choose the app folder in Library first.' };
@@ -77,7 +84,11 @@ async function writeToLibrary<Value>(fileStore: FileStore, writeFile: () => Prom
 }
 
 /** Replaces `previousFile` if it is exactly as the app wrote it; otherwise creates a file. `groove` must have notes. */
-export function saveGroove(fileStore: FileStore, groove: Groove, previousFile: SavedFile | null): Promise<WriteResult<SavedGroove>> {
+export function saveGroove(
+  fileStore: FileStore,
+  groove: Groove,
+  previousFile: SavedFile | null,
+): Promise<WriteResult<SavedGroove>> {
   return writeToLibrary(fileStore, () => writeGroove(fileStore.libraryDirectory, groove, previousFile));
 }
 

@@ -19,7 +19,14 @@ function getDraftTicks(row) {
 /** Plays one stroke now, from an input that reports it `latencyMs` late, and waits for `intervalMs` in total. */
 async function playStroke(voice, intervalMs, latencyMs = 0) {
   await advanceTime(latencyMs);
-  const hit = { voice, lane: VOICE_LANES[voice], velocity: 90, source: 'kit', timestampMs: performance.now(), latencyMs };
+  const hit = {
+    voice,
+    lane: VOICE_LANES[voice],
+    velocity: 90,
+    source: 'kit',
+    timestampMs: performance.now(),
+    latencyMs,
+  };
   act(() => inputEvents.emit('hit', hit));
   await advanceTime(intervalMs - latencyMs);
 }

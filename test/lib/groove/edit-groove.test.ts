@@ -1,5 +1,13 @@
 import { convertScoreToGroove } from '@/lib/groove/convert-score';
-import { addBar, deleteBar, duplicateBar, moveBar, repeatOnEveryBeat, setGrid, setMeter } from '@/lib/groove/edit-groove';
+import {
+  addBar,
+  deleteBar,
+  duplicateBar,
+  moveBar,
+  repeatOnEveryBeat,
+  setGrid,
+  setMeter,
+} from '@/lib/groove/edit-groove';
 import { getGridPages } from '@/lib/groove/grid-pages';
 import { createBlankGroove } from '@/lib/groove/groove';
 import { buildPatternScore } from '@/lib/score/pattern';
@@ -74,7 +82,11 @@ describe('getGridPages', () => {
   });
 
   test('splits a beat that exceeds the capacity', () => {
-    const { bars, meter } = setGrid(setMeter(createBlankGroove(), { numerator: 3, denominator: 8 }), 'thirtySeconds', 0);
+    const { bars, meter } = setGrid(
+      setMeter(createBlankGroove(), { numerator: 3, denominator: 8 }),
+      'thirtySeconds',
+      0,
+    );
     expect(getGridPages(bars[0], meter, 8).map((page) => page.length)).toEqual([6, 6]);
   });
 });

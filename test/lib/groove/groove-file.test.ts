@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseScore } from '@/lib/formats/parse-score';
 import { buildGrooveScore } from '@/lib/groove/build-groove-score';

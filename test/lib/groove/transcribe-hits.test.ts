@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { setNote } from '@/lib/groove/edit-groove';
 import { createBlankGroove, createEmptyBars, getNoteVoice, getQuarterBpm } from '@/lib/groove/groove';
@@ -17,28 +17,39 @@ function listCells(groove) {
   return listNotes(groove).map(({ row, tick, articulation }) => ({ row, tick, articulation }));
 }
 
-test.each(STARTER_STYLES.flatMap(buildStarterGrooves))('$title with ±20 ms of jitter is written as intended', (starter) => {
-  const groove = { ...starter, swing: null };
-  const notes = listNotes(groove);
-  const ticksPerMs = (getQuarterBpm(groove) * 24) / 60_000;
-  const jitters = fc.array(fc.noBias(fc.integer({ min: -20, max: 20 })), { minLength: notes.length, maxLength: notes.length });
-  fc.assert(
-    fc.property(jitters, (jittersMs) => {
-      const hits = notes.map((note, index) => ({
-        voice: getNoteVoice(note),
-        tick: note.tick + jittersMs[index] * ticksPerMs,
-        velocity: 90,
-      }));
-      const emptyGroove = { ...groove, bars: createEmptyBars(groove.meter, groove.bars.length) };
-      expect(listCells(overdubHits(emptyGroove, hits))).toEqual(listCells(groove));
-    }),
-    { seed: 21, numRuns: 40 },
-  );
-});
+test.each(STARTER_STYLES.flatMap(buildStarterGrooves))(
+  '$title with ±20 ms of jitter is written as intended',
+  (starter) => {
+    const groove = { ...starter, swing: null };
+    const notes = listNotes(groove);
+    const ticksPerMs = (getQuarterBpm(groove) * 24) / 60_000;
+    const jitters = fc.array(fc.noBias(fc.integer({ min: -20, max: 20 })), {
+      minLength: notes.length,
+      maxLength: notes.length,
+    });
+    fc.assert(
+      fc.property(jitters, (jittersMs) => {
+        const hits = notes.map((note, index) => ({
+          voice: getNoteVoice(note),
+          tick: note.tick + jittersMs[index] * ticksPerMs,
+          velocity: 90,
+        }));
+        const emptyGroove = { ...groove, bars: createEmptyBars(groove.meter, groove.bars.length) };
+        expect(listCells(overdubHits(emptyGroove, hits))).toEqual(listCells(groove));
+      }),
+      { seed: 21, numRuns: 40 },
+    );
+  },
+);
 
 test('ghost notes and accents are kept', () => {
   const hits = [90, 35, 88, 125].flatMap((velocity, index) => createHits('snare', [index * 24 + 0.2], velocity));
-  expect(listNotes(overdubHits(BLANK, hits)).map(({ dynamic }) => dynamic)).toEqual([undefined, 'ghost', undefined, 'accent']);
+  expect(listNotes(overdubHits(BLANK, hits)).map(({ dynamic }) => dynamic)).toEqual([
+    undefined,
+    'ghost',
+    undefined,
+    'accent',
+  ]);
 });
 
 test('a soft stroke 28 ms before a loud one is a flam', () => {

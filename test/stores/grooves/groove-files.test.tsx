@@ -5,7 +5,11 @@ import { readGrooveDraft, saveGroove } from '@/stores/grooves/groove-files';
 import { createMemoryFileStore } from '../../../dev/files/memory-file-store';
 
 const PATH = 'My Grooves/Week 1.musicxml';
-const GROOVE = setNote({ ...createBlankGroove(), title: 'Week 1' }, { barIndex: 0, beatIndex: 0, tick: 0, row: 'kick' }, {});
+const GROOVE = setNote(
+  { ...createBlankGroove(), title: 'Week 1' },
+  { barIndex: 0, beatIndex: 0, tick: 0, row: 'kick' },
+  {},
+);
 const FASTER_GROOVE = { ...GROOVE, bpm: 120 };
 
 async function createSavedGroove() {

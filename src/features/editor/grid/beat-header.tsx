@@ -37,7 +37,15 @@ export function BeatHeader({ bar, columns, onPress }: BeatHeaderProps): ReactEle
             </View>
             <View style={styles.row}>
               {beatColumns.map(({ tick, countLabel }) => (
-                <Text key={tick} variant={tick === 0 ? 'body' : 'caption'} weight={tick === 0 ? 'heavy' : 'medium'} isMuted={tick > 0} align="center" allowFontScaling={false} style={styles.count}>
+                <Text
+                  key={tick}
+                  variant={tick === 0 ? 'body' : 'caption'}
+                  weight={tick === 0 ? 'heavy' : 'medium'}
+                  isMuted={tick > 0}
+                  align="center"
+                  allowFontScaling={false}
+                  style={styles.count}
+                >
                   {countLabel}
                 </Text>
               ))}
@@ -52,6 +60,14 @@ export function BeatHeader({ bar, columns, onPress }: BeatHeaderProps): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', width: '100%' },
   beat: { height: TOUCH_TARGET_SIZE, justifyContent: 'space-between' },
-  gridLabel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2, marginHorizontal: 4, paddingBottom: 2, borderBottomWidth: 1 },
+  gridLabel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    marginHorizontal: 4,
+    paddingBottom: 2,
+    borderBottomWidth: 1,
+  },
   count: { flex: 1 },
 });

@@ -5,7 +5,17 @@ const LABEL_COLUMN_WIDTH = 68;
 const SIXTEENTHS_PER_BAR = 16;
 
 /** The most used drums come first, because a phone may have to scroll to the last rows. */
-export const PHONE_ROWS: readonly GrooveRow[] = ['hihat', 'snare', 'kick', 'tom1', 'tom2', 'tom3', 'crash', 'ride', 'pedal'];
+export const PHONE_ROWS: readonly GrooveRow[] = [
+  'hihat',
+  'snare',
+  'kick',
+  'tom1',
+  'tom2',
+  'tom3',
+  'crash',
+  'ride',
+  'pedal',
+];
 
 /** A `labelWidth` of 0 puts each row's name inside its first cell. `capacity` is the most columns that fit. */
 export type GridLayout = { labelWidth: number; capacity: number };

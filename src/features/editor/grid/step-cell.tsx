@@ -33,9 +33,14 @@ export const StepCell = memo(function StepCell(props: StepCellProps): ReactEleme
   const inkColor = isAccent ? colors.onPrimary : laneColor;
   const emptyColor = beatIndex % 2 === 0 ? colors.surface : colors.surfaceRaised;
   const tileStyle = note
-    ? { backgroundColor: applyOpacity(laneColor, isAccent ? 1 : isGhost ? 0.08 : 0.2), borderColor: applyOpacity(laneColor, isGhost ? 0.4 : 1) }
+    ? {
+        backgroundColor: applyOpacity(laneColor, isAccent ? 1 : isGhost ? 0.08 : 0.2),
+        borderColor: applyOpacity(laneColor, isGhost ? 0.4 : 1),
+      }
     : { backgroundColor: emptyColor, borderColor: colors.border };
-  const markLabels = [note?.dynamic, note?.articulation, note?.ornament, note?.hand].flatMap((mark) => (mark ? MARK_LABELS[mark] : []));
+  const markLabels = [note?.dynamic, note?.articulation, note?.ornament, note?.hand].flatMap((mark) =>
+    mark ? MARK_LABELS[mark] : [],
+  );
   const technique = note?.ornament ?? note?.articulation;
   const caption = [note?.hand, technique && MARK_LABELS[technique]].filter(Boolean).join(' ');
 
@@ -61,7 +66,10 @@ export const StepCell = memo(function StepCell(props: StepCellProps): ReactEleme
           <View
             style={[
               CYMBAL_LANES.includes(lane) ? styles.diamond : styles.bar,
-              { borderColor: inkColor, backgroundColor: isGhost || note.articulation === 'open' ? undefined : inkColor },
+              {
+                borderColor: inkColor,
+                backgroundColor: isGhost || note.articulation === 'open' ? undefined : inkColor,
+              },
             ]}
           />
         )}
@@ -79,7 +87,14 @@ const styles = StyleSheet.create({
   cell: { flex: 1, padding: 2 },
   pressed: { opacity: 0.6 },
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: 10, borderWidth: 1 },
-  diamond: { width: 11, height: 11, marginVertical: 1, borderRadius: 2, borderWidth: 2, transform: [{ rotate: '45deg' }] },
+  diamond: {
+    width: 11,
+    height: 11,
+    marginVertical: 1,
+    borderRadius: 2,
+    borderWidth: 2,
+    transform: [{ rotate: '45deg' }],
+  },
   bar: { width: 20, height: 9, borderRadius: 4, borderWidth: 2 },
   caption: { fontSize: 10, lineHeight: 11, letterSpacing: -0.2, userSelect: 'none' },
 });

@@ -32,7 +32,15 @@ type StepGridProps = {
 };
 
 /** One page of one bar: a row for each drum and a column for each step. */
-export function StepGrid({ session, groove, barIndex, columns, size, onOpenBeat, onOpenCell }: StepGridProps): ReactElement {
+export function StepGrid({
+  session,
+  groove,
+  barIndex,
+  columns,
+  size,
+  onOpenBeat,
+  onOpenCell,
+}: StepGridProps): ReactElement {
   const colors = useColors();
   const { isTablet } = useWindowLayout();
   const isPlaying = useSessionState(session, ({ status }) => status === 'playing');
@@ -65,7 +73,12 @@ export function StepGrid({ session, groove, barIndex, columns, size, onOpenBeat,
             {rows.map((row) => (
               <View key={row} style={[styles.row, { height: rowHeight }]}>
                 {labelWidth > 0 && (
-                  <Text weight="bold" color={colors.lanes[getRowLane(row)]} allowFontScaling={false} style={[styles.label, { width: labelWidth }]}>
+                  <Text
+                    weight="bold"
+                    color={colors.lanes[getRowLane(row)]}
+                    allowFontScaling={false}
+                    style={[styles.label, { width: labelWidth }]}
+                  >
                     {ROW_LABELS[row]}
                   </Text>
                 )}
@@ -85,7 +98,14 @@ export function StepGrid({ session, groove, barIndex, columns, size, onOpenBeat,
                 })}
               </View>
             ))}
-            {isPlaying && <GridPlayhead position={session.position} boundariesMs={boundariesMs} left={labelWidth} columnWidth={columnWidth} />}
+            {isPlaying && (
+              <GridPlayhead
+                position={session.position}
+                boundariesMs={boundariesMs}
+                left={labelWidth}
+                columnWidth={columnWidth}
+              />
+            )}
           </View>
         </GestureDetector>
       </ScrollView>

@@ -35,7 +35,10 @@ export function useWriteNote(): (cell: Cell, marks: NoteMarks | null, mergeKey?:
  * A tap toggles a cell. A sideways drag paints its row, or erases when it starts on a note; a vertical one scrolls.
  * `getCells` returns the cells of the row at `origin`, from `origin` to `x`.
  */
-export function useCellEditing(getCells: (origin: Point, x: number) => Cell[]): { toggleCell: (cell: Cell) => void; paintGesture: PanGesture } {
+export function useCellEditing(getCells: (origin: Point, x: number) => Cell[]): {
+  toggleCell: (cell: Cell) => void;
+  paintGesture: PanGesture;
+} {
   const writeNote = useWriteNote();
   const [dragStore] = useState(() => createStore<Drag>(() => ({ origin: { x: 0, y: 0 }, isErasing: null })));
 

@@ -34,7 +34,12 @@ export function BarSheet({ groove, barIndex, beatIndex, onClose }: BarSheetProps
   }
 
   return (
-    <Sheet isOpen title={isWholeBar ? `Bar ${barIndex + 1}` : `Beat ${beatIndex + 1} of bar ${barIndex + 1}`} maxWidth={520} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={isWholeBar ? `Bar ${barIndex + 1}` : `Beat ${beatIndex + 1} of bar ${barIndex + 1}`}
+      maxWidth={520}
+      onClose={onClose}
+    >
       <ChipGroup title={isWholeBar ? 'Divide every beat into' : 'Divide this beat into'}>
         {getAvailableGrids(span).map((grid) => (
           <Chip
@@ -47,13 +52,33 @@ export function BarSheet({ groove, barIndex, beatIndex, onClose }: BarSheetProps
       </ChipGroup>
       {isWholeBar && groove.bars.length > 1 && (
         <ChipGroup title="Order">
-          <Chip label="Move earlier" icon="arrow-back" isDisabled={barIndex === 0} onPress={() => moveSelectedBar(barIndex - 1)} />
-          <Chip label="Move later" icon="arrow-forward" isDisabled={barIndex === groove.bars.length - 1} onPress={() => moveSelectedBar(barIndex + 1)} />
+          <Chip
+            label="Move earlier"
+            icon="arrow-back"
+            isDisabled={barIndex === 0}
+            onPress={() => moveSelectedBar(barIndex - 1)}
+          />
+          <Chip
+            label="Move later"
+            icon="arrow-forward"
+            isDisabled={barIndex === groove.bars.length - 1}
+            onPress={() => moveSelectedBar(barIndex + 1)}
+          />
         </ChipGroup>
       )}
       <ChipGroup title="Remove">
-        <Chip label={isWholeBar ? 'Clear bar' : 'Clear beat'} icon="backspace-outline" onPress={() => applyEdit((current) => clearNotes(current, barIndex, beatIndex))} />
-        {isWholeBar && groove.bars.length > 1 && <Chip label="Delete bar" icon="trash-outline" onPress={() => applyEdit((current) => deleteBar(current, barIndex))} />}
+        <Chip
+          label={isWholeBar ? 'Clear bar' : 'Clear beat'}
+          icon="backspace-outline"
+          onPress={() => applyEdit((current) => clearNotes(current, barIndex, beatIndex))}
+        />
+        {isWholeBar && groove.bars.length > 1 && (
+          <Chip
+            label="Delete bar"
+            icon="trash-outline"
+            onPress={() => applyEdit((current) => deleteBar(current, barIndex))}
+          />
+        )}
       </ChipGroup>
     </Sheet>
   );

@@ -18,13 +18,29 @@ function setDetail<Field extends 'title' | 'instructions' | 'goalBpm'>(field: Fi
 }
 
 /** Each change goes into the draft at once, so closing the sheet loses no text. */
-export function DetailsSheet({ groove, onSave, onClose }: { groove: Groove; onSave: () => void; onClose: () => void }): ReactElement {
+export function DetailsSheet({
+  groove,
+  onSave,
+  onClose,
+}: {
+  groove: Groove;
+  onSave: () => void;
+  onClose: () => void;
+}): ReactElement {
   const { title, instructions, goalBpm, bpm } = groove;
   const defaultGoalBpm = Math.min(GROOVE_BPM_RANGE.maximum, bpm + DEFAULT_GOAL_INCREASE_BPM);
   const footer = <Button label="Save in My Grooves" icon="checkmark" onPress={onSave} style={{ flex: 1 }} />;
   return (
     <Sheet isOpen title="Title and note" onClose={onClose} footer={footer}>
-      <TextField label="Title" icon="musical-notes" value={title} maxLength={MAX_TITLE_LENGTH} autoCapitalize="sentences" returnKeyType="done" onChangeText={(text) => setDetail('title', text.slice(0, MAX_TITLE_LENGTH))} />
+      <TextField
+        label="Title"
+        icon="musical-notes"
+        value={title}
+        maxLength={MAX_TITLE_LENGTH}
+        autoCapitalize="sentences"
+        returnKeyType="done"
+        onChangeText={(text) => setDetail('title', text.slice(0, MAX_TITLE_LENGTH))}
+      />
       <TextField
         label="Note for the student"
         icon="chatbubble-ellipses"
@@ -36,9 +52,26 @@ export function DetailsSheet({ groove, onSave, onClose }: { groove: Groove; onSa
         onChangeText={(text) => setDetail('instructions', text.slice(0, MAX_INSTRUCTIONS_LENGTH))}
       />
       <RowGroup footer="The note and the goal appear above the music when the groove is practised.">
-        <SwitchRow title="Goal tempo" icon="flag" value={goalBpm !== null} onChange={(hasGoal) => setDetail('goalBpm', hasGoal ? defaultGoalBpm : null)} />
+        <SwitchRow
+          title="Goal tempo"
+          icon="flag"
+          value={goalBpm !== null}
+          onChange={(hasGoal) => setDetail('goalBpm', hasGoal ? defaultGoalBpm : null)}
+        />
         {goalBpm !== null && (
-          <Row title="Goal" trailing={<Stepper label="goal tempo" value={goalBpm} valueText={`${goalBpm} BPM`} step={GOAL_STEP_BPM} {...GROOVE_BPM_RANGE} onChange={(value) => setDetail('goalBpm', value)} />} />
+          <Row
+            title="Goal"
+            trailing={
+              <Stepper
+                label="goal tempo"
+                value={goalBpm}
+                valueText={`${goalBpm} BPM`}
+                step={GOAL_STEP_BPM}
+                {...GROOVE_BPM_RANGE}
+                onChange={(value) => setDetail('goalBpm', value)}
+              />
+            }
+          />
         )}
       </RowGroup>
     </Sheet>

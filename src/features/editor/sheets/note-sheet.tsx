@@ -24,7 +24,15 @@ function getMarkGroups({ row }: Cell): MarkGroup[] {
 }
 
 /** Each choice applies at once and closes the sheet. In an empty cell it also creates the note. */
-export function NoteSheet({ groove, cell, onClose }: { groove: Groove; cell: Cell; onClose: () => void }): ReactElement {
+export function NoteSheet({
+  groove,
+  cell,
+  onClose,
+}: {
+  groove: Groove;
+  cell: Cell;
+  onClose: () => void;
+}): ReactElement {
   const writeNote = useWriteNote();
   const note = findNote(groove, cell);
 
@@ -45,12 +53,25 @@ export function NoteSheet({ groove, cell, onClose }: { groove: Groove; cell: Cel
     </>
   );
   return (
-    <Sheet isOpen title={`${ROW_LABELS[cell.row]} in beat ${cell.beatIndex + 1}`} maxWidth={440} onClose={onClose} footer={footer}>
+    <Sheet
+      isOpen
+      title={`${ROW_LABELS[cell.row]} in beat ${cell.beatIndex + 1}`}
+      maxWidth={440}
+      onClose={onClose}
+      footer={footer}
+    >
       {getMarkGroups(cell).map(({ title, field, marks }) => (
         <ChipGroup key={field} title={title}>
           {marks.map((mark) => {
             const isSelected = note?.[field] === mark;
-            return <Chip key={mark} label={MARK_LABELS[mark]} isSelected={isSelected} onPress={() => applyMarks({ ...note, [field]: isSelected ? undefined : mark })} />;
+            return (
+              <Chip
+                key={mark}
+                label={MARK_LABELS[mark]}
+                isSelected={isSelected}
+                onPress={() => applyMarks({ ...note, [field]: isSelected ? undefined : mark })}
+              />
+            );
           })}
         </ChipGroup>
       ))}

@@ -15,7 +15,13 @@ import { GrooveNotation } from '../groove-notation';
 import { formatMeter } from '../labels';
 import { ChipGroup } from './chip-group';
 
-export function StartersSheet({ onPractise, onClose }: { onPractise: (groove: Groove) => void; onClose: () => void }): ReactElement {
+export function StartersSheet({
+  onPractise,
+  onClose,
+}: {
+  onPractise: (groove: Groove) => void;
+  onClose: () => void;
+}): ReactElement {
   const { isWide } = useWindowLayout();
   const [style, setStyle] = useState<StarterStyle>('Rock');
   const grooves = useMemo(() => buildStarterGrooves(style), [style]);
@@ -38,7 +44,13 @@ export function StartersSheet({ onPractise, onClose }: { onPractise: (groove: Gr
         ))}
       </ChipGroup>
       {grooves.map((groove) => {
-        const notation = <GrooveNotation groove={groove} barCount={groove.bars.length} style={[{ height: 76 }, isWide && { width: 340 }]} />;
+        const notation = (
+          <GrooveNotation
+            groove={groove}
+            barCount={groove.bars.length}
+            style={[{ height: 76 }, isWide && { width: 340 }]}
+          />
+        );
         return (
           <Card key={groove.title} padding={SPACING.md} borderRadius={RADIUS.lg}>
             <XStack width="100%" alignItems="center" gap={SPACING.sm}>
@@ -49,8 +61,18 @@ export function StartersSheet({ onPractise, onClose }: { onPractise: (groove: Gr
                 </Text>
               </YStack>
               {isWide && notation}
-              <Chip label="Edit" accessibilityLabel={`Edit ${groove.title}`} icon="pencil" isIconOnly onPress={() => editStarter(groove)} />
-              <Chip label="Practise" accessibilityLabel={`Practise ${groove.title}`} onPress={() => practiseStarter(groove)} />
+              <Chip
+                label="Edit"
+                accessibilityLabel={`Edit ${groove.title}`}
+                icon="pencil"
+                isIconOnly
+                onPress={() => editStarter(groove)}
+              />
+              <Chip
+                label="Practise"
+                accessibilityLabel={`Practise ${groove.title}`}
+                onPress={() => practiseStarter(groove)}
+              />
             </XStack>
             {!isWide && notation}
           </Card>

@@ -21,7 +21,12 @@ const METERS: GrooveMeter[] = [
 ];
 const SWING_VALUES = [null, 'eighths', 'sixteenths'] as const;
 
-type TempoSheetProps = { groove: Groove; hasClick: boolean; onClickChange: (hasClick: boolean) => void; onClose: () => void };
+type TempoSheetProps = {
+  groove: Groove;
+  hasClick: boolean;
+  onClickChange: (hasClick: boolean) => void;
+  onClose: () => void;
+};
 
 function setBpm(bpm: number): void {
   editGroove((groove) => (groove.bpm === bpm ? groove : { ...groove, bpm }), 'bpm');
@@ -33,8 +38,19 @@ export function TempoSheet({ groove, hasClick, onClickChange, onClose }: TempoSh
     <Sheet isOpen title="Tempo and meter" onClose={onClose}>
       <RowGroup>
         <YStack paddingVertical={SPACING.xs}>
-          <Row title="Tempo" trailing={<Stepper label="tempo" value={bpm} valueText={`${bpm} BPM`} {...GROOVE_BPM_RANGE} onChange={setBpm} />} />
-          <Slider label="Tempo" value={bpm} {...GROOVE_BPM_RANGE} onChange={setBpm} style={{ marginHorizontal: SPACING.lg }} />
+          <Row
+            title="Tempo"
+            trailing={
+              <Stepper label="tempo" value={bpm} valueText={`${bpm} BPM`} {...GROOVE_BPM_RANGE} onChange={setBpm} />
+            }
+          />
+          <Slider
+            label="Tempo"
+            value={bpm}
+            {...GROOVE_BPM_RANGE}
+            onChange={setBpm}
+            style={{ marginHorizontal: SPACING.lg }}
+          />
         </YStack>
         <SwitchRow title="Metronome" subtitle="Always on while you record" value={hasClick} onChange={onClickChange} />
       </RowGroup>
@@ -42,13 +58,25 @@ export function TempoSheet({ groove, hasClick, onClickChange, onClose }: TempoSh
         {METERS.map((meter) => {
           const label = formatMeter(meter);
           const isSelected = label === formatMeter(groove.meter);
-          return <Chip key={label} label={label} isSelected={isSelected} onPress={() => editGroove((current) => (isSelected ? current : setMeter(current, meter)))} />;
+          return (
+            <Chip
+              key={label}
+              label={label}
+              isSelected={isSelected}
+              onPress={() => editGroove((current) => (isSelected ? current : setMeter(current, meter)))}
+            />
+          );
         })}
       </ChipGroup>
       {groove.meter.denominator === 4 && (
         <ChipGroup title="Swing">
           {SWING_VALUES.map((swing) => (
-            <Chip key={String(swing)} label={swing ? GRID_LABELS[swing] : 'Straight'} isSelected={swing === groove.swing} onPress={() => editGroove((current) => ({ ...current, swing }))} />
+            <Chip
+              key={String(swing)}
+              label={swing ? GRID_LABELS[swing] : 'Straight'}
+              isSelected={swing === groove.swing}
+              onPress={() => editGroove((current) => ({ ...current, swing }))}
+            />
           ))}
         </ChipGroup>
       )}

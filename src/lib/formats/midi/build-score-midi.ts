@@ -1,10 +1,9 @@
-import { findFloorIndex } from '../../binary-search';
+import { buildMidiFile, type MidiFileEvent, type MidiFileTrack } from './build-midi-file';
 import { DRUM_CHANNEL } from './midi-codes';
+import { findFloorIndex } from '../../binary-search';
 import { GENERAL_MIDI_NOTES } from '../../score/general-midi';
 import type { BackingTrack, DrumPart, Score } from '../../score/score';
 import { getDrumVoice } from '../../score/voices';
-
-import { buildMidiFile, type MidiFileEvent, type MidiFileTrack } from './build-midi-file';
 
 /** Writes `score`, with at most 15 backing tracks, as a type 1 MIDI file. Ornaments become plain strokes. */
 export function buildScoreMidi(score: Score): Uint8Array {

@@ -1,6 +1,10 @@
 import type { NoteEvent, Score } from '@/lib/score/score';
 
-import { buildMidiFile, type MidiFileEvent, type MidiFileTrack } from '../../../../src/lib/formats/midi/build-midi-file';
+import {
+  buildMidiFile,
+  type MidiFileEvent,
+  type MidiFileTrack,
+} from '../../../../src/lib/formats/midi/build-midi-file';
 import { createNote } from '../../../support/midi-fixtures';
 import { formatLanes, loadSongFiles } from '../../../support/song-fixtures';
 
