@@ -47,4 +47,11 @@ defineScreenshotTour('groove editor sheets', async (page, captureScreen) => {
   await getButton(page, 'Practise').click();
   await getButton(page, 'Options').waitFor();
   await captureScreen('sheet-groove');
+
+  await getButton(page, /^Loop/).click();
+  await getButton(page, 'Copy these bars to a new groove').click();
+  await getCell(page, 'Snare', 2).click();
+  await getButton(page, 'Groove menu').click();
+  await getButton(page, 'Blank groove').click();
+  await captureScreen('editor-replace');
 });

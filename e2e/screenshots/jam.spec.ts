@@ -13,6 +13,10 @@ defineScreenshotTour('jam kit', async (page, captureScreen) => {
   await captureScreen('jam');
   await page.getByRole('switch', { name: 'Metronome' }).click();
 
+  await getButton(page, 'Record').click();
+  await captureScreen('jam-recording');
+  await getButton(page, 'Stop recording').click();
+
   await getButton(page, 'Metronome options').click();
   await captureScreen('jam-metronome');
   await getButton(page, 'Close').click();

@@ -1,5 +1,5 @@
 import { XStack } from '@tamagui/stacks';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
@@ -64,7 +64,8 @@ export function BarStrip(props: BarStripProps): ReactElement {
           text={String(index + 1)}
           isSelected={index === barIndex}
           isPlaying={isPlaying}
-          onPress={() => selectBar(index)}
+          barIndex={index}
+barTick={0}
         />,
       ];
     }
@@ -77,7 +78,8 @@ export function BarStrip(props: BarStripProps): ReactElement {
         width={PAGE_TAB_WIDTH}
         isSelected={tabIndex === pageIndex}
         isPlaying={isPlaying}
-        onPress={() => selectBar(index, page[0].barTick)}
+        barIndex={index}
+barTick={page[0].barTick}
       />
     ));
   }
@@ -125,18 +127,13 @@ type BarTabProps = {
   width?: number;
   isSelected: boolean;
   isPlaying: boolean;
-  onPress: () => void;
+  barIndex: number;
+  barTick: number;
 };
 
-function BarTab({
-  label,
-  caption,
-  text,
-  width = TOUCH_TARGET_SIZE,
-  isSelected,
-  isPlaying,
-  onPress,
-}: BarTabProps): ReactElement {
+/** Memoised, so that an edit does not render the tabs of all bars. */
+const BarTab = memo(function BarTab(props: BarTabProps): ReactElement {
+  const { label, caption, text, width = TOUCH_TARGET_SIZE, isSelected, isPlaying, barIndex, barTick } = props;
   const colors = useColors();
   const backgroundColor = isSelected ? colors.primary : colors.surface;
   const color = isSelected ? colors.onPrimary : colors.label;
@@ -145,7 +142,7 @@ function BarTab({
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={() => onPress()}
+      onPress={() => selectBar(barIndex, barTick)}
       style={[styles.tab, { width, backgroundColor, borderColor: isSelected ? colors.primary : colors.border }]}
     >
       <Text variant="label" color={isSelected ? color : colors.labelMuted} allowFontScaling={false}>
@@ -157,7 +154,7 @@ function BarTab({
       {isPlaying && <View style={[styles.playingMark, { backgroundColor: isSelected ? color : colors.primary }]} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabs: { flex: 1 },

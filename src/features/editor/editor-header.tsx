@@ -25,7 +25,7 @@ export function EditorHeader({ isRecording, fileActions, onOpenSheet }: EditorHe
   const { groove, file, hasUnsavedChanges } = useGrooveDraftStore();
   const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
   const title = formatTitle(groove.title);
-  if (isRecording) return <PlayerHeader title={title} subtitle="Recording. Add one drum on each pass if you like." />;
+  if (isRecording) return <PlayerHeader title={title} subtitle="Recording · each pass adds to the last" />;
 
   const isSaved = file !== null && !hasUnsavedChanges;
   const isEmpty = !hasNotes(groove.bars);

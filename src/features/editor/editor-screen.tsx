@@ -13,6 +13,7 @@ import { CountInOverlay } from '@/player/count-in-overlay';
 import { KitPads } from '@/player/pads/kit-pads';
 import { PlayerFrame } from '@/player/player-frame';
 import { replaceDraft, useDraftLoadStore, useGrooveDraftStore } from '@/stores/grooves/groove-draft-store';
+import { useSettingsStore } from '@/stores/settings-store';
 
 import { BarStrip } from './bar-strip';
 import { EditorHeader } from './editor-header';
@@ -65,7 +66,8 @@ function GrooveEditor(): ReactElement {
   const groove = useGrooveDraftStore((draft) => draft.groove);
   const selection = useEditorStore((state) => state.selection);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
-  const [hasClick, setHasClick] = useState(false);
+  // With own kit sounds the groove is silent, so the click is all that playback can offer.
+  const [hasClick, setHasClick] = useState(() => useSettingsStore.getState().useKitSounds);
   const [gridSize, handleGridLayout] = useMeasuredSize();
   const session = useEditorSession();
   const { isRecording, startRecording } = useOverdub(session);

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { presentToast } from '@/components/ui/toast-store';
 import { buildGrooveScore } from '@/lib/groove/build-groove-score';
+import { KIT_DISCONNECT_MESSAGE } from '@/player/kit-disconnect-sheet';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { usePracticeSession } from '@/player/session/use-practice-session';
 import { useGrooveDraftStore } from '@/stores/grooves/groove-draft-store';
@@ -24,5 +26,6 @@ export function useEditorSession(): PracticeSession {
       }),
     [session],
   );
+  useEffect(() => session.hitSource.on('kitDisconnect', () => presentToast(KIT_DISCONNECT_MESSAGE)), [session]);
   return session;
 }

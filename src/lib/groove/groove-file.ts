@@ -64,9 +64,9 @@ export function writeGrooveFile(groove: Groove): GrooveFile {
   return { bytes: new TextEncoder().encode(`${body}<!-- stickwork-checksum ${checksum} -->\n`), checksum };
 }
 
-/** Returns the note for the student and the goal tempo in the user's words, or the empty string. */
+/** Returns the goal tempo and the note for the student in the user's words, or the empty string. */
 export function describeAssignment({ instructions, goalBpm }: Groove): string {
-  return [instructions.trim(), goalBpm === null ? '' : `Goal: ${goalBpm} BPM`].filter(Boolean).join(' · ');
+  return [goalBpm === null ? '' : `Goal: ${goalBpm} BPM`, instructions.trim()].filter(Boolean).join(' · ');
 }
 
 /** Returns the checksum of a file that is exactly as `writeGrooveFile` wrote it, or else null. */

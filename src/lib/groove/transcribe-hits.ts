@@ -69,7 +69,11 @@ export function transcribeLastBars(hits: readonly PlayedHit[], bpm: number, sele
   const blankGroove = { ...createBlankGroove(), bpm };
   const barTicks = getBarTicks(blankGroove.meter);
   const getBarIndex = ({ tick }: GrooveNote): number => Math.floor(tick / barTicks);
-  const notes = transcribeHits(hits, blankGroove).filter((note) => getBarIndex(note) < selection.endBar);
+  const endTick = selection.endBar * barTicks;
+  const lastTick = hits.findLast(({ tick }) => tick < endTick)?.tick ?? 0;
+  // One extra bar is for the ending, and one for an early first downbeat.
+  const recentHits = hits.filter(({ tick }) => tick > lastTick - (selection.maxBarCount + 2) * barTicks);
+  const notes = transcribeHits(recentHits, blankGroove).filter((note) => getBarIndex(note) < selection.endBar);
   const lastNote = notes.findLast(({ tick }) => tick % barTicks !== 0) ?? notes.at(-1);
   if (!lastNote) return null;
   const endBar = getBarIndex(lastNote) + 1;

@@ -11,6 +11,7 @@ import {
 } from '@/lib/groove/groove-file';
 import { getAvailableName, isVariantOfName } from '@/lib/library/get-available-name';
 import type { LibraryItem } from '@/lib/library/library-item';
+import { createPromiseQueue } from '@/lib/promise-queue';
 import { writeLog } from '@/logging/logger';
 import type { FileStore, LibraryDirectory } from '@/services/files/file-store';
 import type { GrooveDraft, SavedFile } from '@/storage/definitions/groove-draft';
@@ -28,6 +29,9 @@ export type WriteResult<Value> = { isWritten: true; value: Value } | { isWritten
 
 /** `isCopy` is true when `previousFile` had changed outside the app, and was therefore left as it is. */
 type SavedGroove = { file: SavedFile; isCopy: boolean };
+
+/** Two concurrent writes could choose the same file name. */
+const enqueueWrite = createPromiseQueue();
 
 async function listGrooveNames(directory: LibraryDirectory): Promise<string[]> {
   return (await directory.getEntryInfo(GROOVES_PATH)) ? directory.listDirectory(GROOVES_PATH) : [];
@@ -74,7 +78,7 @@ async function writeToLibrary<Value>(
     if (!isLocationReadable(await fileStore.getLibraryLocation())) {
       return { isWritten: false, message: 'Not saved. Choose the app folder in Library first.' };
     }
-    const value = await writeFile();
+    const value = await enqueueWrite(writeFile);
     void refreshLibrary(fileStore);
     return { isWritten: true, value };
   } catch (error) {

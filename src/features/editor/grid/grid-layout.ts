@@ -20,6 +20,13 @@ export const PHONE_ROWS: readonly GrooveRow[] = [
 /** A `labelWidth` of 0 puts each row's name inside its first cell. `capacity` is the most columns that fit. */
 export type GridLayout = { labelWidth: number; capacity: number };
 
+/** Fills `height`. When the rows must scroll, the last visible one is cut in half to show that more follow. */
+export function getRowHeight(height: number, rowCount: number): number {
+  const fittingCount = height / TOUCH_TARGET_SIZE;
+  const visibleCount = fittingCount >= rowCount ? rowCount : Math.floor(fittingCount - 0.5) + 0.5;
+  return Math.max(TOUCH_TARGET_SIZE, Math.floor(height / visibleCount));
+}
+
 export function getGridLayout(width: number): GridLayout {
   const hasLabelColumn = width >= LABEL_COLUMN_WIDTH + SIXTEENTHS_PER_BAR * TOUCH_TARGET_SIZE;
   const labelWidth = hasLabelColumn ? LABEL_COLUMN_WIDTH : 0;

@@ -16,7 +16,7 @@ import { useSessionState } from '@/player/session/use-practice-session';
 
 import { ROW_LABELS } from '../labels';
 import { BeatHeader } from './beat-header';
-import { getGridLayout, PHONE_ROWS } from './grid-layout';
+import { getGridLayout, getRowHeight, PHONE_ROWS } from './grid-layout';
 import { GridPlayhead } from './grid-playhead';
 import { StepCell } from './step-cell';
 import { useCellEditing } from './use-cell-editing';
@@ -47,7 +47,7 @@ export function StepGrid({
   const rows: readonly GrooveRow[] = isTablet ? GROOVE_ROWS : PHONE_ROWS;
   const { labelWidth } = getGridLayout(size.width);
   const columnWidth = (size.width - labelWidth) / columns.length;
-  const rowHeight = Math.max(TOUCH_TARGET_SIZE, Math.floor((size.height - TOUCH_TARGET_SIZE) / rows.length));
+  const rowHeight = getRowHeight(size.height - TOUCH_TARGET_SIZE, rows.length);
 
   const { toggleCell, paintGesture } = useCellEditing((origin, x) => {
     const row = rows[clamp(Math.floor(origin.y / rowHeight), 0, rows.length - 1)];

@@ -26,6 +26,8 @@ export function BarSheet({ groove, barIndex, beatIndex, onClose }: BarSheetProps
   function applyEdit(edit: (current: Groove) => Groove): void {
     onClose();
     editGroove(edit);
+    // A finer grid can move the beat to another page.
+    if (!isWholeBar) selectBar(barIndex, span.startTick);
   }
 
   function moveSelectedBar(toIndex: number): void {
