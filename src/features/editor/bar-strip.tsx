@@ -65,7 +65,7 @@ export function BarStrip(props: BarStripProps): ReactElement {
           isSelected={index === barIndex}
           isPlaying={isPlaying}
           barIndex={index}
-barTick={0}
+          barTick={0}
         />,
       ];
     }
@@ -79,7 +79,7 @@ barTick={0}
         isSelected={tabIndex === pageIndex}
         isPlaying={isPlaying}
         barIndex={index}
-barTick={page[0].barTick}
+        barTick={page[0].barTick}
       />
     ));
   }

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { applyOpacity } from '@/constants/colors';
+import { getTintColor } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';
 import type { Cell } from '@/lib/groove/edit-groove';
 import { getRowLane, type NoteMarks } from '@/lib/groove/groove';
@@ -28,15 +28,11 @@ export const StepCell = memo(function StepCell(props: StepCellProps): ReactEleme
   const cell = { barIndex, beatIndex, tick, row };
   const lane = getRowLane(row);
   const laneColor = colors.lanes[lane];
-  const isAccent = note?.dynamic === 'accent';
   const isGhost = note?.dynamic === 'ghost';
-  const inkColor = isAccent ? colors.onPrimary : laneColor;
+  const inkColor = note && !isGhost ? colors.onPrimary : laneColor;
   const emptyColor = beatIndex % 2 === 0 ? colors.surface : colors.surfaceRaised;
   const tileStyle = note
-    ? {
-        backgroundColor: applyOpacity(laneColor, isAccent ? 1 : isGhost ? 0.08 : 0.2),
-        borderColor: applyOpacity(laneColor, isGhost ? 0.4 : 1),
-      }
+    ? { backgroundColor: isGhost ? getTintColor(laneColor, colors.themeName) : laneColor, borderColor: laneColor }
     : { backgroundColor: emptyColor, borderColor: colors.border };
   const markLabels = [note?.dynamic, note?.articulation, note?.ornament, note?.hand].flatMap((mark) =>
     mark ? MARK_LABELS[mark] : [],
@@ -63,15 +59,18 @@ export const StepCell = memo(function StepCell(props: StepCellProps): ReactEleme
           </Text>
         )}
         {note && (
-          <View
-            style={[
-              CYMBAL_LANES.includes(lane) ? styles.diamond : styles.bar,
-              {
-                borderColor: inkColor,
-                backgroundColor: isGhost || note.articulation === 'open' ? undefined : inkColor,
-              },
-            ]}
-          />
+          <View style={styles.symbols}>
+            <View
+              style={[
+                CYMBAL_LANES.includes(lane) ? styles.diamond : styles.bar,
+                {
+                  borderColor: inkColor,
+                  backgroundColor: isGhost || note.articulation === 'open' ? undefined : inkColor,
+                },
+              ]}
+            />
+            {note.dynamic === 'accent' && <View style={[styles.accent, { borderColor: inkColor }]} />}
+          </View>
         )}
         {caption !== '' && (
           <Text variant="label" color={inkColor} numberOfLines={1} allowFontScaling={false} style={styles.caption}>
@@ -95,6 +94,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     transform: [{ rotate: '45deg' }],
   },
-  bar: { width: 20, height: 9, borderRadius: 4, borderWidth: 2 },
+  symbols: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  accent: { width: 9, height: 9, borderTopWidth: 2.5, borderRightWidth: 2.5, transform: [{ rotate: '45deg' }] },
+  bar: { width: 18, height: 9, borderRadius: 4, borderWidth: 2 },
   caption: { fontSize: 10, lineHeight: 11, letterSpacing: -0.2, userSelect: 'none' },
 });
