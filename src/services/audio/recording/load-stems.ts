@@ -9,9 +9,9 @@ import type { ReportWarning } from '../audio-host';
 import { MAX_RECORDING_DURATION_MS, type RecordingLimit, type StemFile } from '../audio-output';
 
 /** The drum samples take the rest of 400 MB. */
-const MAX_MEMORY_BYTE_COUNT = 382_000_000;
+const MAX_MEMORY_BYTE_COUNT = 380_000_000;
 /** The decoded sections of a playing stereo stem, its windows, and the decoder's copies of one section. */
-const PLAYBACK_BYTE_COUNT_PER_STEM = 10_500_000;
+const PLAYBACK_BYTE_COUNT_PER_STEM = 10_000_000;
 /** Codec delay and padding do not put a file of exactly the maximum length over the limit. */
 const DURATION_TOLERANCE_MS = 500;
 /** Decoding the opening shows whether a file is playable, and lets playback from the start begin without a wait. */
@@ -34,13 +34,14 @@ export async function loadStems(
   const stems: (Stem | null)[] = [];
   for (const file of files) {
     assertActive();
-    const stem = await loadStem(context, file, (error) => reportWarning(`Decoding ${file.name}`, error));
+    const stem = await readStem(context, file, (error) => reportWarning(`Decoding ${file.name}`, error));
     assertActive();
     if (stem === 'tooLong') return stem;
     stems.push(stem);
     onProgress?.(stems.length / files.length);
   }
-  return stems;
+  // Decoding waits for the reads, whose second copy of a file is the peak of the memory in use.
+  return Promise.all(stems.map(decodeOpening));
 }
 
 async function exceedsSizeLimit(files: readonly StemFile[]): Promise<boolean> {
@@ -52,7 +53,7 @@ async function exceedsSizeLimit(files: readonly StemFile[]): Promise<boolean> {
   return totalByteCount + extraByteCount > MAX_MEMORY_BYTE_COUNT;
 }
 
-async function loadStem(
+async function readStem(
   context: BaseAudioContext,
   file: StemFile,
   onError: (error: unknown) => void,
@@ -62,11 +63,15 @@ async function loadStem(
     const durationMs = sections.at(-1)?.endMs;
     if (durationMs === undefined) throw new Error('the file holds no WAV, Vorbis, Opus or MP3 audio');
     if (durationMs > MAX_RECORDING_DURATION_MS + DURATION_TOLERANCE_MS) return 'tooLong';
-    const stem = new Stem(context, sections, onError);
-    await stem.loadFrames(0, convertMsToFrames(context, OPENING_DURATION_MS));
-    return stem.channelCount > 0 ? stem : null;
+    return new Stem(context, sections, onError);
   } catch (error) {
     onError(error);
     return null;
   }
+}
+
+/** Returns null when the opening cannot be decoded. */
+async function decodeOpening(stem: Stem | null): Promise<Stem | null> {
+  await stem?.loadFrames(0, convertMsToFrames(stem, OPENING_DURATION_MS));
+  return stem && stem.channelCount > 0 ? stem : null;
 }
