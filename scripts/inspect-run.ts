@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { removeDoubleKicks } from '@/lib/formats/song/remove-double-kicks';
+import { analyzeDynamics, type TechniqueCount } from '@/lib/practice/dynamics';
 
 import { playPackets } from './lib/play-packets';
 import { readScore, reportError } from './lib/read-score';
@@ -23,18 +24,24 @@ function readKitInput(inputPath: string): z.infer<typeof kitInputSchema> {
   return parsed.data;
 }
 
+function getCounts({ expectedCount, playedCount }: TechniqueCount): Omit<TechniqueCount, 'isMeasured'> {
+  return { expectedCount, playedCount };
+}
+
 async function printRun(scorePath: string | undefined, inputPath: string | undefined): Promise<void> {
   if (!scorePath || !inputPath) throw new Error('Usage: npm run -s inspect:run -- <score path> <kit-input.json>');
   const { deviceName, packets } = readKitInput(inputPath);
   const score = removeDoubleKicks(await readScore(scorePath));
-  const { counts, strayCount, accuracy } = playPackets({
+  const { counts, strayCount, accuracy, performance } = playPackets({
     score,
     deviceName,
     notes: score.drumParts[0].notes,
     packets: packets.map(([timeMs, hexText]) => ({ timeMs, bytes: parseHexBytes(hexText) })),
   }).getResult();
   const report = { perfectCount: counts.perfect, goodCount: counts.good, missCount: counts.miss, strayCount, accuracy };
-  console.log(JSON.stringify(report));
+  const { accent, ghost, openHihat } = analyzeDynamics(performance);
+  const dynamics = { accent: getCounts(accent), ghost: getCounts(ghost), openHihat: getCounts(openHihat) };
+  console.log(JSON.stringify({ ...report, dynamics }));
 }
 
 printRun(process.argv[2], process.argv[3]).catch(reportError);

@@ -44,4 +44,12 @@ export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
   countsStraysAsMisses: false,
 };
 
+/** The settings that decide grades and accuracy. */
+export const JUDGING_SETTING_KEYS = [
+  'acceptsAnyCymbal',
+  'laneSubstitutions',
+  'startsJudgingAtFirstHit',
+  'countsStraysAsMisses',
+] as const;
+
 export type RecordingSettings = Pick<EngineSettings, 'recordingDurationMs' | 'recordingOffsetMs'>;

@@ -15,3 +15,18 @@ export type HitEvents = {
 
 /** Everything that a player plays: the live kits and touch pads, or a replay. */
 export type HitSource = Subscribable<HitEvents>;
+
+export const STROKE_KINDS = ['hit', 'softHit', 'pedal'] as const;
+
+/** The `HitSource` event that delivered a stroke. */
+export type StrokeKind = (typeof STROKE_KINDS)[number];
+
+/** Calls `onStroke` for every stroke that a run records. Returns the function that unsubscribes. */
+export function subscribeToStrokes(hitSource: HitSource, onStroke: (hit: LaneHit, kind: StrokeKind) => void): () => void {
+  const subscriptions = [
+    hitSource.on('hit', (hit) => onStroke(hit, 'hit')),
+    hitSource.on('softHit', (hit) => onStroke(hit, 'softHit')),
+    hitSource.on('pedal', (stroke) => onStroke({ ...stroke, lane: 'hihat', voice: 'hihatPedal', source: 'kit' }, 'pedal')),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

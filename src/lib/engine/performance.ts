@@ -1,7 +1,9 @@
+import type { AlignedNote } from './aligned-notes';
 import type { EngineSettings } from './engine-settings';
 import type { HitGrade } from './grades';
+import type { StrokeKind } from './hit-source';
 import type { InputTime, LaneHit } from './lane-hit';
-import type { TransportPlan } from './transport';
+import type { Transport, TransportPlan } from './transport';
 import type { LaneId } from '../score/lanes';
 import type { Hand } from '../score/score';
 
@@ -12,8 +14,7 @@ const RECORDS_PER_NOTE = 4;
 /** One stroke, with its latency subtracted. */
 export type RecordedHit = Readonly<
   Omit<LaneHit, keyof InputTime> & {
-    /** The `HitSource` event that delivered it. */
-    kind: 'hit' | 'softHit' | 'pedal';
+    kind: StrokeKind;
     /** Score time. A hit in the count-in precedes the entry point. */
     timeMs: number;
     passIndex: number;
@@ -50,19 +51,32 @@ export type TransportEvent =
 export type RecordedTransportEvent = Readonly<TransportEvent & { hitCount: number }>;
 
 /**
- * What was played in a run. Giving `hits` and `transportEvents` to a `TimedPlayback` with `settings` reproduces the
- * result. Each list is in the order of occurrence.
+ * What was played in a run. `replayPerformance` reproduces the result from `hits`, `transportEvents` and `settings`.
+ * Each list is in the order of occurrence.
  */
 export type Performance = {
+  /** The part to which `NoteJudgement.noteIndices` refers. */
+  notes: readonly AlignedNote[];
   hits: readonly RecordedHit[];
   /** The penalised ones among `hits`. */
   strayHits: readonly RecordedHit[];
   judgements: readonly NoteJudgement[];
   transportEvents: readonly RecordedTransportEvent[];
   settings: EngineSettings;
-  /** The run began during playback, or a long loop discarded its oldest records, so a replay would differ. */
+  /** A replay would differ: the run began during playback, changed its rules or discarded its oldest records. */
   isPartial: boolean;
 };
+
+/** Adds the score time and the loop pass that `transport` plays at `audioTimeMs`. */
+export function createRecordedHit(
+  stroke: Omit<LaneHit, keyof InputTime>,
+  kind: StrokeKind,
+  audioTimeMs: number,
+  transport: Transport,
+): RecordedHit {
+  const { scoreStartMs, audioStartMs, rate, passIndex } = transport.getSegment(audioTimeMs);
+  return { ...stroke, kind, timeMs: scoreStartMs + (audioTimeMs - audioStartMs) * rate, passIndex, audioTimeMs };
+}
 
 /** Returns how many entries each list of a `Performance` keeps. */
 export function getRecordCapacity(noteCount: number): number {

@@ -4,13 +4,13 @@ import { clamp } from '../math';
 import { type AlignedNote, alignNotesToBars } from './aligned-notes';
 import { AudioClock } from './audio-clock';
 import { type Chord, findAdjacentChord, groupChords } from './chords';
-import { DEFAULT_ENGINE_SETTINGS, type EngineSettings } from './engine-settings';
+import { DEFAULT_ENGINE_SETTINGS, type EngineSettings, JUDGING_SETTING_KEYS } from './engine-settings';
 import type { EngineEvents, EngineOptions, EngineState, PlayOptions } from './engine-types';
 import { GOOD_WINDOW_MS, type NoteGrades } from './grades';
-import type { HitSource } from './hit-source';
+import { type HitSource, subscribeToStrokes } from './hit-source';
 import { InputWatermark } from './input-watermark';
 import type { LaneHit } from './lane-hit';
-import type { RecordedHit } from './performance';
+import { createRecordedHit, type RecordedHit } from './performance';
 import { getPlayableSpan, isPlayableLoop } from './playable-span';
 import type { Playback, PlaybackHost } from './playback';
 import { Run } from './run';
@@ -187,8 +187,9 @@ export class PracticeEngine {
   }
 
   updateSettings(changes: Partial<EngineSettings>): void {
-    const keys = Object.keys(changes) as (keyof EngineSettings)[];
-    if (keys.every((key) => changes[key] === this.settings[key])) return;
+    const keys = (Object.keys(changes) as (keyof EngineSettings)[]).filter((key) => changes[key] !== this.settings[key]);
+    if (keys.length === 0) return;
+    if (JUDGING_SETTING_KEYS.some((key) => keys.includes(key))) this.run.recordJudgingChange();
     this.settings = { ...this.settings, ...changes };
     this.active?.playback.applySettings(this.readAudioTimeMs());
     this.updatePlayback();
@@ -196,14 +197,7 @@ export class PracticeEngine {
 
   /** Records and judges the strokes of `hitSource` during playback. Returns the function that stops it. */
   connectHitSource(hitSource: HitSource): () => void {
-    const subscriptions = [
-      hitSource.on('hit', (hit) => this.handleHit(hit)),
-      hitSource.on('softHit', (hit) => this.handleHit(hit, 'softHit')),
-      hitSource.on('pedal', (stroke) =>
-        this.handleHit({ ...stroke, lane: 'hihat', voice: 'hihatPedal', source: 'kit' }, 'pedal'),
-      ),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return subscribeToStrokes(hitSource, (hit, kind) => this.handleHit(hit, kind));
   }
 
   handleHit({ timestampMs, latencyMs, ...stroke }: LaneHit, kind: RecordedHit['kind'] = 'hit'): void {
@@ -211,9 +205,7 @@ export class PracticeEngine {
     const { run, transport } = this;
     const nowMs = this.readAudioTimeMs();
     const audioTimeMs = this.clock.convertToAudioTimeMs(timestampMs) - latencyMs;
-    const { scoreStartMs, audioStartMs, rate, passIndex } = transport.getSegment(audioTimeMs);
-    const timeMs = scoreStartMs + (audioTimeMs - audioStartMs) * rate;
-    const hit = { ...stroke, kind, timeMs, passIndex, audioTimeMs };
+    const hit = createRecordedHit(stroke, kind, audioTimeMs, transport);
     this.lastHitLatencyMs = latencyMs;
     run.recordHit(hit);
     if (kind === 'hit' && transport.getSegment(audioTimeMs + GOOD_WINDOW_MS).kind === 'play') run.resetIdleTime();
@@ -284,8 +276,8 @@ export class PracticeEngine {
 
   /** Returns a snapshot of the current run, finished or not. */
   getResult(): RunResult {
-    const { rate, isStepMode, settings } = this;
-    return this.run.getResult({ rate, isStepMode, settings, isComplete: this.isWhole() });
+    const { rate, isStepMode, notes, settings } = this;
+    return this.run.getResult({ rate, isStepMode, notes, settings, isComplete: this.isWhole() });
   }
 
   private isWhole(): boolean {

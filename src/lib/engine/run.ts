@@ -15,18 +15,15 @@ import type { Segment } from './timeline';
 const MAX_COUNTED_IDLE_MS = 10_000;
 
 /** The engine's state when a result is taken. `rate` stands for both rates of a run that has not played yet. */
-type ResultContext = Pick<RunResult, 'isStepMode' | 'isComplete'> & {
-  rate: number;
-  settings: EngineSettings;
-};
+type ResultContext = Pick<RunResult, 'isStepMode' | 'isComplete'> & Pick<Performance, 'notes' | 'settings'> & { rate: number };
 
 /** One attempt at a piece or a loop, across its pauses. */
 export class Run {
   readonly scorer: Scorer;
 
-  private readonly startsDuringPlayback: boolean;
   private readonly hits: BoundedList<RecordedHit>;
   private readonly transportEvents: BoundedList<RecordedTransportEvent>;
+  private isPartial: boolean;
   private hitCount = 0;
   private durationMs = 0;
   private idleMs = MAX_COUNTED_IDLE_MS;
@@ -36,7 +33,7 @@ export class Run {
   constructor(scorer: Scorer, { startsDuringPlayback = false } = {}) {
     const capacity = getRecordCapacity(scorer.noteGrades.length);
     this.scorer = scorer;
-    this.startsDuringPlayback = startsDuringPlayback;
+    this.isPartial = startsDuringPlayback;
     this.hits = new BoundedList(capacity);
     this.transportEvents = new BoundedList(capacity);
   }
@@ -48,6 +45,11 @@ export class Run {
 
   recordTransportEvent(event: TransportEvent): void {
     this.transportEvents.addEntry({ ...event, hitCount: this.hitCount });
+  }
+
+  /** Call when a setting that affects judging changes. */
+  recordJudgingChange(): void {
+    this.isPartial ||= this.transportEvents.entries.length > 0;
   }
 
   resetIdleTime(): void {
@@ -69,9 +71,9 @@ export class Run {
     return { ...tally, accuracy: getRunAccuracy(tally, settings) };
   }
 
-  getResult({ rate, isStepMode, isComplete, settings }: ResultContext): RunResult {
+  getResult({ rate, isStepMode, isComplete, notes, settings }: ResultContext): RunResult {
     const { scorer, durationMs } = this;
-    const performance = this.getPerformance(settings);
+    const performance = this.getPerformance(notes, settings);
     const hasPlayed = this.maxRate > 0;
     return {
       ...this.getStats(settings),
@@ -89,15 +91,16 @@ export class Run {
     };
   }
 
-  private getPerformance(settings: EngineSettings): Performance {
+  private getPerformance(notes: Performance['notes'], settings: EngineSettings): Performance {
     const { scorer, hits, transportEvents } = this;
     return {
+      notes,
       hits: [...hits.entries],
       strayHits: [...scorer.strayHits.entries],
       judgements: scorer.getJudgements(),
       transportEvents: [...transportEvents.entries],
       settings,
-      isPartial: this.startsDuringPlayback || [scorer, hits, transportEvents].some((list) => list.isTruncated),
+      isPartial: this.isPartial || [scorer, hits, transportEvents].some((list) => list.isTruncated),
     };
   }
 }

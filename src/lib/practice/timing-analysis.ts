@@ -6,7 +6,7 @@ import type { Hand } from '../score/score';
 /** A smaller sample supports no statement. */
 export const MIN_HIT_COUNT = 8;
 /** A smaller group neither confirms nor contradicts a shared bias. */
-const MIN_COMPARED_HIT_COUNT = 3;
+export const MIN_COMPARED_HIT_COUNT = 3;
 /** Smaller effects are not reported, however certain they are. */
 const MIN_BIAS_MS = 10;
 const MIN_HAND_DIFFERENCE_MS = 5;
@@ -49,17 +49,22 @@ export type TimingAnalysis = {
   hasSharedBias: boolean;
 };
 
-function getErrorsMs(notes: readonly NoteTiming[]): number[] {
+export function getErrorsMs(notes: readonly NoteTiming[]): number[] {
   return notes.map(({ errorMs }) => errorMs).filter((errorMs) => errorMs !== null);
+}
+
+/** Returns the half-width of the confidence interval of the mean of `values`; Infinity for too few of them. */
+export function getConfidenceMargin(values: readonly number[]): number {
+  if (values.length < MIN_HIT_COUNT) return Infinity;
+  const degreesOfFreedom = values.length - 1;
+  // First-order expansion of Student's t quantile, which widens the interval of a small sample.
+  const tScore = Z_SCORE + (Z_SCORE ** 3 + Z_SCORE) / (4 * degreesOfFreedom);
+  return (tScore * getStandardDeviation(values)) / Math.sqrt(degreesOfFreedom);
 }
 
 function summarizeErrors(errorsMs: number[]): TimingSummary {
   const spreadMs = getStandardDeviation(errorsMs);
-  const degreesOfFreedom = errorsMs.length - 1;
-  // First-order expansion of Student's t quantile, which widens the interval of a small sample.
-  const tScore = Z_SCORE + (Z_SCORE ** 3 + Z_SCORE) / (4 * degreesOfFreedom);
-  const marginMs = errorsMs.length < MIN_HIT_COUNT ? Infinity : (tScore * spreadMs) / Math.sqrt(degreesOfFreedom);
-  return { errorsMs, biasMs: getMean(errorsMs), spreadMs, marginMs };
+  return { errorsMs, biasMs: getMean(errorsMs), spreadMs, marginMs: getConfidenceMargin(errorsMs) };
 }
 
 function groupNotes(notes: readonly NoteTiming[], grouping: TimingGrouping): [TimingGroupId, NoteTiming[]][] {
@@ -87,7 +92,7 @@ function findMissedGroup(notes: readonly NoteTiming[], grouping: TimingGrouping)
   return worst ? { kind: 'missedGroup', ...worst } : null;
 }
 
-function isBiased({ biasMs, marginMs }: TimingSummary): boolean {
+export function isBiased({ biasMs, marginMs }: Pick<TimingSummary, 'biasMs' | 'marginMs'>): boolean {
   return Math.abs(biasMs) >= Math.max(MIN_BIAS_MS, marginMs);
 }
 

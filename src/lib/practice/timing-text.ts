@@ -1,3 +1,4 @@
+import type { Drift } from './drift';
 import { compareHands, type NoteTiming, type TimingFinding, type TimingGroupId } from './timing-analysis';
 import { LANE_LABELS } from '../score/lanes';
 
@@ -50,6 +51,15 @@ export function describeFinding(finding: TimingFinding): TimingText {
     case 'noBias':
       return { sentence: 'Your timing is centred on the beat', advice: 'No rushing and no dragging.' };
   }
+}
+
+export function describeDrift({ kind, shiftMs }: Drift): TimingText {
+  const distance = `${Math.round(Math.abs(shiftMs))} ms`;
+  const verb = shiftMs < 0 ? 'rush' : 'drag';
+  if (kind === 'fills') {
+    return { sentence: `You ${verb} the fills by ${distance}`, advice: 'Keep counting through each fill.' };
+  }
+  return { sentence: `You ${verb} by ${distance} towards the end`, advice: 'Keep listening to the beat as you settle in.' };
 }
 
 /** Returns the left-against-right sentence, or null when `notes` supports none. */

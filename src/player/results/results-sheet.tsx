@@ -12,8 +12,13 @@ import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { RunResult } from '@/lib/engine/run-result';
-import { analyzeTiming, type TimingGrouping } from '@/lib/practice/timing-analysis';
+import { analyzeRunTiming } from '@/lib/practice/drift';
+import { analyzeDynamics } from '@/lib/practice/dynamics';
+import { describeDynamics, describeStrokeBalance } from '@/lib/practice/dynamics-text';
+import { analyzeStrokeBalance } from '@/lib/practice/stroke-balance';
+import type { TimingGrouping } from '@/lib/practice/timing-analysis';
 
+import { DynamicsCard } from './dynamics-card';
 import { type ResultStat, ResultStats } from './result-stats';
 import { TimingCard } from './timing-card';
 import { useDrummingGuard } from './use-drumming-guard';
@@ -35,7 +40,7 @@ type ResultsSheetProps = {
   subtitle?: string;
   /** Shown between the accuracy and the grade counts, except in step mode. */
   stats?: readonly ResultStat[];
-  /** Defaults to `lane`. */
+  /** Defaults to `lane`. `hand` also compares the strength of the strokes. */
   timingGrouping?: TimingGrouping;
   /** Adds the accuracy of each bar and "Practise weakest bars". */
   weakBars?: WeakBarsOptions;
@@ -55,9 +60,14 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   const { result, timingGrouping = 'lane', weakBars, primaryAction, secondaryAction } = props;
   const colors = useColors();
   const { isTablet, isShort, width, gutter } = useWindowLayout();
-  const analysis = useMemo(
-    () => analyzeTiming(result.performance.judgements, timingGrouping),
-    [result, timingGrouping],
+  const { performance } = result;
+  const analysis = useMemo(() => analyzeRunTiming(performance, timingGrouping), [performance, timingGrouping]);
+  const dynamicsRemarks = useMemo(
+    () =>
+      timingGrouping === 'hand'
+        ? describeStrokeBalance(analyzeStrokeBalance(performance))
+        : describeDynamics(analyzeDynamics(performance)),
+    [performance, timingGrouping],
   );
   const { isDrumming, reportTouch } = useDrummingGuard();
   const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
@@ -84,6 +94,7 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
     <>
       {hasBarStrip && <WeakBarsCard result={result} {...weakBars} />}
       {analysis && <TimingCard analysis={analysis} />}
+      {dynamicsRemarks.length > 0 && <DynamicsCard remarks={dynamicsRemarks} />}
     </>
   );
   const footer = (
