@@ -1,8 +1,8 @@
 import { createNanoEvents } from 'nanoevents';
 
 import type { HitEvents } from '@/lib/engine/hit-source';
-import type { PlaybackOutput } from '@/lib/engine/playback-output';
 import { PracticeEngine, START_DELAY_MS } from '@/lib/engine/practice-engine';
+import { createSilentOutput } from '@/lib/engine/silent-output';
 import { suggestProfile } from '@/lib/midi/built-in-profiles';
 import { emitKitEvent } from '@/lib/midi/emit-kit-event';
 import { KitDecoder } from '@/lib/midi/kit-decoder';
@@ -20,19 +20,6 @@ type PacketRun = {
   deviceName?: string;
   rate?: number;
 };
-
-function createSilentOutput(getCurrentTimeMs: () => number): PlaybackOutput {
-  const ignoreSound = (): void => undefined;
-  return {
-    getCurrentTimeMs,
-    scheduleDrum: ignoreSound,
-    scheduleClick: ignoreSound,
-    scheduleBackingNote: ignoreSound,
-    scheduleRecording: ignoreSound,
-    cancelScheduledSounds: ignoreSound,
-    stopScheduledSounds: ignoreSound,
-  };
-}
 
 /**
  * Plays `notes` to the end on a simulated clock, with `packets` going through the profile of `deviceName` and the

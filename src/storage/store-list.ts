@@ -9,6 +9,7 @@ import { libraryViewDefinition } from './definitions/library-view';
 import { metronomeOptionsDefinition } from './definitions/metronome-options';
 import { midiChoicesDefinition } from './definitions/midi-choices';
 import { pendingRunDefinition } from './definitions/pending-run';
+import { pieceHistoryDefinition } from './definitions/piece-history';
 import { playerOptionsDefinition } from './definitions/player-options';
 import { practiceHistoryDefinition } from './definitions/practice-history';
 import { profileDefinition } from './definitions/profile';
@@ -22,6 +23,7 @@ import { songPreferencesDefinition } from './definitions/song-preferences';
 import { songProgressDefinition } from './definitions/song-progress';
 import { soundPackProblemDefinition } from './definitions/sound-pack-problem';
 import { storageKeysDefinition } from './definitions/storage-keys';
+import { takesDefinition } from './definitions/takes';
 import type { StoreDefinition } from './store-definition';
 
 /** Every persistent store, in alphabetical order. */
@@ -37,6 +39,7 @@ export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   metronomeOptionsDefinition,
   midiChoicesDefinition,
   pendingRunDefinition,
+  pieceHistoryDefinition,
   playerOptionsDefinition,
   practiceHistoryDefinition,
   profileDefinition,
@@ -50,4 +53,5 @@ export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   songProgressDefinition,
   soundPackProblemDefinition,
   storageKeysDefinition,
+  takesDefinition,
 ];

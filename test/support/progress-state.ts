@@ -17,18 +17,26 @@ export const INITIAL_PROGRESS: ProgressState = {
   fileProgress: [],
 };
 
-type RunOptions = Partial<RunResult> & { perfect?: number; good?: number; miss?: number; spreadMs?: number };
+type RunOptions = Partial<RunResult> & { perfect?: number; good?: number; miss?: number; spreadMs?: number; biasesMs?: Record<string, number> };
 
-/** Returns a complete one-minute run at full tempo whose hits are alternately `spreadMs` early and late. */
+/** Returns a complete one-minute run at full tempo whose hits are alternately `spreadMs` before and after a lane's bias. */
 export function createRunResult({
   perfect = 40,
   good = 0,
   miss = 0,
   spreadMs = 10,
+  biasesMs = { snare: 0 },
   ...overrides
 }: RunOptions = {}): RunResult {
   const counts = { perfect, good, miss };
   const hitCount = perfect + good;
+  const hitErrors = Array.from({ length: hitCount }, (_, index) => ({
+    lane: 'snare' as const,
+    errorMs: index % 2 === 0 ? -spreadMs : spreadMs,
+  }));
+  const judgements = Object.entries(biasesMs).flatMap(([lane, biasMs]) =>
+    hitErrors.map(({ errorMs }) => ({ lane, errorMs: biasMs + errorMs })),
+  );
   return {
     counts,
     strayCount: 0,
@@ -36,10 +44,8 @@ export function createRunResult({
     combo: hitCount,
     maxCombo: hitCount,
     accuracy: getAccuracy(counts),
-    hitErrors: Array.from({ length: hitCount }, (_, index) => ({
-      lane: 'snare',
-      errorMs: index % 2 === 0 ? -spreadMs : spreadMs,
-    })),
+    hitErrors,
+    performance: { judgements } as unknown as RunResult['performance'],
     barCounts: new Map(),
     durationMs: 60_000,
     minRate: 1,

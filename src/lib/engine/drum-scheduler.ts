@@ -30,11 +30,12 @@ export class DrumScheduler {
     const { useKitSounds } = settings;
     if (kind === 'countIn' || (kind === 'play' && useKitSounds)) return;
     const isMuted = kind === 'play' && (settings.isDrumless || hasRecording(settings));
-    visitEvents(notes, window, (note, windowTimeMs, noteIndex) => {
+    visitEvents(settings.audibleNotes ?? notes, window, (note, windowTimeMs, noteIndex) => {
       if (isMuted && !note.isAutomatic) return;
       const timeMs = convertToAudioTimeMs(segment, getDueTimeMs(note));
       getNoteSounds(note, { timeMs, rate, useKitSounds }).forEach((sound, soundIndex) => {
-        const key = `${kind} ${passIndex} ${noteIndex} ${soundIndex}`;
+        // The time tells apart the notes that have one index before and after a change of `audibleNotes`.
+        const key = `${kind} ${passIndex} ${noteIndex} ${note.timeMs} ${soundIndex}`;
         if (this.sentSounds.has(key)) return;
         this.sentSounds.set(key, { ...sound, windowTimeMs });
         scheduleNoteSound(output, sound);

@@ -1,3 +1,4 @@
+import type { AlignedNote } from './aligned-notes';
 import type { RecordingMap } from '../audio/recording-map';
 import type { LaneSubstitutions } from '../score/lanes';
 
@@ -10,6 +11,8 @@ export type EngineSettings = {
   silentBars: { audibleCount: number; silentCount: number } | null;
   /** Mutes the written drums outside a demo. They are still judged. */
   isDrumless: boolean;
+  /** Sounded in place of the written drums, sorted by `timeMs`. */
+  audibleNotes: readonly AlignedNote[] | null;
   /** Plays no drum voice at all; a demo uses one click pitch per lane. */
   useKitSounds: boolean;
   /** Length of the recording loaded in the output, or 0. It replaces the written drums. */
@@ -33,6 +36,7 @@ export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
   metronomeSubdivision: 1,
   silentBars: null,
   isDrumless: false,
+  audibleNotes: null,
   useKitSounds: false,
   recordingDurationMs: 0,
   recordingMap: [],

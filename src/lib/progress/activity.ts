@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { drillLevelSchema, figureMissRatesSchema } from './drill-progress';
-import { partReferenceSchema } from './part-reference';
+import { type PartReference, partReferenceSchema } from './part-reference';
 import { DIFFICULTIES } from '../formats/song/song';
 
 const fileReferenceSchema = z.object({
@@ -71,4 +71,10 @@ export function getActivityKey(reference: ActivityReference): string {
     case 'jam':
       return reference.kind;
   }
+}
+
+/** Like `getActivityKey`, but differs for each part of a file and each way of playing it. */
+export function getPieceKey({ activity, part }: { activity: ActivityReference; part: PartReference | null }): string {
+  const partFields = part ? [part.difficulty, part.duplicateIndex, ...[...part.variants].sort()] : [];
+  return [getActivityKey(activity), ...partFields].join('/');
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ACTIVITY_KINDS, type ActivityKind } from './activity';
+import { addLaneTimings, timingWeeksSchema } from './lane-timing';
 import { addLifetimeStats, INITIAL_LIFETIME_STATS, lifetimeStatsSchema } from './lifetime-stats';
 import { sumPracticeMs } from './practice-time';
 import { addRecentRun, recentRunSchema } from './recent-runs';
@@ -19,6 +20,7 @@ const practiceSummarySchema = z.object({
 export const historySchema = z.object({
   /** Keyed by `DayKey`. A day without practice is absent. */
   days: z.record(z.iso.date(), practiceSummarySchema),
+  timingWeeks: timingWeeksSchema,
   /** Newest first. */
   recentRuns: z.array(recentRunSchema),
   /** A kind without practice can be absent, so adding a kind needs no migration. */
@@ -34,6 +36,7 @@ export const EMPTY_SUMMARY: PracticeSummary = { practiceMs: 0, timedHitCount: 0,
 
 export const INITIAL_HISTORY: History = {
   days: {},
+  timingWeeks: {},
   recentRuns: [],
   practiceMsByKind: {},
   lifetimeStats: INITIAL_LIFETIME_STATS,
@@ -80,6 +83,7 @@ export function addHistoryRun(history: History, run: RunRecord): History {
   const kindPracticeMs = getPracticeMs(history, kind) + sumPracticeMs(run.practiceMsByDay);
   return {
     days: addPracticeDays(history.days, run),
+    timingWeeks: addLaneTimings(history.timingWeeks, run.laneTimings, new Date(run.endedAt)),
     recentRuns: addRecentRun(history.recentRuns, run),
     practiceMsByKind: { ...history.practiceMsByKind, [kind]: kindPracticeMs },
     lifetimeStats: addLifetimeStats(history.lifetimeStats, run),

@@ -29,9 +29,8 @@ function getGrading(run: RunRecord): Pick<RecentRun, 'isPartial' | 'accuracy'> {
   return { isPartial: !run.isWhole, accuracy: run.isStepMode ? null : run.accuracy };
 }
 
-/** Lists `run` first. It replaces the earlier runs of its activity, except that a partial run keeps a whole one. */
-export function addRecentRun(recentRuns: readonly RecentRun[], run: RunRecord): RecentRun[] {
-  const recentRun: RecentRun = {
+export function createRecentRun(run: RunRecord): RecentRun {
+  return {
     activity: getActivityReference(run.activity),
     ...getGrading(run),
     isStepMode: run.isStepMode,
@@ -39,6 +38,11 @@ export function addRecentRun(recentRuns: readonly RecentRun[], run: RunRecord): 
     durationMs: sumPracticeMs(run.practiceMsByDay),
     endedAt: run.endedAt,
   };
+}
+
+/** Lists `run` first. It replaces the earlier runs of its activity, except that a partial run keeps a whole one. */
+export function addRecentRun(recentRuns: readonly RecentRun[], run: RunRecord): RecentRun[] {
+  const recentRun = createRecentRun(run);
   const activityKey = getActivityKey(run.activity);
   const keptRuns = recentRuns.filter(
     ({ activity, isPartial }) => getActivityKey(activity) !== activityKey || (recentRun.isPartial && !isPartial),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type Activity, activitySchema } from './activity';
+import { laneTimingsSchema, measureLaneTimings } from './lane-timing';
 import { extendPracticeTime, NO_PRACTICE_TIME, type PracticeTime } from './practice-time';
 import { getNoteCount, type RunResult } from '../engine/run-result';
 import { getStandardDeviation } from '../math';
@@ -27,6 +28,7 @@ export const runRecordSchema = z.object({
   /** The standard deviation of `timedHitCount` hit errors. */
   spreadMs: z.number().min(0),
   timedHitCount: countSchema,
+  laneTimings: laneTimingsSchema,
   /** The slowest playback rate of the run. */
   minRate: z.number().positive(),
   /** The fastest clean pass in the speed trainer: BPM for a rudiment, otherwise percent of the written tempo. */
@@ -55,6 +57,7 @@ const FREE_PLAY_MEASURES: Omit<RunMeasures, 'hitCount'> = {
   accuracy: 0,
   spreadMs: 0,
   timedHitCount: 0,
+  laneTimings: {},
   minRate: 1,
   isStepMode: false,
   isWhole: false,
@@ -72,6 +75,7 @@ function measureResult(result: RunResult): RunMeasures {
     accuracy,
     spreadMs: errorsMs.length > 0 ? getStandardDeviation(errorsMs) : 0,
     timedHitCount: errorsMs.length,
+    laneTimings: measureLaneTimings(result.performance.judgements),
     minRate,
     isStepMode,
     isWhole: result.isComplete,

@@ -50,3 +50,18 @@ export function getDrumVoice(lane: LaneId, articulation?: Articulation): DrumVoi
   if (articulation === 'china' || articulation === 'splash' || articulation === 'secondCrash') return articulation;
   return lane;
 }
+
+const VOICE_ARTICULATIONS: Partial<Record<DrumVoice, Articulation>> = {
+  sideStick: 'sideStick',
+  hihatOpen: 'open',
+  hihatPedal: 'pedal',
+  secondCrash: 'secondCrash',
+  china: 'china',
+  splash: 'splash',
+  rideBell: 'bell',
+};
+
+/** The inverse of `getDrumVoice` within the voice's lane. */
+export function getVoiceArticulation(voice: DrumVoice): Articulation | undefined {
+  return VOICE_ARTICULATIONS[voice];
+}

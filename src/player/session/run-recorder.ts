@@ -4,12 +4,15 @@ import type { Activity } from '@/lib/progress/activity';
 import { extendPracticeTime, NO_PRACTICE_TIME } from '@/lib/progress/practice-time';
 import type { RunOutcome } from '@/lib/progress/run-outcome';
 import type { RunContext } from '@/lib/progress/run-record';
+import type { FileStore } from '@/services/files/file-store';
 import { recordRun, savePendingRun } from '@/stores/progress/record-run';
+import { saveTake } from '@/stores/takes/takes-store';
 
 import type { PracticeSession } from './practice-session';
 
 type RunRecorderOptions = {
   session: PracticeSession;
+  fileStore: FileStore;
   getActivity: (result: RunResult) => Activity;
   /** Returns the fastest clean speed-trainer pass of the run in progress. */
   getCleanTempo: () => number | null;
@@ -18,10 +21,11 @@ type RunRecorderOptions = {
 };
 
 /**
- * Records each run of `session` once. A paused run can still continue, so it is only saved as pending, in case the
+ * Records each run of `session` once, with its take. A paused run can still continue, so it is only saved as pending, in case the
  * system kills the app. Returns the function that records the run in progress and detaches.
  */
-export function attachRunRecorder({ session, getActivity, getCleanTempo, onRunEnd }: RunRecorderOptions): () => void {
+export function attachRunRecorder(options: RunRecorderOptions): () => void {
+  const { session, fileStore, getActivity, getCleanTempo, onRunEnd } = options;
   let practiceTime = NO_PRACTICE_TIME;
 
   function updateContext({ durationMs }: RunResult): RunContext {
@@ -31,6 +35,7 @@ export function attachRunRecorder({ session, getActivity, getCleanTempo, onRunEn
 
   function endRun(result: RunResult): RunOutcome {
     const outcome = recordRun(getActivity(result), result, updateContext(result));
+    void saveTake(fileStore, { outcome, result, score: session.score, notes: session.notes });
     practiceTime = NO_PRACTICE_TIME;
     return outcome;
   }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useServices } from '@/hooks/use-services';
 import type { RunResult } from '@/lib/engine/run-result';
 import type { Activity } from '@/lib/progress/activity';
 import type { RunOutcome } from '@/lib/progress/run-outcome';
@@ -21,6 +22,7 @@ export type RunRecorder = {
  * is not credited to the part or the piece that replaces it.
  */
 export function useRunRecorder(session: PracticeSession, getActivity: (result: RunResult) => Activity): RunRecorder {
+  const { fileStore } = useServices();
   const [outcome, setOutcome] = useState<RunOutcome | null>(null);
   const [cleanTempo, setCleanTempo] = useState<number | null>(null);
   // A run can end before the render that follows its last pass.
@@ -34,6 +36,7 @@ export function useRunRecorder(session: PracticeSession, getActivity: (result: R
   const attachRecorder = useEffectEvent((attachedSession: PracticeSession) =>
     attachRunRecorder({
       session: attachedSession,
+      fileStore,
       getActivity,
       getCleanTempo: () => cleanTempoRef.current,
       onRunEnd: (runOutcome) => {

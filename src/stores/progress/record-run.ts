@@ -1,6 +1,7 @@
 import type { RunResult } from '@/lib/engine/run-result';
-import type { Activity } from '@/lib/progress/activity';
+import { type Activity, getPieceKey } from '@/lib/progress/activity';
 import { applyRun, getNextRunNumber } from '@/lib/progress/apply-run';
+import { createPieceHistory, mergePieceHistories } from '@/lib/progress/piece-history';
 import type { ProgressState } from '@/lib/progress/progress-state';
 import { getRunOutcome, type RunOutcome } from '@/lib/progress/run-outcome';
 import {
@@ -13,7 +14,7 @@ import {
 import { pendingRunDefinition } from '@/storage/definitions/pending-run';
 import { getPersistentStore } from '@/storage/persistent-store';
 
-import { useHistoryStore, useProfileStore, useRudimentProgressStore } from './progress-stores';
+import { pieceHistoryStore, useHistoryStore, useProfileStore, useRudimentProgressStore } from './progress-stores';
 import { getFileProgress, songProgressStore } from './song-progress-store';
 import { getSheetFile, updateSheetFile } from '../sheet-file-store';
 
@@ -37,6 +38,13 @@ function setPendingRun(run: RunRecord | null): void {
   if (run !== usePendingRunStore.getState().run) usePendingRunStore.setState({ run });
 }
 
+function addPieceDay(run: RunRecord): void {
+  const piece = isPracticeRun(run) ? createPieceHistory(run) : null;
+  if (!piece) return;
+  const pieceKey = getPieceKey(piece);
+  pieceHistoryStore.setValue(pieceKey, mergePieceHistories(pieceHistoryStore.getValue(pieceKey), piece));
+}
+
 /** A store whose state `applyRun` returns unchanged is not written. */
 function commitRun(run: RunRecord): RunOutcome {
   const { activity, cleanTempo } = run;
@@ -51,6 +59,7 @@ function commitRun(run: RunRecord): RunOutcome {
   if (activity.kind === 'sheet' && (cleanTempo ?? 0) > (getSheetFile(activity.storageKey).bestCleanTempo ?? 0)) {
     updateSheetFile(activity.storageKey, { bestCleanTempo: cleanTempo });
   }
+  addPieceDay(run);
   useHistoryStore.setState(state.history);
   setPendingRun(null);
   return getRunOutcome(run, previousState, state);

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
 import { buildPatternScore } from '@/lib/score/pattern';
+import { replayPerformance } from '@/lib/takes/replay-performance';
+import { runTask } from '@/lib/task';
 
 import { createScore, createSimulation, playScore } from '../../support/engine-simulation';
-import { replayPerformance } from '../../support/replay-performance';
 
 const FIRST_BAR = { startBar: 0, endBar: 1 };
 
@@ -79,7 +80,7 @@ test('a recorded performance is judged again to the same result', () => {
     }
     engine.finishRun();
     const { performance, counts, strayCount, score: points, maxCombo } = engine.getResult();
-    const replayed = replayPerformance(score, JSON.parse(JSON.stringify(performance)));
+    const replayed = runTask(replayPerformance(score, JSON.parse(JSON.stringify(performance)))).scorer;
     expect(replayed.getTally()).toMatchObject({ counts, strayCount, score: points, maxCombo });
   });
   fc.assert(property, { seed: 12, numRuns: 100, endOnFailure: true });

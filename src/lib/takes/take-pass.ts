@@ -1,0 +1,112 @@
+import type { Take } from './take';
+import { type AlignedNote, getDueTimeMs } from '../engine/aligned-notes';
+import { GOOD_WINDOW_MS } from '../engine/grades';
+import { STRAY_LOOKAHEAD_MS } from '../engine/judge';
+import type { NoteJudgement, RecordedHit } from '../engine/performance';
+import { createGradeCounts, getRunAccuracy } from '../engine/run-result';
+import type { BarRange } from '../score/score';
+import { getVoiceArticulation } from '../score/voices';
+
+/** Something to show in the score: a judged note, or a hit that belongs to none. */
+export type TakeMark =
+  /** `wrongHit` is a stray hit on another drum at the time of a note that was not played. */
+  | { kind: 'note'; judgement: NoteJudgement; wrongHit: RecordedHit | null }
+  | { kind: 'stray'; hit: RecordedHit };
+
+/** One time through the piece or its loop. */
+export type TakePass = { passIndex: number; judgements: NoteJudgement[]; strayHits: RecordedHit[]; accuracy: number };
+
+/** Returns the passes that have a judged note, in order. */
+export function listPasses({ judgements, strayHits, settings }: Take['performance']): TakePass[] {
+  const passes = new Map<number, Omit<TakePass, 'accuracy'>>();
+  for (const judgement of judgements) {
+    const { passIndex } = judgement;
+    const pass = passes.get(passIndex) ?? { passIndex, judgements: [], strayHits: [] };
+    pass.judgements.push(judgement);
+    passes.set(passIndex, pass);
+  }
+  for (const hit of strayHits) passes.get(hit.passIndex)?.strayHits.push(hit);
+  return [...passes.values()]
+    .sort((first, second) => first.passIndex - second.passIndex)
+    .map((pass) => {
+      const counts = createGradeCounts();
+      for (const { grade } of pass.judgements) counts[grade]++;
+      return { ...pass, accuracy: getRunAccuracy({ counts, strayCount: pass.strayHits.length }, settings) };
+    });
+}
+
+/** Returns the span of `barIndices`, which must not be empty. */
+export function getPlayedBars(barIndices: Iterable<number>): BarRange {
+  const range = { startBar: Infinity, endBar: 0 };
+  for (const barIndex of barIndices) {
+    range.startBar = Math.min(range.startBar, barIndex);
+    range.endBar = Math.max(range.endBar, barIndex + 1);
+  }
+  return range;
+}
+
+export function listMarks({ judgements, strayHits }: TakePass): TakeMark[] {
+  const judgedHits = new Set(judgements.map(({ hit }) => hit));
+  const unclaimedHits = new Set(strayHits.filter((hit) => !judgedHits.has(hit)));
+  function claimWrongHit({ grade, hit, lane, audioTimeMs }: NoteJudgement): RecordedHit | null {
+    if (grade !== 'miss' || hit) return null;
+    for (const strayHit of unclaimedHits) {
+      if (strayHit.lane === lane || Math.abs(strayHit.audioTimeMs - audioTimeMs) > GOOD_WINDOW_MS) continue;
+      unclaimedHits.delete(strayHit);
+      return strayHit;
+    }
+    return null;
+  }
+  const noteMarks = judgements.map((judgement): TakeMark => ({ kind: 'note', judgement, wrongHit: claimWrongHit(judgement) }));
+  return [...noteMarks, ...Array.from(unclaimedHits, (hit): TakeMark => ({ kind: 'stray', hit }))];
+}
+
+/** Returns the playback rate of `pass`, from the two adjacent notes in its middle, or null with too few notes. */
+export function getPassRate({ judgements }: TakePass, notes: readonly AlignedNote[]): number | null {
+  const [first, ...later] = judgements.slice(Math.floor((judgements.length - 1) / 2));
+  const second = later.find(({ audioTimeMs }) => audioTimeMs - first.audioTimeMs > GOOD_WINDOW_MS);
+  if (!second) return null;
+  const getNoteTimeMs = ({ noteIndices }: NoteJudgement): number => getDueTimeMs(notes[noteIndices[0]]);
+  return (getNoteTimeMs(second) - getNoteTimeMs(first)) / (second.audioTimeMs - first.audioTimeMs);
+}
+
+function createStrokeNote({ lane, voice, velocity, timeMs }: RecordedHit): AlignedNote {
+  return { timeMs, lane, velocity, tick: 0, bar: 0, articulation: getVoiceArticulation(voice), isAutomatic: true };
+}
+
+/** Returns the strokes without a grade, such as grace strokes, except those of a lead-in or a bar that a resume repeats. */
+function listUngradedHits({ hits, judgements, strayHits }: Take['performance'], passIndex: number): RecordedHit[] {
+  const gradedHits = new Set(judgements.map(({ hit }) => hit));
+  const penalizedHits = new Set(strayHits);
+  const startMs = judgements[0].audioTimeMs - STRAY_LOOKAHEAD_MS;
+  let reachedMs = -Infinity;
+  return hits.filter((hit) => {
+    if (hit.passIndex !== passIndex || hit.kind === 'softHit') return false;
+    if (gradedHits.has(hit)) reachedMs = Math.max(reachedMs, hit.timeMs);
+    const isInSequence = hit.audioTimeMs >= startMs && hit.timeMs >= reachedMs - GOOD_WINDOW_MS;
+    return !gradedHits.has(hit) && (isInSequence || penalizedHits.has(hit));
+  });
+}
+
+/**
+ * Returns what was heard in `pass` as notes for the engine to play: the player's strokes and the automatic notes.
+ * A graded stroke is scheduled with its note, so that a loop or a seek includes an early downbeat.
+ */
+export function listPlayedNotes(
+  performance: Take['performance'],
+  pass: TakePass,
+  notes: readonly AlignedNote[],
+  rate: number,
+): AlignedNote[] {
+  const notesByHit = new Map<RecordedHit, AlignedNote>();
+  for (const { hit, noteIndices, audioTimeMs } of pass.judgements) {
+    if (!hit) continue;
+    const { timeMs, leadMs = 0 } = notes[noteIndices[0]];
+    notesByHit.set(hit, { ...createStrokeNote(hit), timeMs, leadMs: leadMs - (hit.audioTimeMs - audioTimeMs) * rate });
+  }
+  return [
+    ...notesByHit.values(),
+    ...listUngradedHits(performance, pass.passIndex).map(createStrokeNote),
+    ...notes.filter(({ isAutomatic }) => isAutomatic),
+  ].sort((first, second) => first.timeMs - second.timeMs);
+}
