@@ -21,11 +21,14 @@ type RowProps = {
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Replaces `title` for screen readers when several rows share it. */
+  accessibilityLabel?: string;
   /** Makes the row one choice of a group, with a check mark instead of a chevron. */
   isSelected?: boolean;
 };
 
-export function Row({ title, subtitle, icon, leading, value, trailing, onPress, isSelected }: RowProps): ReactElement {
+export function Row(props: RowProps): ReactElement {
+  const { title, subtitle, icon, leading, value, trailing, onPress, isSelected } = props;
   const colors = useColors();
   const isChoice = isSelected !== undefined;
   const content = (
@@ -58,7 +61,7 @@ export function Row({ title, subtitle, icon, leading, value, trailing, onPress, 
   return (
     <Touchable
       role={isChoice ? 'radio' : 'button'}
-      aria-label={title}
+      aria-label={props.accessibilityLabel ?? title}
       aria-checked={isSelected}
       accessibilityHint={[subtitle, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}

@@ -1,30 +1,19 @@
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Artwork } from '@/components/ui/artwork';
-import type { IconName } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
-import { formatDuration, formatPercent } from '@/lib/format-text';
-import type { ActivityKind } from '@/lib/progress/activity';
-import { useTodayKey } from '@/stores/progress/today-store';
+import { SPACING } from '@/constants/layout';
+import type { TakeSummary } from '@/lib/takes/take';
+import { getReviewPath } from '@/stores/takes/takes-store';
 
 import { ExpandableSection } from './expandable-section';
-import { formatRelativeDay } from './format-progress';
-import { formatRunConditions } from './format-recent-run';
+import { RunRow } from './run-row';
 import { type ListedRun, useRecentRuns } from './use-recent-runs';
 
-const ACTIVITY_ICONS: Record<ActivityKind, IconName> = {
-  lesson: 'school',
-  drill: 'eye',
-  rudiment: 'repeat',
-  sheet: 'musical-notes',
-  song: 'game-controller',
-  jam: 'headset',
-};
-
-export function RecentRunsSection(): ReactElement {
+export function RecentRunsSection({ takes }: { takes: readonly TakeSummary[] }): ReactElement {
   const recentRuns = useRecentRuns();
   return (
     <ExpandableSection title="Recent runs" subtitle="Tap one to play it again" items={recentRuns}>
@@ -32,7 +21,7 @@ export function RecentRunsSection(): ReactElement {
         <RowGroup>
           {runs.length === 0 && <EmptyRunsRow />}
           {runs.map((run) => (
-            <RecentRunRow key={`${run.path}/${run.endedAt}`} run={run} />
+            <RecentRunRow key={`${run.path}/${run.endedAt}`} run={run} take={takes.find(({ endedAt }) => endedAt === run.endedAt)} />
           ))}
         </RowGroup>
       )}
@@ -40,21 +29,14 @@ export function RecentRunsSection(): ReactElement {
   );
 }
 
-function RecentRunRow({ run }: { run: ListedRun }): ReactElement {
-  const todayKey = useTodayKey();
-  const facts = [formatRelativeDay(run.endedAt, todayKey), formatRunConditions(run), formatDuration(run.durationMs)];
+function RecentRunRow({ run, take }: { run: ListedRun; take?: TakeSummary }): ReactElement {
   return (
-    <Row
-      title={run.title}
-      subtitle={facts.join(' · ')}
-      leading={
-        <YStack paddingVertical={2}>
-          <Artwork seed={run.title} icon={ACTIVITY_ICONS[run.activity.kind]} />
-        </YStack>
-      }
-      value={run.accuracy === null ? undefined : formatPercent(run.accuracy)}
-      onPress={() => router.navigate(run.path as Href)}
-    />
+    <XStack alignItems="center" paddingRight={take ? SPACING.md : 0}>
+      <YStack flex={1}>
+        <RunRow run={run} title={run.title} hasChevron={!take} onPress={() => router.navigate(run.path as Href)} />
+      </YStack>
+      {take && <IconButton variant="tinted" icon="headset" label={`Review ${run.title}`} onPress={() => router.navigate(getReviewPath(take))} />}
+    </XStack>
   );
 }
 

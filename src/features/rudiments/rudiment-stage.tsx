@@ -16,6 +16,7 @@ import { CountersCard } from './counters-card';
 import { useRudimentOptionsStore } from './rudiment-options-store';
 import { SnarePadView } from './snare-pad-view';
 import { SticksView } from './sticks-view';
+import { StrokeStrengthCard } from './stroke-strength-card';
 
 /** The notation, the live counters and the playing surface. With a kit, a tablet enlarges the notation. */
 export function RudimentStage({
@@ -53,6 +54,7 @@ export function RudimentStage({
         </Card>
         <CountersCard session={session} isBesideNotation={hasSideCounters} />
       </View>
+      {isKitConnected && <StrokeStrengthCard session={session} />}
       <View onLayout={handleLayout} style={styles.surface}>
         {size && (view === 'sticks' ? <SticksView session={session} size={size} /> : <SnarePadView size={size} />)}
         <View style={styles.overlay}>

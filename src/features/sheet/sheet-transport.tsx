@@ -1,21 +1,18 @@
-import { XStack, YStack } from '@tamagui/stacks';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
 import { IconButton } from '@/components/ui/icon-button';
-import { Slider } from '@/components/ui/slider';
-import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { getBeatBpm } from '@/lib/score/bars';
 import { formatBarRange } from '@/lib/score/written-bars';
 import { clearLoop } from '@/player/clear-loop';
 import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
-import { PERCENT_TEMPO_SCALE, TEMPO_STEP_PERCENT } from '@/player/tools/use-speed-trainer';
+import { TempoControl } from '@/player/tools/tempo-control';
 
 import { OverviewRow } from './overview-row';
 
@@ -80,31 +77,6 @@ export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): Re
         <TempoControl session={session} />
       </XStack>
     </FrostedPanel>
-  );
-}
-
-function TempoControl({ session }: { session: PracticeSession }): ReactElement {
-  const { score } = session;
-  const rate = useSessionState(session, (state) => state.rate);
-  const writtenBpm = useSessionState(session, (state) => getBeatBpm(score, score.bars[state.barIndex]));
-  const percent = Math.round(rate * 100);
-  const { minimum, maximum } = PERCENT_TEMPO_SCALE;
-  return (
-    <XStack flex={1} alignItems="center" gap={SPACING.sm}>
-      <YStack minWidth={58}>
-        <Text variant="card" isNumeric>{`${percent} %`}</Text>
-        <Text variant="label" weight="medium" isMuted isNumeric>{`${Math.round(writtenBpm * rate)} BPM`}</Text>
-      </YStack>
-      <Slider
-        label="Tempo"
-        value={percent}
-        minimum={minimum}
-        maximum={maximum}
-        step={TEMPO_STEP_PERCENT}
-        onChange={(value) => session.setRate(value / 100)}
-        style={{ flex: 1 }}
-      />
-    </XStack>
   );
 }
 

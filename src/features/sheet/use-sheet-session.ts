@@ -1,7 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
-import { useServices } from '@/hooks/use-services';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
 import { getPartReference } from '@/lib/progress/part-reference';
 import { addOtherDrumsTrack } from '@/lib/score/drum-backing';
@@ -11,6 +9,7 @@ import { useFeedback } from '@/player/session/use-feedback';
 import { usePracticeSession } from '@/player/session/use-practice-session';
 import { type RunRecorder, useRunRecorder } from '@/player/session/use-run-recorder';
 import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
+import { useTrackVolumes } from '@/player/use-track-volumes';
 import { getSheetFile, useSheetFile } from '@/stores/sheet-file-store';
 
 import type { SheetDocument } from './sheet-document';
@@ -60,15 +59,4 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
   useRememberedPlayback(session, sheet);
   useTrackVolumes(storageKey);
   return { session, part, recorder };
-}
-
-function useTrackVolumes(storageKey: string): void {
-  const { audioOutput } = useServices();
-  const trackMixes = useSheetFile(storageKey, (file) => file.trackMixes);
-  useFocusEffect(
-    useCallback(() => {
-      audioOutput.setBackingVolumes(trackMixes.map(({ volume, isMuted }) => (isMuted ? 0 : volume / 100)));
-      return () => audioOutput.setBackingVolumes([]);
-    }, [audioOutput, trackMixes]),
-  );
 }

@@ -16,6 +16,8 @@ export type Feedback = {
   errorMs: number | null;
   /** The notes whose entry in `noteGrades` changed; empty for a stray hit or a wrong lane. */
   noteIndices: readonly number[];
+  /** The hit that was graded, in timed playback. */
+  hit?: RecordedHit | null;
   /** A nearer hit replaces the earlier feedback for the same notes. */
   isRegrade?: boolean;
 };

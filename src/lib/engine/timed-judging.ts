@@ -109,7 +109,7 @@ export class TimedJudging {
       else this.host.getScorer().scoreNote(judgement);
       if (previous && grade === 'miss') continue;
       const errorMs = grade === 'miss' ? null : judgement.errorMs;
-      this.host.reportFeedback({ lane, grade, errorMs, noteIndices, isRegrade: previous !== null });
+      this.host.reportFeedback({ lane, grade, errorMs, noteIndices, hit, isRegrade: previous !== null });
     }
   }
 }

@@ -55,3 +55,13 @@ export function findPracticeLoop(barCounts: BarCounts, finalRate: number): Pract
   const percent = Math.round((100 * finalRate * SLOWDOWN_RATIO) / RATE_STEP_PERCENT) * RATE_STEP_PERCENT;
   return { range: expandToRange(barCounts, barIndex), rate: Math.max(MIN_RATE, percent / 100) };
 }
+
+/** Returns the span of `barIndices`, which must not be empty. */
+export function getPlayedBars(barIndices: Iterable<number>): BarRange {
+  const range = { startBar: Infinity, endBar: 0 };
+  for (const barIndex of barIndices) {
+    range.startBar = Math.min(range.startBar, barIndex);
+    range.endBar = Math.max(range.endBar, barIndex + 1);
+  }
+  return range;
+}

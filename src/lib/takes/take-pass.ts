@@ -4,7 +4,8 @@ import { GOOD_WINDOW_MS } from '../engine/grades';
 import { STRAY_LOOKAHEAD_MS } from '../engine/judge';
 import type { NoteJudgement, RecordedHit } from '../engine/performance';
 import { createGradeCounts, getRunAccuracy } from '../engine/run-result';
-import type { BarRange } from '../score/score';
+import { SIMULTANEOUS_MS } from '../engine/target';
+import { getMedian } from '../math';
 import { getVoiceArticulation } from '../score/voices';
 
 /** Something to show in the score: a judged note, or a hit that belongs to none. */
@@ -35,16 +36,6 @@ export function listPasses({ judgements, strayHits, settings }: Take['performanc
     });
 }
 
-/** Returns the span of `barIndices`, which must not be empty. */
-export function getPlayedBars(barIndices: Iterable<number>): BarRange {
-  const range = { startBar: Infinity, endBar: 0 };
-  for (const barIndex of barIndices) {
-    range.startBar = Math.min(range.startBar, barIndex);
-    range.endBar = Math.max(range.endBar, barIndex + 1);
-  }
-  return range;
-}
-
 export function listMarks({ judgements, strayHits }: TakePass): TakeMark[] {
   const judgedHits = new Set(judgements.map(({ hit }) => hit));
   const unclaimedHits = new Set(strayHits.filter((hit) => !judgedHits.has(hit)));
@@ -61,13 +52,15 @@ export function listMarks({ judgements, strayHits }: TakePass): TakeMark[] {
   return [...noteMarks, ...Array.from(unclaimedHits, (hit): TakeMark => ({ kind: 'stray', hit }))];
 }
 
-/** Returns the playback rate of `pass`, from the two adjacent notes in its middle, or null with too few notes. */
-export function getPassRate({ judgements }: TakePass, notes: readonly AlignedNote[]): number | null {
-  const [first, ...later] = judgements.slice(Math.floor((judgements.length - 1) / 2));
-  const second = later.find(({ audioTimeMs }) => audioTimeMs - first.audioTimeMs > GOOD_WINDOW_MS);
-  if (!second) return null;
+/** Returns the median playback rate between the notes of `pass`, or 1 when they are all simultaneous. */
+export function getPassRate({ judgements }: TakePass, notes: readonly AlignedNote[]): number {
   const getNoteTimeMs = ({ noteIndices }: NoteJudgement): number => getDueTimeMs(notes[noteIndices[0]]);
-  return (getNoteTimeMs(second) - getNoteTimeMs(first)) / (second.audioTimeMs - first.audioTimeMs);
+  const rates = judgements.slice(1).flatMap((judgement, index) => {
+    const elapsedMs = judgement.audioTimeMs - judgements[index].audioTimeMs;
+    return elapsedMs > SIMULTANEOUS_MS ? (getNoteTimeMs(judgement) - getNoteTimeMs(judgements[index])) / elapsedMs : [];
+  });
+  // Rounding removes the floating-point error, so that the written tempo is exactly 1.
+  return rates.length > 0 ? Number(getMedian(rates).toFixed(6)) : 1;
 }
 
 function createStrokeNote({ lane, voice, velocity, timeMs }: RecordedHit): AlignedNote {
@@ -96,8 +89,8 @@ export function listPlayedNotes(
   performance: Take['performance'],
   pass: TakePass,
   notes: readonly AlignedNote[],
-  rate: number,
 ): AlignedNote[] {
+  const rate = getPassRate(pass, notes);
   const notesByHit = new Map<RecordedHit, AlignedNote>();
   for (const { hit, noteIndices, audioTimeMs } of pass.judgements) {
     if (!hit) continue;

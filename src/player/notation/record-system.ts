@@ -1,4 +1,4 @@
-import type { SkPicture } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import { recordPicture } from '@/components/ui/drawing';
 import { engraveSystem } from '@/lib/notation/engrave-system';
@@ -15,7 +15,9 @@ export type RecordedSystem = Omit<EngravedSystem, 'staff' | 'music'> & {
   ungradedPicture: SkPicture;
 };
 
-export function recordSystem(measured: MeasuredScore, frame: SystemFrame, style: NotationStyle): RecordedSystem {
+export type DrawNoteheads = (canvas: SkCanvas, system: EngravedSystem, style: NotationStyle) => void;
+
+export function recordSystem(measured: MeasuredScore, frame: SystemFrame, style: NotationStyle, drawNoteheads: DrawNoteheads = drawUngradedGlyphs): RecordedSystem {
   const system = engraveSystem(measured, frame);
   const { staff, music, ...geometry } = system;
   return {
@@ -23,18 +25,18 @@ export function recordSystem(measured: MeasuredScore, frame: SystemFrame, style:
     frame,
     staffPicture: recordPicture((canvas) => drawLayer(canvas, staff, style)),
     musicPicture: recordPicture((canvas) => drawLayer(canvas, music, style)),
-    ungradedPicture: recordPicture((canvas) => drawUngradedGlyphs(canvas, system, style)),
+    ungradedPicture: recordPicture((canvas) => drawNoteheads(canvas, system, style)),
   };
 }
 
 type SystemRecorder = (frames: readonly SystemFrame[]) => RecordedSystem[];
 
 /** Returns a function that records `frames`, reusing the systems of its previous call. */
-export function createSystemRecorder(measured: MeasuredScore, style: NotationStyle): SystemRecorder {
+export function createSystemRecorder(measured: MeasuredScore, style: NotationStyle, drawNoteheads?: DrawNoteheads): SystemRecorder {
   let recorded: RecordedSystem[] = [];
   return (frames) => {
     recorded = frames.map(
-      (frame) => recorded.find((system) => system.frame === frame) ?? recordSystem(measured, frame, style),
+      (frame) => recorded.find((system) => system.frame === frame) ?? recordSystem(measured, frame, style, drawNoteheads),
     );
     return recorded;
   };

@@ -6,13 +6,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { AnimatedCanvas } from '@/components/ui/animated-canvas';
 import type { Size } from '@/hooks/use-measured-size';
-import { layoutSheet, type SheetLayout } from '@/lib/notation/layout-sheet';
+import { layoutSheet, type PagePoint, type SheetLayout } from '@/lib/notation/layout-sheet';
 import type { MeasuredScore } from '@/lib/notation/layout-types';
 import { getNearbySystems, type ScrollMode } from '@/lib/notation/sheet-scroll';
 
 import { drawSheet, type SheetScene } from './draw-sheet';
 import type { NotationStyle } from './notation-style';
-import { createSystemRecorder, type RecordedSystem } from './record-system';
+import { createSystemRecorder, type DrawNoteheads, type RecordedSystem } from './record-system';
+import { pressOverlay, type SheetOverlay, useVisibleBars } from './sheet-overlay';
 import { useLinePreview } from './use-line-preview';
 import { useLoopSelection } from './use-loop-selection';
 import { useSheetGestures } from './use-sheet-gestures';
@@ -32,6 +33,7 @@ export type SheetOptions = {
   isSightReading?: boolean;
   /** Replaces the view's height in choosing the staff size, so that a view that resizes keeps its line breaks. */
   referenceHeight?: number;
+  overlay?: SheetOverlay;
 };
 
 type SheetPageProps = SheetOptions & { measured: MeasuredScore; size: Size; notationStyle: NotationStyle };
@@ -39,7 +41,7 @@ type SheetPageProps = SheetOptions & { measured: MeasuredScore; size: Size; nota
 /** The interactive page of `NotationSheet`, once its size, fonts and measurements are known. */
 export function SheetPage(props: SheetPageProps): ReactElement {
   const { session, scrollMode, zoom, onZoomChange, isSightReading = false } = props;
-  const { measured, size, notationStyle: style, referenceHeight = size.height } = props;
+  const { measured, size, overlay, notationStyle: style, referenceHeight = size.height } = props;
   const { position, noteGrades } = session;
   const loop = useSessionState(session, (state) => state.loop);
   const layout = useMemo(
@@ -52,11 +54,16 @@ export function SheetPage(props: SheetPageProps): ReactElement {
   );
   const scroll = useSheetScroll(session, viewport, scrollMode);
   const selection = useLoopSelection(session, layout, loop);
-  const { gesture, pinchScale } = useSheetGestures({ layout, viewport, scroll, selection, zoom, onZoomChange });
+  const handleTap = (point: PagePoint): void => {
+    if (overlay) pressOverlay(overlay, layout, point);
+    selection.seekToPoint(point);
+  };
+  const { gesture, pinchScale } = useSheetGestures({ layout, viewport, scroll, selection, zoom, onZoomChange, onTap: handleTap });
 
   const { scrollY } = scroll;
   const { displayedLoop, loopHandles } = selection;
-  const systems = useNearbySystems(layout, style, scrollY, viewport.height);
+  const systems = useNearbySystems(layout, style, scrollY, viewport.height, overlay?.drawNoteheads);
+  useVisibleBars(layout, scrollY, viewport.height, overlay?.onVisibleBarsChange);
   const preview = useLinePreview(session, layout, viewport, style);
   const scene = useMemo((): SheetScene => {
     const { staffSpace, margin } = layout;
@@ -99,6 +106,7 @@ function useNearbySystems(
   style: NotationStyle,
   scrollY: SharedValue<number>,
   viewHeight: number,
+  drawNoteheads: DrawNoteheads | undefined,
 ): RecordedSystem[] {
   const [pageIndex, setPageIndex] = useState(0);
   useAnimatedReaction(
@@ -107,7 +115,7 @@ function useNearbySystems(
       if (index !== previousIndex) scheduleOnRN(setPageIndex, index);
     },
   );
-  const recordSystems = useMemo(() => createSystemRecorder(measured, style), [measured, style]);
+  const recordSystems = useMemo(() => createSystemRecorder(measured, style, drawNoteheads), [measured, style, drawNoteheads]);
   return useMemo(
     () => recordSystems(getNearbySystems(systems, pageIndex, viewHeight)),
     [recordSystems, systems, pageIndex, viewHeight],

@@ -32,6 +32,7 @@ type SheetGestureOptions = {
   selection: LoopSelection;
   zoom: number;
   onZoomChange?: (zoom: number) => void;
+  onTap: (point: PagePoint) => void;
 };
 
 type SheetGestures = { gesture: ComposedGesture; pinchScale: SharedValue<number> };
@@ -44,11 +45,12 @@ export function useSheetGestures({
   selection,
   zoom,
   onZoomChange,
+  onTap,
 }: SheetGestureOptions): SheetGestures {
   // The worklets capture these values, not the objects that hold the whole score.
   const { staffSpace, margin } = layout;
   const { scrollY, followDelayMs } = scroll;
-  const { loopHandles, updateDrag, finishDrag, seekToPoint } = selection;
+  const { loopHandles, updateDrag, finishDrag } = selection;
   const viewHeight = viewport.height;
   const maxScrollY = getMaxScrollY(viewport);
   const touchOrigin = useSharedValue({ x: 0, y: 0 });
@@ -119,7 +121,7 @@ export function useSheetGestures({
     .maxDistance(DRAG_THRESHOLD)
     .onEnd((event, isCompleted) => {
       // A tap on a moving page only stops it.
-      if (isCompleted && !wasCoasting.get()) scheduleOnRN(seekToPoint, convertToPagePoint(event));
+      if (isCompleted && !wasCoasting.get()) scheduleOnRN(onTap, convertToPagePoint(event));
     });
 
   const pinch = Gesture.Pinch()

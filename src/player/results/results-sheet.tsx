@@ -1,9 +1,10 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { Glow } from '@/components/ui/glow';
 import type { IconName } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
@@ -17,9 +18,11 @@ import { analyzeDynamics } from '@/lib/practice/dynamics';
 import { describeDynamics, describeStrokeBalance } from '@/lib/practice/dynamics-text';
 import { analyzeStrokeBalance } from '@/lib/practice/stroke-balance';
 import type { TimingGrouping } from '@/lib/practice/timing-analysis';
+import { getReviewPath, useLatestTakeStore } from '@/stores/takes/takes-store';
 
 import { DynamicsCard } from './dynamics-card';
 import { type ResultStat, ResultStats } from './result-stats';
+import { consumePlayRequest, type ReviewReturn } from './review-return';
 import { TimingCard } from './timing-card';
 import { useDrummingGuard } from './use-drumming-guard';
 import { WeakBarsCard, type WeakBarsOptions } from './weak-bars-card';
@@ -73,6 +76,16 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
   const hasColumns = isShort && (hasBarStrip || analysis !== null);
 
+  const reviewPath = useLatestTakeStore(({ latest }) => (latest?.result === result ? getReviewPath(latest.summary) : null));
+  const returnsTo: ReviewReturn = weakBars ? 'loop' : 'retry';
+
+  const resumeFromReview = useEffectEvent(() => {
+    const request = consumePlayRequest();
+    if (request?.loop) weakBars?.onPractise(request.loop);
+    else if (request) ([primaryAction, secondaryAction].find((action) => action?.gesture === 'retry') ?? primaryAction).onPress();
+  });
+  useEffect(() => resumeFromReview(), []);
+
   const summary = (
     <>
       <YStack alignItems="center" gap={isShort ? 0 : SPACING.xs} paddingHorizontal={hasColumns ? 0 : TOUCH_TARGET_SIZE}>
@@ -87,6 +100,17 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
         ) : null}
       </YStack>
       <ResultStats result={result} extraStats={props.stats} />
+      {reviewPath && (
+        <XStack justifyContent="center">
+          <Chip
+            label="Review this take"
+            icon="headset"
+            iconColor={colors.primary}
+            trailingIcon="chevron-forward"
+            onPress={() => router.navigate(`${reviewPath}?returnsTo=${returnsTo}`)}
+          />
+        </XStack>
+      )}
       {props.children}
     </>
   );

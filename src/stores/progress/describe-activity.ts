@@ -12,6 +12,7 @@ import { getStorageKey, useStorageKeysStore } from '../library/storage-keys-stor
 export type ActivityDescription = { title: string; path: string };
 
 type Library = { items: readonly LibraryItem[]; getKey: (item: LibraryItem) => string };
+type FileLookup = (reference: FileReference) => LibraryItem | undefined;
 
 function findFile({ items, getKey }: Library, { itemId, storageKey }: FileReference): LibraryItem | undefined {
   if (storageKey === null) return items.find((item) => item.id === itemId);
@@ -20,7 +21,7 @@ function findFile({ items, getKey }: Library, { itemId, storageKey }: FileRefere
   return items.find((item) => item.id === itemId && hasKey(item)) ?? items.find(hasKey);
 }
 
-function describeActivity(reference: ActivityReference, library: Library): ActivityDescription | null {
+function describeActivity(reference: ActivityReference, lookUpFile: FileLookup): ActivityDescription | null {
   switch (reference.kind) {
     case 'lesson': {
       const title = findLessonTitle(reference.lessonId);
@@ -34,7 +35,7 @@ function describeActivity(reference: ActivityReference, library: Library): Activ
     }
     case 'sheet':
     case 'song': {
-      const item = findFile(library, reference);
+      const item = lookUpFile(reference);
       if (!item || item.parseError) return null;
       return { title: item.title, path: reference.kind === 'song' ? `/song/${item.id}` : `/play/sheet/${item.id}` };
     }
@@ -43,15 +44,18 @@ function describeActivity(reference: ActivityReference, library: Library): Activ
   }
 }
 
+/** Returns a look-up of the library item that a reference stands for now. Its identity changes when the library does. */
+export function useFileLookup(): FileLookup {
+  const items = useLibraryStore((state) => state.items);
+  const keys = useStorageKeysStore();
+  return useCallback((reference) => findFile({ items, getKey: (item) => getStorageKey(item, keys) }, reference), [items, keys]);
+}
+
 /**
  * Returns a look-up of an activity's current title and route, which gives null for one that cannot be opened now.
  * Its identity changes when the library does.
  */
 export function useActivityLookup(): (reference: ActivityReference) => ActivityDescription | null {
-  const items = useLibraryStore((state) => state.items);
-  const keys = useStorageKeysStore();
-  return useCallback(
-    (reference) => describeActivity(reference, { items, getKey: (item) => getStorageKey(item, keys) }),
-    [items, keys],
-  );
+  const lookUpFile = useFileLookup();
+  return useCallback((reference) => describeActivity(reference, lookUpFile), [lookUpFile]);
 }

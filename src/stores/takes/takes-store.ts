@@ -108,6 +108,12 @@ export function setTakeStarred(fileStore: FileStore, id: string, isStarred: bool
   });
 }
 
+/** Returns the stored summary, or that of the latest take before it is stored. */
+export function useTakeSummary(id: string): TakeSummary | undefined {
+  const latestSummary = useLatestTakeStore(({ latest }) => (latest?.summary.id === id ? latest.summary : undefined));
+  return useTakesStore(({ takes }) => takes.find((take) => take.id === id)) ?? latestSummary;
+}
+
 export function getReviewPath({ id }: Pick<TakeSummary, 'id'>): `/play/review/${string}` {
   return `/play/review/${id}`;
 }

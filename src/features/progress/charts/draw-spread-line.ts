@@ -1,11 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { parseSvgPath } from '@/components/progress/svg-paths';
-import { createFillPaint, createLinearGradientPaint, createStrokePaint, type Frame } from '@/components/ui/drawing';
+import { createFillPaint, createLinearGradientPaint, type Frame } from '@/components/ui/drawing';
 import { applyOpacity } from '@/constants/colors';
 import { hasReliableSpread, type Period } from '@/lib/progress/trends';
 
 import type { ChartData } from './chart-data';
+import { drawLine } from './draw-line';
 
 const AXIS_STEP_MS = 10;
 
@@ -27,10 +28,7 @@ export function drawSpreadLine(canvas: SkCanvas, plot: Frame, { periods, axisMax
   const areaColors = [applyOpacity(colors.perfect, 0.3), applyOpacity(colors.perfect, 0)];
   const areaPaint = createLinearGradientPaint({ x: 0, y: plot.y }, { x: 0, y: baselineY }, { colors: areaColors });
   canvas.drawPath(parseSvgPath(`${linePath}V${baselineY}H${points[0].x}Z`), areaPaint);
-  canvas.drawPath(parseSvgPath(linePath), createStrokePaint(colors.perfect, 2.5));
-
-  const pointPaint = createFillPaint(colors.perfect);
-  for (const { x, y } of points) canvas.drawCircle(x, y, 3, pointPaint);
-  canvas.drawCircle(lastPoint.x, lastPoint.y, 4.5, pointPaint);
+  drawLine(canvas, points, colors.perfect);
+  canvas.drawCircle(lastPoint.x, lastPoint.y, 4.5, createFillPaint(colors.perfect));
   canvas.drawCircle(lastPoint.x, lastPoint.y, 2, createFillPaint(colors.surface));
 }

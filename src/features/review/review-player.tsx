@@ -1,0 +1,123 @@
+import { XStack } from '@tamagui/stacks';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Notice } from '@/components/ui/notice';
+import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-control';
+import { Stepper } from '@/components/ui/stepper';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { RecordingSettings } from '@/lib/engine/engine-settings';
+import { formatPercent } from '@/lib/format-text';
+import type { BackingTrack } from '@/lib/score/score';
+import { NotationSheet } from '@/player/notation/notation-sheet';
+import { PlayerFrame } from '@/player/player-frame';
+import { PlayerHeader } from '@/player/player-header';
+import { useActivityLookup } from '@/stores/progress/describe-activity';
+import { useSettingsStore } from '@/stores/settings-store';
+
+import { MarkCaption } from './mark-caption';
+import { PlayAgainButton } from './play-again-button';
+import type { ReviewDocument, ReviewedFile } from './review-document';
+import { ReviewTransport } from './review-transport';
+import { StarButton } from './star-button';
+import { useMarkOverlay } from './use-mark-overlay';
+import { type AudiblePart, useReviewSession } from './use-review-session';
+
+const AUDIBLE_PARTS: SegmentOption<AudiblePart>[] = [
+  { value: 'mine', label: 'Mine' },
+  { value: 'written', label: 'Written' },
+];
+
+/** The marks need more room than the notes alone. */
+const TABLET_ZOOM = 1.3;
+/** For a piece of at most `MAX_SHORT_BAR_COUNT` bars, such as a rudiment. */
+const SHORT_PIECE_ZOOM = 1.8;
+const MAX_SHORT_BAR_COUNT = 2;
+
+type ReviewPlayerProps = {
+  review: ReviewDocument;
+  file?: ReviewedFile;
+  /** Defaults to those stored in the take. */
+  backingTracks?: BackingTrack[];
+  recordingSettings?: RecordingSettings;
+  notice?: ReactNode;
+};
+
+export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
+  const { review, file, backingTracks = review.take.score.backingTracks, recordingSettings, notice } = props;
+  const { take, summary } = review;
+  const barCount = take.score.bars.length;
+  const { isTablet, isShort } = useWindowLayout();
+  const title = useActivityLookup()(summary.activity)?.title ?? (take.score.title || 'Your take');
+  const [audiblePart, setAudiblePart] = useState<AudiblePart>('mine');
+  const [acceptsAppDrums, setAcceptsAppDrums] = useState(false);
+  const [zoom, setZoom] = useState<number | null>(null);
+  const useKitSounds = useSettingsStore((settings) => settings.useKitSounds) && !acceptsAppDrums;
+  const { session, passes, pass, selectPass } = useReviewSession({ take, backingTracks, recordingSettings, audiblePart, useKitSounds });
+  const { overlay, selectedMark, visibleBars } = useMarkOverlay(pass, barCount);
+  const isPortraitPhone = !isTablet && !isShort;
+  const tabletZoom = barCount <= MAX_SHORT_BAR_COUNT ? SHORT_PIECE_ZOOM : TABLET_ZOOM;
+  const passNumber = passes.indexOf(pass) + 1;
+  const subject = passes.length > 1 ? `Pass ${passNumber} of ${passes.length}` : 'Review';
+
+  const partSwitch = <SegmentedControl label="Hear" options={AUDIBLE_PARTS} value={audiblePart} onChange={setAudiblePart} />;
+  const passStepper = passes.length > 1 && (
+    <Stepper
+      label="pass"
+      value={passNumber}
+      valueText={`Pass ${passNumber}`}
+      minimum={1}
+      maximum={passes.length}
+      onChange={(value) => selectPass(passes[value - 1])}
+    />
+  );
+  const transport = (
+    <ReviewTransport
+      session={session}
+      playAgainButton={<PlayAgainButton session={session} review={review} file={file} visibleBars={visibleBars} />}
+    />
+  );
+
+  return (
+    <PlayerFrame>
+      <PlayerHeader title={title} subtitle={`${subject} · ${formatPercent(pass.accuracy)} accuracy`}>
+        {isShort && transport}
+        {!isPortraitPhone && partSwitch}
+        <StarButton summary={summary} />
+      </PlayerHeader>
+      {isPortraitPhone && (passStepper ? (
+        <XStack flexWrap="wrap" justifyContent="space-between" rowGap={SPACING.sm}>
+          {partSwitch}
+          {passStepper}
+        </XStack>
+      ) : partSwitch)}
+      {notice}
+      {useKitSounds && (
+        <Notice icon="volume-mute" message="Your kit can’t play a take back. Playback needs Stickwork’s drums.">
+          <Chip label="Use them here" onPress={() => setAcceptsAppDrums(true)} />
+        </Notice>
+      )}
+      <Card flex={1} padding={0}>
+        <XStack minHeight={TOUCH_TARGET_SIZE} alignItems="center" marginTop={isShort ? 0 : SPACING.xs} paddingHorizontal={isTablet ? SPACING.xl : SPACING.md}>
+          <MarkCaption mark={selectedMark} />
+          {!isPortraitPhone && passStepper}
+        </XStack>
+        <NotationSheet
+          session={session}
+          scrollMode="page"
+          zoom={zoom ?? (isTablet ? tabletZoom : 1)}
+          onZoomChange={setZoom}
+          labels={take.score.drumParts[0].notes.some(({ hand }) => hand) ? 'sticking' : undefined}
+          overlay={overlay}
+          style={styles.notation}
+        />
+      </Card>
+      {!isShort && transport}
+    </PlayerFrame>
+  );
+}
+
+const styles = StyleSheet.create({ notation: { flex: 1 } });

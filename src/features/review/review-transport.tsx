@@ -1,0 +1,49 @@
+import { XStack } from '@tamagui/stacks';
+import type { ReactElement, ReactNode } from 'react';
+
+import { FrostedPanel } from '@/components/ui/frosted-panel';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { PlayButton } from '@/player/play-button';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { TempoControl } from '@/player/tools/tempo-control';
+
+type ReviewTransportProps = { session: PracticeSession; playAgainButton: ReactNode };
+
+export function ReviewTransport({ session, playAgainButton }: ReviewTransportProps): ReactElement {
+  const { isTablet, isShort } = useWindowLayout();
+  const playButton = (
+    <PlayButton
+      session={session}
+      size={isTablet ? undefined : TOUCH_TARGET_SIZE}
+      onPlay={() => void session.startPlayback({ countInBeatCount: 0 })}
+    />
+  );
+  if (isShort) {
+    return (
+      <XStack width={300} alignItems="center" gap={SPACING.sm}>
+        {playButton}
+        <TempoControl session={session} />
+        {playAgainButton}
+      </XStack>
+    );
+  }
+  if (isTablet) {
+    return (
+      <FrostedPanel alignSelf="center" width="100%" maxWidth={800} gap={SPACING.xl} padding={SPACING.sm} paddingRight={SPACING.md} borderRadius={RADIUS.pill}>
+        {playButton}
+        <TempoControl session={session} />
+        {playAgainButton}
+      </FrostedPanel>
+    );
+  }
+  return (
+    <FrostedPanel flexDirection="column" alignItems="stretch" gap={SPACING.sm} padding={SPACING.sm} borderRadius={RADIUS.xxl}>
+      <XStack alignItems="center" gap={SPACING.md} paddingRight={SPACING.md}>
+        {playButton}
+        <TempoControl session={session} />
+      </XStack>
+      {playAgainButton}
+    </FrostedPanel>
+  );
+}
