@@ -22,7 +22,10 @@ defineScreenshotTour('review', async (page, captureScreen) => {
   await page.getByRole('button', { name: /^Practise bars/ }).waitFor();
   await captureScreen('review');
 
-  await page.getByLabel('Sheet music', { exact: true }).last().click({ position: { x: 240, y: 90 } });
+  await page
+    .getByLabel('Sheet music', { exact: true })
+    .last()
+    .click({ position: { x: 240, y: 90 } });
   await page.getByRole('switch', { name: 'Star this take' }).click();
   await page.getByText(/^Starred\./).waitFor();
   await page.screenshot({ path: 'screenshots/review-selected.png' });

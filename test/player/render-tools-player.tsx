@@ -50,7 +50,7 @@ export async function renderToolsPlayer({ rows = { snare: 'xx' }, barCount = 1, 
           onClose={() => session.resetPlayback()}
           title="Finished"
           stats={[{ label: 'Score', value: String(result?.score) }]}
-          weakBars={{ barCount, finalRate: 1, onPractise: startPracticeLoop }}
+          weakBars={{ bars: session.score.bars, finalRate: 1, onPractise: startPracticeLoop }}
           primaryAction={{ label: 'Next', gesture: 'continue', onPress: onNext }}
           secondaryAction={{ label: 'Retry', gesture: 'retry', onPress: () => void session.restartPlayback() }}
         />

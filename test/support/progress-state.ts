@@ -17,7 +17,13 @@ export const INITIAL_PROGRESS: ProgressState = {
   fileProgress: [],
 };
 
-type RunOptions = Partial<RunResult> & { perfect?: number; good?: number; miss?: number; spreadMs?: number; biasesMs?: Record<string, number> };
+type RunOptions = Partial<RunResult> & {
+  perfect?: number;
+  good?: number;
+  miss?: number;
+  spreadMs?: number;
+  biasesMs?: Record<string, number>;
+};
 
 /** Returns a complete one-minute run at full tempo whose hits are alternately `spreadMs` before and after a lane's bias. */
 export function createRunResult({

@@ -35,7 +35,15 @@ function simulateDay(previousState: ProgressState, dayIndex: number, date: Date)
   const durationMs = (DAILY_MINUTES[dayIndex] * 60_000) / 3;
   const spreadMs = 29 - 0.4 * dayIndex + 2 * Math.sin(dayIndex * 1.7);
   const biasesMs = { hihat: -4, snare: -14 + 0.3 * dayIndex, kick: 32 - 0.85 * dayIndex };
-  const run = { durationMs, spreadMs, biasesMs, perfect: 150 + 2 * dayIndex, good: 22, miss: 8, maxCombo: 30 + 2 * dayIndex };
+  const run = {
+    durationMs,
+    spreadMs,
+    biasesMs,
+    perfect: 150 + 2 * dayIndex,
+    good: 22,
+    miss: 8,
+    maxCombo: 30 + 2 * dayIndex,
+  };
   const { id, startBpm } = RUDIMENTS[dayIndex % RUDIMENTS.length];
   let state =
     dayIndex % 26 === 0

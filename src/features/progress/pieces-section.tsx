@@ -42,7 +42,10 @@ function drawAccuracyLine(canvas: SkCanvas, { width, height }: Size, days: reado
 
 function AccuracyLine({ days, style }: { days: readonly PieceDay[]; style: StyleProp<ViewStyle> }): ReactElement {
   const { primary } = useColors();
-  const draw = useCallback((canvas: SkCanvas, size: Size) => drawAccuracyLine(canvas, size, days, primary), [days, primary]);
+  const draw = useCallback(
+    (canvas: SkCanvas, size: Size) => drawAccuracyLine(canvas, size, days, primary),
+    [days, primary],
+  );
   return <StaticCanvas draw={draw} style={style} />;
 }
 
@@ -90,7 +93,13 @@ export function PiecesSection(): ReactElement {
       <ExpandableSection title="Piece by piece" subtitle="Accuracy and clean tempo by date" items={pieces}>
         {(visiblePieces) => (
           <RowGroup>
-            {visiblePieces.length === 0 && <Row icon="trending-up" title="See a piece improve" subtitle="Play one through to the end to start its record." />}
+            {visiblePieces.length === 0 && (
+              <Row
+                icon="trending-up"
+                title="See a piece improve"
+                subtitle="Play one through to the end to start its record."
+              />
+            )}
             {visiblePieces.map((piece) => (
               <Row
                 key={getPieceKey(piece)}

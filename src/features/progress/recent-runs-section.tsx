@@ -21,7 +21,11 @@ export function RecentRunsSection({ takes }: { takes: readonly TakeSummary[] }):
         <RowGroup>
           {runs.length === 0 && <EmptyRunsRow />}
           {runs.map((run) => (
-            <RecentRunRow key={`${run.path}/${run.endedAt}`} run={run} take={takes.find(({ endedAt }) => endedAt === run.endedAt)} />
+            <RecentRunRow
+              key={`${run.path}/${run.endedAt}`}
+              run={run}
+              take={takes.find(({ endedAt }) => endedAt === run.endedAt)}
+            />
           ))}
         </RowGroup>
       )}
@@ -35,7 +39,14 @@ function RecentRunRow({ run, take }: { run: ListedRun; take?: TakeSummary }): Re
       <YStack flex={1}>
         <RunRow run={run} title={run.title} hasChevron={!take} onPress={() => router.navigate(run.path as Href)} />
       </YStack>
-      {take && <IconButton variant="tinted" icon="headset" label={`Review ${run.title}`} onPress={() => router.navigate(getReviewPath(take))} />}
+      {take && (
+        <IconButton
+          variant="tinted"
+          icon="headset"
+          label={`Review ${run.title}`}
+          onPress={() => router.navigate(getReviewPath(take))}
+        />
+      )}
     </XStack>
   );
 }

@@ -21,7 +21,9 @@ export function SavedTakesSection({ takes }: { takes: readonly TakeSummary[] }):
     <ExpandableSection title="Saved takes" subtitle="Your starred takes and your bests" items={savedTakes}>
       {(visibleTakes) => (
         <RowGroup>
-          {visibleTakes.length === 0 && <Row icon="star" title="Keep a take you like" subtitle="After a run, open Review and tap the star." />}
+          {visibleTakes.length === 0 && (
+            <Row icon="star" title="Keep a take you like" subtitle="After a run, open Review and tap the star." />
+          )}
           {visibleTakes.map((take) => (
             <RunRow
               key={take.id}

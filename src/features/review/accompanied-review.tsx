@@ -29,7 +29,11 @@ export function AccompaniedReview({ review }: ReviewProps): ReactElement {
   const item = findFile(activity);
   if (!item) return <UnaccompaniedReview review={review} message={MISSING_MESSAGE} />;
   if (item.fingerprint !== fingerprint) return <UnaccompaniedReview review={review} message={CHANGED_MESSAGE} />;
-  return item.kind === 'chart' ? <SongReview review={review} itemId={item.id} /> : <SheetReview review={review} itemId={item.id} />;
+  return item.kind === 'chart' ? (
+    <SongReview review={review} itemId={item.id} />
+  ) : (
+    <SheetReview review={review} itemId={item.id} />
+  );
 }
 
 function UnaccompaniedReview({ review, message }: ReviewProps & { message: string }): ReactElement {

@@ -29,7 +29,10 @@ function drawPointer(canvas: SkCanvas, { x, y }: PlacedMark, errorMs: number, si
   const direction = Math.sign(errorMs);
   const baseX = x + direction * POINTER_OFFSET + POINTER_TRAVEL * clamp(errorMs / GOOD_WINDOW_MS, -1.5, 1.5);
   const halfHeight = 0.6 * size;
-  canvas.drawPath(parseSvgPath(`M${baseX} ${y - halfHeight}V${y + halfHeight}L${baseX + direction * size} ${y}Z`), paint);
+  canvas.drawPath(
+    parseSvgPath(`M${baseX} ${y - halfHeight}V${y + halfHeight}L${baseX + direction * size} ${y}Z`),
+    paint,
+  );
 }
 
 function drawStray(canvas: SkCanvas, x: number, y: number, paint: SkPaint): void {
@@ -38,7 +41,12 @@ function drawStray(canvas: SkCanvas, x: number, y: number, paint: SkPaint): void
 }
 
 /** Draws the noteheads in the colours of their grades, with a shape for each fault. */
-export function drawMarks(canvas: SkCanvas, system: EngravedSystem, { fonts, paints }: NotationStyle, scene: MarkScene): void {
+export function drawMarks(
+  canvas: SkCanvas,
+  system: EngravedSystem,
+  { fonts, paints }: NotationStyle,
+  scene: MarkScene,
+): void {
   const { markIndex, barCount, selectedMark, colors } = scene;
   const boxPaint = createStrokePaint(colors.miss, 0.14);
   const strayPaint = createStrokePaint(colors.miss, 0.28);
@@ -63,7 +71,12 @@ export function drawMarks(canvas: SkCanvas, system: EngravedSystem, { fonts, pai
       drawPointer(canvas, placedMark, errorMs, POINTER_SIZES[grade], paints[grade]);
     }
     if (grade !== 'miss') continue;
-    const box = { x: x - MISS_BOX_RADIUS, y: y - MISS_BOX_RADIUS, width: 2 * MISS_BOX_RADIUS, height: 2 * MISS_BOX_RADIUS };
+    const box = {
+      x: x - MISS_BOX_RADIUS,
+      y: y - MISS_BOX_RADIUS,
+      width: 2 * MISS_BOX_RADIUS,
+      height: 2 * MISS_BOX_RADIUS,
+    };
     drawRoundedRect(canvas, box, 0.25, boxPaint);
     // Beside the chord, because the wrong drum's line can pass through the box or another notehead.
     if (wrongHitY !== null) drawStray(canvas, x + MISS_BOX_RADIUS + 1.5 * STRAY_RADIUS, wrongHitY, strayPaint);

@@ -24,7 +24,11 @@ type PlayAgainButtonProps = {
   visibleBars: BarRange | null;
 };
 
-function openSheetLoop({ itemId, storageKey, score }: ReviewedFile, { summary: { part } }: ReviewDocument, loop: PracticeLoop): void {
+function openSheetLoop(
+  { itemId, storageKey, score }: ReviewedFile,
+  { summary: { part } }: ReviewDocument,
+  loop: PracticeLoop,
+): void {
   updateSheetFile(storageKey, { partIndex: score.drumParts.indexOf(findPart(score, part)) });
   saveSuggestedLoop(storageKey, loop);
   router.replace(`/play/sheet/${itemId}`);

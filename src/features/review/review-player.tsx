@@ -56,14 +56,22 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
   const [acceptsAppDrums, setAcceptsAppDrums] = useState(false);
   const [zoom, setZoom] = useState<number | null>(null);
   const useKitSounds = useSettingsStore((settings) => settings.useKitSounds) && !acceptsAppDrums;
-  const { session, passes, pass, selectPass } = useReviewSession({ take, backingTracks, recordingSettings, audiblePart, useKitSounds });
+  const { session, passes, pass, selectPass } = useReviewSession({
+    take,
+    backingTracks,
+    recordingSettings,
+    audiblePart,
+    useKitSounds,
+  });
   const { overlay, selectedMark, visibleBars } = useMarkOverlay(pass, barCount);
   const isPortraitPhone = !isTablet && !isShort;
   const tabletZoom = barCount <= MAX_SHORT_BAR_COUNT ? SHORT_PIECE_ZOOM : TABLET_ZOOM;
   const passNumber = passes.indexOf(pass) + 1;
   const subject = passes.length > 1 ? `Pass ${passNumber} of ${passes.length}` : 'Review';
 
-  const partSwitch = <SegmentedControl label="Hear" options={AUDIBLE_PARTS} value={audiblePart} onChange={setAudiblePart} />;
+  const partSwitch = (
+    <SegmentedControl label="Hear" options={AUDIBLE_PARTS} value={audiblePart} onChange={setAudiblePart} />
+  );
   const passStepper = passes.length > 1 && (
     <Stepper
       label="pass"
@@ -88,12 +96,15 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
         {!isPortraitPhone && partSwitch}
         <StarButton summary={summary} />
       </PlayerHeader>
-      {isPortraitPhone && (passStepper ? (
-        <XStack flexWrap="wrap" justifyContent="space-between" rowGap={SPACING.sm}>
-          {partSwitch}
-          {passStepper}
-        </XStack>
-      ) : partSwitch)}
+      {isPortraitPhone &&
+        (passStepper ? (
+          <XStack flexWrap="wrap" justifyContent="space-between" rowGap={SPACING.sm}>
+            {partSwitch}
+            {passStepper}
+          </XStack>
+        ) : (
+          partSwitch
+        ))}
       {notice}
       {useKitSounds && (
         <Notice icon="volume-mute" message="Your kit can’t play a take back. Playback needs Stickwork’s drums.">
@@ -101,7 +112,12 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
         </Notice>
       )}
       <Card flex={1} padding={0}>
-        <XStack minHeight={TOUCH_TARGET_SIZE} alignItems="center" marginTop={isShort ? 0 : SPACING.xs} paddingHorizontal={isTablet ? SPACING.xl : SPACING.md}>
+        <XStack
+          minHeight={TOUCH_TARGET_SIZE}
+          alignItems="center"
+          marginTop={isShort ? 0 : SPACING.xs}
+          paddingHorizontal={isTablet ? SPACING.xl : SPACING.md}
+        >
           <MarkCaption mark={selectedMark} />
           {!isPortraitPhone && passStepper}
         </XStack>

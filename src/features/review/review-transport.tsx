@@ -30,7 +30,15 @@ export function ReviewTransport({ session, playAgainButton }: ReviewTransportPro
   }
   if (isTablet) {
     return (
-      <FrostedPanel alignSelf="center" width="100%" maxWidth={800} gap={SPACING.xl} padding={SPACING.sm} paddingRight={SPACING.md} borderRadius={RADIUS.pill}>
+      <FrostedPanel
+        alignSelf="center"
+        width="100%"
+        maxWidth={800}
+        gap={SPACING.xl}
+        padding={SPACING.sm}
+        paddingRight={SPACING.md}
+        borderRadius={RADIUS.pill}
+      >
         {playButton}
         <TempoControl session={session} />
         {playAgainButton}
@@ -38,7 +46,13 @@ export function ReviewTransport({ session, playAgainButton }: ReviewTransportPro
     );
   }
   return (
-    <FrostedPanel flexDirection="column" alignItems="stretch" gap={SPACING.sm} padding={SPACING.sm} borderRadius={RADIUS.xxl}>
+    <FrostedPanel
+      flexDirection="column"
+      alignItems="stretch"
+      gap={SPACING.sm}
+      padding={SPACING.sm}
+      borderRadius={RADIUS.xxl}
+    >
       <XStack alignItems="center" gap={SPACING.md} paddingRight={SPACING.md}>
         {playButton}
         <TempoControl session={session} />

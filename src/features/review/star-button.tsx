@@ -16,7 +16,8 @@ export function StarButton({ summary: { id, isStarred } }: { summary: TakeSummar
   const starredCount = useAvailableTakes().filter((take) => take.isStarred).length;
 
   function toggleStar(): void {
-    if (!hasAppFolder) return presentToast('Starred takes are kept in your app folder. Choose one in the Library first.');
+    if (!hasAppFolder)
+      return presentToast('Starred takes are kept in your app folder. Choose one in the Library first.');
     if (!isStarred && starredCount >= TAKE_LIMITS.starredCount) {
       return presentToast(`You can star ${TAKE_LIMITS.starredCount} takes. Remove a star from another one first.`);
     }
@@ -29,5 +30,13 @@ export function StarButton({ summary: { id, isStarred } }: { summary: TakeSummar
     );
   }
 
-  return <Chip label="Star this take" icon={isStarred ? 'star' : 'star-outline'} isIconOnly isSelected={isStarred} onPress={toggleStar} />;
+  return (
+    <Chip
+      label="Star this take"
+      icon={isStarred ? 'star' : 'star-outline'}
+      isIconOnly
+      isSelected={isStarred}
+      onPress={toggleStar}
+    />
+  );
 }

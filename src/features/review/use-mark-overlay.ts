@@ -19,7 +19,8 @@ export function useMarkOverlay(pass: TakePass, barCount: number): MarkOverlay {
   const selectedMark = selection?.pass === pass ? selection.mark : null;
   const overlay = useMemo(
     (): SheetOverlay => ({
-      drawNoteheads: (canvas, system, style) => drawMarks(canvas, system, style, { markIndex, barCount, selectedMark, colors }),
+      drawNoteheads: (canvas, system, style) =>
+        drawMarks(canvas, system, style, { markIndex, barCount, selectedMark, colors }),
       onPress: (system, point, touchRadius) =>
         setSelection({ pass, mark: findNearestMark(placeMarks(system, markIndex, barCount), point, touchRadius) }),
       onVisibleBarsChange: setVisibleBars,

@@ -27,7 +27,12 @@ type ReviewSessionOptions = {
   useKitSounds: boolean;
 };
 
-type ReviewSession = { session: PracticeSession; passes: TakePass[]; pass: TakePass; selectPass: (pass: TakePass) => void };
+type ReviewSession = {
+  session: PracticeSession;
+  passes: TakePass[];
+  pass: TakePass;
+  selectPass: (pass: TakePass) => void;
+};
 
 /** Returns the last pass with the most notes, because the first and the last pass of a loop are often incomplete. */
 function findLastWholePass(passes: readonly TakePass[]): TakePass {
@@ -43,11 +48,18 @@ export function useReviewSession(options: ReviewSessionOptions): ReviewSession {
   const score = useMemo(() => ({ ...take.score, backingTracks }), [take, backingTracks]);
   const alignedNotes = useMemo(() => alignNotesToBars(take.score, take.score.drumParts[0].notes), [take]);
   const displayedNotes = useMemo(
-    () => markAutomaticNotes(substituteLanes(take.score.drumParts[0].notes, take.performance.settings.laneSubstitutions), LANE_IDS),
+    () =>
+      markAutomaticNotes(
+        substituteLanes(take.score.drumParts[0].notes, take.performance.settings.laneSubstitutions),
+        LANE_IDS,
+      ),
     [take],
   );
   const audibleNotes = useMemo(
-    () => (audiblePart === 'mine' ? listPlayedNotes(performance, pass, alignedNotes) : markAutomaticNotes(alignedNotes, LANE_IDS)),
+    () =>
+      audiblePart === 'mine'
+        ? listPlayedNotes(performance, pass, alignedNotes)
+        : markAutomaticNotes(alignedNotes, LANE_IDS),
     [audiblePart, performance, pass, alignedNotes],
   );
   const isMetronomeEnabled = backingTracks.length === 0 && !recordingSettings?.recordingDurationMs;
@@ -64,7 +76,8 @@ export function useReviewSession(options: ReviewSessionOptions): ReviewSession {
 
   function selectPass(nextPass: TakePass): void {
     // A tempo that the user chose stays; otherwise it follows the passes of a speed-trainer run.
-    if (session.getState().rate === getPassRate(pass, alignedNotes)) session.setRate(getPassRate(nextPass, alignedNotes));
+    if (session.getState().rate === getPassRate(pass, alignedNotes))
+      session.setRate(getPassRate(nextPass, alignedNotes));
     setPass(nextPass);
   }
 

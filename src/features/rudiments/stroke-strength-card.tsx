@@ -25,7 +25,14 @@ export function StrokeStrengthCard({ session }: { session: PracticeSession }): R
   const phoneHeight = isShort ? 22 : 36;
 
   return (
-    <Card flexDirection="row" alignItems="center" gap={SPACING.md} paddingVertical={isShort ? SPACING.xs : SPACING.sm} paddingHorizontal={isTablet ? SPACING.xl : SPACING.md} borderRadius={RADIUS.lg}>
+    <Card
+      flexDirection="row"
+      alignItems="center"
+      gap={SPACING.md}
+      paddingVertical={isShort ? SPACING.xs : SPACING.sm}
+      paddingHorizontal={isTablet ? SPACING.xl : SPACING.md}
+      borderRadius={RADIUS.lg}
+    >
       <Text variant={isTablet ? 'caption' : 'label'} isMuted>
         Strength
       </Text>
@@ -38,11 +45,18 @@ export function StrokeStrengthCard({ session }: { session: PracticeSession }): R
           return (
             <View key={index} style={styles.column}>
               <View style={[styles.track, { height: isTablet ? 60 : phoneHeight }]}>
-                <View style={[styles.level, { height: `${(100 * (level?.velocity ?? 0)) / MAX_VELOCITY}%`, backgroundColor }]} />
+                <View
+                  style={[
+                    styles.level,
+                    { height: `${(100 * (level?.velocity ?? 0)) / MAX_VELOCITY}%`, backgroundColor },
+                  ]}
+                />
               </View>
-              {!isShort && <Text variant="label" isMuted align="center" maxFontSizeMultiplier={1}>
-                {note?.hand ?? '\u00A0'}
-              </Text>}
+              {!isShort && (
+                <Text variant="label" isMuted align="center" maxFontSizeMultiplier={1}>
+                  {note?.hand ?? '\u00A0'}
+                </Text>
+              )}
             </View>
           );
         })}

@@ -22,11 +22,16 @@ export const STROKE_KINDS = ['hit', 'softHit', 'pedal'] as const;
 export type StrokeKind = (typeof STROKE_KINDS)[number];
 
 /** Calls `onStroke` for every stroke that a run records. Returns the function that unsubscribes. */
-export function subscribeToStrokes(hitSource: HitSource, onStroke: (hit: LaneHit, kind: StrokeKind) => void): () => void {
+export function subscribeToStrokes(
+  hitSource: HitSource,
+  onStroke: (hit: LaneHit, kind: StrokeKind) => void,
+): () => void {
   const subscriptions = [
     hitSource.on('hit', (hit) => onStroke(hit, 'hit')),
     hitSource.on('softHit', (hit) => onStroke(hit, 'softHit')),
-    hitSource.on('pedal', (stroke) => onStroke({ ...stroke, lane: 'hihat', voice: 'hihatPedal', source: 'kit' }, 'pedal')),
+    hitSource.on('pedal', (stroke) =>
+      onStroke({ ...stroke, lane: 'hihat', voice: 'hihatPedal', source: 'kit' }, 'pedal'),
+    ),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -187,7 +187,9 @@ export class PracticeEngine {
   }
 
   updateSettings(changes: Partial<EngineSettings>): void {
-    const keys = (Object.keys(changes) as (keyof EngineSettings)[]).filter((key) => changes[key] !== this.settings[key]);
+    const keys = (Object.keys(changes) as (keyof EngineSettings)[]).filter(
+      (key) => changes[key] !== this.settings[key],
+    );
     if (keys.length === 0) return;
     if (JUDGING_SETTING_KEYS.some((key) => keys.includes(key))) this.run.recordJudgingChange();
     this.settings = { ...this.settings, ...changes };

@@ -15,7 +15,8 @@ import type { Segment } from './timeline';
 const MAX_COUNTED_IDLE_MS = 10_000;
 
 /** The engine's state when a result is taken. `rate` stands for both rates of a run that has not played yet. */
-type ResultContext = Pick<RunResult, 'isStepMode' | 'isComplete'> & Pick<Performance, 'notes' | 'settings'> & { rate: number };
+type ResultContext = Pick<RunResult, 'isStepMode' | 'isComplete'> &
+  Pick<Performance, 'notes' | 'settings'> & { rate: number };
 
 /** One attempt at a piece or a loop, across its pauses. */
 export class Run {

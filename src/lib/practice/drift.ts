@@ -55,7 +55,10 @@ function getResidualsMs(judgements: readonly NoteJudgement[], baseline: readonly
 /** A shift towards the beat is a recovery, so `sample` must also be off the beat in the direction of the shift. */
 function findDrift({ kind, baseline, sample }: Comparison): Drift | null {
   const residualsMs = getResidualsMs(sample, baseline);
-  const marginMs = Math.hypot(getConfidenceMargin(residualsMs), getConfidenceMargin(getResidualsMs(baseline, baseline)));
+  const marginMs = Math.hypot(
+    getConfidenceMargin(residualsMs),
+    getConfidenceMargin(getResidualsMs(baseline, baseline)),
+  );
   if (marginMs === Infinity) return null;
   const shiftMs = getMean(residualsMs);
   const sampleBiasMs = getMean(getErrorsMs(sample));

@@ -23,14 +23,18 @@ function getAccentRatio(accents: readonly KitNote[], taps: readonly KitNote[]): 
 }
 
 function compareHandStrength(taps: readonly KitNote[]): HandStrength | null {
-  const [left, right] = (['L', 'R'] as const).map((hand) => getVelocities(taps.filter(({ note }) => note.hand === hand)));
+  const [left, right] = (['L', 'R'] as const).map((hand) =>
+    getVelocities(taps.filter(({ note }) => note.hand === hand)),
+  );
   const margin = Math.hypot(getConfidenceMargin(left), getConfidenceMargin(right));
   if (margin === Infinity) return null;
   const difference = getMean(left) - getMean(right);
   const strongerLevel = Math.max(getMean(left), getMean(right));
   const differenceRatio = Math.abs(difference) / strongerLevel;
   if (differenceRatio < MAX_EVEN_RATIO) return margin <= 2 * MAX_EVEN_RATIO * strongerLevel ? { kind: 'even' } : null;
-  return Math.abs(difference) >= margin ? { kind: 'uneven', softerHand: difference < 0 ? 'L' : 'R', differenceRatio } : null;
+  return Math.abs(difference) >= margin
+    ? { kind: 'uneven', softerHand: difference < 0 ? 'L' : 'R', differenceRatio }
+    : null;
 }
 
 /** Compares accents with taps, and the taps that are written for each hand. */

@@ -59,7 +59,10 @@ export function describeDrift({ kind, shiftMs }: Drift): TimingText {
   if (kind === 'fills') {
     return { sentence: `You ${verb} the fills by ${distance}`, advice: 'Keep counting through each fill.' };
   }
-  return { sentence: `You ${verb} by ${distance} towards the end`, advice: 'Keep listening to the beat as you settle in.' };
+  return {
+    sentence: `You ${verb} by ${distance} towards the end`,
+    advice: 'Keep listening to the beat as you settle in.',
+  };
 }
 
 /** Returns the left-against-right sentence, or null when `notes` supports none. */

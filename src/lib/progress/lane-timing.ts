@@ -48,7 +48,11 @@ function mergeLaneTimings(first: LaneTiming, second: LaneTiming): LaneTiming {
   const getWeightedMean = (getValue: (timing: LaneTiming) => number): number =>
     (first.hitCount * getValue(first) + second.hitCount * getValue(second)) / hitCount;
   const spreadMs = Math.sqrt(getWeightedMean((timing) => timing.spreadMs ** 2));
-  return createLaneTiming(hitCount, getWeightedMean(({ biasMs }) => biasMs), spreadMs);
+  return createLaneTiming(
+    hitCount,
+    getWeightedMean(({ biasMs }) => biasMs),
+    spreadMs,
+  );
 }
 
 /** Adds `timings` to the week of `date`, and keeps the latest `MAX_WEEK_COUNT` weeks that have any. */
@@ -67,7 +71,9 @@ export function addLaneTimings(weeks: TimingWeeks, timings: LaneTimings, date: D
 /** Returns the weeks from the first one with practice to that of `todayKey`, and the lanes that have enough hits. */
 export function getTimingTrends(weeks: TimingWeeks, todayKey: DayKey): TimingTrends {
   const monday = startOfISOWeek(parseISO(todayKey));
-  const recentKeys = Array.from({ length: MAX_WEEK_COUNT }, (_, index) => getDayKey(subWeeks(monday, MAX_WEEK_COUNT - 1 - index)));
+  const recentKeys = Array.from({ length: MAX_WEEK_COUNT }, (_, index) =>
+    getDayKey(subWeeks(monday, MAX_WEEK_COUNT - 1 - index)),
+  );
   const weekKeys = recentKeys.slice(recentKeys.findIndex((weekKey) => weekKey in weeks));
   const lanes = LANE_IDS.map((lane) => ({
     lane,

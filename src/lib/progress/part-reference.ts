@@ -30,7 +30,9 @@ export function getPartReference(score: Score, part: DrumPart, variants: readonl
 
 /** The inverse of `getPartReference`. Returns the default part when `score` lacks the referenced one. */
 export function findPart({ drumParts }: Score, reference: PartReference | null): DrumPart {
-  return drumParts.filter(({ name }) => name === reference?.difficulty).at(reference?.duplicateIndex ?? 0) ?? drumParts[0];
+  return (
+    drumParts.filter(({ name }) => name === reference?.difficulty).at(reference?.duplicateIndex ?? 0) ?? drumParts[0]
+  );
 }
 
 export function isSamePart(first: PartReference, second: PartReference): boolean {

@@ -49,6 +49,8 @@ export function mergePieceHistories(previous: PieceHistory | undefined, added: P
   for (const day of [...(previous?.days ?? []), ...added.days]) {
     daysByDate.set(day.date, mergeDays(daysByDate.get(day.date) ?? day, day));
   }
-  const [firstDay, ...laterDays] = [...daysByDate.values()].sort((first, second) => (first.date < second.date ? -1 : 1));
+  const [firstDay, ...laterDays] = [...daysByDate.values()].sort((first, second) =>
+    first.date < second.date ? -1 : 1,
+  );
   return { ...added, days: [firstDay, ...laterDays.slice(1 - MAX_DAY_COUNT)] };
 }

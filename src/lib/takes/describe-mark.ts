@@ -14,7 +14,8 @@ function listFacts(mark: TakeMark): string[] {
   const { judgement, wrongHit } = mark;
   const { lane, grade, hit, errorMs } = judgement;
   const label = LANE_LABELS[lane];
-  if (wrongHit) return [`${LANE_LABELS[wrongHit.lane]} instead of ${label.toLowerCase()}`, ...describeVelocity(wrongHit)];
+  if (wrongHit)
+    return [`${LANE_LABELS[wrongHit.lane]} instead of ${label.toLowerCase()}`, ...describeVelocity(wrongHit)];
   if (!hit) return [label, grade === 'miss' ? 'Not played' : 'Rolled'];
   const untimedText = grade === 'miss' ? 'wrong hand' : 'rolled';
   const timing = errorMs === null ? untimedText : formatBias(errorMs);

@@ -12,7 +12,10 @@ type SystemGeometry = Pick<EngravedSystem, 'gradedGlyphs' | 'anchors' | 'bars'>;
 /** `x` and `y` are the centre of the notehead or the stray hit. `wrongHitY` is the line of the wrong drum. */
 export type PlacedMark = Point & { mark: TakeMark; wrongHitY: number | null };
 
-export type MarkIndex = { marksByNoteIndex: ReadonlyMap<number, TakeMark>; strayMarks: Extract<TakeMark, { kind: 'stray' }>[] };
+export type MarkIndex = {
+  marksByNoteIndex: ReadonlyMap<number, TakeMark>;
+  strayMarks: Extract<TakeMark, { kind: 'stray' }>[];
+};
 
 export function indexMarks(marks: readonly TakeMark[]): MarkIndex {
   const noteEntries = marks.flatMap((mark) =>
@@ -43,7 +46,11 @@ export function placeMarks(system: SystemGeometry, markIndex: MarkIndex, barCoun
 }
 
 /** Returns the mark nearest to `point`, or null when none is within `maxDistance`. */
-export function findNearestMark(placedMarks: readonly PlacedMark[], point: Point, maxDistance: number): TakeMark | null {
+export function findNearestMark(
+  placedMarks: readonly PlacedMark[],
+  point: Point,
+  maxDistance: number,
+): TakeMark | null {
   let nearestMark = null;
   let nearestDistance = maxDistance;
   for (const { mark, x, y, wrongHitY } of placedMarks) {

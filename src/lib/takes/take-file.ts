@@ -14,7 +14,18 @@ function encodeHit(hit: RecordedHit): HitRow {
 
 function decodeHit(row: HitRow): RecordedHit {
   const [kind, lane, voice, velocity, source, hand, isPenaltyExempt, audioTimeMs, timeMs, passIndex] = row;
-  return { kind, lane, voice, velocity, source, hand: hand ?? undefined, isPenaltyExempt, audioTimeMs, timeMs, passIndex };
+  return {
+    kind,
+    lane,
+    voice,
+    velocity,
+    source,
+    hand: hand ?? undefined,
+    isPenaltyExempt,
+    audioTimeMs,
+    timeMs,
+    passIndex,
+  };
 }
 
 function encodeJudgement(judgement: NoteJudgement, hitIndex: number | null): JudgementRow {

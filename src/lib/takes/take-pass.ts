@@ -11,8 +11,7 @@ import { getVoiceArticulation } from '../score/voices';
 /** Something to show in the score: a judged note, or a hit that belongs to none. */
 export type TakeMark =
   /** `wrongHit` is a stray hit on another drum at the time of a note that was not played. */
-  | { kind: 'note'; judgement: NoteJudgement; wrongHit: RecordedHit | null }
-  | { kind: 'stray'; hit: RecordedHit };
+  { kind: 'note'; judgement: NoteJudgement; wrongHit: RecordedHit | null } | { kind: 'stray'; hit: RecordedHit };
 
 /** One time through the piece or its loop. */
 export type TakePass = { passIndex: number; judgements: NoteJudgement[]; strayHits: RecordedHit[]; accuracy: number };
@@ -48,7 +47,11 @@ export function listMarks({ judgements, strayHits }: TakePass): TakeMark[] {
     }
     return null;
   }
-  const noteMarks = judgements.map((judgement): TakeMark => ({ kind: 'note', judgement, wrongHit: claimWrongHit(judgement) }));
+  const noteMarks = judgements.map((judgement): TakeMark => ({
+    kind: 'note',
+    judgement,
+    wrongHit: claimWrongHit(judgement),
+  }));
   return [...noteMarks, ...Array.from(unclaimedHits, (hit): TakeMark => ({ kind: 'stray', hit }))];
 }
 
@@ -68,16 +71,27 @@ function createStrokeNote({ lane, voice, velocity, timeMs }: RecordedHit): Align
 }
 
 /** Returns the strokes without a grade, such as grace strokes, except those of a lead-in or a bar that a resume repeats. */
-function listUngradedHits({ hits, judgements, strayHits }: Take['performance'], passIndex: number): RecordedHit[] {
+function listUngradedHits(performance: Take['performance'], passIndex: number): RecordedHit[] {
+  const { hits, judgements, strayHits, transportEvents } = performance;
   const gradedHits = new Set(judgements.map(({ hit }) => hit));
   const penalizedHits = new Set(strayHits);
-  const startMs = judgements[0].audioTimeMs - STRAY_LOOKAHEAD_MS;
-  let reachedMs = -Infinity;
+  const firstNoteMs = judgements[0].audioTimeMs - STRAY_LOOKAHEAD_MS;
+  const startTimesMs = transportEvents.flatMap((event) => (event.kind === 'start' ? event.plan.audioStartMs : []));
+  let lastGradedHit: RecordedHit | undefined;
+  function isRepeated({ timeMs, audioTimeMs }: RecordedHit, reached: RecordedHit): boolean {
+    const hasResumed = startTimesMs.some(
+      (startMs) => startMs > reached.audioTimeMs && startMs - GOOD_WINDOW_MS <= audioTimeMs,
+    );
+    return hasResumed && timeMs <= reached.timeMs + GOOD_WINDOW_MS;
+  }
   return hits.filter((hit) => {
     if (hit.passIndex !== passIndex || hit.kind === 'softHit') return false;
-    if (gradedHits.has(hit)) reachedMs = Math.max(reachedMs, hit.timeMs);
-    const isInSequence = hit.audioTimeMs >= startMs && hit.timeMs >= reachedMs - GOOD_WINDOW_MS;
-    return !gradedHits.has(hit) && (isInSequence || penalizedHits.has(hit));
+    if (gradedHits.has(hit)) {
+      lastGradedHit = hit;
+      return false;
+    }
+    if (penalizedHits.has(hit)) return true;
+    return hit.audioTimeMs >= firstNoteMs && !(lastGradedHit && isRepeated(hit, lastGradedHit));
   });
 }
 

@@ -33,7 +33,13 @@ const scoreSchema = z.looseObject({
     z.object({
       name: z.string(),
       notes: z.array(
-        z.looseObject({ timeMs: z.number(), tick: z.number(), lane: laneSchema, velocity: z.number(), bar: indexSchema }),
+        z.looseObject({
+          timeMs: z.number(),
+          tick: z.number(),
+          lane: laneSchema,
+          velocity: z.number(),
+          bar: indexSchema,
+        }),
       ),
     }),
   ]),
@@ -64,7 +70,10 @@ const transportEventSchema = z.discriminatedUnion('kind', [
     kind: z.literal('stop'),
     hitCount: indexSchema,
     // JSON writes the -Infinity of a playback that had settled nothing as null.
-    settledMs: z.number().nullable().transform((settledMs) => settledMs ?? -Infinity),
+    settledMs: z
+      .number()
+      .nullable()
+      .transform((settledMs) => settledMs ?? -Infinity),
   }),
 ]);
 

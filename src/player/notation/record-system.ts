@@ -17,7 +17,12 @@ export type RecordedSystem = Omit<EngravedSystem, 'staff' | 'music'> & {
 
 export type DrawNoteheads = (canvas: SkCanvas, system: EngravedSystem, style: NotationStyle) => void;
 
-export function recordSystem(measured: MeasuredScore, frame: SystemFrame, style: NotationStyle, drawNoteheads: DrawNoteheads = drawUngradedGlyphs): RecordedSystem {
+export function recordSystem(
+  measured: MeasuredScore,
+  frame: SystemFrame,
+  style: NotationStyle,
+  drawNoteheads: DrawNoteheads = drawUngradedGlyphs,
+): RecordedSystem {
   const system = engraveSystem(measured, frame);
   const { staff, music, ...geometry } = system;
   return {
@@ -32,11 +37,16 @@ export function recordSystem(measured: MeasuredScore, frame: SystemFrame, style:
 type SystemRecorder = (frames: readonly SystemFrame[]) => RecordedSystem[];
 
 /** Returns a function that records `frames`, reusing the systems of its previous call. */
-export function createSystemRecorder(measured: MeasuredScore, style: NotationStyle, drawNoteheads?: DrawNoteheads): SystemRecorder {
+export function createSystemRecorder(
+  measured: MeasuredScore,
+  style: NotationStyle,
+  drawNoteheads?: DrawNoteheads,
+): SystemRecorder {
   let recorded: RecordedSystem[] = [];
   return (frames) => {
     recorded = frames.map(
-      (frame) => recorded.find((system) => system.frame === frame) ?? recordSystem(measured, frame, style, drawNoteheads),
+      (frame) =>
+        recorded.find((system) => system.frame === frame) ?? recordSystem(measured, frame, style, drawNoteheads),
     );
     return recorded;
   };

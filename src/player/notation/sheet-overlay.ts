@@ -21,7 +21,11 @@ export type SheetOverlay = {
   onVisibleBarsChange: (bars: BarRange) => void;
 };
 
-export function pressOverlay(overlay: SheetOverlay, { measured, systems, staffSpace }: SheetLayout, point: PagePoint): void {
+export function pressOverlay(
+  overlay: SheetOverlay,
+  { measured, systems, staffSpace }: SheetLayout,
+  point: PagePoint,
+): void {
   const frame = systems[findSystemAtY(systems, point.y)];
   const systemPoint = { x: point.x / frame.scale, y: (point.y - frame.staffY) / frame.scale };
   overlay.onPress(engraveSystem(measured, frame), systemPoint, TOUCH_TARGET_SIZE / 2 / staffSpace / frame.scale);

@@ -58,13 +58,21 @@ export function SheetPage(props: SheetPageProps): ReactElement {
     if (overlay) pressOverlay(overlay, layout, point);
     selection.seekToPoint(point);
   };
-  const { gesture, pinchScale } = useSheetGestures({ layout, viewport, scroll, selection, zoom, onZoomChange, onTap: handleTap });
+  const { gesture, pinchScale } = useSheetGestures({
+    layout,
+    viewport,
+    scroll,
+    selection,
+    zoom,
+    onZoomChange,
+    onTap: handleTap,
+  });
 
   const { scrollY } = scroll;
   const { displayedLoop, loopHandles } = selection;
   const systems = useNearbySystems(layout, style, scrollY, viewport.height, overlay?.drawNoteheads);
   useVisibleBars(layout, scrollY, viewport.height, overlay?.onVisibleBarsChange);
-  const preview = useLinePreview(session, layout, viewport, style);
+  const preview = useLinePreview(session, layout, viewport, style, overlay?.drawNoteheads);
   const scene = useMemo((): SheetScene => {
     const { staffSpace, margin } = layout;
     const barCount = layout.measured.playedBars.length;
@@ -115,7 +123,10 @@ function useNearbySystems(
       if (index !== previousIndex) scheduleOnRN(setPageIndex, index);
     },
   );
-  const recordSystems = useMemo(() => createSystemRecorder(measured, style, drawNoteheads), [measured, style, drawNoteheads]);
+  const recordSystems = useMemo(
+    () => createSystemRecorder(measured, style, drawNoteheads),
+    [measured, style, drawNoteheads],
+  );
   return useMemo(
     () => recordSystems(getNearbySystems(systems, pageIndex, viewHeight)),
     [recordSystems, systems, pageIndex, viewHeight],

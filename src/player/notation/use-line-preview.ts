@@ -7,7 +7,7 @@ import { findLinePreview, type SheetViewport } from '@/lib/notation/sheet-scroll
 
 import type { SheetScene } from './draw-sheet';
 import type { NotationStyle } from './notation-style';
-import { recordSystem } from './record-system';
+import { type DrawNoteheads, recordSystem } from './record-system';
 import type { PracticeSession } from '../session/practice-session';
 import { useSessionState } from '../session/use-practice-session';
 
@@ -17,6 +17,7 @@ export function useLinePreview(
   { measured }: SheetLayout,
   viewport: SheetViewport,
   style: NotationStyle,
+  drawNoteheads?: DrawNoteheads,
 ): SheetScene['preview'] {
   // The selector returns an index only when there is a preview, so other line changes cause no render.
   const visitIndex = useSessionState(session, ({ status, barIndex }) => {
@@ -25,6 +26,6 @@ export function useLinePreview(
   });
   return useMemo(() => {
     const preview = visitIndex === null ? null : findLinePreview(viewport, visitIndex);
-    return preview && { system: recordSystem(measured, preview.frame, style), top: preview.top };
-  }, [measured, viewport, style, visitIndex]);
+    return preview && { system: recordSystem(measured, preview.frame, style, drawNoteheads), top: preview.top };
+  }, [measured, viewport, style, drawNoteheads, visitIndex]);
 }

@@ -16,8 +16,18 @@ export function DynamicsCard({ remarks }: { remarks: readonly DynamicsRemark[] }
     <ResultCard title="Your touch" caption={advice ?? 'You played it the way it’s written.'}>
       <XStack flexWrap="wrap" columnGap={SPACING.xl} rowGap={SPACING.sm}>
         {remarks.map(({ label, text, isMastered }) => (
-          <XStack key={label} accessible role="group" aria-label={`${label}: ${text}`} alignItems="center" gap={SPACING.sm}>
-            <Icon name={isMastered ? 'checkmark-circle' : 'alert-circle'} color={isMastered ? colors.perfect : colors.good} />
+          <XStack
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${text}`}
+            alignItems="center"
+            gap={SPACING.sm}
+          >
+            <Icon
+              name={isMastered ? 'checkmark-circle' : 'alert-circle'}
+              color={isMastered ? colors.perfect : colors.good}
+            />
             <YStack>
               <Text variant="label" weight="medium" isMuted>
                 {label}

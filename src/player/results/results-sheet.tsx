@@ -76,13 +76,16 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
   const hasColumns = isShort && (hasBarStrip || analysis !== null);
 
-  const reviewPath = useLatestTakeStore(({ latest }) => (latest?.result === result ? getReviewPath(latest.summary) : null));
+  const reviewPath = useLatestTakeStore(({ latest }) =>
+    latest?.result === result ? getReviewPath(latest.summary) : null,
+  );
   const returnsTo: ReviewReturn = weakBars ? 'loop' : 'retry';
 
   const resumeFromReview = useEffectEvent(() => {
     const request = consumePlayRequest();
     if (request?.loop) weakBars?.onPractise(request.loop);
-    else if (request) ([primaryAction, secondaryAction].find((action) => action?.gesture === 'retry') ?? primaryAction).onPress();
+    else if (request)
+      ([primaryAction, secondaryAction].find((action) => action?.gesture === 'retry') ?? primaryAction).onPress();
   });
   useEffect(() => resumeFromReview(), []);
 

@@ -92,14 +92,24 @@ export function WeakBarsCard(props: WeakBarsOptions & { result: RunResult }): Re
       }
     >
       <YStack gap={2}>
-        <StaticCanvas draw={draw} label={`Accuracy in ${formatBarRange(bars, playedBars).toLowerCase()}`} style={styles.strip} />
+        <StaticCanvas
+          draw={draw}
+          label={`Accuracy in ${formatBarRange(bars, playedBars).toLowerCase()}`}
+          style={styles.strip}
+        />
         <BarAxis bars={bars} playedBars={playedBars} />
       </YStack>
     </ResultCard>
   );
 }
 
-function BarAxis({ bars, playedBars: { startBar, endBar } }: { bars: readonly Bar[]; playedBars: BarRange }): ReactElement {
+function BarAxis({
+  bars,
+  playedBars: { startBar, endBar },
+}: {
+  bars: readonly Bar[];
+  playedBars: BarRange;
+}): ReactElement {
   const labelsEveryBar = endBar - startBar <= MAX_LABELLED_BAR_COUNT;
   const barIndices = labelsEveryBar
     ? Array.from({ length: endBar - startBar }, (_, offset) => startBar + offset)
@@ -107,7 +117,17 @@ function BarAxis({ bars, playedBars: { startBar, endBar } }: { bars: readonly Ba
   return (
     <XStack aria-hidden justifyContent="space-between">
       {barIndices.map((barIndex) => (
-        <Text key={barIndex} variant="label" weight="medium" isMuted isNumeric align="center" numberOfLines={1} maxFontSizeMultiplier={1.1} style={labelsEveryBar && styles.barLabel}>
+        <Text
+          key={barIndex}
+          variant="label"
+          weight="medium"
+          isMuted
+          isNumeric
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={labelsEveryBar && styles.barLabel}
+        >
           {labelsEveryBar ? getBarLabel(bars, barIndex).number : `Bar ${formatBarLabel(getBarLabel(bars, barIndex))}`}
         </Text>
       ))}

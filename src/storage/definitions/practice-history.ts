@@ -36,7 +36,9 @@ export const practiceHistoryDefinition = defineStore({
   migrations: [
     defineMigration({
       fromVersion: 1,
-      schema: historySchema.omit({ lastRunNumber: true, timingWeeks: true }).extend({ recentRuns: z.array(recentRunV1Schema) }),
+      schema: historySchema
+        .omit({ lastRunNumber: true, timingWeeks: true })
+        .extend({ recentRuns: z.array(recentRunV1Schema) }),
       migrateState: (history, readOtherState) => ({
         ...history,
         recentRuns: removeRepeatedActivities(history.recentRuns.map((run) => migrateRecentRun(run, readOtherState))),

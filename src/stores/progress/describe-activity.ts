@@ -48,7 +48,10 @@ function describeActivity(reference: ActivityReference, lookUpFile: FileLookup):
 export function useFileLookup(): FileLookup {
   const items = useLibraryStore((state) => state.items);
   const keys = useStorageKeysStore();
-  return useCallback((reference) => findFile({ items, getKey: (item) => getStorageKey(item, keys) }, reference), [items, keys]);
+  return useCallback(
+    (reference) => findFile({ items, getKey: (item) => getStorageKey(item, keys) }, reference),
+    [items, keys],
+  );
 }
 
 /**

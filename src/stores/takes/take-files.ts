@@ -33,7 +33,9 @@ export function readTakeFile(fileStore: FileStore, take: TakeLocation): Promise<
 
 export function writeTakeFile(fileStore: FileStore, take: TakeLocation, bytes: Uint8Array): Promise<void> {
   const path = getTakePath(take);
-  return take.isStarred ? fileStore.libraryDirectory.replaceFile(path, bytes) : fileStore.privateDirectory.writeFile(path, bytes);
+  return take.isStarred
+    ? fileStore.libraryDirectory.replaceFile(path, bytes)
+    : fileStore.privateDirectory.writeFile(path, bytes);
 }
 
 export function deleteTakeFile(fileStore: FileStore, take: TakeLocation): Promise<void> {

@@ -57,10 +57,13 @@ function createTake({ score, notes, result }: EndedRun, { part }: TakeSummary): 
 async function storeTake(fileStore: FileStore, summary: TakeSummary, take: Take): Promise<void> {
   const bytes = encodeTake(take);
   const byteCount = bytes.length;
-  if (byteCount > TAKE_LIMITS.fileByteCount) throw new RangeError(`byteCount ${byteCount} exceeds ${TAKE_LIMITS.fileByteCount}`);
+  if (byteCount > TAKE_LIMITS.fileByteCount)
+    throw new RangeError(`byteCount ${byteCount} exceeds ${TAKE_LIMITS.fileByteCount}`);
   await writeTakeFile(fileStore, summary, bytes);
   const paths = new Set(await listPrivateTakePaths(fileStore));
-  const existingTakes = useTakesStore.getState().takes.filter((other) => other.isStarred || paths.has(getTakePath(other)));
+  const existingTakes = useTakesStore
+    .getState()
+    .takes.filter((other) => other.isStarred || paths.has(getTakePath(other)));
   const takes = addTake(existingTakes, { ...summary, byteCount });
   useTakesStore.setState({ takes });
   for (const keptTake of takes) paths.delete(getTakePath(keptTake));

@@ -6,7 +6,7 @@ export const SONG_PATH = 'Night Drive.sng';
 export const SONG_BYTES = new Uint8Array(readFileSync('assets/starters/night-drive-song.sng'));
 
 /** The `id` of a route that does not take a library item. */
-const ROUTE_IDS = { '/play/lesson/[id]': 'hihat-1', '/play/rudiment/[id]': '1' };
+const ROUTE_IDS = { '/play/lesson/[id]': 'hihat-1', '/play/rudiment/[id]': '1', '/play/review/[id]': '1' };
 
 /** One URL for each screen in src/app. The library must hold the song at `SONG_PATH`. */
 export const ROUTE_URLS = readdirSync('src/app', { recursive: true, encoding: 'utf8' })

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { usePathname } from 'expo-router';
 import { Text } from 'react-native';
 
@@ -10,7 +10,7 @@ import { setResumeActivity } from '@/stores/resume-store';
 import { addLibraryFiles, renderAppWithFiles } from '../../support/library';
 import { buildGrooveMidi } from '../../support/library-files';
 import { recordFileRun } from '../../support/record-file-run';
-import { pressButton } from '../../support/render-app';
+import { advanceTime } from '../../support/render-app';
 
 const FILES = { 'Rock.mid': buildGrooveMidi('Rock') };
 
@@ -46,13 +46,14 @@ describe.each([
   ['a recent run', recordFileRun, (title) => title],
   ['the resume bar', setResumeFile, (title) => `Resume ${title}`],
 ])('%s', (_, playFile, getLabel) => {
-  const queryButton = (title) => screen.queryByRole('button', { name: getLabel(title) });
+  const queryButton = (title) => screen.queryByLabelText(getLabel(title));
 
   test('opens a moved file at its new path', async () => {
     const services = await renderPlayedFile(playFile);
     await services.fileStore.libraryDirectory.moveEntry('Rock.mid', 'Old/Rock.mid');
     await addLibraryFiles(services, {});
-    await pressButton(getLabel('Rock'));
+    fireEvent.press(queryButton('Rock'));
+    await advanceTime(0);
     expect(screen.getByText(`/play/sheet/${getItemId('Old/Rock.mid')}`)).toBeOnTheScreen();
   });
 

@@ -41,7 +41,9 @@ async function tapSecondNote() {
 
 function spyOnSnares({ audioOutput }) {
   const spy = jest.spyOn(audioOutput, 'scheduleDrum');
-  return (startMs) => [...new Set(spy.mock.calls.filter(([voice]) => voice === 'snare').map((call) => Math.round(call[2] - startMs)))];
+  return (startMs) => [
+    ...new Set(spy.mock.calls.filter(([voice]) => voice === 'snare').map((call) => Math.round(call[2] - startMs))),
+  ];
 }
 
 test('a stored take shows the same result after a restart', async () => {

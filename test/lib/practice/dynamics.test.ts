@@ -25,7 +25,10 @@ test.each([
 });
 
 test.each([30, 80, 120])('playing everything at velocity %d earns neither', (velocity) => {
-  expect(getRemarks(ACCENTS_AND_GHOSTS, () => ({ velocity }), { velocityNoise: 4 })).toEqual(['Accented 0 of 8', 'Ghosted 0 of 8']);
+  expect(getRemarks(ACCENTS_AND_GHOSTS, () => ({ velocity }), { velocityNoise: 4 })).toEqual([
+    'Accented 0 of 8',
+    'Ghosted 0 of 8',
+  ]);
 });
 
 test('each drum has its own level', () => {
@@ -59,7 +62,6 @@ test('too few notes get no remark', () => {
 });
 
 describe('a paradiddle', () => {
-
   const { performance } = simulatePlayer(buildRudimentScore(RUDIMENTS[15], false));
 
   /** Repeats the played bar eight times with the velocities of `getVelocity`. */
@@ -74,7 +76,10 @@ describe('a paradiddle', () => {
   }
 
   test('reports the contrast of its accents', () => {
-    expect(getBalanceRemarks(({ dynamic }) => (dynamic ? 105 : 70))).toEqual(['Accents 50 % above taps', 'Equally strong']);
+    expect(getBalanceRemarks(({ dynamic }) => (dynamic ? 105 : 70))).toEqual([
+      'Accents 50 % above taps',
+      'Equally strong',
+    ]);
   });
 
   test('reports a softer hand', () => {

@@ -10,7 +10,11 @@ function getVelocities(notes, hits) {
 }
 
 test('a flam shows its main stroke', () => {
-  const hits = [{ timeMs: 470, velocity: 30 }, { timeMs: 500, velocity: 110 }, { timeMs: 1000, velocity: 70 }];
+  const hits = [
+    { timeMs: 470, velocity: 30 },
+    { timeMs: 500, velocity: 110 },
+    { timeMs: 1000, velocity: 70 },
+  ];
   expect(getVelocities([{ timeMs: 500, ornament: 'flam' }, { timeMs: 1000 }], hits)).toEqual([110, 70]);
 });
 

@@ -12,25 +12,42 @@ const MONDAY = new Date(2027, 0, 4, 12);
 function playKickBiases(...runs) {
   return runs.reduce(
     (state, [dayIndex, kick, perfect = 40]) =>
-      applyResult(state, createSheetActivity(), createRunResult({ perfect, biasesMs: { kick } }), addDays(MONDAY, dayIndex)),
+      applyResult(
+        state,
+        createSheetActivity(),
+        createRunResult({ perfect, biasesMs: { kick } }),
+        addDays(MONDAY, dayIndex),
+      ),
     INITIAL_PROGRESS,
   ).history.timingWeeks;
 }
 
 function playPiece(...runs) {
   return runs
-    .map(([dayIndex, result]) => createRunRecord(createSheetActivity(), createRunResult(result), { runNumber: 1, now: addDays(MONDAY, dayIndex) }))
+    .map(([dayIndex, result]) =>
+      createRunRecord(createSheetActivity(), createRunResult(result), { runNumber: 1, now: addDays(MONDAY, dayIndex) }),
+    )
     .map(createPieceHistory)
     .reduce(mergePieceHistories);
 }
 
 test('a week weights the bias of each run by its hits', () => {
-  expect(playKickBiases([0, 30, 60], [6, 10, 20])).toEqual({ '2027-01-04': { kick: { hitCount: 80, biasMs: 25, spreadMs: 10 } } });
+  expect(playKickBiases([0, 30, 60], [6, 10, 20])).toEqual({
+    '2027-01-04': { kick: { hitCount: 80, biasMs: 25, spreadMs: 10 } },
+  });
 });
 
 test('a trend leaves a gap for a week without practice', () => {
   const { lanes } = getTimingTrends(playKickBiases([0, 28], [14, 9]), '2027-01-20');
-  expect(lanes).toMatchObject([{ lane: 'kick', weeks: [{ weekIndex: 0, biasMs: 28 }, { weekIndex: 2, biasMs: 9 }] }]);
+  expect(lanes).toMatchObject([
+    {
+      lane: 'kick',
+      weeks: [
+        { weekIndex: 0, biasMs: 28 },
+        { weekIndex: 2, biasMs: 9 },
+      ],
+    },
+  ]);
 });
 
 test('a week with few hits has no trend', () => {
@@ -42,7 +59,11 @@ test('26 weeks are kept', () => {
 });
 
 test('a day keeps its most accurate run and its fastest clean tempo', () => {
-  const { days } = playPiece([0, { minRate: 0.7 }], [0, { perfect: 38, miss: 2, minRate: 0.8 }], [0, { perfect: 20, miss: 20 }]);
+  const { days } = playPiece(
+    [0, { minRate: 0.7 }],
+    [0, { perfect: 38, miss: 2, minRate: 0.8 }],
+    [0, { perfect: 20, miss: 20 }],
+  );
   expect(days).toEqual([{ date: '2027-01-04', bestRun: { accuracy: 1, tempo: 70 }, cleanTempo: 80 }]);
 });
 

@@ -21,7 +21,13 @@ function reopenTake(score, { performance }) {
 
 function getOutcome({ judgements, strayHits }) {
   return {
-    notes: judgements.map(({ noteIndices, passIndex, grade, errorMs, hit }) => [noteIndices, passIndex, grade, errorMs, hit?.velocity]),
+    notes: judgements.map(({ noteIndices, passIndex, grade, errorMs, hit }) => [
+      noteIndices,
+      passIndex,
+      grade,
+      errorMs,
+      hit?.velocity,
+    ]),
     strays: strayHits.map(({ lane, timeMs }) => [lane, timeMs]),
   };
 }
@@ -46,7 +52,10 @@ test.each([
   startWithoutCountIn();
   advanceTo(3000, HITS);
   interruptRun(engine);
-  advanceTo(17_000, HITS.filter(({ timeMs }) => timeMs > 3000));
+  advanceTo(
+    17_000,
+    HITS.filter(({ timeMs }) => timeMs > 3000),
+  );
   const result = engine.getResult();
   expect(getOutcome(reopenTake(SCORE, result).performance)).toEqual(getOutcome(result.performance));
 });

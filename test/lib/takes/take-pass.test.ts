@@ -15,13 +15,20 @@ function getPlayedTimesMs(performance, passNumber = 1) {
 function playLoop(timesMs) {
   const simulation = createSimulation(SCORE, { initialPlayback: { loop: { startBar: 0, endBar: 1 } } });
   simulation.startWithoutCountIn();
-  simulation.advanceTo(3900, timesMs.map((timeMs) => ({ timeMs })));
+  simulation.advanceTo(
+    3900,
+    timesMs.map((timeMs) => ({ timeMs })),
+  );
   simulation.engine.finishRun();
   return simulation.engine.getResult().performance;
 }
 
 test('marks name the timing, the wrong drum, the unplayed note and the stray hit', () => {
-  const hits = [{ timeMs: 42, velocity: 96 }, { lane: 'tom1', timeMs: 510 }, { lane: 'ride', timeMs: 1250 }];
+  const hits = [
+    { timeMs: 42, velocity: 96 },
+    { lane: 'tom1', timeMs: 510 },
+    { lane: 'ride', timeMs: 1250 },
+  ];
   const marks = listMarks(listPasses(playScore(SCORE, hits).performance)[0]).map(describeMark);
   expect([...marks.slice(0, 3), marks.at(-1)]).toEqual([
     'Snare · Good · 42 ms late · Velocity 96',

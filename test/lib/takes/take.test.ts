@@ -14,7 +14,11 @@ function getKeptIds(...takes) {
 }
 
 test('a piece keeps its latest, best and starred takes', () => {
-  const earlierTakes = [createTake('plain'), createTake('starred', { isStarred: true }), createTake('best', { isBest: true })];
+  const earlierTakes = [
+    createTake('plain'),
+    createTake('starred', { isStarred: true }),
+    createTake('best', { isBest: true }),
+  ];
   expect(addTake(earlierTakes, createTake('latest')).map(({ id }) => id)).toEqual(['latest', 'starred', 'best']);
 });
 

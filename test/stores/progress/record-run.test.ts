@@ -64,7 +64,11 @@ describe('a lesson', () => {
     const writeValue = jest.spyOn(keyValueStore, 'writeValue');
     recordRun(LESSON, createRunResult());
     await waitForWrites();
-    expect(writeValue.mock.calls.map(([key]) => key)).toEqual(['store/profile', 'store/practice-history']);
+    expect(writeValue.mock.calls.map(([key]) => key)).toEqual([
+      'store/profile',
+      'store/piece-history/0',
+      'store/practice-history',
+    ]);
     expect(JSON.parse(writeValue.mock.calls[0][1]).state).toMatchObject({
       xp: 30,
       lessons: { 'hihat-1': { stars: 3 } },

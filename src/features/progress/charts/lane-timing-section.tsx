@@ -31,7 +31,13 @@ const CHART_HEIGHT = 72;
 const MAX_BAND_WIDTH = 16;
 
 /** Draws each week's bias as a point, late upwards, on a band of one spread to each side. */
-function drawTrend(canvas: SkCanvas, { width, height }: Size, { lane, weeks }: LaneTrend, weekCount: number, colors: ThemeColors): void {
+function drawTrend(
+  canvas: SkCanvas,
+  { width, height }: Size,
+  { lane, weeks }: LaneTrend,
+  weekCount: number,
+  colors: ThemeColors,
+): void {
   const pitch = width / weekCount;
   const bandWidth = Math.min(MAX_BAND_WIDTH, 0.7 * pitch);
   const getY = (errorMs: number): number => (height / 2) * (1 - clamp(errorMs / AXIS_MAX_MS, -1, 1));
@@ -40,7 +46,12 @@ function drawTrend(canvas: SkCanvas, { width, height }: Size, { lane, weeks }: L
   const points = weeks.map(({ weekIndex, biasMs, spreadMs }) => {
     const x = (weekIndex + 0.5) * pitch;
     const top = getY(biasMs + spreadMs);
-    drawRoundedRect(canvas, { x: x - bandWidth / 2, y: top, width: bandWidth, height: getY(biasMs - spreadMs) - top }, bandWidth / 2, bandPaint);
+    drawRoundedRect(
+      canvas,
+      { x: x - bandWidth / 2, y: top, width: bandWidth, height: getY(biasMs - spreadMs) - top },
+      bandWidth / 2,
+      bandPaint,
+    );
     return { x, y: getY(biasMs) };
   });
   drawLine(canvas, points, colors.lanes[lane]);
@@ -57,8 +68,13 @@ function formatWeek(weekKey: DayKey): string {
 function LaneCard({ trend, weekKeys }: { trend: LaneTrend; weekKeys: readonly DayKey[] }): ReactElement {
   const colors = useColors();
   const { lane, weeks } = trend;
-  const draw = useCallback((canvas: SkCanvas, size: Size) => drawTrend(canvas, size, trend, weekKeys.length, colors), [trend, weekKeys, colors]);
-  const description = weeks.map((week) => `Week of ${formatWeek(weekKeys[week.weekIndex])}: ${formatTiming(week)}`).join(', ');
+  const draw = useCallback(
+    (canvas: SkCanvas, size: Size) => drawTrend(canvas, size, trend, weekKeys.length, colors),
+    [trend, weekKeys, colors],
+  );
+  const description = weeks
+    .map((week) => `Week of ${formatWeek(weekKeys[week.weekIndex])}: ${formatTiming(week)}`)
+    .join(', ');
   return (
     <Card flex={1} flexBasis={0} gap={SPACING.sm}>
       <XStack justifyContent="space-between" gap={SPACING.sm}>
@@ -74,7 +90,11 @@ function LaneCard({ trend, weekKeys }: { trend: LaneTrend; weekKeys: readonly Da
           </Text>
         </YStack>
       </XStack>
-      <StaticCanvas draw={draw} label={`${LANE_LABELS[lane]} timing. ${description}`} style={{ height: CHART_HEIGHT }} />
+      <StaticCanvas
+        draw={draw}
+        label={`${LANE_LABELS[lane]} timing. ${description}`}
+        style={{ height: CHART_HEIGHT }}
+      />
       <XStack aria-hidden justifyContent={weekKeys.length > 1 ? 'space-between' : 'center'}>
         {[...(weekKeys.length > 1 ? [formatWeek(weekKeys[0])] : []), 'This week'].map((label) => (
           <Text key={label} variant="label" weight="medium" isMuted>
