@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { EngineState } from '@/lib/engine/engine-types';
 import { capitalizeFirstLetter, formatPercent } from '@/lib/format-text';
 import type { Lesson } from '@/lib/lessons/lessons';
@@ -23,15 +24,16 @@ function canPlayDemo({ status, isStepMode }: EngineState): boolean {
   return !isStepMode && status !== 'paused';
 }
 
-function formatSubtitle({ unitTitle, order, bpm }: Lesson, tempoLevel: number, isUnitTest: boolean): string {
-  if (isUnitTest) return `Test out with ${formatPercent(UNIT_TEST_ACCURACY)} · ${bpm} BPM`;
-  if (tempoLevel <= 1) return `${unitTitle} · Lesson ${order} · ${bpm} BPM`;
+function formatSubtitle({ unitTitle, order, bpm }: Lesson, tempoLevel: number, isUnitTest: boolean, isWide: boolean): string {
+  if (isUnitTest) return `Test out with ${formatPercent(UNIT_TEST_ACCURACY)}${isWide ? ` · ${bpm} BPM` : ''}`;
+  if (tempoLevel <= 1) return `${isWide ? `${unitTitle} · ` : ''}Lesson ${order} · ${bpm} BPM`;
   const { medal, rate } = TEMPO_LEVELS[tempoLevel - 1];
   return `${capitalizeFirstLetter(medal)} tempo · ${Math.round(bpm * rate)} BPM`;
 }
 
 export function LessonPlayer({ lesson, initialRate }: { lesson: Lesson; initialRate: number }): ReactElement {
   const { id } = lesson;
+  const { isWide } = useWindowLayout();
   const listensFirst = useLessonOptionsStore((options) => options.listensFirst);
   const isUnitTest = useProfileStore((profile) => getLessonAccess(profile, id) === 'unitTest');
   const isPassed = useProfileStore((profile) => getLessonStars(profile, id) > 0);
@@ -50,7 +52,7 @@ export function LessonPlayer({ lesson, initialRate }: { lesson: Lesson; initialR
     <ExercisePlayer
       exercise={lesson}
       session={session}
-      subtitle={formatSubtitle(lesson, tempoLevel, isUnitTest)}
+      subtitle={formatSubtitle(lesson, tempoLevel, isUnitTest, isWide)}
       onPlay={startLesson}
       chip={
         <Chip

@@ -1,6 +1,14 @@
-import { capitalizeFirstLetter, formatCount } from '@/lib/format-text';
-import { getStars } from '@/lib/progress/lesson-rewards';
+import { capitalizeFirstLetter, formatCount, formatPercent } from '@/lib/format-text';
+import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
+import { getStars, UNIT_TEST_ACCURACY } from '@/lib/progress/lesson-rewards';
 import type { RecentRun } from '@/lib/progress/recent-runs';
+
+/** A unit's last lesson may have been a failed unit test, which earns no star. */
+function formatLessonStars(lessonId: string, accuracy: number): string {
+  const isLastInUnit = COURSE_OUTLINE.some((lesson) => lesson.id === lessonId && lesson.isLastInUnit);
+  if (isLastInUnit && accuracy < UNIT_TEST_ACCURACY) return `Under ${formatPercent(UNIT_TEST_ACCURACY)}`;
+  return formatCount(getStars(accuracy), 'star');
+}
 
 function listConditions({ activity, isPartial, isStepMode, tempo, accuracy }: RecentRun): string[] {
   const tempoText = `${tempo} % tempo`;
@@ -9,7 +17,7 @@ function listConditions({ activity, isPartial, isStepMode, tempo, accuracy }: Re
       if (isStepMode) return ['Step mode'];
       if (tempo !== 100) return [tempoText];
       if (isPartial) return [];
-      return [accuracy === null ? 'Practice' : formatCount(getStars(accuracy), 'star')];
+      return [accuracy === null ? 'Practice' : formatLessonStars(activity.lessonId, accuracy)];
     case 'drill':
       if (isStepMode) return [`Level ${activity.level}`, 'Step mode'];
       return [`Level ${activity.level}`, ...(tempo === 100 ? [] : [tempoText])];

@@ -49,7 +49,7 @@ export const STYLE_LESSONS: LessonSource[] = [
   },
   {
     title: 'Punk',
-    text: 'Punk is a plain beat played fast. Stay loose, keep the hi-hat to quarter notes, and let the doubled kick do the driving.',
+    text: 'Punk is a plain beat played fast. Stay loose, keep the open hi-hat to quarter notes, and let the doubled kick do the driving.',
     bpm: 138,
     barCount: 24,
     rows: { hihat: 'oooo', snare: '-x-x', kick: 'x- -- xx -- | xx -- xx --' },
@@ -57,7 +57,7 @@ export const STYLE_LESSONS: LessonSource[] = [
   },
   {
     title: 'Metal',
-    text: 'The kick gallops with the guitar under a half-time snare on 3. Use one foot or two, and keep the short notes as strong as the long ones.',
+    text: 'The kick gallops with the bass under a half-time snare on 3. Use one foot or two, and keep the short notes as strong as the long ones.',
     bpm: 72,
     barCount: 8,
     rows: { crash: 'x--- | -', ride: '-xxx | xxxx', snare: '--x-', kick: 'x-xx x-xx --xx x-xx' },

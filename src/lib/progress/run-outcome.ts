@@ -1,7 +1,7 @@
 import type { Activity } from './activity';
 import { type Achievement, listNewAchievements } from './evaluate-achievements';
 import { getStars } from './lesson-rewards';
-import { getDueDrillLevel, getLessonAccess, getMedalCount } from './profile';
+import { getDueDrillLevel, getLessonAccess, getLessonStars, getMedalCount } from './profile';
 import type { ProgressState } from './progress-state';
 import { getBestBpm } from './rudiment-progress';
 import { isBaseTempoRun, type RunRecord } from './run-record';
@@ -10,7 +10,7 @@ import { findPartProgress } from './song-progress';
 /** What a recorded run changed, for its results. */
 export type RunOutcome = {
   run: RunRecord;
-  /** The stars of this lesson run, which can be fewer than the lesson's best. */
+  /** The stars of this lesson run, which can be fewer than the lesson's best. A failed unit test has none. */
   stars: number;
   /** This lesson run earned the medal of its tempo level for the first time. */
   isNewMedal: boolean;
@@ -49,7 +49,7 @@ export function getRunOutcome(run: RunRecord, previousState: ProgressState, stat
   const previousBest = getBest(previousState, activity);
   return {
     run,
-    stars: activity.kind === 'lesson' && isBaseTempoRun(run) ? getStars(run.accuracy) : 0,
+    stars: activity.kind === 'lesson' && isBaseTempoRun(run) ? Math.min(getStars(run.accuracy), getLessonStars(state.profile, activity.lessonId)) : 0,
     isNewMedal:
       activity.kind === 'lesson' &&
       getMedalCount(state.profile, activity.lessonId) > getMedalCount(previousState.profile, activity.lessonId),

@@ -32,7 +32,7 @@ const GUIDES: readonly [topGoalBpm: number, text: string][] = [
   ],
   [
     150,
-    'Play two even strokes with each hand, and lift the second to match the first. Every numbered roll is built from it.',
+    'Play two even strokes with each hand, and lift the second to match the first. The five stroke roll and its longer cousins are built from it.',
   ],
   [150, 'Play two soft doubles and finish on an accent, then swap hands. It decorates marches and hi-hat grooves.'],
   [150, 'Put two soft doubles between two accents. Move the accents to the toms for a classic Motown fill.'],

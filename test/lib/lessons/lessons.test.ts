@@ -144,7 +144,8 @@ describe.each(lessons)('$id', ({ notation, text, score, hasCounts, isChart }) =>
   test('shows any two adjacent bars at once on a phone in landscape', () => {
     const measured = measurePart(score, { labels: hasCounts ? 'counts' : undefined, isChart, hasPageMarks: false });
     const { frame, staffSpace } = layoutStripLine(measured, LANDSCAPE_STRIP_SIZE, 2);
-    const { bars } = engraveSystem(measured, frame);
+    // A chart has bounds for each playing of a printed bar.
+    const bars = [...new Map(engraveSystem(measured, frame).bars.map((bar) => [bar.right, bar])).values()];
     const widths = bars.slice(1).map(({ right }, index) => bars[0].musicLeft + right - bars[index].musicLeft);
     expect(Math.round(Math.max(...widths) * staffSpace)).toBeLessThanOrEqual(LANDSCAPE_STRIP_SIZE.width);
   });

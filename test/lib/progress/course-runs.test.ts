@@ -72,6 +72,10 @@ describe('testing out', () => {
     expect(applyRuns(createLessonRun('kick-8', 79)).profile).toEqual(INITIAL_PROGRESS.profile);
   });
 
+  test('79 % reports no star', () => {
+    expect(applyRuns(createLessonRun('kick-8', 79)).outcome.stars).toBe(0);
+  });
+
   test('80 % makes the first lesson of the following unit the next one', () => {
     expect(getNextLessonId(applyRuns(createLessonRun('kick-8', 80)).profile)).toBe('grooves-1');
   });

@@ -1,6 +1,8 @@
 import { formatRunConditions } from '@/features/progress/format-recent-run';
+import { formatPercent } from '@/lib/format-text';
 
 import {
+  createDrillActivity,
   createLessonActivity,
   createRudimentActivity,
   createSheetActivity,
@@ -67,6 +69,8 @@ test.each([
   ['Step mode', SHEET, createStepRunResult()],
   ['Hard', createSongActivity('hard'), createRunResult()],
   ['Hard · Note-by-note', createSongActivity('hard'), createStepRunResult()],
+  [`Under ${formatPercent(0.8)}`, createLessonActivity('kick-8'), createRunResult({ perfect: 7, miss: 3 })],
+  ['Level 3', createDrillActivity(3), createRunResult()],
   ['Free play', JAM_ACTIVITY, { durationMs: 5000, hitCount: 9 }],
 ])('formatRunConditions returns "%s"', (expectedText, activity, result) => {
   expect(formatRunConditions(listRecentRuns([activity, result])[0])).toBe(expectedText);
