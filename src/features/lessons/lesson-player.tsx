@@ -24,7 +24,12 @@ function canPlayDemo({ status, isStepMode }: EngineState): boolean {
   return !isStepMode && status !== 'paused';
 }
 
-function formatSubtitle({ unitTitle, order, bpm }: Lesson, tempoLevel: number, isUnitTest: boolean, isWide: boolean): string {
+function formatSubtitle(
+  { unitTitle, order, bpm }: Lesson,
+  tempoLevel: number,
+  isUnitTest: boolean,
+  isWide: boolean,
+): string {
   if (isUnitTest) return `Test out with ${formatPercent(UNIT_TEST_ACCURACY)}${isWide ? ` · ${bpm} BPM` : ''}`;
   if (tempoLevel <= 1) return `${isWide ? `${unitTitle} · ` : ''}Lesson ${order} · ${bpm} BPM`;
   const { medal, rate } = TEMPO_LEVELS[tempoLevel - 1];

@@ -49,7 +49,10 @@ export function getRunOutcome(run: RunRecord, previousState: ProgressState, stat
   const previousBest = getBest(previousState, activity);
   return {
     run,
-    stars: activity.kind === 'lesson' && isBaseTempoRun(run) ? Math.min(getStars(run.accuracy), getLessonStars(state.profile, activity.lessonId)) : 0,
+    stars:
+      activity.kind === 'lesson' && isBaseTempoRun(run)
+        ? Math.min(getStars(run.accuracy), getLessonStars(state.profile, activity.lessonId))
+        : 0,
     isNewMedal:
       activity.kind === 'lesson' &&
       getMedalCount(state.profile, activity.lessonId) > getMedalCount(previousState.profile, activity.lessonId),

@@ -40,7 +40,10 @@ export function ExerciseInstruction({ exercise, isRow, maxHeight }: ExerciseInst
       <YStack flex={isRow ? 1 : undefined}>
         <InstructionText text={exercise.text} variant={isTablet ? 'section' : phoneVariant} />
       </YStack>
-      <NewSymbols symbols={exercise.newSymbols} height={isShort || (!isTablet && exercise.newSymbols.length > 1) ? 48 : 64} />
+      <NewSymbols
+        symbols={exercise.newSymbols}
+        height={isShort || (!isTablet && exercise.newSymbols.length > 1) ? 48 : 64}
+      />
     </ScrollView>
   );
 }
