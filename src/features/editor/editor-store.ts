@@ -6,7 +6,7 @@ import { useGrooveDraftStore } from '@/stores/grooves/groove-draft-store';
 const MAX_UNDO_COUNT = 200;
 
 /** The grid shows the page of the bar that contains `barTick`. */
-export type Selection = { barIndex: number; barTick: number };
+type Selection = { barIndex: number; barTick: number };
 
 type Snapshot = { groove: Groove; selection: Selection };
 

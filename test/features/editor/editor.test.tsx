@@ -90,6 +90,35 @@ test('a recording subtracts the latency, overdubs on the next pass and is one un
   expect(['hihat', 'kick'].map(getDraftTicks)).toEqual([[], []]);
 });
 
+test('closing the editor during a recording keeps its last stroke in the draft', async () => {
+  await renderApp('/play/editor');
+  await pressButton('Record');
+  await advanceTime(START_DELAY_MS + 5 * EDITOR_BEAT_MS);
+  await playStroke('snare', 10);
+  await pressButton('Close player');
+  await advanceTime(500);
+  expect(getDraftTicks('snare')).toEqual([24]);
+});
+
+test('closing Jam during a recording saves it', async () => {
+  const { fileStore } = await renderApp('/play/jam');
+  await pressButton('Record');
+  await advanceTime(START_DELAY_MS + 5 * JAM_BEAT_MS);
+  await playStroke('snare', 10);
+  await pressButton('Close player');
+  await advanceTime(500);
+  expect(fileStore.libraryDirectory.listFilePaths()).toHaveLength(1);
+});
+
+test('a starter groove can be practised as it is', async () => {
+  await renderApp('/play/editor');
+  await pressButton('Starter grooves');
+  await pressButton('Practise Garage Door');
+  await advanceTime(500);
+  expect(screen.getByRole('heading', { name: 'Garage Door' })).toBeOnTheScreen();
+  expect(useActiveSessionStore.getState().session.notes).toHaveLength(13);
+});
+
 test('a recording in Jam opens in the editor', async () => {
   await renderApp('/play/jam');
   await pressButton('Record');
