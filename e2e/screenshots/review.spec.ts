@@ -1,39 +1,61 @@
+import { subDays } from 'date-fns/subDays';
+
+import { getDayKey } from '@/lib/progress/calendar-days';
+
 import { buildPatternMidi } from '../../test/support/build-pattern-midi';
-import { hitKit, startKitReplay } from '../support/kit';
+import { hitKit, setKitSwitch, startKitReplay, stopKitReplay } from '../support/kit';
 import { addLibraryFiles, openLibraryItem } from '../support/library';
-import { getButton } from '../support/preview-test';
+import { getButton, seedStore } from '../support/preview-test';
 import { seedProgress } from '../support/progress';
 import { defineScreenshotTour } from '../support/screenshots';
 
 const ROWS = { hihat: 'xxxxxxxo', snare: '--x--gx-', kick: 'x--xx---' };
 
+function createParadiddleHistory() {
+  const days = [0.64, 0.72, 0.7, 0.85, 0.91, 0.94].map((accuracy, index) => {
+    const tempo = 80 + 4 * index;
+    return {
+      date: getDayKey(subDays(new Date(), 16 - 3 * index)),
+      bestRun: { accuracy, tempo },
+      cleanTempo: accuracy >= 0.9 ? tempo : null,
+    };
+  });
+  return { activity: { kind: 'rudiment', rudimentId: 16 }, part: null, days };
+}
+
 defineScreenshotTour('review', async (page, captureScreen) => {
   await seedProgress(page);
+  await seedStore(page, 'piece-history', [{ key: 'rudiment/16', value: createParadiddleHistory() }]);
   await addLibraryFiles(page, { 'Open Road.mid': buildPatternMidi({ bpm: 140, rows: ROWS, barCount: 8 }) });
   await openLibraryItem(page, 'sheet', 'Open Road');
   await startKitReplay(page, { jitterMs: 45, offsetMs: 45, offsetLane: 'kick' });
   await getButton(page, 'Play').click();
   await page.waitForTimeout(4000);
   await hitKit(page, 'tom1');
+  await stopKitReplay(page);
+  await page.waitForTimeout(600);
+  await setKitSwitch(page, 'Replay notes', true);
   await getButton(page, 'Review this take').waitFor();
   await captureScreen('review-results');
 
   await getButton(page, 'Review this take').click();
   await page.getByRole('button', { name: /^Practise bars/ }).waitFor();
-  await captureScreen('review');
-
   await page
     .getByLabel('Sheet music', { exact: true })
     .last()
-    .click({ position: { x: 240, y: 90 } });
+    .click({ position: { x: 185, y: 145 } });
+  await captureScreen('review');
+
   await page.getByRole('switch', { name: 'Star this take' }).click();
   await page.getByText(/^Starred\./).waitFor();
-  await page.screenshot({ path: 'screenshots/review-selected.png' });
 
   await page.goto('/progress');
   await getButton(page, 'Starred: Open Road').waitFor();
   await page.getByRole('heading', { name: 'Saved takes' }).evaluate((heading) => heading.scrollIntoView());
   await captureScreen('progress-takes');
+
+  await getButton(page, 'Single Paradiddle by date').click();
+  await captureScreen('progress-piece');
 });
 
 defineScreenshotTour(

@@ -19,12 +19,14 @@ export function formatPieceTitle({ activity, part }: PieceHistory, title: string
   return details.length > 0 ? `${title} (${details.join(', ')})` : title;
 }
 
-/** Formats the first and the latest accuracy and the fastest clean tempo: "72 % → 93 % · Clean at 96 BPM". */
+/** Formats the first and the latest accuracy and the fastest clean tempo: "72 % → 93 % accuracy · Clean at 96 BPM". */
 export function summarizePiece(piece: PieceHistory): string {
   const accuracies = piece.days.flatMap(({ bestRun }) => (bestRun ? formatPercent(bestRun.accuracy) : []));
   const cleanTempo = Math.max(...piece.days.map((day) => day.cleanTempo ?? 0));
   const accuracyText = [...accuracies.slice(0, 1), ...accuracies.slice(1).slice(-1)].join(' → ');
-  return [accuracyText, cleanTempo > 0 && `Clean at ${formatTempo(piece, cleanTempo)}`].filter(Boolean).join(' · ');
+  return [accuracyText && `${accuracyText} accuracy`, cleanTempo > 0 && `Clean at ${formatTempo(piece, cleanTempo)}`]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function describePieceDay(piece: PieceHistory, { bestRun, cleanTempo }: PieceDay): string {

@@ -15,9 +15,9 @@ import type { NotationStyle } from '@/player/notation/notation-style';
 /** A nearer hit counts as on the note and gets no pointer. */
 const MIN_POINTER_ERROR_MS = 15;
 /** The pointer's base is this far from the centre of the notehead, plus `POINTER_TRAVEL` at the edge of the Good window. */
-const POINTER_OFFSET = 0.65;
-const POINTER_TRAVEL = 0.45;
-const POINTER_SIZES: Record<HitGrade, number> = { perfect: 0.5, good: 0.8, miss: 0.8 };
+const POINTER_OFFSET = 0.6;
+const POINTER_TRAVEL = 0.3;
+const POINTER_SIZES: Record<HitGrade, number> = { perfect: 0.5, good: 0.75, miss: 0.75 };
 const MISS_BOX_RADIUS = 0.85;
 const STRAY_RADIUS = 0.5;
 const SELECTION_RADIUS = 1.5;

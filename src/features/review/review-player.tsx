@@ -19,6 +19,7 @@ import { useActivityLookup } from '@/stores/progress/describe-activity';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { MarkCaption } from './mark-caption';
+import { PassTimingCard } from './pass-timing-card';
 import { PlayAgainButton } from './play-again-button';
 import type { ReviewDocument, ReviewedFile } from './review-document';
 import { ReviewTransport } from './review-transport';
@@ -33,8 +34,8 @@ const AUDIBLE_PARTS: SegmentOption<AudiblePart>[] = [
 
 /** The marks need more room than the notes alone. */
 const TABLET_ZOOM = 1.3;
-/** For a piece of at most `MAX_SHORT_BAR_COUNT` bars, such as a rudiment. */
-const SHORT_PIECE_ZOOM = 1.8;
+/** For a piece of at most `MAX_SHORT_BAR_COUNT` bars, such as a rudiment, in landscape. */
+const SHORT_PIECE_ZOOM = 1.5;
 const MAX_SHORT_BAR_COUNT = 2;
 
 type ReviewPlayerProps = {
@@ -50,7 +51,8 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
   const { review, file, backingTracks = review.take.score.backingTracks, recordingSettings, notice } = props;
   const { take, summary } = review;
   const barCount = take.score.bars.length;
-  const { isTablet, isShort } = useWindowLayout();
+  const hasSticking = take.score.drumParts[0].notes.some(({ hand }) => hand);
+  const { width, height, isTablet, isShort } = useWindowLayout();
   const title = useActivityLookup()(summary.activity)?.title ?? (take.score.title || 'Your take');
   const [audiblePart, setAudiblePart] = useState<AudiblePart>('mine');
   const [acceptsAppDrums, setAcceptsAppDrums] = useState(false);
@@ -63,9 +65,10 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
     audiblePart,
     useKitSounds,
   });
-  const { overlay, selectedMark, visibleBars } = useMarkOverlay(pass, barCount);
+  const { overlay, selectedMark, visibleBars } = useMarkOverlay(pass, barCount, hasSticking);
   const isPortraitPhone = !isTablet && !isShort;
-  const tabletZoom = barCount <= MAX_SHORT_BAR_COUNT ? SHORT_PIECE_ZOOM : TABLET_ZOOM;
+  const isShortPiece = barCount <= MAX_SHORT_BAR_COUNT;
+  const tabletZoom = isShortPiece && width > height ? SHORT_PIECE_ZOOM : TABLET_ZOOM;
   const passNumber = passes.indexOf(pass) + 1;
   const subject = passes.length > 1 ? `Pass ${passNumber} of ${passes.length}` : 'Review';
 
@@ -91,7 +94,10 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
 
   return (
     <PlayerFrame>
-      <PlayerHeader title={title} subtitle={`${subject} · ${formatPercent(pass.accuracy)} accuracy`}>
+      <PlayerHeader
+        title={title}
+        subtitle={`${subject} · ${formatPercent(pass.accuracy)}${isShort ? '' : ' accuracy'}`}
+      >
         {isShort && transport}
         {!isPortraitPhone && partSwitch}
         <StarButton summary={summary} />
@@ -107,7 +113,7 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
         ))}
       {notice}
       {useKitSounds && (
-        <Notice icon="volume-mute" message="Your kit can’t play a take back. Playback needs Stickwork’s drums.">
+        <Notice icon="volume-mute" message="To hear your take, playback needs Stickwork’s drums.">
           <Chip label="Use them here" onPress={() => setAcceptsAppDrums(true)} />
         </Notice>
       )}
@@ -126,11 +132,11 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
           scrollMode="page"
           zoom={zoom ?? (isTablet ? tabletZoom : 1)}
           onZoomChange={setZoom}
-          labels={take.score.drumParts[0].notes.some(({ hand }) => hand) ? 'sticking' : undefined}
           overlay={overlay}
           style={styles.notation}
         />
       </Card>
+      {isShortPiece && !isShort && <PassTimingCard pass={pass} grouping={hasSticking ? 'hand' : 'lane'} />}
       {!isShort && transport}
     </PlayerFrame>
   );

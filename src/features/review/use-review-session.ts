@@ -1,5 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { alignNotesToBars } from '@/lib/engine/aligned-notes';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
@@ -73,6 +73,10 @@ export function useReviewSession(options: ReviewSessionOptions): ReviewSession {
     return { rate: getPassRate(pass, alignedNotes), barIndex: playedBars.startBar, loop };
   });
   const session = usePracticeSession({ score, notes: displayedNotes, hitSource: NO_HITS, initialPlayback, settings });
+  useEffect(
+    () => session.events.on('finish', () => session.seekToBar(initialPlayback.barIndex)),
+    [session, initialPlayback],
+  );
 
   function selectPass(nextPass: TakePass): void {
     // A tempo that the user chose stays; otherwise it follows the passes of a speed-trainer run.

@@ -31,7 +31,7 @@ export function RudimentStage({
   const isKitConnected = useIsKitConnected();
   const [size, handleLayout] = useMeasuredSize();
   const hasSideCounters = isShort || (width > height && !isKitConnected);
-  const tabletStripHeight = isKitConnected ? 250 : 200;
+  const tabletStripHeight = isKitConnected && height > width ? 250 : 200;
   const phoneStripHeight = isShort ? 100 : 130;
   return (
     <>

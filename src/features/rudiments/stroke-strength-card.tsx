@@ -22,7 +22,7 @@ export function StrokeStrengthCard({ session }: { session: PracticeSession }): R
   useEffect(() => () => setLevels([]), [session]);
   // Equal velocities may come from a fixed-velocity pad, and say nothing about the strokes.
   const visibleLevels = levels.some(({ velocity }) => velocity !== levels[0].velocity) ? levels : [];
-  const phoneHeight = isShort ? 22 : 36;
+  const phoneHeight = isShort ? 22 : 30;
 
   return (
     <Card
@@ -44,7 +44,7 @@ export function StrokeStrengthCard({ session }: { session: PracticeSession }): R
           const backgroundColor = note ? applyOpacity(handColor, note.dynamic === 'accent' ? 1 : 0.55) : colors.border;
           return (
             <View key={index} style={styles.column}>
-              <View style={[styles.track, { height: isTablet ? 60 : phoneHeight }]}>
+              <View style={[styles.track, { height: isTablet ? 44 : phoneHeight }]}>
                 <View
                   style={[
                     styles.level,

@@ -18,6 +18,8 @@ export type NotationOptions = {
   hasRests: boolean;
   /** Bar numbers, tempo marks, section names, double bar lines and multi-bar rests. */
   hasPageMarks: boolean;
+  /** Widens the least gap between the notes of a bar, to leave room for annotations. */
+  columnGap?: number;
 };
 
 export type Box = { x: number; y: number; width: number; height: number };

@@ -35,7 +35,12 @@ export function measureBar(planned: PlannedBar, playedBar: PlayedBar, context: M
   const clearance = Math.max(signWidth + BAR_START_PADDING, numberWidth - meterWidth - getNumberOverlap(voices));
   const padding = clearance - (columns[0]?.left ?? 0);
   const markWidth = Math.max(getMinHeadingWidth(opening), getMinFormWidth(planned));
-  setMinAdvances(columns, BAR_END_PADDING + BAR_LINE_WIDTHS[closing.barLine], markWidth - meterWidth - padding);
+  setMinAdvances(
+    columns,
+    BAR_END_PADDING + BAR_LINE_WIDTHS[closing.barLine],
+    markWidth - meterWidth - padding,
+    options.columnGap,
+  );
 
   let minWidth = meterWidth + padding;
   let idealWidth = minWidth;
@@ -102,10 +107,15 @@ function getNumberOverlap(voices: readonly MeasuredVoice[]): number {
 }
 
 /** Sets each `minAdvance` so that neighbours do not touch and the columns span at least `minTotal`. */
-function setMinAdvances(columns: readonly Column[], endPadding: number, minTotal: number): void {
+function setMinAdvances(
+  columns: readonly Column[],
+  endPadding: number,
+  minTotal: number,
+  columnGap = COLUMN_GAP,
+): void {
   const minShare = minTotal / columns.length;
   for (let index = 0; index < columns.length; index++) {
-    const gap = index + 1 < columns.length ? COLUMN_GAP - columns[index + 1].left : endPadding;
+    const gap = index + 1 < columns.length ? columnGap - columns[index + 1].left : endPadding;
     columns[index].minAdvance = Math.max(columns[index].right + gap, minShare);
   }
 }

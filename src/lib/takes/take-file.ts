@@ -57,7 +57,9 @@ export function encodeTake({ score, performance }: Take): Uint8Array {
   const { hits, transportEvents, isPartial } = performance;
   // Parsing strips the settings that do not affect judging.
   const settings = takeFileSchema.shape.settings.parse(performance.settings);
-  const played = isPartial ? encodeJudgedHits(performance) : { hits: hits.map(encodeHit), judged: null };
+  // A run that a split or an edit ended has no final stop.
+  const isReplayable = !isPartial && transportEvents.at(-1)?.kind === 'stop';
+  const played = isReplayable ? { hits: hits.map(encodeHit), judged: null } : encodeJudgedHits(performance);
   return new TextEncoder().encode(JSON.stringify({ ...TAKE_FORMAT, score, settings, transportEvents, ...played }));
 }
 

@@ -32,14 +32,15 @@ export function NotationSheet(props: NotationSheetProps): ReactElement {
   const notes = useDisplayedNotes(options.session);
   const mutedLanes = useMemo(() => getAutomaticLanes(notes), [notes]);
   const notationStyle = useNotationStyle({ hasLaneColors, mutedLanes });
+  const overlayOptions = options.overlay?.notationOptions;
   const measured = useMeasuredScore(
     useMemo(
       () => ({
         score,
         part: { ...(part ?? score.drumParts[0]), notes },
-        options: { ...PAGE_OPTIONS, labels, isChart, hasTwoVoices },
+        options: { ...PAGE_OPTIONS, labels, isChart, hasTwoVoices, ...overlayOptions },
       }),
-      [score, part, notes, labels, isChart, hasTwoVoices],
+      [score, part, notes, labels, isChart, hasTwoVoices, overlayOptions],
     ),
   );
   return (

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { engraveSystem } from '@/lib/notation/engrave-system';
 import type { PagePoint, SheetLayout } from '@/lib/notation/layout-sheet';
-import type { EngravedSystem } from '@/lib/notation/layout-types';
+import type { EngravedSystem, NotationOptions } from '@/lib/notation/layout-types';
 import { findSystemAtY } from '@/lib/notation/sheet-scroll';
 import type { BarRange } from '@/lib/score/score';
 
@@ -15,6 +15,8 @@ const MIN_VISIBLE_HEIGHT = 7;
 
 /** Annotates a sheet that is not in Chart view. Points and lengths are in the staff spaces of `system`. */
 export type SheetOverlay = {
+  /** Needs a stable identity. */
+  notationOptions: Partial<NotationOptions>;
   /** Replaces the ungraded noteheads. A new identity records the visible systems again. */
   drawNoteheads: DrawNoteheads;
   onPress: (system: EngravedSystem, point: PagePoint, touchRadius: number) => void;

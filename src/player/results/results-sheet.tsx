@@ -62,7 +62,7 @@ export function ResultsSheet({ result, ...props }: ResultsSheetProps): ReactElem
 function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): ReactElement {
   const { result, timingGrouping = 'lane', weakBars, primaryAction, secondaryAction } = props;
   const colors = useColors();
-  const { isTablet, isShort, width, gutter } = useWindowLayout();
+  const { isTablet, isShort, width, height, gutter } = useWindowLayout();
   const { performance } = result;
   const analysis = useMemo(() => analyzeRunTiming(performance, timingGrouping), [performance, timingGrouping]);
   const dynamicsRemarks = useMemo(
@@ -74,7 +74,12 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   );
   const { isDrumming, reportTouch } = useDrummingGuard();
   const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
-  const hasColumns = isShort && (hasBarStrip || analysis !== null);
+  const dynamicsCard = dynamicsRemarks.length > 0 && <DynamicsCard remarks={dynamicsRemarks} />;
+  const hasDynamicsFault = dynamicsRemarks.some(({ isMastered }) => !isMastered);
+  // One column has room for two cards on a tablet in landscape, and for none on a phone.
+  const hasColumns = isShort
+    ? hasBarStrip || analysis !== null
+    : isTablet && width > height && dynamicsRemarks.length > 0;
 
   const reviewPath = useLatestTakeStore(({ latest }) =>
     latest?.result === result ? getReviewPath(latest.summary) : null,
@@ -121,7 +126,6 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
     <>
       {hasBarStrip && <WeakBarsCard result={result} {...weakBars} />}
       {analysis && <TimingCard analysis={analysis} />}
-      {dynamicsRemarks.length > 0 && <DynamicsCard remarks={dynamicsRemarks} />}
     </>
   );
   const footer = (
@@ -154,6 +158,7 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
         <XStack gap={SPACING.md} paddingRight={TOUCH_TARGET_SIZE + SPACING.xs}>
           <YStack flex={1} flexBasis={0} gap={SPACING.sm}>
             {summary}
+            {dynamicsCard}
           </YStack>
           <YStack flex={1} flexBasis={0} gap={SPACING.sm}>
             {cards}
@@ -162,7 +167,9 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
       ) : (
         <YStack gap={SPACING.md}>
           {summary}
+          {hasDynamicsFault && dynamicsCard}
           {cards}
+          {!hasDynamicsFault && dynamicsCard}
         </YStack>
       )}
     </Sheet>

@@ -18,7 +18,14 @@ import type { FileStore } from '@/services/files/file-store';
 import { takesDefinition } from '@/storage/definitions/takes';
 import { getPersistentStore } from '@/storage/persistent-store';
 
-import { deleteTakeFile, getTakePath, listPrivateTakePaths, readTakeFile, writeTakeFile } from './take-files';
+import {
+  deleteTakeFile,
+  getTakePath,
+  listPrivateTakePaths,
+  listTakePaths,
+  readTakeFile,
+  writeTakeFile,
+} from './take-files';
 import { useLibraryStore } from '../library/library-store';
 
 type EndedRun = { outcome: RunOutcome; result: RunResult; score: Score; notes: readonly NoteEvent[] };
@@ -99,6 +106,13 @@ function getStoredTake(id: string): TakeSummary {
   return summary;
 }
 
+/** The file of a starred take can return with the app folder, so a missing one is forgotten only past the limit. */
+async function limitStarredTakes(fileStore: FileStore): Promise<void> {
+  if (useTakesStore.getState().takes.filter(({ isStarred }) => isStarred).length <= TAKE_LIMITS.starredCount) return;
+  const paths = new Set(await listTakePaths(fileStore));
+  useTakesStore.setState(({ takes }) => ({ takes: takes.filter((take) => paths.has(getTakePath(take))) }));
+}
+
 /** Moves the file to or from the app folder. A rejection leaves the take readable. */
 export function setTakeStarred(fileStore: FileStore, id: string, isStarred: boolean): Promise<void> {
   return enqueueOperation(async () => {
@@ -108,6 +122,7 @@ export function setTakeStarred(fileStore: FileStore, id: string, isStarred: bool
     await writeTakeFile(fileStore, summary, await readTakeFile(fileStore, previous));
     useTakesStore.setState(({ takes }) => ({ takes: takes.map((take) => (take.id === id ? summary : take)) }));
     await deleteTakeFile(fileStore, previous);
+    await limitStarredTakes(fileStore);
   });
 }
 

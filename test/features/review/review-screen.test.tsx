@@ -5,10 +5,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { useSettingsStore } from '@/stores/settings-store';
 import { useLatestTakeStore } from '@/stores/takes/takes-store';
 
+import { GAME_URL, renderSong } from '../../support/game';
 import { addLibraryFiles } from '../../support/library';
 import { convertToViewPoint, getSheetDrawing } from '../../support/notation-gestures';
 import { getActiveSession, playAllNotes, waitForPlaySegment } from '../../support/play-pads';
-import { advanceTime, pressButton, pressControl, restartApp } from '../../support/render-app';
+import { advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
 import { buildBackbeatMidi, renderSheetPlayer, SHEET_PATH } from '../../support/sheet';
 
 /** Plays two bars with every snare 50 ms late, and opens Review from the results. */
@@ -107,6 +108,27 @@ test('a take whose score has changed says so', async () => {
   await addLibraryFiles(services, { [SHEET_PATH]: buildBackbeatMidi(3) });
   await pressAndWait('Review Backbeat');
   expect(screen.getByText(/^This piece has changed since this take/)).toBeOnTheScreen();
+});
+
+test('a song’s take plays over its recording without the drum stem', async () => {
+  const { audioOutput } = await renderSong(GAME_URL);
+  await advanceTime(100);
+  await playAllNotes();
+  await advanceTime(2000);
+  await pressAndWait('Review this take');
+  const scheduleRecording = jest.spyOn(audioOutput, 'scheduleRecording');
+  await pressAndWait('Play');
+  expect(scheduleRecording).toHaveBeenCalled();
+  expect(audioOutput.getLoadedRecording().gains).toEqual({ 'song.ogg': 1, 'drums.ogg': 0 });
+});
+
+test('Play again returns from a lesson’s take to a new run', async () => {
+  await renderApp('/play/lesson/hihat-1');
+  await pressButton('Play');
+  await playAllNotes();
+  await pressAndWait('Review this take');
+  await pressAndWait('Play again');
+  expect(getActiveSession().getState().status).toMatch(/^(demo|countIn)$/);
 });
 
 test('an unknown take says what to do', async () => {

@@ -60,6 +60,17 @@ test.each([
   expect(getOutcome(reopenTake(SCORE, result).performance)).toEqual(getOutcome(result.performance));
 });
 
+test('a run that ended during playback reopens with its judgements', () => {
+  const { engine, advanceTo, startWithoutCountIn } = createSimulation(SCORE);
+  const onReset = jest.fn();
+  engine.events.on('reset', onReset);
+  startWithoutCountIn();
+  advanceTo(3000, HITS);
+  engine.splitRun();
+  const [result] = onReset.mock.lastCall;
+  expect(getOutcome(reopenTake(SCORE, result).performance)).toEqual(getOutcome(result.performance));
+});
+
 test('a truncated file is rejected', () => {
   const bytes = encodeTake({ score: SCORE, performance: playScore(SCORE, HITS).performance });
   expect(() => runTask(decodeTake(bytes.subarray(0, -40)))).toThrow();
