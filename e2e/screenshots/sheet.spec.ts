@@ -1,4 +1,5 @@
-import { buildMidiFile } from '../../scripts/lib/build-midi-file';
+import { buildMidiFile } from '@/lib/formats/midi/build-midi-file';
+
 import { createEighths } from '../../test/support/midi-fixtures';
 import { startKitReplay, unplugKit } from '../support/kit';
 import { addLibraryFiles, addStarterSongs, openLibraryItem } from '../support/library';

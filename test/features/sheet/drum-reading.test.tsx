@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildMidiFile } from '@/lib/formats/midi/build-midi-file';
 import { useLibraryStore } from '@/stores/library/library-store';
 
-import { buildMidiFile } from '../../../scripts/lib/build-midi-file';
 import { createEighths } from '../../support/midi-fixtures';
 import { getActiveSession } from '../../support/play-pads';
 import { advanceTime, pressButton, pressControl, restartApp } from '../../support/render-app';
