@@ -16,6 +16,7 @@ import {
   type DrumSymbol,
   EXTRA_INSTRUMENT_SYMBOLS,
   KIT_SYMBOLS,
+  REPEAT_SYMBOLS,
   RHYTHM_SYMBOLS,
   TECHNIQUE_SYMBOLS,
 } from '@/lib/lessons/drum-symbols';
@@ -33,6 +34,7 @@ const SECTIONS: { title: string; items: DrumSymbol[] }[] = [
   { title: 'More instruments', items: Object.values(EXTRA_INSTRUMENT_SYMBOLS) },
   { title: 'Rhythm', items: Object.values(RHYTHM_SYMBOLS) },
   { title: 'Techniques', items: Object.values(TECHNIQUE_SYMBOLS) },
+  { title: 'Repeats', items: Object.values(REPEAT_SYMBOLS) },
 ];
 
 async function playSymbol(audioOutput: AudioOutput, symbol: DrumSymbol): Promise<void> {

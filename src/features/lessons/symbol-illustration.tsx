@@ -29,6 +29,8 @@ export function SymbolIllustration({ symbol, height }: { symbol: DrumSymbol; hei
     <XStack alignItems="center" gap={SPACING.sm}>
       <NotationPreview
         score={score}
+        barCount={score.bars.length}
+        isChart={symbol.form !== undefined}
         label={`${name} on the staff`}
         hasClef={false}
         hasMeter={false}

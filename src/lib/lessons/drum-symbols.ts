@@ -1,3 +1,4 @@
+import { buildChartScore } from './chart-form';
 import { createPercussionTracks, OTHER_PERCUSSION_NAME } from '../score/drum-backing';
 import { COWBELL_PITCH } from '../score/general-midi';
 import type { LaneId } from '../score/lanes';
@@ -17,6 +18,8 @@ export type DrumSymbol = {
   row: string;
   /** Set for a rhythm symbol: the example fills this many beats and shows its rests. */
   beatCount?: number;
+  /** The repeat marks of the bars of `row`, in the format of `buildChartScore`. */
+  form?: string;
 };
 
 export const KIT_SYMBOLS = {
@@ -83,16 +86,22 @@ export const RHYTHM_SYMBOLS = {
     row: '-xxx',
     beatCount: 1,
   },
+  halfNote: { name: 'Half note', description: 'A hollow head lasts two beats', lane: 'snare', row: 'x=x', beatCount: 3 },
+  tie: { name: 'Tie', description: 'Play only the first of the two', lane: 'snare', row: '-x=x', beatCount: 2 },
+  halfRest: { name: 'Half rest', description: 'Two beats of silence', lane: 'hihat', row: 'xx--', beatCount: 4 },
+  wholeRest: { name: 'Whole rest', description: 'A whole bar of silence', lane: 'hihat', row: 'x|-', beatCount: 1 },
 } satisfies Record<string, DrumSymbol>;
 
-export function buildSymbolScore({
-  lane,
-  articulation,
-  percussionPitch: pitch,
-  row,
-  beatCount = 4,
-}: DrumSymbol): Score {
-  const score = buildPatternScore({ bpm: 80, rows: { [lane]: row }, meter: { numerator: beatCount, denominator: 4 } });
+export const REPEAT_SYMBOLS = {
+  repeatSigns: { name: 'Repeat signs', description: 'Play what is between them twice', lane: 'snare', row: 'xx', beatCount: 2, form: '[ ]' },
+  barRepeat: { name: 'Bar repeat', description: 'Play the bar before it again', lane: 'snare', row: 'xx|xx', beatCount: 1, form: '| %' },
+  endings: { name: 'Endings', description: 'Take 1 first, then 2 on the repeat', lane: 'snare', row: 'x|x|xx', beatCount: 1, form: '| 1. ] | 2.' },
+} satisfies Record<string, DrumSymbol>;
+
+export function buildSymbolScore(symbol: DrumSymbol): Score {
+  const { lane, articulation, percussionPitch: pitch, row, beatCount = 4, form } = symbol;
+  const pattern = { bpm: 80, rows: { [lane]: row }, meter: { numerator: beatCount, denominator: 4 } };
+  const score = form ? buildChartScore(pattern, form) : buildPatternScore(pattern);
   const [part] = score.drumParts;
   if (articulation)
     return { ...score, drumParts: [{ ...part, notes: part.notes.map((note) => ({ ...note, articulation })) }] };

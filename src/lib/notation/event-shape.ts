@@ -47,12 +47,11 @@ function crossesVoiceBoundary(upperShape: EventShape | undefined): boolean {
 
 /** Returns a number that is equal for events of the same shape, or null for an ornamented chord. */
 function getShapeKey({ noteheads, value }: RhythmEvent, { direction, hasOtherVoice }: ShapeContext): number | null {
-  // One ternary digit per symbol: absent, plain or ghost.
   let chordKey = 0;
   for (let index = 0; index < noteheads.length; index++) {
     const { note, symbol, extraStrokeCount } = noteheads[index];
     if (extraStrokeCount > 0 || note.ornament !== undefined) return null;
-    chordKey += (note.dynamic === 'ghost' ? 2 : 1) * 3 ** symbol.id;
+    chordKey += (note.dynamic === 'ghost' ? 2 : 1) * symbol.key;
   }
   const voiceKey = (direction > 0 ? 2 : 0) + (hasOtherVoice ? 1 : 0);
   return (chordKey * 4 + voiceKey) * 2 * WHOLE + value.duration;

@@ -5,8 +5,8 @@ import type { Articulation, NoteEvent } from '../score/score';
 
 /** How one sound of the kit is printed. */
 export type NoteSymbol = {
-  /** Unique among the symbols. */
-  id: number;
+  /** A unique power of 3, so that a sum of keys, each taken once or twice, identifies a chord. */
+  key: number;
   glyph: GlyphName;
   scale: number;
   /** Staff spaces below the top line. */
@@ -21,13 +21,13 @@ export type NoteSymbol = {
 let symbolCount = 0;
 
 function defineSymbol(lane: LaneId | null, y: number, glyph: GlyphName, scale = 1): NoteSymbol {
-  const id = symbolCount++;
-  return { id, glyph, scale, y, lane, isFoot: y > 3, instrumentMask: 1 << id };
+  const index = symbolCount++;
+  return { key: 3 ** index, glyph, scale, y, lane, isFoot: y > 3, instrumentMask: 1 << index };
 }
 
 /** Defines another zone of the instrument of `symbol`. */
 function defineZone(symbol: NoteSymbol, glyph: GlyphName): NoteSymbol {
-  return { ...symbol, id: symbolCount++, glyph };
+  return { ...symbol, key: 3 ** symbolCount++, glyph };
 }
 
 const LANE_SYMBOLS: Record<LaneId, NoteSymbol> = {

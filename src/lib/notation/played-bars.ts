@@ -1,11 +1,13 @@
 import type { NotationOptions, PlayedBar, StemDirection, Voice } from './layout-types';
 import { mergeRests } from './merge-rests';
 import { quantizeNotes, quantizeVoices } from './quantize';
-import type { PrintedPart, RhythmBar, RhythmEvent } from './rhythm-types';
+import type { Notehead, PrintedPart, RhythmBar, RhythmEvent } from './rhythm-types';
 import type { TimingFeel } from './timing-feel';
 import { COWBELL_PITCH } from '../score/general-midi';
 import type { Bar, Score } from '../score/score';
 import type { Task } from '../task';
+
+const NOTE_MARKS = ['articulation', 'dynamic', 'ornament', 'hand'] as const;
 
 /** Returns the rhythm of each bar of `score` as it is printed, in playback order. */
 export function* buildPlayedBars(
@@ -48,19 +50,30 @@ function createVoice(bar: Bar, rhythm: RhythmBar, direction: StemDirection, opti
 
 /** Returns true when two bars would be printed with the same symbols. */
 export function isSameMusic(first: PlayedBar, second: PlayedBar): boolean {
-  return getSignature(first) === getSignature(second);
+  const isSameMeter = first.length === second.length && first.bar.denominator === second.bar.denominator;
+  return isSameMeter && isSameList(first.voices, second.voices, isSameVoice);
 }
 
-function getSignature({ bar, voices }: PlayedBar): string {
-  const eventKeys = voices.flatMap(({ events }) =>
-    events.map(({ position, duration, noteheads }) => {
-      const noteheadKeys = noteheads.map(({ note, symbol, isTied, extraStrokeCount }) =>
-        [symbol.id, note.articulation, note.dynamic, note.ornament, note.hand, isTied, extraStrokeCount].join(),
-      );
-      return `${position} ${duration} ${noteheadKeys.join(' ')}`;
-    }),
+function isSameList<Item>(first: Item[], second: Item[], isSame: (left: Item, right: Item) => boolean): boolean {
+  return first.length === second.length && first.every((item, index) => isSame(item, second[index]));
+}
+
+function isSameVoice(first: Voice, second: Voice): boolean {
+  return isSameList(first.events, second.events, isSameEvent);
+}
+
+function isSameEvent(first: RhythmEvent, second: RhythmEvent): boolean {
+  const isSameRhythm = first.position === second.position && first.value === second.value;
+  return isSameRhythm && isSameList(first.noteheads, second.noteheads, isSameNotehead);
+}
+
+function isSameNotehead(first: Notehead, second: Notehead): boolean {
+  return (
+    first.symbol === second.symbol &&
+    first.isTied === second.isTied &&
+    first.extraStrokeCount === second.extraStrokeCount &&
+    NOTE_MARKS.every((mark) => first.note[mark] === second.note[mark])
   );
-  return `${bar.numerator}/${bar.denominator} ${eventKeys.join(';')}`;
 }
 
 /** Returns when the first note of `event` sounds, with swing and human timing, or Infinity when nothing is struck. */

@@ -7,6 +7,7 @@ import { encodeNoteGrade } from '@/lib/engine/grades';
 import { layoutStripLine } from '@/lib/notation/layout-line';
 import { layoutSheet } from '@/lib/notation/layout-sheet';
 import { buildPatternScore } from '@/lib/score/pattern';
+import { drawRestCounts } from '@/player/notation/draw-notation';
 import { drawSheet } from '@/player/notation/draw-sheet';
 import { drawStrip } from '@/player/notation/draw-strip';
 import { MUSIC_FONT_SIZE, TEXT_FONT_SIZE } from '@/player/notation/font-sizes';
@@ -114,4 +115,16 @@ test.each([
     pinchScale: 1,
   };
   expect(findPixels((canvas) => drawSheet(canvas, scene, frame), NOTEHEAD_COLOR).length > 0).toBe(isDrawn);
+});
+
+test('the number of a multi-bar rest changes with each bar', () => {
+  const measured = measurePart(buildPatternScore({ bpm: 120, rows: { snare: '-|-|-|x' } }));
+  const [system] = layoutSheet(measured, SIZE.width, SIZE.height, 1).systems.map((frame) => recordSystem(measured, frame, style));
+  const countDigitPixels = (barIndex) =>
+    findPixels((canvas) => {
+      canvas.translate(0, 100);
+      canvas.scale(10, 10);
+      drawRestCounts(canvas, system.restCounts, system.bars[barIndex], style);
+    }, colors.primary).length;
+  expect(new Set([0, 1, 2].map(countDigitPixels)).size).toBe(3);
 });
