@@ -7,7 +7,12 @@ export const SIXTEENTH = QUARTER / 4;
 export const THIRTY_SECOND = QUARTER / 8;
 export const SIXTY_FOURTH = QUARTER / 16;
 
+/** Seven undotted values from whole to sixty-fourth, each with or without a dot. */
+export const NOTE_VALUE_COUNT = 14;
+
 export type NoteValue = {
+  /** Unique, and below `NOTE_VALUE_COUNT`. */
+  index: number;
   /** Written duration in rhythm units, including the dot. */
   duration: number;
   undottedDuration: number;
@@ -18,7 +23,8 @@ export type NoteValue = {
 
 function createNoteValue(undottedDuration: number, isDotted: boolean): NoteValue {
   const flagCount = Math.max(0, Math.round(Math.log2(QUARTER / undottedDuration)));
-  return { duration: undottedDuration * (isDotted ? 1.5 : 1), undottedDuration, flagCount, isDotted };
+  const index = 2 * Math.log2(WHOLE / undottedDuration) + Number(isDotted);
+  return { index, duration: undottedDuration * (isDotted ? 1.5 : 1), undottedDuration, flagCount, isDotted };
 }
 
 const SHORTEST_VALUE = createNoteValue(SIXTY_FOURTH, false);

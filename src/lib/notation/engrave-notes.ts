@@ -12,6 +12,7 @@ import type {
   StemDirection,
 } from './layout-types';
 import { LABEL_BASELINE, LABEL_SIZE, NOTEHEAD_WIDTH } from './metrics';
+import type { Notehead } from './rhythm-types';
 import { createStem } from './shape-parts';
 import { getStemX, hasStem } from './stems';
 
@@ -19,6 +20,8 @@ const TIE_GAP = 0.15;
 
 /** A later playing of a bar in a chart, whose grades are shown from `startMs`. */
 export type RepeatedPlaying = { startMs: number; playedBar: PlayedBar };
+
+type RepeatedChord = { startMs: number; noteheads: readonly Notehead[] };
 
 export type BarPlacement = {
   left: number;
@@ -44,32 +47,16 @@ export function engraveNotes(
     let { tieStartX } = placement;
     for (let eventIndex = 0; eventIndex < events.length; eventIndex++) {
       const measured = events[eventIndex];
+      const { shape, accent } = measured;
       const { noteheads, value } = measured.event;
       const isBarRest = value.duration === WHOLE && noteheads.length === 0;
       const x = isBarRest ? (musicLeft + right - NOTEHEAD_WIDTH) / 2 : columnXs[measured.columnIndex];
-      const gradeGlyph = (glyph: PlacedGlyph, noteheadIndex: number): void => {
-        const { symbol, noteIndices } = noteheads[noteheadIndex];
-        const graded: GradedGlyph = {
-          name: glyph.name,
-          x: x + glyph.x,
-          y: glyph.y,
-          scale: glyph.scale,
-          lane: symbol.lane,
-          noteIndices,
-        };
-        if (repeats.length > 0) {
-          graded.repeats = repeats.map(({ startMs, playedBar }) => ({
-            startMs,
-            noteIndices: playedBar.voices[voiceIndex].events[eventIndex].noteheads[noteheadIndex].noteIndices,
-          }));
-        }
-        barGlyphs.push(graded);
-      };
+      const eventRepeats = repeats.length > 0 ? selectEvent(repeats, voiceIndex, eventIndex) : null;
       for (let index = 0; index < noteheads.length; index++) {
-        gradeGlyph(measured.shape.noteheads[index], index);
+        barGlyphs.push(createGradedGlyph(shape.noteheads[index], x, noteheads, index, eventRepeats));
         if (noteheads[index].isTied) music.ties.push(createTie(tieStartX, x, noteheads[index].symbol.y));
       }
-      if (measured.accent) gradeGlyph(measured.accent, measured.accent.noteheadIndex);
+      if (accent) barGlyphs.push(createGradedGlyph(accent, x, noteheads, accent.noteheadIndex, eventRepeats));
       engraveEvent(music, measured, x, direction);
       tieStartX = x + NOTEHEAD_WIDTH;
     }
@@ -77,11 +64,37 @@ export function engraveNotes(
     for (const tuplet of tuplets) engraveTuplet(music, tuplet, events, columnXs, direction);
   });
   if (barGlyphs !== gradedGlyphs) gradedGlyphs.push(...barGlyphs.sort((first, second) => first.x - second.x));
-  bar.columns.forEach(({ label }, index) => {
-    if (label === '') return;
+  for (let index = 0; index < bar.columns.length; index++) {
+    const { label } = bar.columns[index];
+    if (label === '') continue;
     const x = columnXs[index] + NOTEHEAD_WIDTH / 2;
     music.texts.push({ kind: 'label', text: label, x, y: LABEL_BASELINE, size: LABEL_SIZE });
-  });
+  }
+}
+
+function selectEvent(repeats: readonly RepeatedPlaying[], voiceIndex: number, eventIndex: number): RepeatedChord[] {
+  return repeats.map(({ startMs, playedBar }) => ({
+    startMs,
+    noteheads: playedBar.voices[voiceIndex].events[eventIndex].noteheads,
+  }));
+}
+
+/** Returns `glyph` in the column at `columnX`, standing for notehead `index` of a chord and of its `repeats`. */
+function createGradedGlyph(
+  { name, x, y, scale }: PlacedGlyph,
+  columnX: number,
+  noteheads: readonly Notehead[],
+  index: number,
+  repeats: readonly RepeatedChord[] | null,
+): GradedGlyph {
+  const { symbol, noteIndices } = noteheads[index];
+  const glyph: GradedGlyph = { name, x: columnX + x, y, scale, lane: symbol.lane, noteIndices };
+  if (repeats) glyph.repeats = getRepeatedNotes(repeats, index);
+  return glyph;
+}
+
+function getRepeatedNotes(repeats: readonly RepeatedChord[], index: number): GradedGlyph['repeats'] {
+  return repeats.map(({ startMs, noteheads }) => ({ startMs, noteIndices: noteheads[index].noteIndices }));
 }
 
 function createTie(startX: number, noteheadX: number, noteheadY: number): Box {

@@ -1,5 +1,5 @@
 import { addGhostParentheses, addNoteheads } from './chord-noteheads';
-import { HALF, WHOLE } from './durations';
+import { HALF, NOTE_VALUE_COUNT, WHOLE } from './durations';
 import { type GlyphName, GLYPHS } from './glyphs';
 import { addGraceNotes } from './grace-notes';
 import type { EventShape, StemDirection } from './layout-types';
@@ -54,7 +54,7 @@ function getShapeKey({ noteheads, value }: RhythmEvent, { direction, hasOtherVoi
     chordKey += (note.dynamic === 'ghost' ? 2 : 1) * symbol.key;
   }
   const voiceKey = (direction > 0 ? 2 : 0) + (hasOtherVoice ? 1 : 0);
-  return (chordKey * 4 + voiceKey) * 2 * WHOLE + value.duration;
+  return (chordKey * 4 + voiceKey) * NOTE_VALUE_COUNT + value.index;
 }
 
 function buildEventShape(event: RhythmEvent, context: ShapeContext, upperShape?: EventShape): EventShape {

@@ -16,6 +16,8 @@ const MERGE_COST = 0.5;
 const SAME_DRUM_MERGE_COST = 14;
 /** Moving a note of an exact part by more than tick rounding explains. */
 const INEXACT_COST = 6;
+/** A lighter onset on an off-beat sixteenth can be cheaper on an eighth. */
+const MIN_OFFBEAT_WEIGHT = 0.4;
 const MAX_SPLIT_DEPTH = 2;
 const SWING_DELAY = SIXTEENTH / 3;
 
@@ -54,7 +56,7 @@ export type FitContext = {
  * end of `span` is left for the next span, so an early downbeat belongs to the next beat or bar.
  */
 export function fitGrid(context: FitContext, span: Span, onsetIndex: number): GridFit {
-  const sixteenths = context.feel.isExact ? fitExactSixteenths(context, span, onsetIndex) : null;
+  const sixteenths = context.feel.subdivision === 'straight' ? fitSixteenths(context, span, onsetIndex) : null;
   return sixteenths ?? searchGrids(context, span, onsetIndex, 0, Infinity);
 }
 
@@ -74,17 +76,29 @@ function searchGrids(context: FitContext, span: Span, onsetIndex: number, depth:
   return split.cost < bestCost ? split : best;
 }
 
-/** Returns the fit of a beat whose onsets are all exactly on sixteenths, which needs no search, or else null. */
-function fitExactSixteenths(context: FitContext, { start, length }: Span, onsetIndex: number): GridFit | null {
+/**
+ * Returns the fit of a beat whose onsets are so near to separate sixteenths that no other grid can cost less, which
+ * needs no search, or else null. The onsets of an exact part must be on them.
+ */
+function fitSixteenths(context: FitContext, { start, length }: Span, onsetIndex: number): GridFit | null {
   if (length % SIXTEENTH !== 0 || start + length >= context.scoreEnd) return null;
-  const { onsets, barPosition } = context;
+  const { onsets, feel, timingTolerance } = context;
+  const startPosition = context.barPosition + start;
+  const maxSquaredError = feel.isExact ? 0 : timingTolerance * timingTolerance;
   const division = length / SIXTEENTH;
   const slots: number[] = [];
+  let squaredError = 0;
+  let previousSlot = -1;
   for (let index = onsetIndex; index < onsets.length; index++) {
-    const slot = (onsets[index].position - barPosition - start) / SIXTEENTH;
-    if (slot >= division) break;
-    if (slot < 0 || slot % 1 !== 0) return null;
-    slots.push(slot);
+    const { position, weight } = onsets[index];
+    const offset = position > startPosition ? position - startPosition : 0;
+    if (offset >= length) break;
+    const slot = Math.round(offset / SIXTEENTH);
+    squaredError += (offset - slot * SIXTEENTH) ** 2;
+    if (squaredError > maxSquaredError || slot === previousSlot) return null;
+    if (slot % 2 === 1 && weight < MIN_OFFBEAT_WEIGHT) return null;
+    if (slot < division) slots.push(slot);
+    previousSlot = slot;
   }
   const segment = { start, length, division, tupletCount: null, onsetIndex, slots };
   return { cost: 0, segments: [segment], nextOnsetIndex: onsetIndex + slots.length };

@@ -4,6 +4,7 @@ import { estimateTextWidth, GLYPHS } from './glyphs';
 import type { Column, EventShape, MeasuredEvent, MeasuredVoice, NotationOptions, PlayedBar } from './layout-types';
 import { LABEL_SIZE, NOTEHEAD_WIDTH } from './metrics';
 import { getNoteLabel } from './note-labels';
+import type { RhythmEvent } from './rhythm-types';
 import { layoutStems, layoutTuplets } from './stems';
 import type { Score } from '../score/score';
 
@@ -41,13 +42,21 @@ export function measureVoices(
   return { voices, columns };
 }
 
+/** Returns the positions of two sorted lists of events, sorted and without duplicates. */
+function mergePositions(upper: readonly RhythmEvent[], lower: readonly RhythmEvent[]): number[] {
+  const positions: number[] = [];
+  for (let upperIndex = 0, lowerIndex = 0; upperIndex < upper.length || lowerIndex < lower.length;) {
+    const upperPosition = upperIndex < upper.length ? upper[upperIndex].position : Infinity;
+    const lowerPosition = lowerIndex < lower.length ? lower[lowerIndex].position : Infinity;
+    if (upperPosition <= lowerPosition) upperIndex++;
+    if (lowerPosition <= upperPosition) lowerIndex++;
+    positions.push(upperPosition < lowerPosition ? upperPosition : lowerPosition);
+  }
+  return positions;
+}
+
 function createColumns({ voices, length }: PlayedBar): Column[] {
-  const positions =
-    voices.length === 1
-      ? voices[0].events.map(({ position }) => position)
-      : [...new Set(voices.flatMap(({ events }) => events.map(({ position }) => position)))].sort(
-          (first, second) => first - second,
-        );
+  const positions = mergePositions(voices[0].events, voices.length > 1 ? voices[1].events : []);
   return positions.map((position, index) => {
     const duration = (index + 1 < positions.length ? positions[index + 1] : length) - position;
     const idealAdvance = EIGHTH_ADVANCE * (duration / EIGHTH) ** SPACING_EXPONENT;

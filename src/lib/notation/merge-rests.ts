@@ -9,7 +9,7 @@ export function mergeRests({ length, events }: RhythmBar, meter: Meter): RhythmE
   if (events.every((event) => event.noteheads.length === 0)) {
     return [{ ...events[0], duration: length, value: findNoteValue(WHOLE) }];
   }
-  if (length !== WHOLE) return events;
+  if (length !== WHOLE || !events.some(isQuarterRest)) return events;
   const merged: RhythmEvent[] = [];
   for (const event of events) {
     const previous = merged[merged.length - 1];

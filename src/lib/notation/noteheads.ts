@@ -7,6 +7,7 @@ import type { Task } from '../task';
 
 export const MAX_UNISON_INTERVAL_MS = 8;
 export const NOTES_PER_STEP = 2000;
+export const BARS_PER_STEP = 8;
 const MAX_GRACE_INTERVAL_MS = 55;
 /** In quarter notes. Sequenced strokes a thirty-second apart are a rhythm at any tempo. */
 const MAX_EXACT_GRACE_INTERVAL = 0.11;

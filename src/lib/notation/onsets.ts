@@ -61,6 +61,27 @@ export function* collectOnsets(part: PrintedPart, ticksPerQuarter: number, feel:
   return onsets;
 }
 
+/** Divides `onsets` between the hands and the feet. Those of one voice at the same position become one. */
+export function splitOnsets(onsets: readonly Onset[]): { hands: Onset[]; feet: Onset[] } {
+  const hands: Onset[] = [];
+  const feet: Onset[] = [];
+  for (let onsetIndex = 0; onsetIndex < onsets.length; onsetIndex++) {
+    const { position, noteheads } = onsets[onsetIndex];
+    for (let index = 0; index < noteheads.length; index++) {
+      const { isFoot, instrumentMask } = noteheads[index].symbol;
+      const voice = isFoot ? feet : hands;
+      const last = voice.length > 0 ? voice[voice.length - 1] : null;
+      if (last?.position === position) {
+        last.noteheads.push(noteheads[index]);
+        last.instrumentMask |= instrumentMask;
+      } else {
+        voice.push({ position, noteheads: [noteheads[index]], instrumentMask, weight: 1 });
+      }
+    }
+  }
+  return { hands, feet };
+}
+
 /** Soft strokes and the hi-hat foot are played less precisely than the rest. */
 function getPlayedWeight({ articulation, velocity }: Notehead['note']): number {
   if (articulation === 'pedal') return PEDAL_WEIGHT;

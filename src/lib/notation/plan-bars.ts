@@ -1,6 +1,7 @@
 import { getBarMarks, hasMarkBetween } from './bar-marks';
 import { QUARTER } from './durations';
 import type { NotationOptions, PlannedBar, PlayedBar } from './layout-types';
+import { BARS_PER_STEP } from './noteheads';
 import { isSameMusic } from './played-bars';
 import type { PrintedPart } from './rhythm-types';
 import type { TimingFeel } from './timing-feel';
@@ -61,7 +62,7 @@ export function* planBars({ score, part, playedBars, feel }: PlanInput, options:
     else if (repeatLength > 0) planned.push({ ...bars[index], content: 'barRepeat', barCount, closing });
     else planned.push(bars[index]);
     index += barCount;
-    yield 1;
+    if (planned.length % BARS_PER_STEP === 0) yield 1;
   }
   return planned;
 }

@@ -1,5 +1,6 @@
 import type { NotationOptions, PlayedBar, StemDirection, Voice } from './layout-types';
 import { mergeRests } from './merge-rests';
+import { BARS_PER_STEP } from './noteheads';
 import { quantizeNotes, quantizeVoices } from './quantize';
 import type { Notehead, PrintedPart, RhythmBar, RhythmEvent } from './rhythm-types';
 import type { TimingFeel } from './timing-feel';
@@ -26,6 +27,7 @@ export function* buildPlayedBars(
       : { hands: yield* quantizeNotes(score, printedPart, feel), feet: null };
   const playedBars: PlayedBar[] = [];
   for (const bar of score.bars) {
+    if (playedBars.length % BARS_PER_STEP === 0) yield 1;
     const upper = hands[playedBars.length];
     const lower = feet?.[playedBars.length];
     const hasUpper = upper.events.some(isChord);
@@ -33,7 +35,6 @@ export function* buildPlayedBars(
     const voices = hasUpper || !hasLower ? [createVoice(bar, upper, -1, options)] : [];
     if (lower && hasLower) voices.push(createVoice(bar, lower, 1, options));
     playedBars.push({ bar, length: upper.length, voices, isSilent: !hasUpper && !hasLower });
-    yield 1;
   }
   return playedBars;
 }

@@ -1,9 +1,10 @@
 import { getBarLength, getBeatSpans } from './beat-spans';
 import { EIGHTH, HALF, QUARTER } from './durations';
 import { type FitContext, fitGrid, type GridSegment } from './fit-grid';
-import { collectOnsets, type Onset } from './onsets';
-import type { Notehead, PrintedPart, RhythmBar, RhythmEvent } from './rhythm-types';
-import { continueSustainedNotes } from './sustained-notes';
+import { BARS_PER_STEP } from './noteheads';
+import { collectOnsets, type Onset, splitOnsets } from './onsets';
+import type { Notehead, PrintedPart, RhythmBar } from './rhythm-types';
+import { continueSustainedNotes, hasSustainedNote } from './sustained-notes';
 import { EXACT_FEEL, type TimingFeel } from './timing-feel';
 import { writeBeat } from './write-beat';
 import { clamp } from '../math';
@@ -15,7 +16,8 @@ const TIMING_TOLERANCE_MS = 30;
 const MIN_TIMING_TOLERANCE = 0.05 * QUARTER;
 const MAX_TIMING_TOLERANCE = 0.09 * QUARTER;
 
-type VoiceOnset = Pick<Onset, 'position' | 'noteheads'>;
+/** The grids of one bar, by beat. `position` and `length` are in rhythm units. */
+type FittedBar = { position: number; length: number; beats: GridSegment[][] };
 
 /** Writes `part` in one voice, as the simplest rhythm that explains its ticks. Returns one entry per bar of `score`. */
 export function* quantizeNotes(score: Score, part: PrintedPart, feel: TimingFeel): Task<RhythmBar[]> {
@@ -23,77 +25,81 @@ export function* quantizeNotes(score: Score, part: PrintedPart, feel: TimingFeel
 }
 
 /**
- * Writes the hands and the feet of `part` as separate rhythms. A played part is first quantised as a whole, so
- * that strokes of both voices that are struck together stay together.
+ * Writes the hands and the feet of `part` as separate rhythms. A played part is first moved to one grid, so that
+ * strokes of both voices that are struck together stay together.
  */
 export function* quantizeVoices(
   score: Score,
   part: PrintedPart,
   feel: TimingFeel,
 ): Task<{ hands: RhythmBar[]; feet: RhythmBar[] }> {
-  const onsets = feel.isExact
-    ? yield* collectOnsets(part, score.ticksPerQuarter, feel)
-    : getQuantizedOnsets(score, yield* quantizeNotes(score, part, feel));
-  const hands = yield* quantizeOnsets(score, selectVoice(onsets, false), EXACT_FEEL);
-  const feet = yield* quantizeOnsets(score, selectVoice(onsets, true), EXACT_FEEL);
-  return { hands, feet };
+  const onsets = yield* collectOnsets(part, score.ticksPerQuarter, feel);
+  if (!feel.isExact) snapOnsets(onsets, yield* fitBars(score, onsets, feel));
+  const { hands, feet } = splitOnsets(onsets);
+  return {
+    hands: yield* quantizeOnsets(score, hands, EXACT_FEEL),
+    feet: yield* quantizeOnsets(score, feet, EXACT_FEEL),
+  };
 }
 
-function getQuantizedOnsets({ bars, ticksPerQuarter }: Score, rhythmBars: readonly RhythmBar[]): VoiceOnset[] {
-  return rhythmBars.flatMap(({ events }, barIndex) => {
-    const barPosition = bars[barIndex].startTick * (QUARTER / ticksPerQuarter);
-    return events.map(({ position, noteheads }) => ({ position: barPosition + position, noteheads }));
-  });
-}
-
-function selectVoice(onsets: readonly VoiceOnset[], isFoot: boolean): Onset[] {
-  const selected: Onset[] = [];
-  for (const onset of onsets) {
-    const noteheads = onset.noteheads.filter(({ symbol, isTied }) => symbol.isFoot === isFoot && !isTied);
-    if (noteheads.length === 0) continue;
-    const instrumentMask = noteheads.reduce((mask, { symbol }) => mask | symbol.instrumentMask, 0);
-    selected.push({ position: onset.position, noteheads, instrumentMask, weight: 1 });
+/** Moves each of `onsets` to its slot. */
+function snapOnsets(onsets: readonly Onset[], fittedBars: readonly FittedBar[]): void {
+  for (const { position, beats } of fittedBars) {
+    for (const { start, length, division, onsetIndex, slots } of beats.flat()) {
+      for (let index = 0; index < slots.length; index++) {
+        onsets[onsetIndex + index].position = position + start + (slots[index] * length) / division;
+      }
+    }
   }
-  return selected;
 }
 
 function* quantizeOnsets(score: Score, onsets: readonly Onset[], feel: TimingFeel): Task<RhythmBar[]> {
-  const { bars, ticksPerQuarter } = score;
-  const tickLength = QUARTER / ticksPerQuarter;
+  const fittedBars = yield* fitBars(score, onsets, feel);
+  const hasSustain = onsets.some(hasSustainedNote);
   const rhythmBars: RhythmBar[] = [];
+  let lastChord: Notehead[] = [];
+  for (let barIndex = 0; barIndex < fittedBars.length; barIndex++) {
+    if (barIndex % BARS_PER_STEP === 0) yield 1;
+    const { length, beats } = fittedBars[barIndex];
+    const rhythmBar: RhythmBar = { length, events: [] };
+    for (let index = 0; index < beats.length; index++) writeBeat(beats[index], onsets, rhythmBar.events);
+    if (hasSustain) lastChord = continueSustainedNotes(score.bars[barIndex], rhythmBar, lastChord);
+    rhythmBars.push(rhythmBar);
+  }
+  return rhythmBars;
+}
+
+function* fitBars({ bars, ticksPerQuarter }: Score, onsets: readonly Onset[], feel: TimingFeel): Task<FittedBar[]> {
+  const tickLength = QUARTER / ticksPerQuarter;
+  const fittedBars: FittedBar[] = [];
   const gridsBySpanLength: FitContext['gridsBySpanLength'] = new Map();
   let onsetIndex = 0;
-  let lastChord: Notehead[] = [];
   for (const bar of bars) {
+    if (fittedBars.length % BARS_PER_STEP === 0) yield fittedBars.length / bars.length;
     const length = getBarLength(bar, ticksPerQuarter);
     const tolerance = (TIMING_TOLERANCE_MS * length) / (bar.endMs - bar.startMs);
     const context: FitContext = {
       onsets,
       feel,
       barPosition: bar.startTick * tickLength,
-      scoreEnd: rhythmBars.length === bars.length - 1 ? length : Infinity,
+      scoreEnd: fittedBars.length === bars.length - 1 ? length : Infinity,
       tickLength,
       timingTolerance: clamp(tolerance, MIN_TIMING_TOLERANCE, MAX_TIMING_TOLERANCE),
       gridsBySpanLength,
     };
+    const spans = getBeatSpans(bar, length);
     const beats: GridSegment[][] = [];
-    for (const span of getBeatSpans(bar, length)) {
-      const { segments, nextOnsetIndex } = fitGrid(context, span, onsetIndex);
-      const longTuplet = beats.length > 0 ? joinTuplets(beats[beats.length - 1][0], segments[0], bar) : null;
+    for (let index = 0; index < spans.length; index++) {
+      const { segments, nextOnsetIndex } = fitGrid(context, spans[index], onsetIndex);
+      const longTuplet = index > 0 ? joinTuplets(beats[beats.length - 1][0], segments[0], bar) : null;
       if (longTuplet) beats[beats.length - 1] = [longTuplet];
       else beats.push(segments);
       onsetIndex = nextOnsetIndex;
     }
-    const events: RhythmEvent[] = [];
-    for (const segments of beats) {
-      writeBeat(feel.subdivision === 'swungEighths' ? straightenSwing(segments) : segments, onsets, events);
-    }
-    const rhythmBar = { length, events };
-    lastChord = continueSustainedNotes(bar, rhythmBar, lastChord);
-    rhythmBars.push(rhythmBar);
-    yield rhythmBars.length / bars.length;
+    const writtenBeats = feel.subdivision === 'swungEighths' ? beats.map(straightenSwing) : beats;
+    fittedBars.push({ position: context.barPosition, length, beats: writtenBeats });
   }
-  return rhythmBars;
+  return fittedBars;
 }
 
 /** Returns the two-beat tuplet, such as a quarter-note triplet, that equals two one-beat tuplets, or null. */

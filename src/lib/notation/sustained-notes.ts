@@ -10,6 +10,14 @@ export const HOLLOW_NOTEHEADS: Partial<Record<GlyphName, { half: GlyphName; whol
   noteheadXBlack: { half: 'noteheadXHalf', whole: 'noteheadXWhole' },
 };
 
+export function hasSustainedNote({ noteheads }: { noteheads: readonly Notehead[] }): boolean {
+  for (let index = 0; index < noteheads.length; index++) {
+    const { note } = noteheads[index];
+    if (note.tieEndTick !== undefined || note.rollEndMs !== undefined) return true;
+  }
+  return false;
+}
+
 /**
  * Adds a tied notehead to each rest during a roll, and to each event during a sustained note. Returns the last
  * chord, for the next bar.

@@ -17,7 +17,7 @@ export function writeBeat(segments: readonly GridSegment[], onsets: readonly Ons
   const boundaries = collectBoundaries(segments, onsets);
   for (let index = 0; index < boundaries.length; index++) {
     const { segment, tuplet } = boundaries[index];
-    const end = boundaries[index + 1]?.position ?? lastSegment.start + lastSegment.length;
+    const end = index + 1 < boundaries.length ? boundaries[index + 1].position : lastSegment.start + lastSegment.length;
     let { position, noteheads } = boundaries[index];
     while (position < end) {
       const isRest = noteheads.length === 0;
@@ -35,7 +35,8 @@ export function writeBeat(segments: readonly GridSegment[], onsets: readonly Ons
 function collectBoundaries(segments: readonly GridSegment[], onsets: readonly Onset[]): Boundary[] {
   const boundaries: Boundary[] = [];
   let last: Boundary | undefined;
-  for (const segment of segments) {
+  for (let segmentIndex = 0; segmentIndex < segments.length; segmentIndex++) {
+    const segment = segments[segmentIndex];
     const tuplet = segment.tupletCount && { count: segment.tupletCount };
     if (!last || last.tuplet || tuplet) {
       last = { position: segment.start, noteheads: [], segment, tuplet };
@@ -49,7 +50,7 @@ function collectBoundaries(segments: readonly GridSegment[], onsets: readonly On
       }
       const { noteheads } = onsets[segment.onsetIndex + index];
       if (last.noteheads.length === 0 && noteheads.length === 1) last.noteheads = [noteheads[0]];
-      else for (const notehead of noteheads) insertNotehead(last.noteheads, notehead);
+      else for (let head = 0; head < noteheads.length; head++) insertNotehead(last.noteheads, noteheads[head]);
     }
   }
   return boundaries;
@@ -67,8 +68,8 @@ export function insertNotehead(chord: Notehead[], notehead: Notehead): void {
     }
     if (other.y < y || (other.y === y && other.instrumentMask > instrumentMask)) break;
   }
-  if (index === chord.length) chord.push(notehead);
-  else chord.splice(index, 0, notehead);
+  for (let end = chord.length; end > index; end--) chord[end] = chord[end - 1];
+  chord[index] = notehead;
 }
 
 /** A triplet shows each of its three slots, as in the shuffle's note, rest, note. */
