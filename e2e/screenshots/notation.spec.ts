@@ -33,8 +33,4 @@ defineScreenshotTour('notation styles', async (page, captureScreen) => {
 
   await getButton(page, 'Options').click();
   await captureScreen('notation-options');
-
-  await page.goto('/drum-key');
-  await getButton(page, 'Cowbell').scrollIntoViewIfNeeded();
-  await captureScreen('drum-key-instruments');
 });

@@ -37,7 +37,7 @@ export function getBarMarks(
     return {
       opening: {
         hasMeter: options.hasMeter && isNewMeter,
-        section: (options.hasPageMarks && bar.section) || '',
+        section: ((options.hasPageMarks || options.isChart) && bar.section) || '',
         tempoMark: tempoMarks[index] ?? null,
         swingText: swingTexts[index],
         opensRepeat: form?.isRepeatStart ?? false,

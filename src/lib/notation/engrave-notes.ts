@@ -72,6 +72,16 @@ export function engraveNotes(
   }
 }
 
+/** Adds the first half of each tie from the last bar of a line into `nextBar`. */
+export function engraveOutgoingTies(layer: Layer, { columnXs, right }: BarPlacement, nextBar: PlayedBar): void {
+  const startX = columnXs[columnXs.length - 1] + NOTEHEAD_WIDTH;
+  for (const { events } of nextBar.voices) {
+    for (const { isTied, symbol } of events.at(0)?.noteheads ?? []) {
+      if (isTied) layer.ties.push(createTie(startX, right, symbol.y));
+    }
+  }
+}
+
 function selectEvent(repeats: readonly RepeatedPlaying[], voiceIndex: number, eventIndex: number): RepeatedChord[] {
   return repeats.map(({ startMs, playedBar }) => ({
     startMs,

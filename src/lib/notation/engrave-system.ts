@@ -1,6 +1,6 @@
 import { addBarLine, addClosingBarLine, addOpeningRepeat, BAR_LINE_WIDTHS } from './bar-lines';
 import { engraveBarNumber, engravePass } from './bar-numbers';
-import { type BarPlacement, engraveNotes } from './engrave-notes';
+import { type BarPlacement, engraveNotes, engraveOutgoingTies } from './engrave-notes';
 import { engraveFormMarks, hasFormMark } from './form-marks';
 import { engraveHeading, hasHeading } from './headings';
 import { getClefWidth, measureLine } from './layout-notation';
@@ -50,6 +50,9 @@ export function engraveSystem(measured: MeasuredScore, frame: SystemFrame): Engr
       engraveHeading(staff, bar.opening, placement.left, placements[nextIndex]?.left ?? frame.width, formTop);
     }
   });
+  const { playings, barCount } = printedBars[printedBars.length - 1];
+  const nextBar = measured.playedBars.at(playings[0] + barCount);
+  if (nextBar) engraveOutgoingTies(system.music, placements[placements.length - 1], nextBar);
   return system;
 }
 

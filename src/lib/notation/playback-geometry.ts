@@ -80,15 +80,15 @@ export function getAnchors(
 
   bounds.forEach(({ barIndex, printedIndex, startMs, endMs, musicLeft, right, remainingCount }, index) => {
     const printedBar = printedBars[printedIndex];
+    const placement = placements[printedIndex - frame.startIndex];
     const playedBar = playedBars[barIndex];
     const printedMusic = playedBars[printedBar.playings[0]];
     if (printedBar.content === 'notes' && (playedBar === printedMusic || isSameMusic(playedBar, printedMusic))) {
-      const { columnXs } = placements[printedIndex - frame.startIndex];
       getColumnTimesMs(printedBar, playedBar).forEach((timeMs, columnIndex) => {
-        addAnchor(timeMs, columnXs[columnIndex] + NOTEHEAD_WIDTH / 2, printedBar.columns[columnIndex].label);
+        addAnchor(timeMs, placement.columnXs[columnIndex] + NOTEHEAD_WIDTH / 2, printedBar.columns[columnIndex].label);
       });
     } else {
-      addAnchor(startMs, musicLeft + NOTEHEAD_WIDTH);
+      addAnchor(startMs, Math.max(musicLeft, getFirstX(placement)));
     }
     const next: BarBounds | undefined = bounds[index + 1];
     if (next?.barIndex !== barIndex + 1) {

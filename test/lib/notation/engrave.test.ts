@@ -161,6 +161,11 @@ describe('long notes', () => {
     expect([system.gradedGlyphs[0].name, getRules(system, 'stem').length]).toEqual([name, stemCount]);
   });
 
+  test('a tie across a line break has a half on each line', () => {
+    const systems = engravePage(buildTickScore([0, 480, 960, { tick: 1440, tieEndTick: 2400 }, 2400]), 24);
+    expect(systems.map(({ music }) => music.ties.length)).toEqual([1, 1]);
+  });
+
   test('a tie crosses the bar line from head to head', () => {
     const [{ music, gradedGlyphs }] = engravePage(buildTickScore([{ tick: 1440, tieEndTick: 2400 }, 2400]));
     const [{ x, width }] = music.ties;

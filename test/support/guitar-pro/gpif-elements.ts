@@ -14,6 +14,9 @@ export const KIT = [
   { inputId: 53, outputKey: 53, element: 15, variation: 2 },
   { inputId: 56, outputKey: 56, element: 3, variation: 0 },
   { inputId: 84, outputKey: 53, element: 99, variation: 0 },
+  { inputId: 52, outputKey: 52, element: 16, variation: 0 },
+  { inputId: 55, outputKey: 55, element: 14, variation: 0 },
+  { inputId: 57, outputKey: 57, element: 12, variation: 0 },
 ];
 
 /** Writes nothing for absent or `false` content. */
