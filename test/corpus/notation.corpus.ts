@@ -41,7 +41,7 @@ function hasKitNotes(sheetPath: string) {
   return drumTracks.some(({ notes }) => notes.some(([, pitch]) => pitch in GENERAL_MIDI_KIT));
 }
 
-const sheets = [...listEntries('midi'), ...listEntries('guitar-pro')].filter(
+const sheets = [...listEntries('midi'), ...listEntries('guitar-pro'), ...listEntries('musicxml')].filter(
   ({ name, entryPath }) => !name.endsWith('.json') && hasKitNotes(entryPath),
 );
 const songs = listEntries('songs').filter(

@@ -1,3 +1,4 @@
+import { REPEAT_SYMBOLS } from './drum-symbols';
 import type { LessonSource } from './lesson-source';
 
 export const CHART_LESSONS: LessonSource[] = [
@@ -12,6 +13,7 @@ export const CHART_LESSONS: LessonSource[] = [
       snare: '-x-x',
       kick: 'x-x- | x---xx-- | x--xx--- | xx--xx--',
     },
+    newSymbols: [REPEAT_SYMBOLS.repeatSigns],
     backing: { chords: 'G C G C Em D Em D', bass: '1===1=5=', keys: 'C=C=' },
   },
   {
@@ -24,6 +26,7 @@ export const CHART_LESSONS: LessonSource[] = [
       snare: '-x-x | -x-x | -x-x | --x-xxx-',
       kick: 'x-x- | x-x- | x-x- | x | x--xx--- | x--xx--- | x--xx--- | x',
     },
+    newSymbols: [REPEAT_SYMBOLS.barRepeat],
     backing: { chords: 'D D G A Bm Bm G A', bass: '11111111', keys: 'C' },
   },
   {
@@ -39,6 +42,7 @@ export const CHART_LESSONS: LessonSource[] = [
       tom3: '- | - | - | - | ----xxx- | -',
       kick: 'x-x- | x---xx-- | x-x- | x | - | x',
     },
+    newSymbols: [REPEAT_SYMBOLS.endings],
     backing: { chords: 'C Am F G C Am F G C', bass: '1===1=5=', keys: 'C' },
   },
   {

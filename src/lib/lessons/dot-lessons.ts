@@ -50,6 +50,7 @@ export const DOT_LESSONS: LessonSource[] = [
       snare: '-x-x | -x-- | -x-x | - | -x-x | -x--',
       kick: 'x-x- | x | x-x- | - | x-x- | x',
     },
+    newSymbols: [RHYTHM_SYMBOLS.halfRest, RHYTHM_SYMBOLS.wholeRest],
     backing: {
       chords: 'E E A A E B',
       bass: '11111111 | 1111---- | 11111111 | - | 11111111 | 1111----',
@@ -70,6 +71,7 @@ export const DOT_LESSONS: LessonSource[] = [
     bpm: 84,
     barCount: 8,
     rows: { snare: 'x- xx == x- | x- xx =x x- | x- x- x- xx | == x- xx x-' },
+    newSymbols: [RHYTHM_SYMBOLS.tie],
     backing: { chords: 'F Dm Bb C', bass: '1111', keys: 'C==C==== | C==C==== | C======C | --C=C=C=' },
   },
   {

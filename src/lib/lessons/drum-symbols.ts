@@ -86,16 +86,43 @@ export const RHYTHM_SYMBOLS = {
     row: '-xxx',
     beatCount: 1,
   },
-  halfNote: { name: 'Half note', description: 'A hollow head lasts two beats', lane: 'snare', row: 'x=x', beatCount: 3 },
+  halfNote: {
+    name: 'Half note',
+    description: 'A hollow head lasts two beats',
+    lane: 'snare',
+    row: 'x=x',
+    beatCount: 3,
+  },
   tie: { name: 'Tie', description: 'Play only the first of the two', lane: 'snare', row: '-x=x', beatCount: 2 },
   halfRest: { name: 'Half rest', description: 'Two beats of silence', lane: 'hihat', row: 'xx--', beatCount: 4 },
   wholeRest: { name: 'Whole rest', description: 'A whole bar of silence', lane: 'hihat', row: 'x|-', beatCount: 1 },
 } satisfies Record<string, DrumSymbol>;
 
 export const REPEAT_SYMBOLS = {
-  repeatSigns: { name: 'Repeat signs', description: 'Play what is between them twice', lane: 'snare', row: 'xx', beatCount: 2, form: '[ ]' },
-  barRepeat: { name: 'Bar repeat', description: 'Play the bar before it again', lane: 'snare', row: 'xx|xx', beatCount: 1, form: '| %' },
-  endings: { name: 'Endings', description: 'Take 1 first, then 2 on the repeat', lane: 'snare', row: 'x|x|xx', beatCount: 1, form: '| 1. ] | 2.' },
+  repeatSigns: {
+    name: 'Repeat signs',
+    description: 'Play what is between them twice',
+    lane: 'snare',
+    row: 'xx',
+    beatCount: 2,
+    form: '[ ]',
+  },
+  barRepeat: {
+    name: 'Bar repeat',
+    description: 'Play the bar before it again',
+    lane: 'snare',
+    row: 'xx|xx',
+    beatCount: 1,
+    form: '| %',
+  },
+  endings: {
+    name: 'Endings',
+    description: 'Take 1 first, then 2 on the repeat',
+    lane: 'snare',
+    row: 'x|x|xx',
+    beatCount: 1,
+    form: '| 1. ] | 2.',
+  },
 } satisfies Record<string, DrumSymbol>;
 
 export function buildSymbolScore(symbol: DrumSymbol): Score {

@@ -17,7 +17,7 @@ const ROLL_GAP = 0.3;
 const VOICE_BOUNDARY_Y = 3;
 const VOICE_CLEARANCE = 0.25;
 
-export type ShapeContext = {
+type ShapeContext = {
   direction: StemDirection;
   hasOtherVoice: boolean;
   quarterMs: number;

@@ -6,7 +6,7 @@ import type { BarRange } from '../score/score';
 export type ScrollMode = 'page' | 'scroll';
 
 /** The lines in page order and in playback order. */
-export type SheetLines = { systems: readonly SystemFrame[]; visits: readonly SystemVisit[] };
+type SheetLines = { systems: readonly SystemFrame[]; visits: readonly SystemVisit[] };
 
 /** Lengths are in staff spaces. */
 export type SheetViewport = SheetLines & { height: number; loop: BarRange | null };

@@ -2,7 +2,7 @@ import type { Bar, BarRange } from './score';
 import { formatOrdinal } from '../format-text';
 
 /** How the source names one playing of a bar: by its printed number and its one-based pass. */
-export type BarLabel = { number: number; pass: number };
+type BarLabel = { number: number; pass: number };
 
 export type BarRangeLabel = { first: BarLabel; last: BarLabel };
 

@@ -119,7 +119,9 @@ test.each([
 
 test('the number of a multi-bar rest changes with each bar', () => {
   const measured = measurePart(buildPatternScore({ bpm: 120, rows: { snare: '-|-|-|x' } }));
-  const [system] = layoutSheet(measured, SIZE.width, SIZE.height, 1).systems.map((frame) => recordSystem(measured, frame, style));
+  const [system] = layoutSheet(measured, SIZE.width, SIZE.height, 1).systems.map((frame) =>
+    recordSystem(measured, frame, style),
+  );
   const countDigitPixels = (barIndex) =>
     findPixels((canvas) => {
       canvas.translate(0, 100);
