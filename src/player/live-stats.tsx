@@ -7,8 +7,6 @@ import { formatInteger, formatPercent } from '@/lib/format-text';
 import type { PracticeSession } from './session/practice-session';
 import { useSessionState } from './session/use-practice-session';
 
-type LiveStatProps = { session: PracticeSession; isCompact: boolean };
-
 type LiveStat = { label: string; value: string };
 
 /** Returns the accuracy so far, or that of the last pass of a loop. */
@@ -25,10 +23,6 @@ export function useLiveCombo(session: PracticeSession): LiveStat {
   return { label: 'Combo', value: formatInteger(useSessionState(session, (state) => state.stats.combo)) };
 }
 
-export function AccuracyStat({ session, isCompact }: LiveStatProps): ReactElement {
-  return <Stat isCompact={isCompact} {...useLiveAccuracy(session)} />;
-}
-
-export function ComboStat({ session, isCompact }: LiveStatProps): ReactElement {
-  return <Stat isCompact={isCompact} align="right" {...useLiveCombo(session)} />;
+export function AccuracyStat({ session }: { session: PracticeSession }): ReactElement {
+  return <Stat isCompact {...useLiveAccuracy(session)} />;
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { openPlayer, renderHome, TIMED_PLAYERS } from './players';
-import { advanceTime, pressButton } from '../support/render-app';
+import { advanceTime, pressButton, revealControls } from '../support/render-app';
 
 const DOUBLE_TAP_INTERVAL_MS = 150;
 
@@ -38,6 +38,7 @@ test.each(TIMED_PLAYERS)('a double tap closes only the $name player', async (pla
   await renderHome();
   await navigateTo('/kit');
   await openPlayer(player);
+  await revealControls();
   for (const name of player.closeButtons.slice(0, -1)) await pressButton(name);
   await doubleTapButton(player.closeButtons.at(-1));
   expect(screen).toHavePathname('/kit');

@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
 import { Slider } from '@/components/ui/slider';
 import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
@@ -18,7 +19,9 @@ import { updateRudimentOptions, useRudimentOptionsStore } from './rudiment-optio
 import { convertRateToBpm } from './use-rudiment-session';
 
 const LABELLED_CHIPS_MIN_WIDTH = 960;
-const HEADER_CONTROLS_WIDTH = 460;
+const HEADER_CONTROLS_WIDTHS = { regular: 460, compact: 350 };
+/** In a narrower header the tempo has no step buttons, which leaves room for the title. */
+const REGULAR_HEADER_MIN_WIDTH = 800;
 
 export function RudimentControls({
   trainer,
@@ -38,6 +41,7 @@ export function RudimentControls({
     maximum: MAX_BPM,
     onChange: (value: number) => session.setRate(value / RUDIMENT_SCORE_BPM),
   };
+  const isCompact = isShort && width < REGULAR_HEADER_MIN_WIDTH;
   const isSingleRow = isTablet || isShort;
   const slider = (
     <Slider label="Tempo" {...tempoProps} style={isSingleRow ? { flex: 1 } : { marginHorizontal: SPACING.md }} />
@@ -45,7 +49,11 @@ export function RudimentControls({
   const controls = (
     <>
       <PlayButton session={session} size={isTablet ? undefined : TOUCH_TARGET_SIZE} />
-      <Stepper label="tempo" valueText={`${bpm} BPM`} {...tempoProps} />
+      {isCompact ? (
+        <Text variant="card" isNumeric style={{ minWidth: 76 }}>{`${bpm} BPM`}</Text>
+      ) : (
+        <Stepper label="tempo" valueText={`${bpm} BPM`} {...tempoProps} />
+      )}
       {isSingleRow && slider}
       <Chip
         label="Metronome"
@@ -60,7 +68,7 @@ export function RudimentControls({
 
   if (isShort) {
     return (
-      <XStack width={HEADER_CONTROLS_WIDTH} alignItems="center" gap={SPACING.sm}>
+      <XStack width={HEADER_CONTROLS_WIDTHS[isCompact ? 'compact' : 'regular']} alignItems="center" gap={SPACING.sm}>
         {controls}
       </XStack>
     );

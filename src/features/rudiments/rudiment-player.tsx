@@ -4,7 +4,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SwitchRow } from '@/components/ui/row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
+import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useIsKitConnected } from '@/input/active-kit-store';
 import { getBestCleanBpm } from '@/lib/progress/rudiment-progress';
 import { getFasterTempo } from '@/lib/progress/run-record';
 import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
@@ -13,9 +15,14 @@ import type { Rudiment } from '@/lib/rudiments/rudiments';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
 import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
+import { ControlGroup, RevealArea } from '@/player/stage/reveal-area';
+import { StageBar } from '@/player/stage/stage-bar';
+import { useRecedingControls } from '@/player/stage/use-receding-controls';
+import { SessionKitControl } from '@/player/tools/kit-control';
 import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
+import { usePlaybackGestures } from '@/player/tools/use-playback-gestures';
 import { type TempoScale, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
 import { useOpenSheet } from '@/player/use-open-sheet';
 import { MAX_BPM, MIN_BPM } from '@/storage/definitions/rudiment-options';
@@ -46,6 +53,8 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
   const trainer = useSpeedTrainer(session, TEMPO_SCALE, recorder.addCleanTempo);
   useRunPerTempo(trainer);
   const bestCleanBpm = useRudimentProgressStore((progress) => getBestCleanBpm(progress, id));
+  const recedingControls = useRecedingControls(session, { isEnabled: useIsKitConnected() });
+  const gestures = usePlaybackGestures(session, { tempoScale: TEMPO_SCALE });
   const closeSheet = (): void => setOpenSheet(null);
   const viewSwitch = (
     <SegmentedControl
@@ -60,14 +69,22 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
   // A phone in landscape needs its height for the sticks: the controls join the header, the view switch the options.
   return (
     <PlayerFrame>
-      <PlayerHeader title={name} subtitle={`Rudiment ${id} · ${RUDIMENT_FAMILIES[family]}`}>
-        {isShort && controls}
-        {isTablet && viewSwitch}
-        <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
-      </PlayerHeader>
-      {!isTablet && !isShort && viewSwitch}
-      <RudimentStage session={session} hasKitControl={openSheet === null} />
-      {!isShort && controls}
+      <ControlGroup controls={recedingControls}>
+        <PlayerHeader title={name} subtitle={`Rudiment ${id} · ${RUDIMENT_FAMILIES[family]}`}>
+          {isShort && controls}
+          {isTablet && viewSwitch}
+          <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
+        </PlayerHeader>
+        {!isTablet && !isShort && viewSwitch}
+      </ControlGroup>
+      {recedingControls.isReceded && (
+        <StageBar session={session} controls={recedingControls} gestures={gestures} hasStats={false} />
+      )}
+      <RevealArea controls={recedingControls} style={{ flex: 1, gap: isShort ? SPACING.sm : SPACING.md }}>
+        <RudimentStage session={session} />
+      </RevealArea>
+      {openSheet === null && <SessionKitControl session={session} />}
+      {!isShort && <ControlGroup controls={recedingControls}>{controls}</ControlGroup>}
 
       <Sheet isOpen={openSheet === 'options'} onClose={closeSheet} title="Options">
         {isShort && viewSwitch}

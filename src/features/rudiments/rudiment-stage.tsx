@@ -10,7 +10,6 @@ import { CountInOverlay } from '@/player/count-in-overlay';
 import { FinishRunChip } from '@/player/finish-run-chip';
 import { NotationStrip } from '@/player/notation/notation-strip';
 import type { PracticeSession } from '@/player/session/practice-session';
-import { SessionKitControl } from '@/player/tools/kit-control';
 
 import { CountersCard } from './counters-card';
 import { useRudimentOptionsStore } from './rudiment-options-store';
@@ -19,13 +18,7 @@ import { SticksView } from './sticks-view';
 import { StrokeStrengthCard } from './stroke-strength-card';
 
 /** The notation, the live counters and the playing surface. With a kit, a tablet enlarges the notation. */
-export function RudimentStage({
-  session,
-  hasKitControl,
-}: {
-  session: PracticeSession;
-  hasKitControl: boolean;
-}): ReactElement {
+export function RudimentStage({ session }: { session: PracticeSession }): ReactElement {
   const { width, height, isTablet, isShort } = useWindowLayout();
   const view = useRudimentOptionsStore((options) => options.view);
   const isKitConnected = useIsKitConnected();
@@ -59,7 +52,6 @@ export function RudimentStage({
         {size && (view === 'sticks' ? <SticksView session={session} size={size} /> : <SnarePadView size={size} />)}
         <View style={styles.overlay}>
           <FinishRunChip session={session} />
-          {hasKitControl && <SessionKitControl session={session} />}
         </View>
         <CountInOverlay session={session} />
       </View>

@@ -42,7 +42,7 @@ export function OverviewRow({ session }: { session: PracticeSession }): ReactEle
         <PieceOverview session={session} style={{ flex: 1 }} />
       )}
       {!isShort && <CountInBeat session={session} />}
-      {hasAccuracy && !isShort && <AccuracyStat session={session} isCompact />}
+      {hasAccuracy && !isShort && <AccuracyStat session={session} />}
       <FinishRunChip session={session} fallback={skipAction && <SkipChip action={skipAction} />} />
     </XStack>
   );

@@ -9,7 +9,6 @@ import { Highway } from '@/player/highway/highway';
 import { NotationSheet } from '@/player/notation/notation-sheet';
 import { KitPads } from '@/player/pads/kit-pads';
 import type { PracticeSession } from '@/player/session/practice-session';
-import { OverviewTrack } from '@/player/stage/overview-track';
 import { ControlGroup } from '@/player/stage/reveal-area';
 import { StageCard } from '@/player/stage/stage-card';
 import type { RecedingControls } from '@/player/stage/use-receding-controls';
@@ -19,9 +18,6 @@ import { updateSheetView, useSheetViewStore, useSheetZoom } from './sheet-view-s
 
 /** The pads' share of the window height in portrait. In landscape they form one row. */
 const PAD_HEIGHT_RATIO = 0.23;
-/** The share of the window height that two lines of music fit at zoom 1. */
-const REFERENCE_HEIGHT_RATIO = 0.65;
-const SLIM_OVERVIEW_HEIGHTS = { tablet: 6, phone: 4 };
 
 type SheetStageProps = {
   session: PracticeSession;
@@ -35,7 +31,7 @@ type SheetStageProps = {
 
 /** The music and the pads. Below a page the pads come last, so that they stay still when the controls recede. */
 export function SheetStage({ session, part, controls, hasPads, children }: SheetStageProps): ReactElement {
-  const { width, height, isTablet, isShort } = useWindowLayout();
+  const { width, height, isShort } = useWindowLayout();
   const { view, scrollMode, isSightReading, isChart, hasTwoVoices, hasLaneColors } = useSheetViewStore();
   const { zoom } = useSheetZoom();
   const isNotation = view === 'notation';
@@ -47,11 +43,7 @@ export function SheetStage({ session, part, controls, hasPads, children }: Sheet
   return (
     <>
       <View style={styles.stage}>
-        <StageCard controls={controls} isFullWidth={!hasPads} containsPads={!isNotation && hasPads}>
-          {controls.isReceded && (
-            <OverviewTrack session={session} height={SLIM_OVERVIEW_HEIGHTS[isTablet ? 'tablet' : 'phone']} />
-          )}
-          {!controls.isReceded && !isShort && <OverviewRow session={session} />}
+        <StageCard session={session} controls={controls} heading={!isShort && <OverviewRow session={session} />} isFullWidth={!hasPads} containsPads={!isNotation && hasPads}>
           {isNotation ? (
             <NotationSheet
               session={session}
@@ -63,7 +55,6 @@ export function SheetStage({ session, part, controls, hasPads, children }: Sheet
               zoom={zoom}
               onZoomChange={(value) => updateSheetView({ zoom: value })}
               isSightReading={isSightReading}
-              referenceHeight={height * REFERENCE_HEIGHT_RATIO}
               style={styles.music}
             />
           ) : (

@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { AnimatedCanvas } from '@/components/ui/animated-canvas';
 import type { Size } from '@/hooks/use-measured-size';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { layoutSheet, type PagePoint, type SheetLayout } from '@/lib/notation/layout-sheet';
 import type { MeasuredScore } from '@/lib/notation/layout-types';
 import { getNearbySystems, type ScrollMode } from '@/lib/notation/sheet-scroll';
@@ -21,6 +22,9 @@ import { useSheetScroll } from './use-sheet-scroll';
 import type { PracticeSession } from '../session/practice-session';
 import { useSessionState } from '../session/use-practice-session';
 
+/** The staff is sized for this share of the window's height, so that receding controls do not change the line breaks. */
+const REFERENCE_HEIGHT_RATIO = 0.65;
+
 export type SheetOptions = {
   session: PracticeSession;
   /** `page` turns ahead of the player; `scroll` moves continuously. */
@@ -31,8 +35,6 @@ export type SheetOptions = {
   onZoomChange?: (zoom: number) => void;
   /** Hides each bar until one beat before its downbeat. */
   isSightReading?: boolean;
-  /** Replaces the view's height in choosing the staff size, so that a view that resizes keeps its line breaks. */
-  referenceHeight?: number;
   overlay?: SheetOverlay;
 };
 
@@ -41,7 +43,8 @@ type SheetPageProps = SheetOptions & { measured: MeasuredScore; size: Size; nota
 /** The interactive page of `NotationSheet`, once its size, fonts and measurements are known. */
 export function SheetPage(props: SheetPageProps): ReactElement {
   const { session, scrollMode, zoom, onZoomChange, isSightReading = false } = props;
-  const { measured, size, overlay, notationStyle: style, referenceHeight = size.height } = props;
+  const { measured, size, overlay, notationStyle: style } = props;
+  const referenceHeight = useWindowLayout().height * REFERENCE_HEIGHT_RATIO;
   const { position, noteGrades } = session;
   const loop = useSessionState(session, (state) => state.loop);
   const layout = useMemo(

@@ -26,7 +26,7 @@ type StageBarProps = {
   controls: RecedingControls;
   /** The result of `usePlaybackGestures`. */
   gestures: readonly KitGesture[];
-  /** False when the player shows its own figures and meter. */
+  /** False when the player shows its own figures, meter and count-in. */
   hasStats?: boolean;
   /** Replaces the timing meter. */
   action?: ReactNode;
@@ -36,7 +36,7 @@ type StageBarProps = {
 export function StageBar({ session, controls, gestures, hasStats = true, action }: StageBarProps): ReactElement {
   const { isTablet, isWide, isShort } = useWindowLayout();
   const isStepMode = useSessionState(session, (state) => state.isStepMode);
-  const isCountingIn = useSessionState(session, (state) => state.countInBeat > 0);
+  const isCountingIn = useSessionState(session, (state) => hasStats && state.countInBeat > 0);
   const hasHint = useIsDrummerIdle(session) && gestures.length > 0 && !action && !isCountingIn;
   const showsStats = hasStats && !isStepMode && (!hasHint || isWide || isShort);
 

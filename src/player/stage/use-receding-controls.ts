@@ -18,7 +18,7 @@ function isPlaybackRequested({ status, isStarting }: SessionState): boolean {
 }
 
 /** Hides a player's controls while `session` plays. */
-export function useRecedingControls(session: PracticeSession): RecedingControls {
+export function useRecedingControls(session: PracticeSession, { isEnabled = true } = {}): RecedingControls {
   const isRunning = useSessionState(session, isPlaybackRequested);
   // Each reveal increments the count, which restarts the timeout.
   const [revealCount, setRevealCount] = useState(0);
@@ -41,5 +41,5 @@ export function useRecedingControls(session: PracticeSession): RecedingControls 
   });
   useEffect(() => session.store.subscribe((state, previous) => handleStateChange(state, previous)), [session]);
 
-  return { isReceded: isRunning && revealCount === 0, revealControls };
+  return { isReceded: isEnabled && isRunning && revealCount === 0, revealControls };
 }

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
+import { isRunningStatus } from '@/lib/engine/engine-types';
 import type { Exercise } from '@/lib/lessons/exercise';
 import { CountInOverlay } from '@/player/count-in-overlay';
 import { FinishRunChip } from '@/player/finish-run-chip';
@@ -15,12 +16,16 @@ import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
+import { ControlGroup } from '@/player/stage/reveal-area';
+import { StageBar } from '@/player/stage/stage-bar';
+import { useRecedingControls } from '@/player/stage/use-receding-controls';
 import { SessionKitControl } from '@/player/tools/kit-control';
+import { usePlaybackGestures } from '@/player/tools/use-playback-gestures';
 import { useOpenSheet } from '@/player/use-open-sheet';
 
 import { ExerciseKitStage } from './exercise-kit-stage';
 import { ExerciseMusicCard } from './exercise-music-card';
-import { formatPracticeMode } from './exercise-session';
+import { formatPracticeMode, PRACTICE_TEMPO_SCALE } from './exercise-session';
 import { ExerciseStatus } from './exercise-status';
 import { PracticeSheet } from './practice-sheet';
 
@@ -47,35 +52,50 @@ export function ExercisePlayer(props: ExercisePlayerProps): ReactElement {
   const practiceMode = useSessionState(session, (state) => formatPracticeMode(state, exercise.bpm));
   const isPaused = useSessionState(session, (state) => state.status === 'paused');
   const isLooping = useSessionState(session, (state) => state.loop !== null);
+  const isDemo = useSessionState(session, (state) => state.status === 'demo');
+  const isMedalTempo = useSessionState(session, (state) => state.rate > 1);
+  // A phone in landscape has room for the meter or the chip beside the title.
+  const hasHeaderStatus = useSessionState(session, (state) => isShort && isRunningStatus(state.status));
+  const controls = useRecedingControls(session, { isEnabled: isKitConnected });
 
   function restartExercise(): void {
     session.resetPlayback();
     onPlay();
   }
 
+  const gestures = usePlaybackGestures(session, {
+    tempoScale: isMedalTempo ? undefined : PRACTICE_TEMPO_SCALE,
+    onRestart: restartExercise,
+  });
   const restartButton = isPaused && <IconButton icon="refresh" label="Restart" onPress={restartExercise} />;
   return (
-    <PlayerFrame>
-      <PlayerHeader title={exercise.title} subtitle={practiceMode ?? subtitle}>
-        {isShort && (
-          <View style={styles.headerStatus}>
-            <ExerciseStatus session={session} />
-          </View>
-        )}
-        {(isTablet || isShort) && chip}
-        {isLooping ? <FinishRunChip session={session} fallback={restartButton} /> : restartButton}
-        <IconButton icon="options-outline" label="Practice options" onPress={() => setOpenSheet('practice')} />
-        <PlayButton session={session} onPlay={onPlay} size={TOUCH_TARGET_SIZE} />
-      </PlayerHeader>
-      {isKitConnected ? (
-        <ExerciseKitStage
-          exercise={exercise}
+    <PlayerFrame isImmersive={controls.isReceded}>
+      <ControlGroup controls={controls}>
+        <PlayerHeader title={exercise.title} subtitle={practiceMode ?? subtitle}>
+          {hasHeaderStatus && (
+            <View style={styles.headerStatus}>
+              <ExerciseStatus session={session} />
+            </View>
+          )}
+          {(isTablet || isShort) && !hasHeaderStatus && chip}
+          {isLooping ? <FinishRunChip session={session} fallback={restartButton} /> : restartButton}
+          <IconButton icon="options-outline" label="Practice options" onPress={() => setOpenSheet('practice')} />
+          <PlayButton session={session} onPlay={onPlay} size={TOUCH_TARGET_SIZE} />
+        </PlayerHeader>
+      </ControlGroup>
+      {controls.isReceded && (
+        <StageBar
           session={session}
-          chip={chip}
-          kitControl={
-            openSheet === null && <SessionKitControl session={session} onPlay={onPlay} onRestart={restartExercise} />
-          }
+          controls={controls}
+          gestures={gestures}
+          action={isDemo && <ExerciseStatus session={session} />}
         />
+      )}
+      {isKitConnected ? (
+        <>
+          <ExerciseKitStage exercise={exercise} session={session} controls={controls} chip={chip} />
+          {openSheet === null && <SessionKitControl session={session} onPlay={onPlay} onRestart={restartExercise} />}
+        </>
       ) : (
         <>
           <ExerciseMusicCard exercise={exercise} session={session} chip={chip} />

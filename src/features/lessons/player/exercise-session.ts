@@ -3,9 +3,12 @@ import type { Exercise } from '@/lib/lessons/exercise';
 import type { BarRange } from '@/lib/score/score';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { usePracticeSession } from '@/player/session/use-practice-session';
+import type { TempoScale } from '@/player/tools/use-speed-trainer';
 
 /** Exercises count four in every meter. */
 const COUNT_IN_BEAT_COUNT = 4;
+
+export const PRACTICE_TEMPO_SCALE: TempoScale = { unit: '%', writtenTempo: 100, minimum: 50, maximum: 100 };
 
 export function useExerciseSession({ score, notation }: Exercise, initialRate = 1): PracticeSession {
   return usePracticeSession({

@@ -8,6 +8,8 @@ import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 
+import { PRACTICE_TEMPO_SCALE } from './exercise-session';
+
 type PracticeSheetProps = {
   session: PracticeSession;
   bpm: number;
@@ -47,8 +49,8 @@ export function PracticeSheet({ session, bpm, isOpen, onClose, children }: Pract
             icon="speedometer"
             value={Math.round(rate * 100)}
             valueText={`${Math.round(rate * bpm)} BPM`}
-            minimum={50}
-            maximum={100}
+            minimum={PRACTICE_TEMPO_SCALE.minimum}
+            maximum={PRACTICE_TEMPO_SCALE.maximum}
             step={5}
             onChange={setTempoPercent}
           />

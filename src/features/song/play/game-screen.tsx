@@ -13,6 +13,7 @@ import { type SongDocument, STEP_MODE_PARAMETER } from '@/player/recording/song-
 import { usePlayableChart } from '@/player/recording/use-playable-chart';
 import { useSongAudio } from '@/player/recording/use-song-audio';
 import { useSongMix } from '@/player/recording/use-song-mix';
+import { usePlaybackGestures } from '@/player/tools/use-playback-gestures';
 import { useCoverUri } from '@/stores/library/use-cover-uri';
 import { useItemSong } from '@/stores/library/use-item-content';
 
@@ -53,6 +54,7 @@ function HighwayGame({
   const { recordingSettings } = audio;
   const { session, outcome, hasWideLanes } = useGameSession({ song, chart, recordingSettings, initialPlayback });
   const { isPauseMenuOpen, pauseGame, resumeGame, restartGame } = useGameLifecycle(session, audio.isReady);
+  usePlaybackGestures(session, { onRestart: restartGame });
 
   const audioProblem = describeAudioProblem(audio.state, !initialPlayback.isStepMode);
   useEffect(() => {
