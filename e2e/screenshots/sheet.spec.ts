@@ -16,9 +16,11 @@ defineScreenshotTour('sheet player', async (page, captureScreen) => {
   await getButton(page, 'Play').waitFor();
   await captureScreen('sheet-pads');
 
-  await page.getByRole('switch', { name: 'Step mode' }).click();
   await page.getByRole('switch', { name: 'Sight-reading' }).click();
+  await page.getByRole('switch', { name: 'Step mode' }).click();
+  await getButton(page, 'Show controls').waitFor();
   await captureScreen('sheet-step-sight-reading');
+  await getButton(page, 'Pause').click();
   await page.getByRole('switch', { name: 'Sight-reading' }).click();
   await page.getByRole('switch', { name: 'Step mode' }).click();
 

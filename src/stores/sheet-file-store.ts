@@ -1,7 +1,9 @@
 import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { PracticeLoop } from '@/lib/practice/weak-bars';
-import { type SheetFile, sheetFilesDefinition, type TrackMix } from '@/storage/definitions/sheet-files';
+import type { Loop } from '@/lib/score/loop';
+import { MAX_SAVED_LOOP_COUNT, type SavedLoop, type SheetFile, sheetFilesDefinition, type TrackMix } from '@/storage/definitions/sheet-files';
 import { getKeyedStore } from '@/storage/persistent-store';
 
 export const DEFAULT_TRACK_MIX: TrackMix = { volume: 100, isMuted: false };
@@ -11,6 +13,8 @@ const DEFAULT_SHEET_FILE: SheetFile = {
   rate: 1,
   loop: null,
   isLoopSuggested: false,
+  savedLoops: [],
+  automaticLanes: [],
   partIndex: 0,
   trackMixes: [],
   bestCleanTempo: null,
@@ -39,4 +43,21 @@ export function saveSuggestedLoop(storageKey: string, { range, rate }: PracticeL
 export function discardSuggestedLoop(storageKey: string): void {
   if (!getSheetFile(storageKey).isLoopSuggested) return;
   updateSheetFile(storageKey, { loop: null, barIndex: 0, rate: 1, isLoopSuggested: false });
+}
+
+function getOtherSavedLoops(storageKey: string, loop: Loop): SavedLoop[] {
+  return getSheetFile(storageKey).savedLoops.filter((savedLoop) => !shallow(savedLoop.loop, loop));
+}
+
+/** Adds `savedLoop`, or renames the entry with the same loop. Returns false at `MAX_SAVED_LOOP_COUNT`. */
+export function saveLoop(storageKey: string, savedLoop: SavedLoop): boolean {
+  const savedLoops = [...getOtherSavedLoops(storageKey, savedLoop.loop), savedLoop];
+  if (savedLoops.length > MAX_SAVED_LOOP_COUNT) return false;
+  savedLoops.sort((first, second) => first.loop.startBar - second.loop.startBar);
+  updateSheetFile(storageKey, { savedLoops });
+  return true;
+}
+
+export function deleteSavedLoop(storageKey: string, loop: Loop): void {
+  updateSheetFile(storageKey, { savedLoops: getOtherSavedLoops(storageKey, loop) });
 }

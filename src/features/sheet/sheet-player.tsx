@@ -33,6 +33,7 @@ import { SkipChip, useSkipAction } from './skip-action';
 import { usePadVisibility } from './use-pad-visibility';
 import { useSheetSession } from './use-sheet-session';
 import { ScrollModeSwitch, ViewSwitch } from './view-switches';
+import { getPlayedLanesItem, PlayedLanesSheet } from './played-lanes-sheet';
 
 const HEADER_TOGGLES_WIDTH = 280;
 
@@ -50,12 +51,14 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
   const { item, storageKey } = sheet;
   const colors = useColors();
   const { isTablet, isShort } = useWindowLayout();
-  const { session, part, recorder } = useSheetSession(sheet, recordingSettings);
+  const { session, part, lanes, recorder } = useSheetSession(sheet, recordingSettings);
   const { outcome } = recorder;
-  const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'loop' | 'trainer'>(session);
+  const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'loop' | 'lanes' | 'trainer'>(session);
   const padVisibility = usePadVisibility();
   const bestCleanTempo = useSheetFile(storageKey, (file) => file.bestCleanTempo);
-  const trainer = useSpeedTrainer(session, PERCENT_TEMPO_SCALE, recorder.addCleanTempo);
+  const trainer = useSpeedTrainer(session, PERCENT_TEMPO_SCALE, (tempo) => {
+    if (lanes.automaticLanes.length === 0) recorder.addCleanTempo(tempo);
+  });
   const controls = useRecedingControls(session);
   const gestures = usePlaybackGestures(session, { tempoScale: PERCENT_TEMPO_SCALE });
   const skipAction = useSkipAction(session);
@@ -69,6 +72,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
       shortLabel: trainer.state ? `${trainer.state.tempo} ${trainer.scale.unit}` : 'Trainer',
       onPress: () => setOpenSheet('trainer'),
     },
+    { ...getPlayedLanesItem(lanes, colors), onPress: () => setOpenSheet('lanes') },
   ];
 
   // A phone in landscape has no row for the modes: the toggles join the header, and the tools the options.
@@ -99,7 +103,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
       )}
       <SheetStage session={session} part={part} controls={controls} hasPads={padVisibility.isVisible}>
         {openSheet === null && <SessionKitControl session={session} />}
-        <SheetTransport session={session} onOpenLoop={() => setOpenSheet('loop')} />
+        <SheetTransport session={session} storageKey={storageKey} onOpenLoop={() => setOpenSheet('loop')} />
       </SheetStage>
 
       <OptionsSheet
@@ -114,7 +118,8 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
         {grooveOutline && <EditGrooveGroup item={item} session={session} onClose={closeSheet} />}
         {options}
       </OptionsSheet>
-      {openSheet === 'loop' && <LoopSheet session={session} onClose={closeSheet} />}
+      {openSheet === 'loop' && <LoopSheet session={session} storageKey={storageKey} onClose={closeSheet} />}
+      {openSheet === 'lanes' && <PlayedLanesSheet storageKey={storageKey} lanes={lanes} onClose={closeSheet} />}
       <SpeedTrainerSheet
         trainer={trainer}
         isOpen={openSheet === 'trainer'}

@@ -29,6 +29,7 @@ function getTitle({ isStepMode, accuracy, maxCombo }: RunResult): string {
 
 function getSubtitle({ run, previousBest }: RunOutcome, item: LibraryItem): string {
   if (item.kind === 'chart' || run.isStepMode) return item.title;
+  if (run.activity.kind === 'sheet' && run.activity.hasAutomaticLanes) return 'Play every drum yourself to set a best.';
   if (!isScoredRun(run)) return 'Play the whole piece at full tempo to set a best.';
   const bestAccuracy = Math.max(previousBest, run.accuracy);
   return bestAccuracy > 0 ? `Your best is ${formatPercent(bestAccuracy)}.` : item.title;

@@ -1,5 +1,6 @@
 import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { Chip } from '@/components/ui/chip';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
@@ -13,14 +14,17 @@ import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { TempoControl } from '@/player/tools/tempo-control';
+import { formatLoopBeats } from '@/lib/score/loop';
+import { useSheetFile } from '@/stores/sheet-file-store';
 
 import { OverviewRow } from './overview-row';
 
 const TRANSPORT_HEIGHT = 72;
+const LOOP_CONTROL_MAX_WIDTH = 240;
 
-type SheetTransportProps = { session: PracticeSession; onOpenLoop: () => void };
+type SheetTransportProps = { session: PracticeSession; storageKey: string; onOpenLoop: () => void };
 
-export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): ReactElement {
+export function SheetTransport({ session, storageKey, onOpenLoop }: SheetTransportProps): ReactElement {
   const { isTablet, isShort } = useWindowLayout();
   const buttons = (
     <XStack alignItems="center" gap={isTablet ? SPACING.sm : 0}>
@@ -30,7 +34,7 @@ export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): Re
       <IconButton variant="plain" icon="play-skip-forward" label="Next note" onPress={() => session.stepToNote(1)} />
     </XStack>
   );
-  const loopControl = <LoopControl session={session} onOpenLoop={onOpenLoop} />;
+  const loopControl = <LoopControl session={session} storageKey={storageKey} onOpenLoop={onOpenLoop} />;
 
   if (isShort) {
     return (
@@ -80,14 +84,17 @@ export function SheetTransport({ session, onOpenLoop }: SheetTransportProps): Re
   );
 }
 
-function LoopControl({ session, onOpenLoop }: SheetTransportProps): ReactElement {
+function LoopControl({ session, storageKey, onOpenLoop }: SheetTransportProps): ReactElement {
   const colors = useColors();
   const { isShort } = useWindowLayout();
   const loop = useSessionState(session, (state) => state.loop);
+  const savedName = useSheetFile(storageKey, (file) => file.savedLoops.find((saved) => shallow(saved.loop, loop))?.name);
+  const barsText = loop && formatBarRange(session.score.bars, loop);
   return (
-    <XStack flexShrink={1} alignItems="center">
+    <XStack flexShrink={1} maxWidth={LOOP_CONTROL_MAX_WIDTH} alignItems="center">
       <Chip
-        label={loop ? formatBarRange(session.score.bars, loop) : 'Loop'}
+        label={savedName ?? barsText ?? 'Loop'}
+        caption={loop && !savedName ? formatLoopBeats(session.score, loop) : undefined}
         icon="repeat"
         iconColor={loop ? colors.primary : undefined}
         isIconOnly={isShort}

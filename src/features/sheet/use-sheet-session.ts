@@ -11,12 +11,14 @@ import { type RunRecorder, useRunRecorder } from '@/player/session/use-run-recor
 import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
 import { useTrackVolumes } from '@/player/use-track-volumes';
 import { getSheetFile, useSheetFile } from '@/stores/sheet-file-store';
+import { markAutomaticNotes } from '@/lib/score/automatic-notes';
 
 import type { SheetDocument } from './sheet-document';
 import { useSheetViewStore } from './sheet-view-store';
 import { useRememberedPlayback } from './use-remembered-playback';
+import { type PlayedLanes, usePlayedLanes } from './use-played-lanes';
 
-type SheetSession = { session: PracticeSession; part: DrumPart; recorder: RunRecorder };
+type SheetSession = { session: PracticeSession; part: DrumPart; lanes: PlayedLanes; recorder: RunRecorder };
 
 /** Creates the session for the selected drum part of `sheet` and records each of its runs. */
 export function useSheetSession(sheet: SheetDocument, recordingSettings?: RecordingSettings): SheetSession {
@@ -26,6 +28,8 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
     () => (item.kind === 'chart' ? score : addOtherDrumsTrack(score, part)),
     [item.kind, score, part],
   );
+  const lanes = usePlayedLanes(storageKey, part);
+  const notes = useMemo(() => markAutomaticNotes(part.notes, lanes.automaticLanes), [part, lanes]);
   const { isDrumless, isMetronomeEnabled, isSightReading } = useSheetViewStore();
   const metronomeOptions = useMetronomeOptionsStore();
   const settings = useMemo(
@@ -36,7 +40,7 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
   const isRunSightRead = useRef(true);
   const session = usePracticeSession({
     score: playedScore,
-    notes: part.notes,
+    notes,
     initialPlayback: getSheetFile(storageKey),
     settings,
   });
@@ -47,6 +51,7 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
     part: getPartReference(score, part),
     isChart: item.kind === 'chart',
     isSightReading: isRunSightRead.current,
+    hasAutomaticLanes: lanes.automaticLanes.length > 0,
   }));
   useFeedback(session, () => {
     if (!isSightReading) isRunSightRead.current = false;
@@ -58,5 +63,5 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
   }, [session]);
   useRememberedPlayback(session, sheet);
   useTrackVolumes(storageKey);
-  return { session, part, recorder };
+  return { session, part, lanes, recorder };
 }

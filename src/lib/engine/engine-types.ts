@@ -3,6 +3,7 @@ import type { Feedback } from './playback';
 import type { PlaybackOutput } from './playback-output';
 import type { PassResult, RunResult } from './run-result';
 import type { BarRange, NoteEvent, Score } from '../score/score';
+import type { Loop } from '../score/loop';
 
 /** The transport settings with which an engine starts. An invalid `loop` or `barIndex` is ignored or limited. */
 export type InitialPlayback = Partial<Pick<EngineState, 'rate' | 'loop' | 'barIndex' | 'isStepMode'>>;
@@ -35,7 +36,7 @@ export type EngineState = {
   countInBeat: number;
   barIndex: number;
   rate: number;
-  loop: BarRange | null;
+  loop: Loop | null;
   isStepMode: boolean;
   /** The run is whole and a long outro remains, which `finishRun` skips. */
   isOutro: boolean;

@@ -1,18 +1,20 @@
 import { createNanoEvents } from 'nanoevents';
 
 import { clamp } from '../math';
-import { type AlignedNote, alignNotesToBars } from './aligned-notes';
+import type { AlignedNote } from './aligned-notes';
 import { AudioClock } from './audio-clock';
-import { type Chord, findAdjacentChord, groupChords } from './chords';
+import { findAdjacentChord } from './chords';
+import { createPlan } from './create-plan';
 import { DEFAULT_ENGINE_SETTINGS, type EngineSettings, JUDGING_SETTING_KEYS } from './engine-settings';
 import type { EngineEvents, EngineOptions, EngineState, PlayOptions } from './engine-types';
 import { GOOD_WINDOW_MS, type NoteGrades } from './grades';
-import { type HitSource, subscribeToStrokes } from './hit-source';
+import { type HitInterceptor, type HitSource, subscribeToStrokes } from './hit-source';
 import { InputWatermark } from './input-watermark';
 import type { LaneHit } from './lane-hit';
 import { createRecordedHit, type RecordedHit } from './performance';
-import { getPlayableSpan, isPlayableLoop } from './playable-span';
+import { getPlayableSpan, isPlayableLoop, limitToPlayableSpan } from './playable-span';
 import type { Playback, PlaybackHost } from './playback';
+import { type PreparedPart, preparePart } from './prepared-part';
 import { Run } from './run';
 import { type RunResult, type RunStats } from './run-result';
 import type { ScheduleContext } from './schedule-sounds';
@@ -21,9 +23,10 @@ import { Scorer } from './scorer';
 import { StepPlayback } from './step-playback';
 import { TimedPlayback } from './timed-playback';
 import { getPlaybackPosition, type PlaybackPosition, type Timeline } from './timeline';
-import { Transport, type TransportPlan } from './transport';
-import { getBarIndexAtMs, getBeatCount } from '../score/bars';
-import type { BarRange, NoteEvent, Score } from '../score/score';
+import { Transport } from './transport';
+import { getBarIndexAtMs } from '../score/bars';
+import type { NoteEvent, Score } from '../score/score';
+import type { Loop } from '../score/loop';
 
 /** Time from `startPlayback` to the first sound. */
 export const START_DELAY_MS = 100;
@@ -39,20 +42,18 @@ type ActivePlayback = { playback: Playback; watermark: InputWatermark; updateTim
 export class PracticeEngine {
   readonly events = createNanoEvents<EngineEvents>();
   score: Score;
-  notes: readonly AlignedNote[] = [];
 
   private readonly options: EngineOptions;
   private readonly clock = new AudioClock();
   private transport: Transport;
-  private chords: Chord[] = [];
-  private judgedNoteCount = 0;
+  private part: PreparedPart;
   private settings: EngineSettings;
   private run: Run;
   private active: ActivePlayback | null = null;
   private stoppedStatus: 'ready' | 'paused' | 'finished' = 'ready';
   private stoppedPosition: PlaybackPosition = { timeMs: 0, scrollTimeMs: 0, passIndex: 0 };
   private rate: number;
-  private loop: BarRange | null = null;
+  private loop: Loop | null = null;
   private isStepMode: boolean;
   private lastHitLatencyMs = -Infinity;
 
@@ -61,7 +62,7 @@ export class PracticeEngine {
     this.score = options.score;
     this.settings = { ...DEFAULT_ENGINE_SETTINGS, ...options.settings };
     this.transport = new Transport(options.score);
-    this.loadNotes(options.score, options.notes);
+    this.part = preparePart(options.score, options.notes, null);
     this.run = new Run(new Scorer(this.notes.length));
     const { rate = 1, loop = null, barIndex = 0, isStepMode = false } = options.initialPlayback ?? {};
     this.rate = rate;
@@ -71,16 +72,26 @@ export class PracticeEngine {
     this.readAudioTimeMs();
   }
 
+  get notes(): readonly AlignedNote[] {
+    return this.part.notes;
+  }
+
   /** Starts or resumes. Timed playback counts in to the start of the current bar, except in the outro. */
   startPlayback(playOptions: PlayOptions = {}): void {
     if (this.active) return;
     if (this.stoppedStatus === 'finished') this.resetRun(0);
     this.clock.resetEstimate();
     const nowMs = this.readAudioTimeMs();
-    const plan = this.createPlan(nowMs + START_DELAY_MS, playOptions);
+    const plan = createPlan(this.getContext(), {
+      ...playOptions,
+      audioStartMs: nowMs + START_DELAY_MS,
+      rate: this.rate,
+      position: this.stoppedPosition,
+      hasLeadIn: !this.isStepMode && !this.isWhole(),
+    });
     const host = this.createHost();
     this.run.recordTransportEvent({ kind: 'start', plan });
-    const playback = this.isStepMode ? new StepPlayback(host, plan, this.chords) : new TimedPlayback(host, plan);
+    const playback = this.isStepMode ? new StepPlayback(host, plan, this.part.chords) : new TimedPlayback(host, plan);
     this.active = { playback, watermark: new InputWatermark(nowMs), updateTimeMs: nowMs, settledMs: -Infinity };
     this.updatePlayback();
   }
@@ -125,8 +136,8 @@ export class PracticeEngine {
   stepToNote(direction: 1 | -1): void {
     if (!this.isStepMode) this.pausePlayback();
     this.restartRun(() => {
-      const chord = findAdjacentChord(this.chords, this.stoppedPosition.timeMs, direction);
-      const timeMs = this.limitToPlayableSpan(chord?.timeMs ?? this.stoppedPosition.timeMs);
+      const chord = findAdjacentChord(this.part.chords, this.stoppedPosition.timeMs, direction);
+      const timeMs = limitToPlayableSpan(this.getContext(), chord?.timeMs ?? this.stoppedPosition.timeMs);
       if (!this.isStepMode || this.stoppedStatus !== 'paused') return this.resetRun(timeMs);
       this.stoppedPosition = { ...this.stoppedPosition, timeMs, scrollTimeMs: timeMs };
       this.run.scorer.clearGrades(chord?.noteIndices ?? []);
@@ -135,9 +146,12 @@ export class PracticeEngine {
   }
 
   /** Sets or clears the loop and starts a new run. An invalid range clears it. */
-  setLoop(loop: BarRange | null): void {
+  setLoop(loop: Loop | null): void {
     this.restartRun(() => {
-      this.loop = loop && isPlayableLoop(this.score, loop) ? loop : null;
+      const nextLoop = loop && isPlayableLoop(this.score, loop) ? loop : null;
+      if ([this.loop, nextLoop].some((range) => range?.startBeat || range?.endBeat))
+        this.part = preparePart(this.score, this.part.writtenNotes, nextLoop);
+      this.loop = nextLoop;
       this.resetRun(this.loop ? 0 : this.stoppedPosition.timeMs);
     });
   }
@@ -198,8 +212,8 @@ export class PracticeEngine {
   }
 
   /** Records and judges the strokes of `hitSource` during playback. Returns the function that stops it. */
-  connectHitSource(hitSource: HitSource): () => void {
-    return subscribeToStrokes(hitSource, (hit, kind) => this.handleHit(hit, kind));
+  connectHitSource(hitSource: HitSource, interceptHit: HitInterceptor = (hit) => hit): () => void {
+    return subscribeToStrokes(hitSource, (hit, kind) => this.handleHit(kind === 'hit' ? interceptHit(hit) : hit, kind));
   }
 
   handleHit({ timestampMs, latencyMs, ...stroke }: LaneHit, kind: RecordedHit['kind'] = 'hit'): void {
@@ -283,20 +297,18 @@ export class PracticeEngine {
   }
 
   private isWhole(): boolean {
-    return !this.loop && this.judgedNoteCount > 0 && this.run.scorer.gradedNoteCount === this.judgedNoteCount;
+    return !this.loop && this.part.judgedNoteCount > 0 && this.run.scorer.gradedNoteCount === this.part.judgedNoteCount;
   }
 
   private hasOutro(): boolean {
     const { endMs } = getPlayableSpan(this.getContext());
-    return (endMs - this.chords[this.chords.length - 1].timeMs) / this.rate >= MIN_OUTRO_MS;
+    return (endMs - this.part.chords[this.part.chords.length - 1].timeMs) / this.rate >= MIN_OUTRO_MS;
   }
 
   private loadNotes(score: Score, notes: readonly NoteEvent[]): void {
     this.loop = this.loop && convertLoop(this.loop, this.score, score);
     this.score = score;
-    this.notes = alignNotesToBars(score, notes);
-    this.chords = groupChords(this.notes);
-    this.judgedNoteCount = this.chords.reduce((count, chord) => count + chord.noteIndices.length, 0);
+    this.part = preparePart(score, notes, this.loop);
   }
 
   private readAudioTimeMs(): number {
@@ -308,16 +320,6 @@ export class PracticeEngine {
 
   private getDisplayTimeMs(): number {
     return this.options.getSystemTimeMs() + this.getDisplayOffsetMs();
-  }
-
-  private createPlan(audioStartMs: number, { countInBeatCount, demo }: PlayOptions): TransportPlan {
-    const { bars } = this.score;
-    const { timeMs, passIndex } = this.stoppedPosition;
-    const bar = bars[getBarIndexAtMs(bars, timeMs)];
-    const { endMs } = getPlayableSpan(this.getContext());
-    const plan = { audioStartMs, endMs, passIndex, rate: this.rate, loop: this.loop };
-    if (this.isStepMode || this.isWhole()) return { ...plan, startMs: Math.min(timeMs, endMs) };
-    return { ...plan, startMs: bar.startMs, demo, countInBeatCount: countInBeatCount ?? getBeatCount(bar) };
   }
 
   private getContext(): ScheduleContext {
@@ -358,14 +360,8 @@ export class PracticeEngine {
     else this.events.emit('update');
   }
 
-  /** Returns `timeMs`, or the start of the loop or the piece when it lies outside. */
-  private limitToPlayableSpan(timeMs: number): number {
-    const { startMs, endMs } = getPlayableSpan(this.getContext());
-    return timeMs >= startMs && timeMs < endMs ? timeMs : startMs;
-  }
-
   private resetRun(requestedMs: number): void {
-    const timeMs = this.limitToPlayableSpan(requestedMs);
+    const timeMs = limitToPlayableSpan(this.getContext(), requestedMs);
     const abandonedResult = this.stoppedStatus === 'paused' ? this.getResult() : null;
     this.run = new Run(new Scorer(this.notes.length));
     this.stoppedPosition = { timeMs, scrollTimeMs: timeMs, passIndex: 0 };

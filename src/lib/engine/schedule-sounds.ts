@@ -6,11 +6,12 @@ import { getStrokes } from './strokes';
 import { convertToAudioTimeMs, convertToScoreTimeMs, type Segment } from './timeline';
 import { getBarIndexAtMs, getFirstPulseIndex, getPulseTimesMs } from '../score/bars';
 import { GENERAL_MIDI_KIT, PERCUSSION_PROGRAM } from '../score/general-midi';
-import type { BarRange, NoteEvent, Score } from '../score/score';
+import type { NoteEvent, Score } from '../score/score';
 import type { DrumVoice } from '../score/voices';
+import type { Loop } from '../score/loop';
 
 /** Keeps a note that floating-point error puts just before a bar line inside the bar that it starts. */
-const BOUNDARY_EPSILON_MS = 1e-6;
+export const BOUNDARY_EPSILON_MS = 1e-6;
 
 /** The half-open span `[fromMs, toMs)` of score time within one segment. */
 export type ScheduleWindow = { segment: Segment; fromMs: number; toMs: number };
@@ -19,7 +20,7 @@ export type ScheduleContext = {
   score: Score;
   notes: readonly AlignedNote[];
   settings: EngineSettings;
-  loop: BarRange | null;
+  loop: Loop | null;
   output: PlaybackOutput;
 };
 

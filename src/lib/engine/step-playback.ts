@@ -1,6 +1,7 @@
 import { getAcceptedLanes, isSoftNote } from './accepted-lanes';
 import { type Chord, findChordIndex } from './chords';
 import type { RecordedHit } from './performance';
+import { getBarSpan } from './playable-span';
 import type { Playback, PlaybackHost } from './playback';
 import { Scheduler } from './scheduler';
 import { getGraceCount, getStrokes } from './strokes';
@@ -125,7 +126,7 @@ export class StepPlayback implements Playback {
     let startMs = fromMs;
     this.chordIndex = chordIndex;
     if (this.plan.loop && !this.isPlayableChord(chordIndex)) {
-      startMs = this.host.getContext().score.bars[this.plan.loop.startBar].startMs;
+      startMs = getBarSpan(this.host.getContext().score, this.plan.loop).startMs;
       this.chordIndex = findChordIndex(this.chords, startMs);
       this.passIndex++;
     }

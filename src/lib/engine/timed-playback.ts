@@ -5,6 +5,7 @@ import type { RecordedHit } from './performance';
 import { getPlayableSpan } from './playable-span';
 import type { Playback, PlaybackHost } from './playback';
 import { getRunAccuracy } from './run-result';
+import { BOUNDARY_EPSILON_MS } from './schedule-sounds';
 import { CANCEL_EPSILON_MS, Scheduler } from './scheduler';
 import type { Scorer } from './scorer';
 import { TimedJudging } from './timed-judging';
@@ -109,8 +110,9 @@ export class TimedPlayback implements Playback {
   }
 
   private isFirstNoteJudged(passIndex: number): boolean {
-    const { notes, loop } = this.host.getContext();
-    const noteIndex = notes.findIndex((note) => note.bar >= (loop?.startBar ?? 0) && isJudgedNote(note));
+    const context = this.host.getContext();
+    const { startMs } = getPlayableSpan(context);
+    const noteIndex = context.notes.findIndex((note) => note.timeMs >= startMs - BOUNDARY_EPSILON_MS && isJudgedNote(note));
     return isNoteJudged(this.host.getScorer().noteGrades, noteIndex, passIndex);
   }
 

@@ -3,12 +3,13 @@ import { convertPositionMs } from './score-edit';
 import { convertToAudioTimeMs, convertToScoreTimeMs, findSegment, type Segment } from './timeline';
 import { getBarIndexAtMs, getBeatBpm, getOmittedBeatCount, getPulseTimesMs } from '../score/bars';
 import type { BarRange, Score, TimeSpan } from '../score/score';
+import { getBeatStartsMs, type Loop } from '../score/loop';
 
 /** A span of score time that waits for its audio time and rate. */
 type Span = Pick<Segment, 'kind' | 'countIn'> & TimeSpan;
 
 /** What plays after the lead-in: `score` up to `endMs`, then `loop`, if any. */
-export type PlayedRange = { score: Score; endMs: number; loop: BarRange | null };
+export type PlayedRange = { score: Score; endMs: number; loop: Loop | null };
 
 export type TransportPlan = {
   audioStartMs: number;
@@ -17,7 +18,7 @@ export type TransportPlan = {
   rate: number;
   passIndex: number;
   /** After `endMs`, repeats these bars indefinitely. */
-  loop?: BarRange | null;
+  loop?: Loop | null;
   countInBeatCount?: number;
   /** Played once before the count-in. */
   demo?: BarRange;
@@ -139,12 +140,16 @@ export class Transport {
     return this.segments[this.segments.length - 1];
   }
 
-  /** The count continues through the beats that a pickup bar omits, so that the pickup falls on its own beat. */
+  /** The count continues through the beats that a pickup bar or a loop omits, so that the entry falls on its own beat. */
   private createCountInSpans(entryMs: number, beatCount: number): Span[] {
     if (beatCount === 0) return [];
-    const bar = this.score.bars[getBarIndexAtMs(this.score.bars, entryMs)];
+    const barIndex = getBarIndexAtMs(this.score.bars, entryMs);
+    const bar = this.score.bars[barIndex];
     const beatMs = 60000 / getBeatBpm(this.score, bar);
-    const totalBeatCount = beatCount + getOmittedBeatCount(bar, this.score.ticksPerQuarter);
+    const pickupBeatCount = getOmittedBeatCount(bar, this.score.ticksPerQuarter);
+    const entryBeatIndex = getBeatStartsMs(this.score, barIndex).indexOf(entryMs);
+    const omittedBeatCount = entryBeatIndex > 0 ? Math.floor(pickupBeatCount) + entryBeatIndex : pickupBeatCount;
+    const totalBeatCount = beatCount + omittedBeatCount;
     return Array.from({ length: Math.ceil(totalBeatCount) }, (_, index) => ({
       kind: 'countIn',
       countIn: { beat: (index % beatCount) + 1, entryMs },

@@ -1,10 +1,8 @@
 import { engraveSystem } from './engrave-system';
 import { getSystemVisits, layoutNotation } from './layout-notation';
 import type { MeasuredScore, SystemFrame, SystemVisit } from './layout-types';
-import { findSystemAtY, findSystemOfBar } from './sheet-scroll';
-import { findFloorIndex } from '../binary-search';
+import { findSystemAtY } from './sheet-scroll';
 import { clamp } from '../math';
-import type { BarRange } from '../score/score';
 
 // In points.
 const MIN_STAFF_SPACE = 7;
@@ -15,7 +13,6 @@ const MAX_MARGIN = 28;
 // In staff spaces. At zoom 1 the view holds a bar of sixteenths across and two lines down.
 const MIN_VIEW_WIDTH = 46;
 const MIN_VIEW_HEIGHT = 28;
-const LOOP_HANDLE_OFFSET_Y = 1;
 
 /** Page coordinates are in staff spaces, from the left end of the staves and the top of the first system. */
 export type PagePoint = { x: number; y: number };
@@ -60,16 +57,4 @@ export function findBarAtPoint(
       Math.abs(bar.barIndex - nearBarIndex) < Math.abs(nearest.barIndex - nearBarIndex) ? bar : nearest,
     );
   return { barIndex, fraction: clamp((x - left) / (right - left), 0, 1) };
-}
-
-/** Returns the centres of the A and B handles, below the outer bar lines of `loop`. */
-export function getLoopHandles(layout: SheetLayout, loop: BarRange): PagePoint[] {
-  return [getHandlePoint(layout, loop.startBar, 'left'), getHandlePoint(layout, loop.endBar - 1, 'right')];
-}
-
-function getHandlePoint(layout: SheetLayout, barIndex: number, edge: 'left' | 'right'): PagePoint {
-  const frame = findSystemOfBar(layout, barIndex);
-  const { bars, musicBottom } = engraveSystem(layout.measured, frame);
-  const bounds = bars[findFloorIndex(bars, barIndex, (bar) => bar.barIndex)];
-  return { x: bounds[edge] * frame.scale, y: frame.staffY + (musicBottom + LOOP_HANDLE_OFFSET_Y) * frame.scale };
 }

@@ -1,5 +1,6 @@
 import { findBarAtPoint, type PagePoint, type SheetLayout } from './layout-sheet';
-import type { BarRange } from '../score/score';
+import { findBeatAtPoint } from './loop-handles';
+import { type BeatPosition, createLoop, getLastBeat, getLoopEnd, getLoopStart, getNextBeat, type Loop } from '../score/loop';
 
 /** A handle sits below its staff, so its line is looked up this many staff spaces above the finger. */
 const HANDLE_OFFSET_Y = 4;
@@ -7,20 +8,26 @@ const HANDLE_OFFSET_Y = 4;
 /** `target` is what the drag moves: a new range of bars, or one end of the existing loop. */
 export type LoopDrag = { target: 'range' | 'startHandle' | 'endHandle'; origin: PagePoint; point: PagePoint };
 
-/** Returns the loop that `drag` selects. A handle snaps to the nearest bar line, at least one bar from the other. */
-export function getDraggedLoop(
-  layout: SheetLayout,
-  loop: BarRange | null,
-  { target, origin, point }: LoopDrag,
-): BarRange {
-  if (loop && target !== 'range') {
-    const handleBar = target === 'startHandle' ? loop.startBar : loop.endBar - 1;
-    const { barIndex, fraction } = findBarAtPoint(layout, { x: point.x, y: point.y - HANDLE_OFFSET_Y }, handleBar);
-    const barLine = barIndex + Math.round(fraction);
-    return target === 'startHandle'
-      ? { startBar: Math.min(barLine, loop.endBar - 1), endBar: loop.endBar }
-      : { startBar: loop.startBar, endBar: Math.max(barLine, loop.startBar + 1) };
-  }
+function isBefore(first: BeatPosition, second: BeatPosition): boolean {
+  return (first.barIndex - second.barIndex || first.beatIndex - second.beatIndex) < 0;
+}
+
+/** Moves one end of `loop` to the beat that is nearest to the finger, at least one beat from the other end. */
+function moveLoopEnd(layout: SheetLayout, loop: Loop, { target, point }: LoopDrag): Loop {
+  const { score } = layout.measured;
+  const start = getLoopStart(loop);
+  const end = getLoopEnd(loop);
+  const staffPoint = { x: point.x, y: point.y - HANDLE_OFFSET_Y };
+  const beat = findBeatAtPoint(layout, staffPoint, target === 'startHandle' ? loop.startBar : loop.endBar - 1);
+  return target === 'startHandle'
+    ? createLoop(isBefore(beat, end) ? beat : getLastBeat(score, loop), end)
+    : createLoop(start, isBefore(start, beat) ? beat : getNextBeat(score, start));
+}
+
+/** Returns the loop that `drag` selects. A new range has whole bars. */
+export function getDraggedLoop(layout: SheetLayout, loop: Loop | null, drag: LoopDrag): Loop {
+  const { target, origin, point } = drag;
+  if (loop && target !== 'range') return moveLoopEnd(layout, loop, drag);
   const originBar = findBarAtPoint(layout, origin).barIndex;
   const pointBar = findBarAtPoint(layout, point, originBar).barIndex;
   return { startBar: Math.min(originBar, pointBar), endBar: Math.max(originBar, pointBar) + 1 };

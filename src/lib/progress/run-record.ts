@@ -100,8 +100,8 @@ export function isPracticeRun(run: RunRecord): boolean {
 }
 
 /** Returns whether the run was played in time and with no aid that makes its notes easier. */
-export function isUnassistedRun(run: RunRecord): boolean {
-  return !run.isStepMode && run.minRate >= 1;
+export function isUnassistedRun({ activity, isStepMode, minRate }: RunRecord): boolean {
+  return !isStepMode && minRate >= 1 && !(activity.kind === 'sheet' && activity.hasAutomaticLanes);
 }
 
 /** Only such a run earns stars or a medal, or sets a piece's best. */

@@ -1,9 +1,9 @@
 import { createNanoEvents } from 'nanoevents';
 
-import { alignNotesToBars } from '../engine/aligned-notes';
 import { type HitEvents, subscribeToStrokes } from '../engine/hit-source';
 import { createRecordedHit, type Performance, type RecordedHit } from '../engine/performance';
 import type { PlaybackHost } from '../engine/playback';
+import { preparePart } from '../engine/prepared-part';
 import { Scorer } from '../engine/scorer';
 import { createSilentOutput } from '../engine/silent-output';
 import { TimedPlayback } from '../engine/timed-playback';
@@ -24,8 +24,8 @@ export function* replayPerformance(
 ): Task<Replay> {
   const [firstEvent, ...laterEvents] = transportEvents;
   if (firstEvent?.kind !== 'start') throw new Error(`transportEvents[0].kind is ${firstEvent?.kind}; expected start`);
-  const notes = alignNotesToBars(score, score.drumParts[0].notes);
   const { loop = null } = firstEvent.plan;
+  const { notes } = preparePart(score, score.drumParts[0].notes, loop);
   const context = { score, notes, settings, loop, output: createSilentOutput(() => Infinity) };
   const replay: Replay = { scorer: new Scorer(notes.length), hits: [] };
   const host: PlaybackHost = {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { STROKE_KINDS } from '../engine/hit-source';
 import { LANE_IDS } from '../score/lanes';
+import { loopSchema } from '../score/loop-schema';
 import { DRUM_VOICES } from '../score/voices';
 
 export const TAKE_FORMAT = { format: 'stickwork-take', version: 1 } as const;
@@ -58,7 +59,7 @@ const planSchema = z.object({
   endMs: z.number(),
   rate: z.number().positive(),
   passIndex: indexSchema,
-  loop: barRangeSchema.nullish(),
+  loop: loopSchema.nullish(),
   countInBeatCount: z.number().optional(),
   demo: barRangeSchema.optional(),
 });

@@ -41,8 +41,8 @@ type SheetFrame = { position: PlaybackPosition; grades: NoteGrades; scrollY: num
 
 function drawLoopRange(
   canvas: SkCanvas,
-  { bars, musicTop, musicBottom }: RecordedSystem,
-  { loop, style }: SheetScene,
+  { bars, frame, musicTop, musicBottom }: RecordedSystem,
+  { loop, loopHandles, style }: SheetScene,
 ): void {
   'worklet';
   if (!loop) return;
@@ -50,8 +50,8 @@ function drawLoopRange(
   let right = -Infinity;
   for (const bar of bars) {
     if (bar.barIndex < loop.startBar || bar.barIndex >= loop.endBar) continue;
-    left = Math.min(left, bar.left);
-    right = Math.max(right, bar.right);
+    left = Math.min(left, bar.barIndex === loop.startBar ? loopHandles[0].x / frame.scale : bar.left);
+    right = Math.max(right, bar.barIndex === loop.endBar - 1 ? loopHandles[1].x / frame.scale : bar.right);
   }
   if (right <= left) return;
   const y = musicTop - PLAYHEAD_OVERHANG;

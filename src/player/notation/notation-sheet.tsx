@@ -30,7 +30,9 @@ export function NotationSheet(props: NotationSheetProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const score = useSessionState(options.session, (state) => state.score);
   const notes = useDisplayedNotes(options.session);
-  const mutedLanes = useMemo(() => getAutomaticLanes(notes), [notes]);
+  const hasOverlay = options.overlay !== undefined;
+  // An overlay colours the noteheads itself.
+  const mutedLanes = useMemo(() => (hasOverlay ? [] : getAutomaticLanes(notes)), [hasOverlay, notes]);
   const notationStyle = useNotationStyle({ hasLaneColors, mutedLanes });
   const overlayOptions = options.overlay?.notationOptions;
   const measured = useMeasuredScore(

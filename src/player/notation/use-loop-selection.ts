@@ -2,16 +2,17 @@ import { useCallback, useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { isRunningStatus } from '@/lib/engine/engine-types';
-import { findBarAtPoint, getLoopHandles, type PagePoint, type SheetLayout } from '@/lib/notation/layout-sheet';
+import { findBarAtPoint, type PagePoint, type SheetLayout } from '@/lib/notation/layout-sheet';
 import { getDraggedLoop, type LoopDrag } from '@/lib/notation/loop-drag';
-import type { BarRange } from '@/lib/score/score';
+import type { Loop } from '@/lib/score/loop';
+import { getLoopHandles } from '@/lib/notation/loop-handles';
 
 import { seekToAnyBar } from '../clear-loop';
 import type { PracticeSession } from '../session/practice-session';
 
 export type LoopSelection = {
   /** The range being dragged, or else the session's loop. */
-  displayedLoop: BarRange | null;
+  displayedLoop: Loop | null;
   loopHandles: PagePoint[];
   updateDrag: (drag: LoopDrag) => void;
   /** Sets the loop of `drag`; null cancels the drag. */
@@ -27,8 +28,8 @@ function isRunning(session: PracticeSession): boolean {
  * Turns drags and taps on the page into the loop and the position of `session`. Both start a new run, so they are
  * ignored during playback, when a touch on the page is likely to have missed a pad.
  */
-export function useLoopSelection(session: PracticeSession, layout: SheetLayout, loop: BarRange | null): LoopSelection {
-  const [draftLoop, setDraftLoop] = useState<BarRange | null>(null);
+export function useLoopSelection(session: PracticeSession, layout: SheetLayout, loop: Loop | null): LoopSelection {
+  const [draftLoop, setDraftLoop] = useState<Loop | null>(null);
   const displayedLoop = draftLoop ?? loop;
   const loopHandles = useMemo(
     () => (displayedLoop ? getLoopHandles(layout, displayedLoop) : []),

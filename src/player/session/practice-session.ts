@@ -1,4 +1,3 @@
-import { createNanoEvents } from 'nanoevents';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -12,15 +11,15 @@ import {
   type PlayOptions,
 } from '@/lib/engine/engine-types';
 import type { NoteGrades } from '@/lib/engine/grades';
-import type { HitEvents, HitSource } from '@/lib/engine/hit-source';
-import type { LaneHit } from '@/lib/engine/lane-hit';
+import type { HitInterceptor, HitSource } from '@/lib/engine/hit-source';
 import type { Feedback } from '@/lib/engine/playback';
 import { PracticeEngine } from '@/lib/engine/practice-engine';
 import type { PassResult, RunResult, RunStats } from '@/lib/engine/run-result';
 import type { PlaybackPosition, Timeline } from '@/lib/engine/timeline';
-import type { BarRange, NoteEvent, Score } from '@/lib/score/score';
+import type { NoteEvent, Score } from '@/lib/score/score';
 import type { Subscribable } from '@/lib/subscribable';
 import type { AudioOutput } from '@/services/audio/audio-output';
+import type { Loop } from '@/lib/score/loop';
 
 import { prepareAudio } from './prepare-audio';
 
@@ -47,9 +46,6 @@ export type SessionState = EngineState & {
   /** The kit was lost during playback and the user has not answered yet. */
   isKitLost: boolean;
 };
-
-/** Returns the hit to judge in place of `hit`. */
-type HitInterceptor = (hit: LaneHit) => LaneHit;
 
 /** Connects one `PracticeEngine` to React, through `store`, and to the UI thread, through shared values. */
 export class PracticeSession {
@@ -116,12 +112,8 @@ export class PracticeSession {
   connectInput(): () => void {
     const { engine, hitSource } = this;
     const interval = setInterval(() => engine.updatePlayback(), UPDATE_INTERVAL_MS);
-    const judgedEvents = createNanoEvents<HitEvents>();
     const subscriptions = [
-      engine.connectHitSource(judgedEvents),
-      hitSource.on('hit', (hit) => judgedEvents.emit('hit', this.interceptHit?.(hit) ?? hit)),
-      hitSource.on('softHit', (hit) => judgedEvents.emit('softHit', hit)),
-      hitSource.on('pedal', (stroke) => judgedEvents.emit('pedal', stroke)),
+      engine.connectHitSource(hitSource, (hit) => this.interceptHit?.(hit) ?? hit),
       hitSource.on('kitDisconnect', () => this.handleKitDisconnect()),
     ];
     return () => {
@@ -187,7 +179,7 @@ export class PracticeSession {
     this.engine.stepToNote(direction);
   }
 
-  setLoop(loop: BarRange | null): void {
+  setLoop(loop: Loop | null): void {
     this.engine.setLoop(loop);
   }
 

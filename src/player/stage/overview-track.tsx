@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { getBarSpan } from '@/lib/engine/playable-span';
 import { getScoreDurationMs } from '@/lib/score/bars';
-import type { BarRange } from '@/lib/score/score';
+import type { Loop } from '@/lib/score/loop';
 import { getOverviewSections } from '@/lib/score/sections';
 
 import type { PracticeSession } from '../session/practice-session';
@@ -43,7 +43,7 @@ export function OverviewTrack({ session, height, hasLabels }: OverviewTrackProps
   );
   const markerStyle = useAnimatedStyle(() => ({ transform: [{ translateX: markerX.get() }] }));
 
-  function getFrame(range: BarRange): { left: number; width: number } {
+  function getFrame(range: Loop): { left: number; width: number } {
     const { startMs, endMs } = getBarSpan(score, range);
     return { left: startMs * pointsPerMs, width: (endMs - startMs) * pointsPerMs };
   }

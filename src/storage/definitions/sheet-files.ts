@@ -1,17 +1,21 @@
 import { z } from 'zod';
 
 import { LIBRARY_LIMITS } from '@/lib/library/library-item';
+import { LANE_IDS } from '@/lib/score/lanes';
+import { loopSchema } from '@/lib/score/loop-schema';
 
 import { defineKeyedStore, defineMigration } from '../store-definition';
 
+export const MAX_SAVED_LOOP_COUNT = 50;
+export const MAX_LOOP_NAME_LENGTH = 40;
+
+const savedLoopSchema = z.object({ name: z.string().min(1).max(MAX_LOOP_NAME_LENGTH), loop: loopSchema });
 const trackMixSchema = z.object({ volume: z.int().min(0).max(100), isMuted: z.boolean() });
 
-const sheetFileSchema = z.object({
+const version1FileSchema = z.object({
   barIndex: z.int().min(0),
   rate: z.number().positive(),
-  loop: z.object({ startBar: z.int(), endBar: z.int() }).nullable(),
-  /** `loop` and `rate` came from "Practise weakest bars". */
-  isLoopSuggested: z.boolean(),
+  loop: loopSchema.nullable(),
   partIndex: z.int().min(0),
   /** Indexed like `Score.backingTracks`. */
   trackMixes: z.array(trackMixSchema),
@@ -19,6 +23,16 @@ const sheetFileSchema = z.object({
   bestCleanTempo: z.number().nullable(),
 });
 
+const sheetFileSchema = version1FileSchema.extend({
+  /** `loop` and `rate` came from "Practise weakest bars". */
+  isLoopSuggested: z.boolean(),
+  /** In playing order, with one entry per loop. */
+  savedLoops: z.array(savedLoopSchema).max(MAX_SAVED_LOOP_COUNT),
+  /** The lanes that the app plays in place of the user. */
+  automaticLanes: z.array(z.enum(LANE_IDS)).max(LANE_IDS.length),
+});
+
+export type SavedLoop = z.infer<typeof savedLoopSchema>;
 export type TrackMix = z.infer<typeof trackMixSchema>;
 export type SheetFile = z.infer<typeof sheetFileSchema>;
 
@@ -33,11 +47,11 @@ export const sheetFilesDefinition = defineKeyedStore({
     defineMigration({
       fromVersion: 1,
       schema: z.object({
-        files: z.array(sheetFileSchema.omit({ isLoopSuggested: true }).extend({ storageKey: z.string() })),
+        files: z.array(version1FileSchema.extend({ storageKey: z.string() })),
       }),
       migrateState: ({ files }) =>
         files
-          .map(({ storageKey, ...value }) => ({ key: storageKey, value: { ...value, isLoopSuggested: false } }))
+          .map(({ storageKey, ...value }) => ({ key: storageKey, value: { ...value, isLoopSuggested: false, savedLoops: [], automaticLanes: [] } }))
           .reverse(),
     }),
   ],

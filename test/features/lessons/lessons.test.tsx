@@ -126,12 +126,12 @@ test('a page of music replaces the strip while a kit is connected', async () => 
   expect(screen.getByLabelText('Sheet music')).toBeOnTheScreen();
 });
 
-test('the scoreboard follows a run on a kit', async () => {
+test('the stage bar follows a run on a kit', async () => {
   await startKitReplay(await renderApp('/play/lesson/hihat-1'));
   await pressButton('Play');
   // At 60 BPM: four count-in beats, then five notes.
   await advanceTime(8600);
-  for (const label of ['Accuracy: 100 %', 'Combo: 5', 'Bar: 2/6'])
+  for (const label of ['Accuracy: 100 %', 'Combo: 5'])
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 

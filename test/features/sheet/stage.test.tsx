@@ -3,10 +3,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildPatternMidi } from '../../support/build-pattern-midi';
 import { playKitGesture, plugKit, startKitReplay, stopKitReplay } from '../../support/kit';
-import { dragLoop } from '../../support/notation-gestures';
-import { getActiveSession } from '../../support/play-pads';
-import { advanceTime, pressButton } from '../../support/render-app';
-import { buildBackbeatMidi, renderSheetPlayer } from '../../support/sheet';
+import { convertToViewPoint, dragLoop, dragOnSheet, getBarCenter, getSheetDrawing } from '../../support/notation-gestures';
+import { getActiveSession, playAllNotes } from '../../support/play-pads';
+import { advanceTime, pressButton, pressControl, restartApp } from '../../support/render-app';
+import { buildBackbeatMidi, renderSheetPlayer, SHEET_URL } from '../../support/sheet';
 
 const getEngineState = () => getActiveSession().getState();
 const queryOptionsButton = () => screen.queryByRole('button', { name: 'Options' });
@@ -105,5 +105,62 @@ describe('kit gestures during playback', () => {
     await startWithKit();
     await advanceTime(5000);
     expect(screen.getByLabelText('Pause: play Crash, Tom 1, Crash, Tom 1')).toBeOnTheScreen();
+  });
+});
+
+describe('loops', () => {
+  test('the A handle moves to a beat', async () => {
+    await renderSheetPlayer();
+    await dragLoop(2, 2);
+    const handle = convertToViewPoint(getSheetDrawing().scene.loopHandles[0]);
+    await dragOnSheet(handle, { ...handle, x: handle.x + 12 }, { ...handle, x: getBarCenter(2).x });
+    expect(getEngineState().loop).toEqual({ startBar: 1, endBar: 2, startBeat: 2 });
+  });
+
+  describe('a saved loop', () => {
+    beforeEach(async () => {
+      const services = await renderSheetPlayer();
+      for (const name of ['Loop', 'Increase start on beat', 'Decrease end after beat']) await pressButton(name);
+      fireEvent.changeText(screen.getByLabelText('Name this loop'), ' Fill ');
+      for (const name of ['Save loop', 'Clear loop']) await pressButton(name);
+      await restartApp(services, SHEET_URL);
+      await pressButton('Loop');
+    });
+
+    test('is restored by its name after a restart', async () => {
+      await pressButton('Fill');
+      expect(getEngineState().loop).toEqual({ startBar: 0, endBar: 2, startBeat: 1, endBeat: 3 });
+    });
+
+    test('can be deleted', async () => {
+      await pressButton('Delete Fill');
+      expect(screen.queryByRole('button', { name: 'Fill' })).toBeNull();
+    });
+  });
+});
+
+describe('a drumless run with hands only', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderSheetPlayer(buildBackbeatMidi(1));
+    await pressControl('switch', 'Drumless');
+    await pressButton('What you play');
+    await pressControl('radio', 'Hands only');
+    for (const name of ['Close', 'Play']) await pressButton(name);
+    await playAllNotes(({ lane }) => (lane === 'kick' ? null : 0));
+  });
+
+  test('has its kicks played by the app', () => {
+    expect(services.audioOutput.getSounds('drum').map(({ voice }) => voice)).toEqual(['kick', 'kick']);
+  });
+
+  test('judges only the snare', () => {
+    expect(getActiveSession().getResult().counts).toEqual({ perfect: 2, good: 0, miss: 0 });
+  });
+
+  test('sets no best', () => {
+    expect(screen.getByText('Play every drum yourself to set a best.')).toBeOnTheScreen();
+    expect(screen.queryByText('New best')).toBeNull();
   });
 });

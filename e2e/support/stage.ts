@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+
+import { addLibraryFiles, openLibraryItem } from './library';
+import { getButton } from './preview-test';
+import { buildPatternScore } from '../../src/lib/score/pattern';
+import { buildScoreMidi } from '../../scripts/lib/build-score-midi';
+
+const INTRO_BAR_COUNT = 8;
+const SECTION_NAMES = ['Verse', 'Chorus', 'Verse 2', 'Bridge', 'Outro'];
+const SECTION_BAR_COUNT = 32;
+const TITLE = 'Midnight on the Coast Road';
+
+/** Opens a piece with an intro of rests and five sections, which outlasts any test. */
+export async function openLongPiece(page: Page) {
+  const phraseCount = (SECTION_NAMES.length * SECTION_BAR_COUNT) / 4;
+  const repeatPhrase = (phrase: string) => '-|'.repeat(INTRO_BAR_COUNT) + Array(phraseCount).fill(phrase).join('|');
+  const rows = {
+    hihat: repeatPhrase('xxxxxxxx|xxxxxxxx|xxxxxxxx|xxxx----'),
+    snare: repeatPhrase('-x-x|-x-x|-x-x|----x---xxxx----'),
+    tom2: repeatPhrase('-|-|-|------------xxxx'),
+    kick: repeatPhrase('x---xx--|x-x-|x--xx---|x---'),
+  };
+  const score = buildPatternScore({ title: TITLE, bpm: 80, rows });
+  SECTION_NAMES.forEach((name, index) => (score.bars[INTRO_BAR_COUNT + index * SECTION_BAR_COUNT].section = name));
+  await addLibraryFiles(page, { 'Midnight.mid': buildScoreMidi(score) });
+  await openLibraryItem(page, 'sheet', TITLE);
+  await getButton(page, 'Play').waitFor();
+}
