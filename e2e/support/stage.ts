@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { addLibraryFiles, openLibraryItem } from './library';
 import { getButton } from './preview-test';
+import { buildScoreMidi } from '../../src/lib/formats/midi/build-score-midi';
 import { buildPatternScore } from '../../src/lib/score/pattern';
-import { buildScoreMidi } from '../../scripts/lib/build-score-midi';
 
 const INTRO_BAR_COUNT = 8;
 const SECTION_NAMES = ['Verse', 'Chorus', 'Verse 2', 'Bridge', 'Outro'];

@@ -3,7 +3,13 @@ import { shallow } from 'zustand/shallow';
 
 import type { PracticeLoop } from '@/lib/practice/weak-bars';
 import type { Loop } from '@/lib/score/loop';
-import { MAX_SAVED_LOOP_COUNT, type SavedLoop, type SheetFile, sheetFilesDefinition, type TrackMix } from '@/storage/definitions/sheet-files';
+import {
+  MAX_SAVED_LOOP_COUNT,
+  type SavedLoop,
+  type SheetFile,
+  sheetFilesDefinition,
+  type TrackMix,
+} from '@/storage/definitions/sheet-files';
 import { getKeyedStore } from '@/storage/persistent-store';
 
 export const DEFAULT_TRACK_MIX: TrackMix = { volume: 100, isMuted: false };

@@ -24,6 +24,7 @@ import { AssignmentNotice, EditGrooveGroup, useGrooveOutline } from './groove-ac
 import { LoopSheet } from './loop-sheet';
 import { ModeControls, useModeToggles } from './mode-controls';
 import { OptionsSheet } from './options-sheet';
+import { getPlayedLanesItem, PlayedLanesSheet } from './played-lanes-sheet';
 import type { SheetDocument } from './sheet-document';
 import { SheetHeader } from './sheet-header';
 import { SheetResults } from './sheet-results';
@@ -33,7 +34,6 @@ import { SkipChip, useSkipAction } from './skip-action';
 import { usePadVisibility } from './use-pad-visibility';
 import { useSheetSession } from './use-sheet-session';
 import { ScrollModeSwitch, ViewSwitch } from './view-switches';
-import { getPlayedLanesItem, PlayedLanesSheet } from './played-lanes-sheet';
 
 const HEADER_TOGGLES_WIDTH = 280;
 

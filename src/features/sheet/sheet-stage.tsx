@@ -43,7 +43,13 @@ export function SheetStage({ session, part, controls, hasPads, children }: Sheet
   return (
     <>
       <View style={styles.stage}>
-        <StageCard session={session} controls={controls} heading={!isShort && <OverviewRow session={session} />} isFullWidth={!hasPads} containsPads={!isNotation && hasPads}>
+        <StageCard
+          session={session}
+          controls={controls}
+          heading={!isShort && <OverviewRow session={session} />}
+          isFullWidth={!hasPads}
+          containsPads={!isNotation && hasPads}
+        >
           {isNotation ? (
             <NotationSheet
               session={session}

@@ -8,13 +8,13 @@ import { IconButton } from '@/components/ui/icon-button';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatLoopBeats } from '@/lib/score/loop';
 import { formatBarRange } from '@/lib/score/written-bars';
 import { clearLoop } from '@/player/clear-loop';
 import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { TempoControl } from '@/player/tools/tempo-control';
-import { formatLoopBeats } from '@/lib/score/loop';
 import { useSheetFile } from '@/stores/sheet-file-store';
 
 import { OverviewRow } from './overview-row';
@@ -88,7 +88,10 @@ function LoopControl({ session, storageKey, onOpenLoop }: SheetTransportProps): 
   const colors = useColors();
   const { isShort } = useWindowLayout();
   const loop = useSessionState(session, (state) => state.loop);
-  const savedName = useSheetFile(storageKey, (file) => file.savedLoops.find((saved) => shallow(saved.loop, loop))?.name);
+  const savedName = useSheetFile(
+    storageKey,
+    (file) => file.savedLoops.find((saved) => shallow(saved.loop, loop))?.name,
+  );
   const barsText = loop && formatBarRange(session.score.bars, loop);
   return (
     <XStack flexShrink={1} maxWidth={LOOP_CONTROL_MAX_WIDTH} alignItems="center">

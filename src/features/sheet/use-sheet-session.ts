@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
 import { getPartReference } from '@/lib/progress/part-reference';
+import { markAutomaticNotes } from '@/lib/score/automatic-notes';
 import { addOtherDrumsTrack } from '@/lib/score/drum-backing';
 import type { DrumPart } from '@/lib/score/score';
 import type { PracticeSession } from '@/player/session/practice-session';
@@ -11,12 +12,11 @@ import { type RunRecorder, useRunRecorder } from '@/player/session/use-run-recor
 import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
 import { useTrackVolumes } from '@/player/use-track-volumes';
 import { getSheetFile, useSheetFile } from '@/stores/sheet-file-store';
-import { markAutomaticNotes } from '@/lib/score/automatic-notes';
 
 import type { SheetDocument } from './sheet-document';
 import { useSheetViewStore } from './sheet-view-store';
-import { useRememberedPlayback } from './use-remembered-playback';
 import { type PlayedLanes, usePlayedLanes } from './use-played-lanes';
+import { useRememberedPlayback } from './use-remembered-playback';
 
 type SheetSession = { session: PracticeSession; part: DrumPart; lanes: PlayedLanes; recorder: RunRecorder };
 

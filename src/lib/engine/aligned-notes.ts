@@ -11,7 +11,11 @@ const WRITTEN_NOTES_PER_QUARTER = [12, 16];
 /** `timeMs` and `bar` select the loops and entry points that include the note. It is due `leadMs` earlier. */
 export type AlignedNote = NoteEvent & { leadMs?: number };
 
-function isEarlyDownbeat(note: NoteEvent, nextBar: Pick<Bar, 'startTick' | 'startMs'>, ticksPerQuarter: number): boolean {
+function isEarlyDownbeat(
+  note: NoteEvent,
+  nextBar: Pick<Bar, 'startTick' | 'startMs'>,
+  ticksPerQuarter: number,
+): boolean {
   const leadTicks = nextBar.startTick - note.tick;
   if (leadTicks >= MAX_LEAD_QUARTERS * ticksPerQuarter || nextBar.startMs - note.timeMs > MAX_LEAD_MS) return false;
   return !WRITTEN_NOTES_PER_QUARTER.includes(ticksPerQuarter / leadTicks);

@@ -2,8 +2,8 @@ import type { EngineSettings } from './engine-settings';
 import type { Feedback } from './playback';
 import type { PlaybackOutput } from './playback-output';
 import type { PassResult, RunResult } from './run-result';
-import type { BarRange, NoteEvent, Score } from '../score/score';
 import type { Loop } from '../score/loop';
+import type { BarRange, NoteEvent, Score } from '../score/score';
 
 /** The transport settings with which an engine starts. An invalid `loop` or `barIndex` is ignored or limited. */
 export type InitialPlayback = Partial<Pick<EngineState, 'rate' | 'loop' | 'barIndex' | 'isStepMode'>>;

@@ -1,8 +1,8 @@
 import { getRecordingEndMs } from './schedule-recording';
 import type { ScheduleContext } from './schedule-sounds';
 import { getScoreDurationMs, isValidBarRange } from '../score/bars';
-import type { Score, TimeSpan } from '../score/score';
 import { getBeatTimeMs, getLoopEnd, getLoopStart, type Loop } from '../score/loop';
+import type { Score, TimeSpan } from '../score/score';
 
 /** A shorter loop, possible only with a corrupt tempo, would need unbounded work per update. */
 const MIN_LOOP_DURATION_MS = 20;

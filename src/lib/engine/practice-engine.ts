@@ -25,8 +25,8 @@ import { TimedPlayback } from './timed-playback';
 import { getPlaybackPosition, type PlaybackPosition, type Timeline } from './timeline';
 import { Transport } from './transport';
 import { getBarIndexAtMs } from '../score/bars';
-import type { NoteEvent, Score } from '../score/score';
 import type { Loop } from '../score/loop';
+import type { NoteEvent, Score } from '../score/score';
 
 /** Time from `startPlayback` to the first sound. */
 export const START_DELAY_MS = 100;

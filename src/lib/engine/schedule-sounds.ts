@@ -6,9 +6,9 @@ import { getStrokes } from './strokes';
 import { convertToAudioTimeMs, convertToScoreTimeMs, type Segment } from './timeline';
 import { getBarIndexAtMs, getFirstPulseIndex, getPulseTimesMs } from '../score/bars';
 import { GENERAL_MIDI_KIT, PERCUSSION_PROGRAM } from '../score/general-midi';
+import type { Loop } from '../score/loop';
 import type { NoteEvent, Score } from '../score/score';
 import type { DrumVoice } from '../score/voices';
-import type { Loop } from '../score/loop';
 
 /** Keeps a note that floating-point error puts just before a bar line inside the bar that it starts. */
 export const BOUNDARY_EPSILON_MS = 1e-6;

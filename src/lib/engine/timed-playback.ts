@@ -112,7 +112,9 @@ export class TimedPlayback implements Playback {
   private isFirstNoteJudged(passIndex: number): boolean {
     const context = this.host.getContext();
     const { startMs } = getPlayableSpan(context);
-    const noteIndex = context.notes.findIndex((note) => note.timeMs >= startMs - BOUNDARY_EPSILON_MS && isJudgedNote(note));
+    const noteIndex = context.notes.findIndex(
+      (note) => note.timeMs >= startMs - BOUNDARY_EPSILON_MS && isJudgedNote(note),
+    );
     return isNoteJudged(this.host.getScorer().noteGrades, noteIndex, passIndex);
   }
 

@@ -2,8 +2,8 @@ import { getBarSpan } from './playable-span';
 import { convertPositionMs } from './score-edit';
 import { convertToAudioTimeMs, convertToScoreTimeMs, findSegment, type Segment } from './timeline';
 import { getBarIndexAtMs, getBeatBpm, getOmittedBeatCount, getPulseTimesMs } from '../score/bars';
-import type { BarRange, Score, TimeSpan } from '../score/score';
 import { getBeatStartsMs, type Loop } from '../score/loop';
+import type { BarRange, Score, TimeSpan } from '../score/score';
 
 /** A span of score time that waits for its audio time and rate. */
 type Span = Pick<Segment, 'kind' | 'countIn'> & TimeSpan;

@@ -1,6 +1,14 @@
 import { findBarAtPoint, type PagePoint, type SheetLayout } from './layout-sheet';
 import { findBeatAtPoint } from './loop-handles';
-import { type BeatPosition, createLoop, getLastBeat, getLoopEnd, getLoopStart, getNextBeat, type Loop } from '../score/loop';
+import {
+  type BeatPosition,
+  createLoop,
+  getLastBeat,
+  getLoopEnd,
+  getLoopStart,
+  getNextBeat,
+  type Loop,
+} from '../score/loop';
 
 /** A handle sits below its staff, so its line is looked up this many staff spaces above the finger. */
 const HANDLE_OFFSET_Y = 4;

@@ -23,7 +23,10 @@ export function selectAutomaticLanes(partLanes: readonly LaneId[], requestedLane
 }
 
 /** Returns the first preset that gives `automaticLanes` in a part with `partLanes`. */
-export function findLimbPreset(partLanes: readonly LaneId[], automaticLanes: readonly LaneId[]): LimbPreset | undefined {
+export function findLimbPreset(
+  partLanes: readonly LaneId[],
+  automaticLanes: readonly LaneId[],
+): LimbPreset | undefined {
   return (Object.keys(LIMB_PRESETS) as LimbPreset[]).find(
     (preset) => selectAutomaticLanes(partLanes, LIMB_PRESETS[preset]).join() === automaticLanes.join(),
   );

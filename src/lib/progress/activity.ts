@@ -42,9 +42,13 @@ export const activitySchema = z.discriminatedUnion('kind', [
   /** `scoreBpm` is the tempo at playback rate 1. */
   rudiment.extend({ scoreBpm: z.number().positive() }),
   /** A chart's bests belong to the game, so the sheet player sets none when `isChart`. */
-  sheet.extend({ ...playedPartShape, isChart: z.boolean(), isSightReading: z.boolean(),
+  sheet.extend({
+    ...playedPartShape,
+    isChart: z.boolean(),
+    isSightReading: z.boolean(),
     /** The app played some of the drums. */
-    hasAutomaticLanes: z.boolean().optional() }),
+    hasAutomaticLanes: z.boolean().optional(),
+  }),
   song.extend(playedPartShape),
   jam,
 ]);

@@ -4,8 +4,8 @@ import { shallow } from 'zustand/shallow';
 import { isRunningStatus } from '@/lib/engine/engine-types';
 import { findBarAtPoint, type PagePoint, type SheetLayout } from '@/lib/notation/layout-sheet';
 import { getDraggedLoop, type LoopDrag } from '@/lib/notation/loop-drag';
-import type { Loop } from '@/lib/score/loop';
 import { getLoopHandles } from '@/lib/notation/loop-handles';
+import type { Loop } from '@/lib/score/loop';
 
 import { seekToAnyBar } from '../clear-loop';
 import type { PracticeSession } from '../session/practice-session';

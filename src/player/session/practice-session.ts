@@ -16,10 +16,10 @@ import type { Feedback } from '@/lib/engine/playback';
 import { PracticeEngine } from '@/lib/engine/practice-engine';
 import type { PassResult, RunResult, RunStats } from '@/lib/engine/run-result';
 import type { PlaybackPosition, Timeline } from '@/lib/engine/timeline';
+import type { Loop } from '@/lib/score/loop';
 import type { NoteEvent, Score } from '@/lib/score/score';
 import type { Subscribable } from '@/lib/subscribable';
 import type { AudioOutput } from '@/services/audio/audio-output';
-import type { Loop } from '@/lib/score/loop';
 
 import { prepareAudio } from './prepare-audio';
 

@@ -51,7 +51,10 @@ export const sheetFilesDefinition = defineKeyedStore({
       }),
       migrateState: ({ files }) =>
         files
-          .map(({ storageKey, ...value }) => ({ key: storageKey, value: { ...value, isLoopSuggested: false, savedLoops: [], automaticLanes: [] } }))
+          .map(({ storageKey, ...value }) => ({
+            key: storageKey,
+            value: { ...value, isLoopSuggested: false, savedLoops: [], automaticLanes: [] },
+          }))
           .reverse(),
     }),
   ],

@@ -131,8 +131,7 @@ test('the stage bar follows a run on a kit', async () => {
   await pressButton('Play');
   // At 60 BPM: four count-in beats, then five notes.
   await advanceTime(8600);
-  for (const label of ['Accuracy: 100 %', 'Combo: 5'])
-    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  for (const label of ['Accuracy: 100 %', 'Combo: 5']) expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
 test('a drum key symbol plays its voice', async () => {

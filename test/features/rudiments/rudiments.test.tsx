@@ -6,7 +6,14 @@ import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 import { startKitReplay } from '../../support/kit';
 import { getActiveSession, playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';
-import { advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  revealControls,
+} from '../../support/render-app';
 
 async function playFirstStroke(padName) {
   await pressButton('Play');
@@ -124,8 +131,10 @@ test('each tempo of one practice is stored as its own session', async () => {
   await startKitReplay(await renderApp('/play/rudiment/1'));
   await pressButton('Play');
   await advanceTime(8000);
+  await revealControls();
   await pressButton('Increase tempo');
   await advanceTime(8000);
+  await revealControls();
   await pressButton('Close player');
   expect(new Set(useRudimentProgressStore.getState().sessions.map(({ bpm }) => bpm))).toEqual(new Set([70, 71]));
 });
@@ -134,8 +143,10 @@ test('slowing down keeps the best tempo that was played before', async () => {
   await startKitReplay(await renderApp('/play/rudiment/1'));
   await pressButton('Play');
   await advanceTime(12_000);
+  await revealControls();
   await pressButton('Decrease tempo');
   await advanceTime(2000);
+  await revealControls();
   await pressButton('Close player');
   expect(useRudimentProgressStore.getState().tempos[1].bestBpm).toBe(70);
 });

@@ -3,7 +3,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildPatternMidi } from '../../support/build-pattern-midi';
 import { playKitGesture, plugKit, startKitReplay, stopKitReplay } from '../../support/kit';
-import { convertToViewPoint, dragLoop, dragOnSheet, getBarCenter, getSheetDrawing } from '../../support/notation-gestures';
+import {
+  convertToViewPoint,
+  dragLoop,
+  dragOnSheet,
+  getBarCenter,
+  getSheetDrawing,
+} from '../../support/notation-gestures';
 import { getActiveSession, playAllNotes } from '../../support/play-pads';
 import { advanceTime, pressButton, pressControl, restartApp } from '../../support/render-app';
 import { buildBackbeatMidi, renderSheetPlayer, SHEET_URL } from '../../support/sheet';

@@ -57,6 +57,8 @@ test('step mode returns to the first beat of the loop', () => {
 });
 
 test('a loop that ends before it starts is cleared', () => {
-  const { engine } = createLoopSimulation(QUARTER_NOTES, { loop: { startBar: 0, endBar: 1, startBeat: 3, endBeat: 1 } });
+  const { engine } = createLoopSimulation(QUARTER_NOTES, {
+    loop: { startBar: 0, endBar: 1, startBeat: 3, endBeat: 1 },
+  });
   expect(engine.getState().loop).toBeNull();
 });
