@@ -1,13 +1,16 @@
 /** Prints what the app reads from a sheet music file, song directory, .chart or .sng as JSON. */
 import path from 'node:path';
 
+import { findPassages } from '@/lib/passages/find-passages';
 import { getWrittenBarNumber } from '@/lib/score/written-bars';
+import { runTask } from '@/lib/task';
 
 import { readScore, reportError } from './lib/read-score';
 
 async function printScore(inputPath: string | undefined): Promise<void> {
   if (!inputPath) throw new Error('Usage: npm run -s inspect:score -- <path>');
-  const { title, artist = '', offsetMs, bars, drumParts } = await readScore(inputPath);
+  const score = await readScore(inputPath);
+  const { title, artist = '', offsetMs, bars, drumParts } = score;
   const report = {
     title: title || path.parse(inputPath).name,
     artist,
@@ -21,6 +24,10 @@ async function printScore(inputPath: string | undefined): Promise<void> {
         articulation: note.articulation ?? note.ornament ?? note.dynamic ?? null,
         bar: note.bar + 1,
         writtenBar: getWrittenBarNumber(bars, note.bar),
+      })),
+      passages: runTask(findPassages(score, notes)).map((passage) => ({
+        kind: passage.kind,
+        bars: passage.bars.map((barIndex) => barIndex + 1),
       })),
     })),
   };

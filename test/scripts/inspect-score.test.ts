@@ -40,9 +40,20 @@ test('an untitled MIDI file prints its file name and notes with one-based bars',
           { timeMs: 0, lane: 'hihat', velocity: 92, articulation: null, bar: 1, writtenBar: 1 },
           { timeMs: 2000, lane: 'hihat', velocity: 96, articulation: 'open', bar: 2, writtenBar: 2 },
         ],
+        passages: [],
       },
     ],
   });
+});
+
+test('each drum part lists its passages with one-based bars', () => {
+  const rows = { hihat: 'xxxxxxxx|xxxxxxxx|xxxxxxxx|--------', snare: '-x-x|-x-x|-x-x|xxxxxxxxxxxxxxxx' };
+  writeInput('Fill.mid', buildPatternMidi({ bpm: 120, rows }));
+
+  expect(JSON.parse(inspectScore('Fill.mid').stdout).drumParts[0].passages).toEqual([
+    { kind: 'fill', bars: [4] },
+    { kind: 'groove', bars: [1, 2, 3] },
+  ]);
 });
 
 test.each(['Song', 'Song/notes.chart', 'Song.sng'])(

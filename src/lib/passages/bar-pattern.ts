@@ -24,7 +24,9 @@ export function isCymbal(lane: LaneId): boolean {
 }
 
 function listEventStrokes({ position, beatPosition, noteheads }: RhythmEvent): Stroke[] {
-  return noteheads.map(({ note }) => ({ position, beatPosition, note }));
+  return noteheads.flatMap(({ note, symbol: { lane }, isTied }) =>
+    lane === null || isTied ? [] : [{ position, beatPosition, note: { ...note, lane } }],
+  );
 }
 
 /** Returns the strokes of `bar` without the hi-hat pedal, which is not judged. */

@@ -4,10 +4,12 @@ import { quantizeNotes } from '../notation/quantize';
 import { analyzeTimingFeel } from '../notation/timing-feel';
 import type { BarRange, NoteEvent, Score } from '../score/score';
 import type { Task } from '../task';
-import { type BarPattern, countOnsets, getFeatures, listStrokes, serializeFeatures } from './bar-pattern';
+import { type BarPattern, countOnsets, type Features, getFeatures, listStrokes, serializeFeatures } from './bar-pattern';
 import { type Cluster, clusterBars, joinAlternatingClusters, mergeClusters, type MergeRule } from './cluster-bars';
 import { createFillFinder } from './find-fills';
 import { getDifficulty } from './get-difficulty';
+import type { PassageKind, PassageReference } from './passage-reference';
+import { selectExample } from './select-example';
 
 /** A bar with fewer onsets, such as a final crash, has nothing to practise. */
 const MIN_ONSET_COUNT = 3;
@@ -27,12 +29,7 @@ const FILL_MERGE_RULES: readonly MergeRule[] = [
   { maxCount: 14, minBarCount: 0, minSimilarity: 0.25 },
 ];
 
-export type PassageKind = 'groove' | 'fill';
-
-export type Passage = {
-  /** Derived from the pattern, so it survives an edit elsewhere in the file. */
-  id: string;
-  kind: PassageKind;
+export type Passage = PassageReference & {
   /** Ascending indices of the bars in which the passage occurs. */
   bars: number[];
   /** One typical occurrence: one bar, or two for a two-bar groove. */
@@ -47,28 +44,22 @@ function* applyMergeRules(clusters: Cluster[], rules: readonly MergeRule[]): Tas
   return merged;
 }
 
-/** Prefers an occurrence whose lead-in bar is one of `leadInBars`. */
-function selectExample(cluster: Cluster, patternKeys: readonly string[], leadInBars: ReadonlySet<number>): BarRange {
-  const typicalBars = new Set(cluster.typicalBars);
-  const candidates = [...typicalBars].sort((first, second) => first - second);
-  const pairStart = candidates.find((bar) => typicalBars.has(bar + 1) && patternKeys[bar] !== patternKeys[bar + 1]);
-  if (pairStart !== undefined) return { startBar: pairStart, endBar: pairStart + 2 };
-  const startBar = candidates.find((bar) => leadInBars.has(bar - 1)) ?? candidates[0];
-  return { startBar, endBar: startBar + 1 };
+function sortByFirstBar(clusters: readonly Cluster[]): Cluster[] {
+  return [...clusters].sort((first, second) => Math.min(...first.bars) - Math.min(...second.bars));
 }
 
 /** Returns the distinct grooves and fills of `notes`, the hardest first. A bar belongs to at most one passage. */
 export function* findPassages(score: Score, notes: readonly NoteEvent[]): Task<Passage[]> {
   const feel = analyzeTimingFeel(notes, score.ticksPerQuarter);
-  const strokesByBar = (yield* quantizeNotes(score, notes, feel)).map(listStrokes);
+  const strokesByBar = (yield* quantizeNotes(score, { notes }, feel)).map(listStrokes);
   const findFill = createFillFinder(strokesByBar);
   const groovePatterns: BarPattern[] = [];
   const fillPatterns: BarPattern[] = [];
-  const patternKeys: string[] = [];
+  const featuresByBar: Features[] = [];
   for (const [barIndex, strokes] of strokesByBar.entries()) {
     const fill = findFill(barIndex);
     const features = fill ?? getFeatures(strokes);
-    patternKeys.push(serializeFeatures(features));
+    featuresByBar.push(features);
     if (fill) fillPatterns.push({ barIndex, features });
     else if (countOnsets(strokes) >= MIN_ONSET_COUNT) groovePatterns.push({ barIndex, features });
     yield 1;
@@ -76,21 +67,24 @@ export function* findPassages(score: Score, notes: readonly NoteEvent[]): Task<P
 
   const minSimilarity = feel.isExact ? 1 : MIN_PLAYED_SIMILARITY;
   const oneBarGrooves = yield* clusterBars(groovePatterns, minSimilarity);
-  const candidates = yield* applyMergeRules(yield* joinAlternatingClusters(oneBarGrooves), GROOVE_MERGE_RULES);
+  const mergedGrooves = yield* applyMergeRules(yield* joinAlternatingClusters(oneBarGrooves), GROOVE_MERGE_RULES);
+  // The halves of a two-bar groove with many variations alternate only after those are merged.
+  const candidates = yield* joinAlternatingClusters(mergedGrooves);
   // Beside a groove that repeats, a bar that resembles no other is a break, and is listed with the fills.
   const breaks = candidates.filter(({ bars }) => bars.length === 1 && candidates[0].bars.length > 2);
   const grooves = candidates.filter((cluster) => !breaks.includes(cluster));
   const oneBarFills = yield* clusterBars(fillPatterns, minSimilarity);
   const fills = yield* applyMergeRules([...oneBarFills, ...breaks], FILL_MERGE_RULES);
 
-  function createPassage(kind: PassageKind, cluster: Cluster, leadInBars: ReadonlySet<number>): Passage {
-    const example = selectExample(cluster, patternKeys, leadInBars);
+  function createPassage(kind: PassageKind, cluster: Cluster, index: number, leadInBars: ReadonlySet<number>): Passage {
+    const example = selectExample(cluster, featuresByBar, leadInBars);
     const difficulties = score.bars
       .slice(example.startBar, example.endBar)
       .map(({ startMs, endMs }, offset) => getDifficulty(strokesByBar[example.startBar + offset], endMs - startMs));
     return {
       id: hashText(`${kind}/${serializeFeatures(cluster.features)}`),
       kind,
+      number: index + 1,
       bars: [...cluster.bars].sort((first, second) => first - second),
       example,
       difficulty: getMean(difficulties),
@@ -99,7 +93,7 @@ export function* findPassages(score: Score, notes: readonly NoteEvent[]): Task<P
 
   const grooveBars = new Set(grooves.flatMap(({ bars }) => bars));
   return [
-    ...grooves.map((cluster) => createPassage('groove', cluster, new Set(cluster.bars))),
-    ...fills.map((cluster) => createPassage('fill', cluster, grooveBars)),
+    ...sortByFirstBar(grooves).map((cluster, index) => createPassage('groove', cluster, index, new Set(cluster.bars))),
+    ...sortByFirstBar(fills).map((cluster, index) => createPassage('fill', cluster, index, grooveBars)),
   ].sort((first, second) => second.difficulty - first.difficulty);
 }

@@ -28,6 +28,10 @@ function getEpochDay(dayKey: DayKey): number {
   return Date.parse(dayKey) / millisecondsInDay;
 }
 
+export function countDaysBetween(startKey: DayKey, endKey: DayKey): number {
+  return getEpochDay(endKey) - getEpochDay(startKey);
+}
+
 /** Counts the consecutive days that end today, or yesterday while today has no practice yet. */
 export function getCurrentStreak(dayKeys: readonly DayKey[], todayKey: DayKey): number {
   const epochDays = new Set(dayKeys.map(getEpochDay));

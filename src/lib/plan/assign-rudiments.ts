@@ -1,0 +1,60 @@
+import type { AssignmentOfKind } from './plan';
+import { isReviewDue, type Review, sortByUrgency } from './review';
+import { isReturningFromBreak, listEarlierDays, type Student } from './student';
+import { getBestBpm } from '../progress/rudiment-progress';
+import { listGoalBpms, RUDIMENT_STAGES } from '../rudiments/rudiment-guide';
+
+const FIRST_BPM = 60;
+const MIN_BPM = 40;
+const BPM_STEP = 5;
+/** One practice day in this many starts with a new rudiment, even while others are due. */
+const NEW_RUDIMENT_PERIOD = 5;
+
+type RudimentAssignment = AssignmentOfKind<'rudiment'>;
+
+function selectTempo(rudimentId: number, review: Review, isComeback: boolean): Pick<RudimentAssignment, 'bpm' | 'reason'> {
+  const { grade, tempo } = review;
+  const reduceTempo = (stepCount: number): number => Math.max(Math.min(MIN_BPM, tempo), tempo - stepCount * BPM_STEP);
+  if (isComeback) return { bpm: reduceTempo(2), reason: 'comeback' };
+  if (grade === 'poor') return { bpm: reduceTempo(2), reason: 'retry' };
+  if (grade === 'fair') return { bpm: reduceTempo(1), reason: 'polish' };
+  const isBelowGoal = tempo < Math.max(...listGoalBpms(rudimentId));
+  return isBelowGoal ? { bpm: tempo + BPM_STEP, reason: 'faster' } : { bpm: tempo, reason: 'review' };
+}
+
+/** A rudiment can have a best tempo without a review, from format version 1. */
+function assignUnreviewedRudiment({ rudiments }: Student, rudimentId: number): RudimentAssignment {
+  const bestBpm = getBestBpm(rudiments, rudimentId);
+  const bpm = bestBpm ?? Math.min(FIRST_BPM, listGoalBpms(rudimentId)[0]);
+  return { kind: 'rudiment', rudimentId, bpm, reason: bestBpm === null ? 'new' : 'review', minutes: 1 };
+}
+
+/** Returns every rudiment, the best warm-up first. New ones follow the suggested order. */
+export function listRudimentAssignments(student: Student): RudimentAssignment[] {
+  const { reviews, todayKey } = student;
+  const isComeback = isReturningFromBreak(student);
+  const ids = RUDIMENT_STAGES.flatMap((stage): readonly number[] => stage.ids);
+  const reviewed = sortByUrgency(
+    ids.filter((id) => id in reviews.rudiments).map((id) => ({ id, review: reviews.rudiments[id] })),
+    todayKey,
+  );
+  const assignments = reviewed.map(
+    ({ id, review }): RudimentAssignment => ({
+      kind: 'rudiment',
+      rudimentId: id,
+      ...selectTempo(id, review, isComeback),
+      minutes: 1,
+    }),
+  );
+  const unreviewed = ids.filter((id) => !(id in reviews.rudiments)).map((id) => assignUnreviewedRudiment(student, id));
+  const dueCount = reviewed.filter(({ review }) => isReviewDue(review, todayKey)).length;
+  const isNewRudimentDay =
+    !isComeback && listEarlierDays(student).length % NEW_RUDIMENT_PERIOD === 0 && assignments.at(0)?.reason !== 'retry';
+  const newIndex = isNewRudimentDay ? 0 : Math.max(dueCount, Number(isComeback));
+  return [
+    ...assignments.slice(0, newIndex),
+    ...unreviewed.slice(0, 1),
+    ...assignments.slice(newIndex),
+    ...unreviewed.slice(1),
+  ];
+}
