@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/ui/page';
 import { SectionTitle } from '@/components/ui/section-title';
 import { SPACING } from '@/constants/layout';
-import { NextLessonCard } from '@/features/lessons/next-lesson-card';
+import { TodayCard } from '@/features/plan/today-card';
 import { LevelChip } from '@/features/progress/level-chip';
 import { WeeklyCard } from '@/features/progress/weekly-card';
 import { RestoreOfferCard } from '@/features/settings/backup/restore-offer-card';
@@ -30,14 +30,14 @@ export function HomeScreen(): ReactElement {
       {hasCardRow ? (
         <XStack gap={SPACING.md}>
           <YStack flex={1}>
-            <NextLessonCard />
+            <TodayCard />
           </YStack>
           <WeeklyCard style={{ width: '32.6%' }} />
         </XStack>
       ) : (
-        <NextLessonCard />
+        <TodayCard />
       )}
-      {/* Above the lesson, it would push Start lesson behind the tabs. */}
+      {/* Above the plan, it would push the start button behind the tabs. */}
       {isShort && <SetupCard />}
       <YStack gap={SPACING.md}>
         {isTablet && <SectionTitle title="Studio" />}

@@ -1,0 +1,53 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatStepReason } from '@/lib/plan/describe-step';
+import type { PlanStep } from '@/lib/plan/plan';
+
+import { PlanProgress } from './plan-progress';
+import { usePlanNavigation } from './use-plan-navigation';
+import { type OpenPlanStep, usePlanStep } from './use-plan-step';
+import { useStepTimeout } from './use-step-timeout';
+
+/** Returns when the step ends, or null for one that ends with its music. */
+function formatGoal({ assignment, status, result }: PlanStep): string | null {
+  if (status === 'done') return 'Done';
+  if (assignment.kind === 'drill') return `Line ${(result?.runCount ?? 0) + 1} of ${assignment.lineCount}`;
+  return assignment.kind === 'lesson' ? null : `${assignment.minutes} min`;
+}
+
+/** Shows the step of today's plan that the player was opened for, and ends its loop on time. */
+export function PlanBar(): ReactElement | null {
+  const openStep = usePlanStep();
+  return openStep && <OpenPlanBar {...openStep} />;
+}
+
+function OpenPlanBar({ plan, index, step }: OpenPlanStep): ReactElement | null {
+  const { isShort } = useWindowLayout();
+  const { leaveStep } = usePlanNavigation();
+  useStepTimeout(step);
+  // A phone in landscape needs its height for the music, so there a step is skipped on the plan's screen.
+  if (isShort) return null;
+  const isDone = step.status === 'done';
+  const text = [`Step ${index + 1} of ${plan.steps.length}`, formatGoal(step), formatStepReason(step.assignment)];
+  return (
+    <XStack alignItems="center" gap={SPACING.md}>
+      <YStack flex={1} gap={6}>
+        <Text variant="caption" isMuted numberOfLines={1}>
+          {text.filter(Boolean).join(' · ')}
+        </Text>
+        <PlanProgress plan={plan} currentIndex={index} />
+      </YStack>
+      <Chip
+        label={isDone ? 'Next' : 'Skip'}
+        accessibilityLabel={isDone ? 'Go to the next step' : 'Skip this step'}
+        trailingIcon="play-skip-forward"
+        onPress={() => leaveStep(plan, index)}
+      />
+    </XStack>
+  );
+}
