@@ -30,10 +30,8 @@ defineScreenshotTour('lesson player', async (page, captureScreen) => {
   await captureScreen('lesson-options');
   await getButton(page, 'Close').click();
 
-  await getButton(page, 'Close player').click();
-  await captureScreen('home');
-
-  await getButton(page, 'Start lesson').click();
+  await page.goto('/play/lesson/grooves-2');
+  await getButton(page, 'Play').waitFor();
   await captureScreen('lesson-groove');
 
   await startKitReplay(page, { offsetMs: 30, offsetLane: 'kick', jitterMs: 10 });

@@ -7,7 +7,7 @@ import { createLessonActivity } from '../../test/support/activities';
 import { applyResult, createRunResult, INITIAL_PROGRESS, listProgressRecords } from '../../test/support/progress-state';
 import { simulatePracticeMonth } from '../../test/support/simulate-practice';
 
-async function seedProgressState(page: Page, progress: ProgressState) {
+export async function seedProgressState(page: Page, progress: ProgressState) {
   for (const { name, state, version } of listProgressRecords(progress)) await seedStore(page, name, state, version);
 }
 

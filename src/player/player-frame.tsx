@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
+import { PlanBar } from './plan/plan-bar';
 import { SilentPadsNotice } from './silent-pads-notice';
 
 type PlayerFrameProps = {
@@ -45,6 +46,7 @@ export function PlayerFrame({ background, isImmersive, children }: PlayerFramePr
         paddingHorizontal={padding}
       >
         <SilentPadsNotice />
+        <PlanBar isHidden={isImmersive} />
         {children}
       </YStack>
     </YStack>

@@ -1,4 +1,5 @@
 import { backupStatusDefinition } from './definitions/backup-status';
+import { dailyPlanDefinition } from './definitions/daily-plan';
 import { favouritesDefinition } from './definitions/favourites';
 import { grooveDraftDefinition } from './definitions/groove-draft';
 import { jamLayoutDefinition } from './definitions/jam-layout';
@@ -8,10 +9,12 @@ import { lessonOptionsDefinition } from './definitions/lesson-options';
 import { libraryViewDefinition } from './definitions/library-view';
 import { metronomeOptionsDefinition } from './definitions/metronome-options';
 import { midiChoicesDefinition } from './definitions/midi-choices';
+import { passageProgressDefinition } from './definitions/passage-progress';
 import { pendingRunDefinition } from './definitions/pending-run';
 import { pieceHistoryDefinition } from './definitions/piece-history';
 import { playerOptionsDefinition } from './definitions/player-options';
 import { practiceHistoryDefinition } from './definitions/practice-history';
+import { practiceReviewsDefinition } from './definitions/practice-reviews';
 import { profileDefinition } from './definitions/profile';
 import { resumeDefinition } from './definitions/resume';
 import { rudimentOptionsDefinition } from './definitions/rudiment-options';
@@ -29,6 +32,7 @@ import type { StoreDefinition } from './store-definition';
 /** Every persistent store, in alphabetical order. */
 export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   backupStatusDefinition,
+  dailyPlanDefinition,
   favouritesDefinition,
   grooveDraftDefinition,
   jamLayoutDefinition,
@@ -38,10 +42,12 @@ export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   libraryViewDefinition,
   metronomeOptionsDefinition,
   midiChoicesDefinition,
+  passageProgressDefinition,
   pendingRunDefinition,
   pieceHistoryDefinition,
   playerOptionsDefinition,
   practiceHistoryDefinition,
+  practiceReviewsDefinition,
   profileDefinition,
   resumeDefinition,
   rudimentOptionsDefinition,

@@ -94,7 +94,10 @@ function playAssignment(student: SimulatedStudent, assignment: Assignment, model
     const options = getOptions(getLessonIndex(lessonId) + 8 * (tempoLevel - 1));
     student.playRun(createLessonActivity(lessonId), { ...options, rate: TEMPO_LEVELS[tempoLevel - 1].rate });
   } else {
-    const index = Math.max(0, SONG_OUTLINE.findIndex(({ id }) => id === assignment.passage?.id));
+    const index = Math.max(
+      0,
+      SONG_OUTLINE.findIndex(({ id }) => id === assignment.passage?.id),
+    );
     const cleanTempo = Math.min(100, 5 * Math.round((30 + 10 * index + skill) / 5));
     student.playPassage(SONG_OUTLINE[index].id, { ...getOptions(skill), rate: 0.6, cleanTempo });
   }

@@ -25,7 +25,11 @@ export function FirstLessonCard(): ReactElement | null {
     <HeroCard>
       <XStack alignItems="center" gap={SPACING.lg}>
         <YStack flex={1} alignItems="flex-start" gap={20}>
-          <HeroHeading caption="START HERE" title={title} subtitle={`${unitTitle} · ${bpm} BPM · ${formatDuration(getScoreDurationMs(score))}`} />
+          <HeroHeading
+            caption="START HERE"
+            title={title}
+            subtitle={`${unitTitle} · ${bpm} BPM · ${formatDuration(getScoreDurationMs(score))}`}
+          />
           {isWide && <Button {...action} />}
         </YStack>
         {isWide ? (

@@ -13,7 +13,13 @@ import { Touchable } from '@/components/ui/touchable';
 import { FORM_MAX_WIDTH, SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatCount } from '@/lib/format-text';
-import { findNextStepIndex, getRemainingMinutes, hasPlayedStep, type Plan, PLAN_LENGTHS_MINUTES } from '@/lib/plan/plan';
+import {
+  findNextStepIndex,
+  getRemainingMinutes,
+  hasPlayedStep,
+  type Plan,
+  PLAN_LENGTHS_MINUTES,
+} from '@/lib/plan/plan';
 import { getLessonAccess } from '@/lib/progress/profile';
 import { usePlanNavigation } from '@/player/plan/use-plan-navigation';
 import { KitControl } from '@/player/tools/kit-control';
@@ -81,7 +87,13 @@ function FinishedControls({ plan }: { plan: Plan }): ReactElement {
         <PlanSummary plan={plan} />
       </YStack>
       <XStack gap={SPACING.md}>
-        <Button label="New plan" icon="add" variant="secondary" onPress={() => resetPlan(lengthMinutes)} style={styles.cell} />
+        <Button
+          label="New plan"
+          icon="add"
+          variant="secondary"
+          onPress={() => resetPlan(lengthMinutes)}
+          style={styles.cell}
+        />
         <Button label="Done" icon="checkmark" onPress={navigateBack} style={styles.cell} />
       </XStack>
     </YStack>
@@ -103,7 +115,12 @@ function StepRow({ plan, index }: { plan: Plan; index: number }): ReactElement {
       {status === 'pending' && (
         <>
           <Text variant="caption" isMuted isNumeric>{`${assignment.minutes} min`}</Text>
-          <IconButton icon="play-skip-forward-outline" variant="plain" label={`Skip ${getStepTitle(assignment)}`} onPress={() => skipPlanStep(plan, index)} />
+          <IconButton
+            icon="play-skip-forward-outline"
+            variant="plain"
+            label={`Skip ${getStepTitle(assignment)}`}
+            onPress={() => skipPlanStep(plan, index)}
+          />
         </>
       )}
     </XStack>

@@ -1,11 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
+import { GRADIENTS, type GradientName } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';
 import type { Assignment, PlanStep } from '@/lib/plan/plan';
-import { GRADIENTS, type GradientName } from '@/constants/colors';
-import { LinearGradient } from 'expo-linear-gradient';
 
 /** The gradients are those of Home's tiles. */
 const KIND_STYLES: Record<Assignment['kind'], { icon: IconName; gradient: GradientName }> = {
@@ -18,7 +18,13 @@ const KIND_STYLES: Record<Assignment['kind'], { icon: IconName; gradient: Gradie
 /** Shows a pending step's kind, and otherwise whether it was done or skipped. */
 export function StepIcon({ step: { assignment, status }, size }: { step: PlanStep; size: number }): ReactElement {
   const colors = useColors();
-  const style = { width: size, height: size, borderRadius: size * 0.3, alignItems: 'center', justifyContent: 'center' } as const;
+  const style = {
+    width: size,
+    height: size,
+    borderRadius: size * 0.3,
+    alignItems: 'center',
+    justifyContent: 'center',
+  } as const;
   const iconSize = Math.round(size / 2);
   if (status === 'pending') {
     const { icon, gradient } = KIND_STYLES[assignment.kind];
@@ -31,7 +37,11 @@ export function StepIcon({ step: { assignment, status }, size }: { step: PlanSte
   const isDone = status === 'done';
   return (
     <View style={[style, { backgroundColor: isDone ? colors.perfect : colors.surfaceRaised }]}>
-      <Icon name={isDone ? 'checkmark' : 'play-skip-forward'} size={iconSize} color={isDone ? colors.surface : colors.labelMuted} />
+      <Icon
+        name={isDone ? 'checkmark' : 'play-skip-forward'}
+        size={iconSize}
+        color={isDone ? colors.surface : colors.labelMuted}
+      />
     </View>
   );
 }

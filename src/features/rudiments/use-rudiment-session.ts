@@ -1,11 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
+import { clamp } from '@/lib/math';
 import { buildRudimentScore, RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
 import type { Rudiment } from '@/lib/rudiments/rudiments';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { usePracticeSession } from '@/player/session/use-practice-session';
 import { type RunRecorder, useRunRecorder } from '@/player/session/use-run-recorder';
 import { useMetronomeOptionsStore } from '@/player/tools/metronome-options-store';
+import { MAX_BPM, MIN_BPM } from '@/storage/definitions/rudiment-options';
 import { usePlayerOptionsStore } from '@/stores/player-options-store';
 import { setResumeActivity } from '@/stores/resume-store';
 
@@ -25,6 +28,7 @@ function saveTempo({ id }: Rudiment, session: PracticeSession): void {
 export function useRudimentSession(rudiment: Rudiment): { session: PracticeSession; recorder: RunRecorder } {
   const { areHandsSwapped, isMetronomeEnabled, isPatternAudible } = useRudimentOptionsStore();
   const isLeftLead = usePlayerOptionsStore((options) => options.isLeftHanded) !== areHandsSwapped;
+  const requestedBpm = Number(useLocalSearchParams<{ bpm?: string }>().bpm);
   const metronomeOptions = useMetronomeOptionsStore();
   const score = useMemo(() => buildRudimentScore(rudiment, isLeftLead), [rudiment, isLeftLead]);
   const settings = useMemo(
@@ -36,7 +40,7 @@ export function useRudimentSession(rudiment: Rudiment): { session: PracticeSessi
     notes: score.drumParts[0].notes,
     initialPlayback: {
       loop: { startBar: 0, endBar: score.bars.length },
-      rate: getLastBpm(rudiment.id) / RUDIMENT_SCORE_BPM,
+      rate: (requestedBpm ? clamp(requestedBpm, MIN_BPM, MAX_BPM) : getLastBpm(rudiment.id)) / RUDIMENT_SCORE_BPM,
     },
     settings,
   });

@@ -1,13 +1,17 @@
 import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
+import { RowGroup } from '@/components/ui/row-group';
 import { Toolbar, type ToolbarItem } from '@/components/ui/toolbar';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
 import { getFasterTempo } from '@/lib/progress/run-record';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
+import { PassageSheet } from '@/player/passages/passage-sheet';
+import { PassagesRow } from '@/player/passages/passages-row';
 import { PlayerFrame } from '@/player/player-frame';
 import { ControlGroup } from '@/player/stage/reveal-area';
 import { StageBar } from '@/player/stage/stage-bar';
@@ -32,6 +36,7 @@ import { SheetStage } from './sheet-stage';
 import { SheetTransport } from './sheet-transport';
 import { SkipChip, useSkipAction } from './skip-action';
 import { usePadVisibility } from './use-pad-visibility';
+import { usePassagePractice } from './use-passage-practice';
 import { useSheetSession } from './use-sheet-session';
 import { ScrollModeSwitch, ViewSwitch } from './view-switches';
 
@@ -53,7 +58,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
   const { isTablet, isShort } = useWindowLayout();
   const { session, part, lanes, recorder } = useSheetSession(sheet, recordingSettings);
   const { outcome } = recorder;
-  const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'loop' | 'lanes' | 'trainer'>(session);
+  const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'loop' | 'lanes' | 'trainer' | 'passages'>(session);
   const padVisibility = usePadVisibility();
   const bestCleanTempo = useSheetFile(storageKey, (file) => file.bestCleanTempo);
   const trainer = useSpeedTrainer(session, PERCENT_TEMPO_SCALE, (tempo) => {
@@ -63,6 +68,8 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
   const gestures = usePlaybackGestures(session, { tempoScale: PERCENT_TEMPO_SCALE });
   const skipAction = useSkipAction(session);
   const grooveOutline = useGrooveOutline(item);
+  const startPassage = usePassagePractice(trainer, sheet, part);
+  const openPassages = (): void => setOpenSheet('passages');
   const closeSheet = (): void => setOpenSheet(null);
 
   const modeToggles = useModeToggles(session, controls);
@@ -85,6 +92,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
               <Toolbar items={modeToggles} />
             </View>
           )}
+          {isTablet && <Chip label="Passages" icon="layers-outline" onPress={openPassages} />}
           {isTablet && <ScrollModeSwitch />}
           <ViewSwitch isCompact={!isTablet} />
           <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
@@ -115,6 +123,11 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
         padVisibility={padVisibility}
       >
         {isShort && <Toolbar items={tools} />}
+        {!isTablet && (
+          <RowGroup>
+            <PassagesRow onPress={openPassages} />
+          </RowGroup>
+        )}
         {grooveOutline && <EditGrooveGroup item={item} session={session} onClose={closeSheet} />}
         {options}
       </OptionsSheet>
@@ -126,6 +139,15 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
         onClose={closeSheet}
         bestCleanTempo={getFasterTempo(bestCleanTempo, recorder.cleanTempo)}
       />
+      {openSheet === 'passages' && (
+        <PassageSheet
+          storageKey={storageKey}
+          score={sheet.score}
+          part={part}
+          onSelect={startPassage}
+          onClose={closeSheet}
+        />
+      )}
       <KitDisconnectSheet session={session} />
       {outcome && <SheetResults trainer={trainer} sheet={sheet} outcome={outcome} />}
     </PlayerFrame>

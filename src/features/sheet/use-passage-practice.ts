@@ -45,7 +45,6 @@ export function usePassagePractice(trainer: SpeedTrainer, sheet: SheetDocument, 
     const plan = getPassageTrainerPlan(progress);
     const range = getPassageLoop(passage);
     session.setLoop(range);
-    session.seekToBar(range.startBar);
     saveSuggestedLoop(storageKey, { range, rate: plan.startTempo / 100 });
     trainer.startTrainer(plan);
   }
@@ -55,7 +54,11 @@ export function usePassagePractice(trainer: SpeedTrainer, sheet: SheetDocument, 
 }
 
 /** Selects the part of the route's `PassageQuery`, and starts its passage once, when a chart's recording has loaded. */
-function useRequestedPassage({ item, storageKey, score }: SheetDocument, part: DrumPart, startPassage: StartPassage): void {
+function useRequestedPassage(
+  { item, storageKey, score }: SheetDocument,
+  part: DrumPart,
+  startPassage: StartPassage,
+): void {
   const query = useLocalSearchParams<PassageQuery>();
   const hasStartedRef = useRef(false);
   const isOtherPart = part.name !== query.part;

@@ -16,6 +16,7 @@ import { getSheetFile, useSheetFile } from '@/stores/sheet-file-store';
 import type { SheetDocument } from './sheet-document';
 import { useSheetViewStore } from './sheet-view-store';
 import { type PlayedLanes, usePlayedLanes } from './use-played-lanes';
+import { getPassageRun } from './use-passage-practice';
 import { useRememberedPlayback } from './use-remembered-playback';
 
 type SheetSession = { session: PracticeSession; part: DrumPart; lanes: PlayedLanes; recorder: RunRecorder };
@@ -44,11 +45,12 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
     initialPlayback: getSheetFile(storageKey),
     settings,
   });
-  const recorder = useRunRecorder(session, () => ({
+  const recorder = useRunRecorder(session, (result) => ({
     kind: 'sheet',
     itemId: item.id,
     storageKey,
     part: getPartReference(score, part),
+    passage: getPassageRun(session, result),
     isChart: item.kind === 'chart',
     isSightReading: isRunSightRead.current,
     hasAutomaticLanes: lanes.automaticLanes.length > 0,

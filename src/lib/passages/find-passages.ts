@@ -4,7 +4,14 @@ import { quantizeNotes } from '../notation/quantize';
 import { analyzeTimingFeel } from '../notation/timing-feel';
 import type { BarRange, NoteEvent, Score } from '../score/score';
 import type { Task } from '../task';
-import { type BarPattern, countOnsets, type Features, getFeatures, listStrokes, serializeFeatures } from './bar-pattern';
+import {
+  type BarPattern,
+  countOnsets,
+  type Features,
+  getFeatures,
+  listStrokes,
+  serializeFeatures,
+} from './bar-pattern';
 import { type Cluster, clusterBars, joinAlternatingClusters, mergeClusters, type MergeRule } from './cluster-bars';
 import { createFillFinder } from './find-fills';
 import { getDifficulty } from './get-difficulty';

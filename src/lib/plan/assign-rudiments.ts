@@ -12,7 +12,11 @@ const NEW_RUDIMENT_PERIOD = 5;
 
 type RudimentAssignment = AssignmentOfKind<'rudiment'>;
 
-function selectTempo(rudimentId: number, review: Review, isComeback: boolean): Pick<RudimentAssignment, 'bpm' | 'reason'> {
+function selectTempo(
+  rudimentId: number,
+  review: Review,
+  isComeback: boolean,
+): Pick<RudimentAssignment, 'bpm' | 'reason'> {
   const { grade, tempo } = review;
   const reduceTempo = (stepCount: number): number => Math.max(Math.min(MIN_BPM, tempo), tempo - stepCount * BPM_STEP);
   if (isComeback) return { bpm: reduceTempo(2), reason: 'comeback' };
@@ -38,14 +42,12 @@ export function listRudimentAssignments(student: Student): RudimentAssignment[] 
     ids.filter((id) => id in reviews.rudiments).map((id) => ({ id, review: reviews.rudiments[id] })),
     todayKey,
   );
-  const assignments = reviewed.map(
-    ({ id, review }): RudimentAssignment => ({
-      kind: 'rudiment',
-      rudimentId: id,
-      ...selectTempo(id, review, isComeback),
-      minutes: 1,
-    }),
-  );
+  const assignments = reviewed.map(({ id, review }): RudimentAssignment => ({
+    kind: 'rudiment',
+    rudimentId: id,
+    ...selectTempo(id, review, isComeback),
+    minutes: 1,
+  }));
   const unreviewed = ids.filter((id) => !(id in reviews.rudiments)).map((id) => assignUnreviewedRudiment(student, id));
   const dueCount = reviewed.filter(({ review }) => isReviewDue(review, todayKey)).length;
   const isNewRudimentDay =

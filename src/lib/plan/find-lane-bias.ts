@@ -31,8 +31,9 @@ export function findLaneBias(weeks: TimingWeeks, todayKey: DayKey): LaneBias | n
     .findLast((weekBiasesMs) => weekBiasesMs !== null);
   if (!biasesMs) return null;
   const medianMs = getMedian(biasesMs);
-  const [largest] = COMPARED_LANES.map((lane, index) => ({ lane, biasMs: Math.round(biasesMs[index] - medianMs) })).sort(
-    (first, second) => Math.abs(second.biasMs) - Math.abs(first.biasMs),
-  );
+  const [largest] = COMPARED_LANES.map((lane, index) => ({
+    lane,
+    biasMs: Math.round(biasesMs[index] - medianMs),
+  })).sort((first, second) => Math.abs(second.biasMs) - Math.abs(first.biasMs));
   return Math.abs(largest.biasMs) >= MIN_BIAS_MS ? largest : null;
 }

@@ -31,7 +31,9 @@ export function listStudentSongs(
   todayKey: DayKey,
 ): StudentSong[] {
   const practisedSongs = passageFiles.flatMap(({ key, value }) =>
-    value.slice(0, 1).map(({ itemId, part, passages }) => ({ itemId, storageKey: key, partName: part.difficulty, passages })),
+    value
+      .slice(0, 1)
+      .map(({ itemId, part, passages }) => ({ itemId, storageKey: key, partName: part.difficulty, passages })),
   );
   const otherSongs = recentRuns
     .flatMap((run) => getUncleanSong(run, todayKey) ?? [])

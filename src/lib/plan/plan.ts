@@ -81,7 +81,9 @@ export type Plan = z.infer<typeof planSchema>;
 
 /** Returns the index of the first pending step after `currentIndex`, or else before it, or -1 when none is pending. */
 export function findNextStepIndex({ steps }: Plan, currentIndex = -1): number {
-  const pendingIndices = steps.flatMap(({ status }, index) => (status === 'pending' && index !== currentIndex ? index : []));
+  const pendingIndices = steps.flatMap(({ status }, index) =>
+    status === 'pending' && index !== currentIndex ? index : [],
+  );
   return pendingIndices.find((index) => index > currentIndex) ?? pendingIndices.at(0) ?? -1;
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { drillLevelSchema, figureMissRatesSchema } from './drill-progress';
 import { type PartReference, partReferenceSchema } from './part-reference';
 import { DIFFICULTIES } from '../formats/song/song';
+import { passageRunSchema } from '../passages/passage-reference';
 
 const fileReferenceSchema = z.object({
   /** The item's id when it was played. */
@@ -48,6 +49,7 @@ export const activitySchema = z.discriminatedUnion('kind', [
     isSightReading: z.boolean(),
     /** The app played some of the drums. */
     hasAutomaticLanes: z.boolean().optional(),
+    passage: passageRunSchema.optional(),
   }),
   song.extend(playedPartShape),
   jam,

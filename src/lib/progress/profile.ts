@@ -80,17 +80,6 @@ export function getLessonAccess(profile: Profile, lessonId: string): LessonAcces
   return COURSE_OUTLINE[index].isLastInUnit ? 'unitTest' : 'locked';
 }
 
-/** Returns the lowest medal that a passed lesson lacks, in the earliest such lesson, or null when none lacks one. */
-export function findNextMedal(profile: Profile): { lessonId: string; tempoLevel: number } | null {
-  for (const { tempoLevel } of TEMPO_LEVELS) {
-    const lesson = COURSE_OUTLINE.find(
-      ({ id }) => isLessonPassed(profile, id) && getMedalCount(profile, id) < tempoLevel,
-    );
-    if (lesson) return { lessonId: lesson.id, tempoLevel };
-  }
-  return null;
-}
-
 function listLessonIds(unitIds: readonly LessonUnitId[] | undefined): string[] {
   return COURSE_OUTLINE.filter(({ unit }) => unitIds?.includes(unit) ?? true).map(({ id }) => id);
 }

@@ -42,7 +42,11 @@ export function PassageCard({ score, notes, passage, progress, onPress }: Passag
           <XStack alignItems="center" gap={SPACING.sm} minHeight={26}>
             <Text variant="card">{name}</Text>
             {tempoText && (
-              <Badge label={tempoText} icon={isReady ? 'checkmark-circle' : 'speedometer'} color={isReady ? colors.perfect : colors.good} />
+              <Badge
+                label={tempoText}
+                icon={isReady ? 'checkmark-circle' : 'speedometer'}
+                color={isReady ? colors.perfect : colors.good}
+              />
             )}
           </XStack>
           <Text variant="caption" isMuted numberOfLines={1}>
@@ -51,7 +55,13 @@ export function PassageCard({ score, notes, passage, progress, onPress }: Passag
         </YStack>
         <Icon name="play-circle" size={36} color={colors.primary} />
       </XStack>
-      <NotationPreview score={excerpt} barCount={excerpt.bars.length} hasClef={false} hasMeter={false} style={styles.notation} />
+      <NotationPreview
+        score={excerpt}
+        barCount={excerpt.bars.length}
+        hasClef={false}
+        hasMeter={false}
+        style={styles.notation}
+      />
     </Touchable>
   );
 }

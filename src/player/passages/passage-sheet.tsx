@@ -13,7 +13,12 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatPercent } from '@/lib/format-text';
 import { formatPassageCounts } from '@/lib/passages/describe-passages';
 import type { Passage } from '@/lib/passages/find-passages';
-import { getReadiness, isPassageReady, listPassageProgress, type PassageProgress } from '@/lib/passages/passage-progress';
+import {
+  getReadiness,
+  isPassageReady,
+  listPassageProgress,
+  type PassageProgress,
+} from '@/lib/passages/passage-progress';
 import { getPartReference } from '@/lib/progress/part-reference';
 import type { DrumPart, Score } from '@/lib/score/score';
 import { splitIntoChunks } from '@/lib/split-into-chunks';
@@ -31,21 +36,22 @@ type PassageSheetProps = {
   score: Score;
   /** An element of `score.drumParts`. */
   part: DrumPart;
+  /** Called after `onClose`. */
   onSelect: (passage: Passage, passages: readonly Passage[]) => void;
   onClose: () => void;
 };
 
 /** Lists the grooves and fills of `part`. Mount it only while it is open, because mounting starts the search. */
-export function PassageSheet({ onClose, ...props }: PassageSheetProps): ReactElement {
+export function PassageSheet(props: PassageSheetProps): ReactElement {
   const { width, gutter } = useWindowLayout();
   return (
-    <Sheet isOpen onClose={onClose} title="Passages" maxWidth={Math.min(MAX_SHEET_WIDTH, width - 2 * gutter)}>
+    <Sheet isOpen onClose={props.onClose} title="Passages" maxWidth={Math.min(MAX_SHEET_WIDTH, width - 2 * gutter)}>
       <PassageList {...props} />
     </Sheet>
   );
 }
 
-function PassageList({ storageKey, score, part, onSelect }: Omit<PassageSheetProps, 'onClose'>): ReactElement {
+function PassageList({ storageKey, score, part, onSelect, onClose }: PassageSheetProps): ReactElement {
   const colors = useColors();
   const { isWide } = useWindowLayout();
   const passages = usePassages(score, part.notes);
@@ -60,13 +66,28 @@ function PassageList({ storageKey, score, part, onSelect }: Omit<PassageSheetPro
     );
   }
   if (passages.length === 0) {
-    return <EmptyState icon="layers" title="No grooves or fills" message="This part has only scattered notes. Play it through, or loop a few bars." />;
+    return (
+      <EmptyState
+        icon="layers"
+        title="No grooves or fills"
+        message="This part has only scattered notes. Play it through, or loop a few bars."
+      />
+    );
   }
 
   const progress = listPassageProgress(entries, getPartReference(score, part), passages);
   const cards = passages.slice(0, visibleCount).map((passage, index) => (
     <YStack key={passage.id} flex={1} flexBasis={0}>
-      <PassageCard score={score} notes={part.notes} passage={passage} progress={progress[index]} onPress={() => onSelect(passage, passages)} />
+      <PassageCard
+        score={score}
+        notes={part.notes}
+        passage={passage}
+        progress={progress[index]}
+        onPress={() => {
+          onClose();
+          onSelect(passage, passages);
+        }}
+      />
     </YStack>
   ));
   const columnCount = isWide ? 2 : 1;
@@ -80,7 +101,11 @@ function PassageList({ storageKey, score, part, onSelect }: Omit<PassageSheetPro
         </XStack>
       ))}
       {visibleCount < passages.length && (
-        <Button label="Show easier passages" variant="secondary" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          label="Show easier passages"
+          variant="secondary"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       )}
     </YStack>
   );

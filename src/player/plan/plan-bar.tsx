@@ -13,6 +13,8 @@ import { usePlanNavigation } from './use-plan-navigation';
 import { type OpenPlanStep, usePlanStep } from './use-plan-step';
 import { useStepTimeout } from './use-step-timeout';
 
+type PlanBarProps = { isHidden?: boolean };
+
 /** Returns when the step ends, or null for one that ends with its music. */
 function formatGoal({ assignment, status, result }: PlanStep): string | null {
   if (status === 'done') return 'Done';
@@ -21,17 +23,17 @@ function formatGoal({ assignment, status, result }: PlanStep): string | null {
 }
 
 /** Shows the step of today's plan that the player was opened for, and ends its loop on time. */
-export function PlanBar(): ReactElement | null {
+export function PlanBar({ isHidden }: PlanBarProps): ReactElement | null {
   const openStep = usePlanStep();
-  return openStep && <OpenPlanBar {...openStep} />;
+  return openStep && <OpenPlanBar {...openStep} isHidden={isHidden} />;
 }
 
-function OpenPlanBar({ plan, index, step }: OpenPlanStep): ReactElement | null {
+function OpenPlanBar({ plan, index, step, isHidden }: OpenPlanStep & PlanBarProps): ReactElement | null {
   const { isShort } = useWindowLayout();
   const { leaveStep } = usePlanNavigation();
   useStepTimeout(step);
   // A phone in landscape needs its height for the music, so there a step is skipped on the plan's screen.
-  if (isShort) return null;
+  if (isHidden || isShort) return null;
   const isDone = step.status === 'done';
   const text = [`Step ${index + 1} of ${plan.steps.length}`, formatGoal(step), formatStepReason(step.assignment)];
   return (

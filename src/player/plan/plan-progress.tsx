@@ -13,7 +13,9 @@ export function PlanProgress({ plan, currentIndex }: { plan: Plan; currentIndex:
       {plan.steps.map(({ assignment, status }, index) => {
         const isHighlighted = status === 'done' || index === currentIndex;
         const highlightColor = status === 'done' ? colors.perfect : colors.primary;
-        const style = isHighlighted ? { backgroundColor: highlightColor } : { backgroundColor: colors.labelMuted, opacity: 0.3 };
+        const style = isHighlighted
+          ? { backgroundColor: highlightColor }
+          : { backgroundColor: colors.labelMuted, opacity: 0.3 };
         return <View key={index} style={[styles.segment, style, { flex: assignment.minutes }]} />;
       })}
     </View>

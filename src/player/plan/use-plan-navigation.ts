@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 import { type Assignment, findNextStepIndex, type Plan } from '@/lib/plan/plan';
 import type { ActivityReference } from '@/lib/progress/activity';
@@ -9,6 +9,8 @@ import { useActivityLookup } from '@/stores/progress/describe-activity';
 import { formatPassageQuery } from '../passages/passage-query';
 
 const MISSING_SONG_TITLE = 'Song not in your library';
+
+type ActivityLookup = ReturnType<typeof useActivityLookup>;
 
 type PlanNavigation = {
   getStepTitle: (assignment: Assignment) => string;
@@ -37,34 +39,29 @@ function listQueryParameters(assignment: Assignment): string[] {
   }
 }
 
+/** Stores `plan`, and returns the path of the first step from `index` that can be opened, or of the summary. */
+function preparePath(plan: Plan, index: number, lookUpActivity: ActivityLookup): Href {
+  // A plan that is continued past midnight becomes the new day's.
+  savePlan({ ...plan, dayKey: getDayKey(Date.now()) });
+  if (index < 0) return '/plan';
+  const { assignment } = plan.steps[index];
+  const activity = lookUpActivity(getReference(assignment));
+  if (!activity) return prepareNextPath(plan, index, lookUpActivity);
+  return `${activity.path}?${[`planStep=${index}`, ...listQueryParameters(assignment)].join('&')}` as Href;
+}
+
+function prepareNextPath(plan: Plan, index: number, lookUpActivity: ActivityLookup): Href {
+  const nextPlan = skipPlanStep(plan, index);
+  return preparePath(nextPlan, findNextStepIndex(nextPlan, index), lookUpActivity);
+}
+
 export function usePlanNavigation(): PlanNavigation {
   const lookUpActivity = useActivityLookup();
-
-  /** Returns null for a song that has left the library. */
-  function getStepPath(plan: Plan, index: number): string | null {
-    const { assignment } = plan.steps[index];
-    const activity = lookUpActivity(getReference(assignment));
-    return activity && `${activity.path}?${[`planStep=${index}`, ...listQueryParameters(assignment)].join('&')}`;
-  }
-
-  /** Stores `plan`, and returns the path of the first step from `index` that can be opened, or of the summary. */
-  function preparePath(plan: Plan, index: number): string {
-    // A plan that is continued past midnight becomes the new day's.
-    savePlan({ ...plan, dayKey: getDayKey(Date.now()) });
-    if (index < 0) return '/plan';
-    return getStepPath(plan, index) ?? prepareNextPath(plan, index);
-  }
-
-  function prepareNextPath(plan: Plan, index: number): string {
-    const nextPlan = skipPlanStep(plan, index);
-    return preparePath(nextPlan, findNextStepIndex(nextPlan, index));
-  }
-
   return {
     getStepTitle: (assignment) => lookUpActivity(getReference(assignment))?.title ?? MISSING_SONG_TITLE,
-    openStep: (plan, index) => router.navigate(preparePath(plan, index)),
+    openStep: (plan, index) => router.navigate(preparePath(plan, index, lookUpActivity)),
     leaveStep(plan, index) {
-      const path = prepareNextPath(plan, index);
+      const path = prepareNextPath(plan, index, lookUpActivity);
       // The plan's screen can already be below the player.
       if (path === '/plan') router.dismissTo(path);
       else router.replace(path);

@@ -26,6 +26,7 @@ import { consumePlayRequest, type ReviewReturn } from './review-return';
 import { TimingCard } from './timing-card';
 import { useDrummingGuard } from './use-drumming-guard';
 import { WeakBarsCard, type WeakBarsOptions } from './weak-bars-card';
+import { usePlanActions } from '../plan/use-plan-actions';
 import { type KitAction, KitControl } from '../tools/kit-control';
 
 const SINGLE_COLUMN_WIDTH = 680;
@@ -60,7 +61,8 @@ export function ResultsSheet({ result, ...props }: ResultsSheetProps): ReactElem
 }
 
 function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): ReactElement {
-  const { result, timingGrouping = 'lane', weakBars, primaryAction, secondaryAction } = props;
+  const { result, timingGrouping = 'lane', weakBars } = props;
+  const { primaryAction, secondaryAction } = usePlanActions(props);
   const colors = useColors();
   const { isTablet, isShort, width, height, gutter } = useWindowLayout();
   const { performance } = result;

@@ -25,7 +25,13 @@ function useStudent(): Student {
   const getPassages = useStore(passageProgressStore.zustandStore, (state) => state.getValue);
   const storageKeys = useStore(
     passageProgressStore.zustandStore,
-    useShallow(() => passageProgressStore.listEntries().slice(-MAX_SONG_COUNT).reverse().map(({ key }) => key)),
+    useShallow(() =>
+      passageProgressStore
+        .listEntries()
+        .slice(-MAX_SONG_COUNT)
+        .reverse()
+        .map(({ key }) => key),
+    ),
   );
   return useMemo(() => {
     const passageFiles = storageKeys.map((key) => ({ key, value: getPassages(key) ?? [] }));

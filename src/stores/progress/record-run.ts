@@ -16,6 +16,7 @@ import { getPersistentStore } from '@/storage/persistent-store';
 
 import { pieceHistoryStore, useHistoryStore, useProfileStore, useRudimentProgressStore } from './progress-stores';
 import { getFileProgress, songProgressStore } from './song-progress-store';
+import { commitPlanRun } from '../plan/commit-plan-run';
 import { getSheetFile, updateSheetFile } from '../sheet-file-store';
 
 const usePendingRunStore = getPersistentStore(pendingRunDefinition);
@@ -60,6 +61,7 @@ function commitRun(run: RunRecord): RunOutcome {
     updateSheetFile(activity.storageKey, { bestCleanTempo: cleanTempo });
   }
   addPieceDay(run);
+  commitPlanRun(run, previousState, state);
   useHistoryStore.setState(state.history);
   setPendingRun(null);
   return getRunOutcome(run, previousState, state);

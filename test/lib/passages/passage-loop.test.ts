@@ -3,7 +3,14 @@ import type { Passage } from '@/lib/passages/find-passages';
 import { buildExcerpt, getPassageLoop, isPassageResult } from '@/lib/passages/passage-loop';
 import { buildPatternScore } from '@/lib/score/pattern';
 
-const FILL: Passage = { id: 'fill', kind: 'fill', number: 1, bars: [7], example: { startBar: 7, endBar: 8 }, difficulty: 1 };
+const FILL: Passage = {
+  id: 'fill',
+  kind: 'fill',
+  number: 1,
+  bars: [7],
+  example: { startBar: 7, endBar: 8 },
+  difficulty: 1,
+};
 const SCORE = buildPatternScore({ title: '', bpm: 120, rows: { snare: 'xxxx' }, barCount: 24 });
 
 test('a loop starts one bar before the passage', () => {

@@ -113,8 +113,15 @@ describe('advancing', () => {
     const student = createStudent();
     const plan = student.startPlan(20);
     const index = plan.steps.findIndex(({ assignment }) => assignment.lessonId === 'hihat-6');
-    const skippedSteps = skipStep(plan, index, student.progress.profile).steps.filter(({ status }) => status === 'skipped');
-    expect(skippedSteps.map(({ assignment }) => assignment.lessonId)).toEqual(['hihat-6', 'hihat-7', 'hihat-8', 'snare-1']);
+    const skippedSteps = skipStep(plan, index, student.progress.profile).steps.filter(
+      ({ status }) => status === 'skipped',
+    );
+    expect(skippedSteps.map(({ assignment }) => assignment.lessonId)).toEqual([
+      'hihat-6',
+      'hihat-7',
+      'hihat-8',
+      'snare-1',
+    ]);
   });
 
   test('an improvement compares the last run with the best before the first', () => {

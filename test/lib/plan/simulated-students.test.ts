@@ -1,6 +1,6 @@
+import { getReadiness } from '@/lib/passages/passage-progress';
 import { formatImprovement, formatStepReason } from '@/lib/plan/describe-step';
 import { planSchema, sumMinutes } from '@/lib/plan/plan';
-import { getReadiness } from '@/lib/passages/passage-progress';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { countPassedLessons } from '@/lib/progress/profile';
 

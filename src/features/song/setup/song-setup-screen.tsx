@@ -12,6 +12,9 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/layout';
 import { ItemStatusScreen } from '@/player/item-status-screen';
+import { formatPassageQuery } from '@/player/passages/passage-query';
+import { PassageSheet } from '@/player/passages/passage-sheet';
+import { PassagesRow } from '@/player/passages/passages-row';
 import { AudioStatus } from '@/player/recording/audio-status';
 import { type SongDocument, STEP_MODE_PARAMETER } from '@/player/recording/song-document';
 import { SongOffsetRow } from '@/player/recording/song-offset-row';
@@ -47,6 +50,7 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
   const [isStepMode, setIsStepMode] = useState(false);
   const [rate, setRate] = useState(1);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const [arePassagesOpen, setArePassagesOpen] = useState(false);
 
   function openGame(): void {
     const params = {
@@ -57,10 +61,10 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
     router.navigate({ pathname: '/play/game/[id]', params });
   }
 
-  function openSheetPlayer(): void {
+  function openSheetPlayer(query = ''): void {
     discardSuggestedLoop(storageKey);
     updateSheetFile(storageKey, { partIndex: chart.partIndex });
-    router.navigate(`/play/sheet/${item.id}`);
+    router.navigate(`/play/sheet/${item.id}${query}`);
   }
 
   const header = (
@@ -77,7 +81,7 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
           label="Practise"
           icon="musical-notes"
           variant="secondary"
-          onPress={openSheetPlayer}
+          onPress={() => openSheetPlayer()}
           style={styles.heroButton}
         />
       </XStack>
@@ -103,6 +107,7 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
           <SectionTitle title="Difficulty" />
           <DifficultyPicker song={song} chart={chart} />
           <RowGroup>
+            <PassagesRow onPress={() => setArePassagesOpen(true)} />
             <SpeedRow subtitle={GAME_SPEED_HINT} rate={rate} onChange={setRate} />
             <SwitchRow
               title="Note-by-note"
@@ -117,6 +122,15 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
         <LaneOptions />
         <DensityCard chart={chart} />
       </SetupLayout>
+      {arePassagesOpen && (
+        <PassageSheet
+          storageKey={storageKey}
+          score={chart.score}
+          part={chart.part}
+          onSelect={(passage) => openSheetPlayer(`?${formatPassageQuery(passage, null)}`)}
+          onClose={() => setArePassagesOpen(false)}
+        />
+      )}
       <Sheet isOpen={areOptionsOpen} onClose={() => setAreOptionsOpen(false)} title="Options">
         <PlayerOptionRows
           names={['scrollSpeed', 'playsDoubleKick', 'isLeftHanded', 'acceptsAnyCymbal', 'isKitControlEnabled']}
