@@ -3,14 +3,17 @@ import type { AssignmentOfKind } from './plan';
 import { gradeLessonAccuracy } from './practice-reviews';
 import { isReviewDue, type Review, scheduleReview, sortByUrgency } from './review';
 import type { Student } from './student';
+import { countDaysBetween, getDayKey } from '../progress/calendar-days';
 import { COURSE_OUTLINE, type LessonUnitId } from '../progress/course-outline';
 import { getTempoLevel, TEMPO_LEVELS } from '../progress/lesson-rewards';
 import { getLessonStars, getMedalCount, getNextLessonIndex } from '../progress/profile';
 import type { LaneId } from '../score/lanes';
 
 /** A new lesson is read and heard before it is played. */
-const NEW_LESSON_MINUTES = 2;
-const MAX_NEW_LESSON_COUNT = 4;
+const NEXT_LESSON_MINUTES = 2;
+const MAX_NEXT_LESSON_COUNT = 4;
+/** The course moves on this long after a pass, however the lesson goes. */
+const MAX_CONSOLIDATION_DAYS = 3;
 
 /** The units that train each lane. */
 const LANE_UNIT_IDS: Partial<Record<LaneId, readonly LessonUnitId[]>> = {
@@ -21,20 +24,6 @@ const LANE_UNIT_IDS: Partial<Record<LaneId, readonly LessonUnitId[]>> = {
 
 type LessonAssignment = AssignmentOfKind<'lesson'>;
 type PassedLesson = { id: string; unit: LessonUnitId; review: Review };
-
-/** Returns the next lessons of the course. Only the first is offered while the student has failed it. */
-export function listNewLessons({ profile, reviews }: Student): LessonAssignment[] {
-  const nextIndex = getNextLessonIndex(profile);
-  const lessons = COURSE_OUTLINE.slice(nextIndex, nextIndex + MAX_NEW_LESSON_COUNT);
-  const isRetry = lessons.length > 0 && lessons[0].id in reviews.lessons;
-  return (isRetry ? lessons.slice(0, 1) : lessons).map(({ id }) => ({
-    kind: 'lesson',
-    lessonId: id,
-    tempoLevel: 1,
-    reason: isRetry ? 'retry' : 'new',
-    minutes: NEW_LESSON_MINUTES,
-  }));
-}
 
 /** A lesson from format version 1 has no review, so its best run stands in for the latest one. */
 function getLessonReview({ profile, reviews }: Student, lessonId: string): Review {
@@ -59,6 +48,35 @@ function assignPassedLesson({ profile }: Student, { id, review }: PassedLesson):
   return medalCount < TEMPO_LEVELS.length
     ? { ...base, tempoLevel: Math.max(1, medalCount) + 1, reason: 'faster' }
     : { ...base, tempoLevel: medalCount, reason: 'review' };
+}
+
+/** Returns whether `lesson` was passed recently, but is still poor at its written tempo. */
+function needsConsolidation({ profile, todayKey }: Student, { id, review }: PassedLesson): boolean {
+  const passedDayKey = getDayKey(new Date(profile.lessons[id].completedAt ?? 0));
+  const isRecent = countDaysBetween(passedDayKey, todayKey) <= MAX_CONSOLIDATION_DAYS;
+  return isRecent && review.grade === 'poor' && getMedalCount(profile, id) === 0;
+}
+
+/**
+ * Returns the next lessons of the course: several after a clean lesson, and otherwise one. A lesson that was barely
+ * passed is repeated first.
+ */
+export function listNextLessons(student: Student): LessonAssignment[] {
+  const furthest = listPassedLessons(student).at(-1);
+  if (furthest && needsConsolidation(student, furthest)) {
+    return [{ ...assignPassedLesson(student, furthest), minutes: NEXT_LESSON_MINUTES }];
+  }
+  const nextIndex = getNextLessonIndex(student.profile);
+  const lessons = COURSE_OUTLINE.slice(nextIndex, nextIndex + MAX_NEXT_LESSON_COUNT);
+  const isRetry = lessons.length > 0 && lessons[0].id in student.reviews.lessons;
+  const isAdvancing = !isRetry && furthest?.review.grade === 'clean';
+  return (isAdvancing ? lessons : lessons.slice(0, 1)).map(({ id }) => ({
+    kind: 'lesson',
+    lessonId: id,
+    tempoLevel: 1,
+    reason: isRetry ? 'retry' : 'new',
+    minutes: NEXT_LESSON_MINUTES,
+  }));
 }
 
 /** Returns the passed lessons by urgency, split into those that are due and the rest. */

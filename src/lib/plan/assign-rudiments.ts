@@ -8,7 +8,9 @@ const FIRST_BPM = 60;
 const MIN_BPM = 40;
 const BPM_STEP = 5;
 /** One practice day in this many starts with a new rudiment, even while others are due. */
-const NEW_RUDIMENT_PERIOD = 5;
+const NEW_RUDIMENT_PERIOD = 4;
+/** Until this many rudiments have been played, a new one is also offered on any day when none is due. */
+const MIN_ROTATION_COUNT = 4;
 
 type RudimentAssignment = AssignmentOfKind<'rudiment'>;
 
@@ -52,7 +54,8 @@ export function listRudimentAssignments(student: Student): RudimentAssignment[] 
   const dueCount = reviewed.filter(({ review }) => isReviewDue(review, todayKey)).length;
   const isNewRudimentDay =
     !isComeback && listEarlierDays(student).length % NEW_RUDIMENT_PERIOD === 0 && assignments.at(0)?.reason !== 'retry';
-  const newIndex = isNewRudimentDay ? 0 : Math.max(dueCount, Number(isComeback));
+  const precedingCount = isComeback || reviewed.length >= MIN_ROTATION_COUNT ? reviewed.length : dueCount;
+  const newIndex = isNewRudimentDay ? 0 : precedingCount;
   return [
     ...assignments.slice(0, newIndex),
     ...unreviewed.slice(0, 1),

@@ -1,4 +1,4 @@
-import { listComebackLessons, listLaneLessons, listLessonReviews, listNewLessons } from './assign-lessons';
+import { listComebackLessons, listLaneLessons, listLessonReviews, listNextLessons } from './assign-lessons';
 import { listPassageAssignments } from './assign-passages';
 import { listRudimentAssignments } from './assign-rudiments';
 import { type Assignment, type Plan, type PlanLength, sumMinutes } from './plan';
@@ -35,7 +35,7 @@ function interleaveLists(lists: readonly Assignment[][], offset: number): Assign
 function listCandidates(student: Student, lengthMinutes: PlanLength): Assignment[] {
   const { warmUpMinutes, drillMinutes, passageMinutes, rudimentCount, reviewCount } = PLAN_SHAPES[lengthMinutes];
   const [warmUp, ...otherRudiments] = listRudimentAssignments(student).slice(0, rudimentCount);
-  const newLessons = listNewLessons(student);
+  const nextLessons = listNextLessons(student);
   const { due, early } = listLessonReviews(student);
   const isComeback = isReturningFromBreak(student);
   // The offset changes daily, so a short plan gives its last minute to each list in turn.
@@ -45,12 +45,12 @@ function listCandidates(student: Student, lengthMinutes: PlanLength): Assignment
   );
   return [
     { ...warmUp, minutes: warmUpMinutes },
-    ...newLessons.slice(0, 1),
+    ...nextLessons.slice(0, 1),
     ...listDrills(student, drillMinutes),
     ...(isComeback ? listComebackLessons(student) : []),
     ...dueWork,
     ...otherRudiments,
-    ...(isComeback ? [] : newLessons.slice(1)),
+    ...(isComeback ? [] : nextLessons.slice(1)),
     ...due,
     ...early,
   ];
@@ -78,7 +78,7 @@ function getStepRank({ kind, reason }: Assignment): number {
 /** Returns today's plan, of at most `lengthMinutes`. A new student's plan is the first lesson. */
 export function buildPlan(student: Student, lengthMinutes: PlanLength): Plan {
   const assignments = isNewStudent(student)
-    ? listNewLessons(student).slice(0, 1)
+    ? listNextLessons(student).slice(0, 1)
     : selectAssignments(listCandidates(student, lengthMinutes), lengthMinutes);
   const steps = assignments
     .sort((first, second) => getStepRank(first) - getStepRank(second))

@@ -5,7 +5,7 @@ import { TEMPO_LEVELS } from '../progress/lesson-rewards';
 import { LANE_LABELS } from '../score/lanes';
 
 const REASON_TEXTS: Record<StepReason, string> = {
-  new: 'Something new',
+  new: 'Not played yet',
   retry: 'Tricky last time',
   polish: 'Nearly there last time',
   faster: 'Clean last time, so faster',

@@ -36,6 +36,17 @@ test('a student who has every gold medal still gets a full plan', () => {
 });
 
 test.each([
+  { dayCount: 1, expected: { lessonId: 'hihat-6', reason: 'retry' } },
+  { dayCount: 4, expected: { lessonId: 'hihat-7', reason: 'new' } },
+])('$dayCount days after a pass with 62 %, the course step is $expected', ({ dayCount, expected }) => {
+  const student = createStudent();
+  student.playRun(createLessonActivity('hihat-6'), { accuracy: 0.62 });
+  student.dayIndex += dayCount;
+  student.startPlan(5);
+  expect(listSteps(student, 'lesson')[0].assignment).toMatchObject(expected);
+});
+
+test.each([
   { accuracy: 0.9, expectedBpm: 85 },
   { accuracy: 0.7, expectedBpm: 75 },
   { accuracy: 0.4, expectedBpm: 70 },
