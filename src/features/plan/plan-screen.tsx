@@ -103,6 +103,7 @@ function FinishedControls({ plan }: { plan: Plan }): ReactElement {
 function StepRow({ plan, index }: { plan: Plan; index: number }): ReactElement {
   const step = plan.steps[index];
   const { assignment, status } = step;
+  const { isWide } = useWindowLayout();
   const { getStepTitle, openStep } = usePlanNavigation();
   const isLocked = useProfileStore(
     (profile) => assignment.kind === 'lesson' && getLessonAccess(profile, assignment.lessonId) !== 'unlocked',
@@ -114,7 +115,7 @@ function StepRow({ plan, index }: { plan: Plan; index: number }): ReactElement {
       </Touchable>
       {status === 'pending' && (
         <>
-          <Text variant="caption" isMuted isNumeric>{`${assignment.minutes} min`}</Text>
+          {isWide && <Text variant="caption" isMuted isNumeric>{`${assignment.minutes} min`}</Text>}
           <IconButton
             icon="play-skip-forward-outline"
             variant="plain"

@@ -20,21 +20,22 @@ export function formatPassageCounts(passages: readonly PassageReference[]): stri
   return `This song is ${counts.join(' and ')}`;
 }
 
-/** Formats how often the passage is played: "Once", "3 times" or, for a groove, "16 bars". */
-export function formatOccurrenceCount({ kind, bars }: Passage): string {
-  if (kind === 'groove') return formatCount(bars.length, 'bar');
-  return bars.length === 1 ? 'Once' : formatCount(bars.length, 'time');
-}
-
-/** Formats "Bars 1–7, 9, 17–23 and more" with the source's own bar numbers. */
-export function formatPassageBars(scoreBars: readonly Bar[], { bars }: Passage): string {
-  const numbers = new Set(bars.map((barIndex) => getWrittenBarNumber(scoreBars, barIndex)));
+/** Formats "1–7, 9, 17–23 and more". */
+function formatNumberRanges(numbers: ReadonlySet<number>): string {
   const rangeStarts = [...numbers].filter((number) => !numbers.has(number - 1)).sort((first, second) => first - second);
   const ranges = rangeStarts.slice(0, MAX_LISTED_RANGE_COUNT).map((start) => {
     let end = start;
     while (numbers.has(end + 1)) end++;
     return end > start ? `${start}–${end}` : String(start);
   });
-  const suffix = rangeStarts.length > MAX_LISTED_RANGE_COUNT ? ' and more' : '';
-  return `${numbers.size === 1 ? 'Bar' : 'Bars'} ${ranges.join(', ')}${suffix}`;
+  return `${ranges.join(', ')}${rangeStarts.length > MAX_LISTED_RANGE_COUNT ? ' and more' : ''}`;
+}
+
+/** Formats "14 bars: 13–19, 25–31" for a groove and "3 times: bars 12, 20, 32" for a fill, in the source's numbers. */
+export function formatOccurrences(scoreBars: readonly Bar[], { kind, bars }: Passage): string {
+  const numbers = new Set(bars.map((barIndex) => getWrittenBarNumber(scoreBars, barIndex)));
+  const ranges = formatNumberRanges(numbers);
+  if (bars.length === 1) return `Once: bar ${ranges}`;
+  if (kind === 'groove') return `${formatCount(bars.length, 'bar')}: ${ranges}`;
+  return `${formatCount(bars.length, 'time')}: ${numbers.size === 1 ? 'bar' : 'bars'} ${ranges}`;
 }

@@ -14,16 +14,20 @@ const MIN_ROTATION_COUNT = 4;
 
 type RudimentAssignment = AssignmentOfKind<'rudiment'>;
 
+/** Stops at `MIN_BPM`, and never raises a `bpm` that is already below it. */
+function reduceBpm(bpm: number, stepCount: number): number {
+  return Math.max(Math.min(MIN_BPM, bpm), bpm - stepCount * BPM_STEP);
+}
+
 function selectTempo(
   rudimentId: number,
   review: Review,
   isComeback: boolean,
 ): Pick<RudimentAssignment, 'bpm' | 'reason'> {
   const { grade, tempo } = review;
-  const reduceTempo = (stepCount: number): number => Math.max(Math.min(MIN_BPM, tempo), tempo - stepCount * BPM_STEP);
-  if (isComeback) return { bpm: reduceTempo(2), reason: 'comeback' };
-  if (grade === 'poor') return { bpm: reduceTempo(2), reason: 'retry' };
-  if (grade === 'fair') return { bpm: reduceTempo(1), reason: 'polish' };
+  if (isComeback) return { bpm: reduceBpm(tempo, 2), reason: 'comeback' };
+  if (grade === 'poor') return { bpm: reduceBpm(tempo, 2), reason: 'retry' };
+  if (grade === 'fair') return { bpm: reduceBpm(tempo, 1), reason: 'polish' };
   const isBelowGoal = tempo < Math.max(...listGoalBpms(rudimentId));
   return isBelowGoal ? { bpm: tempo + BPM_STEP, reason: 'faster' } : { bpm: tempo, reason: 'review' };
 }
@@ -31,7 +35,7 @@ function selectTempo(
 /** A rudiment can have a best tempo without a review, from format version 1. */
 function assignUnreviewedRudiment({ rudiments }: Student, rudimentId: number): RudimentAssignment {
   const bestBpm = getBestBpm(rudiments, rudimentId);
-  const bpm = bestBpm ?? Math.min(FIRST_BPM, listGoalBpms(rudimentId)[0]);
+  const bpm = bestBpm === null ? Math.min(FIRST_BPM, listGoalBpms(rudimentId)[0]) : reduceBpm(bestBpm, 2);
   return { kind: 'rudiment', rudimentId, bpm, reason: bestBpm === null ? 'new' : 'review', minutes: 1 };
 }
 

@@ -65,10 +65,9 @@ export function formatImprovement({ assignment, result }: PlanStep): string | nu
 }
 
 /** Returns the step's reason while it is pending, and afterwards how it went. */
-export function formatStepStatus(step: PlanStep): string {
-  const { assignment, status, result } = step;
+export function formatStepStatus({ assignment, status, result }: PlanStep): string {
   if (status === 'pending') return formatStepReason(assignment);
   if (!result) return 'Skipped';
   const measureName = assignment.kind === 'rudiment' ? 'on time' : 'accuracy';
-  return formatImprovement(step) ?? `${formatPercent(result.accuracy)} ${measureName}`;
+  return `${formatPercent(result.accuracy)} ${measureName}`;
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import { formatOccurrenceCount, formatPassageBars, formatPassageName } from '@/lib/passages/describe-passages';
+import { formatOccurrences, formatPassageName } from '@/lib/passages/describe-passages';
 import type { Passage } from '@/lib/passages/find-passages';
 import { buildExcerpt } from '@/lib/passages/passage-loop';
 import { isPassageReady, type PassageProgress } from '@/lib/passages/passage-progress';
@@ -28,14 +28,14 @@ export function PassageCard({ score, notes, passage, progress, onPress }: Passag
   const colors = useColors();
   const excerpt = useMemo(() => buildExcerpt(score, notes, passage.example), [score, notes, passage]);
   const name = formatPassageName(passage);
-  const location = `${formatOccurrenceCount(passage)} · ${formatPassageBars(score.bars, passage)}`;
+  const location = formatOccurrences(score.bars, passage);
   const tempoText = progress.cleanTempo === null ? null : `Clean at ${progress.cleanTempo} %`;
   const isReady = isPassageReady(progress);
   return (
     <Touchable
       aria-label={[`Loop ${name}`, location, tempoText].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[styles.card, { backgroundColor: colors.background, borderColor: colors.border }]}
     >
       <XStack alignItems="center" gap={SPACING.sm}>
         <YStack flex={1}>

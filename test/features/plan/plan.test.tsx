@@ -64,7 +64,7 @@ test('a clean pass of a passage is shown on its card', async () => {
   await pressButton('Close');
   await pressButton('Passages');
   await advanceTime(100);
-  expect(screen.getByRole('button', { name: 'Loop Fill 1, Once · Bar 4, Clean at 60 %' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Loop Fill 1, Once: bar 4, Clean at 60 %' })).toBeOnTheScreen();
 });
 
 test('the plan loops the next passage of a practised song with its lead-in bar', async () => {

@@ -1,4 +1,4 @@
-import { formatPassageBars, formatPassageCounts } from '@/lib/passages/describe-passages';
+import { formatOccurrences, formatPassageCounts } from '@/lib/passages/describe-passages';
 import type { Passage } from '@/lib/passages/find-passages';
 import { buildExcerpt, getPassageLoop, isPassageResult } from '@/lib/passages/passage-loop';
 import { buildPatternScore } from '@/lib/score/pattern';
@@ -38,11 +38,11 @@ test('an excerpt has its own early downbeat and not that of the next bar', () =>
 });
 
 test.each([
-  { bars: [7], expected: 'Bar 8' },
-  { bars: [0, 1, 2, 8], expected: 'Bars 1–3, 9' },
-  { bars: [3, 7, 11, 15], expected: 'Bars 4, 8, 12 and more' },
+  { bars: [7], expected: 'Once: bar 8' },
+  { bars: [0, 1, 2, 8], expected: '4 times: bars 1–3, 9' },
+  { bars: [3, 7, 11, 15], expected: '4 times: bars 4, 8, 12 and more' },
 ])('bars $bars are formatted as "$expected"', ({ bars, expected }) => {
-  expect(formatPassageBars(SCORE.bars, { ...FILL, bars })).toBe(expected);
+  expect(formatOccurrences(SCORE.bars, { ...FILL, bars })).toBe(expected);
 });
 
 test('the counts name each kind that occurs', () => {
