@@ -15,8 +15,8 @@ import { getSheetFile, useSheetFile } from '@/stores/sheet-file-store';
 
 import type { SheetDocument } from './sheet-document';
 import { useSheetViewStore } from './sheet-view-store';
-import { type PlayedLanes, usePlayedLanes } from './use-played-lanes';
 import { getPassageRun } from './use-passage-practice';
+import { type PlayedLanes, usePlayedLanes } from './use-played-lanes';
 import { useRememberedPlayback } from './use-remembered-playback';
 
 type SheetSession = { session: PracticeSession; part: DrumPart; lanes: PlayedLanes; recorder: RunRecorder };
