@@ -43,7 +43,8 @@ defineScreenshotTour('review', async (page, captureScreen) => {
   await page
     .getByLabel('Sheet music', { exact: true })
     .last()
-    .click({ position: { x: 185, y: 145 } });
+    .click({ position: { x: 245, y: 141 } });
+  await page.getByText(/ · Velocity \d+$/).waitFor();
   await captureScreen('review');
 
   await page.getByRole('switch', { name: 'Star this take' }).click();

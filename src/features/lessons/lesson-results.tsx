@@ -18,7 +18,7 @@ import { useSessionState } from '@/player/session/use-practice-session';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
 import { MedalIcon } from './medal-icon';
-import { prepareScoredRun } from './player/exercise-session';
+import { prepareScoredRun, startExerciseLoop } from './player/exercise-session';
 import { Stars } from './stars';
 import { TempoLevelPicker } from './tempo-level-picker';
 
@@ -80,6 +80,7 @@ export function LessonResults({ lesson, session, outcome, onPlay }: LessonResult
       title={summary.title}
       subtitle={summary.subtitle}
       stats={summary.kind === 'stars' ? [{ label: 'XP', value: `+${xpGained}`, color: colors.primary }] : []}
+      onLoop={(loop) => startExerciseLoop(session, loop)}
       primaryAction={primaryAction}
       secondaryAction={secondaryAction}
     >

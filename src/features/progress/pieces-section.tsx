@@ -1,4 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { XStack, YStack } from '@tamagui/stacks';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useCallback, useState } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
@@ -9,6 +10,8 @@ import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { StaticCanvas } from '@/components/ui/static-canvas';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import type { Size } from '@/hooks/use-measured-size';
 import { formatPercent } from '@/lib/format-text';
@@ -28,9 +31,12 @@ const MAX_AXIS_START = 0.6;
 
 type ListedPiece = PieceHistory & { title: string };
 
+function listBestRuns(days: readonly PieceDay[]): { date: string; timeMs: number; accuracy: number }[] {
+  return days.flatMap(({ date, bestRun }) => (bestRun ? { date, timeMs: parseISO(date).getTime(), ...bestRun } : []));
+}
+
 function drawAccuracyLine(canvas: SkCanvas, { width, height }: Size, days: readonly PieceDay[], color: string): void {
-  const runs = days.flatMap(({ date, bestRun }) => (bestRun ? { timeMs: parseISO(date).getTime(), ...bestRun } : []));
-  if (runs.length < 2) return;
+  const runs = listBestRuns(days);
   const axisStart = Math.min(MAX_AXIS_START, ...runs.map(({ accuracy }) => accuracy));
   const spanMs = runs[runs.length - 1].timeMs - runs[0].timeMs;
   const points = runs.map(({ timeMs, accuracy }) => ({
@@ -50,14 +56,26 @@ function AccuracyLine({ days, style }: { days: readonly PieceDay[]; style: Style
 }
 
 function hasAccuracyLine({ days }: PieceHistory): boolean {
-  return days.filter(({ bestRun }) => bestRun).length > 1;
+  return listBestRuns(days).length > 1;
 }
 
 function PieceSheet({ piece, onClose }: { piece: ListedPiece; onClose: () => void }): ReactElement {
   const todayKey = useTodayKey();
+  const runs = listBestRuns(piece.days);
   return (
     <Sheet isOpen title={piece.title} onClose={onClose}>
-      {hasAccuracyLine(piece) && <AccuracyLine days={piece.days} style={styles.chart} />}
+      {hasAccuracyLine(piece) && (
+        <YStack gap={SPACING.xs}>
+          <AccuracyLine days={piece.days} style={styles.chart} />
+          <XStack aria-hidden justifyContent="space-between">
+            {[runs[0], runs[runs.length - 1]].map(({ date, accuracy }) => (
+              <Text key={date} variant="label" weight="medium" isMuted isNumeric>
+                {`${formatRelativeDay(date, todayKey)} · ${formatPercent(accuracy)}`}
+              </Text>
+            ))}
+          </XStack>
+        </YStack>
+      )}
       <RowGroup title="Your most accurate run of each day">
         {[...piece.days].reverse().map((day) => (
           <Row

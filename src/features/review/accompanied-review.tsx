@@ -1,8 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import { buildLesson } from '@/lib/lessons/lessons';
 import { findPart } from '@/lib/progress/part-reference';
 import { addOtherDrumsTrack } from '@/lib/score/drum-backing';
+import { hasSameNotes } from '@/lib/takes/take';
 import { ItemStatusScreen } from '@/player/item-status-screen';
 import { AudioStatus } from '@/player/recording/audio-status';
 import type { SongDocument } from '@/player/recording/song-document';
@@ -15,7 +17,7 @@ import { useFileLookup } from '@/stores/progress/describe-activity';
 import type { ReviewDocument, ReviewedFile } from './review-document';
 import { ReviewPlayer } from './review-player';
 
-const CHANGED_MESSAGE = 'This piece has changed since this take. You see the notes you played then, without backing.';
+const CHANGED_MESSAGE = 'This piece has changed since this take. You see the notes you played then.';
 const MISSING_MESSAGE = 'This piece has changed or left your library, so the take plays without backing.';
 
 type ReviewProps = { review: ReviewDocument };
@@ -25,15 +27,21 @@ type FileReviewProps = ReviewProps & { itemId: string };
 export function AccompaniedReview({ review }: ReviewProps): ReactElement {
   const { activity, fingerprint } = review.summary;
   const findFile = useFileLookup();
+  if (activity.kind === 'lesson') return <LessonReview review={review} lessonId={activity.lessonId} />;
   if (!('itemId' in activity)) return <ReviewPlayer review={review} />;
   const item = findFile(activity);
   if (!item) return <UnaccompaniedReview review={review} message={MISSING_MESSAGE} />;
-  if (item.fingerprint !== fingerprint) return <UnaccompaniedReview review={review} message={CHANGED_MESSAGE} />;
+  if (item.fingerprint !== fingerprint) return <UnaccompaniedReview review={review} message={`${CHANGED_MESSAGE} It plays without backing.`} />;
   return item.kind === 'chart' ? (
     <SongReview review={review} itemId={item.id} />
   ) : (
     <SheetReview review={review} itemId={item.id} />
   );
+}
+
+function LessonReview({ review, lessonId }: ReviewProps & { lessonId: string }): ReactElement {
+  const isChanged = useMemo(() => !hasSameNotes(review.take, buildLesson(lessonId)?.notation ?? []), [review.take, lessonId]);
+  return <ReviewPlayer review={review} notice={isChanged && <Notice tone="warning" message={CHANGED_MESSAGE} />} />;
 }
 
 function UnaccompaniedReview({ review, message }: ReviewProps & { message: string }): ReactElement {

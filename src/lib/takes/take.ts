@@ -4,13 +4,18 @@ import type { Performance } from '../engine/performance';
 import { getPieceKey } from '../progress/activity';
 import { partReferenceSchema } from '../progress/part-reference';
 import { recentRunSchema } from '../progress/recent-runs';
-import type { Score } from '../score/score';
+import type { NoteEvent, Score } from '../score/score';
 
 /** The first two count the takes without a star. */
 export const TAKE_LIMITS = { count: 200, byteCount: 64e6, starredCount: 100, fileByteCount: 8e6 } as const;
 
 /** One run with the notes that it was played against, which are the only part of `score`. */
 export type Take = { score: Score; performance: Omit<Performance, 'notes'> };
+
+export function hasSameNotes({ score }: Take, notes: readonly NoteEvent[]): boolean {
+  const playedNotes = score.drumParts[0].notes;
+  return playedNotes.length === notes.length && playedNotes.every(({ tick, lane }, index) => tick === notes[index].tick && lane === notes[index].lane);
+}
 
 export const takeSummarySchema = recentRunSchema.extend({
   /** Also names the file. */

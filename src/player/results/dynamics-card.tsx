@@ -13,7 +13,7 @@ export function DynamicsCard({ remarks }: { remarks: readonly DynamicsRemark[] }
   const colors = useColors();
   const advice = remarks.find(({ isMastered }) => !isMastered)?.advice;
   return (
-    <ResultCard title="Your touch" caption={advice ?? 'You played it the way it’s written.'}>
+    <ResultCard title="Your touch" caption={advice ?? 'That came through clearly.'}>
       <XStack flexWrap="wrap" columnGap={SPACING.xl} rowGap={SPACING.sm}>
         {remarks.map(({ label, text, isMastered }) => (
           <XStack

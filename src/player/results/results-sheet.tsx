@@ -48,6 +48,8 @@ type ResultsSheetProps = {
   timingGrouping?: TimingGrouping;
   /** Adds the accuracy of each bar and "Practise weakest bars". */
   weakBars?: WeakBarsOptions;
+  /** Loops the bars that the user chose in Review. Defaults to `weakBars.onPractise`. */
+  onLoop?: WeakBarsOptions['onPractise'];
   primaryAction: ResultAction;
   secondaryAction?: ResultAction;
   /** Rows below the statistics, such as new achievements. */
@@ -86,11 +88,12 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   const reviewPath = useLatestTakeStore(({ latest }) =>
     latest?.result === result ? getReviewPath(latest.summary) : null,
   );
-  const returnsTo: ReviewReturn = weakBars ? 'loop' : 'retry';
+  const onLoop = props.onLoop ?? weakBars?.onPractise;
+  const returnsTo: ReviewReturn = onLoop ? 'loop' : 'retry';
 
   const resumeFromReview = useEffectEvent(() => {
     const request = consumePlayRequest();
-    if (request?.loop) weakBars?.onPractise(request.loop);
+    if (request?.loop) onLoop?.(request.loop);
     else if (request)
       ([primaryAction, secondaryAction].find((action) => action?.gesture === 'retry') ?? primaryAction).onPress();
   });

@@ -122,13 +122,22 @@ test('a song’s take plays over its recording without the drum stem', async () 
   expect(audioOutput.getLoadedRecording().gains).toEqual({ 'song.ogg': 1, 'drums.ogg': 0 });
 });
 
-test('Play again returns from a lesson’s take to a new run', async () => {
+test('a lesson’s take leads to a loop in the lesson', async () => {
   await renderApp('/play/lesson/hihat-1');
   await pressButton('Play');
   await playAllNotes();
   await pressAndWait('Review this take');
-  await pressAndWait('Play again');
-  expect(getActiveSession().getState().status).toMatch(/^(demo|countIn)$/);
+  expect(screen.queryByText(/has changed/)).toBeNull();
+  await pressAndWait(/^Practise bars 1–/);
+  expect(getActiveSession().getState()).toMatchObject({ status: 'countIn', loop: { startBar: 0 } });
+});
+
+test('a rudiment’s take leads to a new run', async () => {
+  await renderApp('/play/rudiment/1');
+  await pressButton('Play');
+  await playAllNotes();
+  for (const name of ['Pause', 'Finish', 'Review this take', 'Play again']) await pressAndWait(name);
+  expect(getActiveSession().getState().status).toBe('countIn');
 });
 
 test('an unknown take says what to do', async () => {

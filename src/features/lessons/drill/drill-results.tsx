@@ -8,7 +8,7 @@ import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
-import { startExercise } from '../player/exercise-session';
+import { startExercise, startExerciseLoop } from '../player/exercise-session';
 
 type DrillResultsProps = { session: PracticeSession; outcome: RunOutcome; onNext: () => void };
 
@@ -28,6 +28,7 @@ export function DrillResults({ session, outcome, onNext }: DrillResultsProps): R
       onClose={() => session.resetPlayback()}
       title={title}
       subtitle={subtitle}
+      onLoop={(loop) => startExerciseLoop(session, loop)}
       primaryAction={{ label: 'Next line', gesture: 'continue', icon: 'arrow-forward', onPress: onNext }}
       secondaryAction={{ label: 'Retry', gesture: 'retry', icon: 'refresh', onPress: retryLine }}
     >

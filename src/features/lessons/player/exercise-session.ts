@@ -1,5 +1,6 @@
 import type { EngineState } from '@/lib/engine/engine-types';
 import type { Exercise } from '@/lib/lessons/exercise';
+import type { PracticeLoop } from '@/lib/practice/weak-bars';
 import type { BarRange } from '@/lib/score/score';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { usePracticeSession } from '@/player/session/use-practice-session';
@@ -36,4 +37,11 @@ export function prepareScoredRun(session: PracticeSession, rate: number): void {
 export function formatPracticeMode({ isStepMode, loop, rate }: EngineState, bpm: number): string | null {
   if (isStepMode) return 'Practice · step mode';
   return loop || rate < 1 ? `Practice · ${loop ? 'loop · ' : ''}${Math.round(bpm * rate)} BPM` : null;
+}
+
+/** Starts a practice run that repeats `range`. */
+export function startExerciseLoop(session: PracticeSession, { range, rate }: PracticeLoop): void {
+  session.setLoop(range);
+  session.setRate(rate);
+  startExercise(session);
 }
