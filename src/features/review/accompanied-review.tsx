@@ -31,7 +31,8 @@ export function AccompaniedReview({ review }: ReviewProps): ReactElement {
   if (!('itemId' in activity)) return <ReviewPlayer review={review} />;
   const item = findFile(activity);
   if (!item) return <UnaccompaniedReview review={review} message={MISSING_MESSAGE} />;
-  if (item.fingerprint !== fingerprint) return <UnaccompaniedReview review={review} message={`${CHANGED_MESSAGE} It plays without backing.`} />;
+  if (item.fingerprint !== fingerprint)
+    return <UnaccompaniedReview review={review} message={`${CHANGED_MESSAGE} It plays without backing.`} />;
   return item.kind === 'chart' ? (
     <SongReview review={review} itemId={item.id} />
   ) : (
@@ -40,7 +41,10 @@ export function AccompaniedReview({ review }: ReviewProps): ReactElement {
 }
 
 function LessonReview({ review, lessonId }: ReviewProps & { lessonId: string }): ReactElement {
-  const isChanged = useMemo(() => !hasSameNotes(review.take, buildLesson(lessonId)?.notation ?? []), [review.take, lessonId]);
+  const isChanged = useMemo(
+    () => !hasSameNotes(review.take, buildLesson(lessonId)?.notation ?? []),
+    [review.take, lessonId],
+  );
   return <ReviewPlayer review={review} notice={isChanged && <Notice tone="warning" message={CHANGED_MESSAGE} />} />;
 }
 

@@ -14,7 +14,10 @@ export type Take = { score: Score; performance: Omit<Performance, 'notes'> };
 
 export function hasSameNotes({ score }: Take, notes: readonly NoteEvent[]): boolean {
   const playedNotes = score.drumParts[0].notes;
-  return playedNotes.length === notes.length && playedNotes.every(({ tick, lane }, index) => tick === notes[index].tick && lane === notes[index].lane);
+  return (
+    playedNotes.length === notes.length &&
+    playedNotes.every(({ tick, lane }, index) => tick === notes[index].tick && lane === notes[index].lane)
+  );
 }
 
 export const takeSummarySchema = recentRunSchema.extend({

@@ -134,6 +134,7 @@ test('a lesson’s take leads to a loop in the lesson', async () => {
 
 test('a rudiment’s take leads to a new run', async () => {
   await renderApp('/play/rudiment/1');
+  await pressControl('radio', 'Snare Pad');
   await pressButton('Play');
   await playAllNotes();
   for (const name of ['Pause', 'Finish', 'Review this take', 'Play again']) await pressAndWait(name);
