@@ -5,7 +5,7 @@ export type NamedDrum = { key: number; isGeneric: boolean };
 const NAME_PATTERNS: [pattern: RegExp, key: number, isGeneric?: boolean][] = [
   [/(side|cross).?stick|(rim|stick).?(click|knock)/, 37],
   [/(pedal|foot).*(hat|hh)|(hat|hh).*(pedal|foot)/, 44],
-  [/open.*(hat|hh)|(hat|hh).*(open|loose)|\bohh?\b/, 46],
+  [/open.*(hat|hh)|(hat|hh).*(open|loose|half)|\bohh?\b/, 46],
   [/closed.*(hat|hh)|(hat|hh).*closed|\bchh\b/, 42],
   [/hi.?hat|\bhats?\b|\bhh\b/, 42, true],
   [/cow.?bell/, 56],
@@ -17,8 +17,8 @@ const NAME_PATTERNS: [pattern: RegExp, key: number, isGeneric?: boolean][] = [
   [/crash|suspended/, 49],
   [/kick|bass.?drum|\bbd\b/, 36],
   [/snare|rim.?shot|\bsd\b/, 38],
-  [/floor.?tom|\btom.?[3-6]/, 43],
-  [/\bhi.*\btom|\btom.*(1|hi)/, 48],
+  [/(floor|very.low).?tom|\btom.?[3-6]/, 43],
+  [/\bhi.*\btom|\btom.*(1|hi(gh)?\b)/, 48],
   [/(low|mid).*\btom|\btom.*(2|low|mid)/, 45],
   [/\btoms?\b|tenor.drum/, 45, true],
   [/clap/, 39],
@@ -31,7 +31,7 @@ const NAME_PATTERNS: [pattern: RegExp, key: number, isGeneric?: boolean][] = [
   [/maraca/, 70],
   [/g[uü]iro/, 73],
   [/\bclaves?\b/, 75],
-  [/wood.?block/, 76],
+  [/(wood|temple).?block/, 76],
   [/triangle/, 81],
   [/shaker/, 82],
 ];

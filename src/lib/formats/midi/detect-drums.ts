@@ -8,23 +8,24 @@ import {
   getPitchShares,
   getUnplayableShare,
   groupChords,
+  KICK_AND_SNARE_PITCHES,
+  KICK_PITCHES,
   type PitchShare,
   SAMPLE_NOTE_COUNT,
+  SNARE_PITCHES,
 } from './note-statistics';
 import type { MidiNote, NoteStream } from './read-sequence';
 
-/** Every note map agrees on these. 39 is a clap or a snare, and has the snare's role either way. */
-const KICK_PITCHES = [35, 36];
-const SNARE_PITCHES = [37, 38, 39, 40];
 const HIGHEST_SNARE_PITCH = 40;
-const KICK_AND_SNARE_PITCHES = [...KICK_PITCHES, ...SNARE_PITCHES];
 const CLOSED_HIHAT_PITCH = 42;
 /** Over `MAIN_DRUM_PITCHES`, these General MIDI cymbals are mostly dissonances that no bass register chord holds. */
 const CYMBAL_PITCHES = [22, 26, 42, 44, 46, 49, 51];
 const MAIN_DRUM_PITCHES = [36, 38, 40];
 const MINIMUM_KICK_AND_SNARE_SHARE = 0.12;
+/** Low, because ghost notes and fills fall between the cymbal's strokes. */
+const MINIMUM_DISSONANCE_SHARE = 0.15;
 
-const DRUM_NAME = /ezd|ezx|superior|addictive|\bssd|\bbfd|drummer|\bbeats?\b|groove|\bperc/i;
+const DRUM_NAME = /\bbfd|drummer|\bbeats?\b|groove|\bperc/i;
 const MELODIC_NAME = /bass(?!.?drum)|piano|keys|guitar|organ|string|steel|timpani|taiko|lead|chord|melod|vocal|\barp/i;
 
 /** The points of each sign for or against drums. */
@@ -69,8 +70,8 @@ export function isDrumStream(stream: NoteStream, { ticksPerQuarter, hasDrumChann
   if (!hasKickOrSnare && !(namePoints > 0 && shares.every(({ pitch }) => findKitNote(NOTE_MAPS.generalMidi, pitch))))
     return false;
 
-  const noteMap =
-    NOTE_MAPS[detectNoteMap([notes], { ticksPerQuarter, selectsPrograms: false, hasPedalController: false })];
+  const context = { ticksPerQuarter, trackNames: stream.instrumentName, selectsPrograms: false, hasPedalController: false };
+  const noteMap = NOTE_MAPS[detectNoteMap([notes], context)];
   const chords = groupChords(notes, ticksPerQuarter);
   const signs: [isPresent: boolean, points: number][] = [
     [!notes[0].trackProgram, POINTS.noProgram],
@@ -94,7 +95,8 @@ function getShare(shares: readonly PitchShare[], pitches: readonly number[]): nu
 
 function getNamePoints(name: string): number {
   if (MELODIC_NAME.test(name)) return POINTS.melodicName;
-  return isKitName(name) || DRUM_NAME.test(name) || findNamedDrum(name) ? POINTS.drumName : 0;
+  const isPluginName = Object.values(NOTE_MAPS).some(({ trackNamePattern }) => trackNamePattern?.test(name));
+  return isPluginName || isKitName(name) || DRUM_NAME.test(name) || findNamedDrum(name) ? POINTS.drumName : 0;
 }
 
 /** A drum note is only a trigger. A staccato bass is as short, so the shortest lengths count only with a snare. */
@@ -126,7 +128,7 @@ function hasCymbalOverKickAndSnare(
 function hasLowDissonances(chords: readonly number[][]): boolean {
   const drumChords = chords.filter((chord) => chord.some((pitch) => MAIN_DRUM_PITCHES.includes(pitch)));
   const dissonantChords = drumChords.filter((chord) => chord.some((pitch) => CYMBAL_PITCHES.includes(pitch)));
-  return dissonantChords.length > 0.3 * drumChords.length;
+  return dissonantChords.length > MINIMUM_DISSONANCE_SHARE * drumChords.length;
 }
 
 function hasOnlyOctavesAndFifths(chords: readonly number[][]): boolean {

@@ -1,9 +1,11 @@
+import { isCrashGroove } from './detect-crash-groove';
 import { NOTE_MAP_IDS, NOTE_MAPS, type NoteMap, type NoteMapId } from './note-maps';
 import {
   findKitNote,
   getPitchShares,
   getUnplayableShare,
   groupChords,
+  KICK_AND_SNARE_PITCHES,
   type PitchShare,
   SAMPLE_NOTE_COUNT,
 } from './note-statistics';
@@ -21,6 +23,8 @@ const PRIOR_COSTS: Record<NoteMapId, number> = {
 };
 /** Of any map but General MIDI, in a file that selects General MIDI programs. */
 const PROGRAM_CONTEXT_COST = 12;
+/** Replaces the prior cost of a map whose plug-in names the track. */
+const NAMED_MAP_COST = -1;
 const PEDAL_CONTROLLER_BONUS = 2;
 const UNPLAYABLE_COST = 40;
 
@@ -46,9 +50,14 @@ const VOICE_SHARE_COSTS: Partial<Record<DrumVoice, number>> = {
 };
 /** Clap, tambourine, cowbell, cabasa, maracas and shaker. */
 const TIMEKEEPING_KEYS = [39, 54, 56, 69, 70, 82];
-const KICK_AND_SNARE_PITCHES = [35, 36, 37, 38, 40];
 
-export type NoteMapContext = { ticksPerQuarter: number; selectsPrograms: boolean; hasPedalController: boolean };
+export type NoteMapContext = {
+  ticksPerQuarter: number;
+  /** The names of the drum tracks, joined. */
+  trackNames: string;
+  selectsPrograms: boolean;
+  hasPedalController: boolean;
+};
 
 /** Returns the map under which `noteLists` are most like drumming. */
 export function detectNoteMap(noteLists: readonly (readonly MidiNote[])[], context: NoteMapContext): NoteMapId {
@@ -58,10 +67,14 @@ export function detectNoteMap(noteLists: readonly (readonly MidiNote[])[], conte
   let bestId: NoteMapId = 'generalMidi';
   let bestCost = getPitchCost(NOTE_MAPS.generalMidi, shares);
   for (const id of NOTE_MAP_IDS.slice(1)) {
-    let cost = PRIOR_COSTS[id] + contextCost + getPitchCost(NOTE_MAPS[id], shares);
+    const isNamed = NOTE_MAPS[id].trackNamePattern?.test(context.trackNames);
+    let cost = (isNamed ? NAMED_MAP_COST : PRIOR_COSTS[id] + contextCost) + getPitchCost(NOTE_MAPS[id], shares);
     if (id === 'roland' && context.hasPedalController) cost -= PEDAL_CONTROLLER_BONUS;
-    // Congas and bongos have the numbers of other maps' hi-hats, but sound together with the hi-hat.
-    if (cost < bestCost && id !== 'roland') cost += getChordCost(NOTE_MAPS[id], noteLists, context.ticksPerQuarter);
+    if (cost < bestCost && id !== 'roland') {
+      if (!isNamed && isCrashGroove(noteLists, shares, context.ticksPerQuarter)) continue;
+      // Congas and bongos have the numbers of other maps' hi-hats, but sound together with the hi-hat.
+      cost += getChordCost(NOTE_MAPS[id], noteLists, context.ticksPerQuarter);
+    }
     if (cost < bestCost) [bestId, bestCost] = [id, cost];
   }
   return bestId;

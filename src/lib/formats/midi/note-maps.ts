@@ -34,6 +34,8 @@ type SoundPitches = Partial<Record<keyof typeof SOUND_KEYS, number[]>>;
 /** How a drum module or sample library numbers its sounds. */
 export type NoteMap = {
   name: string;
+  /** Matches a track that is named after the plug-in. */
+  trackNamePattern?: RegExp;
   /** The General MIDI note of each pitch. A cymbal choke is no stroke and has none. */
   keys: Partial<number[]>;
   /** The pitches that most grooves in this map are made of. */
@@ -73,6 +75,7 @@ export const NOTE_MAPS: Record<NoteMapId, NoteMap> = {
   },
   toontrack: {
     name: 'EZdrummer and Superior Drummer',
+    trackNamePattern: /\bez ?d|\bezx|superior|toontrack/i,
     keys: buildKeys({
       kick: [34, 35, 36],
       snare: [6, 33, 38, 39, 40, 66, 68, 69, 70, 125, 126],
@@ -100,6 +103,7 @@ export const NOTE_MAPS: Record<NoteMapId, NoteMap> = {
   },
   addictiveDrums: {
     name: 'Addictive Drums',
+    trackNamePattern: /addictive ?drums|\bad ?2\b/i,
     keys: buildKeys({
       kick: [36],
       snare: [37, 38, 39, 40, 41, 43, 101],
@@ -122,6 +126,7 @@ export const NOTE_MAPS: Record<NoteMapId, NoteMap> = {
   },
   stevenSlate: {
     name: 'Steven Slate Drums',
+    trackNamePattern: /\bssd|steven ?slate/i,
     keys: buildKeys({
       kick: [35, 36],
       snare: [21, 33, 34, 38, 40],

@@ -6,6 +6,11 @@ import { GENERAL_MIDI_KIT, type KitNote } from '../../score/general-midi';
 export const SAMPLE_NOTE_COUNT = 256;
 const HAND_COUNT = 2;
 
+/** Every note map agrees on these. 39 is a clap or a snare, and has the snare's role either way. */
+export const KICK_PITCHES = [35, 36];
+export const SNARE_PITCHES = [37, 38, 39, 40];
+export const KICK_AND_SNARE_PITCHES = [...KICK_PITCHES, ...SNARE_PITCHES];
+
 export type PitchShare = { pitch: number; share: number };
 
 export function findKitNote({ keys }: NoteMap, pitch: number): KitNote | undefined {

@@ -62,6 +62,7 @@ function describeReading(streams: SplitStreams, ticksPerQuarter: number, options
     drumStreams.map((stream) => stream.notes),
     {
       ticksPerQuarter,
+      trackNames: drumStreams.map(({ instrumentName }) => instrumentName).join(' '),
       selectsPrograms: pitchedStreams.some(({ notes }) => notes[0].trackProgram),
       hasPedalController: drumStreams.some(({ pedalPositions }) => pedalPositions.length > 1),
     },

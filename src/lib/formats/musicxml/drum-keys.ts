@@ -36,7 +36,7 @@ function refineKey({ key, isGeneric }: NamedDrum, notation: DrumNotation): numbe
 }
 
 /** The three toms are one family. */
-function getLaneFamily(key: number): string | undefined {
+export function getLaneFamily(key: number): string | undefined {
   return GENERAL_MIDI_KIT[key]?.lane.replace(/\d$/, '');
 }
 

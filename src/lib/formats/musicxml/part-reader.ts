@@ -27,6 +27,8 @@ import {
 
 /** Diatonic steps from a position under the bass clef to the same line under the treble clef. */
 const BASS_CLEF_STEPS = 12;
+/** C4, the first ledger line below the staff. */
+const LOWEST_STAFF_PITCH = 60;
 
 /** Programs attach a hi-hat mark and sticking to the first note of a chord, which can be another drum or a foot. */
 type Chord = { beat: WrittenBeat; builder: StaffBuilder; isOpen: boolean | undefined; hand: Hand | undefined };
@@ -44,6 +46,8 @@ export class PartReader {
   private transposition = 0;
   private clefSign = '';
   private isOneLineStaff = false;
+  /** A tablature staff below the first staff repeats its notes. */
+  private tablatureStaffId: string | undefined;
   private barRepeatDistance = 0;
   private endingMask = 0;
   private dynamicLevel = DEFAULT_DYNAMIC_LEVEL;
@@ -110,7 +114,11 @@ export class PartReader {
     const divisions = getChildNumber(attributes, 'divisions') ?? 0;
     if (divisions > 0) this.ticksPerDivision = TICKS_PER_QUARTER / divisions;
     marks.meter ??= readMeter(findChild(attributes, 'time'));
-    this.clefSign = getChildText(findChild(attributes, 'clef'), 'sign') || this.clefSign;
+    for (const clef of getChildren(attributes, 'clef')) {
+      const [staffId, sign] = [clef.attributes.number ?? '1', getChildText(clef, 'sign')];
+      if (staffId === '1') this.clefSign = sign;
+      else if (sign === 'TAB') this.tablatureStaffId = staffId;
+    }
     const lineCount = getChildNumber(findChild(attributes, 'staff-details'), 'staff-lines');
     if (lineCount !== undefined) this.isOneLineStaff = lineCount === 1;
 
@@ -145,7 +153,7 @@ export class PartReader {
       this.onsetTicks = this.cursorTicks;
       this.moveCursor(element.duration, marks);
     }
-    if (element.kind === 'rest') return;
+    if (element.kind === 'rest' || element.staffId === this.tablatureStaffId) return;
     this.countNotes(1);
     marks.soundingTicks = Math.max(marks.soundingTicks, this.cursorTicks);
 
@@ -171,8 +179,8 @@ export class PartReader {
 
   private getDrumKey({ kind, pitch, position, instrumentId, notehead }: NoteElement): number {
     const drum = this.info.drums.get(instrumentId) ?? this.info.defaultDrum;
-    // Tablature editors write the General MIDI note as the pitch.
-    if (!drum && kind === 'pitched' && this.clefSign !== 'percussion') return pitch;
+    // Tablature editors and MIDI converters write the General MIDI note as the pitch.
+    if (!drum && kind === 'pitched' && (this.clefSign !== 'percussion' || pitch < LOWEST_STAFF_PITCH)) return pitch;
     const clefSteps = this.clefSign === 'F' ? BASS_CLEF_STEPS : 0;
     const hasPosition = position !== undefined && !this.isOneLineStaff;
     return getDrumKey(drum, { position: hasPosition ? position + clefSteps : undefined, notehead });

@@ -21,6 +21,7 @@ export type NoteElement = {
   /** In divisions; 0 for a grace note. */
   duration: number;
   voiceId: string;
+  staffId: string;
   instrumentId: string;
   notehead: string;
   /** Counts the beams too, as `WrittenBeat.tremoloSlashCount` does. */
@@ -49,6 +50,7 @@ export function readNoteElement(element: TNode): NoteElement {
     position: undefined,
     duration: 0,
     voiceId: '1',
+    staffId: '1',
     instrumentId: '',
     notehead: '',
     tremoloSlashCount: 0,
@@ -81,6 +83,9 @@ function readNoteChild(note: NoteElement, child: TNode): void {
       break;
     case 'voice':
       note.voiceId = getText(child);
+      break;
+    case 'staff':
+      note.staffId = getText(child);
       break;
     case 'pitch':
       note.kind = 'pitched';

@@ -1,6 +1,7 @@
 import type { TNode } from 'txml/txml';
 
-import { GENERAL_MIDI_KIT } from '../../score/general-midi';
+import { getLaneFamily } from './drum-keys';
+import { isPercussionPitch } from '../../score/general-midi';
 import { findNamedDrum, isKitName, type NamedDrum } from '../drum-names';
 import { DEFAULT_VOLUME } from '../written/written-score';
 import { findChild, getChildNumber, getChildren, getChildText, parseNumber } from '../xml/xml-elements';
@@ -67,7 +68,11 @@ function isZeroBased(instruments: readonly Instrument[]): boolean {
 function selectDrum({ namedDrum, midiNumber }: Instrument, numberOffset: number): NamedDrum | undefined {
   if (midiNumber === undefined) return namedDrum;
   const key = midiNumber - numberOffset;
-  // Marching snares have sound sets of their own, whose numbers are toms and cymbals in General MIDI.
-  const isSnare = (candidate = 0): boolean => GENERAL_MIDI_KIT[candidate]?.lane === 'snare';
-  return isSnare(namedDrum?.key) && !isSnare(key) ? namedDrum : { key, isGeneric: false };
+  return namedDrum && isForeignKey(key, namedDrum) ? namedDrum : { key, isGeneric: false };
+}
+
+/** Marching percussion, sample libraries and Guitar Pro number their sounds outside General MIDI. */
+function isForeignKey(key: number, namedDrum: NamedDrum): boolean {
+  const namedFamily = getLaneFamily(namedDrum.key);
+  return namedFamily ? namedFamily !== getLaneFamily(key) : !isPercussionPitch(key);
 }

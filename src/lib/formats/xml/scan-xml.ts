@@ -11,6 +11,10 @@ const PARSED_CHARACTERS_PER_STEP = 16 * 1024;
 const NON_ELEMENT = /[^<]+|<!--[^]*?-->|<\?[^>]*>|<![A-Z][^>[]*(?:\[[^\]]*\]\s*)?>/y;
 /** One replacement is much faster than txml's reading of each run as text. */
 const INDENTATION = />\s+</g;
+/** Guitar Pro writes its effects as elements inside these, which txml reads as unbalanced tags. */
+const PROCESSING_INSTRUCTION = /<\?[^?]*\?>/g;
+/** Decoded text is searched again for this length, because a processing instruction can span two chunks. */
+const CHUNK_OVERLAP_LENGTH = 4096;
 const TAG = /<(\/?)([\w:.-]+)[^>]*>/y;
 
 /** txml restarts at the top of the text when one of these HTML elements has no end tag. */
@@ -58,8 +62,11 @@ class TextWindow {
   decodeChunk(): void {
     const chunk = this.bytes.subarray(this.byteOffset, this.byteOffset + DECODED_BYTES_PER_STEP);
     this.byteOffset += chunk.length;
-    const chunkText = this.decoder.decode(chunk, { stream: true }).replace(INDENTATION, '><');
-    const text = this.text.slice(this.position, this.length) + chunkText;
+    const overlapPosition = Math.max(this.position, this.length - CHUNK_OVERLAP_LENGTH);
+    const chunkText = (this.text.slice(overlapPosition, this.length) + this.decoder.decode(chunk, { stream: true }))
+      .replace(INDENTATION, '><')
+      .replace(PROCESSING_INSTRUCTION, '');
+    const text = this.text.slice(this.position, overlapPosition) + chunkText;
     this.text = text + RAW_TEXT_END_TAGS;
     this.length = text.length;
     this.position = 0;

@@ -22,6 +22,7 @@ test.each([
   ['a linear beat', createTrack('36 42 38 42 36 42 38 42', 120)],
   ['a Toontrack beat', createTrack('36+62 63 38+62 63 36+62 63 38+62 63', 120)],
   ['an Addictive Drums beat', createTrack('36+49 49 38+49 49 36+49 49 38+49 49', 120)],
+  ['a ride beat with most strokes between the cymbals', createTrack('38+51 38 36 51 38 36 51 38 36+44 38 51 38', 100)],
   ['a fill of trigger notes', createTrack('38 38 48 48 45 45 43 36', 10)],
   ['a fill in a track named Drums', createTrack('38 38 48 48 45 45 43 36', 240, 'Drums')],
   ['a rock beat in a track that keeps the name of a piano', createTrack(ROCK_BEAT, 60, 'Grand Piano')],
@@ -36,6 +37,7 @@ test.each([
   ['octaves', createTrack('36+48 36+48 38+50 38+50 36+48 36+48 38+50 38+50', 120)],
   ['power chords', createTrack('36+43 36+43 38+45 38+45 40+47 40+47 38+45 38+45', 120)],
   ['piano chords', createTrack('36+52+55+60 52+55+60 38+53+57+62 53+57+62', 200)],
+  ['a piano part with one low tenth', createTrack('36+51 55+60+63 36 55+60+63 38 57+62+65 38 57+62+65', 120)],
   ['a melody in a track named Steel Drums', createTrack('60 62 64 65 67', 120, 'Steel Drums')],
 ])('%s on channel 1 is no drums', (_description, track) => {
   expect(getParseOutcome(buildMidiFile([track]))).toMatchObject({ code: 'noDrums' });

@@ -35,10 +35,35 @@ test.each([
   ['a ride groove', '36+51 51 38+51 51'],
   ['a floor tom groove', '36+43 43 43 48 36+43 43 43 50'],
   ['a fill that ends on a crash', '38 38 50 48 47 45 43 36+49'],
+  ['a groove on the crash', '36+49 49 38+49 49 36+49 49 38+49 49'],
+  ['a groove on the china', '36+52 52 38+52 52 36+52 52 38+52 52'],
+  ['a groove on both crashes', '36+49 - 38+57 - 36+49 36 38+57 -'],
+  ['a groove on the crash with a fill', '36+49 49 38+49 49 36+49 49 50 48'],
+  ['a groove that moves from the ride to the crash', '36+51 51 38+51 51 36+49 49 38+49 49'],
   ['a tambourine groove', '36+54 54 38+54 54'],
   ['congas over a hi-hat', '36+42 42+62 38+42+63 42+64 36+42 42+62 38+42+63 42+64'],
 ])('%s stays General MIDI', (_description, chords) => {
   expect(parseMidiTracks(createEighths(chords)).midiReading?.noteMapId).toBe('generalMidi');
+});
+
+describe('note 49 as the timekeeper', () => {
+  const GROOVE = '36+49 49 38+49 49 36+49 49 38+49 49';
+
+  test.each([
+    ['soft strokes', { events: createEighths(GROOVE, { velocity: 64 }) }],
+    ['sixteenth notes', { events: createEighths(GROOVE).map((event) => ({ ...event, tick: event.tick / 2 })) }],
+    ['a second articulation', { events: createEighths('36+49 50 38+49 50 36+49 50 38+49 50') }],
+    ['an open stroke', { events: createEighths('36+49 49 38+49 49 36+49 49 38+49 55') }],
+    ['a track named after the plug-in', { name: 'Addictive Drums 2', events: createEighths(GROOVE) }],
+  ])('is an Addictive Drums hi-hat with %s', (_description, track) => {
+    expect(parseScore(buildMidiFile([track])).midiReading?.noteMapId).toBe('addictiveDrums');
+  });
+});
+
+test('a General MIDI groove stays General MIDI in a track named after a plug-in', () => {
+  const track = { name: 'Addictive Drums 2', events: createEighths('36+42 42 38+42 42') };
+
+  expect(parseScore(buildMidiFile([track])).midiReading?.noteMapId).toBe('generalMidi');
 });
 
 test('congas in place of a hi-hat stay General MIDI when the band selects programs', () => {

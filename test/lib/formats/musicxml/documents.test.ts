@@ -21,6 +21,13 @@ test.each([
   expect(parseScore(bytes)).toMatchObject({ title: 'Café & 鼓', drumParts: [{ notes: [{ lane: 'snare' }] }] });
 });
 
+test('the processing instructions of Guitar Pro are skipped, also across decoded chunks', () => {
+  const note = writeDrumNote('C5', 12, `<?GP <root>${'<letring/>\n'.repeat(100)}</root>?>`);
+  const measures = Array.from({ length: 300 }, () => [note.repeat(4)]);
+
+  expect(parseXmlParts({ measures }).drumParts[0].notes).toHaveLength(1200);
+});
+
 test('a timewise score is read like a partwise one', () => {
   const measure = `<measure><part id="P1"><attributes><divisions>3</divisions></attributes>${SNARE}</part></measure>`;
   const xml = `<score-timewise><part-list><score-part id="P1"/></part-list>${measure}${measure}</score-timewise>`;

@@ -37,6 +37,32 @@ describe('instruments', () => {
     expect(parseInstruments(['Battery Snare', 51], ['Rim Shot', 53])).toEqual(['snare', 'snare']);
   });
 
+  test('a name wins over the number of another drum', () => {
+    expect(parseInstruments(['Kick Drum', 61], ['Ride (edge)', 94], ['Hi-Hat Foot', 41])).toEqual(['kick', 'ride', 'hihat']);
+  });
+
+  test('the toms of Guitar Pro are told apart by name', () => {
+    expect(parseInstruments(['High Tom (hit)'], ['Low Tom (hit)'], ['Very Low Tom (hit)'])).toEqual(['tom1', 'tom2', 'tom3']);
+  });
+
+  test('pitches below the staff under a percussion clef are General MIDI notes', () => {
+    const clef = '<attributes><clef><sign>percussion</sign></clef></attributes>';
+    const notes = ['C', 'D'].map((step) => `<note><pitch><step>${step}</step><octave>2</octave></pitch><duration>12</duration></note>`);
+
+    expect(parseDrumMeasures([clef, ...notes]).map((note) => note.lane)).toEqual(['kick', 'snare']);
+  });
+
+  test('a tablature staff does not double the notes of the staff above it', () => {
+    const measure = [
+      '<attributes><clef number="1"><sign>percussion</sign></clef><clef number="2"><sign>TAB</sign></clef></attributes>',
+      writeDrumNote('C5', 12, '<staff>1</staff>'),
+      '<backup><duration>12</duration></backup>',
+      writeDrumNote('C5', 12, '<voice>5</voice><staff>2</staff>'),
+    ];
+
+    expect(parseDrumMeasures(measure)).toHaveLength(1);
+  });
+
   test('one instrument for the whole kit leaves the choice to the staff position', () => {
     expect(parseInstruments(['Drum Set', 37])).toEqual(['tom1']);
   });
