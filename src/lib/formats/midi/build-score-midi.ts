@@ -1,8 +1,8 @@
 import { buildMidiFile, type MidiFileEvent, type MidiFileTrack } from './build-midi-file';
 import { DRUM_CHANNEL } from './midi-codes';
-import { findFloorIndex } from '../../binary-search';
 import { GENERAL_MIDI_NOTES } from '../../score/general-midi';
 import type { BackingTrack, DrumPart, Score } from '../../score/score';
+import { convertMsToTick } from '../../score/tempo-map';
 import { getDrumVoice } from '../../score/voices';
 
 /** Writes `score`, with at most 15 backing tracks, as a type 1 MIDI file. Ornaments become plain strokes. */
@@ -34,20 +34,15 @@ function buildDrumTrack({ name, notes }: DrumPart): MidiFileTrack {
 
 function buildBackingTrack(score: Score, { name, program, notes }: BackingTrack, channel: number): MidiFileTrack {
   const events = notes.map(({ timeMs, durationMs, pitch, velocity }): MidiFileEvent => {
-    const tick = convertMsToTick(score, timeMs);
+    const tick = Math.round(convertMsToTick(score, timeMs));
     return {
       type: 'note',
       tick,
-      durationTicks: convertMsToTick(score, timeMs + durationMs) - tick,
+      durationTicks: Math.round(convertMsToTick(score, timeMs + durationMs)) - tick,
       pitch,
       velocity,
       channel,
     };
   });
   return { name, events: [{ type: 'program', tick: 0, channel, program }, ...events] };
-}
-
-function convertMsToTick({ tempoChanges, ticksPerQuarter }: Score, timeMs: number): number {
-  const tempo = tempoChanges[findFloorIndex(tempoChanges, timeMs, (change) => change.timeMs)];
-  return tempo.tick + Math.round(((timeMs - tempo.timeMs) * tempo.bpm * ticksPerQuarter) / 60000);
 }

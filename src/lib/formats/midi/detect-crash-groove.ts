@@ -1,7 +1,6 @@
-import { getMedian } from '../../math';
-import { NOTE_MAPS } from './note-maps';
-import { findKitNote, KICK_AND_SNARE_PITCHES, type PitchShare } from './note-statistics';
+import { KICK_AND_SNARE_PITCHES, type PitchShare } from './note-statistics';
 import type { MidiNote } from './read-sequence';
+import { getMedian } from '../../math';
 
 /** Both crashes and the china. In plug-in maps they are hi-hats or the ride. */
 const CRASH_PITCHES = [49, 52, 57];
@@ -14,7 +13,7 @@ const MINIMUM_CRASH_INTERVAL_QUARTERS = 0.4;
 const MINIMUM_REPEATED_CRASH_SHARE = 0.6;
 
 /**
- * Returns true for General MIDI kit notes that keep time on a crash: loud, at most in eighths, and without the
+ * Returns true when, in General MIDI, the notes keep time on a crash: loud, at most in eighths, and without the
  * changes of articulation that a plug-in's hi-hat has. 55 is more often such an articulation than a splash.
  */
 export function isCrashGroove(
@@ -22,10 +21,7 @@ export function isCrashGroove(
   shares: readonly PitchShare[],
   ticksPerQuarter: number,
 ): boolean {
-  const isKitOnly = shares.every(({ pitch, share }) =>
-    pitch === SPLASH_PITCH ? share < MAXIMUM_SPLASH_SHARE : findKitNote(NOTE_MAPS.generalMidi, pitch),
-  );
-  if (!isKitOnly) return false;
+  if (shares.some(({ pitch, share }) => pitch === SPLASH_PITCH && share > MAXIMUM_SPLASH_SHARE)) return false;
   const strokes = noteLists.flatMap((notes) => notes.filter(({ pitch }) => !DRUM_AND_PEDAL_PITCHES.includes(pitch)));
   const crashes = strokes.filter(isCrash);
   const repeatedCrashes = strokes.filter((stroke, index) => {
@@ -42,4 +38,3 @@ export function isCrashGroove(
 function isCrash({ pitch }: MidiNote): boolean {
   return CRASH_PITCHES.includes(pitch);
 }
-

@@ -70,7 +70,12 @@ export function isDrumStream(stream: NoteStream, { ticksPerQuarter, hasDrumChann
   if (!hasKickOrSnare && !(namePoints > 0 && shares.every(({ pitch }) => findKitNote(NOTE_MAPS.generalMidi, pitch))))
     return false;
 
-  const context = { ticksPerQuarter, trackNames: stream.instrumentName, selectsPrograms: false, hasPedalController: false };
+  const context = {
+    ticksPerQuarter,
+    trackNames: stream.instrumentName,
+    selectsPrograms: false,
+    hasPedalController: false,
+  };
   const noteMap = NOTE_MAPS[detectNoteMap([notes], context)];
   const chords = groupChords(notes, ticksPerQuarter);
   const signs: [isPresent: boolean, points: number][] = [

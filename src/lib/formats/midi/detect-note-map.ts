@@ -27,6 +27,7 @@ const PROGRAM_CONTEXT_COST = 12;
 const NAMED_MAP_COST = -1;
 const PEDAL_CONTROLLER_BONUS = 2;
 const UNPLAYABLE_COST = 40;
+const MINIMUM_TIMEKEEPER_SHARE = 0.3;
 
 /** Of each distinct pitch, however often it occurs. */
 const PITCH_COSTS = { usual: 0, percussion: 1.5, rare: 2.5, unmapped: 7 };
@@ -61,6 +62,7 @@ export type NoteMapContext = {
 
 /** Returns the map under which `noteLists` are most like drumming. */
 export function detectNoteMap(noteLists: readonly (readonly MidiNote[])[], context: NoteMapContext): NoteMapId {
+  const { ticksPerQuarter } = context;
   const shares = getPitchShares(noteLists);
   if (!shares.some(({ pitch }) => KICK_AND_SNARE_PITCHES.includes(pitch))) return 'generalMidi';
   const contextCost = context.selectsPrograms ? PROGRAM_CONTEXT_COST : 0;
@@ -71,9 +73,16 @@ export function detectNoteMap(noteLists: readonly (readonly MidiNote[])[], conte
     let cost = (isNamed ? NAMED_MAP_COST : PRIOR_COSTS[id] + contextCost) + getPitchCost(NOTE_MAPS[id], shares);
     if (id === 'roland' && context.hasPedalController) cost -= PEDAL_CONTROLLER_BONUS;
     if (cost < bestCost && id !== 'roland') {
-      if (!isNamed && isCrashGroove(noteLists, shares, context.ticksPerQuarter)) continue;
+      const chords = sampleChords(noteLists, ticksPerQuarter);
+      // Notes that are all on the General MIDI kit need a plug-in's map only for a hi-hat or ride pattern.
+      const needsTimekeeper = !isNamed && shares.every(({ pitch }) => findKitNote(NOTE_MAPS.generalMidi, pitch));
+      if (
+        needsTimekeeper &&
+        (!hasTimekeeper(chords, NOTE_MAPS[id]) || isCrashGroove(noteLists, shares, ticksPerQuarter))
+      )
+        continue;
       // Congas and bongos have the numbers of other maps' hi-hats, but sound together with the hi-hat.
-      cost += getChordCost(NOTE_MAPS[id], noteLists, context.ticksPerQuarter);
+      cost += UNPLAYABLE_COST * getUnplayableShare(chords, NOTE_MAPS[id]);
     }
     if (cost < bestCost) [bestId, bestCost] = [id, cost];
   }
@@ -104,9 +113,20 @@ function getShareCost(noteMap: NoteMap, pitch: number): number {
   return VOICE_SHARE_COSTS[getDrumVoice(kitNote.lane, kitNote.articulation)] ?? 0;
 }
 
-function getChordCost(noteMap: NoteMap, noteLists: readonly (readonly MidiNote[])[], ticksPerQuarter: number): number {
+function sampleChords(noteLists: readonly (readonly MidiNote[])[], ticksPerQuarter: number): number[][] {
   const notes = noteLists
     .flatMap((list) => list.slice(0, SAMPLE_NOTE_COUNT))
     .sort((first, second) => first.tick - second.tick);
-  return UNPLAYABLE_COST * getUnplayableShare(groupChords(notes.slice(0, SAMPLE_NOTE_COUNT), ticksPerQuarter), noteMap);
+  return groupChords(notes.slice(0, SAMPLE_NOTE_COUNT), ticksPerQuarter);
+}
+
+/** Returns true when, in `noteMap`, a stick plays the hi-hat or ride together with many kick and snare strokes. */
+function hasTimekeeper(chords: readonly number[][], noteMap: NoteMap): boolean {
+  const isTimekeeper = (pitch: number): boolean => {
+    const { lane, articulation } = findKitNote(noteMap, pitch) ?? {};
+    return lane === 'ride' || (lane === 'hihat' && articulation !== 'pedal');
+  };
+  const drumChords = chords.filter((chord) => chord.some((pitch) => KICK_AND_SNARE_PITCHES.includes(pitch)));
+  const chordCount = drumChords.filter((chord) => chord.some(isTimekeeper)).length;
+  return chordCount > Math.max(1, MINIMUM_TIMEKEEPER_SHARE * drumChords.length);
 }

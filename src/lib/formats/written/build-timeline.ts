@@ -45,7 +45,10 @@ export function* buildTimeline(score: WrittenScore, barOrder: readonly number[])
   yield 1 / 3;
 
   const tempos = sortAutomations(score.tempos.filter(({ value }) => value > 0));
-  const tempoEvents = playedBars.flatMap((playedBar) => getTempoEvents(tempos, playedBar));
+  const tempoEvents = playedBars.flatMap((playedBar, index) => {
+    const isReturn = index > 0 && playedBar.writtenIndex <= playedBars[index - 1].writtenIndex;
+    return getTempoEvents(tempos, playedBar, isReturn && score.conventions === 'standard');
+  });
   const tempoMap = buildTempoMap(tempoEvents, TICKS_PER_QUARTER);
   yield 2 / 3;
 
@@ -59,11 +62,17 @@ function getFirstBarContentTicks({ tracks }: WrittenScore): number {
     .reduce((longest, ticks) => Math.max(longest, ticks), 0);
 }
 
-function getTempoEvents(tempos: Automation[], { writtenIndex, startTick, endTick }: PlayedBar): TempoEvent[] {
+/** `restoresTempo` also applies the last tempo that is written before the bar. */
+function getTempoEvents(
+  tempos: Automation[],
+  { writtenIndex, startTick, endTick }: PlayedBar,
+  restoresTempo: boolean,
+): TempoEvent[] {
   const findTempoIndex = (barPosition: number): number =>
     findLowerBound(tempos, barPosition, (tempo) => tempo.barPosition);
-  return tempos.slice(findTempoIndex(writtenIndex), findTempoIndex(writtenIndex + 1)).map(({ barPosition, value }) => ({
-    tick: startTick + Math.round((barPosition - writtenIndex) * (endTick - startTick)),
+  const startIndex = Math.max(0, findTempoIndex(writtenIndex) - (restoresTempo ? 1 : 0));
+  return tempos.slice(startIndex, findTempoIndex(writtenIndex + 1)).map(({ barPosition, value }) => ({
+    tick: startTick + Math.round(Math.max(0, barPosition - writtenIndex) * (endTick - startTick)),
     bpm: clamp(value, MIN_BPM, MAX_BPM),
   }));
 }

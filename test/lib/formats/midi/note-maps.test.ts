@@ -40,6 +40,8 @@ test.each([
   ['a groove on both crashes', '36+49 - 38+57 - 36+49 36 38+57 -'],
   ['a groove on the crash with a fill', '36+49 49 38+49 49 36+49 49 50 48'],
   ['a groove that moves from the ride to the crash', '36+51 51 38+51 51 36+49 49 38+49 49'],
+  ['a fill on the two high toms', '38 38 50 50 50 50 48 48 48 48 36+49'],
+  ['a high tom groove after a crash', '36+49 48 38+48 48 36+48 48 38+48 48'],
   ['a tambourine groove', '36+54 54 38+54 54'],
   ['congas over a hi-hat', '36+42 42+62 38+42+63 42+64 36+42 42+62 38+42+63 42+64'],
 ])('%s stays General MIDI', (_description, chords) => {

@@ -38,16 +38,26 @@ describe('instruments', () => {
   });
 
   test('a name wins over the number of another drum', () => {
-    expect(parseInstruments(['Kick Drum', 61], ['Ride (edge)', 94], ['Hi-Hat Foot', 41])).toEqual(['kick', 'ride', 'hihat']);
+    expect(parseInstruments(['Kick Drum', 61], ['Ride (edge)', 94], ['Hi-Hat Foot', 41])).toEqual([
+      'kick',
+      'ride',
+      'hihat',
+    ]);
   });
 
   test('the toms of Guitar Pro are told apart by name', () => {
-    expect(parseInstruments(['High Tom (hit)'], ['Low Tom (hit)'], ['Very Low Tom (hit)'])).toEqual(['tom1', 'tom2', 'tom3']);
+    expect(parseInstruments(['High Tom (hit)'], ['Low Tom (hit)'], ['Very Low Tom (hit)'])).toEqual([
+      'tom1',
+      'tom2',
+      'tom3',
+    ]);
   });
 
   test('pitches below the staff under a percussion clef are General MIDI notes', () => {
     const clef = '<attributes><clef><sign>percussion</sign></clef></attributes>';
-    const notes = ['C', 'D'].map((step) => `<note><pitch><step>${step}</step><octave>2</octave></pitch><duration>12</duration></note>`);
+    const notes = ['C', 'D'].map(
+      (step) => `<note><pitch><step>${step}</step><octave>2</octave></pitch><duration>12</duration></note>`,
+    );
 
     expect(parseDrumMeasures([clef, ...notes]).map((note) => note.lane)).toEqual(['kick', 'snare']);
   });

@@ -45,6 +45,17 @@ describe('positions', () => {
     expect(parseTimesMs([QUARTER, '<sound tempo="60"/>', QUARTER, QUARTER])).toEqual([0, 500, 1500]);
   });
 
+  test('a repeat returns to the tempo of its first bar', () => {
+    const repeatStart = '<barline location="left"><repeat direction="forward"/></barline>';
+    const measures = [
+      ['<sound tempo="240"/>', WHOLE],
+      [repeatStart, WHOLE],
+      ['<sound tempo="60"/>', WHOLE, REPEAT_END],
+    ];
+
+    expect(parseTimesMs(...measures)).toEqual([0, 1000, 2000, 6000, 7000]);
+  });
+
   test('a metronome mark without a sound sets the tempo', () => {
     const mark = '<metronome><beat-unit>quarter</beat-unit><beat-unit-dot/><per-minute>c. 40</per-minute></metronome>';
 
