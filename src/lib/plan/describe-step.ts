@@ -17,7 +17,7 @@ const REASON_TEXTS_BY_KIND: Record<Assignment['kind'], Partial<Record<StepReason
   rudiment: { new: 'A new rudiment' },
   lesson: { new: 'Next in the course' },
   drill: { new: 'Lines you’ve never seen', polish: 'With the figures you missed' },
-  passage: { new: 'Hardest one you haven’t tried', polish: 'Not clean at full speed yet' },
+  passage: { new: 'Not looped yet', polish: 'Not clean at full speed yet' },
 };
 
 /** Returns why the step is in the plan, in a few words. */
@@ -41,7 +41,7 @@ export function formatStepDetail(assignment: Assignment): string {
     case 'drill':
       return formatCount(assignment.lineCount, 'line');
     case 'passage':
-      return assignment.passage ? formatPassageName(assignment.passage) : 'Passage';
+      return assignment.passage ? formatPassageName(assignment.passage) : 'Hardest passage';
   }
 }
 
