@@ -19,6 +19,7 @@ import { profileDefinition } from './definitions/profile';
 import { resumeDefinition } from './definitions/resume';
 import { rudimentOptionsDefinition } from './definitions/rudiment-options';
 import { rudimentProgressDefinition } from './definitions/rudiment-progress';
+import { scoreRecordingsDefinition } from './definitions/score-recordings';
 import { settingsDefinition } from './definitions/settings';
 import { sheetFilesDefinition } from './definitions/sheet-files';
 import { sheetViewDefinition } from './definitions/sheet-view';
@@ -52,6 +53,7 @@ export const STORE_DEFINITIONS: readonly StoreDefinition[] = [
   resumeDefinition,
   rudimentOptionsDefinition,
   rudimentProgressDefinition,
+  scoreRecordingsDefinition,
   settingsDefinition,
   sheetFilesDefinition,
   sheetViewDefinition,

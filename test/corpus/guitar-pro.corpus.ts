@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { retimeScore } from '@/lib/audio/retime-score';
 import { parseScore } from '@/lib/formats/parse-score';
 import { GENERAL_MIDI_KIT } from '@/lib/score/general-midi';
 import type { LaneId } from '@/lib/score/lanes';
@@ -135,4 +136,12 @@ describe.each(files.filter(({ expectedNotes }) => expectedNotes.length > 0))('$f
 
 test.each(files.filter(({ expectedNotes }) => expectedNotes.length === 0))('$fileName reports noDrums', ({ bytes }) => {
   expect(getParseOutcome(bytes)).toMatchObject({ code: 'noDrums' });
+});
+
+test('the bars of canon-embedded-audio.gp lie where alphaTab puts them in its recording', () => {
+  const score = parseScore(new Uint8Array(readFileSync(path.join(directory, 'canon-embedded-audio.gp'))));
+  const { bars, offsetMs } = retimeScore(score, score.embeddedRecording.syncPoints, 'canon');
+  expect([0, 16, 40].map((barIndex) => bars[barIndex].startMs + offsetMs)).toEqual(
+    [1653.1, 44_435.4, 73_231.6].map((timeMs) => expect.closeTo(timeMs, 1)),
+  );
 });

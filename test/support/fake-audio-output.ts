@@ -7,6 +7,7 @@ import { MAX_RECORDING_DURATION_MS } from '@/services/audio/audio-output';
 import { createFakePlaybackOutput } from './fake-playback-output';
 
 const FAKE_AUDIO_PATTERN = /^fake audio (\d+) ms$/;
+const READER_SAMPLE_RATE = 8000;
 
 /** Returns a file that the fake decodes to `durationMs` of silence. */
 export function createFakeAudioBytes(durationMs) {
@@ -41,6 +42,13 @@ function createFakeRecordingLoader() {
       endSpans(timeMs) {
         if (loadedRecording === state) spanOutput.cancelScheduledSounds(timeMs);
       },
+      createReader: () => ({
+        sampleRate: READER_SAMPLE_RATE,
+        channelCount: 1,
+        frameCount: Math.round((durationMs * READER_SAMPLE_RATE) / 1000),
+        loadFrames: async () => undefined,
+        readFrames: (_channelIndex, _startFrame, frameCount) => new Float32Array(frameCount),
+      }),
       releaseBuffers() {
         if (loadedRecording !== state) return;
         spanOutput.stopScheduledSounds();

@@ -8,6 +8,7 @@ import { hasSameNotes } from '@/lib/takes/take';
 import { ItemStatusScreen } from '@/player/item-status-screen';
 import { AudioStatus } from '@/player/recording/audio-status';
 import type { SongDocument } from '@/player/recording/song-document';
+import { type ScoreFile, useScoreAudio } from '@/player/recording/use-score-audio';
 import { useSongAudio } from '@/player/recording/use-song-audio';
 import { useSongMix } from '@/player/recording/use-song-mix';
 import { useTrackVolumes } from '@/player/use-track-volumes';
@@ -19,6 +20,7 @@ import { ReviewPlayer } from './review-player';
 
 const CHANGED_MESSAGE = 'This piece has changed since this take. You see the notes you played then.';
 const MISSING_MESSAGE = 'This piece has changed or left your library, so the take plays without backing.';
+const MISSING_RECORDING_MESSAGE = 'The recording has left your library, so the take plays with the metronome.';
 
 type ReviewProps = { review: ReviewDocument };
 type FileReviewProps = ReviewProps & { itemId: string };
@@ -56,7 +58,29 @@ function SheetReview({ review, itemId }: FileReviewProps): ReactElement {
   const state = useItemScore(itemId);
   if (state.status === 'loading') return <ItemStatusScreen state={state} />;
   if (state.status === 'failed') return <UnaccompaniedReview review={review} message={MISSING_MESSAGE} />;
-  return <BackedReview review={review} file={{ itemId, storageKey: state.storageKey, score: state.content }} />;
+  const { item, storageKey, content: score } = state;
+  const { recordingKey } = review.take.score;
+  if (recordingKey === undefined) return <BackedReview review={review} file={{ itemId, storageKey, score }} />;
+  return <RetimedReview review={review} file={{ item, storageKey, score }} recordingKey={recordingKey} />;
+}
+
+/** The take has the timing of the recording that it was played to, which the file's instruments do not follow. */
+function RetimedReview(props: ReviewProps & { file: ScoreFile; recordingKey: string }): ReactElement {
+  const { review, file, recordingKey } = props;
+  const audio = useScoreAudio(file, recordingKey);
+  const notice = audio.sourceItem ? (
+    <AudioStatus audio={audio} hasMetronomeFallback />
+  ) : (
+    <Notice tone="warning" message={MISSING_RECORDING_MESSAGE} />
+  );
+  return (
+    <ReviewPlayer
+      review={review}
+      file={{ itemId: file.item.id, storageKey: file.storageKey, score: file.score }}
+      recordingSettings={audio.recordingSettings}
+      notice={notice}
+    />
+  );
 }
 
 function BackedReview({ review, file }: ReviewProps & { file: ReviewedFile }): ReactElement {

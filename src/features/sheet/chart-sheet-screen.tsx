@@ -38,7 +38,7 @@ function ChartSheet({ song }: { song: SongDocument }): ReactElement {
       sheet={sheet}
       recordingSettings={audio.recordingSettings}
       notice={<ChartNotice audio={audio} hasDrumStem={hasDrumStem} />}
-      options={audio.state.status === 'loaded' && recordingOptions}
+      renderOptions={() => audio.state.status === 'loaded' && recordingOptions}
     />
   );
 }

@@ -49,10 +49,10 @@ type SheetPlayerProps = {
   /** Renders a line above the music. */
   notice?: ReactNode;
   /** More groups for the options sheet. */
-  options?: ReactNode;
+  renderOptions?: (closeOptions: () => void) => ReactNode;
 };
 
-export function SheetPlayer({ sheet, recordingSettings, notice, options }: SheetPlayerProps): ReactElement {
+export function SheetPlayer({ sheet, recordingSettings, notice, renderOptions }: SheetPlayerProps): ReactElement {
   const { item, storageKey } = sheet;
   const colors = useColors();
   const { isTablet, isShort } = useWindowLayout();
@@ -129,7 +129,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, options }: Sheet
           </RowGroup>
         )}
         {grooveOutline && <EditGrooveGroup item={item} session={session} onClose={closeSheet} />}
-        {options}
+        {renderOptions?.(closeSheet)}
       </OptionsSheet>
       {openSheet === 'loop' && <LoopSheet session={session} storageKey={storageKey} onClose={closeSheet} />}
       {openSheet === 'lanes' && <PlayedLanesSheet storageKey={storageKey} lanes={lanes} onClose={closeSheet} />}

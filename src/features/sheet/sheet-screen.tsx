@@ -12,8 +12,8 @@ import { useItemScore } from '@/stores/library/use-item-content';
 import { ChartSheetScreen } from './chart-sheet-screen';
 import { ChooseDrumsScreen } from './choose-drums-screen';
 import { describeOmittedNotes } from './drum-reading-group';
+import { ScoreSheetPlayer } from './score-sheet-player';
 import type { SheetDocument } from './sheet-document';
-import { SheetPlayer } from './sheet-player';
 
 export function SheetScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -39,5 +39,5 @@ function ScoreSheet({ item, storageKey, score }: SheetDocument): ReactElement {
   // Later readings follow a choice in the options, which show the count themselves.
   const [omittedNotesText] = useState(() => describeOmittedNotes(score));
   useEffect(() => void (omittedNotesText && presentToast(omittedNotesText)), [omittedNotesText]);
-  return <SheetPlayer sheet={sheet} />;
+  return <ScoreSheetPlayer sheet={sheet} />;
 }

@@ -53,7 +53,7 @@ export function usePassagePractice(trainer: SpeedTrainer, sheet: SheetDocument, 
   return startPassage;
 }
 
-/** Selects the part of the route's `PassageQuery`, and starts its passage once, when a chart's recording has loaded. */
+/** Selects the part of the route's `PassageQuery`, and starts its passage once, when its recording has loaded. */
 function useRequestedPassage(
   { item, storageKey, score }: SheetDocument,
   part: DrumPart,
@@ -63,8 +63,10 @@ function useRequestedPassage(
   const hasStartedRef = useRef(false);
   const isOtherPart = part.name !== query.part;
   const otherPartIndex = isOtherPart ? score.drumParts.findIndex(({ name }) => name === query.part) : -1;
-  const isAudioLoading = useSongAudioStore(
-    (audio) => item.kind === 'chart' && (audio.item !== item || audio.state.status === 'loading'),
+  const isAudioLoading = useSongAudioStore((audio) =>
+    item.kind === 'chart'
+      ? audio.item !== item || audio.state.status === 'loading'
+      : score.recordingKey !== undefined && audio.state.status === 'loading',
   );
   const passages = usePassages(score, part.notes, query.passage !== undefined && otherPartIndex < 0);
 

@@ -6,6 +6,13 @@ export type PcmSource = {
   readFrames(channelIndex: number, startFrame: number, frameCount: number): Float32Array;
 };
 
+/** A `PcmSource` that decodes on request. Frames that are not loaded are silent. */
+export type PcmReader = PcmSource & {
+  frameCount: number;
+  /** Decodes `[startFrame, endFrame)`, which must be shorter than three seconds, and may discard earlier ranges. */
+  loadFrames(startFrame: number, endFrame: number): Promise<void>;
+};
+
 /** One channel of audio whose first sample is frame `startFrame` of a timeline. */
 export type PcmSpan = { samples: Float32Array; startFrame: number };
 

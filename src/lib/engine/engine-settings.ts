@@ -1,5 +1,4 @@
 import type { AlignedNote } from './aligned-notes';
-import type { RecordingMap } from '../audio/recording-map';
 import type { LaneSubstitutions } from '../score/lanes';
 
 /** Options that can change during playback without moving the playhead. */
@@ -17,8 +16,6 @@ export type EngineSettings = {
   useKitSounds: boolean;
   /** Length of the recording loaded in the output, or 0. It replaces the written drums. */
   recordingDurationMs: number;
-  /** Maps score time to the recording, to which the two offsets are then added. */
-  recordingMap: RecordingMap;
   /** The player's correction, added to `Score.offsetMs`. */
   recordingOffsetMs: number;
   /** Delays the displayed position, and the miss deadline with it. Each hit is judged with its own `latencyMs`. */
@@ -39,7 +36,6 @@ export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
   audibleNotes: null,
   useKitSounds: false,
   recordingDurationMs: 0,
-  recordingMap: [],
   recordingOffsetMs: 0,
   displayLatencyMs: 0,
   acceptsAnyCymbal: false,

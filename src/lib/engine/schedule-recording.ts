@@ -1,10 +1,6 @@
 import type { EngineSettings } from './engine-settings';
 import type { ScheduleContext } from './schedule-sounds';
-import { convertToAudioTimeMs, convertToScoreTimeMs, type Segment } from './timeline';
-import { convertFromRecordingMs, convertToRecordingMs } from '../audio/recording-map';
-
-/** A rate that only floating-point error separates from 1 plays the recording unchanged. */
-const RATE_EPSILON = 1e-6;
+import { convertToScoreTimeMs, type Segment } from './timeline';
 
 export function hasRecording(settings: EngineSettings): boolean {
   return settings.recordingDurationMs > 0;
@@ -12,35 +8,22 @@ export function hasRecording(settings: EngineSettings): boolean {
 
 /** Returns the score time at which the recording ends, or 0 without one. */
 export function getRecordingEndMs({ score, settings }: ScheduleContext): number {
-  if (!hasRecording(settings)) return 0;
-  return convertFromRecordingMs(settings.recordingMap, settings.recordingDurationMs - score.offsetMs);
+  return hasRecording(settings) ? settings.recordingDurationMs - score.offsetMs : 0;
 }
 
-/** Schedules the recording from `fromAudioMs` to the end of `segment`, as one span per piece of `recordingMap`. */
+/** Schedules the recording from `fromAudioMs` to the end of `segment`. */
 export function scheduleRecording(
   { score, settings, output }: ScheduleContext,
   segment: Segment,
   fromAudioMs: number,
 ): void {
   if (segment.kind !== 'play' || !hasRecording(settings)) return;
-  const { recordingMap } = settings;
-  let timeMs = Math.max(fromAudioMs, segment.audioStartMs);
-  const endTimesMs = recordingMap
-    .map(({ scoreMs }) => convertToAudioTimeMs(segment, scoreMs))
-    .filter((pointTimeMs) => pointTimeMs > timeMs && pointTimeMs < segment.audioEndMs);
-  const getMappedMs = (audioTimeMs: number): number =>
-    convertToRecordingMs(recordingMap, convertToScoreTimeMs(segment, audioTimeMs));
-
-  for (const endTimeMs of [...endTimesMs, segment.audioEndMs]) {
-    const durationMs = endTimeMs - timeMs;
-    if (durationMs <= 0) continue;
-    const rate = (getMappedMs(endTimeMs) - getMappedMs(timeMs)) / durationMs;
-    output.scheduleRecording({
-      timeMs,
-      durationMs,
-      positionMs: getMappedMs(timeMs) + score.offsetMs + settings.recordingOffsetMs,
-      rate: Math.abs(rate - 1) < RATE_EPSILON ? 1 : rate,
-    });
-    timeMs = endTimeMs;
-  }
+  const timeMs = Math.max(fromAudioMs, segment.audioStartMs);
+  if (timeMs >= segment.audioEndMs) return;
+  output.scheduleRecording({
+    timeMs,
+    durationMs: segment.audioEndMs - timeMs,
+    positionMs: convertToScoreTimeMs(segment, timeMs) + score.offsetMs + settings.recordingOffsetMs,
+    rate: segment.rate,
+  });
 }

@@ -24,10 +24,10 @@ export class ZipArchive {
     this.entryNames = this.entries.map(({ name }) => name);
   }
 
-  /** `name` is one of `entryNames`. */
   *inflateEntry(name: string): Task<Uint8Array> {
     const { bytes, entries } = this;
     const entryIndex = this.entryNames.indexOf(name);
+    if (entryIndex === -1) throw new ParseError('corrupt', `archive has no entry ${name}`);
     const { originalSize } = entries[entryIndex];
     assertWithinLimit('inflatedScoreBytes', originalSize);
 

@@ -16,7 +16,10 @@ const SWING_TEXTS: Record<Subdivision, string> = {
 
 /** Returns the metronome mark of each of `bars`, or null where the previous one still applies. */
 export function getTempoMarks(tempoMap: TempoMap, bars: readonly Bar[]): (TempoMark | null)[] {
-  const tempos = bars.map((bar) => Math.round(getTempoAtTick(tempoMap, bar.startTick).bpm));
+  const tempos = bars.map((bar) => {
+    const { bpm, writtenBpm = bpm } = getTempoAtTick(tempoMap, bar.startTick);
+    return Math.round(writtenBpm);
+  });
   let printedTempo = 0;
   return tempos.map((tempo, index) => {
     if (tempo === printedTempo) return null;

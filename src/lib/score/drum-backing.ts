@@ -16,10 +16,10 @@ export function createPercussionTracks(name: string, strokes: readonly Stroke[])
 
 /**
  * Returns the sheet music `score` with the drum parts other than `playedPart` as a last backing track.
- * The parts of a chart are difficulties of the same music, so it does not apply to them.
+ * The parts of a chart are difficulties of the same music, so it does not apply to them. A recording has every part.
  */
 export function addOtherDrumsTrack(score: Score, playedPart: DrumPart): Score {
-  if (score.drumParts.length === 1 || playedPart.isUnion) return score;
+  if (score.drumParts.length === 1 || playedPart.isUnion || score.recordingKey !== undefined) return score;
   const strokes = score.drumParts
     .filter((part) => part !== playedPart && !part.isUnion)
     .flatMap((part) => part.notes)

@@ -67,7 +67,13 @@ export type BackingTrack = {
 };
 
 /** `bpm` counts quarter notes in every meter. */
-export type TempoChange = { tick: number; timeMs: number; bpm: number };
+export type TempoChange = {
+  tick: number;
+  timeMs: number;
+  bpm: number;
+  /** The printed tempo, when `bpm` is a recording's. */
+  writtenBpm?: number;
+};
 
 export type Meter = { numerator: number; denominator: number };
 
@@ -116,6 +122,9 @@ export type TempoMap = {
   tempoChanges: TempoChange[];
 };
 
+/** `barPosition` is an index into `Score.bars` plus the fraction of that bar. */
+export type SyncPoint = { barPosition: number; recordingMs: number };
+
 /** A piece in playback order, with repeats expanded. */
 export type Score = TempoMap & {
   /** Empty when the source has no title. */
@@ -135,4 +144,8 @@ export type Score = TempoMap & {
   /** The notes of drum tracks that stand for no known instrument. They are neither drawn nor sounded. */
   omittedNoteCount?: number;
   midiReading?: MidiReading;
+  /** The audio track of a Guitar Pro 8 file. `entryName` is in the file's archive; `syncPoints` are sorted. */
+  embeddedRecording?: { entryName: string; syncPoints: SyncPoint[] };
+  /** Set by `retimeScore`: the storage key of the file that holds the recording whose timing this score has. */
+  recordingKey?: string;
 };

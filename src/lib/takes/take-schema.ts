@@ -17,7 +17,11 @@ const scoreSchema = z.looseObject({
   title: z.string(),
   offsetMs: z.number(),
   ticksPerQuarter: z.number().positive(),
-  tempoChanges: z.array(z.object({ tick: z.number(), timeMs: z.number(), bpm: z.number().positive() })).min(1),
+  tempoChanges: z
+    .array(
+      z.object({ tick: z.number(), timeMs: z.number(), bpm: z.number().positive(), writtenBpm: z.number().optional() }),
+    )
+    .min(1),
   bars: z
     .array(
       z.looseObject({
@@ -115,7 +119,6 @@ export const takeFileSchema = z.object({
     startsJudgingAtFirstHit: z.boolean(),
     countsStraysAsMisses: z.boolean(),
     recordingDurationMs: z.number(),
-    recordingMap: z.array(z.object({ scoreMs: z.number(), recordingMs: z.number() })).readonly(),
   }),
   hits: z.array(hitRowSchema),
   transportEvents: z.array(transportEventSchema).readonly(),

@@ -11,10 +11,10 @@ import { formatPercent } from '@/lib/format-text';
 
 import { describeAudioProblem } from './describe-audio-problem';
 import { cancelSongAudio } from './song-audio-store';
-import type { SongAudio } from './use-song-audio';
+import type { SharedAudio } from './use-shared-audio';
 
 type AudioStatusProps = {
-  audio: SongAudio;
+  audio: SharedAudio;
   /** The player replaces a missing recording with the metronome. */
   hasMetronomeFallback?: boolean;
 };

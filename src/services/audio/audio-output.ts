@@ -1,3 +1,4 @@
+import type { PcmReader } from '@/lib/audio/pcm-source';
 import type { RecordingSpan } from '@/lib/audio/recording-span';
 import type { PlaybackOutput } from '@/lib/engine/playback-output';
 import type { LaneId } from '@/lib/score/lanes';
@@ -27,6 +28,8 @@ export type Recording = {
   scheduleSpan(span: RecordingSpan): void;
   /** Ends the spans of `scheduleSpan` at `timeMs` on the audio clock, and no other sound. */
   endSpans(timeMs: number): void;
+  /** Returns access to the first stem that does not disturb playback. Each reader serves one caller at a time. */
+  createReader(): PcmReader;
   /** Stops the recording and frees its memory. */
   releaseBuffers(): void;
 };

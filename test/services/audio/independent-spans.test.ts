@@ -84,3 +84,12 @@ test('releasing the buffers and stopping the live drums silences the output', as
   output.stopLiveDrums();
   expect((await renderSignal()).getPeak(450)).toBeLessThan(MAX_ERROR);
 });
+
+test('a reader that decodes the whole recording does not interrupt a span', async () => {
+  const { recording, renderSignal } = await loadConstantSignal(20_000);
+  recording.scheduleSpan({ rate: 1, timeMs: 100, positionMs: 0, durationMs: 1500 });
+  const reader = recording.createReader();
+  for (let frame = 0; frame < reader.frameCount; frame += 96_000) await reader.loadFrames(frame, frame + 96_000);
+  expect(reader.readFrames(0, 19 * 48_000, 1)[0]).toBeCloseTo(LEVEL);
+  expect((await renderSignal()).getMaxError(120, 1590, () => FULL_SCALE * LEVEL)).toBeLessThan(MAX_ERROR);
+});

@@ -7,6 +7,7 @@ import { buildBackingTracks } from './build-backing-tracks';
 import { buildDrumNotes } from './build-drum-notes';
 import { buildTimeline } from './build-timeline';
 import { cleanMetadata, cleanText } from './clean-text';
+import { convertRecording } from './convert-recording';
 import { expandRepeats } from './expand-repeats';
 import { getStrokeCount } from './visit-beats';
 import type { StaffBar, WrittenScore, WrittenTrack } from './written-score';
@@ -42,7 +43,7 @@ export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
     ...timeline.tempoMap,
     title: cleanMetadata(writtenScore.title),
     artist: cleanMetadata(writtenScore.artist) || undefined,
-    offsetMs: 0,
+    ...convertRecording(writtenScore.recording, timeline.bars),
     bars: timeline.bars,
     drumParts,
     backingTracks: [...backingTracks, ...createPercussionTracks(OTHER_PERCUSSION_NAME, percussionNotes)],

@@ -109,6 +109,12 @@ export type MasterBar = Meter &
  */
 export type Conventions = 'guitarPro' | 'standard';
 
+/** `pass` is the one-based playing of the bar at `writtenIndex`. */
+export type WrittenSyncPoint = { writtenIndex: number; pass: number; barFraction: number; recordingMs: number };
+
+/** The score begins at `startMs` of the recording, unless a sync point lies at its start. */
+export type WrittenRecording = { entryName: string; startMs: number; syncPoints: WrittenSyncPoint[] };
+
 /** A Guitar Pro or MusicXML file as it is printed, before repeats are expanded. */
 export type WrittenScore = {
   title: string;
@@ -119,6 +125,7 @@ export type WrittenScore = {
   tempos: Automation[];
   masterBars: MasterBar[];
   tracks: WrittenTrack[];
+  recording?: WrittenRecording;
 };
 
 /** Returns the one-based number of the last pass in `endingMask`, or 0. */

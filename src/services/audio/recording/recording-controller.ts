@@ -50,6 +50,7 @@ export class RecordingController {
   private createRecording(files: readonly StemFile[], releaseSignal: AbortSignal): Recording {
     let gains: readonly number[] = files.map((file) => file.gain);
     let volume = 1;
+    const [firstStem] = this.stems.filter((stem) => stem !== null);
     const applyGains = (): void => {
       if (!releaseSignal.aborted) this.stemBuses.setGains(gains.map((gain) => gain * volume));
     };
@@ -70,6 +71,7 @@ export class RecordingController {
       endSpans: (timeMs) => {
         if (!releaseSignal.aborted) this.independentStream.endSpans(timeMs);
       },
+      createReader: () => firstStem.createReader(),
       releaseBuffers: () => {
         if (!releaseSignal.aborted) this.releaseRecording();
       },

@@ -11,9 +11,6 @@ import type { TrackBuses } from '../bus';
 const UPDATE_INTERVAL_MS = 100;
 /** An update starts no further window after this time, so that it does not delay a hit. */
 const UPDATE_BUDGET_MS = 1;
-/** Spans outside these rates, which only a faulty `RecordingMap` produces, are silent. */
-const MIN_RATE = 0.1;
-const MAX_RATE = 3;
 
 /** Plays the recording at any position and rate, each stem into the bus of its index. It renders about a second ahead. */
 export class RecordingStream {
@@ -33,7 +30,7 @@ export class RecordingStream {
   }
 
   scheduleSpan(span: RecordingSpan): void {
-    if (span.rate >= MIN_RATE && span.rate <= MAX_RATE) this.pendingSpans.push(span);
+    this.pendingSpans.push(span);
     this.updateStreams();
   }
 

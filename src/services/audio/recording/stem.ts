@@ -1,7 +1,7 @@
 import type { BaseAudioContext } from 'react-native-audio-api';
 
 import { type AudioSection, getDecodedStartMs } from '@/lib/audio/audio-sections';
-import { convertMsToFrames, type PcmSource, type PcmSpan, readSpans } from '@/lib/audio/pcm-source';
+import { convertMsToFrames, type PcmReader, type PcmSpan, readSpans } from '@/lib/audio/pcm-source';
 import { findFloorIndex } from '@/lib/binary-search';
 
 import { decodeBytes, getChannels } from '../pcm';
@@ -17,7 +17,7 @@ const JOIN_FADE_MS = 4;
 type CacheEntry = { promise: Promise<void>; channels?: PcmSpan[] };
 
 /** One file of a recording. It stays encoded, and only the sections that were requested last are held as PCM. */
-export class Stem implements PcmSource {
+export class Stem implements PcmReader {
   readonly sampleRate: number;
   readonly frameCount: number;
   /** 0 until a section has been decoded. */
@@ -29,13 +29,12 @@ export class Stem implements PcmSource {
   /** By section index, least recently requested first. */
   private readonly cache = new Map<number, CacheEntry>();
 
-  /** `sections` must not be empty. */
   constructor(context: BaseAudioContext, sections: readonly AudioSection[], onError: (error: unknown) => void) {
     this.context = context;
     this.sections = sections;
     this.onError = onError;
     this.sampleRate = context.sampleRate;
-    this.frameCount = convertMsToFrames(context, sections[sections.length - 1].endMs);
+    this.frameCount = convertMsToFrames(context, sections.at(-1)?.endMs ?? 0);
   }
 
   /** Decodes the sections of `[startFrame, endFrame)`, which must be shorter than a section. Never rejects. */
@@ -54,6 +53,11 @@ export class Stem implements PcmSource {
       return channels.at(channelIndex) ?? channels.at(0) ?? [];
     });
     return readSpans(spans, startFrame, frameCount, convertMsToFrames(this, JOIN_FADE_MS));
+  }
+
+  /** Returns the same file with a cache of its own. */
+  createReader(): PcmReader {
+    return new Stem(this.context, this.sections, this.onError);
   }
 
   /** Frees the file and its PCM, even while a stream that is fading out still refers to the stem. */

@@ -3,6 +3,7 @@ import type { TNode } from 'txml/txml';
 import { readBeat, readRhythmTicks } from './read-beat';
 import { readMasterBar, readTempos } from './read-master-track';
 import { readNote } from './read-note';
+import { readRecording, type RecordingElements } from './read-recording';
 import { type GpifTrack, readTrack } from './read-track';
 import { type GpifPools, resolveStaff } from './resolve-staff';
 import type { Task } from '../../../task';
@@ -28,6 +29,7 @@ const SIMILE_DISTANCES = new Map([
 type GpifDocument = GpifPools & {
   score: Omit<WrittenScore, 'tracks'>;
   tracks: GpifTrack[];
+  recordingElements: RecordingElements;
   /** For each master bar, one bar id per staff in track order. */
   barIdRows: string[][];
   /** Bounds the records and the ids in them. */
@@ -39,6 +41,7 @@ export function* readGpifScore(bytes: Uint8Array): Task<WrittenScore> {
   const gpif: GpifDocument = {
     score: { title: '', artist: '', hasPickupBar: false, conventions: 'guitarPro', tempos: [], masterBars: [] },
     tracks: [],
+    recordingElements: {},
     barIdRows: [],
     bars: new Map(),
     beatIdsByVoice: new Map(),
@@ -55,7 +58,7 @@ export function* readGpifScore(bytes: Uint8Array): Task<WrittenScore> {
   });
   yield* scaleProgress(scan, 0, 0.9);
   const tracks = yield* scaleProgress(resolveTracks(gpif), 0.9, 1);
-  return { ...gpif.score, tracks };
+  return { ...gpif.score, tracks, recording: readRecording(gpif.recordingElements) };
 }
 
 function addRecord(gpif: GpifDocument, record: TNode): void {
@@ -74,6 +77,11 @@ function addRecord(gpif: GpifDocument, record: TNode): void {
     case 'MasterTrack':
       score.hasPickupBar = findChild(record, 'Anacrusis') !== undefined;
       score.tempos = readTempos(record);
+      gpif.recordingElements.MasterTrack = record;
+      break;
+    case 'BackingTrack':
+    case 'Assets':
+      gpif.recordingElements[record.tagName] = record;
       break;
     case 'Track':
       assertWithinLimit('trackCount', gpif.tracks.push(readTrack(record)));
