@@ -15,6 +15,7 @@ import type { Rudiment } from '@/lib/rudiments/rudiments';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
 import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
+import { useSessionState } from '@/player/session/use-practice-session';
 import { ControlGroup, RevealArea } from '@/player/stage/reveal-area';
 import { StageBar } from '@/player/stage/stage-bar';
 import { useRecedingControls } from '@/player/stage/use-receding-controls';
@@ -33,7 +34,7 @@ import { RudimentControls } from './rudiment-controls';
 import { updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
 import { RudimentResults } from './rudiment-results';
 import { RudimentStage } from './rudiment-stage';
-import { useRudimentSession } from './use-rudiment-session';
+import { convertRateToBpm, useRudimentSession } from './use-rudiment-session';
 import { useRunPerTempo } from './use-run-per-tempo';
 
 const TEMPO_SCALE: TempoScale = { unit: 'BPM', writtenTempo: RUDIMENT_SCORE_BPM, minimum: MIN_BPM, maximum: MAX_BPM };
@@ -55,6 +56,7 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
   const bestCleanBpm = useRudimentProgressStore((progress) => getBestCleanBpm(progress, id));
   const recedingControls = useRecedingControls(session, { isEnabled: useIsKitConnected() });
   const gestures = usePlaybackGestures(session, { tempoScale: TEMPO_SCALE });
+  const bpm = useSessionState(session, (state) => convertRateToBpm(state.rate));
   const closeSheet = (): void => setOpenSheet(null);
   const viewSwitch = (
     <SegmentedControl
@@ -78,7 +80,7 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
         {!isTablet && !isShort && viewSwitch}
       </ControlGroup>
       {recedingControls.isReceded && (
-        <StageBar session={session} controls={recedingControls} gestures={gestures} hasStats={false} />
+        <StageBar session={session} controls={recedingControls} gestures={gestures} hasStats={false} tempoText={`${bpm} BPM`} />
       )}
       <RevealArea controls={recedingControls} style={{ flex: 1, gap: isShort ? SPACING.sm : SPACING.md }}>
         <RudimentStage session={session} />

@@ -73,9 +73,10 @@ export function SheetPlayer({ sheet, recordingSettings, notice, renderOptions }:
   const closeSheet = (): void => setOpenSheet(null);
 
   const modeToggles = useModeToggles(session, controls);
+  const trainerItem = getSpeedTrainerChipProps(trainer, colors);
   const tools: ToolbarItem[] = [
     {
-      ...getSpeedTrainerChipProps(trainer, colors),
+      ...trainerItem,
       shortLabel: trainer.state ? `${trainer.state.tempo} ${trainer.scale.unit}` : 'Trainer',
       onPress: () => setOpenSheet('trainer'),
     },
@@ -106,6 +107,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, renderOptions }:
           session={session}
           controls={controls}
           gestures={gestures}
+          tempoText={trainer.state ? trainerItem.label : undefined}
           action={skipAction && <SkipChip action={skipAction} />}
         />
       )}

@@ -1,19 +1,19 @@
 import { createNanoEvents } from 'nanoevents';
 
 import { clamp } from '../math';
+import { ActivePlayback } from './active-playback';
 import type { AlignedNote } from './aligned-notes';
 import { AudioClock } from './audio-clock';
 import { findAdjacentChord } from './chords';
 import { createPlan } from './create-plan';
 import { DEFAULT_ENGINE_SETTINGS, type EngineSettings, JUDGING_SETTING_KEYS } from './engine-settings';
 import type { EngineEvents, EngineOptions, EngineState, PlayOptions } from './engine-types';
-import { GOOD_WINDOW_MS, type NoteGrades } from './grades';
+import type { NoteGrades } from './grades';
 import { type HitInterceptor, type HitSource, subscribeToStrokes } from './hit-source';
-import { InputWatermark } from './input-watermark';
 import type { LaneHit } from './lane-hit';
 import { createRecordedHit, type RecordedHit } from './performance';
 import { getPlayableSpan, isPlayableLoop, limitToPlayableSpan } from './playable-span';
-import type { Playback, PlaybackHost } from './playback';
+import type { PlaybackHost } from './playback';
 import { type PreparedPart, preparePart } from './prepared-part';
 import { Run } from './run';
 import { type RunResult, type RunStats } from './run-result';
@@ -32,11 +32,8 @@ import type { NoteEvent, Score } from '../score/score';
 export const START_DELAY_MS = 100;
 /** A beat that is nearer than this is already committed to the audio thread. */
 const RATE_CHANGE_DELAY_MS = 10;
-const SEGMENT_RETENTION_MS = 1500;
 /** A shorter wait after the last note is not worth skipping. */
 const MIN_OUTRO_MS = 5000;
-
-type ActivePlayback = { playback: Playback; watermark: InputWatermark; updateTimeMs: number; settledMs: number };
 
 /** The one transport and judge behind every player. Call `updatePlayback` at least ten times a second. */
 export class PracticeEngine {
@@ -92,7 +89,7 @@ export class PracticeEngine {
     const host = this.createHost();
     this.run.recordTransportEvent({ kind: 'start', plan });
     const playback = this.isStepMode ? new StepPlayback(host, plan, this.part.chords) : new TimedPlayback(host, plan);
-    this.active = { playback, watermark: new InputWatermark(nowMs), updateTimeMs: nowMs, settledMs: -Infinity };
+    this.active = new ActivePlayback(playback, this.transport, nowMs);
     this.updatePlayback();
   }
 
@@ -218,14 +215,10 @@ export class PracticeEngine {
 
   handleHit({ timestampMs, latencyMs, ...stroke }: LaneHit, kind: RecordedHit['kind'] = 'hit'): void {
     if (!this.active) return;
-    const { run, transport } = this;
     const nowMs = this.readAudioTimeMs();
     const audioTimeMs = this.clock.convertToAudioTimeMs(timestampMs) - latencyMs;
-    const hit = createRecordedHit(stroke, kind, audioTimeMs, transport);
     this.lastHitLatencyMs = latencyMs;
-    run.recordHit(hit);
-    if (kind === 'hit' && transport.getSegment(audioTimeMs + GOOD_WINDOW_MS).kind === 'play') run.resetIdleTime();
-    this.active.playback.handleHit(hit, nowMs);
+    this.active.handleHit(this.run, createRecordedHit(stroke, kind, audioTimeMs, this.transport), nowMs);
     if (this.isStepMode) this.updatePlayback();
   }
 
@@ -234,13 +227,8 @@ export class PracticeEngine {
     const nowMs = this.readAudioTimeMs();
     const { active } = this;
     if (active) {
-      this.run.countPlayingTime(this.transport.getSegment(nowMs), nowMs - active.updateTimeMs);
-      active.updateTimeMs = nowMs;
       const latencyMs = Math.max(this.settings.displayLatencyMs, this.lastHitLatencyMs);
-      const settledMs = active.watermark.advanceWatermark(nowMs) - latencyMs;
-      active.settledMs = Math.max(active.settledMs, settledMs);
-      active.playback.advanceTime(nowMs, settledMs);
-      this.transport.discardSegmentsBefore(settledMs - SEGMENT_RETENTION_MS);
+      const settledMs = active.advanceTime(this.run, nowMs, latencyMs);
       // A listener may have paused or restarted playback during `advanceTime`.
       if (this.active === active && active.playback.isFinished(settledMs)) {
         this.stopPlayback('finished');
@@ -338,13 +326,11 @@ export class PracticeEngine {
   }
 
   private stopPlayback(status: 'paused' | 'finished'): void {
-    if (!this.active) return;
-    const { playback, settledMs } = this.active;
+    const { active } = this;
+    if (!active) return;
     this.active = null;
     this.stoppedStatus = status;
-    this.stoppedPosition = playback.stopPlayback(this.readAudioTimeMs() - this.settings.displayLatencyMs);
-    this.run.recordTransportEvent({ kind: 'stop', settledMs });
-    this.transport.clearPlan();
+    this.stoppedPosition = active.stopPlayback(this.run, this.readAudioTimeMs() - this.settings.displayLatencyMs);
     if (!this.loop) return;
     const { timeMs, passIndex } = this.stoppedPosition;
     this.run.scorer.discardTrailingMisses({ passIndex, bar: getBarIndexAtMs(this.score.bars, timeMs) });

@@ -28,12 +28,15 @@ type StageBarProps = {
   gestures: readonly KitGesture[];
   /** False when the player shows its own figures, meter and count-in. */
   hasStats?: boolean;
-  /** Replaces the timing meter. */
+  /** Replaces the timing meter, and yields to a gesture hint. */
+  tempoText?: string;
+  /** Replaces the timing meter and any hint. */
   action?: ReactNode;
 };
 
 /** Replaces a player's controls while they are receded: Pause, and the figures to read from behind the kit. */
-export function StageBar({ session, controls, gestures, hasStats = true, action }: StageBarProps): ReactElement {
+export function StageBar(props: StageBarProps): ReactElement {
+  const { session, controls, gestures, hasStats = true, tempoText, action } = props;
   const { isTablet, isWide, isShort } = useWindowLayout();
   const isStepMode = useSessionState(session, (state) => state.isStepMode);
   const isCountingIn = useSessionState(session, (state) => hasStats && state.countInBeat > 0);
@@ -44,6 +47,13 @@ export function StageBar({ session, controls, gestures, hasStats = true, action 
     if (isCountingIn) return <CountInBeat session={session} />;
     if (action) return action;
     if (hasHint) return <PlaybackGestureHint gestures={gestures} />;
+    if (tempoText) {
+      return (
+        <Text variant={isTablet ? 'header' : 'card'} isNumeric numberOfLines={1} allowFontScaling={false}>
+          {tempoText}
+        </Text>
+      );
+    }
     if (!isStepMode) return hasStats && <TimingMeter session={session} style={styles.meter} />;
     return (
       <Text variant={isTablet ? 'section' : 'caption'} isMuted align="center" numberOfLines={2}>
