@@ -22,7 +22,7 @@ export async function openLongPiece(page: Page) {
   };
   const score = buildPatternScore({ title: TITLE, bpm: 80, rows });
   SECTION_NAMES.forEach((name, index) => (score.bars[INTRO_BAR_COUNT + index * SECTION_BAR_COUNT].section = name));
-  await addLibraryFiles(page, { 'Midnight.mid': buildScoreMidi(score) });
+  await addLibraryFiles(page, { [`${TITLE}.mid`]: buildScoreMidi(score) });
   await openLibraryItem(page, 'sheet', TITLE);
   await getButton(page, 'Play').waitFor();
 }

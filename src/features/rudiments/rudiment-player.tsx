@@ -19,7 +19,6 @@ import { useSessionState } from '@/player/session/use-practice-session';
 import { ControlGroup, RevealArea } from '@/player/stage/reveal-area';
 import { StageBar } from '@/player/stage/stage-bar';
 import { useRecedingControls } from '@/player/stage/use-receding-controls';
-import { SessionKitControl } from '@/player/tools/kit-control';
 import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
@@ -83,9 +82,8 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
         <StageBar session={session} controls={recedingControls} gestures={gestures} hasStats={false} tempoText={`${bpm} BPM`} />
       )}
       <RevealArea controls={recedingControls} style={{ flex: 1, gap: isShort ? SPACING.sm : SPACING.md }}>
-        <RudimentStage session={session} />
+        <RudimentStage session={session} hasKitControl={openSheet === null} />
       </RevealArea>
-      {openSheet === null && <SessionKitControl session={session} />}
       {!isShort && <ControlGroup controls={recedingControls}>{controls}</ControlGroup>}
 
       <Sheet isOpen={openSheet === 'options'} onClose={closeSheet} title="Options">

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { SPACING } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
@@ -10,6 +11,7 @@ import { CountInOverlay } from '@/player/count-in-overlay';
 import { FinishRunChip } from '@/player/finish-run-chip';
 import { NotationStrip } from '@/player/notation/notation-strip';
 import type { PracticeSession } from '@/player/session/practice-session';
+import { SessionKitControl } from '@/player/tools/kit-control';
 
 import { CountersCard } from './counters-card';
 import { useRudimentOptionsStore } from './rudiment-options-store';
@@ -17,8 +19,11 @@ import { SnarePadView } from './snare-pad-view';
 import { SticksView } from './sticks-view';
 import { StrokeStrengthCard } from './stroke-strength-card';
 
+type RudimentStageProps = { session: PracticeSession; hasKitControl: boolean };
+
 /** The notation, the live counters and the playing surface. With a kit, a tablet enlarges the notation. */
-export function RudimentStage({ session }: { session: PracticeSession }): ReactElement {
+export function RudimentStage({ session, hasKitControl }: RudimentStageProps): ReactElement {
+  const colors = useColors();
   const { width, height, isTablet, isShort } = useWindowLayout();
   const view = useRudimentOptionsStore((options) => options.view);
   const isKitConnected = useIsKitConnected();
@@ -52,6 +57,7 @@ export function RudimentStage({ session }: { session: PracticeSession }): ReactE
         {size && (view === 'sticks' ? <SticksView session={session} size={size} /> : <SnarePadView size={size} />)}
         <View style={styles.overlay}>
           <FinishRunChip session={session} />
+          {hasKitControl && <SessionKitControl session={session} style={[styles.kitControl, { backgroundColor: colors.background }]} />}
         </View>
         <CountInOverlay session={session} />
       </View>
@@ -61,6 +67,7 @@ export function RudimentStage({ session }: { session: PracticeSession }): ReactE
 
 const styles = StyleSheet.create({
   surface: { flex: 1 },
+  kitControl: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.md, borderRadius: RADIUS.md },
   overlay: {
     position: 'absolute',
     left: 0,

@@ -21,7 +21,7 @@ const MAX_RADIUS = 7;
 const MIN_SECTION_WIDTH = 3;
 const LABEL_PADDING = 7;
 /** The mean width of a label's character. A name that needs more than its section has is omitted. */
-const CHARACTER_WIDTH = 7;
+const CHARACTER_WIDTH = 7.5;
 
 type OverviewTrackProps = { session: PracticeSession; height: number; hasLabels?: boolean };
 
@@ -49,7 +49,7 @@ export function OverviewTrack({ session, height, hasLabels }: OverviewTrackProps
   }
 
   const sectionStyle = { borderRadius, backgroundColor: colors.surfaceRaised };
-  const loopStyle = { borderRadius, borderColor: colors.primary, backgroundColor: applyOpacity(colors.primary, 0.2) };
+  const loopStyle = { borderRadius, borderColor: colors.primary, backgroundColor: applyOpacity(colors.primary, hasLabels ? 0.2 : 0.6) };
   return (
     <View onLayout={handleLayout} style={{ height, pointerEvents: 'none' }}>
       {sections.map((section) => {
@@ -66,13 +66,13 @@ export function OverviewTrack({ session, height, hasLabels }: OverviewTrackProps
           </View>
         );
       })}
-      {loop && <View style={[styles.span, styles.loop, loopStyle, getFrame(loop)]} />}
+      {loop && <View style={[styles.span, styles.loop, hasLabels && styles.loopOutline, loopStyle, getFrame(loop)]} />}
       <Animated.View
         style={[
           styles.span,
           styles.marker,
-          hasLabels && styles.tallMarker,
-          { backgroundColor: colors.primary },
+          
+          { backgroundColor: colors.label },
           markerStyle,
         ]}
       />
@@ -83,7 +83,7 @@ export function OverviewTrack({ session, height, hasLabels }: OverviewTrackProps
 const styles = StyleSheet.create({
   span: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   label: { paddingLeft: LABEL_PADDING },
-  loop: { minWidth: MARKER_WIDTH, borderWidth: 2 },
-  marker: { left: 0, width: MARKER_WIDTH, borderRadius: MARKER_WIDTH / 2 },
-  tallMarker: { top: -4, bottom: -4 },
+  loop: { minWidth: MARKER_WIDTH },
+  loopOutline: { borderWidth: 2 },
+  marker: { left: 0, top: -4, bottom: -4, width: MARKER_WIDTH, borderRadius: MARKER_WIDTH / 2 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
@@ -15,11 +15,11 @@ import { useSessionState } from '../session/use-practice-session';
 /** `continue` starts, resumes or moves on; `retry` plays the same thing again. Any other action has no gesture. */
 export type KitAction = { label: string; gesture: KitGesture | null; onPress: () => void };
 
-type KitControlProps = { actions: readonly KitAction[] };
+type KitControlProps = { actions: readonly KitAction[]; style?: StyleProp<ViewStyle> };
 
 /** Shows each action's pad gesture and listens for it. It does neither without a kit or with the option off. */
-export function KitControl({ actions }: KitControlProps): ReactElement | null {
-  return useIsKitControlActive() ? <ActiveKitControl actions={actions} /> : null;
+export function KitControl(props: KitControlProps): ReactElement | null {
+  return useIsKitControlActive() ? <ActiveKitControl {...props} /> : null;
 }
 
 type SessionKitControlProps = {
@@ -28,18 +28,20 @@ type SessionKitControlProps = {
   onPlay?: () => void;
   /** Replaces `session.restartPlayback()`. */
   onRestart?: () => void;
+  style?: StyleProp<ViewStyle>;
 };
 
 /** Offers Start while `session` is ready, and Resume and Restart while it is paused, except behind `KitDisconnectSheet`. */
-export function SessionKitControl({ session, onPlay, onRestart }: SessionKitControlProps): ReactElement | null {
+export function SessionKitControl({ session, onPlay, onRestart, style }: SessionKitControlProps): ReactElement | null {
   const status = useSessionState(session, (state) => (state.isKitLost ? null : state.status));
   const startPlayback = onPlay ?? (() => void session.startPlayback());
   const restartPlayback = onRestart ?? (() => void session.restartPlayback());
   if (status === 'ready')
-    return <KitControl actions={[{ label: 'Start', gesture: 'continue', onPress: startPlayback }]} />;
+    return <KitControl style={style} actions={[{ label: 'Start', gesture: 'continue', onPress: startPlayback }]} />;
   if (status !== 'paused') return null;
   return (
     <KitControl
+      style={style}
       actions={[
         { label: 'Restart', gesture: 'retry', onPress: restartPlayback },
         { label: 'Resume', gesture: 'continue', onPress: startPlayback },
@@ -48,11 +50,11 @@ export function SessionKitControl({ session, onPlay, onRestart }: SessionKitCont
   );
 }
 
-function ActiveKitControl({ actions }: KitControlProps): ReactElement {
+function ActiveKitControl({ actions, style }: KitControlProps): ReactElement {
   const { isShort, isTablet } = useWindowLayout();
   useKitGestures((gesture) => actions.find((action) => action.gesture === gesture)?.onPress());
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, style]}>
       {!isShort && (
         <Text
           variant={isTablet ? 'body' : 'caption'}

@@ -46,7 +46,7 @@ export function ExerciseKitStage({ exercise, session, controls, chip }: Exercise
         exercise={exercise}
         session={session}
         pageZoom={isShort ? undefined : pageZoom}
-        style={{ flex: 1 }}
+        style={{ flex: 1, marginHorizontal: isShort ? SPACING.md : 0 }}
       />
     </StageCard>
   );
