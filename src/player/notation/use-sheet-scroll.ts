@@ -38,11 +38,15 @@ export function useSheetScroll(session: PracticeSession, viewport: SheetViewport
   const scrollY = useSharedValue(initialY);
   const targetY = useSharedValue(initialY);
   const followDelayMs = useSharedValue(0);
+  const maxScrollY = getMaxScrollY(viewport);
+  const reflowedMaxScrollY = useSharedValue(maxScrollY);
 
   useFrameCallback(
     useCallback(
       ({ timeSincePreviousFrame }: FrameInfo) => {
         'worklet';
+        // Around a reflow, this callback and `scrollY` can belong to different layouts for one frame.
+        if (reflowedMaxScrollY.get() !== maxScrollY) return;
         const elapsedMs = timeSincePreviousFrame ?? 0;
         const isRunning = timeline.get().segments.length > 0;
         if (followDelayMs.get() > 0) {
@@ -61,20 +65,20 @@ export function useSheetScroll(session: PracticeSession, viewport: SheetViewport
           clamp(distance, -viewport.height, viewport.height) * Math.exp(-elapsedMs / FOLLOW_TIME_CONSTANT_MS);
         scrollY.set(isSettled ? nextY : nextY - remaining);
       },
-      [viewport, mode, isMotionReduced, position, timeline, scrollY, targetY, followDelayMs],
+      [viewport, mode, isMotionReduced, position, timeline, scrollY, targetY, followDelayMs, maxScrollY, reflowedMaxScrollY],
     ),
   );
 
   // A reflow keeps the bar at the top of the view in place.
   const { systems, visits } = viewport;
-  const maxScrollY = getMaxScrollY(viewport);
   const previousLines = useRef({ systems, visits });
   useEffect(() => {
     const reflowedY = Math.min(maxScrollY, convertScrollY(previousLines.current, { systems, visits }, scrollY.get()));
     previousLines.current = { systems, visits };
     scrollY.set(reflowedY);
     targetY.set(reflowedY);
-  }, [systems, visits, maxScrollY, scrollY, targetY]);
+    reflowedMaxScrollY.set(maxScrollY);
+  }, [systems, visits, maxScrollY, scrollY, targetY, reflowedMaxScrollY]);
 
   useEffect(() => {
     const unsubscribeReset = session.events.on('reset', () => followDelayMs.set(0));
