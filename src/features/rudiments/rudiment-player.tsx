@@ -79,7 +79,13 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
         {!isTablet && !isShort && viewSwitch}
       </ControlGroup>
       {recedingControls.isReceded && (
-        <StageBar session={session} controls={recedingControls} gestures={gestures} hasStats={false} tempoText={`${bpm} BPM`} />
+        <StageBar
+          session={session}
+          controls={recedingControls}
+          gestures={gestures}
+          hasStats={false}
+          tempoText={`${bpm} BPM`}
+        />
       )}
       <RevealArea controls={recedingControls} style={{ flex: 1, gap: isShort ? SPACING.sm : SPACING.md }}>
         <RudimentStage session={session} hasKitControl={openSheet === null} />

@@ -57,7 +57,9 @@ export function RudimentStage({ session, hasKitControl }: RudimentStageProps): R
         {size && (view === 'sticks' ? <SticksView session={session} size={size} /> : <SnarePadView size={size} />)}
         <View style={styles.overlay}>
           <FinishRunChip session={session} />
-          {hasKitControl && <SessionKitControl session={session} style={[styles.kitControl, { backgroundColor: colors.background }]} />}
+          {hasKitControl && (
+            <SessionKitControl session={session} style={[styles.kitControl, { backgroundColor: colors.background }]} />
+          )}
         </View>
         <CountInOverlay session={session} />
       </View>

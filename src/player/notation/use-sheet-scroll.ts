@@ -65,7 +65,18 @@ export function useSheetScroll(session: PracticeSession, viewport: SheetViewport
           clamp(distance, -viewport.height, viewport.height) * Math.exp(-elapsedMs / FOLLOW_TIME_CONSTANT_MS);
         scrollY.set(isSettled ? nextY : nextY - remaining);
       },
-      [viewport, mode, isMotionReduced, position, timeline, scrollY, targetY, followDelayMs, maxScrollY, reflowedMaxScrollY],
+      [
+        viewport,
+        mode,
+        isMotionReduced,
+        position,
+        timeline,
+        scrollY,
+        targetY,
+        followDelayMs,
+        maxScrollY,
+        reflowedMaxScrollY,
+      ],
     ),
   );
 

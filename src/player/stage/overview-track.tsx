@@ -49,7 +49,11 @@ export function OverviewTrack({ session, height, hasLabels }: OverviewTrackProps
   }
 
   const sectionStyle = { borderRadius, backgroundColor: colors.surfaceRaised };
-  const loopStyle = { borderRadius, borderColor: colors.primary, backgroundColor: applyOpacity(colors.primary, hasLabels ? 0.2 : 0.6) };
+  const loopStyle = {
+    borderRadius,
+    borderColor: colors.primary,
+    backgroundColor: applyOpacity(colors.primary, hasLabels ? 0.2 : 0.6),
+  };
   return (
     <View onLayout={handleLayout} style={{ height, pointerEvents: 'none' }}>
       {sections.map((section) => {
@@ -67,15 +71,7 @@ export function OverviewTrack({ session, height, hasLabels }: OverviewTrackProps
         );
       })}
       {loop && <View style={[styles.span, styles.loop, hasLabels && styles.loopOutline, loopStyle, getFrame(loop)]} />}
-      <Animated.View
-        style={[
-          styles.span,
-          styles.marker,
-          
-          { backgroundColor: colors.label },
-          markerStyle,
-        ]}
-      />
+      <Animated.View style={[styles.span, styles.marker, { backgroundColor: colors.label }, markerStyle]} />
     </View>
   );
 }

@@ -14,7 +14,11 @@ const SWITCH_ROWS = {
     icon: 'disc',
   },
   playsDoubleKick: { title: 'Double kick', subtitle: 'Adds a chart’s second-pedal notes', icon: 'footsteps' },
-  isKitControlEnabled: { title: 'Control from the kit', subtitle: 'Start, pause and restart with four pad hits', icon: 'flash' },
+  isKitControlEnabled: {
+    title: 'Control from the kit',
+    subtitle: 'Start, pause and restart with four pad hits',
+    icon: 'flash',
+  },
 } as const;
 
 type PlayerOptionRowsProps = {
