@@ -1,3 +1,4 @@
+import { readStereoFrames } from './read-stereo-frames';
 import { convertMsToFrames, type PcmSource } from '../audio/pcm-source';
 import { clamp } from '../math';
 
@@ -70,8 +71,7 @@ function measureDifference(pattern: Int32Array, candidates: Int32Array, startInd
 
 /** Returns the sum of the first two channels at every `stride` frames. */
 function readPoints(source: PcmSource, startFrame: number, stride: number, pointCount: number): Int32Array {
-  const left = source.readFrames(0, startFrame, pointCount * stride);
-  const right = source.channelCount > 1 ? source.readFrames(1, startFrame, pointCount * stride) : left;
+  const [left, right] = readStereoFrames(source, startFrame, pointCount * stride);
   const points = new Int32Array(pointCount);
   for (let point = 0, index = 0; point < pointCount; point++, index += stride) {
     points[point] = (left[index] + right[index]) * SAMPLE_SCALE;

@@ -1,10 +1,14 @@
 import { findBestJump } from './find-best-jump';
 import { findOnsets, MIN_ONSET_GAP_MS } from './find-onsets';
 import { convertMsToFrames, type PcmSource } from '../audio/pcm-source';
+import { clamp } from '../math';
 
 export const CROSSFADE_MS = 7;
-/** The splice that aligns an onset starts this long before it, so that its crossfade ends before the attack. */
-const ONSET_LEAD_MS = CROSSFADE_MS + 3;
+/** The splice that aligns an onset starts at least this long before it, so that its crossfade ends before the attack. */
+const MIN_LEAD_MS = CROSSFADE_MS + 3;
+/** A longer lead also keeps a soft attack that precedes the onset. It takes at most this share of the gap before it. */
+const MAX_LEAD_MS = CROSSFADE_MS + 10;
+const MAX_LEAD_SHARE = 0.25;
 /** The audio this long after an onset is neither repeated nor skipped, unless the next onset is close. */
 const ATTACK_MS = 60;
 /** Between onsets, a splice follows once the audio is this far from its ideal position. */
@@ -17,7 +21,7 @@ const MIN_REPEATABLE_MS = 55;
 const PRE_ROLL_MS = 2 * MIN_ONSET_GAP_MS;
 /** No segment is longer, which bounds how far ahead onsets must be known. */
 const MAX_SEGMENT_MS = 130;
-const ONSET_BLOCK_MS = 250;
+const ONSET_BLOCK_MS = 350;
 
 /** From `outputFrame` until the next splice, the source is copied unchanged from `sourceFrame`. */
 export type Splice = { outputFrame: number; sourceFrame: number };
@@ -56,7 +60,7 @@ export class SplicePlanner {
   planNextSplice(): void {
     const { outputFrame, sourceFrame } = this.splice;
     const onset = this.findNextOnset(sourceFrame + this.getFrameCount(MAX_SEGMENT_MS + 2 * MAX_JUMP_MS));
-    const leadFrameCount = this.getFrameCount(ONSET_LEAD_MS);
+    const leadFrameCount = this.getLeadFrameCount(onset);
     const anchor = {
       outputFrame: this.getIdealOutputFrame(onset) - leadFrameCount,
       sourceFrame: onset - leadFrameCount,
@@ -74,6 +78,12 @@ export class SplicePlanner {
     const continuation = { outputFrame: outputFrame + frameCount, sourceFrame: sourceFrame + frameCount };
     const jump = this.chooseJump(continuation, attackEndFrame, anchor);
     this.splice = { outputFrame: continuation.outputFrame, sourceFrame: continuation.sourceFrame + jump };
+  }
+
+  private getLeadFrameCount(onset: number): number {
+    const gapFrameCount = (onset - this.previousOnset) / Math.max(1, this.rate);
+    const frameCount = Math.round(MAX_LEAD_SHARE * gapFrameCount);
+    return clamp(frameCount, this.getFrameCount(MIN_LEAD_MS), this.getFrameCount(MAX_LEAD_MS));
   }
 
   /** Returns how long the current splice can play before the drift calls for another. */

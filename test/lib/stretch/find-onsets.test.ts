@@ -8,6 +8,7 @@ import {
   createChordWithBursts,
   getBurstTimesMs,
   getChordValue,
+  getTimingErrorsMs,
   getToneValue,
 } from '../../support/stretch-signals';
 
@@ -36,10 +37,30 @@ test('a kick without treble is found', () => {
   expectTimesWithin1Ms(findOnsetsMs(audio), [500]);
 });
 
+test('a kick that is no louder than the bass and guitar under it is found within 5 ms', () => {
+  const timesMs = [410, 790, 1205, 1600];
+  const getKickValue = (timeMs) => (timeMs < 0 ? 0 : 0.25 * getToneValue(85, timeMs) * Math.exp(-timeMs / 30));
+  const getBandValue = (timeMs) => 0.25 * getToneValue(55, timeMs) + 0.3 * (((timeMs * 0.33) % 1) - 0.5);
+  const audio = createAudio(2000, (timeMs) =>
+    timesMs.reduce((sum, kickMs) => sum + getKickValue(timeMs - kickMs), getBandValue(timeMs)),
+  );
+  const onsetsMs = findOnsetsMs(audio, 200);
+  expect(onsetsMs).toHaveLength(timesMs.length);
+  expect(Math.max(...getTimingErrorsMs(onsetsMs, timesMs))).toBeLessThan(5);
+});
+
+test('each stroke of an even roll with 40 ms between strokes is found', () => {
+  const getBurstValue = createBurstSignal([0]);
+  const audio = createAudio(1000, (timeMs) => (timeMs < 200 ? 0 : getBurstValue(timeMs % 40)));
+  const expectedTimesMs = Array.from({ length: 10 }, (_, index) => 200 + 40 * index);
+  expectTimesWithin1Ms(findOnsetsMs(audio, 100, 580), expectedTimesMs);
+});
+
 test.each([
   ['silence', () => 0],
   ['a held chord', getChordValue],
   ['a low bass note', (timeMs) => getToneValue(41, timeMs)],
+  ['a low fifth', (timeMs) => 0.4 * (getToneValue(41.2, timeMs) + getToneValue(61.7, timeMs))],
   ['a sawtooth', (timeMs) => ((timeMs * 0.11) % 1) - 0.5],
 ])('%s has no onset', (_, getValue) => {
   expect(findOnsetsMs(createAudio(2000, getValue))).toEqual([]);

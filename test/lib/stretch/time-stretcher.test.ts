@@ -80,6 +80,13 @@ test('a hit just after the start frame is on time', () => {
   expectBurstsAt({ sampleRate: 48_000, channels: [samples] }, [20]);
 });
 
+test('the 8 ms before a hit are copied unchanged with it', () => {
+  const source = createChordWithBursts(1000, [500]);
+  const [samples] = stretchAudio(source, 0.5).channels;
+  const expectedSamples = source.channels[0].subarray(492 * 48, 510 * 48);
+  expect(Buffer.from(samples.buffer).includes(Buffer.from(expectedSamples.slice().buffer))).toBe(true);
+});
+
 test('the output does not depend on the lengths of the windows', () => {
   const source = createPcmSource(BURSTS);
   const property = fc.property(
