@@ -5,8 +5,10 @@ const RIFF_HEADER_LENGTH = 12;
 const CHUNK_HEADER_LENGTH = 8;
 const CHUNK_SIZE_OFFSET = 4;
 const CHANNEL_COUNT_OFFSET = 2;
+const SAMPLE_RATE_OFFSET = 4;
 const BYTE_RATE_OFFSET = 8;
 const BLOCK_ALIGN_OFFSET = 12;
+const BIT_COUNT_OFFSET = 14;
 const BLOCKS_PER_SECOND = 2;
 /** Bounds the index of a file with an implausibly low byte rate. */
 const MAX_BLOCK_COUNT = 10_000;
@@ -18,7 +20,7 @@ export function indexWav(file: AudioFile): AudioIndex | null {
   const format = findWavChunk(file, 'fmt ');
   const data = findWavChunk(file, 'data');
   if (!format || !data) return null;
-  const byteRate = view.getUint32(format.bodyOffset + BYTE_RATE_OFFSET, true);
+  const byteRate = readByteRate(view, format);
   const frameLength = view.getUint16(format.bodyOffset + BLOCK_ALIGN_OFFSET, true);
   if (byteRate === 0 || frameLength === 0) return null;
 
@@ -50,8 +52,18 @@ export function indexWav(file: AudioFile): AudioIndex | null {
 export function readWavDurationMs(head: AudioFile, fileSize: number): number | null {
   const format = findWavChunk(head, 'fmt ');
   const data = findWavChunk(head, 'data', fileSize);
-  const byteRate = format && head.view.getUint32(format.bodyOffset + BYTE_RATE_OFFSET, true);
+  const byteRate = format && readByteRate(head.view, format);
   return data && byteRate ? (data.bodyLength * 1000) / byteRate : null;
+}
+
+/** Decoders ignore the declared byte rate of uncompressed audio, so a wrong one is replaced. */
+function readByteRate(view: DataView, { bodyOffset }: Chunk): number {
+  const frameLength = view.getUint16(bodyOffset + BLOCK_ALIGN_OFFSET, true);
+  const channelCount = view.getUint16(bodyOffset + CHANNEL_COUNT_OFFSET, true);
+  const isUncompressed = 8 * frameLength === channelCount * view.getUint16(bodyOffset + BIT_COUNT_OFFSET, true);
+  return isUncompressed
+    ? frameLength * view.getUint32(bodyOffset + SAMPLE_RATE_OFFSET, true)
+    : view.getUint32(bodyOffset + BYTE_RATE_OFFSET, true);
 }
 
 export function findWavChunk({ bytes, view }: AudioFile, id: string, fileSize = bytes.length): Chunk | null {

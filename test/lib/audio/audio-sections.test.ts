@@ -36,6 +36,13 @@ test('a truncated WAV file has the duration of its remaining bytes', () => {
   expect(getDurationMs(WAV_FILE.subarray(0, -2000))).toBe(500);
 });
 
+test('a PCM WAV file that declares a wrong byte rate has the duration of its frames', () => {
+  const bytes = Buffer.from(WAV_FILE);
+  const byteRateOffset = 28;
+  bytes.writeUInt32LE(176_400, byteRateOffset);
+  expect(getDurationMs(bytes)).toBe(1000);
+});
+
 // The MP3 values are the decoded length less the onset error with the library's miniaudio 0.11.21.
 test.each([
   ['click.ogg', 1000],
