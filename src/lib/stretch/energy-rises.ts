@@ -17,7 +17,12 @@ const ATTACK_ENERGY_SHARE = 0.2;
  * Returns the hops in `[startHop, endHop)` whose level exceeds all in their history, which `energies` must cover. A
  * sharp rise needs to exceed only the latest `sharpHistoryHopCount` of them.
  */
-export function findRiseHops(energies: Float32Array, startHop: number, endHop: number, sharpHistoryHopCount = HISTORY_HOP_COUNT): number[] {
+export function findRiseHops(
+  energies: Float32Array,
+  startHop: number,
+  endHop: number,
+  sharpHistoryHopCount = HISTORY_HOP_COUNT,
+): number[] {
   const levels = new Float32Array(endHop);
   const riseHops: number[] = [];
   for (let hop = startHop - HISTORY_HOP_COUNT; hop < endHop; hop++) {

@@ -1,4 +1,4 @@
-import { HISTORY_HOP_COUNT, findAttackIndex, findRiseHops, getMeanEnergy, HOP_MS } from './energy-rises';
+import { findAttackIndex, findRiseHops, getMeanEnergy, HISTORY_HOP_COUNT, HOP_MS } from './energy-rises';
 import { readStereoFrames } from './read-stereo-frames';
 import { convertMsToFrames, type PcmSource } from '../audio/pcm-source';
 

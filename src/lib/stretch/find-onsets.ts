@@ -1,4 +1,11 @@
-import { HISTORY_HOP_COUNT, findAttackIndex, findRiseHops, HOP_MS, LEVEL_HOP_COUNT, MIN_RISE_RATIO } from './energy-rises';
+import {
+  findAttackIndex,
+  findRiseHops,
+  HISTORY_HOP_COUNT,
+  HOP_MS,
+  LEVEL_HOP_COUNT,
+  MIN_RISE_RATIO,
+} from './energy-rises';
 import { findBassOnsets } from './find-bass-onsets';
 import { readStereoFrames } from './read-stereo-frames';
 import { convertMsToFrames, type PcmSource } from '../audio/pcm-source';
@@ -55,7 +62,9 @@ function findRises(source: PcmSource, band: Band, startFrame: number, endFrame: 
   const firstFrame = (Math.floor(startFrame / hopFrameCount) - HISTORY_HOP_COUNT) * hopFrameCount;
   const hopCount = Math.ceil((endFrame - firstFrame) / hopFrameCount);
   const energies = measureEnergies(source, band, firstFrame, hopFrameCount, hopCount + LEVEL_HOP_COUNT);
-  return findRiseHops(energies, HISTORY_HOP_COUNT, hopCount, band.sharpHistoryHopCount).map((hop) => firstFrame + hop * hopFrameCount);
+  return findRiseHops(energies, HISTORY_HOP_COUNT, hopCount, band.sharpHistoryHopCount).map(
+    (hop) => firstFrame + hop * hopFrameCount,
+  );
 }
 
 /** A stride above the band's spacing meets the edges of a buzzy tone only at times, so its rise is measured again. */
@@ -65,7 +74,9 @@ function isRiseConfirmed(source: PcmSource, band: Band, riseFrame: number): bool
   const denseBand = { ...band, strideMs: 2 * band.spacingMs };
   const firstFrame = riseFrame - CONFIRMATION_LEVEL_COUNT * levelFrameCount;
   const levels = measureEnergies(source, denseBand, firstFrame, levelFrameCount, CONFIRMATION_LEVEL_COUNT + 1);
-  return levels.subarray(0, CONFIRMATION_LEVEL_COUNT).every((level) => level * MIN_RISE_RATIO < levels[CONFIRMATION_LEVEL_COUNT]);
+  return levels
+    .subarray(0, CONFIRMATION_LEVEL_COUNT)
+    .every((level) => level * MIN_RISE_RATIO < levels[CONFIRMATION_LEVEL_COUNT]);
 }
 
 /** Returns the frame that best divides the time around a rise into a quiet part and a loud part. */

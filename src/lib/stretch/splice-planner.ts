@@ -21,6 +21,7 @@ const MIN_REPEATABLE_MS = 55;
 const PRE_ROLL_MS = 2 * MIN_ONSET_GAP_MS;
 /** No segment is longer, which bounds how far ahead onsets must be known. */
 const MAX_SEGMENT_MS = 130;
+const LOOKAHEAD_MS = MAX_SEGMENT_MS + 2 * MAX_JUMP_MS;
 const ONSET_BLOCK_MS = 350;
 
 /** From `outputFrame` until the next splice, the source is copied unchanged from `sourceFrame`. */
@@ -43,6 +44,8 @@ export class SplicePlanner {
   private readonly startFrame: number;
   private readonly rate: number;
   private readonly upcomingOnsets: number[] = [];
+  /** The onsets of the consecutive blocks from `analysedUntilFrame` on that `analyseAhead` has found. */
+  private readonly analysedBlocks: number[][] = [];
   private previousOnset: number;
   private analysedUntilFrame: number;
 
@@ -56,10 +59,20 @@ export class SplicePlanner {
     this.analysedUntilFrame = sourceFrame + this.getFrameCount(MIN_ONSET_GAP_MS);
   }
 
+  /** Finds the onsets of one more block that planning up to `outputFrame` needs. Returns false when there is none. */
+  analyseAhead(outputFrame: number): boolean {
+    const blockFrameCount = this.getFrameCount(ONSET_BLOCK_MS);
+    const blockFrame = this.analysedUntilFrame + this.analysedBlocks.length * blockFrameCount;
+    const untilFrame = this.startFrame + outputFrame * this.rate + this.getFrameCount(LOOKAHEAD_MS + MAX_JUMP_MS);
+    if (blockFrame >= untilFrame) return false;
+    this.analysedBlocks.push(findOnsets(this.source, blockFrame, blockFrame + blockFrameCount));
+    return true;
+  }
+
   /** Replaces `splice` with the one after it. */
   planNextSplice(): void {
     const { outputFrame, sourceFrame } = this.splice;
-    const onset = this.findNextOnset(sourceFrame + this.getFrameCount(MAX_SEGMENT_MS + 2 * MAX_JUMP_MS));
+    const onset = this.findNextOnset(sourceFrame + this.getFrameCount(LOOKAHEAD_MS));
     const leadFrameCount = this.getLeadFrameCount(onset);
     const anchor = {
       outputFrame: this.getIdealOutputFrame(onset) - leadFrameCount,
@@ -125,7 +138,7 @@ export class SplicePlanner {
     while (this.upcomingOnsets.length === 0 && this.analysedUntilFrame < untilFrame) {
       const minFrame = this.previousOnset + this.getFrameCount(MIN_ONSET_GAP_MS);
       const endFrame = this.analysedUntilFrame + this.getFrameCount(ONSET_BLOCK_MS);
-      const onsets = findOnsets(this.source, this.analysedUntilFrame, endFrame);
+      const onsets = this.analysedBlocks.shift() ?? findOnsets(this.source, this.analysedUntilFrame, endFrame);
       this.upcomingOnsets.push(...onsets.filter((onset) => onset >= minFrame));
       this.analysedUntilFrame = endFrame;
     }

@@ -22,6 +22,14 @@ export class TimeStretcher {
     ];
   }
 
+  /**
+   * Does one part of the analysis for the next `frameCount` frames, which `renderFrames` would otherwise do, so that a
+   * caller can yield in between. Returns false when none is left.
+   */
+  analyseAhead(frameCount: number): boolean {
+    return this.planner?.analyseAhead(this.outputFrame + frameCount) ?? false;
+  }
+
   /** Fills `channels`, which have equal lengths, with the frames that follow those of the previous call. */
   renderFrames(channels: readonly Float32Array[]): void {
     const { splices, fadeFrameCount } = this;

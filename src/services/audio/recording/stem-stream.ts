@@ -101,14 +101,18 @@ export class StemStream {
     return false;
   }
 
+  /** Does one part of the window's analysis, and returns false when none is left. Requires `prepareWindow` to be true. */
+  analyseWindow(): boolean {
+    return this.getStretcher().analyseAhead(this.getWindowEndFrame() - this.nextFrame);
+  }
+
   /** Requires that `prepareWindow` has just returned true. */
   scheduleWindow(): void {
     const { context, stem, nextFrame: startFrame } = this;
     const endFrame = this.getWindowEndFrame();
     const [sourceStartFrame, sourceEndFrame] = this.getWindowSourceRange();
     const buffer = context.createBuffer(stem.channelCount, endFrame - startFrame, context.sampleRate);
-    this.stretcher ??= new TimeStretcher(stem, this.getSourceFrame(startFrame), this.span.rate);
-    this.stretcher.renderFrames(getChannels(buffer));
+    this.getStretcher().renderFrames(getChannels(buffer));
     this.nextFrame = endFrame;
     const source = context.createBufferSource();
     source.buffer = buffer;
@@ -131,6 +135,11 @@ export class StemStream {
       this.windows.delete(window);
     }
     if (this.isFinished()) this.envelope.node.disconnect();
+  }
+
+  private getStretcher(): TimeStretcher {
+    this.stretcher ??= new TimeStretcher(this.stem, this.getSourceFrame(this.nextFrame), this.span.rate);
+    return this.stretcher;
   }
 
   private getWindowEndFrame(): number {
