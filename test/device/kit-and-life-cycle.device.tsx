@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
 
 import { inputEvents } from '@/input/input-events';
 import { useHistoryStore } from '@/stores/progress/progress-stores';
 
+import { findOvergrownRows } from './support/find-overgrown-rows';
 import { mockDrumModule } from './support/mock-drum-module';
 import { killAndRelaunchApp, launchApp, openRoute } from './support/production-app';
 import { bringAppToForeground, sendAppToBackground } from '../support/app-state';
@@ -61,6 +63,16 @@ describe('a run that is sent to the background', () => {
     await bringAppToForeground();
     expect(getActiveSession().getState().status).toBe('paused');
     expect(getRecentRuns()).toEqual([]);
+  });
+
+  test('can be finished and reviewed', async () => {
+    await bringAppToForeground();
+    await pressButton('Finish');
+    await advanceTime(2000);
+    await pressButton('Review this take');
+    await advanceTime(100);
+    expect(screen.getByRole('radio', { name: 'Mine' })).toBeOnTheScreen();
+    expect(findOvergrownRows(screen.toJSON())).toEqual([]);
   });
 
   test('is recorded once, with its time, after the app is killed and relaunched twice', async () => {

@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
-import { inputEvents } from '@/input/input-events';
 import { getNoteGrade } from '@/lib/engine/grades';
 import { buildPatternScore } from '@/lib/score/pattern';
 import { CountInOverlay } from '@/player/count-in-overlay';
@@ -15,6 +14,7 @@ import { usePracticeSession } from '@/player/session/use-practice-session';
 import { TimingMeter } from '@/player/timing-meter';
 import { updateSettings } from '@/stores/settings-store';
 
+import { plugKit, unplugKit } from '../support/kit';
 import { getActiveSession, playAllNotes, tapPads } from '../support/play-pads';
 import { advanceTime, PHONE_WINDOW, pressButton, renderApp } from '../support/render-app';
 
@@ -118,10 +118,11 @@ test('backgrounding the app pauses playback', async () => {
 });
 
 test('play continues on touch pads after a kit disconnect', async () => {
-  await renderPlayer();
+  const services = await renderPlayer();
+  await plugKit(services);
   await pressButton('Play');
   await advanceTime(3000);
-  act(() => inputEvents.emit('kitDisconnect'));
+  await unplugKit(services);
   await pressButton('Continue with touch pads');
   expect(getStatus()).toBe('countIn');
 });

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { navigateBack } from '@/components/ui/navigate-back';
 import { useServices } from '@/hooks/use-services';
 import { getErrorMessage } from '@/lib/format-text';
-import type { Take } from '@/lib/takes/take';
+import type { Take, TakeSummary } from '@/lib/takes/take';
 import { writeLog } from '@/logging/logger';
 import { ItemStatusScreen } from '@/player/item-status-screen';
 import type { ReviewReturn } from '@/player/results/review-return';
@@ -38,21 +38,27 @@ function useTake(id: string): Take | 'loading' | 'failed' {
 export function ReviewScreen(): ReactElement {
   const { id, returnsTo } = useLocalSearchParams<{ id: string; returnsTo?: ReviewReturn }>();
   const summary = useTakeSummary(id);
-  const take = useTake(id);
-  if (!summary || take === 'failed') {
-    return (
-      <CenteredScreen>
-        <EmptyState
-          isError
-          icon="alert-circle"
-          title="Can’t open this take"
-          message="Its file is gone or damaged. Play the piece again, and star the takes you want to keep."
-        >
-          <Button label="Back" variant="secondary" onPress={navigateBack} />
-        </EmptyState>
-      </CenteredScreen>
-    );
-  }
+  return summary ? <StoredTakeReview key={id} summary={summary} returnsTo={returnsTo} /> : <MissingTakeScreen />;
+}
+
+function StoredTakeReview({ summary, returnsTo }: { summary: TakeSummary; returnsTo?: ReviewReturn }): ReactElement {
+  const take = useTake(summary.id);
+  if (take === 'failed') return <MissingTakeScreen />;
   if (take === 'loading') return <ItemStatusScreen state={{ status: 'loading', item: null, progress: 0 }} />;
-  return <AccompaniedReview key={id} review={{ take, summary, returnsTo }} />;
+  return <AccompaniedReview review={{ take, summary, returnsTo }} />;
+}
+
+function MissingTakeScreen(): ReactElement {
+  return (
+    <CenteredScreen>
+      <EmptyState
+        isError
+        icon="alert-circle"
+        title="Can’t open this take"
+        message="Its file is gone or damaged. Play the piece again, and star the takes you want to keep."
+      >
+        <Button label="Back" variant="secondary" onPress={navigateBack} />
+      </EmptyState>
+    </CenteredScreen>
+  );
 }

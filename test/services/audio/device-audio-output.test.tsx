@@ -58,7 +58,7 @@ test('the output is not taken from other apps before playback is prepared', () =
 test('bundled samples are decoded from bytes and never by path', async () => {
   const { fetch, decodeAudioData } = await prepareDevice();
   expect(fetch).toHaveBeenCalledWith(ASSET_URI);
-  expect(decodeAudioData.mock.calls).toEqual(Array(12).fill([expect.any(ArrayBuffer)]));
+  expect(decodeAudioData.mock.calls).toEqual(Array(15).fill([expect.any(ArrayBuffer)]));
 });
 
 test('a resume that never settles does not block a later preparePlayback', async () => {
