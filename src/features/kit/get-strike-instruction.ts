@@ -29,6 +29,9 @@ export function getStrikeInstruction({ lane, zone }: PadTarget): string {
     openEdge: 'Hit the edge of the open hi-hat',
     openBell: 'Hit the bell of the open hi-hat',
     pedal: 'Press the hi-hat pedal',
+    secondCrash: 'Hit the second crash',
+    china: 'Hit the china',
+    splash: 'Hit the splash',
   };
   return instructions[zone];
 }

@@ -70,7 +70,7 @@ export const DRUM_MODULES: readonly DrumModule[] = [
       tom2: { head: [45, 47] },
       tom3: { head: [41, 43] },
       hihat: { closed: [42], closedEdge: [22], open: [46], openEdge: [26], pedal: [44] },
-      crash: { bow: [49, 52, 55, 57] },
+      crash: { bow: [49], secondCrash: [57], china: [52], splash: [55] },
       ride: { bow: [51, 59], bell: [53] },
     },
   },

@@ -1,6 +1,6 @@
 import { type DrumModuleProfile, getLaneNotes } from './drum-module-profile';
 import type { DecodedNote } from './kit-decoder';
-import { getTargetVoice, PAD_ZONES, type PadTarget, type PadZone } from './pad-zones';
+import { EXTRA_CYMBAL_ZONES, getTargetVoice, PAD_ZONES, type PadTarget, type PadZone } from './pad-zones';
 import { DEFAULT_TRIGGER_FILTER } from './trigger-filters';
 import { GENERAL_MIDI_KIT } from '../score/general-midi';
 import type { LaneId } from '../score/lanes';
@@ -17,11 +17,14 @@ const BASIC_ZONES: readonly { lane: LaneId; zones: readonly PadZone[] }[] = [
   { lane: 'ride', zones: ['bow'] },
 ];
 
+/** Few kits have the extra cymbals that a profile maps, so the check does not ask for them. */
+const CHECKED_ZONES = PAD_ZONES.filter((zone) => !EXTRA_CYMBAL_ZONES.some((extraZone) => extraZone === zone));
+
 /** Returns the steps of the guided check: each pad's basic zones, then the other zones that `profile` maps. */
 export function getPadCheckSteps(profile: DrumModuleProfile): PadTarget[] {
   return BASIC_ZONES.flatMap(({ lane, zones }) => {
     const laneNotes = getLaneNotes(profile, lane);
-    const mappedZones = PAD_ZONES.filter((zone) => laneNotes.some((note) => note.zone === zone));
+    const mappedZones = CHECKED_ZONES.filter((zone) => laneNotes.some((note) => note.zone === zone));
     return [...new Set([...zones, ...mappedZones])].map((zone) => ({ lane, zone }));
   });
 }

@@ -2,6 +2,9 @@ import { LANE_LABELS, type LaneId } from '../score/lanes';
 import type { Articulation } from '../score/score';
 import { type DrumVoice, getDrumVoice } from '../score/voices';
 
+/** Separate pads that play in the crash lane with their own voices. */
+export const EXTRA_CYMBAL_ZONES = ['secondCrash', 'china', 'splash'] as const;
+
 export const PAD_ZONES = [
   'head',
   'rim',
@@ -17,6 +20,7 @@ export const PAD_ZONES = [
   'openEdge',
   'openBell',
   'pedal',
+  ...EXTRA_CYMBAL_ZONES,
 ] as const;
 
 /** The part of a pad, or the hi-hat position, that has its own note number. */
@@ -39,6 +43,9 @@ export const ZONE_LABELS: Record<PadZone, string> = {
   openEdge: 'Open edge',
   openBell: 'Open bell',
   pedal: 'Pedal',
+  secondCrash: 'Second',
+  china: 'China',
+  splash: 'Splash',
 };
 
 /** The zones to which a user can assign a note. The first is the lane's main zone. */
@@ -61,6 +68,9 @@ const ZONE_ARTICULATIONS: Partial<Record<PadZone, Articulation>> = {
   openEdge: 'open',
   openBell: 'open',
   pedal: 'pedal',
+  secondCrash: 'secondCrash',
+  china: 'china',
+  splash: 'splash',
 };
 
 export function getTargetVoice({ lane, zone }: PadTarget): DrumVoice {

@@ -67,6 +67,7 @@ describe('a lesson', () => {
     expect(writeValue.mock.calls.map(([key]) => key)).toEqual([
       'store/profile',
       'store/piece-history/0',
+      'store/practice-reviews',
       'store/practice-history',
     ]);
     expect(JSON.parse(writeValue.mock.calls[0][1]).state).toMatchObject({
