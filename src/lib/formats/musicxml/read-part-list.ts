@@ -7,6 +7,8 @@ import { DEFAULT_VOLUME } from '../written/written-score';
 import { findChild, getChildNumber, getChildren, getChildText, parseNumber } from '../xml/xml-elements';
 
 const DRUM_CHANNEL_NUMBER = 10;
+/** The hi-hats and ride of the GS orchestra kit, which a percussionist plays beside the drummer. */
+const ORCHESTRA_CYMBAL_KEYS = [27, 28, 29, 30];
 
 export type PartInfo = {
   name: string;
@@ -74,5 +76,6 @@ function selectDrum({ namedDrum, midiNumber }: Instrument, numberOffset: number)
 /** Marching percussion, sample libraries and Guitar Pro number their sounds outside General MIDI. */
 function isForeignKey(key: number, namedDrum: NamedDrum): boolean {
   const namedFamily = getLaneFamily(namedDrum.key);
+  if (ORCHESTRA_CYMBAL_KEYS.includes(key) && (namedFamily === 'hihat' || namedFamily === 'ride')) return false;
   return namedFamily ? namedFamily !== getLaneFamily(key) : !isPercussionPitch(key);
 }

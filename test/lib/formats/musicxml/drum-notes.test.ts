@@ -45,6 +45,10 @@ describe('instruments', () => {
     ]);
   });
 
+  test('the hi-hat and ride of an orchestra kit have no lane', () => {
+    expect(parseInstruments(['Snare', 39], ['Closed Hi-Hat', 28], ['Ride', 31])).toEqual(['snare']);
+  });
+
   test('the toms of Guitar Pro are told apart by name', () => {
     expect(parseInstruments(['High Tom (hit)'], ['Low Tom (hit)'], ['Very Low Tom (hit)'])).toEqual([
       'tom1',
