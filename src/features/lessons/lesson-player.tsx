@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { EngineState } from '@/lib/engine/engine-types';
+import type { EngineState, InitialPlayback } from '@/lib/engine/engine-types';
 import { capitalizeFirstLetter, formatPercent } from '@/lib/format-text';
 import type { Lesson } from '@/lib/lessons/lessons';
 import { getTempoLevel, MEDAL_ACCURACY, TEMPO_LEVELS, UNIT_TEST_ACCURACY } from '@/lib/progress/lesson-rewards';
@@ -18,6 +18,8 @@ import { LessonResults } from './lesson-results';
 import { ExercisePlayer } from './player/exercise-player';
 import { prepareScoredRun, startExercise, useExerciseSession } from './player/exercise-session';
 import { TempoLevelPicker } from './tempo-level-picker';
+
+type LessonPlayerProps = { lesson: Lesson; initialPlayback: InitialPlayback };
 
 /** Step mode has no demo, and a paused run resumes without one. */
 function canPlayDemo({ status, isStepMode }: EngineState): boolean {
@@ -36,13 +38,13 @@ function formatSubtitle(
   return `${capitalizeFirstLetter(medal)} tempo · ${Math.round(bpm * rate)} BPM`;
 }
 
-export function LessonPlayer({ lesson, initialRate }: { lesson: Lesson; initialRate: number }): ReactElement {
+export function LessonPlayer({ lesson, initialPlayback }: LessonPlayerProps): ReactElement {
   const { id } = lesson;
   const { isWide } = useWindowLayout();
   const listensFirst = useLessonOptionsStore((options) => options.listensFirst);
   const isUnitTest = useProfileStore((profile) => getLessonAccess(profile, id) === 'unitTest');
   const isPassed = useProfileStore((profile) => getLessonStars(profile, id) > 0);
-  const session = useExerciseSession(lesson, initialRate);
+  const session = useExerciseSession(lesson, initialPlayback);
   const { outcome } = useRunRecorder(session, () => ({ kind: 'lesson', lessonId: id }));
   const tempoLevel = useSessionState(session, ({ rate }) => getTempoLevel(rate));
   const isDemoAvailable = useSessionState(session, canPlayDemo);

@@ -29,7 +29,7 @@ type LessonResultsProps = { lesson: Lesson; session: PracticeSession; outcome: R
 function createNextAction(lessonId: string): ResultAction {
   const nextLessonId = getFollowingLessonId(lessonId);
   if (!nextLessonId) return { label: 'Finish', gesture: 'continue', icon: 'checkmark', onPress: navigateBack };
-  const onPress = (): void => router.setParams({ id: nextLessonId, tempoLevel: '1', planStep: '' });
+  const onPress = (): void => router.setParams({ id: nextLessonId, tempoLevel: '1', startBar: '', planStep: '' });
   return { label: 'Next', gesture: 'continue', icon: 'arrow-forward', onPress };
 }
 

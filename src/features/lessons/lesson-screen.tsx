@@ -13,15 +13,20 @@ import { useProfileStore } from '@/stores/progress/progress-stores';
 import { LessonPlayer } from './lesson-player';
 import { LOCKED_LESSON_MESSAGE } from './map/lesson-card';
 
+/** `startBar` and `endBar` are the bar indices of a loop to open the lesson with. */
+type LessonParameters = { id: string; tempoLevel?: string; startBar?: string; endBar?: string };
+
 export function LessonScreen(): ReactElement {
-  const { id, tempoLevel } = useLocalSearchParams<{ id: string; tempoLevel?: string }>();
+  const { id, tempoLevel, startBar, endBar } = useLocalSearchParams<LessonParameters>();
   const lesson = useMemo(() => buildLesson(id), [id]);
   const isLocked = useProfileStore((profile) => getLessonAccess(profile, id) === 'locked');
   const isPassed = useProfileStore((profile) => getLessonStars(profile, id) > 0);
   const requestedRate = TEMPO_LEVELS.find((level) => level.tempoLevel === Number(tempoLevel))?.rate ?? 1;
+  const loop = startBar && endBar ? { startBar: Number(startBar), endBar: Number(endBar) } : null;
+  const initialPlayback = { rate: isPassed ? requestedRate : 1, loop };
   if (!lesson) return <NotFoundScreen />;
   if (!isLocked)
-    return <LessonPlayer key={`${id}/${requestedRate}`} lesson={lesson} initialRate={isPassed ? requestedRate : 1} />;
+    return <LessonPlayer key={`${id}/${requestedRate}`} lesson={lesson} initialPlayback={initialPlayback} />;
   return (
     <CenteredScreen>
       <EmptyState icon="lock-closed" title="This lesson is locked" message={LOCKED_LESSON_MESSAGE}>

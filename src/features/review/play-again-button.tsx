@@ -48,7 +48,7 @@ export function PlayAgainButton({ session, review, file, visibleBars }: PlayAgai
   const loop = useSessionState(session, (state) => state.loop);
   const path = useActivityLookup()(summary.activity)?.path;
   const hasLeft = useRef(false);
-  const canLoop = returnsTo ? returnsTo === 'loop' : file !== undefined;
+  const canLoop = returnsTo ? returnsTo === 'loop' : file !== undefined || summary.activity.kind === 'lesson';
   const range = canLoop && visibleBars ? getPracticeBars(visibleBars, loop) : null;
   if (!returnsTo && !path) return null;
 
@@ -61,6 +61,8 @@ export function PlayAgainButton({ session, review, file, visibleBars }: PlayAgai
       navigateBack();
     } else if (file && practiceLoop) {
       openSheetLoop(file, review, practiceLoop);
+    } else if (range) {
+      router.replace(`${path}?startBar=${range.startBar}&endBar=${range.endBar}` as Href);
     } else {
       router.replace(path as Href);
     }

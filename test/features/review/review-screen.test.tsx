@@ -132,6 +132,16 @@ test('a lesson’s take leads to a loop in the lesson', async () => {
   expect(getActiveSession().getState()).toMatchObject({ status: 'countIn', loop: { startBar: 0 } });
 });
 
+test('a lesson’s take from Progress opens the lesson on its loop', async () => {
+  const services = await renderApp('/play/lesson/hihat-1');
+  await pressButton('Play');
+  await playAllNotes();
+  await restartAtProgress(services);
+  await pressAndWait(/^Review /);
+  await pressAndWait(/^Practise bars 1–/);
+  expect(screen.getByText(/^Practice · loop/)).toBeOnTheScreen();
+});
+
 test('a rudiment’s take leads to a new run', async () => {
   await renderApp('/play/rudiment/1');
   await pressControl('radio', 'Snare Pad');

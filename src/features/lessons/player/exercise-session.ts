@@ -1,4 +1,4 @@
-import type { EngineState } from '@/lib/engine/engine-types';
+import type { EngineState, InitialPlayback } from '@/lib/engine/engine-types';
 import type { Exercise } from '@/lib/lessons/exercise';
 import type { PracticeLoop } from '@/lib/practice/weak-bars';
 import type { BarRange } from '@/lib/score/score';
@@ -11,11 +11,11 @@ const COUNT_IN_BEAT_COUNT = 4;
 
 export const PRACTICE_TEMPO_SCALE: TempoScale = { unit: '%', writtenTempo: 100, minimum: 50, maximum: 100 };
 
-export function useExerciseSession({ score, notation }: Exercise, initialRate = 1): PracticeSession {
+export function useExerciseSession({ score, notation }: Exercise, initialPlayback?: InitialPlayback): PracticeSession {
   return usePracticeSession({
     score,
     notes: notation,
-    initialPlayback: { rate: initialRate },
+    initialPlayback,
     settings: { isDrumless: true, countsStraysAsMisses: true },
   });
 }
