@@ -20,8 +20,11 @@ const LIBRARY_FILES = { 'Groove.mid': buildGrooveMidi('Groove'), 'Song/notes.cha
 const IDS_BY_ROUTE = {
   '/play/game/[id]': getItemId('Song'),
   '/play/lesson/[id]': 'hihat-1',
+  // An unknown take: review.spec.ts records one and opens it.
+  '/play/review/[id]': '1',
   '/play/rudiment/[id]': '1',
   '/play/sheet/[id]': getItemId('Groove.mid'),
+  '/play/sync/[id]': getItemId('Groove.mid'),
   '/song/[id]': getItemId('Song'),
 };
 
