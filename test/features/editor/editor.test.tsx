@@ -6,6 +6,7 @@ import { useActiveSessionStore } from '@/player/session/active-session';
 import { useGrooveDraftStore } from '@/stores/grooves/groove-draft-store';
 
 import { listRowTicks } from '../../support/grooves';
+import { playAllNotes } from '../../support/play-pads';
 import { advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
 
 const START_DELAY_MS = 100;
@@ -117,6 +118,18 @@ test('a starter groove can be practised as it is', async () => {
   await advanceTime(500);
   expect(screen.getByRole('heading', { name: 'Garage Door' })).toBeOnTheScreen();
   expect(useActiveSessionStore.getState().session.notes).toHaveLength(13);
+});
+
+test('a run of a saved groove has a take', async () => {
+  await renderApp('/play/editor');
+  await pressButton('Starter grooves');
+  await pressButton('Practise Garage Door');
+  await advanceTime(500);
+  await pressButton('Play');
+  await playAllNotes();
+  await pressButton('Review this take');
+  await advanceTime(500);
+  expect(screen.getByText('Review · 100 % accuracy')).toBeOnTheScreen();
 });
 
 test('a recording in Jam opens in the editor', async () => {

@@ -6,10 +6,19 @@ import { recordRun } from '@/stores/progress/record-run';
 
 import { createLessonActivity } from '../../support/activities';
 import { buildPatternMidi } from '../../support/build-pattern-midi';
+import { playKitGesture, renderAppWithKit, startKitReplay, waitForRunEnd } from '../../support/kit';
+import { addLibraryFiles } from '../../support/library';
 import { getActiveSession, playAllNotes } from '../../support/play-pads';
 import { createRunResult } from '../../support/progress-state';
-import { advanceTime, pressButton, renderApp, revealControls, SCREEN_TRANSITION_MS } from '../../support/render-app';
-import { renderSheetPlayer } from '../../support/sheet';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  restartApp,
+  revealControls,
+  SCREEN_TRANSITION_MS,
+} from '../../support/render-app';
+import { renderSheetPlayer, SHEET_PATH } from '../../support/sheet';
 
 /** Three bars of a groove, then a fill. */
 const SONG_BYTES = buildPatternMidi({
@@ -24,12 +33,13 @@ async function passLessons(count) {
 }
 
 async function playFillOnce() {
-  await renderSheetPlayer(SONG_BYTES);
+  const services = await renderSheetPlayer(SONG_BYTES);
   await pressButton('Passages');
   await advanceTime(100);
   await pressButton(/^Loop Fill 1/);
   await playAllNotes();
   await advanceTime(500);
+  return services;
 }
 
 test('a new student’s card opens lesson 1', async () => {
@@ -74,4 +84,44 @@ test('the plan loops the next passage of a practised song with its lead-in bar',
   await pressButton(/Groove 1/);
   await advanceTime(500);
   expect(getActiveSession().getState()).toMatchObject({ loop: { startBar: 0, endBar: 2 }, rate: 0.6 });
+});
+
+test('a passage step ends by itself once its minutes have passed', async () => {
+  const services = await playFillOnce();
+  await passLessons(1);
+  await restartApp(services, '/plan');
+  await pressButton(/Groove 1/);
+  await advanceTime(500);
+  await startKitReplay(services);
+  await waitForRunEnd();
+  await advanceTime(1500);
+  expect(screen.getByRole('button', { name: 'Next step' })).toBeOnTheScreen();
+});
+
+test('a deleted song has no step in the plan', async () => {
+  const services = await playFillOnce();
+  await passLessons(1);
+  await services.fileStore.libraryDirectory.deleteFile(SHEET_PATH);
+  await addLibraryFiles(services, {});
+  await restartApp(services, '/plan');
+  expect(screen.getByRole('button', { name: /Start plan/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Groove 1/ })).toBeNull();
+});
+
+test('a kit gesture on Home starts the plan', async () => {
+  const services = await renderAppWithKit('/');
+  await passLessons(8);
+  await playKitGesture(services, 'continue');
+  expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
+});
+
+test('the next day starts a new plan', async () => {
+  const services = await renderApp();
+  await passLessons(8);
+  await pressButton('Start plan');
+  await pressButton('Skip this step');
+  jest.setSystemTime(Date.now() + 24 * 60 * 60 * 1000);
+  await restartApp(services, '/');
+  await pressButton('Start plan');
+  expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
 });
