@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/use-services';
 import type { LibraryItem } from '@/lib/library/library-item';
 import { createOpenedFileImport } from '@/stores/library/import-entries';
 import { isLocationReadable, useLibraryStore } from '@/stores/library/library-store';
-import { takeOpenedFiles, useOpenedFilesStore } from '@/stores/library/opened-files-store';
+import { consumeOpenedFiles, useOpenedFilesStore } from '@/stores/library/opened-files-store';
 
 /** Imports the files of "Open with Stickwork" once the library can take them, and passes on their items. */
 export function useOpenedFiles(onImported: (items: readonly LibraryItem[]) => void): void {
@@ -15,7 +15,7 @@ export function useOpenedFiles(onImported: (items: readonly LibraryItem[]) => vo
       state.isIndexLoaded && !state.isImporting && state.scanProgress === null && isLocationReadable(state.location),
   );
   const importOpenedFiles = useEffectEvent(() => {
-    const uris = takeOpenedFiles();
+    const uris = consumeOpenedFiles();
     if (uris.length > 0) void createOpenedFileImport(uris)(fileStore).then(onImported);
   });
   useEffect(() => {

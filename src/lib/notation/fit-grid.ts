@@ -162,7 +162,7 @@ function assignSlots(
   let slotMask = 0;
   for (let index = onsetIndex; index < onsets.length; index++) {
     const { position, instrumentMask, weight } = onsets[index];
-    // The previous span has already paid for the error of an onset that it left to this one.
+    // The cost of the previous span already includes the error of an onset that it deferred to this span.
     const offset = Math.max(0, position - barPosition - start);
     if (offset >= length && !isFinalSpan) break;
     const previousSlot = slot;

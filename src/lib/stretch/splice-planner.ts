@@ -44,7 +44,7 @@ export class SplicePlanner {
   private readonly startFrame: number;
   private readonly rate: number;
   private readonly upcomingOnsets: number[] = [];
-  /** The onsets of the consecutive blocks from `analysedUntilFrame` on that `analyseAhead` has found. */
+  /** The onsets of the consecutive blocks from `analysedUntilFrame` on that `analyzeNextBlock` has found. */
   private readonly analysedBlocks: number[][] = [];
   private previousOnset: number;
   private analysedUntilFrame: number;
@@ -60,7 +60,7 @@ export class SplicePlanner {
   }
 
   /** Finds the onsets of one more block that planning up to `outputFrame` needs. Returns false when there is none. */
-  analyseAhead(outputFrame: number): boolean {
+  analyzeNextBlock(outputFrame: number): boolean {
     const blockFrameCount = this.getFrameCount(ONSET_BLOCK_MS);
     const blockFrame = this.analysedUntilFrame + this.analysedBlocks.length * blockFrameCount;
     const untilFrame = this.startFrame + outputFrame * this.rate + this.getFrameCount(LOOKAHEAD_MS + MAX_JUMP_MS);

@@ -26,8 +26,8 @@ export class TimeStretcher {
    * Does one part of the analysis for the next `frameCount` frames, which `renderFrames` would otherwise do, so that a
    * caller can yield in between. Returns false when none is left.
    */
-  analyseAhead(frameCount: number): boolean {
-    return this.planner?.analyseAhead(this.outputFrame + frameCount) ?? false;
+  analyzeNextBlock(frameCount: number): boolean {
+    return this.planner?.analyzeNextBlock(this.outputFrame + frameCount) ?? false;
   }
 
   /** Fills `channels`, which have equal lengths, with the frames that follow those of the previous call. */

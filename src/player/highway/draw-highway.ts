@@ -103,7 +103,7 @@ function drawKickBars(canvas: SkCanvas, scene: HighwayScene, notes: VisibleNote[
 export function drawHighway(canvas: SkCanvas, scene: HighwayScene, frame: HighwayFrame): void {
   'worklet';
   const { notes, rolls, lines } = getHighwayGeometry(scene.track, scene.layout, frame);
-  canvas.drawPicture(scene.road);
+  canvas.drawPicture(scene.surface);
   for (const { lane, hitGlow, errorGlow } of scene.lanes) {
     drawSprite(canvas, hitGlow, frame.hits[lane] ?? 0);
     drawSprite(canvas, errorGlow, frame.errors[lane] ?? 0);

@@ -6,7 +6,7 @@ import { getDepthScale, getLaneOffset, type HighwayLayout, projectPoint } from '
 import type { HighwayTrack } from '@/lib/highway/highway-track';
 import type { LaneId } from '@/lib/score/lanes';
 
-import { createDepthPaint, createPadPath, createStripPath, drawRoad } from './draw-road';
+import { createDepthPaint, createPadPath, createStripPath, drawHighwaySurface } from './draw-surface';
 import { createKickBarSprites, type KickBarSprites } from './kick-bar-sprites';
 import {
   createGlowLayer,
@@ -41,7 +41,7 @@ export type SceneLane = {
 export type HighwayScene = {
   track: HighwayTrack;
   layout: HighwayLayout;
-  road: SkPicture;
+  surface: SkPicture;
   /** In the order of `layout.lanes`. */
   lanes: SceneLane[];
   /** Indexed like `track.styles`. */
@@ -103,7 +103,7 @@ export function createHighwayScene(
   return {
     track,
     layout,
-    road: recordPicture((canvas) => drawRoad(canvas, layout, colors)),
+    surface: recordPicture((canvas) => drawHighwaySurface(canvas, layout, colors)),
     lanes: layout.lanes.map((lane) => createSceneLane(lane, layout, colors)),
     noteSprites: track.styles.map((style) => ({
       pending: createNoteSprite(style, colors),

@@ -18,14 +18,14 @@ type LanePadsProps = { session: PracticeSession; layout: HighwayLayout; hasWideL
 
 /** The captions and touch input of the pads that the highway draws. A touch on a lane plays it too. */
 export function LanePads({ session, layout, hasWideLanes }: LanePadsProps): ReactElement {
-  function strikeLane(lane: LaneId, timestampMs: number): void {
+  function emitLaneHit(lane: LaneId, timestampMs: number): void {
     const voice = getTouchVoice(session, lane, hasWideLanes ? WIDE_LANE_SUBSTITUTIONS : {});
     emitTouchHit({ lane, voice, timestampMs });
   }
 
   function handleTouch({ x, y, timestampMs }: SurfaceTouch): void {
     const lane = findLaneAtPoint(layout, x, y);
-    if (lane) strikeLane(lane, timestampMs);
+    if (lane) emitLaneHit(lane, timestampMs);
   }
 
   return (
@@ -35,7 +35,7 @@ export function LanePads({ session, layout, hasWideLanes }: LanePadsProps): Reac
         const label = getLaneLabel(lane, hasWideLanes);
         const isLarge = Math.min(frame.width, frame.height) >= LARGE_PAD_SIZE;
         return (
-          <PadLabel key={lane} name={label} frame={frame} onActivate={() => strikeLane(lane, performance.now())}>
+          <PadLabel key={lane} name={label} frame={frame} onActivate={() => emitLaneHit(lane, performance.now())}>
             <Text
               variant={isLarge ? 'card' : 'label'}
               numberOfLines={1}

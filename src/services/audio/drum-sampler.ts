@@ -36,7 +36,7 @@ export class DrumSampler {
 
   playDrum(voice: DrumVoice, velocity: number): void {
     const stroke = { voice, velocity, startSeconds: this.context.currentTime, destination: this.destination };
-    startDrumStroke(this.liveVoices, this.sampleBank, stroke, (sample) => this.takePreparedNodes(sample));
+    startDrumStroke(this.liveVoices, this.sampleBank, stroke, (sample) => this.acquireVoiceNodes(sample));
   }
 
   scheduleDrum(voice: DrumVoice, velocity: number, timeMs: number): void {
@@ -52,7 +52,7 @@ export class DrumSampler {
     return this.preparedNodes.get(sample) ?? createVoiceNodes(this.context, sample);
   }
 
-  private takePreparedNodes(sample: AudioBuffer): VoiceNodes {
+  private acquireVoiceNodes(sample: AudioBuffer): VoiceNodes {
     const nodes = this.getPreparedNodes(sample);
     if (this.preparedNodes.delete(sample)) setTimeout(() => this.prepareLiveVoices(), 0);
     return nodes;

@@ -17,7 +17,7 @@ export function redirectOpenedFile(url: string): string {
 }
 
 /** Empties the queue and returns its URIs. */
-export function takeOpenedFiles(): readonly string[] {
+export function consumeOpenedFiles(): readonly string[] {
   const { uris } = useOpenedFilesStore.getState();
   useOpenedFilesStore.setState({ uris: [] });
   return uris;

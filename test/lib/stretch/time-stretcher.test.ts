@@ -105,7 +105,7 @@ test('analysing ahead does not change the output', () => {
   const source = createPcmSource(BURSTS);
   const stretcher = new TimeStretcher(source, 0, 1.5);
   const channel = new Float32Array(24_000);
-  while (stretcher.analyseAhead(channel.length));
+  while (stretcher.analyzeNextBlock(channel.length));
   stretcher.renderFrames([channel]);
   const expectedSamples = renderChannel(source, 0, 1.5, [channel.length]);
   expect(channel.every((sample, index) => sample === expectedSamples[index])).toBe(true);
@@ -117,7 +117,7 @@ test.each([0.1, 0.7, 3])('rendering at rate %d reads only within the declared ma
   const stretcher = new TimeStretcher(source, 0, rate);
   for (let timeMs = 0; timeMs * rate < 2000; timeMs += 250) {
     readFrames.mockClear();
-    while (stretcher.analyseAhead(250 * 48));
+    while (stretcher.analyzeNextBlock(250 * 48));
     stretcher.renderFrames([new Float32Array(250 * 48)]);
     const reads = readFrames.mock.calls;
     expect(Math.min(...reads.map(([, frame]) => frame)) / 48).toBeGreaterThan(

@@ -41,7 +41,7 @@ export async function loadTrack(
 ): Promise<TrackResult> {
   // `loadRecording` reports an unreadable file as undecodable, so the read error is kept here.
   let readError: unknown;
-  function keepReadError(error: unknown): never {
+  function captureReadError(error: unknown): never {
     readError = error;
     throw error;
   }
@@ -51,7 +51,7 @@ export async function loadTrack(
     // A load that starts after its screen has moved on would replace the newer recording.
     assertNotAborted(signal);
     const result = await audioOutput.loadRecording(
-      files.map((file) => ({ ...file, readBytes: () => file.readBytes().catch(keepReadError) })),
+      files.map((file) => ({ ...file, readBytes: () => file.readBytes().catch(captureReadError) })),
       { signal },
     );
     if (result.status === 'loaded') return { recording: result.recording, errorMessage: null };

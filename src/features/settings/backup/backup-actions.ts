@@ -29,7 +29,7 @@ function captureBackup({ isRestorePoint }: { isRestorePoint: boolean }): Backup 
   return { installationId: ensureInstallationId(), createdAt: new Date().toISOString(), isRestorePoint, states };
 }
 
-function keepLocalFields(definition: StoreDefinition, state: object): object {
+function preserveLocalFields(definition: StoreDefinition, state: object): object {
   if (!definition.localFields) return state;
   const localEntries = Object.entries(exportState(definition)).filter(([name]) =>
     definition.localFields?.includes(name),
@@ -67,7 +67,7 @@ export function restoreBackup({ fileStore, keyValueStore }: Services, path: stri
     const backup = await readBackupFile(fileStore.libraryDirectory, path);
     await createBackupFile(fileStore.libraryDirectory, captureBackup({ isRestorePoint: true }));
     const states = new Map(
-      [...backup.states].map(([definition, state]) => [definition, keepLocalFields(definition, state)]),
+      [...backup.states].map(([definition, state]) => [definition, preserveLocalFields(definition, state)]),
     );
     // The earlier backup describes the replaced state, so the next one must keep it.
     const status = { ...useBackupStatusStore.getState(), filePath: null, lastBackup: null, isOfferDismissed: true };

@@ -14,7 +14,7 @@ import { useBackupStatusStore, writeBackup } from './backup-actions';
 const START_DELAY_MS = 2000;
 
 /** The last backup can hold what a store has just lost, so later ones must not replace it. */
-function keepBackupAfterDataLoss(): void {
+function preserveBackupAfterDataLoss(): void {
   const { unreadable, damaged } = useAffectedStores.getState();
   const affectedStoreNames = [...unreadable, ...damaged].map(({ name }) => name);
   const previousNames = useBackupStatusStore.getState().affectedStoreNames;
@@ -35,7 +35,7 @@ async function writeBackupAfterPractice(fileStore: FileStore): Promise<void> {
 
 /** Backs up new practice when the app goes to the background, or at the next start if it was killed first. */
 export const startBackup: StartFeature = async ({ fileStore }) => {
-  keepBackupAfterDataLoss();
+  preserveBackupAfterDataLoss();
   const timeout = setTimeout(() => void writeBackupAfterPractice(fileStore), START_DELAY_MS);
   const subscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'background') void writeBackupAfterPractice(fileStore);

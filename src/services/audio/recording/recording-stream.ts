@@ -97,7 +97,7 @@ export class RecordingStream {
       if (readyStreams.length === 0) return true;
       const stream = readyStreams.reduce((first, other) => (other.nextFrame < first.nextFrame ? other : first));
       if (performance.now() > deadlineMs && !stream.isWindowUrgent()) return false;
-      if (!stream.analyseWindow()) stream.scheduleWindow();
+      if (!stream.analyzeWindow()) stream.scheduleWindow();
     }
   }
 }

@@ -102,8 +102,8 @@ export class StemStream {
   }
 
   /** Does one part of the window's analysis, and returns false when none is left. Requires `prepareWindow` to be true. */
-  analyseWindow(): boolean {
-    return this.getStretcher().analyseAhead(this.getWindowEndFrame() - this.nextFrame);
+  analyzeWindow(): boolean {
+    return this.getStretcher().analyzeNextBlock(this.getWindowEndFrame() - this.nextFrame);
   }
 
   /** Requires that `prepareWindow` has just returned true. */

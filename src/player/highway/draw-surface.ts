@@ -92,7 +92,7 @@ function drawIdlePads(canvas: SkCanvas, layout: HighwayLayout, colors: ThemeColo
 }
 
 /** Draws the parts of the highway that never move. */
-export function drawRoad(canvas: SkCanvas, layout: HighwayLayout, colors: ThemeColors): void {
+export function drawHighwaySurface(canvas: SkCanvas, layout: HighwayLayout, colors: ThemeColors): void {
   drawSurface(canvas, layout, colors);
   drawStrikeLine(canvas, layout, colors);
   drawIdlePads(canvas, layout, colors);
