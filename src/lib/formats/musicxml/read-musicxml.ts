@@ -30,6 +30,7 @@ export function* readMusicXml(bytes: Uint8Array): Task<WrittenScore> {
   yield* scanXml(bytes, {
     rootName,
     listNames: ['part'],
+    repeatedElement: { recordName: 'measure', childName: 'note' },
     visitList: (list) => reader.startList(list),
     visitRecord: (record) => reader.readRecord(record),
   });

@@ -4,8 +4,13 @@ import { parse, type TNode } from 'txml/txml';
 import type { Task } from '../../task';
 import { assertWithinLimit, INPUT_LIMITS, ParseError } from '../parse-error';
 
+/** The root element must start within this many bytes. */
+export const XML_HEAD_BYTES = 16 * 1024;
+
 const DECODED_BYTES_PER_STEP = 128 * 1024;
 const PARSED_CHARACTERS_PER_STEP = 16 * 1024;
+const MAX_CACHED_ELEMENT_COUNT = 2048;
+const MAX_CACHED_CONTENT_LENGTH = 1024;
 
 /** Text, a comment, a processing instruction or a document type declaration. */
 const NON_ELEMENT = /[^<]+|<!--[^]*?-->|<\?[^>]*>|<![A-Z][^>[]*(?:\[[^\]]*\]\s*)?>/y;
@@ -24,6 +29,11 @@ export type XmlScan = {
   rootName: string;
   /** The elements that can grow with the length of the piece. Each of their children is a record. */
   listNames: readonly string[];
+  /**
+   * Children of a record that mostly repeat. Those with equal content are parsed once and share one node, so no visitor
+   * may read their attributes or change them.
+   */
+  repeatedElement?: { recordName: string; childName: string };
   /** Receives the start tag of a list, as an element without children. */
   visitList?: (list: TNode) => void;
   visitRecord: (record: TNode) => void;
@@ -92,15 +102,17 @@ class TextWindow {
 
 /** Returns the name of the root element, or undefined when `bytes` is not XML. */
 export function findXmlRootName(bytes: Uint8Array): string | undefined {
-  const textWindow = new TextWindow(bytes);
+  const textWindow = new TextWindow(bytes.subarray(0, XML_HEAD_BYTES));
   textWindow.decodeChunk();
   return /^\s*</.test(textWindow.text) ? textWindow.findTag()?.[2] : undefined;
 }
 
 /** Passes the records of a document to `scan` one at a time, which keeps steps short and memory bounded. */
-export function* scanXml(bytes: Uint8Array, { rootName, listNames, visitList, visitRecord }: XmlScan): Task<void> {
+export function* scanXml(bytes: Uint8Array, scan: XmlScan): Task<void> {
+  const { rootName, listNames, repeatedElement, visitList, visitRecord } = scan;
   if (findXmlRootName(bytes) !== rootName) throw new ParseError('corrupt', `root element is not ${rootName}`);
   const textWindow = new TextWindow(bytes);
+  const childrenByContent = new Map<string, TNode>();
   let parsedCount = 0;
   let nextYieldCount = 0;
   for (;;) {
@@ -123,6 +135,8 @@ export function* scanXml(bytes: Uint8Array, { rootName, listNames, visitList, vi
     if (tagName === rootName || listNames.includes(tagName)) {
       if (!endMark) visitList?.(parseElement(tagText, 0, true));
       textWindow.position += tagText.length;
+    } else if (tagName === repeatedElement?.recordName && !endMark && !tagText.endsWith('/>')) {
+      visitRecord(readRecordByChild(textWindow, tag, repeatedElement.childName, childrenByContent));
     } else {
       visitRecord(readRecord(textWindow, tagName));
     }
@@ -130,6 +144,7 @@ export function* scanXml(bytes: Uint8Array, { rootName, listNames, visitList, vi
   }
 }
 
+/** Reads the next element. Errors name `tagName`, which is that element or the record around it. */
 function readRecord(textWindow: TextWindow, tagName: string): TNode {
   const { text, position, length } = textWindow;
   let record: ParsedRecord;
@@ -144,6 +159,57 @@ function readRecord(textWindow: TextWindow, tagName: string): TNode {
   assertWithinLimit('xmlRecordBytes', record.pos - position);
   textWindow.position = record.pos;
   return record;
+}
+
+/** Like `readRecord`, but takes each child named `childName` from `cache` when its content has been parsed before. */
+function readRecordByChild(
+  textWindow: TextWindow,
+  [startTagText, , recordName]: RegExpExecArray,
+  childName: string,
+  cache: Map<string, TNode>,
+): TNode {
+  const startPosition = textWindow.position;
+  const record = parseElement(startTagText, 0, true);
+  textWindow.position += startTagText.length;
+  for (;;) {
+    const tag = textWindow.findTag();
+    assertWithinLimit('xmlRecordBytes', textWindow.position - startPosition);
+    if (!tag) throw createUnclosedError(textWindow, recordName);
+    const [tagText, endMark, tagName] = tag;
+    if (endMark) {
+      if (tagName !== recordName) throw createUnclosedError(textWindow, recordName);
+      textWindow.position += tagText.length;
+      return record;
+    }
+    record.children.push(
+      tagName === childName
+        ? readCachedElement(textWindow, tag, recordName, cache)
+        : readRecord(textWindow, recordName),
+    );
+  }
+}
+
+function readCachedElement(
+  textWindow: TextWindow,
+  [startTagText, , tagName]: RegExpExecArray,
+  recordName: string,
+  cache: Map<string, TNode>,
+): TNode {
+  if (startTagText.endsWith('/>')) return readRecord(textWindow, recordName);
+  const endTagText = `</${tagName}>`;
+  const contentPosition = textWindow.position + startTagText.length;
+  const nextText = textWindow.text.slice(contentPosition, contentPosition + MAX_CACHED_CONTENT_LENGTH);
+  const content = nextText.slice(0, nextText.indexOf(endTagText) + endTagText.length);
+  const cachedElement = cache.get(content);
+  if (cachedElement) {
+    textWindow.position = contentPosition + content.length;
+    return cachedElement;
+  }
+  const element = readRecord(textWindow, recordName);
+  if (cache.size === MAX_CACHED_ELEMENT_COUNT) cache.clear();
+  // `content` is shorter than the element when that exceeds the length limit or has its end tag in a comment.
+  if (textWindow.position === contentPosition + content.length) cache.set(content, element);
+  return element;
 }
 
 function parseElement(text: string, position: number, decodeEntities: boolean): ParsedRecord {

@@ -6,6 +6,7 @@ import { ParseError } from '@/lib/formats/parse-error';
 import { createScoreTask } from '@/lib/formats/parse-score';
 import { loadSong, readSongNames } from '@/lib/formats/song/load-song';
 import { DIFFICULTIES, type Song, STEM_NAMES } from '@/lib/formats/song/song';
+import { XML_HEAD_BYTES } from '@/lib/formats/xml/scan-xml';
 import { isZipName } from '@/lib/library/file-types';
 import { encodeFirstGroove } from '@/lib/library/groove-excerpt';
 import { getMd5Fingerprint, SAMPLE_BYTE_COUNT } from '@/lib/library/hash';
@@ -26,9 +27,6 @@ import {
 } from '../item-files';
 import { getMidiChoices } from '../midi-choices-store';
 import { identifyContent } from '../storage-keys-store';
-
-/** Holds the declaration and comments before a root element. */
-const XML_HEAD_BYTES = 16 * 1024;
 
 /** The fields of an item that come from its content. */
 export type ItemDetails = Partial<Omit<StoredItem, 'id' | 'kind' | 'path' | 'format' | 'addedAt' | 'revision'>>;

@@ -21,6 +21,12 @@ test.each([
   expect(parseScore(bytes)).toMatchObject({ title: 'Café & 鼓', drumParts: [{ notes: [{ lane: 'snare' }] }] });
 });
 
+test('notes that are equal up to an end tag in a comment stay distinct', () => {
+  const notes = ['C5', 'F4'].map((pitch) => writeDrumNote(pitch, 12).replace('<note>', '<note><!-- </note> -->'));
+
+  expect(parseXmlParts({ measures: [notes] }).drumParts[0].notes.map((note) => note.lane)).toEqual(['snare', 'kick']);
+});
+
 test('the processing instructions of Guitar Pro are skipped, also across decoded chunks', () => {
   const note = writeDrumNote('C5', 12, `<?GP <root>${'<letring/>\n'.repeat(100)}</root>?>`);
   const measures = Array.from({ length: 300 }, () => [note.repeat(4)]);
