@@ -7,7 +7,7 @@ import type { EngineState, InitialPlayback } from '@/lib/engine/engine-types';
 import { capitalizeFirstLetter, formatPercent } from '@/lib/format-text';
 import type { Lesson } from '@/lib/lessons/lessons';
 import { getTempoLevel, MEDAL_ACCURACY, TEMPO_LEVELS, UNIT_TEST_ACCURACY } from '@/lib/progress/lesson-rewards';
-import { getLessonAccess, getLessonStars } from '@/lib/progress/profile';
+import { getLessonAccess, isLessonPassed } from '@/lib/progress/profile';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { useRunRecorder } from '@/player/session/use-run-recorder';
 import { useProfileStore } from '@/stores/progress/progress-stores';
@@ -43,7 +43,7 @@ export function LessonPlayer({ lesson, initialPlayback }: LessonPlayerProps): Re
   const { isWide } = useWindowLayout();
   const listensFirst = useLessonOptionsStore((options) => options.listensFirst);
   const isUnitTest = useProfileStore((profile) => getLessonAccess(profile, id) === 'unitTest');
-  const isPassed = useProfileStore((profile) => getLessonStars(profile, id) > 0);
+  const isPassed = useProfileStore((profile) => isLessonPassed(profile, id));
   const session = useExerciseSession(lesson, initialPlayback);
   const { outcome } = useRunRecorder(session, () => ({ kind: 'lesson', lessonId: id }));
   const tempoLevel = useSessionState(session, ({ rate }) => getTempoLevel(rate));

@@ -9,7 +9,7 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { describeLessonResult } from '@/lib/lessons/describe-lesson-result';
 import { getFollowingLessonId, type Lesson } from '@/lib/lessons/lessons';
 import { getTempoLevel } from '@/lib/progress/lesson-rewards';
-import { getLessonStars } from '@/lib/progress/profile';
+import { isLessonPassed } from '@/lib/progress/profile';
 import type { RunOutcome } from '@/lib/progress/run-outcome';
 import { NewAchievements } from '@/player/results/new-achievements';
 import { type ResultAction, ResultsSheet } from '@/player/results/results-sheet';
@@ -40,7 +40,7 @@ export function LessonResults({ lesson, session, outcome, onPlay }: LessonResult
   const result = useSessionState(session, (state) => state.result);
   const profile = useProfileStore();
   const summary = describeLessonResult(lesson, outcome, profile);
-  const isPassed = getLessonStars(profile, lesson.id) > 0;
+  const isPassed = isLessonPassed(profile, lesson.id);
 
   function retryLesson(): void {
     session.resetPlayback();

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { buildLesson } from '@/lib/lessons/lessons';
 import { TEMPO_LEVELS } from '@/lib/progress/lesson-rewards';
-import { getLessonAccess, getLessonStars } from '@/lib/progress/profile';
+import { getLessonAccess, isLessonPassed } from '@/lib/progress/profile';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
 import { LessonPlayer } from './lesson-player';
@@ -20,7 +20,7 @@ export function LessonScreen(): ReactElement {
   const { id, tempoLevel, startBar, endBar } = useLocalSearchParams<LessonParameters>();
   const lesson = useMemo(() => buildLesson(id), [id]);
   const isLocked = useProfileStore((profile) => getLessonAccess(profile, id) === 'locked');
-  const isPassed = useProfileStore((profile) => getLessonStars(profile, id) > 0);
+  const isPassed = useProfileStore((profile) => isLessonPassed(profile, id));
   const requestedRate = TEMPO_LEVELS.find((level) => level.tempoLevel === Number(tempoLevel))?.rate ?? 1;
   const loop = startBar && endBar ? { startBar: Number(startBar), endBar: Number(endBar) } : null;
   const initialPlayback = { rate: isPassed ? requestedRate : 1, loop };

@@ -9,7 +9,7 @@ import { useColors } from '@/hooks/use-colors';
 import { capitalizeFirstLetter } from '@/lib/format-text';
 import type { Lesson } from '@/lib/lessons/lessons';
 import { TEMPO_LEVELS } from '@/lib/progress/lesson-rewards';
-import { getLessonStars, getMedalCount } from '@/lib/progress/profile';
+import { getMedalCount, isLessonPassed } from '@/lib/progress/profile';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
 import { MedalIcon } from './medal-icon';
@@ -25,7 +25,7 @@ type TempoLevelPickerProps = {
 export function TempoLevelPicker({ lesson, tempoLevel, onSelect }: TempoLevelPickerProps): ReactElement {
   const colors = useColors();
   const medalCount = useProfileStore((profile) => getMedalCount(profile, lesson.id));
-  const isPassed = useProfileStore((profile) => getLessonStars(profile, lesson.id) > 0);
+  const isPassed = useProfileStore((profile) => isLessonPassed(profile, lesson.id));
   return (
     <XStack role="radiogroup" aria-label="Tempo level" gap={SPACING.sm}>
       {TEMPO_LEVELS.map(({ tempoLevel: level, medal, rate }) => {

@@ -5,7 +5,7 @@ import type { NoteEvent, Score } from '../score/score';
 export type Exercise = {
   title: string;
   text: string;
-  /** Counts dotted quarter notes in a compound meter. */
+  /** Metronome beats per minute: dotted quarters in 6/8, eighths in 7/8. */
   bpm: number;
   score: Score;
   notation: NoteEvent[];

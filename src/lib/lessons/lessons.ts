@@ -17,7 +17,7 @@ import { TRIPLET_LESSONS } from './triplet-lessons';
 import { COURSE_OUTLINE, getLessonIndex, type LessonUnitId, type OutlineLesson } from '../progress/course-outline';
 import { STAR_THRESHOLDS } from '../progress/lesson-rewards';
 import { buildBackingNotes } from '../score/accompaniment';
-import { isCompoundMeter } from '../score/bars';
+import { getBeatBpm } from '../score/bars';
 import { buildPatternScore, countRowBars, selectRowBars } from '../score/pattern';
 import type { BackingTrack, Bar, BarRange, Score } from '../score/score';
 
@@ -37,8 +37,6 @@ const LESSON_SOURCES: Record<LessonUnitId, LessonSource[]> = {
   charts: CHART_LESSONS,
 };
 
-const QUARTERS_PER_DOTTED_QUARTER = 1.5;
-
 export type Lesson = OutlineLesson &
   Exercise & {
     passAccuracy: number;
@@ -51,10 +49,6 @@ export type LessonCover = Pick<Exercise, 'title' | 'bpm' | 'score'>;
 
 function getLessonSource({ unit, order }: OutlineLesson): LessonSource {
   return LESSON_SOURCES[unit][order - 1];
-}
-
-function getDisplayedBpm({ bpm, meter }: LessonSource): number {
-  return meter && isCompoundMeter(meter) ? bpm / QUARTERS_PER_DOTTED_QUARTER : bpm;
 }
 
 function buildBackingTracks({ backing }: LessonSource, bars: readonly Bar[]): BackingTrack[] {
@@ -86,7 +80,7 @@ export function buildLesson(lessonId: string): Lesson | null {
     title,
     text,
     newSymbols,
-    bpm: getDisplayedBpm(source),
+    bpm: getBeatBpm(score, score.bars[0]),
     notation: score.drumParts[0].notes,
     passAccuracy: STAR_THRESHOLDS[0],
     score: { ...score, backingTracks: buildBackingTracks(source, score.bars) },
@@ -109,7 +103,8 @@ function buildCoverScore(source: LessonSource): Score {
 /** Builds no backing and only the cover's bars, so that a list of lessons is quick to show. */
 export function buildLessonCover(lesson: OutlineLesson): LessonCover {
   const source = getLessonSource(lesson);
-  return { title: source.title, bpm: getDisplayedBpm(source), score: buildCoverScore(source) };
+  const score = buildCoverScore(source);
+  return { title: source.title, bpm: getBeatBpm(score, score.bars[0]), score };
 }
 
 export function findLessonTitle(lessonId: string): string | undefined {

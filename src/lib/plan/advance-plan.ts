@@ -3,7 +3,7 @@ import { isGradedRudimentRun } from './practice-reviews';
 import type { PartPassages } from '../passages/passage-progress';
 import { getLessonIndex } from '../progress/course-outline';
 import { sumPracticeMs } from '../progress/practice-time';
-import { getDueDrillLevel, getLessonStars, getMedalCount, type Profile } from '../progress/profile';
+import { getDueDrillLevel, getMedalCount, isLessonPassed, type Profile } from '../progress/profile';
 import type { OverallProgress } from '../progress/progress-state';
 import { getBestBpm } from '../progress/rudiment-progress';
 import { getOnTimeRatio, isScoredRun, type RunRecord } from '../progress/run-record';
@@ -62,13 +62,13 @@ function measureAssignment(assignment: Assignment, { activity }: RunRecord, prog
 function isAssignmentComplete(assignment: Assignment, runCount: number, profile: Profile): boolean {
   if (assignment.kind === 'drill') return runCount >= assignment.lineCount;
   if (assignment.kind !== 'lesson') return true;
-  return getLessonStars(profile, assignment.lessonId) > 0 || runCount >= MAX_LESSON_ATTEMPT_COUNT;
+  return isLessonPassed(profile, assignment.lessonId) || runCount >= MAX_LESSON_ATTEMPT_COUNT;
 }
 
 /** Replaces a step. When that ends a lesson without a pass, the later lessons that it would unlock are skipped. */
 function replaceStep(plan: Plan, index: number, step: PlanStep, profile: Profile): Plan {
   const getUnpassedIndex = ({ assignment }: PlanStep): number | null =>
-    assignment.kind === 'lesson' && getLessonStars(profile, assignment.lessonId) === 0
+    assignment.kind === 'lesson' && !isLessonPassed(profile, assignment.lessonId)
       ? getLessonIndex(assignment.lessonId)
       : null;
   const blockingIndex = (step.status === 'pending' ? null : getUnpassedIndex(step)) ?? Infinity;

@@ -6,7 +6,7 @@ import type { Student } from './student';
 import { countDaysBetween, getDayKey } from '../progress/calendar-days';
 import { COURSE_OUTLINE, type LessonUnitId } from '../progress/course-outline';
 import { getTempoLevel, TEMPO_LEVELS } from '../progress/lesson-rewards';
-import { getLessonStars, getMedalCount, getNextLessonIndex } from '../progress/profile';
+import { getMedalCount, getNextLessonIndex, isLessonPassed } from '../progress/profile';
 import type { LaneId } from '../score/lanes';
 
 /** A new lesson is read and heard before it is played. */
@@ -32,7 +32,7 @@ function getLessonReview({ profile, reviews }: Student, lessonId: string): Revie
 }
 
 function listPassedLessons(student: Student): PassedLesson[] {
-  return COURSE_OUTLINE.filter(({ id }) => getLessonStars(student.profile, id) > 0).map(({ id, unit }) => ({
+  return COURSE_OUTLINE.filter(({ id }) => isLessonPassed(student.profile, id)).map(({ id, unit }) => ({
     id,
     unit,
     review: getLessonReview(student, id),

@@ -58,7 +58,7 @@ export function getMedalCount(profile: Profile, lessonId: string): number {
   return profile.lessons[lessonId]?.medalCount ?? 0;
 }
 
-function isLessonPassed(profile: Profile, lessonId: string): boolean {
+export function isLessonPassed(profile: Profile, lessonId: string): boolean {
   return getLessonStars(profile, lessonId) > 0;
 }
 

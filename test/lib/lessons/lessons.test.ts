@@ -45,6 +45,18 @@ test('a lesson in 6/8 gives its tempo in clicks per minute', () => {
   expect(score.bars[0].endMs).toBeCloseTo((2 * 60_000) / bpm);
 });
 
+test.each([
+  ['5/8', 'meters-4', 5],
+  ['7/8', 'meters-5', 7],
+])('a lesson in %s gives its tempo in clicks per minute', (_, lessonId, clickCount) => {
+  const { bpm, score } = buildLesson(lessonId);
+  expect(score.bars[0].endMs).toBeCloseTo((clickCount * 60_000) / bpm);
+});
+
+test('every cover gives the tempo of its lesson', () => {
+  expect(COURSE_OUTLINE.map((lesson) => buildLessonCover(lesson).bpm)).toEqual(lessons.map(({ bpm }) => bpm));
+});
+
 test('the first three units print their counts', () => {
   expect(lessons.slice(0, 24).filter(({ hasCounts }) => !hasCounts)).toEqual([]);
 });
