@@ -8,6 +8,7 @@ import { isSystemName } from '@/lib/library/file-types';
 import { getAvailableName } from '@/lib/library/get-available-name';
 import { createTimeSlicer } from '@/lib/task';
 import type { LibraryDirectory } from '@/services/files/file-store';
+import { listOptionalDirectory } from '@/services/files/list-optional-directory';
 
 import { type Backup, BackupError, parseBackup, serializeBackup } from './backup-format';
 
@@ -18,19 +19,16 @@ const FILE_NAME_PREFIX = 'Stickwork backup';
 /** Covers the header of a backup. */
 const HEADER_BYTE_COUNT = 256;
 
-async function listBackupDirectory(directory: LibraryDirectory): Promise<string[]> {
-  return (await directory.getEntryInfo(BACKUP_DIRECTORY)) ? directory.listDirectory(BACKUP_DIRECTORY) : [];
-}
-
 /** Returns a path in `BACKUP_DIRECTORY` that no file has, based on `fileName`. */
 export async function getAvailableBackupPath(directory: LibraryDirectory, fileName: string): Promise<string> {
-  return joinPath(BACKUP_DIRECTORY, getAvailableName(fileName, 'file', await listBackupDirectory(directory)));
+  const takenNames = await listOptionalDirectory(directory, BACKUP_DIRECTORY);
+  return joinPath(BACKUP_DIRECTORY, getAvailableName(fileName, 'file', takenNames));
 }
 
 /** Lists the JSON files in `BACKUP_DIRECTORY`, and the backups that the user copied to the top level. */
 export async function listBackupPaths(directory: LibraryDirectory): Promise<string[]> {
   const topLevelNames = await directory.listDirectory('');
-  const names = await listBackupDirectory(directory);
+  const names = await listOptionalDirectory(directory, BACKUP_DIRECTORY);
   return [
     ...names.filter((name) => !isSystemName(name)).map((name) => joinPath(BACKUP_DIRECTORY, name)),
     ...topLevelNames.filter((name) => name.toLowerCase().startsWith(FILE_NAME_PREFIX.toLowerCase())),

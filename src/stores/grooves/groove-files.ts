@@ -14,6 +14,7 @@ import type { LibraryItem } from '@/lib/library/library-item';
 import { createPromiseQueue } from '@/lib/promise-queue';
 import { writeLog } from '@/logging/logger';
 import type { FileStore, LibraryDirectory } from '@/services/files/file-store';
+import { listOptionalDirectory } from '@/services/files/list-optional-directory';
 import type { GrooveDraft, SavedFile } from '@/storage/definitions/groove-draft';
 
 import { isLocationReadable } from '../library/library-store';
@@ -33,12 +34,9 @@ type SavedGroove = { file: SavedFile; isCopy: boolean };
 /** Two concurrent writes could choose the same file name. */
 const enqueueWrite = createPromiseQueue();
 
-async function listGrooveNames(directory: LibraryDirectory): Promise<string[]> {
-  return (await directory.getEntryInfo(GROOVES_PATH)) ? directory.listDirectory(GROOVES_PATH) : [];
-}
-
 async function createUniqueFile(directory: LibraryDirectory, name: string, bytes: Uint8Array): Promise<string> {
-  const path = joinPath(GROOVES_PATH, getAvailableName(name, 'file', await listGrooveNames(directory)));
+  const takenNames = await listOptionalDirectory(directory, GROOVES_PATH);
+  const path = joinPath(GROOVES_PATH, getAvailableName(name, 'file', takenNames));
   await directory.createFile(path, bytes);
   releaseItemPath(path);
   return path;
@@ -62,7 +60,7 @@ async function writeGroove(
   const isCopy = previousFile !== null && (await directory.getEntryInfo(previousFile.path)) !== null;
   const name = `${getSafeFileName(groove.title)}.musicxml`;
   // An identical file is reused, so that practising a starter groove twice leaves one file.
-  for (const candidate of await listGrooveNames(directory)) {
+  for (const candidate of await listOptionalDirectory(directory, GROOVES_PATH)) {
     const file = { path: joinPath(GROOVES_PATH, candidate), checksum };
     if (isVariantOfName(candidate, name) && (await hasChecksum(directory, file))) return { file, isCopy };
   }

@@ -1,6 +1,7 @@
 import { joinPath } from '@/lib/file-path';
 import type { TakeSummary } from '@/lib/takes/take';
 import type { FileStore, ReadableDirectory } from '@/services/files/file-store';
+import { listOptionalDirectory } from '@/services/files/list-optional-directory';
 
 const PRIVATE_PATH = 'takes';
 /** iOS can purge the private directory, so a starred take is kept in the app folder. */
@@ -13,7 +14,7 @@ export function getTakePath({ id, isStarred }: TakeLocation): string {
 }
 
 async function listPaths(directory: ReadableDirectory, path: string): Promise<string[]> {
-  const names = (await directory.getEntryInfo(path)) ? await directory.listDirectory(path) : [];
+  const names = await listOptionalDirectory(directory, path);
   return names.map((name) => joinPath(path, name));
 }
 
