@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type AccessibilityActionEvent, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { RADIUS, TOUCH_TARGET_SIZE } from '@/constants/layout';
@@ -7,8 +7,9 @@ import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { clamp } from '@/lib/math';
 
+import { getAdjustableProps } from './get-adjustable-props';
+
 export const SLIDER_THUMB_WIDTH = 32;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type SliderProps = {
   /** The accessible name. */
@@ -39,10 +40,6 @@ export function Slider({ label, value, minimum, maximum, step = 1, onChange, sty
     changeValue(minimum + ((x - SLIDER_THUMB_WIDTH / 2) / travel) * (maximum - minimum));
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    changeValue(value + (nativeEvent.actionName === 'increment' ? step : -step));
-  }
-
   // A vertical drag fails the pan, so that the page around the slider still scrolls.
   const pan = Gesture.Pan().runOnJS(true).activeOffsetX([-3, 3]).failOffsetY([-14, 14]).onUpdate(handleTouch);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(10).onEnd(handleTouch);
@@ -50,15 +47,11 @@ export function Slider({ label, value, minimum, maximum, step = 1, onChange, sty
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
-        accessible
-        // iOS derives no adjustable trait from `role="slider"`.
-        accessibilityRole="adjustable"
+        {...getAdjustableProps((direction) => changeValue(value + direction * step))}
         aria-label={label}
         aria-valuemin={convertToInteger(minimum)}
         aria-valuemax={convertToInteger(maximum)}
         aria-valuenow={convertToInteger(value)}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         onLayout={handleLayout}
         style={[styles.slider, style]}
       >

@@ -1,10 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { type ReactElement, useCallback, useMemo } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { AnimatedCanvas } from '@/components/ui/animated-canvas';
+import { getAdjustableProps } from '@/components/ui/get-adjustable-props';
 import { StaticCanvas } from '@/components/ui/static-canvas';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
@@ -17,7 +18,6 @@ import type { Waveform } from './use-waveform';
 
 const VISIBLE_DURATION_MS = 5000;
 const ACCESSIBILITY_STEP_MS = 100;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type WaveformProps = {
   waveform: Waveform;
@@ -49,18 +49,11 @@ export function WaveformDetail({ waveform, marks, positionMs, onSeek }: Waveform
       .onEnd(({ x }) => seekByPoints(x - width / 2)),
   );
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    onSeek(positionMs.get() + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_MS);
-  }
-
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
+        {...getAdjustableProps((direction) => onSeek(positionMs.get() + direction * ACCESSIBILITY_STEP_MS))}
         aria-label="Waveform"
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         onLayout={handleLayout}
         style={styles.detail}
       >

@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
-import { type AccessibilityActionEvent, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { getAdjustableProps } from '@/components/ui/get-adjustable-props';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { isRunningStatus } from '@/lib/engine/engine-types';
@@ -14,7 +15,6 @@ import type { PracticeSession } from '../session/practice-session';
 import { useSessionState } from '../session/use-practice-session';
 
 const TRACK_HEIGHT = 24;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type PieceOverviewProps = { session: PracticeSession; style?: StyleProp<ViewStyle> };
 
@@ -34,23 +34,20 @@ export function PieceOverview({ session, style }: PieceOverviewProps): ReactElem
     );
   }, [session, score, width]);
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const nextBarIndex = barIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
+  function seekToAdjacentBar(direction: 1 | -1): void {
+    const nextBarIndex = barIndex + direction;
     if (nextBarIndex in score.bars) seekWhileStopped(session, nextBarIndex);
   }
 
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        accessibilityRole="adjustable"
+        {...getAdjustableProps(seekToAdjacentBar)}
         aria-label="Position in the piece"
         aria-valuemin={1}
         aria-valuemax={score.bars.length}
         aria-valuenow={barIndex + 1}
         aria-valuetext={formatBarRange(score.bars, { startBar: barIndex, endBar: barIndex + 1 })}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         onLayout={handleLayout}
         style={[styles.touchTarget, style]}
       >
