@@ -86,19 +86,21 @@ export function SheetTransport({ session, storageKey, onOpenLoop }: SheetTranspo
 
 function LoopControl({ session, storageKey, onOpenLoop }: SheetTransportProps): ReactElement {
   const colors = useColors();
-  const { isShort } = useWindowLayout();
+  const { isTablet, isShort } = useWindowLayout();
   const loop = useSessionState(session, (state) => state.loop);
   const savedName = useSheetFile(
     storageKey,
     (file) => file.savedLoops.find((saved) => shallow(saved.loop, loop))?.name,
   );
   const barsText = loop && formatBarRange(session.score.bars, loop);
+  // A phone in portrait has no width for both the icon and a two-digit bar range.
+  const hasIcon = !loop || isTablet || isShort;
   return (
     <XStack flexShrink={1} maxWidth={LOOP_CONTROL_MAX_WIDTH} alignItems="center">
       <Chip
         label={savedName ?? barsText ?? 'Loop'}
         caption={loop && !savedName ? formatLoopBeats(session.score, loop) : undefined}
-        icon="repeat"
+        icon={hasIcon ? 'repeat' : undefined}
         iconColor={loop ? colors.primary : undefined}
         isIconOnly={isShort}
         onPress={onOpenLoop}
