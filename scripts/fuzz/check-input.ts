@@ -1,11 +1,10 @@
 import { ParseError, type ParseErrorCode } from '@/lib/formats/parse-error';
 import { parseScore } from '@/lib/formats/parse-score';
 import { loadSong } from '@/lib/formats/song/load-song';
-import { isSongDirectory } from '@/lib/formats/song/song-files';
 import type { Score } from '@/lib/score/score';
 
 import { findScoreViolation } from '../lib/find-score-violation';
-import { createMemorySource, openMemorySngSource } from '../lib/song-sources';
+import { createMemorySource, isSongDirectory, openMemorySngSource } from '../lib/song-sources';
 
 /** The files of a song directory, or a single sheet music file or .sng container. `fileName` is the one to mutate. */
 export type FuzzInput = { fileName: string; files: Record<string, Uint8Array> };

@@ -5,10 +5,9 @@ import { ParseError } from '@/lib/formats/parse-error';
 import { parseScore } from '@/lib/formats/parse-score';
 import { loadSong } from '@/lib/formats/song/load-song';
 import type { SongSource } from '@/lib/formats/song/song';
-import { isSongDirectory } from '@/lib/formats/song/song-files';
 import type { Score } from '@/lib/score/score';
 
-import { openDirectorySource, openMemorySngSource } from './song-sources';
+import { isSongDirectory, openDirectorySource, openMemorySngSource } from './song-sources';
 
 /** Returns undefined for sheet music. As in the library, a chart file is read as the song of its directory. */
 async function openSongSource(inputPath: string): Promise<SongSource | undefined> {

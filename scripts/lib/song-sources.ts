@@ -4,9 +4,14 @@ import path from 'node:path';
 
 import { openSngSource } from '@/lib/formats/song/open-sng-source';
 import type { SongSource } from '@/lib/formats/song/song';
+import { findChartFileName } from '@/lib/formats/song/song-files';
 
 /** File contents by file name. Text is stored as UTF-8. */
 export type SongFiles = Record<string, Uint8Array | string>;
+
+export function isSongDirectory(fileNames: readonly string[]): boolean {
+  return findChartFileName(fileNames) !== undefined;
+}
 
 export function openDirectorySource(directory: string): SongSource {
   const entries = readdirSync(directory, { withFileTypes: true });

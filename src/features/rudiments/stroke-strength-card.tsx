@@ -7,11 +7,10 @@ import { applyOpacity } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { MAX_VELOCITY } from '@/lib/audio/velocity';
 import { addStrokeLevel, STROKE_LEVEL_COUNT, type StrokeLevel } from '@/lib/practice/stroke-levels';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useFeedback } from '@/player/session/use-feedback';
-
-const MAX_VELOCITY = 127;
 
 /** One column per recent stroke, as tall as its velocity, in the colour of its written hand. Written accents are solid. */
 export function StrokeStrengthCard({ session }: { session: PracticeSession }): ReactElement {

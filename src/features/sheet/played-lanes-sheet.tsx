@@ -1,7 +1,7 @@
-import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -9,7 +9,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { ToolbarItem } from '@/components/ui/toolbar';
 import type { ThemeColors } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { LIMB_PRESETS, type LimbPreset } from '@/lib/practice/played-lanes';
 import { LANE_LABELS, type LaneId } from '@/lib/score/lanes';
@@ -69,23 +68,18 @@ export function PlayedLanesSheet({ storageKey, lanes, onClose }: PlayedLanesShee
           />
         ))}
       </RowGroup>
-      <YStack gap={SPACING.sm}>
-        <Text role="heading" variant="caption" weight="semibold" isMuted>
-          Single drums
-        </Text>
-        <XStack flexWrap="wrap" gap={SPACING.sm}>
-          {partLanes.map((lane) => (
-            <Chip
-              key={lane}
-              label={LANE_LABELS[lane]}
-              icon={automaticLanes.includes(lane) ? 'ellipse-outline' : 'checkmark-circle'}
-              iconColor={colors.lanes[lane]}
-              isSelected={!automaticLanes.includes(lane)}
-              onPress={() => toggleLane(lane)}
-            />
-          ))}
-        </XStack>
-      </YStack>
+      <ChipGroup title="Single drums">
+        {partLanes.map((lane) => (
+          <Chip
+            key={lane}
+            label={LANE_LABELS[lane]}
+            icon={automaticLanes.includes(lane) ? 'ellipse-outline' : 'checkmark-circle'}
+            iconColor={colors.lanes[lane]}
+            isSelected={!automaticLanes.includes(lane)}
+            onPress={() => toggleLane(lane)}
+          />
+        ))}
+      </ChipGroup>
       <Text variant="caption" isMuted>{`${soundText} Only a run with every drum sets a best.`}</Text>
     </Sheet>
   );

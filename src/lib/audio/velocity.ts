@@ -1,6 +1,6 @@
 import { clamp } from '../math';
 
-const MAX_VELOCITY = 127;
+export const MAX_VELOCITY = 127;
 /** Puts a ghost note (velocity 40) 15 dB below a full stroke. */
 const VELOCITY_EXPONENT = 1.5;
 

@@ -1,5 +1,5 @@
 import { type DrumSymbol, KIT_SYMBOLS, RHYTHM_SYMBOLS, TECHNIQUE_SYMBOLS } from '../lessons/drum-symbols';
-import type { LaneId } from '../score/lanes';
+import { HAND_DRUM_LANES, type LaneId } from '../score/lanes';
 
 /**
  * The unit of reading, and its own id. Its characters divide its length equally.
@@ -17,7 +17,7 @@ export type DrillLevel = {
   /** The figures of a line, or of the fills when the level has `grooves`. */
   rhythms: Figure[];
   /** The drums on which `rhythms` are played, from the highest. */
-  lanes: LaneId[];
+  lanes: readonly LaneId[];
   grooves?: Figure[];
   /** The hi-hat's figure on each beat of a groove. */
   cymbal?: Figure;
@@ -36,7 +36,6 @@ const SIXTEENTH_GROOVES = ['k-s-', 'k--ks---', 'k---s--k', 'kk--s---', '--kks---
 const SHUFFLE_GROOVES = ['k--s--', 'k-ks--', 'k--s-k', '--ks--', 'k-ks-k'];
 
 const SNARE: LaneId[] = ['snare'];
-const DRUMS: LaneId[] = ['snare', 'tom1', 'tom2', 'tom3'];
 
 /** In the order of `DRILL_LEVEL_LESSON_IDS`. */
 export const DRILL_LEVELS: readonly DrillLevel[] = [
@@ -104,7 +103,7 @@ export const DRILL_LEVELS: readonly DrillLevel[] = [
     bpm: 66,
     newSymbols: [KIT_SYMBOLS.tom1, KIT_SYMBOLS.tom2, KIT_SYMBOLS.tom3],
     rhythms: [...SIXTEENTHS, '-x'],
-    lanes: DRUMS,
+    lanes: HAND_DRUM_LANES,
   },
   {
     title: 'Beats with fills',
@@ -112,7 +111,7 @@ export const DRILL_LEVELS: readonly DrillLevel[] = [
     bpm: 70,
     newSymbols: [KIT_SYMBOLS.crash],
     rhythms: SIXTEENTHS,
-    lanes: DRUMS,
+    lanes: HAND_DRUM_LANES,
     grooves: ROCK_GROOVES,
     cymbal: 'xx',
   },
@@ -149,7 +148,7 @@ export const DRILL_LEVELS: readonly DrillLevel[] = [
     bpm: 76,
     newSymbols: [TECHNIQUE_SYMBOLS.flam],
     rhythms: ['f', 'fx', 'ff', 'f-xx', 'xxxx', 'xx'],
-    lanes: DRUMS,
+    lanes: HAND_DRUM_LANES,
     grooves: ROCK_GROOVES,
     cymbal: 'xx',
   },
@@ -166,7 +165,7 @@ export const DRILL_LEVELS: readonly DrillLevel[] = [
     text: 'Everything here comes from triplets. Feel all three notes of each beat, even the silent one.',
     bpm: 76,
     rhythms: TRIPLETS,
-    lanes: DRUMS,
+    lanes: HAND_DRUM_LANES,
     grooves: SHUFFLE_GROOVES,
     cymbal: 'x-x',
   },
@@ -175,7 +174,7 @@ export const DRILL_LEVELS: readonly DrillLevel[] = [
     text: 'Sixteenth grooves, ghost notes and broken fills, as on a real chart. If you slip, keep going and catch the next 1.',
     bpm: 76,
     rhythms: [...SIXTEENTHS, ...DOTTED, 'f', 'fx'],
-    lanes: DRUMS,
+    lanes: HAND_DRUM_LANES,
     grooves: [...SIXTEENTH_GROOVES, 'k---S--g', '-gk-S---', 'k--kS--g'],
     cymbal: 'xx',
   },

@@ -3,6 +3,7 @@ import type { EngineSettings } from './engine-settings';
 import type { HitGrade } from './grades';
 import type { StrokeKind } from './hit-source';
 import type { InputTime, LaneHit } from './lane-hit';
+import { extrapolateScoreTimeMs } from './timeline';
 import type { Transport, TransportPlan } from './transport';
 import type { LaneId } from '../score/lanes';
 import type { Hand } from '../score/score';
@@ -74,8 +75,14 @@ export function createRecordedHit(
   audioTimeMs: number,
   transport: Transport,
 ): RecordedHit {
-  const { scoreStartMs, audioStartMs, rate, passIndex } = transport.getSegment(audioTimeMs);
-  return { ...stroke, kind, timeMs: scoreStartMs + (audioTimeMs - audioStartMs) * rate, passIndex, audioTimeMs };
+  const segment = transport.getSegment(audioTimeMs);
+  return {
+    ...stroke,
+    kind,
+    timeMs: extrapolateScoreTimeMs(segment, audioTimeMs),
+    passIndex: segment.passIndex,
+    audioTimeMs,
+  };
 }
 
 /** Returns how many entries each list of a `Performance` keeps. */

@@ -41,11 +41,16 @@ export function findSegment(segments: readonly Segment[], audioTimeMs: number): 
   return segments[index];
 }
 
+/** Like `convertToScoreTimeMs`, but continues at the segment's rate beyond both of its ends. */
+export function extrapolateScoreTimeMs(segment: Segment, audioTimeMs: number): number {
+  'worklet';
+  return segment.scoreStartMs + (audioTimeMs - segment.audioStartMs) * segment.rate;
+}
+
 export function convertToScoreTimeMs(segment: Segment, audioTimeMs: number): number {
   'worklet';
   if (audioTimeMs >= segment.audioEndMs) return segment.scoreEndMs;
-  const scoreTimeMs = segment.scoreStartMs + (audioTimeMs - segment.audioStartMs) * segment.rate;
-  return clamp(scoreTimeMs, segment.scoreStartMs, segment.scoreEndMs);
+  return clamp(extrapolateScoreTimeMs(segment, audioTimeMs), segment.scoreStartMs, segment.scoreEndMs);
 }
 
 export function convertToAudioTimeMs(segment: Segment, scoreTimeMs: number): number {

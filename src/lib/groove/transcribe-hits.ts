@@ -3,9 +3,9 @@ import { createBlankGroove, createEmptyBars, getBarTicks, getMsPerTick, type Gro
 import { overdubNotes } from './overdub-notes';
 import { snapNotes } from './snap-notes';
 import { markDynamics } from '../formats/midi/mark-dynamics';
-import { GENERAL_MIDI_KIT, GENERAL_MIDI_NOTES } from '../score/general-midi';
+import { HAND_DRUM_LANES } from '../score/lanes';
 import type { NoteEvent } from '../score/score';
-import { type DrumVoice, VOICE_LANES } from '../score/voices';
+import { type DrumVoice, getVoiceArticulation, VOICE_LANES } from '../score/voices';
 import { runTask } from '../task';
 
 const MAX_FLAM_INTERVAL_MS = 45;
@@ -23,7 +23,7 @@ function transcribeHits(hits: readonly PlayedHit[], groove: Groove): GrooveNote[
     [...hits]
       .sort((first, second) => first.tick - second.tick)
       .map(({ tick, voice, velocity }): NoteEvent => {
-        const articulation = GENERAL_MIDI_KIT[GENERAL_MIDI_NOTES[voice]]?.articulation;
+        const articulation = getVoiceArticulation(voice);
         return { tick, timeMs: tick * msPerTick, bar: 0, lane: VOICE_LANES[voice], articulation, velocity };
       }),
   );
@@ -39,7 +39,7 @@ function mergeFlams(events: readonly NoteEvent[]): NoteEvent[] {
   const graceEvents = new Set<NoteEvent>();
   const previousByLane = new Map<string, NoteEvent>();
   for (const event of events) {
-    if (event.lane !== 'snare' && !event.lane.startsWith('tom')) continue;
+    if (!HAND_DRUM_LANES.includes(event.lane)) continue;
     const previous = previousByLane.get(event.lane);
     previousByLane.set(event.lane, event);
     if (!previous || event.timeMs - previous.timeMs > MAX_FLAM_INTERVAL_MS) continue;

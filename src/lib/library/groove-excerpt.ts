@@ -1,6 +1,6 @@
 import { quantizeNotes } from '../notation/quantize';
 import { analyzeTimingFeel } from '../notation/timing-feel';
-import { LANE_IDS, type LaneId } from '../score/lanes';
+import { LANE_IDS, type LaneId, TIMEKEEPING_LANES } from '../score/lanes';
 import type { NoteEvent, Score } from '../score/score';
 import { runTask } from '../task';
 
@@ -35,7 +35,7 @@ function groupFirstBars({ bars, drumParts, ticksPerQuarter }: Score): Map<number
 
 /** Counts the parts of a groove that `notes` have: a kick, a snare and a hi-hat or ride that keeps time. */
 function rankGroove(notes: readonly NoteEvent[]): number {
-  const timekeepingNotes = notes.filter(({ lane }) => lane === 'hihat' || lane === 'ride');
+  const timekeepingNotes = notes.filter(({ lane }) => TIMEKEEPING_LANES.includes(lane));
   const drumCount = ['kick', 'snare'].filter((drum) => notes.some(({ lane }) => lane === drum)).length;
   return drumCount + Number(timekeepingNotes.length >= MIN_TIMEKEEPING_NOTE_COUNT);
 }

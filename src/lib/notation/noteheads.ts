@@ -1,7 +1,7 @@
 import { getNoteSymbol, getPercussionSymbol } from './note-symbols';
 import type { Notehead, PrintedPart } from './rhythm-types';
 import { getGraceCount } from '../engine/strokes';
-import type { LaneId } from '../score/lanes';
+import { HAND_DRUM_LANES, type LaneId } from '../score/lanes';
 import type { PercussionNote } from '../score/score';
 import type { Task } from '../task';
 
@@ -12,7 +12,7 @@ const MAX_GRACE_INTERVAL_MS = 55;
 /** In quarter notes. Sequenced strokes a thirty-second apart are a rhythm at any tempo. */
 const MAX_EXACT_GRACE_INTERVAL = 0.11;
 const MAX_GRACE_COUNT = 2;
-const FLAM_LANES: readonly (LaneId | null)[] = ['snare', 'tom1', 'tom2', 'tom3'];
+const FLAM_LANES: readonly (LaneId | null)[] = HAND_DRUM_LANES;
 
 /** Returns the number of grace notes to print: those of a written ornament, or the played extra strokes. */
 export function getPrintedGraceCount({ note, isTied, extraStrokeCount }: Notehead): number {

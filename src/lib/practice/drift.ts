@@ -9,13 +9,11 @@ import {
 } from './timing-analysis';
 import type { NoteJudgement, Performance } from '../engine/performance';
 import { getMean } from '../math';
-import { LANE_IDS, type LaneId } from '../score/lanes';
+import { HAND_DRUM_LANES, LANE_IDS, TIMEKEEPING_LANES } from '../score/lanes';
 import type { NoteEvent } from '../score/score';
 
 /** A fill is at least this many strokes on the snare and toms with no hi-hat or ride among them. */
 const MIN_FILL_NOTE_COUNT = 4;
-const FILL_LANES: readonly LaneId[] = ['snare', 'tom1', 'tom2', 'tom3'];
-const TIMEKEEPING_LANES: readonly LaneId[] = ['hihat', 'ride'];
 
 /** `shiftMs` is how much later the fills land than the groove, or the last third of the run than the first. */
 export type Drift = { kind: 'fills' | 'overTime'; shiftMs: number };
@@ -35,7 +33,7 @@ function findFillNoteIndices(notes: readonly NoteEvent[]): Set<number> {
   const phrases: number[][] = [[]];
   notes.forEach(({ lane, tick }, noteIndex) => {
     if (timekeepingTicks.has(tick) || lane === 'crash') phrases.push([]);
-    else if (FILL_LANES.includes(lane)) phrases[phrases.length - 1].push(noteIndex);
+    else if (HAND_DRUM_LANES.includes(lane)) phrases[phrases.length - 1].push(noteIndex);
   });
   return new Set(phrases.filter((phrase) => phrase.length >= MIN_FILL_NOTE_COUNT).flat());
 }

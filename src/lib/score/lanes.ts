@@ -7,6 +7,9 @@ export type LaneId = (typeof LANE_IDS)[number];
 export type LaneSubstitutions = Partial<Record<LaneId, LaneId>>;
 
 export const CYMBAL_LANES: readonly LaneId[] = ['crash', 'hihat', 'ride'];
+export const TIMEKEEPING_LANES: readonly LaneId[] = ['hihat', 'ride'];
+/** In the order of a descending fill. */
+export const HAND_DRUM_LANES: readonly LaneId[] = ['snare', 'tom1', 'tom2', 'tom3'];
 
 export const LANE_LABELS: Record<LaneId, string> = {
   crash: 'Crash',

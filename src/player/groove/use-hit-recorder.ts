@@ -4,7 +4,7 @@ import { presentToast } from '@/components/ui/toast-store';
 import { isRunningStatus } from '@/lib/engine/engine-types';
 import { GOOD_WINDOW_MS } from '@/lib/engine/grades';
 import type { InputTime } from '@/lib/engine/lane-hit';
-import { findSegment } from '@/lib/engine/timeline';
+import { extrapolateScoreTimeMs, findSegment } from '@/lib/engine/timeline';
 import { QUARTER_TICKS } from '@/lib/groove/groove';
 import type { PlayedHit } from '@/lib/groove/transcribe-hits';
 import { convertMsToTick } from '@/lib/score/tempo-map';
@@ -32,9 +32,10 @@ function getPlayedTick(session: PracticeSession, { timestampMs, latencyMs }: Inp
   const audioTimeMs = timestampMs + session.getClockOffsetMs() - latencyMs;
   if (segments.length === 0 || findSegment(segments, audioTimeMs + GOOD_WINDOW_MS).kind !== 'play') return null;
   const { score } = session;
-  const { scoreStartMs, audioStartMs, rate, passIndex } = findSegment(segments, audioTimeMs);
-  const scoreTick = convertMsToTick(score, scoreStartMs + (audioTimeMs - audioStartMs) * rate);
-  return ((passIndex * score.bars[score.bars.length - 1].endTick + scoreTick) * QUARTER_TICKS) / score.ticksPerQuarter;
+  const segment = findSegment(segments, audioTimeMs);
+  const scoreTick = convertMsToTick(score, extrapolateScoreTimeMs(segment, audioTimeMs));
+  const passStartTick = segment.passIndex * score.bars[score.bars.length - 1].endTick;
+  return ((passStartTick + scoreTick) * QUARTER_TICKS) / score.ticksPerQuarter;
 }
 
 /**

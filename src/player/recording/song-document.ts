@@ -6,7 +6,3 @@ export type SongDocument = { item: LibraryItem; storageKey: string; content: Loa
 
 /** The value of the game route's `mode` parameter for Note-by-note. */
 export const STEP_MODE_PARAMETER = 'step';
-
-export function getSongSetupPath({ id }: LibraryItem): `/song/${string}` {
-  return `/song/${id}`;
-}

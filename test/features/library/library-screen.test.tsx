@@ -143,7 +143,7 @@ describe('directories', () => {
     expect(queryRow('Shuffle')).toBeNull();
   });
 
-  test('a deleted directory gives way to its parent', async () => {
+  test('a deleted directory falls back to its parent', async () => {
     const { fileStore } = await renderPack();
     await fileStore.libraryDirectory.deleteEntry('Pack');
     await pressButton('Refresh');

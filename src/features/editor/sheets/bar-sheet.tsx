@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { Sheet } from '@/components/ui/sheet';
 import { clearNotes, deleteBar, moveBar, setGrid } from '@/lib/groove/edit-groove';
 import { getAvailableGrids, getBeatSpans, type Groove } from '@/lib/groove/groove';
 
 import { editGroove, selectBar } from '../editor-store';
 import { GRID_LABELS } from '../labels';
-import { ChipGroup } from './chip-group';
 
 type BarSheetProps = {
   groove: Groove;

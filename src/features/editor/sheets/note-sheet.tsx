@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { Sheet } from '@/components/ui/sheet';
 import { type Cell, findNote, repeatOnEveryBeat } from '@/lib/groove/edit-groove';
 import { type Groove, isFootRow, type NoteMarks, ROW_ARTICULATIONS } from '@/lib/groove/groove';
@@ -9,7 +10,6 @@ import { type Groove, isFootRow, type NoteMarks, ROW_ARTICULATIONS } from '@/lib
 import { editGroove } from '../editor-store';
 import { useWriteNote } from '../grid/use-cell-editing';
 import { type Mark, MARK_LABELS, ROW_LABELS } from '../labels';
-import { ChipGroup } from './chip-group';
 
 type MarkGroup = { title: string; field: keyof NoteMarks; marks: readonly Mark[] };
 

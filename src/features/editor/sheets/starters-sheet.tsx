@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -13,7 +14,6 @@ import { createDraft, requestDraft } from '@/stores/grooves/groove-draft-store';
 
 import { GrooveNotation } from '../groove-notation';
 import { formatMeter } from '../labels';
-import { ChipGroup } from './chip-group';
 
 export function StartersSheet({
   onPractise,

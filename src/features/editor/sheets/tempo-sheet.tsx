@@ -2,6 +2,7 @@ import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { Row, SwitchRow } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
@@ -13,7 +14,6 @@ import { type Groove, GROOVE_BPM_RANGE, type GrooveMeter } from '@/lib/groove/gr
 
 import { editGroove } from '../editor-store';
 import { formatMeter, GRID_LABELS } from '../labels';
-import { ChipGroup } from './chip-group';
 
 const METERS: GrooveMeter[] = [
   ...[2, 3, 4, 5, 6, 7].map((numerator) => ({ numerator, denominator: 4 as const })),

@@ -61,7 +61,7 @@ function findRiffData(bytes: Uint8Array): Uint8Array {
   reader.skipBytes(RIFF_HEADER_BYTES);
   for (let chunkCount = 0; chunkCount < MAXIMUM_RIFF_CHUNK_COUNT; chunkCount++) {
     const isData = hasSignature(bytes, 'data', reader.skipBytes('data'.length));
-    const chunkLength = reader.readInt32() >>> 0;
+    const chunkLength = reader.readUint32();
     if (isData) return bytes.subarray(reader.offset, reader.offset + chunkLength);
     reader.skipBytes(chunkLength + (chunkLength % 2));
   }

@@ -37,10 +37,6 @@ export function findChartFileName(fileNames: readonly string[]): string | undefi
   );
 }
 
-export function isSongDirectory(fileNames: readonly string[]): boolean {
-  return findChartFileName(fileNames) !== undefined;
-}
-
 /** Returns true for the name of a stem, a preview or crowd noise. */
 export function isReservedAudioName(fileName: string): boolean {
   return RESERVED_AUDIO_NAME.test(fileName);

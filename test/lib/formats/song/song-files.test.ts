@@ -1,9 +1,6 @@
-import {
-  findChartFileName,
-  findCoverFileName,
-  findStemFileNames,
-  isSongDirectory,
-} from '@/lib/formats/song/song-files';
+import { findChartFileName, findCoverFileName, findStemFileNames } from '@/lib/formats/song/song-files';
+
+import { isSongDirectory } from '../../../../scripts/lib/song-sources';
 
 describe('charts', () => {
   test.each([

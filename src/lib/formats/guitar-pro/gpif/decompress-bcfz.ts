@@ -37,7 +37,7 @@ class BitReader {
 /** Decompresses the bytes after the `BCFZ` signature. Valid streams can end before their declared length. */
 export function* decompressBcfz(bytes: Uint8Array): Task<Uint8Array> {
   const headerReader = new ByteReader(bytes);
-  const declaredLength = headerReader.readInt32() >>> 0;
+  const declaredLength = headerReader.readUint32();
   assertWithinLimit('inflatedScoreBytes', declaredLength);
   const stream = bytes.subarray(headerReader.offset);
   const bitCount = stream.length * 8;

@@ -1,8 +1,9 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+
+import { Text } from './text';
 
 export function ChipGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
