@@ -11,10 +11,10 @@ import { getRunAccuracy, type RunResult, type RunStats } from './run-result';
 import type { Scorer } from './scorer';
 import type { Segment } from './timeline';
 
-/** Playback counts as practice time from a hit until this long after it. */
+/** Playback counts as practice time from a hit until this long after it, or until it stops. */
 const MAX_COUNTED_IDLE_MS = 10_000;
 
-/** The engine's state when a result is taken. `rate` stands for both rates of a run that has not played yet. */
+/** The engine's state when a result is taken. `rate` is the `minRate` and `maxRate` of a run that has not played yet. */
 type ResultContext = Pick<RunResult, 'isStepMode' | 'isComplete'> &
   Pick<Performance, 'notes' | 'settings'> & { rate: number };
 
@@ -46,6 +46,7 @@ export class Run {
 
   recordTransportEvent(event: TransportEvent): void {
     this.transportEvents.addEntry({ ...event, hitCount: this.hitCount });
+    if (event.kind === 'stop') this.idleMs = MAX_COUNTED_IDLE_MS;
   }
 
   /** Call when a setting that affects judging changes. */

@@ -64,6 +64,15 @@ test('a loop stops adding practice time ten seconds after the last hit', () => {
   expect(engine.getResult().durationMs).toBeCloseTo(11_500, -2);
 });
 
+test('after a pause, practice time counts only from the next hit', () => {
+  const { engine, hits, advanceTo } = startLoop({ snare: 'xxxx' });
+  advanceTo(2000, hits);
+  engine.pausePlayback();
+  engine.startPlayback();
+  advanceTo(20_000);
+  expect(engine.getResult().durationMs).toBeCloseTo(2000, -2);
+});
+
 test('with startsJudgingAtFirstHit, the notes between the last hit and a pause do not count', () => {
   const { engine, hits, advanceTo } = startLoop({ snare: 'xxxx' }, { startsJudgingAtFirstHit: true });
   advanceTo(3900, hits);
