@@ -82,10 +82,13 @@ export class KeyedStore<Value = unknown> {
     this.nextSequence = (locations.at(-1)?.entry.sequence ?? -1) + 1;
     this.locationsByKey.clear();
     for (const location of locations) {
-      location.shard.entries.add(location.entry);
+      const { entry, shard } = location;
+      shard.entries.add(entry);
       // A key is in two shards if it was set while the first was unreadable. The older entry stays stored.
-      this.locationsByKey.delete(location.entry.key);
-      this.locationsByKey.set(location.entry.key, location);
+      const olderValue = this.getValue(entry.key);
+      if (olderValue !== undefined) entry.value = this.definition.mergeValues?.(olderValue, entry.value) ?? entry.value;
+      this.locationsByKey.delete(entry.key);
+      this.locationsByKey.set(entry.key, location);
     }
   }
 

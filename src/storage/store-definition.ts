@@ -38,6 +38,8 @@ type KeyedOptions<Value> = CommonOptions & {
   maxEntryCount: number;
   /** The default suits values of up to 5 KB. A shard over 1.5 MB is not saved. */
   entriesPerShard?: number;
+  /** Combines a value with the `newer` one that was set while its shard was unreadable. It must be idempotent. */
+  mergeValues?(older: Value, newer: Value): Value;
 };
 
 /** The stored state of a keyed store is a list of these, the least recently changed first. */

@@ -39,6 +39,24 @@ export function findPartProgress(entries: readonly SongProgress[], part: PartRef
   return entries.find((entry) => isSamePart(entry, part));
 }
 
+/** Returns `newer` with the parts and the higher bests of `older`. Both are the entries of one file. */
+export function mergeFileProgress(older: readonly SongProgress[], newer: readonly SongProgress[]): SongProgress[] {
+  const merged = newer.map((entry) => {
+    const previous = findPartProgress(older, entry) ?? UNPLAYED;
+    const { bestScore, bestScoreAccuracy } = previous.bestScore > entry.bestScore ? previous : entry;
+    return {
+      ...entry,
+      bestScore,
+      bestScoreAccuracy,
+      bestAccuracy: Math.max(previous.bestAccuracy, entry.bestAccuracy),
+      maxCombo: Math.max(previous.maxCombo, entry.maxCombo),
+      playCount: Math.max(previous.playCount, entry.playCount),
+      isStepModeCompleted: previous.isStepModeCompleted || entry.isStepModeCompleted,
+    };
+  });
+  return [...merged, ...older.filter((entry) => !findPartProgress(newer, entry))];
+}
+
 /** Counts a play in the file's `entries`, which are ordered with the most recently played first. */
 export function addSongRun(
   entries: readonly SongProgress[],

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIBRARY_LIMITS } from '@/lib/library/library-item';
-import { type SongProgress, songProgressSchema } from '@/lib/progress/song-progress';
+import { mergeFileProgress, type SongProgress, songProgressSchema } from '@/lib/progress/song-progress';
 
 import { defineKeyedStore, defineMigration } from '../store-definition';
 
@@ -26,6 +26,7 @@ export const songProgressDefinition = defineKeyedStore<readonly SongProgress[]>(
   version: 2,
   valueSchema: z.array(songProgressSchema),
   maxEntryCount: LIBRARY_LIMITS.itemCount,
+  mergeValues: mergeFileProgress,
   migrations: [
     defineMigration({
       fromVersion: 1,

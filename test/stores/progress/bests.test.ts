@@ -2,13 +2,13 @@ import { removeDoubleKicks } from '@/lib/formats/song/remove-double-kicks';
 import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
 import { getPartReference } from '@/lib/progress/part-reference';
 import { findPartProgress } from '@/lib/progress/song-progress';
-import { loadPersistentStores } from '@/storage/persistent-store';
+import { loadPersistentStores, waitForWrites } from '@/storage/persistent-store';
 import { recordRun } from '@/stores/progress/record-run';
 import { getFileProgress } from '@/stores/progress/song-progress-store';
 import { getSheetFile } from '@/stores/sheet-file-store';
 
 import { createSheetActivity, createSongActivity } from '../../support/activities';
-import { createMemoryKeyValueStore } from '../../support/memory-key-value-store';
+import { createMemoryKeyValueStore, failKeys } from '../../support/memory-key-value-store';
 import { createRunResult, createStepRunResult } from '../../support/progress-state';
 
 const SONG = createSongActivity();
@@ -31,6 +31,19 @@ test('a song reports a new best only for a higher score', () => {
 test('sheet music, whose results show no score, reports a new best only for a higher accuracy', () => {
   recordRun(SHEET, createRunResult({ score: 800, accuracy: 0.9 }));
   expect(recordRun(SHEET, createRunResult({ score: 900, accuracy: 0.7 })).isNewBest).toBe(false);
+});
+
+test('a best survives a worse run that was played while its shard was unreadable', async () => {
+  const keyValueStore = createMemoryKeyValueStore();
+  await loadPersistentStores(keyValueStore);
+  recordSongRun({ score: 900, accuracy: 0.9 });
+  await waitForWrites();
+  failKeys(keyValueStore, 'readValue', /song-progress/);
+  await loadPersistentStores(keyValueStore);
+  recordSongRun({ score: 400, accuracy: 0.5 });
+  await waitForWrites();
+  await loadPersistentStores(createMemoryKeyValueStore(Object.fromEntries(keyValueStore.entries)));
+  expect(getSongProgress()).toMatchObject([{ bestScore: 900, bestScoreAccuracy: 0.9, bestAccuracy: 0.9 }]);
 });
 
 test('the best score, accuracy and combo are kept separately', () => {
