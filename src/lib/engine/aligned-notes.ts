@@ -3,7 +3,7 @@ import type { Bar, NoteEvent, Score } from '../score/score';
 import { convertMsToTick } from '../score/tempo-map';
 
 /** A human-played note that precedes a bar line by less than this, just under a 32nd note, is that downbeat. */
-const MAX_LEAD_QUARTERS = 0.1;
+export const MAX_LEAD_QUARTERS = 0.1;
 const MAX_LEAD_MS = 70;
 /** A note exactly one 64th or one 32nd triplet before a bar line is written there. */
 const WRITTEN_NOTES_PER_QUARTER = [12, 16];

@@ -1,3 +1,4 @@
+import { MAX_LEAD_QUARTERS } from '../engine/aligned-notes';
 import { quantizeNotes } from '../notation/quantize';
 import { analyzeTimingFeel } from '../notation/timing-feel';
 import { LANE_IDS, type LaneId, TIMEKEEPING_LANES } from '../score/lanes';
@@ -23,7 +24,8 @@ export type GrooveChord = {
 function groupFirstBars({ bars, drumParts, ticksPerQuarter }: Score): Map<number, NoteEvent[]> {
   const notesByBar = new Map<number, NoteEvent[]>();
   for (const note of drumParts[0].notes) {
-    const isEarly = note.bar + 1 < bars.length && bars[note.bar].endTick - note.tick < ticksPerQuarter / 10;
+    const isEarly =
+      note.bar + 1 < bars.length && bars[note.bar].endTick - note.tick < MAX_LEAD_QUARTERS * ticksPerQuarter;
     const barIndex = isEarly ? note.bar + 1 : note.bar;
     const notes = notesByBar.get(barIndex);
     if (notes) notes.push(note);

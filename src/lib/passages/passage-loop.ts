@@ -1,10 +1,8 @@
 import type { Passage } from './find-passages';
+import { MAX_LEAD_QUARTERS } from '../engine/aligned-notes';
 import type { RunResult } from '../engine/run-result';
 import { clamp } from '../math';
 import type { BarRange, NoteEvent, Score } from '../score/score';
-
-/** In quarter notes. A played note this near to the next bar line belongs to the next bar. */
-const EARLY_NOTE_TOLERANCE = 0.1;
 
 /** Returns the passage's example with its lead-in bar. */
 export function getPassageLoop({ example }: Passage): BarRange {
@@ -21,7 +19,7 @@ export function isPassageResult(passage: Passage, { barCounts }: Pick<RunResult,
 /** Returns a score of the bars in `range` for printing. Ticks and times keep their values in `score`. */
 export function buildExcerpt(score: Score, notes: readonly NoteEvent[], { startBar, endBar }: BarRange): Score {
   const bars = score.bars.slice(startBar, endBar).map((bar) => ({ ...bar, written: undefined, pass: undefined }));
-  const toleranceTicks = EARLY_NOTE_TOLERANCE * score.ticksPerQuarter;
+  const toleranceTicks = MAX_LEAD_QUARTERS * score.ticksPerQuarter;
   const startTick = bars[0].startTick - toleranceTicks;
   const endTick = bars[bars.length - 1].endTick - toleranceTicks;
   const excerptNotes = notes
