@@ -4,7 +4,7 @@ import 'expo';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 
 import { emulateNativeTouches } from './emulate-native-touches';
-import { keepHiddenScreenLayout } from './keep-hidden-screen-layout';
+import { preserveHiddenScreenLayout } from './preserve-hidden-screen-layout';
 import { rasterizeStaticCanvases } from './rasterize-static-canvases';
 
 async function startPreview(): Promise<void> {
@@ -12,7 +12,7 @@ async function startPreview(): Promise<void> {
   await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
   const { registerDevApp } = await import('./register-dev-app');
   emulateNativeTouches();
-  keepHiddenScreenLayout();
+  preserveHiddenScreenLayout();
   rasterizeStaticCanvases();
   registerDevApp();
 }

@@ -11,7 +11,7 @@ async function copyRules(modConfig) {
   return modConfig;
 }
 
-function referenceRules(modConfig) {
+function addRulesToManifest(modConfig) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
   application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
   return modConfig;
@@ -19,5 +19,5 @@ function referenceRules(modConfig) {
 
 /** Excludes app data from device-to-device transfer, which ignores `allowBackup` from Android 12. */
 module.exports = function withDataExtractionRules(config) {
-  return withAndroidManifest(withDangerousMod(config, ['android', copyRules]), referenceRules);
+  return withAndroidManifest(withDangerousMod(config, ['android', copyRules]), addRulesToManifest);
 };

@@ -9,7 +9,7 @@ import { chooseBrowserFiles } from './browser-files';
 import { CHOSEN_DIRECTORY_NAME, type MemoryFileStore } from './memory-file-store';
 import type { DevServices } from '../create-dev-services';
 
-/** Stands in for the device's file manager. The library shows a change after Refresh. */
+/** Simulates the device's file manager. The library shows a change after Refresh. */
 export function FileControls({ services }: { services: DevServices }): ReactElement | null {
   const { controls } = services.fileStore;
   return controls && <MemoryFileControls store={controls} />;

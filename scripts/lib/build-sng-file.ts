@@ -4,7 +4,7 @@ const VERSION = 1;
 const MASK = Uint8Array.from({ length: 16 }, (_, index) => 0xa5 ^ (index * 13));
 const UINT64_BYTES = 8;
 
-/** Writes a .sng container that holds `metadata` in place of song.ini. */
+/** Writes a .sng container that holds `metadata` instead of song.ini. */
 export function buildSngFile(metadata: Record<string, string>, files: SongFiles): Uint8Array {
   const header = Buffer.concat([Buffer.from('SNGPKG'), encodeInteger(VERSION, 4), MASK]);
   const metadataSection = encodeSection(
@@ -22,19 +22,19 @@ export function buildSngFile(metadata: Record<string, string>, files: SongFiles)
       }),
     );
   const dataOffset = header.length + metadataSection.length + encodeIndex(0).length + UINT64_BYTES;
-  const dataSection = prefixLength(Buffer.concat(contents), UINT64_BYTES);
+  const dataSection = prependByteLength(Buffer.concat(contents), UINT64_BYTES);
   return new Uint8Array(Buffer.concat([header, metadataSection, encodeIndex(dataOffset), dataSection]));
 }
 
 function encodeSection(records: readonly Buffer[]): Buffer {
-  return prefixLength(Buffer.concat([encodeInteger(records.length, UINT64_BYTES), ...records]), UINT64_BYTES);
+  return prependByteLength(Buffer.concat([encodeInteger(records.length, UINT64_BYTES), ...records]), UINT64_BYTES);
 }
 
 function encodeString(text: string, lengthBytes: number): Buffer {
-  return prefixLength(Buffer.from(text), lengthBytes);
+  return prependByteLength(Buffer.from(text), lengthBytes);
 }
 
-function prefixLength(body: Buffer, lengthBytes: number): Buffer {
+function prependByteLength(body: Buffer, lengthBytes: number): Buffer {
   return Buffer.concat([encodeInteger(body.length, lengthBytes), body]);
 }
 

@@ -12,10 +12,10 @@ type ActiveKit = {
 
 export const NO_ACTIVE_KIT: ActiveKit = { kitName: null, laneSubstitutions: {}, lossStatus: null };
 
-/** What players need to know about the connected kit. The kit feature keeps it current. */
+/** The state of the connected kit, which `src/input/kit` updates and the players read. */
 export const useActiveKitStore = create<ActiveKit>(() => NO_ACTIVE_KIT);
 
-/** False while the user plays on touch pads in place of a lost kit, even if another device is connected. */
+/** False while the user plays on touch pads instead of a lost kit, even if another device is connected. */
 export function useIsKitConnected(): boolean {
   return useActiveKitStore((kit) => kit.kitName !== null && kit.lossStatus !== 'touch');
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type SalvagedState, salvageState } from './salvage-state';
+import { type RecoveredState, recoverState } from './recover-state';
 import type { ReadOtherState, StoreDefinition } from './store-definition';
 
 export const recordSchema = z.object({ version: z.int().min(1), state: z.unknown() });
@@ -20,7 +20,7 @@ export function decodeRecord<State>(
   { name, version, migrations, schema, initialState }: RecordFormat<State>,
   record: StoredRecord,
   findState: FindState,
-): SalvagedState<State> {
+): RecoveredState<State> {
   if (record.version > version) throw new Error(`version ${record.version} of ${name} exceeds ${version}`);
   let { state } = record;
   let isWhole = true;
@@ -29,10 +29,10 @@ export function decodeRecord<State>(
     if (!migration) throw new Error(`${name} has no migration with fromVersion ${fromVersion}`);
     const readOtherState: ReadOtherState = (otherName, otherSchema) =>
       otherSchema.safeParse(findState(otherName, fromVersion)).data;
-    const salvaged = salvageState(migration.schema, state, initialState);
-    isWhole &&= salvaged.isWhole;
-    state = migration.migrateState(salvaged.state, readOtherState);
+    const recovered = recoverState(migration.schema, state, initialState);
+    isWhole &&= recovered.isWhole;
+    state = migration.migrateState(recovered.state, readOtherState);
   }
-  const salvaged = salvageState(schema, state, initialState);
-  return { state: salvaged.state, isWhole: isWhole && salvaged.isWhole };
+  const recovered = recoverState(schema, state, initialState);
+  return { state: recovered.state, isWhole: isWhole && recovered.isWhole };
 }

@@ -28,7 +28,7 @@ const DEFAULT_SHEET_FILE: SheetFile = {
 
 const sheetFileStore = getKeyedStore(sheetFilesDefinition);
 
-/** Returns what the sheet player remembers about one file. */
+/** Returns the sheet player's stored state for one file. */
 export function getSheetFile(storageKey: string): SheetFile {
   return sheetFileStore.getValue(storageKey) ?? DEFAULT_SHEET_FILE;
 }

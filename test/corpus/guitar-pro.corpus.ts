@@ -61,7 +61,7 @@ function getDelayedNoteCount({ caveats = [] }: ExpectedFile): number {
   return Number(/(\d+) main notes are delayed/.exec(caveats.join())?.[1] ?? 0);
 }
 
-/** Returns true when `expected` is a grace or roll stroke that `note` stands for. */
+/** Returns true when `expected` is a grace or roll stroke that `note` represents. */
 function isOrnamentStroke({ timeMs, lane, kind }: ExpectedNote, note: NoteEvent): boolean {
   if (!kind || !note.ornament || (lane !== note.lane && lane !== note.graceLane)) return false;
   if (kind === 'grace') return Math.abs(note.timeMs - timeMs) <= MAX_GRACE_DISTANCE_MS;
@@ -82,7 +82,7 @@ function pairNotes(actualNotes: NoteEvent[], expectedNotes: ExpectedNote[]) {
     .filter((expected) => !actualNotes.some((note) => isOrnamentStroke(expected, note)))
     // A grace stroke that no main note can carry is a note of its own at the written time.
     .filter((expected) => !(expected.kind === 'grace' && takeActualNote(expected, 0, MAX_GRACE_DISTANCE_MS)));
-  // An on-beat grace note has already taken the flam that stands for its delayed main note.
+  // An on-beat grace note has already taken the flam that represents its delayed main note.
   const isDelayed = (expected: ExpectedNote): boolean =>
     takeActualNote(expected, MAX_GRACE_DELAY_MS) ||
     actualNotes.some(({ timeMs, lane, ornament }) => {

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { inputEvents } from '@/input/input-events';
 import { useHistoryStore } from '@/stores/progress/progress-stores';
 
-import { findOvergrownRows } from './support/find-overgrown-rows';
+import { findStretchedRows } from './support/find-stretched-rows';
 import { mockDrumModule } from './support/mock-drum-module';
 import { killAndRelaunchApp, launchApp, openRoute } from './support/production-app';
 import { bringAppToForeground, sendAppToBackground } from '../support/app-state';
@@ -72,7 +72,7 @@ describe('a run that is sent to the background', () => {
     await pressButton('Review this take');
     await advanceTime(100);
     expect(screen.getByRole('radio', { name: 'Mine' })).toBeOnTheScreen();
-    expect(findOvergrownRows(screen.toJSON())).toEqual([]);
+    expect(findStretchedRows(screen.toJSON())).toEqual([]);
   });
 
   test('is recorded once, with its time, after the app is killed and relaunched twice', async () => {

@@ -5,7 +5,7 @@ import { clearLog, readLog } from '@/logging/logger';
 import { createDeviceFileStore } from '@/services/files/device-file-store';
 import { updateSettings } from '@/stores/settings-store';
 
-import { findOvergrownRows } from './support/find-overgrown-rows';
+import { findStretchedRows } from './support/find-stretched-rows';
 import { launchApp, openRoute } from './support/production-app';
 import { ROUTE_URLS, SONG_BYTES, SONG_PATH } from './support/routes';
 import { mockDocumentCreation, mockTreePicker } from '../services/files/mock-document-tree';
@@ -48,5 +48,5 @@ test.each(ROUTE_URLS)('%s opens without a fault', async (url) => {
   expect((await readLog()).filter(({ level }) => level !== 'info')).toEqual([]);
   expect(console.error).not.toHaveBeenCalled();
   expect(screen.queryAllByText('Page not found')).toHaveLength(0);
-  expect(findOvergrownRows(screen.toJSON())).toEqual([]);
+  expect(findStretchedRows(screen.toJSON())).toEqual([]);
 });

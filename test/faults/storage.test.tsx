@@ -28,7 +28,7 @@ function killApp({ keyValueStore, fileStore }, url = '/') {
   return restartApp({ ...createTestServices(), fileStore, keyValueStore: storedCopy }, url);
 }
 
-function blockForever() {
+function createPendingPromise() {
   return new Promise(() => undefined);
 }
 
@@ -49,7 +49,7 @@ describe('the stars of a lesson', () => {
     jest
       .spyOn(services.keyValueStore, 'writeValue')
       .mockImplementationOnce(writeValue)
-      .mockImplementation(blockForever);
+      .mockImplementation(createPendingPromise);
     await waitForRunEnd();
     await killApp(services);
     expect(useProfileStore.getState()).toMatchObject({ xp: 30, lessons: { 'hihat-1': { stars: 3 } } });
@@ -96,7 +96,7 @@ test.each([
   const services = await renderHome();
   const { fileStore } = services;
   await fileStore.addFiles({ 'new.mid': buildGrooveMidi('New') });
-  const blockedMethod = jest.spyOn(fileStore[directoryName], methodName).mockImplementationOnce(blockForever);
+  const blockedMethod = jest.spyOn(fileStore[directoryName], methodName).mockImplementationOnce(createPendingPromise);
   act(() => void refreshLibrary(fileStore));
   await advanceTime(0);
   expect(blockedMethod).toHaveBeenCalled();

@@ -74,7 +74,7 @@ export function disconnectKit(midiInput: MidiInput, source: MidiSource): Promise
 }
 
 /** Disconnects `kit` and deletes its settings. Returns the function that restores both. */
-export function forgetKit(midiInput: MidiInput, kit: KnownKit): () => void {
+export function removeKit(midiInput: MidiInput, kit: KnownKit): () => void {
   const openDevices = listOpenDevices(kit.name);
   for (const device of openDevices) void closeDevice(midiInput, device);
   deleteKnownKit(kit.name);

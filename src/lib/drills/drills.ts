@@ -37,7 +37,7 @@ function listStrokes({ figure, beatCount, lane, startBeat }: TimedFigure): Strok
   });
 }
 
-/** After a fill, the crash takes the place of the first beat's hi-hat, which leaves time to return to it. */
+/** After a fill, the crash replaces the first beat's hi-hat, which leaves time to return to it. */
 function listCymbalStrokes({ beatCount, startBeat }: TimedFigure, cymbal: Figure, followsFill: boolean): Stroke[] {
   return Array.from({ length: beatCount }, (_, beat) => {
     const isCrash = followsFill && beat === 0;

@@ -10,7 +10,7 @@ export type EngineSettings = {
   silentBars: { audibleCount: number; silentCount: number } | null;
   /** Mutes the written drums outside a demo. They are still judged. */
   isDrumless: boolean;
-  /** Sounded in place of the written drums, sorted by `timeMs`. */
+  /** Sounded instead of the written drums, sorted by `timeMs`. */
   audibleNotes: readonly AlignedNote[] | null;
   /** Plays no drum voice at all; a demo uses one click pitch per lane. */
   useKitSounds: boolean;

@@ -16,7 +16,7 @@ export type HitEvents = {
 /** Everything that a player plays: the live kits and touch pads, or a replay. */
 export type HitSource = Subscribable<HitEvents>;
 
-/** Returns the hit to judge in place of `hit`. */
+/** Returns the hit to judge instead of `hit`. */
 export type HitInterceptor = (hit: LaneHit) => LaneHit;
 
 export const STROKE_KINDS = ['hit', 'softHit', 'pedal'] as const;

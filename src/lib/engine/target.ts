@@ -30,7 +30,7 @@ export type Target = TargetNote & {
   noteIndices: readonly number[];
   judgement: NoteJudgement | null;
   remainingHitCount: number;
-  /** Its hit could also be an extra stroke on the previous note, so a nearer hit can still take its place. */
+  /** Its hit could also be an extra stroke on the previous note, so a nearer hit can still replace it. */
   isProvisional: boolean;
 };
 

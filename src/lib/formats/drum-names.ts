@@ -1,4 +1,4 @@
-/** The General MIDI note that a name stands for. `isGeneric` marks a hi-hat or tom whose name does not say which. */
+/** The General MIDI note that a name represents. `isGeneric` marks a hi-hat or tom whose name does not say which. */
 export type NamedDrum = { key: number; isGeneric: boolean };
 
 /** The first match wins, so specific names precede the general ones. */
@@ -38,14 +38,14 @@ const NAME_PATTERNS: [pattern: RegExp, key: number, isGeneric?: boolean][] = [
 
 const KIT_NAME = /drum.?(set|kit)|drum\.group|\bdrums?\b|\bkit\b|batt?er[ií][ae]|schlagzeug|ドラム|барабан|ударн/i;
 
-/** Returns the single drum or percussion instrument that `name` stands for. */
+/** Returns the single drum or percussion instrument that `name` represents. */
 export function findNamedDrum(name: string): NamedDrum | undefined {
   const words = name.toLowerCase().replace(/_/g, ' ');
   const match = NAME_PATTERNS.find(([pattern]) => pattern.test(words));
   return match && { key: match[1], isGeneric: match[2] ?? false };
 }
 
-/** Returns true when `name` stands for a whole drum kit. */
+/** Returns true when `name` represents a whole drum kit. */
 export function isKitName(name: string): boolean {
   return KIT_NAME.test(name.replace(/_/g, ' ')) && !findNamedDrum(name);
 }

@@ -3,7 +3,7 @@ import type { Emitter } from 'nanoevents';
 import type { KitEvent } from './kit-decoder';
 import type { HitEvents } from '../engine/hit-source';
 
-/** Emits `event` as the `HitSource` event that it stands for. Double triggers and unmapped notes have none. */
+/** Emits `event` as the `HitSource` event that it represents. Double triggers and unmapped notes have none. */
 export function emitKitEvent(emitter: Emitter<HitEvents>, event: KitEvent, latencyMs: number): void {
   if (event.kind === 'hit' || event.kind === 'belowMinVelocity') {
     const { target, voice, velocity, timestampMs, isPenaltyExempt } = event;

@@ -20,7 +20,7 @@ const COLUMN_GAP = 0.42;
 const BAR_START_PADDING = 1.2;
 const BAR_END_PADDING = 0.85;
 const MULTI_BAR_REST_WIDTHS = { minAdvance: 10, idealAdvance: 18 };
-/** Per bar that the mark stands for. */
+/** Per bar that the mark represents. */
 const BAR_REPEAT_WIDTHS = { minAdvance: 7, idealAdvance: 13 };
 
 /** Measures one printed bar, whose first playing starts with `playedBar`. */

@@ -39,7 +39,7 @@ export function* planBars({ score, part, playedBars, feel }: PlanInput, options:
 
   let sectionStart = 0;
 
-  /** Returns the number of bars that a bar-repeat mark at `index` stands for, or 0. */
+  /** Returns the number of bars that a bar-repeat mark at `index` represents, or 0. */
   function getRepeatLength(index: number): number {
     const { written } = getMusic(index).bar;
     const startsPhrase = (index - sectionStart) % PHRASE_BAR_COUNT === 0;

@@ -12,7 +12,7 @@ export type Notehead = {
   /** The main stroke, which selects the marks. */
   note: Omit<NoteEvent, 'lane'>;
   symbol: NoteSymbol;
-  /** Every note that this notehead stands for, played grace strokes included. Empty when it is tied or has no lane. */
+  /** Every note that this notehead represents, played grace strokes included. Empty when it is tied or has no lane. */
   noteIndices: number[];
   /** Continues a roll or a sustained note, and is not struck. */
   isTied: boolean;

@@ -11,7 +11,7 @@ type SheetLines = { systems: readonly SystemFrame[]; visits: readonly SystemVisi
 /** Lengths are in staff spaces. */
 export type SheetViewport = SheetLines & { height: number; loop: BarRange | null };
 
-/** The next line to play, drawn at page y `top` in place of the lines from there on. */
+/** The next line to play, drawn at page y `top` instead of the lines from there on. */
 export type LinePreview = { frame: SystemFrame; top: number };
 
 export function findSystemAtY(systems: readonly SystemFrame[], y: number): number {

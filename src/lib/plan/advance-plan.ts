@@ -29,7 +29,7 @@ function isAttempt(assignment: Assignment, run: RunRecord): boolean {
     case 'passage': {
       if (activity.kind !== 'sheet' || !activity.passage || activity.storageKey !== assignment.storageKey) return false;
       const { id, outline } = activity.passage;
-      // Any passage stands in for one that the assignment does not name, or that the file no longer has.
+      // Any passage substitutes for one that the assignment does not name, or that the file no longer has.
       const assignedId = outline.find((passage) => passage.id === assignment.passage?.id)?.id ?? id;
       const isLongEnough = run.cleanTempo !== null || sumPracticeMs(run.practiceMsByDay) >= MIN_PASSAGE_RUN_MS;
       return id === assignedId && isLongEnough && !run.isStepMode;

@@ -25,7 +25,7 @@ const LANE_UNIT_IDS: Partial<Record<LaneId, readonly LessonUnitId[]>> = {
 type LessonAssignment = AssignmentOfKind<'lesson'>;
 type PassedLesson = { id: string; unit: LessonUnitId; review: Review };
 
-/** A lesson from format version 1 has no review, so its best run stands in for the latest one. */
+/** A lesson from format version 1 has no review, so its best run substitutes for the latest one. */
 function getLessonReview({ profile, reviews }: Student, lessonId: string): Review {
   const { completedAt = new Date(0).toISOString(), bestAccuracy } = profile.lessons[lessonId];
   return reviews.lessons[lessonId] ?? scheduleReview(null, completedAt, gradeLessonAccuracy(bestAccuracy), 100);
@@ -88,7 +88,7 @@ export function listLessonReviews(student: Student): { due: LessonAssignment[]; 
 }
 
 /** Returns the furthest passed lesson at its written tempo, or nothing without one. */
-export function listComebackLessons(student: Student): LessonAssignment[] {
+export function listLessonsAfterBreak(student: Student): LessonAssignment[] {
   return listPassedLessons(student)
     .slice(-1)
     .map(({ id }) => ({ kind: 'lesson', lessonId: id, tempoLevel: 1, reason: 'comeback', minutes: 1 }));

@@ -22,10 +22,10 @@ function reduceBpm(bpm: number, stepCount: number): number {
 function selectTempo(
   rudimentId: number,
   review: Review,
-  isComeback: boolean,
+  isAfterBreak: boolean,
 ): Pick<RudimentAssignment, 'bpm' | 'reason'> {
   const { grade, tempo } = review;
-  if (isComeback) return { bpm: reduceBpm(tempo, 2), reason: 'comeback' };
+  if (isAfterBreak) return { bpm: reduceBpm(tempo, 2), reason: 'comeback' };
   if (grade === 'poor') return { bpm: reduceBpm(tempo, 2), reason: 'retry' };
   if (grade === 'fair') return { bpm: reduceBpm(tempo, 1), reason: 'polish' };
   const isBelowGoal = tempo < Math.max(...listGoalBpms(rudimentId));
@@ -42,7 +42,7 @@ function assignUnreviewedRudiment({ rudiments }: Student, rudimentId: number): R
 /** Returns every rudiment, the best warm-up first. New ones follow the suggested order. */
 export function listRudimentAssignments(student: Student): RudimentAssignment[] {
   const { reviews, todayKey } = student;
-  const isComeback = isReturningFromBreak(student);
+  const isAfterBreak = isReturningFromBreak(student);
   const ids = RUDIMENT_STAGES.flatMap((stage): readonly number[] => stage.ids);
   const reviewed = sortByUrgency(
     ids.filter((id) => id in reviews.rudiments).map((id) => ({ id, review: reviews.rudiments[id] })),
@@ -51,14 +51,16 @@ export function listRudimentAssignments(student: Student): RudimentAssignment[] 
   const assignments = reviewed.map(({ id, review }): RudimentAssignment => ({
     kind: 'rudiment',
     rudimentId: id,
-    ...selectTempo(id, review, isComeback),
+    ...selectTempo(id, review, isAfterBreak),
     minutes: 1,
   }));
   const unreviewed = ids.filter((id) => !(id in reviews.rudiments)).map((id) => assignUnreviewedRudiment(student, id));
   const dueCount = reviewed.filter(({ review }) => isReviewDue(review, todayKey)).length;
   const isNewRudimentDay =
-    !isComeback && listEarlierDays(student).length % NEW_RUDIMENT_PERIOD === 0 && assignments.at(0)?.reason !== 'retry';
-  const precedingCount = isComeback || reviewed.length >= MIN_ROTATION_COUNT ? reviewed.length : dueCount;
+    !isAfterBreak &&
+    listEarlierDays(student).length % NEW_RUDIMENT_PERIOD === 0 &&
+    assignments.at(0)?.reason !== 'retry';
+  const precedingCount = isAfterBreak || reviewed.length >= MIN_ROTATION_COUNT ? reviewed.length : dueCount;
   const newIndex = isNewRudimentDay ? 0 : precedingCount;
   return [
     ...assignments.slice(0, newIndex),

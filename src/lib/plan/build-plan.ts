@@ -1,4 +1,4 @@
-import { listComebackLessons, listLaneLessons, listLessonReviews, listNextLessons } from './assign-lessons';
+import { listLessonsAfterBreak, listLaneLessons, listLessonReviews, listNextLessons } from './assign-lessons';
 import { listPassageAssignments } from './assign-passages';
 import { listRudimentAssignments } from './assign-rudiments';
 import { type Assignment, type Plan, type PlanLength, sumMinutes } from './plan';
@@ -37,7 +37,7 @@ function listCandidates(student: Student, lengthMinutes: PlanLength): Assignment
   const [warmUp, ...otherRudiments] = listRudimentAssignments(student).slice(0, rudimentCount);
   const nextLessons = listNextLessons(student);
   const { due, early } = listLessonReviews(student);
-  const isComeback = isReturningFromBreak(student);
+  const isAfterBreak = isReturningFromBreak(student);
   // The offset changes daily, so a short plan gives its last minute to each list in turn.
   const dueWork = interleaveLists(
     [listPassageAssignments(student, passageMinutes), listLaneLessons(student), due.slice(0, reviewCount)],
@@ -47,10 +47,10 @@ function listCandidates(student: Student, lengthMinutes: PlanLength): Assignment
     { ...warmUp, minutes: warmUpMinutes },
     ...nextLessons.slice(0, 1),
     ...listDrills(student, drillMinutes),
-    ...(isComeback ? listComebackLessons(student) : []),
+    ...(isAfterBreak ? listLessonsAfterBreak(student) : []),
     ...dueWork,
     ...otherRudiments,
-    ...(isComeback ? [] : nextLessons.slice(1)),
+    ...(isAfterBreak ? [] : nextLessons.slice(1)),
     ...due,
     ...early,
   ];

@@ -37,7 +37,7 @@ const assignmentSchema = z.discriminatedUnion('kind', [
     laneBias: laneBiasSchema.optional(),
   }),
   z.object({ ...stepShape, kind: z.literal('drill'), lineCount: z.int().min(1) }),
-  /** A null `passage` stands for the hardest one, and a null `partName` for the part that was open last. */
+  /** A null `passage` represents the hardest one, and a null `partName` for the part that was open last. */
   z.object({
     ...stepShape,
     kind: z.literal('passage'),

@@ -124,6 +124,6 @@ export function addLessonMedal(profile: Profile, lessonId: string, accuracy: num
 /** Returns the adapted drill level, or before the first drill the highest level that the course has taught. */
 export function getDueDrillLevel(profile: Profile): number {
   const nextLessonIndex = getNextLessonIndex(profile);
-  const taughtLevelCount = DRILL_LEVEL_LESSON_IDS.filter((id) => getLessonIndex(id) < nextLessonIndex).length;
-  return profile.drills.level ?? Math.max(1, taughtLevelCount);
+  const coveredLevelCount = DRILL_LEVEL_LESSON_IDS.filter((id) => getLessonIndex(id) < nextLessonIndex).length;
+  return profile.drills.level ?? Math.max(1, coveredLevelCount);
 }

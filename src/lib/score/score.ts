@@ -50,7 +50,7 @@ export type DrumPart = {
   notes: NoteEvent[];
   /** The other percussion that is written in this part, sorted by `timeMs`. A backing track sounds it. */
   percussionNotes?: PercussionNote[];
-  /** By `WrittenBar.index`: how many bars back the bar is that a bar-repeat mark stands for, or 0 without a mark. */
+  /** By `WrittenBar.index`: how many bars back the bar is that a bar-repeat mark represents, or 0 without a mark. */
   barRepeatDistances?: number[];
   /** True for a part that holds the notes of all the others. */
   isUnion?: boolean;
@@ -141,7 +141,7 @@ export type Score = TempoMap & {
   backingTracks: BackingTrack[];
   /** Passages in which the player may play anything, such as a big rock ending. */
   freePlaySpans?: TimeSpan[];
-  /** The notes of drum tracks that stand for no known instrument. They are neither drawn nor sounded. */
+  /** The notes of drum tracks that represent no known instrument. They are neither drawn nor sounded. */
   omittedNoteCount?: number;
   midiReading?: MidiReading;
   /** The audio track of a Guitar Pro 8 file. `entryName` is in the file's archive; `syncPoints` are sorted. */

@@ -55,8 +55,8 @@ export function useSheetGestures({
   const maxScrollY = getMaxScrollY(viewport);
   const touchOrigin = useSharedValue({ x: 0, y: 0 });
   const loopDrag = useSharedValue<LoopDrag | null>(null);
-  const isCoasting = useSharedValue(false);
-  const wasCoasting = useSharedValue(false);
+  const isDecelerating = useSharedValue(false);
+  const wasDecelerating = useSharedValue(false);
   const pinchScale = useSharedValue(1);
 
   const convertToPagePoint = (touch: { x: number; y: number }): PagePoint => {
@@ -89,7 +89,7 @@ export function useSheetGestures({
     .maxPointers(1)
     .onBegin(({ x, y }) => {
       touchOrigin.set({ x, y });
-      wasCoasting.set(isCoasting.get());
+      wasDecelerating.set(isDecelerating.get());
       cancelAnimation(scrollY);
     })
     .onStart((event) => {
@@ -109,9 +109,9 @@ export function useSheetGestures({
       if (drag) {
         scheduleOnRN(finishDrag, isCompleted ? drag : null);
       } else if (isCompleted) {
-        isCoasting.set(true);
+        isDecelerating.set(true);
         scrollY.set(
-          withDecay({ velocity: -velocityY / staffSpace, clamp: [0, maxScrollY] }, () => isCoasting.set(false)),
+          withDecay({ velocity: -velocityY / staffSpace, clamp: [0, maxScrollY] }, () => isDecelerating.set(false)),
         );
       }
     });
@@ -121,7 +121,7 @@ export function useSheetGestures({
     .maxDistance(DRAG_THRESHOLD)
     .onEnd((event, isCompleted) => {
       // A tap on a moving page only stops it.
-      if (isCompleted && !wasCoasting.get()) scheduleOnRN(onTap, convertToPagePoint(event));
+      if (isCompleted && !wasDecelerating.get()) scheduleOnRN(onTap, convertToPagePoint(event));
     });
 
   const pinch = Gesture.Pinch()

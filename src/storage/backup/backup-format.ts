@@ -6,7 +6,7 @@ import { splitIntoChunks } from '@/lib/split-into-chunks';
 
 import { decodeRecord, recordSchema } from '../decode-record';
 import { encodeStore } from '../encode-record';
-import { salvageState } from '../salvage-state';
+import { recoverState } from '../recover-state';
 import type { StoreDefinition } from '../store-definition';
 import { STORE_DEFINITIONS } from '../store-list';
 
@@ -45,14 +45,14 @@ function indentLines(text: string, spaceCount: number): string {
 /** Omits invalid entries, because one of them would make `parseBackup` reject the whole file. */
 function* serializeState(definition: StoreDefinition, state: object): Generator<string> {
   if (definition.kind === 'record') {
-    const validState = salvageState(definition.schema, state, definition.initialState).state;
+    const validState = recoverState(definition.schema, state, definition.initialState).state;
     yield indentLines(JSON.stringify(validState, null, 2), 4);
     return;
   }
   let entryCount = 0;
   yield '[';
   for (const entries of splitIntoChunks(state as object[], ENTRIES_PER_CHUNK)) {
-    const validEntries = salvageState(definition.schema, entries, []).state;
+    const validEntries = recoverState(definition.schema, entries, []).state;
     yield validEntries.map((entry) => `${entryCount++ > 0 ? ',' : ''}\n      ${JSON.stringify(entry)}`).join('');
   }
   yield '\n    ]';

@@ -27,7 +27,7 @@ export function parseActivityV1(path: string, text: string, readOtherState: Read
   return { kind, ...readFileReference(id, readOtherState), difficulty };
 }
 
-/** Reads "104 BPM" or "80 %" in `text`. Text without a tempo stands for the written one, 100 %. */
+/** Reads "104 BPM" or "80 %" in `text`. Text without a tempo represents the written one, 100 %. */
 export function parseTempoV1(text: string): number {
   return Number(/(\d+) (BPM|%)/.exec(text)?.[1] ?? 100);
 }

@@ -28,7 +28,7 @@ const sheetFileSchema = version1FileSchema.extend({
   isLoopSuggested: z.boolean(),
   /** In playing order, with one entry per loop. */
   savedLoops: z.array(savedLoopSchema).max(MAX_SAVED_LOOP_COUNT),
-  /** The lanes that the app plays in place of the user. */
+  /** The lanes that the app plays instead of the user. */
   automaticLanes: z.array(z.enum(LANE_IDS)).max(LANE_IDS.length),
 });
 

@@ -44,7 +44,7 @@ function describeActivity(reference: ActivityReference, lookUpFile: FileLookup):
   }
 }
 
-/** Returns a look-up of the library item that a reference stands for now. Its identity changes when the library does. */
+/** Returns a look-up of the current library item of a reference. Its identity changes when the library does. */
 export function useFileLookup(): FileLookup {
   const items = useLibraryStore((state) => state.items);
   const keys = useStorageKeysStore();

@@ -60,7 +60,7 @@ function createTake({ score, notes, result }: EndedRun, { part }: TakeSummary): 
   return { score: { ...score, drumParts, backingTracks, midiReading: undefined }, performance: result.performance };
 }
 
-/** Also forgets the takes that the system purged, and deletes the private files that no take refers to. */
+/** Also removes the summaries of takes that the system purged, and deletes the private files that no take refers to. */
 async function storeTake(fileStore: FileStore, summary: TakeSummary, take: Take): Promise<void> {
   const bytes = encodeTake(take);
   const byteCount = bytes.length;
@@ -106,7 +106,7 @@ function getStoredTake(id: string): TakeSummary {
   return summary;
 }
 
-/** The file of a starred take can return with the app folder, so a missing one is forgotten only past the limit. */
+/** The file of a starred take can return with the app folder, so a missing one is removed only past the limit. */
 async function limitStarredTakes(fileStore: FileStore): Promise<void> {
   if (useTakesStore.getState().takes.filter(({ isStarred }) => isStarred).length <= TAKE_LIMITS.starredCount) return;
   const paths = new Set(await listTakePaths(fileStore));

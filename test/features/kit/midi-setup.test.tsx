@@ -63,20 +63,20 @@ describe('inputs', () => {
 });
 
 describe('forgetting a kit', () => {
-  async function forgetAdjustedKit() {
+  async function removeAdjustedKit() {
     await renderAppWithKit('/kit');
     act(() => updateKnownKit('TD-17', { missingLanes: ['tom3'] }));
     await pressButton('Forget TD-17');
   }
 
   test('clears its settings', async () => {
-    await forgetAdjustedKit();
+    await removeAdjustedKit();
     await pressButton('Connect TD-17');
     expect(findKnownKit('TD-17').missingLanes).toEqual([]);
   });
 
   test('can be undone', async () => {
-    await forgetAdjustedKit();
+    await removeAdjustedKit();
     await pressButton('Undo');
     expect(screen.getByText('USB · Connected')).toBeOnTheScreen();
     expect(findKnownKit('TD-17').missingLanes).toEqual(['tom3']);

@@ -1,4 +1,4 @@
-// Stands in for modules/document-tree and Android's local storage provider, on expo-file-system's in-memory files.
+// Simulates modules/document-tree and Android's local storage provider, on expo-file-system's in-memory files.
 // Those are keyed by URI, so every document of a tree is a direct child of `<tree>/document`.
 import { Directory, File } from 'expo-file-system';
 

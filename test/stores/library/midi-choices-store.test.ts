@@ -5,7 +5,7 @@ import {
   selectNoteMap,
 } from '@/stores/library/midi-choices-store';
 
-/** Each test has its own top directory, because the store lives as long as this file. */
+/** Each test has its own top directory, because the tests of this file share the store. */
 function createFiles(top: string) {
   const createFile = (path: string) => ({ path: `${top}/${path}`, fingerprint: `${top} ${path}` });
   return { first: createFile('Pack/1.mid'), nested: createFile('Pack/Fills/2.mid'), outside: createFile('3.mid') };

@@ -1,4 +1,4 @@
-/** Bytes in nested lists, so that a record reads as a list of its fields. `false` stands for an absent field. */
+/** Bytes in nested lists, so that a record reads as a list of its fields. `false` represents an absent field. */
 export type ByteFields = number | false | ByteFields[];
 
 export function flattenFields(fields: ByteFields): number[] {

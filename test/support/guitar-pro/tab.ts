@@ -82,7 +82,7 @@ export const SNARE = 38;
 export const HI_HAT = 42;
 export const LOW_TOM = 45;
 
-/** A number stands for a plain note with that fret. Without notes the beat is a rest. */
+/** A number represents a plain note with that fret. Without notes the beat is a rest. */
 export function createBeat(noteValue: number, notes: (number | TabNote)[], options: Partial<TabBeat> = {}): TabBeat {
   return { noteValue, notes: notes.map((note) => (typeof note === 'number' ? { fret: note } : note)), ...options };
 }

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { presentUndoToast } from '@/components/ui/toast-store';
 import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useServices } from '@/hooks/use-services';
-import { forgetKit } from '@/input/kit/device-connections';
+import { removeKit } from '@/input/kit/device-connections';
 import type { KnownKit } from '@/storage/definitions/kits';
 import { getKitProfile, useKnownKitsStore } from '@/stores/kits/known-kits-store';
 
@@ -16,8 +16,8 @@ export function KnownKitList(): ReactElement | null {
   const guardTap = useDoubleTapGuard();
   if (kits.length === 0) return null;
 
-  function forgetWithUndo(kit: KnownKit): void {
-    presentUndoToast(`${kit.name} forgotten`, forgetKit(midiInput, kit));
+  function removeKitWithUndo(kit: KnownKit): void {
+    presentUndoToast(`${kit.name} forgotten`, removeKit(midiInput, kit));
   }
 
   return (
@@ -33,7 +33,7 @@ export function KnownKitList(): ReactElement | null {
               label="Forget"
               accessibilityLabel={`Forget ${kit.name}`}
               variant="secondary"
-              onPress={() => guardTap(() => forgetWithUndo(kit))}
+              onPress={() => guardTap(() => removeKitWithUndo(kit))}
             />
           }
         />

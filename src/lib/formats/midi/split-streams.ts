@@ -13,7 +13,7 @@ export type SplitStreams = {
   selectableStreams: NoteStream[];
 };
 
-/** Separates drums from pitched notes. `drumTrackId` selects a stream on a melodic channel in place of detection. */
+/** Separates drums from pitched notes. `drumTrackId` selects a stream on a melodic channel instead of detection. */
 export function* splitStreams(
   { streams, channelStates }: MidiSequence,
   ticksPerQuarter: number,

@@ -32,15 +32,16 @@ export function readTrackChunks(bytes: Uint8Array, startOffset: number, trackCou
 }
 
 function readTrackChunk(bytes: Uint8Array, startOffset: number, declaredEndOffset: number): TrackChunk {
-  const cutAt = (endOffset: number): TrackChunk => ({ events: bytes.subarray(startOffset, endOffset), endOffset });
+  const sliceChunk = (endOffset: number): TrackChunk => ({ events: bytes.subarray(startOffset, endOffset), endOffset });
   const endsTrack = (offset: number): boolean => hasSignature(bytes, END_OF_TRACK, offset - END_OF_TRACK.length);
-  if (endsTrack(declaredEndOffset) || hasSignature(bytes, TRACK_ID, declaredEndOffset)) return cutAt(declaredEndOffset);
+  if (endsTrack(declaredEndOffset) || hasSignature(bytes, TRACK_ID, declaredEndOffset))
+    return sliceChunk(declaredEndOffset);
 
   // Some programs write a wrong length, so the last end-of-track event before the next track decides.
   const limitOffset = findNextTrack(bytes, startOffset);
   for (let offset = limitOffset; offset > startOffset; offset--)
-    if (bytes[offset - 2] === 0x2f && endsTrack(offset)) return cutAt(offset);
-  if (declaredEndOffset <= limitOffset) return cutAt(declaredEndOffset);
+    if (bytes[offset - 2] === 0x2f && endsTrack(offset)) return sliceChunk(offset);
+  if (declaredEndOffset <= limitOffset) return sliceChunk(declaredEndOffset);
 
   const missingByteCount = declaredEndOffset - limitOffset;
   if (missingByteCount > LAST_EVENT_BYTES.length) {

@@ -13,7 +13,7 @@ const QUARTERS_BY_BEAT_UNIT = new Map([
   ['16th', 0.25],
 ]);
 
-/** The direction that each attribute of `sound` stands for. */
+/** The direction that each attribute of `sound` represents. */
 const DIRECTIONS_BY_ATTRIBUTE = Object.entries({
   segno: 'Segno',
   coda: 'Coda',

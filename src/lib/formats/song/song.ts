@@ -15,7 +15,7 @@ export type SongSource = {
   fileNames: readonly string[];
   /** True when `fileNames` includes unrelated music. */
   isShared?: boolean;
-  /** The values by lower-case key that a .sng container stores in place of song.ini. */
+  /** The values by lower-case key that a .sng container stores instead of song.ini. */
   metadata?: ReadonlyMap<string, string>;
   getFileSize(fileName: string): Promise<number>;
   readFile(fileName: string): Promise<Uint8Array>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { salvageState } from '@/storage/salvage-state';
+import { recoverState } from '@/storage/recover-state';
 
 const schema = z.object({
   xp: z.int(),
@@ -21,7 +21,7 @@ const state = {
 };
 
 test('a valid state is whole', () => {
-  expect(salvageState(schema, state, defaults)).toEqual({ state, isWhole: true });
+  expect(recoverState(schema, state, defaults)).toEqual({ state, isWhole: true });
 });
 
 test.each([
@@ -37,17 +37,17 @@ test.each([
   ['truncates an array over its maximum', { runs: toRuns(1, 2, 3, 4, 5, 6) }, { runs: toRuns(1, 2, 3, 4) }],
   ['removes an unknown enum key', { msByKind: { ...state.msByKind, drill: 1 } }, {}],
   ['adds a missing enum key', { msByKind: { lesson: 7 } }, { msByKind: { lesson: 7, song: 0 } }],
-])('salvageState %s and keeps the rest', (_, damage, expectedChanges) => {
-  expect(salvageState(schema, { ...state, ...damage }, defaults)).toEqual({
+])('recoverState %s and keeps the rest', (_, damage, expectedChanges) => {
+  expect(recoverState(schema, { ...state, ...damage }, defaults)).toEqual({
     state: { ...state, ...expectedChanges },
     isWhole: false,
   });
 });
 
-test.each([null, 7, []])('salvageState throws for the root %j', (input) => {
-  expect(() => salvageState(schema, input, defaults)).toThrow();
+test.each([null, 7, []])('recoverState throws for the root %j', (input) => {
+  expect(() => recoverState(schema, input, defaults)).toThrow();
 });
 
-test('salvageState throws when the default of an invalid field is invalid too', () => {
-  expect(() => salvageState(schema, { ...state, xp: null }, { ...defaults, xp: 'none' })).toThrow();
+test('recoverState throws when the default of an invalid field is invalid too', () => {
+  expect(() => recoverState(schema, { ...state, xp: null }, { ...defaults, xp: 'none' })).toThrow();
 });

@@ -18,7 +18,7 @@ function getText(node) {
  * Returns the text of each row in the rendered `tree` that fits its content in a browser but fills its parent on a
  * device. Yoga's StretchFlexBasis erratum does that to a row with a growing child and no definite width or height.
  */
-export function findOvergrownRows(tree, parentStyle = {}, isParentWidthDefinite = true): string[] {
+export function findStretchedRows(tree, parentStyle = {}, isParentWidthDefinite = true): string[] {
   const nodes = [tree].flat().filter((node) => node?.props);
   return nodes.flatMap((node) => {
     const style = getStyle(node);
@@ -27,6 +27,6 @@ export function findOvergrownRows(tree, parentStyle = {}, isParentWidthDefinite 
     const hasGrowingChild = childStyles.some(({ flex, flexGrow }) => flex > 0 || flexGrow > 0);
     const isContentSized = !hasDefiniteWidth && style.height === undefined;
     if (style.flexDirection === 'row' && hasGrowingChild && isContentSized) return getText(node);
-    return findOvergrownRows(node.children, style, hasDefiniteWidth);
+    return findStretchedRows(node.children, style, hasDefiniteWidth);
   });
 }

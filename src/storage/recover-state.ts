@@ -4,7 +4,7 @@ type Path = readonly PropertyKey[];
 type Container = Record<PropertyKey, unknown>;
 
 /** `isWhole` is false when a part of the input was removed or replaced. */
-export type SalvagedState<State> = { state: State; isWhole: boolean };
+export type RecoveredState<State> = { state: State; isWhole: boolean };
 
 function getValueAt(root: unknown, path: Path): unknown {
   return path.reduce((value, key) => (value as Container | null | undefined)?.[key], root);
@@ -47,7 +47,11 @@ function repairValues(input: unknown, defaults: unknown, paths: readonly Path[])
  * Parses `input` without its invalid parts. An invalid value takes its value in `defaults` or is removed; when that
  * invalidates its parent, the same applies to the parent. Throws when the root itself is invalid.
  */
-export function salvageState<State>(schema: z.ZodType<State>, input: unknown, defaults: unknown): SalvagedState<State> {
+export function recoverState<State>(
+  schema: z.ZodType<State>,
+  input: unknown,
+  defaults: unknown,
+): RecoveredState<State> {
   let result = schema.safeParse(input);
   if (result.success) return { state: result.data, isWhole: true };
   const repairedInput: unknown = JSON.parse(JSON.stringify(input ?? null));

@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { findOvergrownRows } from './support/find-overgrown-rows';
+import { findStretchedRows } from './support/find-stretched-rows';
 
 test.each([
   [{}, 1],
@@ -15,5 +15,5 @@ test.each([
       </View>
     </View>,
   );
-  expect(findOvergrownRows(toJSON())).toHaveLength(expectedCount);
+  expect(findStretchedRows(toJSON())).toHaveLength(expectedCount);
 });
