@@ -65,7 +65,7 @@ export const HIHAT_LESSONS: LessonSource[] = [
     coverBarIndex: 2,
     rows: {
       hihat:
-        'x- x- xx x- | xx xx x- -- | x- -x -x x- | xx x- -- x- | x- xx -- xx | -x x- xx x- | xx -x x- xx | x- xx xx --',
+        'x- x- xx x- | xx xx x- -- | x- -x -x x- | xx x- -- x- | x- xx -- xx | -x x- xx x- | xx -x x- x- | x- xx x- --',
     },
   },
 ];

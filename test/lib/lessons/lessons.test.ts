@@ -127,6 +127,17 @@ test.each(['fills-1', 'fills-2', 'fills-3', 'fills-4', 'fills-5', 'fills-6'])(
   },
 );
 
+test.each([
+  ['Read a whole line', ['hihat']],
+  ['Read it yourself', ['hihat', 'snare', 'kick']],
+])('"%s" is not passed by playing every eighth on %j', (title, lanes) => {
+  const { score, bpm } = lessons.find((lesson) => lesson.title === title);
+  const eighthTimesMs = Array.from({ length: score.bars.length * 8 }, (_, index) => (index * 30_000) / bpm);
+  const hits = eighthTimesMs.flatMap((timeMs) => lanes.map((lane) => ({ lane, timeMs })));
+  const { accuracy } = playScore(score, hits, { settings: { countsStraysAsMisses: true } });
+  expect(getStars(accuracy)).toBe(0);
+});
+
 test.each(LANE_IDS)('the first lesson with %s notes shows its symbol', (lane) => {
   const lesson = lessons.find(({ notation }) => notation.some((note) => note.lane === lane));
   expect(lesson.newSymbols).toContainEqual(expect.objectContaining({ lane }));
