@@ -47,12 +47,13 @@ export function summarizeOffsets(offsets: readonly ClickOffset[]): OffsetSummary
 }
 
 /**
- * A hit more than half an interval late is paired with the following click, and so looks very early.
- * Such a run leaves the first click unplayed or has a hit after the last one.
+ * A hit more than half an interval late is paired with the following click. Such a run leaves the first click
+ * unplayed and has a hit after the last one. Either alone is a common slip, unless the hits also look very early.
  */
 function isPairedWithFollowingClicks(offsets: readonly ClickOffset[], medianMs: number): boolean {
-  const isFirstClickPlayed = offsets.some(({ clickIndex }) => clickIndex === 0);
-  return medianMs < -MAX_ANTICIPATION_MS && (!isFirstClickPlayed || !offsets.every(isOnClick));
+  const startsLate = !offsets.some(({ clickIndex }) => clickIndex === 0);
+  const endsLate = !offsets.every(isOnClick);
+  return medianMs < -MAX_ANTICIPATION_MS ? startsLate || endsLate : startsLate && endsLate;
 }
 
 /** `offsets` includes the hits after the last click, which are not measured. */

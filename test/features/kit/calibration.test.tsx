@@ -97,6 +97,12 @@ test('hits 460 ms late are refused, also when the count-in is played', async () 
   expect(getLatencyMs()).toBe(12);
 });
 
+test.each([651, 750, 820])('hits %d ms late are refused', async (offsetMs) => {
+  await runCalibration(await renderCalibration(12), Array(16).fill(offsetMs));
+  expect(screen.getByText('More than 300 ms out')).toBeOnTheScreen();
+  expect(getLatencyMs()).toBe(12);
+});
+
 test('no touch pad is shown while the kit is the input', async () => {
   await renderCalibration();
   expect(screen.queryByLabelText('Playing surface')).toBeNull();

@@ -21,8 +21,16 @@ test.each([
   expect(evaluateCalibration(offsets, 300)).toEqual({ status: 'outOfRange' });
 });
 
-test('entering one click late and 20 ms early is measured', () => {
-  const offsets = Array.from({ length: 16 }, (_, index) => getClickOffset((index + 1) * 750 - 20));
+test.each([651, 700, 730, 750, 790])('playing %d ms late on every click is out of range', (latencyMs) => {
+  const offsets = Array.from({ length: 16 }, (_, index) => getClickOffset(index * 750 + latencyMs));
+  expect(evaluateCalibration(offsets, 300)).toEqual({ status: 'outOfRange' });
+});
+
+test.each([
+  ['without the first click', 1, 15],
+  ['with one hit after the last click', 0, 17],
+])('playing 20 ms early %s is measured', (_title, firstClickIndex, length) => {
+  const offsets = Array.from({ length }, (_, index) => getClickOffset((firstClickIndex + index) * 750 - 20));
   expect(evaluateCalibration(offsets, 300)).toEqual({ status: 'measured', latencyMs: -20 });
 });
 

@@ -26,7 +26,7 @@ const RESULT_PROMPTS: Record<CalibrationResult['status'], CalibrationPrompt> = {
   outOfRange: {
     tone: 'warning',
     title: `More than ${MAX_LATENCY_MS} ms out`,
-    message: `Try again with wired headphones or speakers. ${UNCHANGED}`,
+    message: `Start on the first click after the count, and use wired headphones or speakers. ${UNCHANGED}`,
   },
 };
 
