@@ -1,7 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -76,35 +76,35 @@ function PadCheck({ kit, progress: { steps, stepHistory }, onProgress }: PadChec
 
   return (
     <YStack flex={1} flexDirection={isShort ? 'row' : 'column'} gap={SPACING.lg} paddingBottom={paddingBottom}>
-      <Card padding={0} flexShrink={1} {...(isShort ? { width: '54%' } : { minHeight: 250 })}>
-        <ScrollView contentContainerStyle={[styles.prompt, { padding: isTablet ? SPACING.xl : SPACING.lg }]}>
-          <ProgressBar
-            label="Pad check"
-            progress={stepIndex / steps.length}
-            color={step ? colors.primary : colors.perfect}
+      <Card
+        flexShrink={1}
+        gap={SPACING.md}
+        padding={isTablet ? SPACING.xl : SPACING.lg}
+        {...(isShort ? { width: '62%' } : { minHeight: 250 })}
+      >
+        <ProgressBar
+          label="Pad check"
+          progress={stepIndex / steps.length}
+          color={step ? colors.primary : colors.perfect}
+        />
+        {step ? (
+          <PadCheckStep
+            key={stepIndex}
+            kit={kit}
+            target={step}
+            caption={`Step ${stepIndex + 1} of ${steps.length}`}
+            onConfirm={() => confirmPad(step)}
+            onMarkMissing={steps[stepIndex - 1]?.lane === step.lane ? undefined : () => markPadMissing(step)}
+            onSkip={() => goToStep(stepIndex + 1)}
+            onBack={stepIndex > 0 ? () => onProgress({ steps, stepHistory: stepHistory.slice(0, -1) }) : undefined}
           />
-          {step ? (
-            <PadCheckStep
-              key={stepIndex}
-              kit={kit}
-              target={step}
-              caption={`Step ${stepIndex + 1} of ${steps.length}`}
-              onConfirm={() => confirmPad(step)}
-              onMarkMissing={steps[stepIndex - 1]?.lane === step.lane ? undefined : () => markPadMissing(step)}
-              onSkip={() => goToStep(stepIndex + 1)}
-              onBack={stepIndex > 0 ? () => onProgress({ steps, stepHistory: stepHistory.slice(0, -1) }) : undefined}
-            />
-          ) : (
-            <PadCheckSummary kit={kit} onRestart={() => onProgress({ steps, stepHistory: [0] })} />
-          )}
-        </ScrollView>
+        ) : (
+          <PadCheckSummary kit={kit} onRestart={() => onProgress({ steps, stepHistory: [0] })} />
+        )}
       </Card>
       <KitPicture dimmedLanes={dimmedLanes} style={styles.picture} />
     </YStack>
   );
 }
 
-const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md },
-  picture: { flex: 1, minHeight: 160 },
-});
+const styles = StyleSheet.create({ picture: { flex: 1, minHeight: 160 } });

@@ -1,4 +1,4 @@
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -17,6 +17,7 @@ import type { KitSetup } from '@/stores/kits/known-kits-store';
 
 import { assignKitNote } from '../edit-kit';
 import { getStrikeInstruction } from '../get-strike-instruction';
+import { PadCheckPrompt } from './pad-check-prompt';
 
 type PadCheckStepProps = {
   kit: KitSetup;
@@ -33,45 +34,49 @@ type PadCheckStepProps = {
 export function PadCheckStep(props: PadCheckStepProps): ReactElement {
   const { kit, target, caption, onConfirm, onSkip, onMarkMissing, onBack } = props;
   const colors = useColors();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isShort } = useWindowLayout();
   const [unexpectedNote, setUnexpectedNote] = useState<DecodedNote | null>(null);
   useStruckNote(kit.name, target, (note) => {
     if (matchStruckNote(note, target) === 'match') onConfirm();
     else setUnexpectedNote(note);
   });
   const isOnlyPad = LANE_IDS.every((lane) => lane === target.lane || kit.missingLanes.includes(lane));
+  const phoneVariant = isShort && unexpectedNote ? 'section' : 'header';
 
   function reassignNote({ note }: DecodedNote): void {
     assignKitNote(kit.name, note, target);
     onConfirm();
   }
 
-  return (
+  const buttons = (
     <>
+      {onBack && <IconButton icon="arrow-back" label="Previous step" size={48} onPress={onBack} />}
+      {onMarkMissing && (
+        <Button
+          label={`I have no ${LANE_LABELS[target.lane].toLowerCase()}`}
+          variant="secondary"
+          isDisabled={isOnlyPad}
+          onPress={onMarkMissing}
+          style={{ flexShrink: 1 }}
+        />
+      )}
+      <Button label="Skip" variant="secondary" onPress={onSkip} />
+    </>
+  );
+  return (
+    <PadCheckPrompt buttons={buttons}>
       <YStack gap={SPACING.xs}>
         <Text weight="semibold" align="center" color={colors.lanes[target.lane]}>
           {caption}
         </Text>
-        <Text role="heading" aria-live="polite" variant={isTablet ? 'display' : 'header'} align="center">
+        <Text role="heading" aria-live="polite" variant={isTablet ? 'display' : phoneVariant} align="center">
           {getStrikeInstruction(target)}
         </Text>
       </YStack>
       {unexpectedNote && (
         <MismatchNotice note={unexpectedNote} expected={target} onReassign={() => reassignNote(unexpectedNote)} />
       )}
-      <XStack flexWrap="wrap" alignItems="center" justifyContent="center" gap={SPACING.sm}>
-        {onBack && <IconButton icon="arrow-back" label="Previous step" size={48} onPress={onBack} />}
-        {onMarkMissing && (
-          <Button
-            label={`I have no ${LANE_LABELS[target.lane].toLowerCase()}`}
-            variant="secondary"
-            isDisabled={isOnlyPad}
-            onPress={onMarkMissing}
-          />
-        )}
-        <Button label="Skip" variant="secondary" onPress={onSkip} />
-      </XStack>
-    </>
+    </PadCheckPrompt>
   );
 }
 

@@ -13,6 +13,7 @@ import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
 import type { KitSetup } from '@/stores/kits/known-kits-store';
 
 import { formatCheckedPads, hasCheckedAllPads } from '../kit-status';
+import { PadCheckPrompt } from './pad-check-prompt';
 
 type PadCheckSummaryProps = { kit: KitSetup; onRestart: () => void };
 
@@ -37,22 +38,24 @@ export function PadCheckSummary({ kit, onRestart }: PadCheckSummaryProps): React
     return <Badge key={lane} label={`${label} skipped`} />;
   }
 
-  return (
+  const buttons = (
     <>
+      <Button label="Check again" variant="secondary" onPress={onRestart} style={{ flexShrink: 1 }} />
+      {kit.isCalibrated ? (
+        <Button label="Done" onPress={navigateBack} />
+      ) : (
+        <Button label="Next: calibrate" onPress={() => router.replace('/play/calibration')} />
+      )}
+    </>
+  );
+  return (
+    <PadCheckPrompt buttons={buttons}>
       <Text role="heading" variant="header" align="center">
         {hasCheckedAllPads(kit) ? 'Pad check done' : `${formatCheckedPads(kit)} checked`}
       </Text>
       <XStack flexWrap="wrap" justifyContent="center" gap={SPACING.sm}>
         {LANE_IDS.map(renderLaneBadge)}
       </XStack>
-      <XStack flexWrap="wrap" justifyContent="center" gap={SPACING.sm}>
-        <Button label="Check again" variant="secondary" onPress={onRestart} />
-        {kit.isCalibrated ? (
-          <Button label="Done" onPress={navigateBack} />
-        ) : (
-          <Button label="Next: calibrate" onPress={() => router.replace('/play/calibration')} />
-        )}
-      </XStack>
-    </>
+    </PadCheckPrompt>
   );
 }
