@@ -15,7 +15,7 @@ import { SetupCard } from './setup-card';
 import { SINGLE_ROW_MIN_WIDTH, StudioGrid } from './studio-grid';
 
 export function HomeScreen(): ReactElement {
-  const { width, isWide, isTablet, isShort } = useWindowLayout();
+  const { width, isWide, isTablet } = useWindowLayout();
   const hasCardRow = width >= SINGLE_ROW_MIN_WIDTH;
   const actions = (
     <>
@@ -26,7 +26,6 @@ export function HomeScreen(): ReactElement {
   return (
     <Page title="Practice" actions={actions}>
       <RestoreOfferCard />
-      {!isShort && <SetupCard />}
       {hasCardRow ? (
         <XStack gap={SPACING.md}>
           <YStack flex={1}>
@@ -37,8 +36,7 @@ export function HomeScreen(): ReactElement {
       ) : (
         <TodayCard />
       )}
-      {/* Above the plan, it would push the start button behind the tabs. */}
-      {isShort && <SetupCard />}
+      <SetupCard />
       <YStack gap={SPACING.md}>
         {isTablet && <SectionTitle title="Studio" />}
         <StudioGrid />
