@@ -9,6 +9,7 @@ export const SHORT_LAYOUT_MAX_HEIGHT = 500;
 export const FORM_MAX_WIDTH = 800;
 
 export const TAB_CAPSULE = { width: 320, height: 64, bottomMargin: 16 } as const;
+export const TAB_RAIL_WIDTH = 80;
 export const RESUME_BAR = { maxWidth: 560, height: 58, bottomMargin: 8 } as const;
 
 export const PRESS_FEEDBACK = { durationMs: 80, scale: 0.97 } as const;

@@ -8,15 +8,19 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { RADIUS, SPACING, SPRING_CONFIG } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { ToastOutlet } from './toast';
+import { Toast } from './toast';
+import { registerOpenSheet } from './toast-store';
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
 const ENTRY_OFFSET = 120;
 const DISMISS_DISTANCE = 90;
+/** The height of a three-line toast and its margin. */
+const TOAST_CLEARANCE = 96;
 
 type SheetProps = {
   isOpen: boolean;
@@ -64,7 +68,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
         />
         <SheetPanel {...props} />
         {props.overlay}
-        <ToastOutlet />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -80,7 +83,9 @@ function SheetPanel({
   children,
 }: SheetProps): ReactElement {
   const colors = useColors();
-  const { isWide, isTablet, isShort, insets } = useWindowLayout();
+  const { height, isWide, isTablet, isShort, insets } = useWindowLayout();
+  const [panelSize, handlePanelLayout] = useMeasuredSize();
+  useEffect(() => registerOpenSheet(), []);
   const offsetY = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offsetY.set(withSpring(0, { ...SPRING_CONFIG, overshootClamping: true })), [offsetY]);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
@@ -100,13 +105,15 @@ function SheetPanel({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   };
+  const heightAbovePanel = (height - (panelSize?.height ?? height)) / (isWide ? 2 : 1) - insets.top;
+  const isToastAbovePanel = heightAbovePanel >= TOAST_CLEARANCE;
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.container, { justifyContent: isWide ? 'center' : 'flex-end' }]}
     >
-      <Animated.View style={[styles.panel, shapeStyle, surfaceStyle, offsetStyle]}>
+      <Animated.View onLayout={handlePanelLayout} style={[styles.panel, shapeStyle, surfaceStyle, offsetStyle]}>
         {background}
         <GestureDetector gesture={drag}>
           <View style={[styles.header, { paddingLeft: padding }, isTitleHidden && styles.floatingHeader]}>
@@ -125,6 +132,13 @@ function SheetPanel({
         >
           {children}
         </ScrollView>
+        {!isToastAbovePanel && (
+          <View>
+            <View style={[styles.toast, { bottom: SPACING.sm }]}>
+              <Toast />
+            </View>
+          </View>
+        )}
         {footer && (
           <XStack
             gap={SPACING.md}
@@ -137,6 +151,11 @@ function SheetPanel({
           </XStack>
         )}
       </Animated.View>
+      {isToastAbovePanel && (
+        <View style={[styles.toast, { top: insets.top + SPACING.sm }]}>
+          <Toast />
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -148,5 +167,6 @@ const styles = StyleSheet.create({
   panel: { width: '100%', flexShrink: 1, borderWidth: 1, overflow: 'hidden' },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   floatingHeader: { position: 'absolute', right: 0, zIndex: 1 },
+  toast: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center', pointerEvents: 'box-none' },
   scroll: { flexGrow: 0 },
 });

@@ -7,11 +7,22 @@ const ACTION_DURATION_MS = 4000;
 
 export type ToastAction = { label: string; onPress: () => void };
 
-type ToastState = { message: string | null; action: ToastAction | null };
+type ToastState = {
+  message: string | null;
+  action: ToastAction | null;
+  /** A sheet is a native modal above the screen, so it shows the toast itself. */
+  openSheetCount: number;
+};
 
-export const useToastStore = create<ToastState>(() => ({ message: null, action: null }));
+export const useToastStore = create<ToastState>(() => ({ message: null, action: null, openSheetCount: 0 }));
 
 let hideTimeout: ReturnType<typeof setTimeout> | undefined;
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet(): () => void {
+  useToastStore.setState((state) => ({ openSheetCount: state.openSheetCount + 1 }));
+  return () => useToastStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
+}
 
 export function dismissToast(): void {
   clearTimeout(hideTimeout);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
@@ -12,36 +11,50 @@ import { Touchable } from './touchable';
 
 /** Reads each toast aloud, because iOS has no live regions. Returns the function that unsubscribes. */
 export function announceToasts(): () => void {
-  return useToastStore.subscribe(({ message }) => {
-    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
+  return useToastStore.subscribe(({ message }, previous) => {
+    if (message !== null && message !== previous.message) AccessibilityInfo.announceForAccessibility(message);
   });
 }
 
-/** Shows the current toast at the top of the screen, clear of the pads and floating bars. */
-export function ToastOutlet(): ReactElement | null {
+/** All but `regular` fit a player's top bar, so their text does not follow the system size. */
+const SIZES = {
+  regular: { variant: 'body', minHeight: TOUCH_TARGET_SIZE, paddingVertical: 10 },
+  bar: { variant: 'body', minHeight: TOUCH_TARGET_SIZE, paddingVertical: 0 },
+  narrowBar: { variant: 'label', minHeight: TOUCH_TARGET_SIZE, paddingVertical: 0 },
+  strip: { variant: 'caption', minHeight: 22, paddingVertical: 0 },
+} as const;
+
+export type ToastSize = keyof typeof SIZES;
+
+/** Shows the current toast. Its parent positions it. */
+export function Toast({ size = 'regular' }: { size?: ToastSize }): ReactElement | null {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
   const { message, action } = useToastStore();
   if (message === null) return null;
+  const { variant, minHeight, paddingVertical } = SIZES[size];
   return (
-    <View style={[styles.container, { top: insets.top + SPACING.lg }]}>
-      <Animated.View
-        key={message}
-        entering={FadeInUp.duration(180)}
-        style={[styles.pill, action ? styles.pillWithAction : styles.plainPill, { backgroundColor: colors.label }]}
+    <Animated.View
+      key={message}
+      entering={FadeIn.duration(180)}
+      style={[
+        styles.pill,
+        action ? styles.pillWithAction : styles.plainPill,
+        { minHeight, backgroundColor: colors.label },
+      ]}
+    >
+      <Text
+        role="alert"
+        variant={variant}
+        weight="semibold"
+        color={colors.background}
+        align={action ? 'left' : 'center'}
+        allowFontScaling={size === 'regular'}
+        style={{ flexShrink: 1, paddingVertical }}
       >
-        <Text
-          role="alert"
-          weight="semibold"
-          color={colors.background}
-          align={action ? 'left' : 'center'}
-          style={styles.message}
-        >
-          {message}
-        </Text>
-        {action && <ToastButton action={action} />}
-      </Animated.View>
-    </View>
+        {message}
+      </Text>
+      {action && <ToastButton action={action} />}
+    </Animated.View>
   );
 }
 
@@ -61,25 +74,17 @@ function ToastButton({ action }: { action: ToastAction }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   pill: {
-    maxWidth: 520,
+    maxWidth: 660,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: 20,
-    borderRadius: RADIUS.xxl,
-    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.3)',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.xl,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
-  plainPill: { paddingRight: 20, paddingVertical: SPACING.md, pointerEvents: 'none' },
-  pillWithAction: { paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
-  message: { flexShrink: 1 },
+  plainPill: { paddingRight: SPACING.lg, pointerEvents: 'none' },
+  pillWithAction: { padding: 2 },
   button: {
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',

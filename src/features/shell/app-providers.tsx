@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { announceToasts, ToastOutlet } from '@/components/ui/toast';
+import { announceToasts } from '@/components/ui/toast';
 import { ServicesContext } from '@/hooks/use-services';
 import { NotationFontsProvider } from '@/player/notation/notation-fonts';
 import type { Services } from '@/services/services';
@@ -45,7 +45,6 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
             ) : (
               <NotationFontsProvider>{children}</NotationFontsProvider>
             )}
-            <ToastOutlet />
           </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -9,7 +9,8 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { applyOpacity } from '@/constants/colors';
-import { RADIUS, SPRING_CONFIG, TAB_CAPSULE } from '@/constants/layout';
+import { RADIUS, SPRING_CONFIG, TAB_CAPSULE, TAB_RAIL_WIDTH } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 const TABS = [
@@ -19,10 +20,15 @@ const TABS = [
 ] as const;
 
 const PADDING = 3;
-const BORDER_WIDTH = 1;
-const TAB_WIDTH = (TAB_CAPSULE.width - 2 * (PADDING + BORDER_WIDTH)) / TABS.length;
+/** The padding and the border on both sides. */
+const FRAME_SIZE = 2 * (PADDING + 1);
+const TAB_HEIGHT = TAB_CAPSULE.height - FRAME_SIZE;
+const ROW_TAB_WIDTH = (TAB_CAPSULE.width - FRAME_SIZE) / TABS.length;
+const RAIL_TAB_WIDTH = TAB_RAIL_WIDTH - FRAME_SIZE;
 
-export function TabCapsule({ blurTarget }: { blurTarget: RefObject<View | null> }): ReactElement {
+type TabCapsuleProps = { isVertical: boolean; blurTarget: RefObject<View | null> };
+
+export function TabCapsule({ isVertical, blurTarget }: TabCapsuleProps): ReactElement {
   const colors = useColors();
   const pathname = usePathname();
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -30,8 +36,12 @@ export function TabCapsule({ blurTarget }: { blurTarget: RefObject<View | null> 
   const pathIndex = TABS.findIndex((tab) => tab.href === pathname);
   if (pathIndex !== -1 && pathIndex !== selectedIndex) setSelectedIndex(pathIndex);
 
+  const width = isVertical ? RAIL_TAB_WIDTH : ROW_TAB_WIDTH;
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(selectedIndex * TAB_WIDTH, SPRING_CONFIG) }],
+    transform: [
+      { translateX: withSpring(isVertical ? 0 : selectedIndex * ROW_TAB_WIDTH, SPRING_CONFIG) },
+      { translateY: withSpring(isVertical ? selectedIndex * TAB_HEIGHT : 0, SPRING_CONFIG) },
+    ],
   }));
   const highlightColors = {
     backgroundColor: applyOpacity(colors.label, colors.themeName === 'dark' ? 0.09 : 0.04),
@@ -42,12 +52,11 @@ export function TabCapsule({ blurTarget }: { blurTarget: RefObject<View | null> 
     <FrostedPanel
       role="tablist"
       blurTarget={blurTarget}
-      width={TAB_CAPSULE.width}
-      height={TAB_CAPSULE.height}
+      flexDirection={isVertical ? 'column' : 'row'}
       padding={PADDING}
       borderRadius={TAB_CAPSULE.height / 2}
     >
-      <Animated.View style={[styles.highlight, highlightColors, slideStyle]} />
+      <Animated.View style={[styles.highlight, { width }, highlightColors, slideStyle]} />
       {TABS.map(({ href, label, icon }, index) => {
         const isSelected = index === selectedIndex;
         const color = isSelected ? colors.primary : colors.labelMuted;
@@ -61,10 +70,10 @@ export function TabCapsule({ blurTarget }: { blurTarget: RefObject<View | null> 
               playSelectionHaptic();
               router.navigate(href);
             }}
-            style={styles.tab}
+            style={[styles.tab, { width }]}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
-            <Text variant="label" color={color}>
+            <Text variant="label" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {label}
             </Text>
           </Touchable>
@@ -78,11 +87,10 @@ const styles = StyleSheet.create({
   highlight: {
     position: 'absolute',
     top: PADDING,
-    bottom: PADDING,
     left: PADDING,
-    width: TAB_WIDTH,
+    height: TAB_HEIGHT,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
-  tab: { width: TAB_WIDTH, height: '100%', alignItems: 'center', justifyContent: 'center' },
+  tab: { height: TAB_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,51 +3,39 @@ import { Tabs } from 'expo-router/js-tabs';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RESUME_BAR, SPACING, TAB_CAPSULE } from '@/constants/layout';
+import { RESUME_BAR, SPACING, TAB_CAPSULE, TAB_RAIL_WIDTH } from '@/constants/layout';
 import { FloatingBarHeightContext } from '@/hooks/use-bottom-inset';
+import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
+import { getFloatingBarLayout } from './floating-bar-layout';
 import { ResumeBar } from './resume-bar';
 import { TabCapsule } from './tab-capsule';
 import { useResumeOffer } from './use-resume-offer';
 
 export function TabLayout(): ReactElement {
+  const colors = useColors();
   const { insets, gutter, isShort } = useWindowLayout();
   const blurTarget = useRef<View>(null);
   const resumeOffer = useResumeOffer();
-  const bottomMargin = isShort ? SPACING.sm : TAB_CAPSULE.bottomMargin;
-  // A phone in landscape has no height to spare, so its two bars share one row.
-  const resumeBarHeight = resumeOffer && !isShort ? RESUME_BAR.height + RESUME_BAR.bottomMargin : 0;
+  const bars = getFloatingBarLayout(isShort, resumeOffer !== null);
+  const barStyle = isShort
+    ? [styles.rail, { left: gutter, top: insets.top + SPACING.md }]
+    : { left: gutter, right: gutter, bottom: insets.bottom + TAB_CAPSULE.bottomMargin };
   return (
-    <FloatingBarHeightContext value={bottomMargin + TAB_CAPSULE.height + resumeBarHeight}>
-      <BlurTargetView ref={blurTarget} style={styles.content}>
+    <FloatingBarHeightContext value={bars.height}>
+      <BlurTargetView ref={blurTarget} style={{ flex: 1, paddingLeft: bars.width, backgroundColor: colors.background }}>
         <Tabs tabBar={() => null} screenOptions={{ headerShown: false }} />
       </BlurTargetView>
-      <View
-        style={[
-          styles.floatingBars,
-          {
-            left: gutter,
-            right: gutter,
-            bottom: insets.bottom + bottomMargin,
-            flexDirection: isShort ? 'row' : 'column',
-          },
-        ]}
-      >
-        {resumeOffer && <ResumeBar offer={resumeOffer} blurTarget={blurTarget} />}
-        <TabCapsule blurTarget={blurTarget} />
+      <View style={[styles.floatingBars, barStyle]}>
+        {resumeOffer && <ResumeBar offer={resumeOffer} isVertical={isShort} blurTarget={blurTarget} />}
+        <TabCapsule isVertical={isShort} blurTarget={blurTarget} />
       </View>
     </FloatingBarHeightContext>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
-  floatingBars: {
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: RESUME_BAR.bottomMargin,
-    pointerEvents: 'box-none',
-  },
+  floatingBars: { position: 'absolute', alignItems: 'center', gap: RESUME_BAR.bottomMargin, pointerEvents: 'box-none' },
+  rail: { width: TAB_RAIL_WIDTH, flexDirection: 'column-reverse' },
 });

@@ -41,6 +41,21 @@ test('a storage read failure at start-up can be retried', async () => {
   expect(screen.getByRole('heading', { name: 'Practice' })).toBeOnTheScreen();
 });
 
+test('an open sheet shows the toast in place of the screen', async () => {
+  await renderApp('/library');
+  await pressButton('Add music');
+  act(() => presentToast('Link copied'));
+  expect(screen.getAllByText('Link copied', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('the screen shows the toast again after a sheet closes', async () => {
+  await renderApp('/library');
+  await pressButton('Add music');
+  act(() => presentToast('Link copied'));
+  await pressButton('Close');
+  expect(screen.getByText('Link copied')).toBeOnTheScreen();
+});
+
 test('a toast is announced to screen readers', async () => {
   await renderApp();
   act(() => presentToast('Link copied'));
