@@ -8,7 +8,7 @@ import { assertWithinLimit, ParseError } from './parse-error';
 import { scaleProgress } from './task-steps';
 import type { WrittenScore } from './written/written-score';
 import { findXmlRootName } from './xml/scan-xml';
-import { isZipArchive, ZipArchive } from './zip-archive';
+import { isZipArchive, openZipArchive } from './zip-archive';
 
 const GPIF_ENTRY_NAME = 'Content/score.gpif';
 const LOCK_ENTRY_NAMES = ['openLocked', 'editLocked'];
@@ -18,16 +18,17 @@ export function readWrittenScore(bytes: Uint8Array): Task<WrittenScore> {
   assertWithinLimit('scoreFileBytes', bytes.length);
   if (isBinaryScore(bytes)) return readBinaryScore(bytes);
   if (isGpxContainer(bytes)) return extractAndRead(extractGpxScore(bytes), readGpifScore);
-  if (isZipArchive(bytes)) return readArchive(new ZipArchive(bytes));
+  if (isZipArchive(bytes)) return readArchive(bytes);
   if (findXmlRootName(bytes)) return readMusicXml(bytes);
   // Only files with the extension of a supported format get here, so an unknown signature is a damaged one.
   throw new ParseError('corrupt', 'file signature matches no sheet music format');
 }
 
-function readArchive(archive: ZipArchive): Task<WrittenScore> {
+function* readArchive(bytes: Uint8Array): Task<WrittenScore> {
+  const archive = yield* scaleProgress(openZipArchive(bytes), 0, 0);
   const lockName = archive.entryNames.find((name) => LOCK_ENTRY_NAMES.includes(name));
   if (lockName) throw new ParseError('passwordProtected', `archive has entry ${lockName}`);
-  return archive.entryNames.includes(GPIF_ENTRY_NAME)
+  return yield* archive.entryNames.includes(GPIF_ENTRY_NAME)
     ? extractAndRead(archive.inflateEntry(GPIF_ENTRY_NAME), readGpifScore)
     : extractAndRead(extractMxlScore(archive), readMusicXml);
 }

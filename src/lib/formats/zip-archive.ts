@@ -1,89 +1,60 @@
-import { Unzip, type UnzipFileInfo, UnzipInflate, unzipSync } from 'fflate';
-
+import { ArchiveError, type ArchiveErrorCode } from '../archive-error';
 import type { Task } from '../task';
-import { assertWithinLimit, ParseError } from './parse-error';
+import { assertWithinLimit, ParseError, type ParseErrorCode } from './parse-error';
 import { hasSignature } from './signature';
+import { EntryDecompressor } from '../zip/entry-decompressor';
+import { getDataOffset, locateDirectory, readDirectory, TAIL_BYTES, type ZipEntry } from '../zip/zip-records';
 
-/** Repetitive XML inflates to over 100 times its compressed size. */
-const COMPRESSED_BYTES_PER_STEP = 1024;
+const PARSE_CODES: Partial<Record<ArchiveErrorCode, ParseErrorCode>> = {
+  encrypted: 'passwordProtected',
+  unsupportedMethod: 'unsupported',
+};
+
+/** The container of a score, in memory. Its functions throw a `ParseError`. */
+export type ZipArchive = { entryNames: string[]; inflateEntry(name: string): Task<Uint8Array> };
 
 export function isZipArchive(bytes: Uint8Array): boolean {
   return hasSignature(bytes, 'PK');
 }
 
-/** A ZIP archive in memory whose entries are inflated one at a time. */
-export class ZipArchive {
-  readonly entryNames: string[];
-
-  private readonly bytes: Uint8Array;
-  private readonly entries: UnzipFileInfo[];
-
-  constructor(bytes: Uint8Array) {
-    this.bytes = bytes;
-    this.entries = listEntries(bytes);
-    this.entryNames = this.entries.map(({ name }) => name);
-  }
-
-  *inflateEntry(name: string): Task<Uint8Array> {
-    const { bytes, entries } = this;
-    const entryIndex = this.entryNames.indexOf(name);
-    if (entryIndex === -1) throw new ParseError('corrupt', `archive has no entry ${name}`);
-    const { originalSize } = entries[entryIndex];
-    assertWithinLimit('inflatedScoreBytes', originalSize);
-
-    // The streaming reader scans every byte for headers, and earlier entries can hold a whole recording.
-    const precedingByteCount = entries.slice(0, entryIndex).reduce((sum, { size }) => sum + size, 0);
-    const isEntry = (entry: UnzipFileInfo): boolean => entry.name === name && entry.originalSize === originalSize;
-    try {
-      const streamedBytes = yield* streamEntry(bytes.subarray(precedingByteCount), name, originalSize);
-      return streamedBytes ?? unzipSync(bytes, { filter: isEntry })[name];
-    } catch (error) {
-      throw new ParseError('corrupt', `entry ${name} does not inflate: ${String(error)}`);
-    }
-  }
+export function* openZipArchive(bytes: Uint8Array): Task<ZipArchive> {
+  const entries = yield* convertErrors(listEntries(bytes), 'truncated');
+  return {
+    entryNames: entries.map(({ name }) => name),
+    inflateEntry: (name) => convertErrors(inflateEntry(bytes, entries, name), 'corrupt'),
+  };
 }
 
-function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
-  const entries: UnzipFileInfo[] = [];
-  try {
-    unzipSync(bytes, {
-      filter: (entry) => {
-        entries.push(entry);
-        return false;
-      },
-    });
-  } catch (error) {
-    throw new ParseError('truncated', `central directory is missing or exceeds the archive: ${String(error)}`);
-  }
-  return entries;
+function* listEntries(bytes: Uint8Array): Task<ZipEntry[]> {
+  const location = locateDirectory(bytes.subarray(-TAIL_BYTES), bytes.length);
+  return yield* readDirectory(bytes.subarray(location.offset, location.offset + location.length), location);
 }
 
-/**
- * Inflates an entry in steps. Returns undefined when the stream delivers less than `originalSize`, which also
- * happens in valid archives: entries can be out of directory order, and their data can contain a header signature.
- */
-function* streamEntry(bytes: Uint8Array, name: string, originalSize: number): Task<Uint8Array | undefined> {
-  const output = new Uint8Array(originalSize);
+/** It does not verify the checksum, which without a JIT would slow down the opening of every score. */
+function* inflateEntry(bytes: Uint8Array, entries: readonly ZipEntry[], entryName: string): Task<Uint8Array> {
+  const entry = entries.find(({ name }) => name === entryName);
+  if (!entry) throw new ParseError('corrupt', `archive has no entry ${entryName}`);
+  assertWithinLimit('inflatedScoreBytes', entry.size);
+  const dataOffset = getDataOffset(entry, bytes.subarray(entry.headerOffset));
+  const decompressor = new EntryDecompressor(entry);
+  const output = new Uint8Array(entry.size);
   let outputLength = 0;
-  const unzip = new Unzip((entry) => {
-    if (entry.name !== name) return;
-    entry.ondata = (error, chunk) => {
-      if (error) throw error;
+  for (const chunks of decompressor.decompressBlock(bytes.subarray(dataOffset, dataOffset + entry.compressedSize))) {
+    yield outputLength / Math.max(1, entry.size);
+    for (const chunk of chunks) {
+      output.set(chunk, outputLength);
       outputLength += chunk.length;
-      if (outputLength <= originalSize) output.set(chunk, outputLength - chunk.length);
-    };
-    entry.start();
-  });
-  unzip.register(UnzipInflate);
-
-  for (let offset = 0; offset < bytes.length && outputLength < originalSize; offset += COMPRESSED_BYTES_PER_STEP) {
-    yield offset / bytes.length;
-    try {
-      unzip.push(bytes.subarray(offset, offset + COMPRESSED_BYTES_PER_STEP));
-    } catch {
-      break;
     }
   }
-  if (outputLength > originalSize) throw new Error(`outputLength ${outputLength} exceeds originalSize ${originalSize}`);
-  return outputLength === originalSize ? output : undefined;
+  decompressor.assertComplete();
+  return output;
+}
+
+/** Rethrows an `ArchiveError` of `task` as a `ParseError`. `defaultCode` is the code of any kind of damage. */
+function* convertErrors<Result>(task: Task<Result>, defaultCode: ParseErrorCode): Task<Result> {
+  try {
+    return yield* task;
+  } catch (error) {
+    throw error instanceof ArchiveError ? new ParseError(PARSE_CODES[error.code] ?? defaultCode, error.message) : error;
+  }
 }

@@ -1,10 +1,10 @@
 import { isImportableName, isSystemName } from './file-types';
 import { foldName, numberName } from './get-available-name';
 import { LIBRARY_LIMITS } from './library-item';
+import { ARCHIVE_LIMITS, ArchiveError } from '../archive-error';
 import { getBaseName } from '../file-path';
-import { ARCHIVE_LIMITS, ArchiveError } from '../zip/archive-error';
-import type { ZipEntry } from '../zip/list-zip-entries';
-import { assertReadableEntry } from '../zip/stream-zip-entry';
+import { assertReadableEntry } from '../zip/entry-decompressor';
+import type { ZipEntry } from '../zip/zip-records';
 
 /** `path` is relative to the archive's directory and never leaves it. */
 export type PlannedFile = { path: string; entry: ZipEntry };

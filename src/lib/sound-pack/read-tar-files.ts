@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { parseTar } from 'nanotar';
 
-import { ArchiveError } from './archive-error';
+import { ArchiveError } from '../archive-error';
 import type { ReadBytes } from './byte-reader';
 
 const BLOCK_SIZE = 512;
@@ -20,7 +20,7 @@ function readHeaderField(header: Uint8Array, fieldName: keyof typeof HEADER_FIEL
 function assertInsideDirectory(path: string): void {
   const isAbsolute = /^([a-z]:)?[/\\]/i.test(path);
   if (isAbsolute || path.split(/[/\\]/).includes('..')) {
-    throw new ArchiveError(`Entry path "${path}" escapes the output directory`);
+    throw new ArchiveError('unsafePath', `Entry path "${path}" escapes the output directory`);
   }
 }
 
@@ -30,7 +30,7 @@ async function readBody(header: Uint8Array, readBytes: ReadBytes, maxSize: numbe
   assertInsideDirectory(readHeaderField(header, 'name'));
   const size = parseInt(readHeaderField(header, 'size'), 8);
   const body = size >= 0 && size <= maxSize ? await readBytes(BLOCK_SIZE * Math.ceil(size / BLOCK_SIZE)) : null;
-  if (!body || body.length < size) throw new ArchiveError(`A tar entry has invalid size ${size}`);
+  if (!body || body.length < size) throw new ArchiveError('corrupt', `A tar entry has invalid size ${size}`);
   return body;
 }
 
@@ -41,7 +41,7 @@ function parseEntry(blocks: Uint8Array[]): ArchiveFile[] {
     // `path` is the unsanitised name from a pax or GNU extended header.
     if (attrs && 'path' in attrs) assertInsideDirectory(String(attrs.path));
     if (type === 'directory') return [];
-    if (type !== 'file') throw new ArchiveError(`Entry "${name}" has unsupported type ${type}`);
+    if (type !== 'file') throw new ArchiveError('unsafePath', `Entry "${name}" has unsupported type ${type}`);
     return { path: name.replace(/^\.\//, ''), bytes: data ?? new Uint8Array() };
   });
 }
@@ -55,7 +55,8 @@ export async function* readTarFiles(readBytes: ReadBytes, maxEntrySize: number):
   for (let headerCount = 1; ; headerCount++) {
     const header = await readBytes(BLOCK_SIZE);
     if (header.length < BLOCK_SIZE || header[0] === 0) return;
-    if (headerCount > MAX_HEADER_COUNT) throw new ArchiveError(`headerCount exceeds limit ${MAX_HEADER_COUNT}`);
+    if (headerCount > MAX_HEADER_COUNT)
+      throw new ArchiveError('tooManyEntries', `headerCount exceeds limit ${MAX_HEADER_COUNT}`);
     blocks.push(header, await readBody(header, readBytes, maxEntrySize));
     if (!EXTENDED_HEADER_TYPES.includes(readHeaderField(header, 'type'))) yield* parseEntry(blocks.splice(0));
   }

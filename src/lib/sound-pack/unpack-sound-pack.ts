@@ -1,4 +1,4 @@
-import { ArchiveError } from './archive-error';
+import { ArchiveError } from '../archive-error';
 import { createByteReader } from './byte-reader';
 import { inflateGzip } from './inflate-gzip';
 import { type ArchiveFile, readTarFiles } from './read-tar-files';
@@ -33,7 +33,7 @@ async function* readChunks({ size, readRange }: ArchiveSource, options?: TaskOpt
  */
 export async function* unpackSoundPack(archive: ArchiveSource, options?: TaskOptions): AsyncGenerator<ArchiveFile> {
   if (archive.size > MAX_SOUND_PACK_BYTE_COUNT) {
-    throw new ArchiveError(`archive.size ${archive.size} exceeds limit ${MAX_SOUND_PACK_BYTE_COUNT}`);
+    throw new ArchiveError('tooLarge', `archive.size ${archive.size} exceeds limit ${MAX_SOUND_PACK_BYTE_COUNT}`);
   }
   // The HTTP client has already inflated a pack that the server labels `Content-Encoding: gzip`.
   const isCompressed = hasSignature(await archive.readRange(0, GZIP_SIGNATURE.length), GZIP_SIGNATURE);
@@ -46,5 +46,5 @@ export async function* unpackSoundPack(archive: ArchiveSource, options?: TaskOpt
   }
   // The gzip checksum follows the tar's padding.
   while (!(await tarChunks.next()).done);
-  if (!hasSample) throw new ArchiveError("None of the archive's files is a known sample");
+  if (!hasSample) throw new ArchiveError('noMusic', "None of the archive's files is a known sample");
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useServices } from '@/hooks/use-services';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
 import { getBaseName } from '@/lib/file-path';
-import { ZipArchive } from '@/lib/formats/zip-archive';
+import { openZipArchive } from '@/lib/formats/zip-archive';
 import type { LibraryItem } from '@/lib/library/library-item';
 import type { Score, SyncPoint } from '@/lib/score/score';
 import { runTaskInSlices } from '@/lib/task';
@@ -61,7 +61,8 @@ function createStemFile(directory: ReadableDirectory, { kind, path }: LibraryIte
     async readBytes() {
       const bytes = await directory.readFile(path);
       if (!isEmbedded) return bytes;
-      return runTaskInSlices(new ZipArchive(bytes).inflateEntry(score.embeddedRecording?.entryName ?? ''));
+      const archive = await runTaskInSlices(openZipArchive(bytes));
+      return runTaskInSlices(archive.inflateEntry(score.embeddedRecording?.entryName ?? ''));
     },
   };
 }

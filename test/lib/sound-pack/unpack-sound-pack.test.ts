@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 
 import { createTar } from 'nanotar';
 
-import { ArchiveError } from '@/lib/sound-pack/archive-error';
+import { ArchiveError } from '@/lib/archive-error';
 import { createByteReader } from '@/lib/sound-pack/byte-reader';
 import { inflateGzip } from '@/lib/sound-pack/inflate-gzip';
 import { MAX_SOUND_PACK_BYTE_COUNT, unpackSoundPack } from '@/lib/sound-pack/unpack-sound-pack';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { strToU8, Zip, zipSync, ZipPassThrough } from 'fflate';
 
-import { ArchiveError } from '@/lib/zip/archive-error';
+import { ArchiveError } from '@/lib/archive-error';
 import { extractArchive } from '@/stores/library/import/extract-archive';
 
 import { MemoryDirectory } from '../../../dev/files/memory-directory';

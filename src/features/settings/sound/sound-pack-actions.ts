@@ -1,5 +1,5 @@
+import { ArchiveError } from '@/lib/archive-error';
 import { getErrorMessage } from '@/lib/format-text';
-import { ArchiveError } from '@/lib/sound-pack/archive-error';
 import { MAX_SOUND_PACK_BYTE_COUNT } from '@/lib/sound-pack/unpack-sound-pack';
 import { writeLog } from '@/logging/logger';
 import type { DownloadProgress } from '@/services/network/download-source';

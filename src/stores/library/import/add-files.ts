@@ -1,8 +1,8 @@
+import { ArchiveError } from '@/lib/archive-error';
 import { getBaseName, getParentPath, joinPath, removeExtension } from '@/lib/file-path';
 import { findChartFileName } from '@/lib/formats/song/song-files';
 import { isStandardChartName, isZipName } from '@/lib/library/file-types';
 import { isSharedDirectory } from '@/lib/library/song-directory';
-import { ArchiveError } from '@/lib/zip/archive-error';
 import { writeLog } from '@/logging/logger';
 import { type FileStore, STAGING_PATH } from '@/services/files/file-store';
 

@@ -1,6 +1,6 @@
+import { ARCHIVE_LIMITS, type ArchiveError, type ArchiveErrorCode } from '@/lib/archive-error';
 import { formatInteger } from '@/lib/format-text';
 import { LIBRARY_LIMITS } from '@/lib/library/library-item';
-import { ARCHIVE_LIMITS, type ArchiveError, type ArchiveErrorCode } from '@/lib/zip/archive-error';
 
 const UNPACK_ELSEWHERE = 'Unpack it with the Files app, then import the folder.';
 

@@ -4,8 +4,7 @@ import { getBaseName, joinPath } from '@/lib/file-path';
 import type { ReadRange } from '@/lib/formats/byte-reader';
 import { planExtraction } from '@/lib/library/plan-extraction';
 import { assertNotAborted, createTimeSlicer, type TaskOptions } from '@/lib/task';
-import { listZipEntries } from '@/lib/zip/list-zip-entries';
-import { streamZipEntry } from '@/lib/zip/stream-zip-entry';
+import { listZipEntries, streamZipEntry } from '@/lib/zip/stream-zip';
 import type { PrivateDirectory, ReadableDirectory } from '@/services/files/file-store';
 
 import { requireEntryInfo } from '../item-files';

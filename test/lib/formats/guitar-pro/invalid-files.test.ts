@@ -127,6 +127,16 @@ test.each(['openLocked', 'editLocked'])('reports an archive with an %s entry as 
   expect(getParseOutcome(buildLockedGuitarPro(entryName))).toMatchObject({ code: 'passwordProtected' });
 });
 
+test.each([
+  ['an encrypted entry', 'passwordProtected', 8, 1],
+  ['an LZMA entry', 'unsupported', 10, 14],
+])('reports an archive with %s as %s', (_, code, fieldOffset, value) => {
+  const archive = Buffer.from(zipSync({ 'Content/score.gpif': strToU8(ROCK_GPIF) }));
+  archive.writeUInt16LE(value, archive.lastIndexOf('PK\x01\x02') + fieldOffset);
+
+  expect(getParseOutcome(archive)).toMatchObject({ code });
+});
+
 test('reports an archive without a score as corrupt', () => {
   expect(getParseOutcome(zipSync({ 'notes.txt': strToU8('text') }))).toMatchObject({ code: 'corrupt' });
 });

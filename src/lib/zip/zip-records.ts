@@ -1,11 +1,10 @@
-/** fflate lists an archive only when all of it is in memory, so this reads the central directory by byte range. */
+/** Parses the records of ZIP and ZIP64 archives. The caller supplies their bytes, from memory or from a file. */
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-import { ARCHIVE_LIMITS, ArchiveError } from './archive-error';
-import { ByteReader, type ReadRange } from '../formats/byte-reader';
-import { ParseError } from '../formats/parse-error';
+import { ARCHIVE_LIMITS, ArchiveError } from '../archive-error';
+import { ByteReader } from '../formats/byte-reader';
 import { hasSignature } from '../formats/signature';
-import { createTimeSlicer } from '../task';
+import type { Task } from '../task';
 
 const END_RECORD_BYTES = 22;
 const MAX_COMMENT_BYTES = 0xffff;
@@ -16,6 +15,11 @@ const ZIP64_FIELD_ID = 1;
 const ZIP64_MARKER = 0xffffffff;
 const MAX_DIRECTORY_BYTES = 32 * 1024 * 1024;
 const ENCRYPTED_FLAG = 1;
+const ENTRIES_PER_STEP = 64;
+
+/** The records that locate the central directory are within this distance of the archive's end. */
+export const TAIL_BYTES = ZIP64_END_RECORD_BYTES + ZIP64_LOCATOR_BYTES + END_RECORD_BYTES + MAX_COMMENT_BYTES;
+export const LOCAL_HEADER_BYTES = 30;
 
 export type ZipEntry = {
   /** As stored, so it can point outside the archive's directory. */
@@ -32,14 +36,12 @@ export type ZipEntry = {
 type DirectoryLocation = { entryCount: number; length: number; offset: number };
 
 /** Returns a reader that is positioned after `signature`, with which `bytes` must start. */
-export function openRecord(bytes: Uint8Array, signature: string): ByteReader {
+function openRecord(bytes: Uint8Array, signature: string): ByteReader {
   if (!hasSignature(bytes, signature)) throw new ArchiveError('corrupt', `signature ${signature} is missing`);
   return new ByteReader(bytes.subarray(signature.length));
 }
 
-async function locateDirectory(archiveSize: number, readRange: ReadRange): Promise<DirectoryLocation> {
-  const tailOffset = Math.max(0, archiveSize - ZIP64_LOCATOR_BYTES - END_RECORD_BYTES - MAX_COMMENT_BYTES);
-  const tail = await readRange(tailOffset, archiveSize - tailOffset);
+function readEndRecord(tail: Uint8Array, archiveSize: number): DirectoryLocation {
   let endOffset = tail.length - END_RECORD_BYTES;
   while (endOffset > 0 && !hasSignature(tail, 'PK\x05\x06', endOffset)) endOffset--;
   const record = openRecord(tail.subarray(Math.max(0, endOffset)), 'PK\x05\x06');
@@ -51,8 +53,8 @@ async function locateDirectory(archiveSize: number, readRange: ReadRange): Promi
   }
   const locator = openRecord(tail.subarray(locatorOffset), 'PK\x06\x07');
   locator.skipBytes(4); // Disk number
-  const recordOffset = Math.min(locator.readUint64(), archiveSize);
-  const zip64Record = openRecord(await readRange(recordOffset, ZIP64_END_RECORD_BYTES), 'PK\x06\x06');
+  const recordOffset = locator.readUint64() - (archiveSize - tail.length);
+  const zip64Record = openRecord(tail.subarray(Math.max(0, recordOffset)), 'PK\x06\x06');
   zip64Record.skipBytes(28); // Record length, versions, disk numbers and this disk's entry count
   return { entryCount: zip64Record.readUint64(), length: zip64Record.readUint64(), offset: zip64Record.readUint64() };
 }
@@ -85,8 +87,9 @@ function readEntry(directory: ByteReader): ZipEntry {
   return { name, isEncrypted, method, checksum, compressedSize, size, headerOffset };
 }
 
-async function readEntries(archiveSize: number, readRange: ReadRange): Promise<ZipEntry[]> {
-  const { entryCount, length, offset } = await locateDirectory(archiveSize, readRange);
+/** `tail` is the last `TAIL_BYTES` of the archive, or all of a shorter one. */
+export function locateDirectory(tail: Uint8Array, archiveSize: number): DirectoryLocation {
+  const { entryCount, length, offset } = readEndRecord(tail, archiveSize);
   if (offset + length > archiveSize) {
     throw new ArchiveError('corrupt', `directory end ${offset + length} exceeds archiveSize ${archiveSize}`);
   }
@@ -96,12 +99,16 @@ async function readEntries(archiveSize: number, readRange: ReadRange): Promise<Z
       `entryCount ${entryCount} or directory length ${length} is over the limit`,
     );
   }
-  const directory = new ByteReader(await readRange(offset, length));
-  const yieldWhenDue = createTimeSlicer();
+  return { entryCount, length, offset };
+}
+
+/** `bytes` is the central directory. */
+export function* readDirectory(bytes: Uint8Array, { entryCount, offset }: DirectoryLocation): Task<ZipEntry[]> {
+  const directory = new ByteReader(bytes);
   const entries: ZipEntry[] = [];
   while (entries.length < entryCount) {
     entries.push(readEntry(directory));
-    await yieldWhenDue();
+    if (entries.length % ENTRIES_PER_STEP === 0) yield entries.length / entryCount;
   }
   if (entries.some((entry) => entry.headerOffset + entry.compressedSize > offset)) {
     throw new ArchiveError('corrupt', `an entry extends past directory offset ${offset}`);
@@ -109,11 +116,11 @@ async function readEntries(archiveSize: number, readRange: ReadRange): Promise<Z
   return entries;
 }
 
-/** Lists the entries of a ZIP or ZIP64 archive without reading their data. */
-export async function listZipEntries(archiveSize: number, readRange: ReadRange): Promise<ZipEntry[]> {
-  try {
-    return await readEntries(archiveSize, readRange);
-  } catch (error) {
-    throw error instanceof ParseError ? new ArchiveError('corrupt', error.message) : error;
-  }
+/** `headerBytes` starts at the entry's `headerOffset`. */
+export function getDataOffset({ name, headerOffset }: ZipEntry, headerBytes: Uint8Array): number {
+  if (headerBytes.length < LOCAL_HEADER_BYTES)
+    throw new ArchiveError('corrupt', `header of entry "${name}" is truncated`);
+  const header = openRecord(headerBytes, 'PK\x03\x04');
+  header.skipBytes(22); // The fields that the central directory repeats
+  return headerOffset + LOCAL_HEADER_BYTES + header.readUint16() + header.readUint16();
 }
