@@ -15,8 +15,13 @@ export function* assertPlayableSize({ bars, drumParts, backingTracks }: ScoreCon
     assertWithinLimit('drumNoteCount', notes.length);
     assertBarDensity(notes);
   }
-  const noteCountsBySecond = new Map<number, number>();
-  yield* mapTasks([...drumParts, ...backingTracks], ({ notes }) => countNotesBySecond(notes, noteCountsBySecond));
+  const tracks = [...drumParts, ...backingTracks];
+  const trackLimit = INPUT_LIMITS.notesPerSecond / tracks.length;
+  if (!tracks.every(({ notes }) => isSparse(notes, trackLimit))) {
+    const noteCountsBySecond = new Map<number, number>();
+    yield* mapTasks(tracks, ({ notes }) => countNotesBySecond(notes, noteCountsBySecond));
+  }
+  yield 1;
 }
 
 /** The highway works per beat of the meter and the quantiser per quarter note, so the larger count applies. */
@@ -29,6 +34,17 @@ function assertBarDensity(notes: readonly NoteEvent[]): void {
   for (let index = span; index < notes.length; index++) {
     if (notes[index].bar === notes[index - span].bar) assertWithinLimit('notesPerBar', span + 1);
   }
+}
+
+/** Returns true when a sample of `notes`, which are sorted, proves that no second has more than `maximumCount`. */
+function isSparse(notes: readonly { timeMs: number }[], maximumCount: number): boolean {
+  // More than twice `stride` consecutive notes include two consecutive samples.
+  const stride = Math.floor(maximumCount / 2);
+  if (stride === 0) return false;
+  for (let index = stride; index < notes.length; index += stride) {
+    if (notes[index].timeMs - notes[index - stride].timeMs < 1000) return false;
+  }
+  return true;
 }
 
 function* countNotesBySecond(notes: readonly { timeMs: number }[], counts: Map<number, number>): Task<void> {

@@ -23,14 +23,14 @@ export function createTickConverter({ tempoChanges, ticksPerQuarter }: TempoMap)
   };
 }
 
-/** Returns the equivalent of `getBarIndexAtTick` that searches only when a tick leaves the previous bar. */
+/** Returns the equivalent of `getBarIndexAtTick` that searches only when a tick skips a bar or moves back. */
 export function createBarLocator(bars: readonly Bar[]): (tick: number) => number {
   let index = 0;
-  let startTick = 0;
-  let endTick = 0;
+  let { startTick, endTick } = bars[0];
   return (tick) => {
     if (tick < startTick || tick >= endTick) {
-      index = getBarIndexAtTick(bars, tick);
+      const isInNextBar = tick >= endTick && tick < bars[index + 1]?.endTick;
+      index = isInNextBar ? index + 1 : getBarIndexAtTick(bars, tick);
       ({ startTick, endTick } = bars[index]);
     }
     return index;

@@ -29,6 +29,11 @@ test.each<[string, string, () => MidiFileEvent[][]]>([
   ],
   ['dense backing', 'notesPerSecond', () => [[KICK], createNotes(1000, 0, 0), createNotes(1000, 0, 1)]],
   [
+    'a dense second that only several tracks make together',
+    'notesPerSecond',
+    () => [createNotes(2000, 120), ...[0, 1, 2].map((channel) => createNotes(700, 1, channel))],
+  ],
+  [
     'many tracks',
     'trackCount',
     () => [[KICK], ...Array.from({ length: INPUT_LIMITS.trackCount }, () => createNotes(1, 0, 0))],

@@ -78,6 +78,7 @@ function getSustainEndTicks({ sustains }: DrumTrack, { hasSustains, grid }: Buil
 function* buildNotes(track: DrumTrack, context: BuildContext): Task<NoteEvent[]> {
   const { chords, discoEvents, rolls } = track;
   const sustainEndTicks = getSustainEndTicks(track, context);
+  const hasSustains = sustainEndTicks.size > 0;
   const { grid, mapPad, hasDynamics } = context;
   const getTimeMs = createTickConverter(grid);
   const getBarIndex = createBarLocator(grid.bars);
@@ -115,7 +116,7 @@ function* buildNotes(track: DrumTrack, context: BuildContext): Task<NoteEvent[]>
         note.ornament = 'flam';
         isFlamPending = false;
       }
-      const sustainEndTick = sustainEndTicks.size > 0 ? sustainEndTicks.get(`${tick} ${lowestPad}`) : undefined;
+      const sustainEndTick = hasSustains ? sustainEndTicks.get(`${tick} ${lowestPad}`) : undefined;
       if (sustainEndTick) markSustain(note, sustainEndTick, grid);
       notes.push(note);
     }

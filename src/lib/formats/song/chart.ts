@@ -73,7 +73,8 @@ export function isSustain(lengthTicks: number, ticksPerQuarter: number): boolean
 /** Returns the last chord when it is at `tick`; otherwise appends and returns an empty one. */
 export function openChord(chords: Chord[], tick: number): Chord {
   const { length } = chords;
-  if (length > 0 && chords[length - 1].tick === tick) return chords[length - 1];
+  const lastChord = length > 0 ? chords[length - 1] : undefined;
+  if (lastChord?.tick === tick) return lastChord;
   const chord = { tick, pads: 0, markers: 0, accents: 0, ghosts: 0, isFlam: false, hihatArticulation: undefined };
   assertWithinLimit('noteCount', chords.push(chord));
   return chord;

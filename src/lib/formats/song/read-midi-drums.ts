@@ -74,9 +74,10 @@ export function* readDrumTracks(chunk: Uint8Array, ticksPerQuarter: number): Tas
     }
   };
   const addPadEdge = (tick: number, pitch: number, velocity: number): void => {
-    const pad: number | undefined = OCTAVE_PADS[(pitch - FIRST_PAD_PITCH) % 12];
-    if (!pad) return;
-    const track = tracks[Math.floor((pitch - FIRST_PAD_PITCH) / 12)];
+    const padIndex = (pitch - FIRST_PAD_PITCH) % 12;
+    if (padIndex >= OCTAVE_PADS.length) return;
+    const pad = OCTAVE_PADS[padIndex];
+    const track = tracks[(pitch - FIRST_PAD_PITCH - padIndex) / 12];
     const startTick = onTicksByPitch[pitch];
     onTicksByPitch[pitch] = velocity > 0 ? tick : Infinity;
     if (velocity > 0) addNote(openChord(track.chords, tick), pad, velocity);

@@ -82,6 +82,18 @@ describe('notes', () => {
   test('unreadable lines and unknown note types are skipped', async () => {
     expect(formatLanes(await loadExpertNotes(['-5 = N 0 0', 'text', '0 = N', '0 = N 7 0', '0 = N 1 0']))).toBe('snare');
   });
+
+  test('a section that is read in several steps keeps every line', async () => {
+    const ticks = Array.from({ length: 20_000 }, (_, index) => index * 48);
+
+    const notes = await loadExpertNotes(ticks.map((tick) => `${tick} = N 1 0`));
+
+    expect(notes.map((note) => note.tick)).toEqual(ticks);
+  });
+
+  test('a brace inside a line does not close its section', async () => {
+    expect(formatLanes(await loadExpertNotes(['0 = E solo }', '0 = N 1 0']))).toBe('snare');
+  });
 });
 
 describe('double kicks', () => {
