@@ -1,4 +1,3 @@
-import { findFloorIndex } from '../../binary-search';
 import type { BackingNote, BackingTrack } from '../../score/score';
 import type { Task } from '../../task';
 import type { ScoreGrid } from '../conductor';
@@ -21,18 +20,23 @@ export function* buildBackingTracks(
   const getTimeMs = createTickConverter(grid);
   const notesByProgram: BackingNote[][] = [];
   let { program, volume } = states[0];
-  let stateEndTick = 0;
+  let chordTick = 0;
+  let timeMs = 0;
+  let stateIndex = 0;
+  let stateEndTick = states[1]?.tick ?? Infinity;
 
   for (let index = 0; index < notes.length; index++) {
     if (index % ITEMS_PER_STEP === 0) yield index / notes.length;
     const { tick, endTick = tick + grid.ticksPerQuarter, pitch, velocity, trackProgram } = notes[index];
-    if (tick >= stateEndTick) {
-      const stateIndex = findFloorIndex(states, tick, (state) => state.tick);
-      ({ program, volume } = states[stateIndex]);
+    while (tick >= stateEndTick) {
+      ({ program, volume } = states[++stateIndex]);
       stateEndTick = states[stateIndex + 1]?.tick ?? Infinity;
     }
     if (volume === 0) continue;
-    const timeMs = getTimeMs(tick);
+    if (tick !== chordTick) {
+      chordTick = tick;
+      timeMs = getTimeMs(tick);
+    }
     (notesByProgram[trackProgram ?? program] ??= []).push({
       timeMs,
       durationMs: getTimeMs(endTick) - timeMs,

@@ -6,7 +6,7 @@ import type { ScoreGrid } from '../conductor';
 import { ITEMS_PER_STEP } from '../task-steps';
 import { createBarLocator, createTickConverter } from '../tick-locator';
 import type { NoteMap } from './note-maps';
-import { findKitNote } from './note-statistics';
+import { findKitNote, getPitchShares } from './note-statistics';
 import type { NoteStream, PedalPosition } from './read-sequence';
 
 /** Some modules report 90, not 127, for a fully closed pedal. */
@@ -55,10 +55,12 @@ export function* buildDrumPart(stream: NoteStream, noteMap: NoteMap, grid: Score
  */
 function findPedalPitches({ notes, pedalPositions }: NoteStream, noteMap: NoteMap): Set<number> | undefined {
   if (pedalPositions.length === 0) return undefined;
-  const stickPitches = [...new Set(notes.map((note) => note.pitch))].filter((pitch) => {
-    const kitNote = findKitNote(noteMap, pitch);
-    return kitNote?.lane === 'hihat' && kitNote.articulation !== 'pedal';
-  });
+  const stickPitches = getPitchShares([notes])
+    .map(({ pitch }) => pitch)
+    .filter((pitch) => {
+      const kitNote = findKitNote(noteMap, pitch);
+      return kitNote?.lane === 'hihat' && kitNote.articulation !== 'pedal';
+    });
   const hasOneOpenness = new Set(stickPitches.map((pitch) => findKitNote(noteMap, pitch)?.articulation)).size === 1;
   const strokes = hasOneOpenness
     ? notes.filter(({ pitch, tick }) => stickPitches.includes(pitch) && tick >= pedalPositions[0].tick)

@@ -23,7 +23,7 @@ export type ChannelEvent =
   | { tick: number; type: 'reset'; isXg: boolean };
 
 /** The settings of a channel from `tick` until its next state. */
-export type ChannelState = { tick: number; isDrum: boolean; bank?: number; program: number; volume: number };
+export type ChannelState = { tick: number; isDrum: boolean; bank: number | undefined; program: number; volume: number };
 
 /** Returns the event for a channel message that changes a `ChannelState`. */
 export function parseChannelMessage(
@@ -57,12 +57,16 @@ export function parseSysex(tick: number, payload: Uint8Array): ChannelEvent | un
 /** Replays `events`, sorted by tick, and returns the successive states of each channel. */
 export function* buildChannelStates(events: readonly ChannelEvent[]): Task<ChannelState[][]> {
   const channelStates = Array.from({ length: CHANNEL_COUNT }, (_, channel): ChannelState[] => [
-    { tick: 0, isDrum: channel === DRUM_CHANNEL, program: 0, volume: DEFAULT_VOLUME },
+    { tick: 0, isDrum: channel === DRUM_CHANNEL, bank: undefined, program: 0, volume: DEFAULT_VOLUME },
   ]);
   const getLastState = (channel: number): ChannelState => channelStates[channel][channelStates[channel].length - 1];
   const openState = (channel: number, tick: number): ChannelState => {
-    if (getLastState(channel).tick < tick) channelStates[channel].push({ ...getLastState(channel), tick });
-    return getLastState(channel);
+    const lastState = getLastState(channel);
+    if (lastState.tick >= tick) return lastState;
+    const { isDrum, bank, program, volume } = lastState;
+    const state = { tick, isDrum, bank, program, volume };
+    channelStates[channel].push(state);
+    return state;
   };
 
   let isXg = false;

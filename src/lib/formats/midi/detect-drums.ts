@@ -61,14 +61,29 @@ export function findSamplerKey({ instrumentName, notes }: NoteStream): number | 
 /** Returns true when the name, pitches, lengths and rhythm of a stream on a melodic channel are those of drums. */
 export function isDrumStream(stream: NoteStream, { ticksPerQuarter, hasDrumChannel }: DrumContext): boolean {
   const notes = stream.notes.slice(0, SAMPLE_NOTE_COUNT);
-  const namePoints = getNamePoints(stream.instrumentName);
+  const hasKitPitches = notes.every(({ pitch }) => findKitNote(NOTE_MAPS.generalMidi, pitch));
   // Most melodic streams end here, before any statistic is built.
-  if (namePoints <= 0 && !notes.some(({ pitch }) => pitch >= KICK_PITCHES[0] && pitch <= HIGHEST_SNARE_PITCH))
-    return false;
+  if (!hasKitPitches && !notes.some(({ pitch }) => pitch <= HIGHEST_SNARE_PITCH)) return false;
   const shares = getPitchShares([notes]);
   const hasKickOrSnare = getShare(shares, KICK_AND_SNARE_PITCHES) >= MINIMUM_KICK_AND_SNARE_SHARE;
-  if (!hasKickOrSnare && !(namePoints > 0 && shares.every(({ pitch }) => findKitNote(NOTE_MAPS.generalMidi, pitch))))
-    return false;
+  if (!hasKickOrSnare && !hasKitPitches) return false;
+  const namePoints = getNamePoints(stream.instrumentName);
+  if (!hasKickOrSnare && namePoints <= 0) return false;
+
+  const minimumPoints = hasDrumChannel ? MINIMUM_POINTS_BESIDE_DRUMS : MINIMUM_POINTS;
+  const chords = groupChords(notes, ticksPerQuarter);
+  const points =
+    namePoints +
+    getLengthPoints(notes, shares, ticksPerQuarter) +
+    sumPoints([
+      [!notes[0].trackProgram, POINTS.noProgram],
+      [getShare(shares, KICK_PITCHES) >= 0.1 && getShare(shares, [CLOSED_HIHAT_PITCH]) >= 0.2, POINTS.kickAndHihat],
+      [hasLowDissonances(chords), POINTS.lowDissonances],
+      [hasBackbeat(notes, ticksPerQuarter), POINTS.backbeat],
+      [shares.slice(0, 5).reduce((sum, { share }) => sum + share, 0) < 0.65, POINTS.manyPitches],
+    ]);
+  // The other signs are the slow ones, and only one of them speaks for drums.
+  if (points + POINTS.cymbalOverKickAndSnare < minimumPoints) return false;
 
   const context = {
     ticksPerQuarter,
@@ -77,21 +92,17 @@ export function isDrumStream(stream: NoteStream, { ticksPerQuarter, hasDrumChann
     hasPedalController: false,
   };
   const noteMap = NOTE_MAPS[detectNoteMap([notes], context)];
-  const chords = groupChords(notes, ticksPerQuarter);
-  const signs: [isPresent: boolean, points: number][] = [
-    [!notes[0].trackProgram, POINTS.noProgram],
+  const otherPoints = sumPoints([
     [hasCymbalOverKickAndSnare(chords, shares, noteMap), POINTS.cymbalOverKickAndSnare],
-    [getShare(shares, KICK_PITCHES) >= 0.1 && getShare(shares, [CLOSED_HIHAT_PITCH]) >= 0.2, POINTS.kickAndHihat],
-    [hasLowDissonances(chords), POINTS.lowDissonances],
     [getShare(shares, noteMap.usualPitches) < 0.7, POINTS.unusualPitches],
     [hasOnlyOctavesAndFifths(chords), POINTS.octavesAndFifths],
-    [hasBackbeat(notes, ticksPerQuarter), POINTS.backbeat],
     [getUnplayableShare(chords, noteMap) > 0.1, POINTS.unplayableChords],
-    [shares.slice(0, 5).reduce((sum, { share }) => sum + share, 0) < 0.65, POINTS.manyPitches],
-  ];
-  const points = signs.reduce((sum, [isPresent, signPoints]) => sum + (isPresent ? signPoints : 0), 0);
-  const minimumPoints = hasDrumChannel ? MINIMUM_POINTS_BESIDE_DRUMS : MINIMUM_POINTS;
-  return points + namePoints + getLengthPoints(notes, shares, ticksPerQuarter) >= minimumPoints;
+  ]);
+  return points + otherPoints >= minimumPoints;
+}
+
+function sumPoints(signs: readonly [isPresent: boolean, points: number][]): number {
+  return signs.reduce((sum, [isPresent, points]) => sum + (isPresent ? points : 0), 0);
 }
 
 function getShare(shares: readonly PitchShare[], pitches: readonly number[]): number {

@@ -13,7 +13,7 @@ const MAXIMUM_GHOST_VELOCITY = 60;
 const ACCENT_MARGIN = 24;
 const MINIMUM_ACCENT_VELOCITY = 105;
 
-type LaneDynamics = { histogram: Uint32Array; ghostVelocity: number; accentVelocity: number };
+type LaneDynamics = { histogram: number[]; ghostVelocity: number; accentVelocity: number };
 
 /**
  * Marks the notes that stand out from the other plain strokes of their lane: much softer snare strokes as ghost
@@ -22,7 +22,7 @@ type LaneDynamics = { histogram: Uint32Array; ghostVelocity: number; accentVeloc
 export function* markDynamics(notes: readonly NoteEvent[]): Task<void> {
   const lanes: Partial<Record<LaneId, LaneDynamics>> = {};
   for (const lane of MARKED_LANES) {
-    lanes[lane] = { histogram: new Uint32Array(VELOCITY_COUNT), ghostVelocity: 0, accentVelocity: 0 };
+    lanes[lane] = { histogram: new Array<number>(VELOCITY_COUNT).fill(0), ghostVelocity: 0, accentVelocity: 0 };
   }
   for (let index = 0; index < notes.length; index++) {
     if (index % ITEMS_PER_STEP === 0) yield (0.5 * index) / notes.length;
@@ -43,16 +43,18 @@ export function* markDynamics(notes: readonly NoteEvent[]): Task<void> {
   for (let index = 0; index < notes.length; index++) {
     if (index % ITEMS_PER_STEP === 0) yield 0.5 + (0.5 * index) / notes.length;
     const note = notes[index];
+    const { velocity } = note;
+    if (velocity > MAXIMUM_GHOST_VELOCITY && velocity < MINIMUM_ACCENT_VELOCITY) continue;
     const dynamics = lanes[note.lane];
     if (!dynamics || note.articulation) continue;
-    if (note.velocity <= dynamics.ghostVelocity) note.dynamic = 'ghost';
-    else if (note.velocity >= dynamics.accentVelocity) note.dynamic = 'accent';
+    if (velocity <= dynamics.ghostVelocity) note.dynamic = 'ghost';
+    else if (velocity >= dynamics.accentVelocity) note.dynamic = 'accent';
   }
 }
 
 /** Returns the `quantile` of the velocities in `histogram` that are at least `minimumVelocity`. */
-function getQuantileVelocity(histogram: Uint32Array, quantile: number, minimumVelocity: number): number {
-  const rank = quantile * histogram.subarray(minimumVelocity).reduce((sum, count) => sum + count, 0);
+function getQuantileVelocity(histogram: number[], quantile: number, minimumVelocity: number): number {
+  const rank = quantile * histogram.slice(minimumVelocity).reduce((sum, count) => sum + count, 0);
   let velocity = minimumVelocity;
   let noteCount = histogram[velocity];
   while (noteCount < rank) noteCount += histogram[++velocity];

@@ -23,6 +23,7 @@ export const META_TYPES = {
 /** The controller that carries the position of the hi-hat pedal. */
 export const FOOT_CONTROLLER = 4;
 
+export const PITCH_COUNT = 128;
 export const CHANNEL_COUNT = 16;
 /** Zero-based index of channel 10. */
 export const DRUM_CHANNEL = 9;

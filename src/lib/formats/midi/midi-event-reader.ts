@@ -11,7 +11,8 @@ import {
   SYSEX_ESCAPE,
 } from './midi-codes';
 
-const BYTES_PER_STEP = 8192;
+const BYTES_PER_STEP = 16_384;
+const NO_COMMAND = 0;
 const MAXIMUM_QUANTITY_BYTES = 4;
 /** Data byte counts of the system common messages. They are illegal in a file, but recorders leave them in. */
 const SYSTEM_DATA_BYTES: Partial<Record<number, number>> = { 0xf1: 1, 0xf2: 2, 0xf3: 1 };
@@ -26,6 +27,8 @@ export type MidiEventHandlers = {
   onSysex?: (tick: number, payload: Uint8Array) => void;
 };
 
+function ignoreEvent(): void {}
+
 /** Passes the events of a track chunk to handlers, without allocating an object per event. */
 export class MidiEventReader {
   /** The tick of the last event read. */
@@ -34,8 +37,9 @@ export class MidiEventReader {
   private readonly bytes: Uint8Array;
   private readonly handlers: MidiEventHandlers;
   private offset = 0;
-  /** Survives meta and SysEx events, contrary to the standard, because real files rely on that. */
-  private runningStatus = 0;
+  /** The running status. It survives meta and SysEx events, contrary to the standard, because real files rely on that. */
+  private command = NO_COMMAND;
+  private channel = 0;
 
   constructor(bytes: Uint8Array, handlers: MidiEventHandlers, startTick = 0) {
     this.bytes = bytes;
@@ -60,44 +64,53 @@ export class MidiEventReader {
   private readEventsBefore(endOffset: number): void {
     const { bytes } = this;
     const { length } = bytes;
-    const { onNote, onChannelMessage } = this.handlers;
-    let { offset, tick, runningStatus } = this;
+    const { onNote = ignoreEvent, onChannelMessage = ignoreEvent } = this.handlers;
+    let { offset, tick, command, channel } = this;
     while (offset < endOffset) {
-      const deltaTicks = bytes[offset];
+      const deltaTicks = bytes[offset++];
       if (deltaTicks < 0x80) {
         tick += deltaTicks;
-        offset++;
-      } else if (bytes[offset + 1] < 0x80) {
-        tick += ((deltaTicks & 0x7f) << 7) | bytes[offset + 1];
-        offset += 2;
       } else {
-        tick += this.readQuantity(offset);
-        offset = this.offset;
+        const nextByte = bytes[offset++];
+        if (nextByte < 0x80) {
+          tick += ((deltaTicks & 0x7f) << 7) | nextByte;
+        } else {
+          tick += this.readQuantity(offset - 2);
+          offset = this.offset;
+        }
       }
 
       let data1 = bytes[offset++];
-      if (data1 >= SYSEX) {
-        offset = this.readSystemEvent(tick, data1, offset);
-        continue;
-      }
-      if (data1 >= NOTE_OFF) {
-        runningStatus = data1;
+      if (data1 >= 0x80) {
+        if (data1 >= SYSEX) {
+          offset = this.readSystemEvent(tick, data1, offset);
+          continue;
+        }
+        command = data1 & 0xf0;
+        channel = data1 & 0x0f;
         data1 = bytes[offset++] & 0x7f;
       }
-      const command = runningStatus & 0xf0;
-      const isNote = command === NOTE_ON || command === NOTE_OFF;
-      const data2 = isNote || (command !== PROGRAM_CHANGE && command !== CHANNEL_PRESSURE) ? bytes[offset++] : 0;
-      if (offset > length) throw this.createTruncatedError(offset);
-      if (runningStatus === 0) throw new ParseError('corrupt', `event before offset ${offset} has no status byte`);
-
-      // Some editors write velocities over 127.
-      const value = data2 > 0x7f ? 0x7f : data2;
-      if (isNote) onNote?.(tick, data1, command === NOTE_ON ? value : 0, runningStatus & 0x0f);
-      else onChannelMessage?.(tick, command, runningStatus & 0x0f, data1, value);
+      if (command === NOTE_OFF) {
+        // The release velocity is unused.
+        if (++offset > length) break;
+        onNote(tick, data1, 0, channel);
+      } else if (command === NOTE_ON) {
+        const velocity = bytes[offset++];
+        if (offset > length) break;
+        // Some editors write velocities over 127.
+        onNote(tick, data1, velocity > 0x7f ? 0x7f : velocity, channel);
+      } else {
+        const data2 = command === PROGRAM_CHANGE || command === CHANNEL_PRESSURE ? 0 : bytes[offset++];
+        if (offset > length) break;
+        if (command === NO_COMMAND) throw new ParseError('corrupt', `event before offset ${offset} has no status byte`);
+        onChannelMessage(tick, command, channel, data1, data2 > 0x7f ? 0x7f : data2);
+      }
     }
+    if (offset > length) throw this.createTruncatedError(offset);
     this.offset = offset;
     this.tick = tick;
-    this.runningStatus = runningStatus;
+    this.command = command;
+    this.channel = channel;
   }
 
   /** Reads the rest of an event that has no channel and returns the offset after it. */

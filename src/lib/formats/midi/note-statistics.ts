@@ -1,3 +1,4 @@
+import { PITCH_COUNT } from './midi-codes';
 import type { NoteMap } from './note-maps';
 import type { MidiNote } from './read-sequence';
 import { GENERAL_MIDI_KIT, type KitNote } from '../../score/general-midi';
@@ -19,7 +20,7 @@ export function findKitNote({ keys }: NoteMap, pitch: number): KitNote | undefin
 
 /** Returns each pitch that occurs with its fraction of all notes, the most frequent first. */
 export function getPitchShares(noteLists: readonly (readonly MidiNote[])[]): PitchShare[] {
-  const counts = new Uint32Array(128);
+  const counts = new Array<number>(PITCH_COUNT).fill(0);
   let noteCount = 0;
   for (const notes of noteLists) {
     for (let index = 0; index < notes.length; index++) counts[notes[index].pitch]++;

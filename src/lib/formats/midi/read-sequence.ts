@@ -1,6 +1,6 @@
 import type { Task } from '../../task';
 import { Conductor } from '../conductor';
-import { assertWithinLimit, INPUT_LIMITS } from '../parse-error';
+import { assertWithinLimit } from '../parse-error';
 import { mapTasks, scaleProgress } from '../task-steps';
 import {
   buildChannelStates,
@@ -11,7 +11,7 @@ import {
 } from './channel-states';
 import { mergeByTick } from './merge-by-tick';
 import { addTimingEvent, decodeMetaText } from './meta-events';
-import { CHANNEL_COUNT, CONTROL_CHANGE, FOOT_CONTROLLER, META_TYPES } from './midi-codes';
+import { CHANNEL_COUNT, CONTROL_CHANGE, FOOT_CONTROLLER, META_TYPES, PITCH_COUNT, PROGRAM_CHANGE } from './midi-codes';
 import { MidiEventReader, type MidiEventHandlers } from './midi-event-reader';
 import type { MidiFile } from './midi-file';
 
@@ -53,6 +53,12 @@ export type MidiSequence = {
 
 type Track = { name: string; streams: NoteStream[]; channelEvents: ChannelEvent[] };
 
+/** What one track has played on one channel so far. */
+type TrackChannel = Pick<NoteStream, 'notes' | 'pedalPositions'> & {
+  lastNoteByPitch: (MidiNote | undefined)[];
+  program: number | undefined;
+};
+
 /** The state that carries from one track to the next. */
 type ReadContext = {
   conductor: Conductor;
@@ -89,46 +95,48 @@ function getSequenceName(tracks: readonly Track[], isSequential: boolean): strin
   return isInstrumentName ? '' : (tracks[0]?.name ?? '');
 }
 
+function createTrackChannel(): TrackChannel {
+  const lastNoteByPitch = new Array<MidiNote | undefined>(PITCH_COUNT).fill(undefined);
+  return { notes: [], pedalPositions: [], lastNoteByPitch, program: undefined };
+}
+
 function* readTrack(chunk: Uint8Array, trackIndex: number, context: ReadContext): Task<Track> {
   const { conductor, isSequential, startTick } = context;
-  const channels: { notes: MidiNote[]; lastNoteByPitch: (MidiNote | undefined)[] }[] = [];
+  const channels: TrackChannel[] = [];
   const channelEvents: ChannelEvent[] = [];
-  const programs: (number | undefined)[] = [];
-  const pedalPositions: Partial<PedalPosition[][]> = [];
   let name = '';
   let instrumentName = '';
 
-  const addChannelEvent = (event: ChannelEvent | undefined): void => {
-    if (!event) return;
-    assertWithinLimit('noteCount', ++context.channelEventCount);
-    channelEvents.push(event);
-    if (event.type === 'program') programs[event.channel] = event.value;
-  };
   const handlers: MidiEventHandlers = {
     onNote(tick, pitch, velocity, channel) {
-      const { notes, lastNoteByPitch } = (channels[channel] ??= { notes: [], lastNoteByPitch: [] });
+      const trackChannel = (channels[channel] ??= createTrackChannel());
+      const { lastNoteByPitch } = trackChannel;
       const previous = lastNoteByPitch[pitch];
+      const holdCount = previous ? previous.holdCount : 0;
       if (velocity > 0) {
-        if (++context.noteCount > INPUT_LIMITS.noteCount) assertWithinLimit('noteCount', context.noteCount);
-        if (previous) previous.endTick ??= tick;
-        const holdCount = previous ? previous.holdCount + 1 : 1;
-        const note = { tick, endTick: undefined, pitch, velocity, trackProgram: programs[channel], holdCount };
+        if (previous && holdCount > 0) previous.endTick ??= tick;
+        const trackProgram = trackChannel.program;
+        const note = { tick, endTick: undefined, pitch, velocity, trackProgram, holdCount: holdCount + 1 };
         lastNoteByPitch[pitch] = note;
-        notes.push(note);
-      } else if (previous && previous.holdCount > 0) {
-        previous.holdCount--;
+        trackChannel.notes.push(note);
+      } else if (previous && holdCount > 0) {
+        previous.holdCount = holdCount - 1;
         previous.endTick = tick;
       }
     },
     onChannelMessage(tick, command, channel, data1, data2) {
       if (command === CONTROL_CHANGE && data1 === FOOT_CONTROLLER) {
-        assertWithinLimit('noteCount', ++context.channelEventCount);
-        (pedalPositions[channel] ??= []).push({ tick, value: data2 });
-      } else {
-        addChannelEvent(parseChannelMessage(tick, command, channel, data1, data2));
+        (channels[channel] ??= createTrackChannel()).pedalPositions.push({ tick, value: data2 });
+        return;
       }
+      if (command === PROGRAM_CHANGE) (channels[channel] ??= createTrackChannel()).program = data1;
+      const event = parseChannelMessage(tick, command, channel, data1, data2);
+      if (event) channelEvents.push(event);
     },
-    onSysex: (tick, payload) => addChannelEvent(parseSysex(tick, payload)),
+    onSysex(tick, payload) {
+      const event = parseSysex(tick, payload);
+      if (event) channelEvents.push(event);
+    },
     onMeta(tick, type, payload) {
       if (type === META_TYPES.trackName) name ||= decodeMetaText(payload);
       else if (type === META_TYPES.instrumentName) instrumentName ||= decodeMetaText(payload);
@@ -143,18 +151,25 @@ function* readTrack(chunk: Uint8Array, trackIndex: number, context: ReadContext)
     conductor.addMeter(startTick, 4, 2);
   }
   const reader = new MidiEventReader(chunk, handlers, startTick);
-  yield* reader.readAllEvents();
+  const { noteCount, channelEventCount } = context;
+  for (const progress of reader.readAllEvents()) {
+    context.noteCount = channels.reduce((sum, { notes }) => sum + notes.length, noteCount);
+    const pedalCount = channels.reduce((sum, { pedalPositions }) => sum + pedalPositions.length, 0);
+    context.channelEventCount = channelEventCount + channelEvents.length + pedalCount;
+    assertWithinLimit('noteCount', Math.max(context.noteCount, context.channelEventCount));
+    yield progress;
+  }
   if (isSequential) context.startTick = reader.tick;
 
   const hasOneChannel = channels.filter(({ notes }) => notes.length > 0).length === 1;
   const streams = channels
-    .flatMap(({ notes }, channel): NoteStream => ({
+    .flatMap(({ notes, pedalPositions }, channel): NoteStream => ({
       id: trackIndex * CHANNEL_COUNT + channel,
       trackName: name,
       instrumentName: hasOneChannel ? `${name} ${instrumentName}` : '',
       channel,
       notes,
-      pedalPositions: pedalPositions[channel] ?? [],
+      pedalPositions,
     }))
     .filter(({ notes }) => notes.length > 0);
   return { name, streams, channelEvents };

@@ -1,4 +1,3 @@
-import { findFloorIndex } from '../../binary-search';
 import { GENERAL_MIDI_KIT } from '../../score/general-midi';
 import type { Task } from '../../task';
 import { ITEMS_PER_STEP, mapTasks, scaleProgress } from '../task-steps';
@@ -49,10 +48,12 @@ function* splitByChannelState(
   if (states.every(({ isDrum }) => isDrum)) drumNotes = notes;
   else if (states.every(({ isDrum }) => !isDrum)) pitchedNotes = notes;
   else {
-    for (const [index, note] of notes.entries()) {
+    let stateIndex = 0;
+    for (let index = 0; index < notes.length; index++) {
       if (index % ITEMS_PER_STEP === 0) yield index / notes.length;
-      const { isDrum } = states[findFloorIndex(states, note.tick, (state) => state.tick)];
-      (isDrum ? drumNotes : pitchedNotes).push(note);
+      const note = notes[index];
+      while (stateIndex + 1 < states.length && states[stateIndex + 1].tick <= note.tick) stateIndex++;
+      (states[stateIndex].isDrum ? drumNotes : pitchedNotes).push(note);
     }
   }
   return { drums: { ...stream, notes: drumNotes }, pitched: { ...stream, notes: pitchedNotes } };
