@@ -47,7 +47,7 @@ function createBackingVisitor(
   notesByProgram: Map<number, BackingNote[]>,
 ): BeatVisitor {
   const convertTickToMs = createTickConverter(tempoMap);
-  const lastOutputByKey = new Map<number, BackingNote>();
+  const lastOutputByKey = new Array<BackingNote | undefined>(MAX_MIDI_VALUE + 1);
   let ringingNotes: RingingNote[] = [];
 
   return ({ beat, graceNotes, barPosition, startTick, endTick }) => {
@@ -55,7 +55,10 @@ function createBackingVisitor(
     if (beat.notes.length === 0 && graceNotes.length === 0) return;
     const startMs = convertTickToMs(startTick);
     const endMs = convertTickToMs(endTick);
-    for (const { output } of ringingNotes) extendNote(output, Math.min(endMs, output.timeMs + MAX_LET_RING_MS));
+    for (let index = 0; index < ringingNotes.length; index++) {
+      const { output } = ringingNotes[index];
+      extendNote(output, Math.min(endMs, output.timeMs + MAX_LET_RING_MS));
+    }
 
     const gain = Math.min(1, getAutomatedValue(track.volumes, barPosition)) / unityVolume;
     if (gain <= 0) return;
@@ -63,23 +66,24 @@ function createBackingVisitor(
     if (graceNotes.length > 0) {
       for (const output of createGraceNotes(graceNotes, startMs, gain)) {
         outputs.push(output);
-        lastOutputByKey.set(output.pitch, output);
+        lastOutputByKey[output.pitch] = output;
       }
     }
 
     const strokeCount = getStrokeCount(beat);
     const strokeMs = (endMs - startMs) / strokeCount;
-    for (const note of beat.notes) {
+    for (let index = 0; index < beat.notes.length; index++) {
+      const note = beat.notes[index];
       if (!hasMidiPitch(note)) continue;
       if (note.isTied && strokeCount === 1) {
-        const origin = lastOutputByKey.get(note.key);
+        const origin = lastOutputByKey[note.key];
         if (origin && startMs - (origin.timeMs + origin.durationMs) <= MAX_TIE_GAP_MS) extendNote(origin, endMs);
         continue;
       }
       for (let strokeIndex = 0; strokeIndex < strokeCount; strokeIndex++) {
         const output = createNote(note, startMs + strokeIndex * strokeMs, strokeMs, gain);
         outputs.push(output);
-        lastOutputByKey.set(note.key, output);
+        lastOutputByKey[note.key] = output;
         if (note.isLetRing && !note.isDead && strokeCount === 1) ringingNotes.push({ source: note, output });
       }
     }

@@ -38,7 +38,8 @@ function createDrumVisitor({ tempoMap, bars }: Timeline, output: DrumTrackNotes)
     const position = { timeMs: convertTickToMs(startTick), tick, bar: getBarIndex(tick) };
     const chord: NoteEvent[] = [];
     const currentEvents = new Map<number, NoteEvent>();
-    for (const note of beat.notes) {
+    for (let index = 0; index < beat.notes.length; index++) {
+      const note = beat.notes[index];
       const event = note.isTied ? previousEvents.get(note.key) : createEvent(note, position);
       if (!event) {
         if (!note.isTied) addOtherPercussion(output, note, position);
@@ -54,11 +55,12 @@ function createDrumVisitor({ tempoMap, bars }: Timeline, output: DrumTrackNotes)
         event.rollStrokeMs ??= convertTickToMs(startTick + strokeTicks) - position.timeMs;
       }
     }
-    for (const note of graceNotes) {
+    for (let index = 0; index < graceNotes.length; index++) {
+      const note = graceNotes[index];
       const graceEvent = note.isTied ? undefined : createEvent(note, position);
       if (graceEvent) attachGrace(chord, graceEvent);
     }
-    for (const event of chord) output.notes.push(event);
+    for (let index = 0; index < chord.length; index++) output.notes.push(chord[index]);
     previousEvents = currentEvents;
   };
 }

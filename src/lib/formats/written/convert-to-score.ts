@@ -72,8 +72,12 @@ function* assertNoteCount(tracks: WrittenTrack[], barOrder: number[]): Task<void
 
 function countNotes(bar: StaffBar): number {
   let noteCount = 0;
-  for (const voice of bar) {
-    for (const beat of voice) noteCount += Math.max(1, beat.notes.length * getStrokeCount(beat));
+  for (let voiceIndex = 0; voiceIndex < bar.length; voiceIndex++) {
+    const voice = bar[voiceIndex];
+    for (let index = 0; index < voice.length; index++) {
+      const beat = voice[index];
+      noteCount += beat.notes.length * getStrokeCount(beat) || 1;
+    }
   }
   return noteCount;
 }

@@ -42,13 +42,15 @@ export function* visitBeats(
   for (let barIndex = 0; barIndex < playedBars.length; barIndex++) {
     if (barIndex % BARS_PER_STEP === 0) yield barIndex / playedBars.length;
     const playedBar = playedBars[barIndex];
-    statesByStaff.forEach((states, staffIndex) => {
-      track.staves[staffIndex][playedBar.writtenIndex].forEach((voice, voiceIndex) => {
-        if (voice.length === 0) return;
+    for (let staffIndex = 0; staffIndex < statesByStaff.length; staffIndex++) {
+      const states = statesByStaff[staffIndex];
+      const voices = track.staves[staffIndex][playedBar.writtenIndex];
+      for (let voiceIndex = 0; voiceIndex < voices.length; voiceIndex++) {
+        if (voices[voiceIndex].length === 0) continue;
         states[voiceIndex] ??= { visitBeat: createVisitor(), graceNotes: NO_NOTES };
-        visitVoice(voice, playedBar, states[voiceIndex]);
-      });
-    });
+        visitVoice(voices[voiceIndex], playedBar, states[voiceIndex]);
+      }
+    }
   }
 }
 

@@ -3,6 +3,7 @@ import { parse, type TNode } from 'txml/txml';
 
 import type { Task } from '../../task';
 import { assertWithinLimit, INPUT_LIMITS, ParseError } from '../parse-error';
+import { createElementRemover } from './create-element-remover';
 
 /** The root element must start within this many bytes. */
 export const XML_HEAD_BYTES = 16 * 1024;
@@ -20,6 +21,8 @@ const INDENTATION = />\s+</g;
 const PROCESSING_INSTRUCTION = /<\?[^?]*\?>/g;
 /** Decoded text is searched again for this length, because a processing instruction can span two chunks. */
 const CHUNK_OVERLAP_LENGTH = 4096;
+/** Most records of a Guitar Pro document have this form, which one match reads in a fraction of txml's time. */
+const SINGLE_FIELD_ELEMENT = /<(\w+) id="(\d+)"><(\w+)>([^<&]*)<\/\3><\/\1>/y;
 const TAG = /<(\/?)([\w:.-]+)[^>]*>/y;
 
 /** txml restarts at the top of the text when one of these HTML elements has no end tag. */
@@ -34,6 +37,8 @@ export type XmlScan = {
    * may read their attributes or change them.
    */
   repeatedElement?: { recordName: string; childName: string };
+  /** The start tags of frequent elements that no visitor reads. Most of those elements are left out of the records. */
+  unusedStartTags?: readonly string[];
   /** Receives the start tag of a list, as an element without children. */
   visitList?: (list: TNode) => void;
   visitRecord: (record: TNode) => void;
@@ -51,11 +56,13 @@ class TextWindow {
 
   private readonly bytes: Uint8Array;
   private readonly decoder: InstanceType<typeof TextDecoder>;
+  private readonly removeUnusedElements: (text: string) => string;
   private byteOffset = 0;
   /** The next ampersand at or after `position`, once it has been searched for. */
   private entityPosition = -1;
 
-  constructor(bytes: Uint8Array) {
+  constructor(bytes: Uint8Array, unusedStartTags: readonly string[] = []) {
+    this.removeUnusedElements = createElementRemover(unusedStartTags);
     this.bytes = bytes;
     this.decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
   }
@@ -73,9 +80,11 @@ class TextWindow {
     const chunk = this.bytes.subarray(this.byteOffset, this.byteOffset + DECODED_BYTES_PER_STEP);
     this.byteOffset += chunk.length;
     const overlapPosition = Math.max(this.position, this.length - CHUNK_OVERLAP_LENGTH);
-    const chunkText = (this.text.slice(overlapPosition, this.length) + this.decoder.decode(chunk, { stream: true }))
-      .replace(INDENTATION, '><')
-      .replace(PROCESSING_INSTRUCTION, '');
+    const decodedText = this.text.slice(overlapPosition, this.length) + this.decoder.decode(chunk, { stream: true });
+    const chunkText = this.removeUnusedElements(decodedText.replace(PROCESSING_INSTRUCTION, '')).replace(
+      INDENTATION,
+      '><',
+    );
     const text = this.text.slice(this.position, overlapPosition) + chunkText;
     this.text = text + RAW_TEXT_END_TAGS;
     this.length = text.length;
@@ -111,7 +120,7 @@ export function findXmlRootName(bytes: Uint8Array): string | undefined {
 export function* scanXml(bytes: Uint8Array, scan: XmlScan): Task<void> {
   const { rootName, listNames, repeatedElement, visitList, visitRecord } = scan;
   if (findXmlRootName(bytes) !== rootName) throw new ParseError('corrupt', `root element is not ${rootName}`);
-  const textWindow = new TextWindow(bytes);
+  const textWindow = new TextWindow(bytes, scan.unusedStartTags);
   const childrenByContent = new Map<string, TNode>();
   let parsedCount = 0;
   let nextYieldCount = 0;
@@ -150,7 +159,7 @@ function readRecord(textWindow: TextWindow, tagName: string): TNode {
   let record: ParsedRecord;
   try {
     // Decoding entities costs a regular expression call per text, and few records have any.
-    record = parseElement(text, position, false);
+    record = matchSingleFieldElement(text, position) ?? parseElement(text, position, false);
     if (textWindow.hasEntityBefore(record.pos)) record = parseElement(text, position, true);
   } catch {
     throw createUnclosedError(textWindow, tagName);
@@ -210,6 +219,14 @@ function readCachedElement(
   // `content` is shorter than the element when that exceeds the length limit or has its end tag in a comment.
   if (textWindow.position === contentPosition + content.length) cache.set(content, element);
   return element;
+}
+
+function matchSingleFieldElement(text: string, position: number): ParsedRecord | undefined {
+  SINGLE_FIELD_ELEMENT.lastIndex = position;
+  const match = SINGLE_FIELD_ELEMENT.exec(text);
+  if (!match) return undefined;
+  const field = { tagName: match[3], attributes: {}, children: [match[4]] };
+  return { tagName: match[1], attributes: { id: match[2] }, children: [field], pos: SINGLE_FIELD_ELEMENT.lastIndex };
 }
 
 function parseElement(text: string, position: number, decodeEntities: boolean): ParsedRecord {

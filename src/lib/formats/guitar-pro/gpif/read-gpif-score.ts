@@ -20,6 +20,25 @@ import { scanXml } from '../../xml/scan-xml';
 import { findChild, getChildText, getChildTokens } from '../../xml/xml-elements';
 
 const LIST_NAMES = ['Tracks', 'MasterBars', 'Bars', 'Voices', 'Beats', 'Notes', 'Rhythms'];
+/** Engraving and sound effect settings, which are half of a document. */
+const UNUSED_START_TAGS = [
+  '<XProperties>',
+  '<Clef>',
+  '<Key>',
+  '<ConcertPitchStemOrientation>',
+  '<TransposedPitchStemOrientation>',
+  '<Property name="ConcertPitch">',
+  '<Property name="TransposedPitch">',
+  '<Property name="PrimaryPickupVolume">',
+  '<Property name="PrimaryPickupTone">',
+  '<EffectChain>',
+  '<NotationPatch>',
+  '<Noteheads>',
+  '<OutputRSESound>',
+  '<TechniquePlacement>',
+  '<TechniqueSymbol>',
+  '<StaffLine>',
+];
 const SIMILE_DISTANCES = new Map([
   ['Simple', 1],
   ['FirstOfDouble', 2],
@@ -54,6 +73,8 @@ export function* readGpifScore(bytes: Uint8Array): Task<WrittenScore> {
   const scan = scanXml(bytes, {
     rootName: 'GPIF',
     listNames: LIST_NAMES,
+    repeatedElement: { recordName: 'Note', childName: 'Properties' },
+    unusedStartTags: UNUSED_START_TAGS,
     visitRecord: (record) => addRecord(gpif, record),
   });
   yield* scaleProgress(scan, 0, 0.9);
@@ -64,10 +85,6 @@ export function* readGpifScore(bytes: Uint8Array): Task<WrittenScore> {
 function addRecord(gpif: GpifDocument, record: TNode): void {
   const { score } = gpif;
   const id = record.attributes.id ?? '';
-  const storeIds = (ids: string[]): string[] => {
-    gpif.countStoredItems(ids.length);
-    return ids;
-  };
   gpif.countStoredItems(1);
   switch (record.tagName) {
     case 'Score':
@@ -89,24 +106,24 @@ function addRecord(gpif: GpifDocument, record: TNode): void {
     case 'MasterBar':
       if (score.masterBars.length === 0 && gpif.tracks.length > 0) assertHasPercussion(gpif.tracks);
       score.masterBars.push(readMasterBar(record));
-      gpif.barIdRows.push(storeIds(getChildTokens(record, 'Bars')));
+      gpif.barIdRows.push(countIds(gpif, getChildTokens(record, 'Bars')));
       assertWithinLimit('barCount', score.masterBars.length);
       break;
     case 'Bar':
       gpif.bars.set(id, {
-        voiceIds: storeIds(getChildTokens(record, 'Voices')),
+        voiceIds: countIds(gpif, getChildTokens(record, 'Voices')),
         simileDistance: SIMILE_DISTANCES.get(getChildText(record, 'SimileMark')) ?? 0,
       });
       break;
     case 'Voice': {
       const beatIds = getChildTokens(record, 'Beats');
       assertValidBeatCount(beatIds.length);
-      gpif.beatIdsByVoice.set(id, storeIds(beatIds));
+      gpif.beatIdsByVoice.set(id, countIds(gpif, beatIds));
       break;
     }
     case 'Beat': {
       const beat = readBeat(record);
-      storeIds(beat.noteIds);
+      gpif.countStoredItems(beat.noteIds.length);
       gpif.beats.set(id, beat);
       break;
     }
@@ -117,6 +134,12 @@ function addRecord(gpif: GpifDocument, record: TNode): void {
       gpif.ticksByRhythm.set(id, readRhythmTicks(record));
       break;
   }
+}
+
+/** Counts `ids` towards the limit of stored items and returns them. */
+function countIds(gpif: GpifDocument, ids: string[]): string[] {
+  gpif.countStoredItems(ids.length);
+  return ids;
 }
 
 function* resolveTracks(gpif: GpifDocument): Task<WrittenTrack[]> {

@@ -6,6 +6,7 @@ import { ParseError } from '../../parse-error';
 import type { StaffBar, WrittenBeat, WrittenNote, WrittenStaff, WrittenVoice } from '../../written/written-score';
 
 const UNUSED_ID = '-1';
+const EMPTY_VOICE: WrittenVoice = [];
 const BARS_PER_STEP = 64;
 
 export type GpifBar = {
@@ -53,14 +54,16 @@ export function* resolveStaff(pools: GpifPools, { track, tuning, barIds }: Staff
   }
 
   function resolveVoice(voiceId: string): WrittenVoice {
-    const beatIds = isUsedId(voiceId) ? getRecord(pools.beatIdsByVoice, 'Voice', voiceId) : [];
-    pools.countResolvedItems(Math.max(1, beatIds.length));
+    if (voiceId === UNUSED_ID) return EMPTY_VOICE;
+    const beatIds = getRecord(pools.beatIdsByVoice, 'Voice', voiceId);
+    pools.countResolvedItems(Math.max(0, beatIds.length - 1));
     return beatIds.filter(isUsedId).map(resolveBeat);
   }
 
   function resolveBar(barId: string, precedingBars: WrittenStaff): StaffBar {
     const { voiceIds, simileDistance } = getRecord(pools.bars, 'Bar', barId);
     if (simileDistance > 0) return precedingBars.at(-simileDistance) ?? [];
+    pools.countResolvedItems(voiceIds.length);
     return voiceIds.map(resolveVoice);
   }
 
