@@ -38,7 +38,7 @@ defineScreenshotTour('groove editor sheets', async (page, captureScreen) => {
     await getButton(page, 'Close').click();
   }
 
-  await getButton(page, 'Title and note').click();
+  await getButton(page, 'Save').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Week 3');
   await page.getByRole('textbox', { name: 'Note for the student' }).fill('Count aloud, and keep your heel down.');
   await page.getByRole('switch', { name: 'Goal tempo' }).click();

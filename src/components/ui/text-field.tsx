@@ -2,7 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
@@ -13,29 +13,41 @@ import { Text } from './text';
 type TextFieldProps = Omit<TextInputProps, 'style'> & {
   /** The accessible name and the default placeholder. */
   label: string;
+  /** Shows `label` above the field, where it stays once there is text. */
+  isLabelVisible?: boolean;
   icon: IconName;
   value: string;
   onChangeText: (text: string) => void;
   errorMessage?: string;
 };
 
-export function TextField({ label, icon, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
+/** Shows three lines of a `multiline` field. */
+const MULTILINE_HEIGHT = 84;
+
+export function TextField({ label, isLabelVisible, icon, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.primary : colors.border;
   return (
     <YStack gap={SPACING.xs}>
+      {isLabelVisible && (
+        <Text aria-hidden variant="caption" weight="semibold" isMuted style={styles.caption}>
+          {label}
+        </Text>
+      )}
       <XStack
-        height={TOUCH_TARGET_SIZE}
-        alignItems="center"
+        height={inputProps.multiline ? MULTILINE_HEIGHT : TOUCH_TARGET_SIZE}
+        alignItems="flex-start"
         gap={SPACING.sm}
         paddingLeft={SPACING.lg}
-        borderRadius={RADIUS.pill}
+        borderRadius={TOUCH_TARGET_SIZE / 2}
         borderWidth={1}
         borderColor={errorMessage ? colors.miss : restingBorderColor}
         backgroundColor={colors.surface}
       >
-        <Icon name={icon} size={18} color={colors.labelMuted} />
+        <YStack height={TOUCH_TARGET_SIZE - 2} justifyContent="center">
+          <Icon name={icon} size={18} color={colors.labelMuted} />
+        </YStack>
         <TextInput
           aria-label={label}
           placeholder={label}
@@ -47,7 +59,7 @@ export function TextField({ label, icon, errorMessage, ...inputProps }: TextFiel
           autoCorrect={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, { color: colors.label }]}
+          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.label }]}
           {...inputProps}
         />
         {inputProps.value !== '' && (
@@ -60,7 +72,7 @@ export function TextField({ label, icon, errorMessage, ...inputProps }: TextFiel
         )}
       </XStack>
       {errorMessage ? (
-        <Text role="alert" variant="caption" color={colors.miss} style={styles.error}>
+        <Text role="alert" variant="caption" color={colors.miss} style={styles.caption}>
           {errorMessage}
         </Text>
       ) : null}
@@ -79,5 +91,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  error: { paddingHorizontal: SPACING.lg },
+  multiline: { paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  caption: { paddingHorizontal: SPACING.lg },
 });

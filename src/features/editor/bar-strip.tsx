@@ -26,7 +26,8 @@ type BarStripProps = {
   /** The pages of the selected bar. */
   pages: readonly GridColumn[][];
   pageIndex: number;
-  isDisabled: boolean;
+  /** Hides the buttons that edit bars. */
+  isReadOnly: boolean;
   onOpenOptions: () => void;
 };
 
@@ -38,7 +39,7 @@ function formatBeatRange(page: readonly GridColumn[]): string {
 
 /** A tab for each bar. The selected bar has one for each of its pages. */
 export function BarStrip(props: BarStripProps): ReactElement {
-  const { session, barCount, barIndex, pages, pageIndex, isDisabled, onOpenOptions } = props;
+  const { session, barCount, barIndex, pages, pageIndex, isReadOnly, onOpenOptions } = props;
   const { isTablet } = useWindowLayout();
   const playingIndex = useSessionState(session, (state) => (state.status === 'playing' ? state.barIndex : null));
   const scrollRef = useRef<ScrollView>(null);
@@ -95,27 +96,25 @@ export function BarStrip(props: BarStripProps): ReactElement {
       >
         {Array.from({ length: barCount }).flatMap((_, index) => renderTabs(index))}
       </ScrollView>
-      <Chip
-        label="Add bar"
-        icon="add"
-        isIconOnly={!isTablet}
-        isDisabled={isDisabled || isFull}
-        onPress={() => insertBar(addBar)}
-      />
-      <Chip
-        label="Duplicate bar"
-        icon="copy-outline"
-        isIconOnly={!isTablet}
-        isDisabled={isDisabled || isFull}
-        onPress={() => insertBar(duplicateBar)}
-      />
-      <Chip
-        label="Bar options"
-        icon="grid-outline"
-        isIconOnly={!isTablet}
-        isDisabled={isDisabled}
-        onPress={onOpenOptions}
-      />
+      {!isReadOnly && (
+        <>
+          <Chip
+            label="Add bar"
+            icon="add"
+            isIconOnly={!isTablet}
+            isDisabled={isFull}
+            onPress={() => insertBar(addBar)}
+          />
+          <Chip
+            label="Duplicate bar"
+            icon="copy-outline"
+            isIconOnly={!isTablet}
+            isDisabled={isFull}
+            onPress={() => insertBar(duplicateBar)}
+          />
+          <Chip label="Bar options" icon="grid-outline" isIconOnly={!isTablet} onPress={onOpenOptions} />
+        </>
+      )}
     </XStack>
   );
 }

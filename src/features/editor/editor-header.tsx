@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
@@ -11,6 +10,7 @@ import { PlayerHeader } from '@/player/player-header';
 import { useGrooveDraftStore } from '@/stores/grooves/groove-draft-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
+import { HistoryButtons } from './history-buttons';
 import { formatTitle } from './labels';
 import type { FileActions } from './use-file-actions';
 
@@ -21,7 +21,7 @@ type EditorHeaderProps = {
 };
 
 export function EditorHeader({ isRecording, fileActions, onOpenSheet }: EditorHeaderProps): ReactElement {
-  const { isWide } = useWindowLayout();
+  const { isShort } = useWindowLayout();
   const { groove, file, hasUnsavedChanges } = useGrooveDraftStore();
   const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
   const title = formatTitle(groove.title);
@@ -34,8 +34,8 @@ export function EditorHeader({ isRecording, fileActions, onOpenSheet }: EditorHe
   const handleSave = groove.title.trim() === '' && !file ? () => onOpenSheet('details') : fileActions.saveDraft;
   return (
     <PlayerHeader title={title} subtitle={`${isSaved ? 'Saved' : 'Draft'} · ${status}`}>
+      {isShort && <HistoryButtons />}
       <IconButton icon="ellipsis-horizontal" label="Groove menu" onPress={() => onOpenSheet('menu')} />
-      {isWide && <Chip label="Title and note" icon="text" onPress={() => onOpenSheet('details')} />}
       <Button
         label={isSaved ? 'Practise' : 'Save'}
         isDisabled={isEmpty || fileActions.isWriting}

@@ -2,6 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { SPACING } from '@/constants/layout';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
@@ -33,7 +34,8 @@ import { useEditorSession } from './use-editor-session';
 import { useFileActions } from './use-file-actions';
 import { useOverdub } from './use-overdub';
 
-const SHORT_SIDEBAR_WIDTH = 316;
+/** Leaves eight columns for the grid in a window that is 667 points wide. */
+const SHORT_SIDEBAR_WIDTH = 278;
 
 type OpenSheet =
   | { name: 'menu' | 'details' | 'starters' | 'tempo' }
@@ -104,17 +106,23 @@ function GrooveEditor(): ReactElement {
         barIndex={barIndex}
         pages={pages}
         pageIndex={pageIndex}
-        isDisabled={isRecording}
+        isReadOnly={isRecording}
         onOpenOptions={() => setOpenSheet({ name: 'bar' })}
       />
     </>
   );
-  const transport = (
+  const transport = isRecording ? (
+    <Button
+      label="Stop recording"
+      icon="stop"
+      onPress={() => session.pausePlayback()}
+      style={isTablet && styles.centered}
+    />
+  ) : (
     <EditorTransport
       session={session}
       groove={groove}
       barIndex={barIndex}
-      isRecording={isRecording}
       onRecord={() => startRecording(barIndex)}
       onOpenTempo={() => setOpenSheet({ name: 'tempo' })}
     />
@@ -184,6 +192,7 @@ function GrooveEditor(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  centered: { alignSelf: 'center' },
   fullBleed: { marginHorizontal: -SPACING.sm },
   readOnly: { pointerEvents: 'none' },
 });

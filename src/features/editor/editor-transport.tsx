@@ -2,22 +2,20 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
-import { IconButton } from '@/components/ui/icon-button';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Groove } from '@/lib/groove/groove';
-import { RecordChip } from '@/player/groove/record-chip';
 import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
 
-import { redoEdit, undoEdit, useEditorStore } from './editor-store';
+import { HistoryButtons } from './history-buttons';
 import { formatMeter } from './labels';
 
 type EditorTransportProps = {
   session: PracticeSession;
   groove: Groove;
   barIndex: number;
-  isRecording: boolean;
   onRecord: () => void;
   onOpenTempo: () => void;
 };
@@ -26,13 +24,11 @@ export function EditorTransport({
   session,
   groove,
   barIndex,
-  isRecording,
   onRecord,
   onOpenTempo,
 }: EditorTransportProps): ReactElement {
-  const { isTablet } = useWindowLayout();
-  const canUndo = useEditorStore(({ undoStack }) => undoStack.length > 0);
-  const canRedo = useEditorStore(({ redoStack }) => redoStack.length > 0);
+  const colors = useColors();
+  const { isTablet, isShort } = useWindowLayout();
 
   function playFromSelectedBar(): void {
     session.seekToBar(barIndex);
@@ -49,33 +45,14 @@ export function EditorTransport({
       paddingHorizontal={SPACING.sm}
       borderRadius={RADIUS.pill}
     >
-      <IconButton
-        variant="plain"
-        icon="arrow-undo"
-        label="Undo"
-        isDisabled={isRecording || !canUndo}
-        onPress={undoEdit}
-      />
-      <IconButton
-        variant="plain"
-        icon="arrow-redo"
-        label="Redo"
-        isDisabled={isRecording || !canRedo}
-        onPress={redoEdit}
-      />
+      {!isShort && <HistoryButtons />}
       <PlayButton session={session} size={52} onPlay={playFromSelectedBar} />
-      <RecordChip
-        isRecording={isRecording}
-        isIconOnly={!isTablet}
-        onStart={onRecord}
-        onStop={() => session.pausePlayback()}
-      />
+      <Chip label="Record" icon="ellipse" iconColor={colors.miss} isIconOnly={!isTablet} onPress={onRecord} />
       <Chip
         caption={`${formatMeter(groove.meter)}${groove.swing ? ' swing' : ''}`}
         label={`${groove.bpm} BPM`}
         accessibilityLabel={`Tempo and meter: ${groove.bpm} BPM, ${formatMeter(groove.meter)}`}
         trailingIcon={isTablet ? 'options-outline' : undefined}
-        isDisabled={isRecording}
         onPress={onOpenTempo}
       />
     </FrostedPanel>

@@ -21,15 +21,19 @@ export function createDraft(groove: Groove = createBlankGroove()): GrooveDraft {
   return { groove, file: null, hasUnsavedChanges: false };
 }
 
+function hasContent({ bars, title, instructions, goalBpm }: Groove): boolean {
+  return hasNotes(bars) || `${title}${instructions}`.trim() !== '' || goalBpm !== null;
+}
+
 export function replaceDraft(draft: GrooveDraft): void {
   useGrooveDraftStore.setState(draft);
   useDraftLoadStore.setState(({ loadCount }) => ({ loadCount: loadCount + 1, pendingDraft: null }));
 }
 
-/** Replaces the draft, or lets the editor ask first when that would lose unsaved notes. */
+/** Replaces the draft, or lets the editor ask first when that would lose unsaved work. */
 export function requestDraft(draft: GrooveDraft): void {
   const { groove, hasUnsavedChanges } = useGrooveDraftStore.getState();
-  if (hasUnsavedChanges && hasNotes(groove.bars)) useDraftLoadStore.setState({ pendingDraft: draft });
+  if (hasUnsavedChanges && hasContent(groove)) useDraftLoadStore.setState({ pendingDraft: draft });
   else replaceDraft(draft);
 }
 

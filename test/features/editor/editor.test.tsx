@@ -62,6 +62,21 @@ test('a draft survives a restart, and New groove asks before replacing it', asyn
   expect(getDraftTicks('kick')).toEqual([36]);
 });
 
+test.each(['Title', 'Note for the student'])(
+  'a draft with only the field %s is not replaced unasked',
+  async (label) => {
+    await renderApp('/play/editor');
+    await pressButton('Groove menu');
+    await pressButton(/^Title and note/);
+    fireEvent.changeText(screen.getByLabelText(label), 'Week 1');
+    await pressButton('Close');
+    await pressButton('Groove menu');
+    await pressButton('Blank groove');
+    await pressButton('Keep it');
+    expect(Object.values(useGrooveDraftStore.getState().groove)).toContain('Week 1');
+  },
+);
+
 test('a saved groove shows its note in the sheet player and opens for editing again', async () => {
   await renderApp('/play/editor');
   await pressControl('checkbox', 'Kick, beat 1, step 1');

@@ -16,14 +16,15 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Note options' }];
 type StepCellProps = Cell & {
   stepNumber: number;
   note: NoteMarks | undefined;
-  hasRowLabel: boolean;
+  /** Space above the tile that still receives touches. */
+  topInset: number;
   onPress: (cell: Cell) => void;
   onLongPress: (cell: Cell) => void;
 };
 
 /** Memoised on primitive props, so that an edit renders only the cells that it changes. */
 export const StepCell = memo(function StepCell(props: StepCellProps): ReactElement {
-  const { barIndex, beatIndex, tick, row, stepNumber, note, hasRowLabel, onPress, onLongPress } = props;
+  const { barIndex, beatIndex, tick, row, stepNumber, note, topInset, onPress, onLongPress } = props;
   const colors = useColors();
   const cell = { barIndex, beatIndex, tick, row };
   const lane = getRowLane(row);
@@ -52,12 +53,7 @@ export const StepCell = memo(function StepCell(props: StepCellProps): ReactEleme
       onLongPress={() => onLongPress(cell)}
       style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
-      <View style={[styles.tile, tileStyle]}>
-        {hasRowLabel && (
-          <Text variant="label" color={inkColor} numberOfLines={1} allowFontScaling={false} style={styles.caption}>
-            {ROW_LABELS[row]}
-          </Text>
-        )}
+      <View style={[styles.tile, tileStyle, { marginTop: topInset }]}>
         {note && (
           <View style={styles.symbols}>
             <View

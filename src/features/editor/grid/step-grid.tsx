@@ -16,7 +16,7 @@ import { useSessionState } from '@/player/session/use-practice-session';
 
 import { ROW_LABELS } from '../labels';
 import { BeatHeader } from './beat-header';
-import { getGridLayout, getRowHeight, PHONE_ROWS } from './grid-layout';
+import { getGridLayout, getRowHeight, PHONE_ROWS, ROW_CAPTION_HEIGHT } from './grid-layout';
 import { GridPlayhead } from './grid-playhead';
 import { StepCell } from './step-cell';
 import { useCellEditing } from './use-cell-editing';
@@ -47,7 +47,8 @@ export function StepGrid({
   const rows: readonly GrooveRow[] = isTablet ? GROOVE_ROWS : PHONE_ROWS;
   const { labelWidth } = getGridLayout(size.width);
   const columnWidth = (size.width - labelWidth) / columns.length;
-  const rowHeight = getRowHeight(size.height - TOUCH_TARGET_SIZE, rows.length);
+  const hasCaptions = labelWidth === 0;
+  const rowHeight = getRowHeight(size.height - TOUCH_TARGET_SIZE, rows.length, hasCaptions);
 
   const { toggleCell, paintGesture } = useCellEditing((origin, x) => {
     const row = rows[clamp(Math.floor(origin.y / rowHeight), 0, rows.length - 1)];
@@ -72,16 +73,15 @@ export function StepGrid({
           <View collapsable={false}>
             {rows.map((row) => (
               <View key={row} style={[styles.row, { height: rowHeight }]}>
-                {labelWidth > 0 && (
-                  <Text
-                    weight="bold"
-                    color={colors.lanes[getRowLane(row)]}
-                    allowFontScaling={false}
-                    style={[styles.label, { width: labelWidth }]}
-                  >
-                    {ROW_LABELS[row]}
-                  </Text>
-                )}
+                <Text
+                  variant={hasCaptions ? 'label' : 'body'}
+                  weight="bold"
+                  color={colors.lanes[getRowLane(row)]}
+                  allowFontScaling={false}
+                  style={hasCaptions ? styles.caption : [styles.label, { width: labelWidth }]}
+                >
+                  {ROW_LABELS[row]}
+                </Text>
                 {columns.map(({ beatIndex, tick, tickCount }, columnIndex) => {
                   const cell = { barIndex, beatIndex, tick, row };
                   return (
@@ -90,7 +90,7 @@ export function StepGrid({
                       {...cell}
                       stepNumber={tick / tickCount + 1}
                       note={findNote(groove, cell)}
-                      hasRowLabel={labelWidth === 0 && columnIndex === 0}
+                      topInset={hasCaptions ? ROW_CAPTION_HEIGHT : 0}
                       onPress={toggleCell}
                       onLongPress={onOpenCell}
                     />
@@ -116,4 +116,5 @@ export function StepGrid({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', width: '100%' },
   label: { alignSelf: 'center', userSelect: 'none' },
+  caption: { position: 'absolute', top: 5, left: 6, lineHeight: 12, userSelect: 'none' },
 });

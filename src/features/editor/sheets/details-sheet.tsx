@@ -34,6 +34,8 @@ export function DetailsSheet({
     <Sheet isOpen title="Title and note" onClose={onClose} footer={footer}>
       <TextField
         label="Title"
+        isLabelVisible
+        placeholder="Week 1 rock beat"
         icon="musical-notes"
         value={title}
         maxLength={MAX_TITLE_LENGTH}
@@ -43,13 +45,17 @@ export function DetailsSheet({
       />
       <TextField
         label="Note for the student"
+        isLabelVisible
+        placeholder="What to listen for"
+        multiline
+        submitBehavior="blurAndSubmit"
         icon="chatbubble-ellipses"
         value={instructions}
         maxLength={MAX_INSTRUCTIONS_LENGTH}
         autoCapitalize="sentences"
         autoCorrect
         returnKeyType="done"
-        onChangeText={(text) => setDetail('instructions', text.slice(0, MAX_INSTRUCTIONS_LENGTH))}
+        onChangeText={(text) => setDetail('instructions', text.replaceAll('\n', ' ').slice(0, MAX_INSTRUCTIONS_LENGTH))}
       />
       <RowGroup footer="The note and the goal appear above the music when the groove is practised.">
         <SwitchRow

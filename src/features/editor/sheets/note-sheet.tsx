@@ -1,9 +1,11 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { Sheet } from '@/components/ui/sheet';
+import { SPACING } from '@/constants/layout';
 import { type Cell, findNote, repeatOnEveryBeat } from '@/lib/groove/edit-groove';
 import { type Groove, isFootRow, type NoteMarks, ROW_ARTICULATIONS } from '@/lib/groove/groove';
 
@@ -56,25 +58,27 @@ export function NoteSheet({
     <Sheet
       isOpen
       title={`${ROW_LABELS[cell.row]} in beat ${cell.beatIndex + 1}`}
-      maxWidth={440}
+      maxWidth={560}
       onClose={onClose}
       footer={footer}
     >
-      {getMarkGroups(cell).map(({ title, field, marks }) => (
-        <ChipGroup key={field} title={title}>
-          {marks.map((mark) => {
-            const isSelected = note?.[field] === mark;
-            return (
-              <Chip
-                key={mark}
-                label={MARK_LABELS[mark]}
-                isSelected={isSelected}
-                onPress={() => applyMarks({ ...note, [field]: isSelected ? undefined : mark })}
-              />
-            );
-          })}
-        </ChipGroup>
-      ))}
+      <XStack flexWrap="wrap" columnGap={SPACING.xxl} rowGap={SPACING.md}>
+        {getMarkGroups(cell).map(({ title, field, marks }) => (
+          <ChipGroup key={field} title={title}>
+            {marks.map((mark) => {
+              const isSelected = note?.[field] === mark;
+              return (
+                <Chip
+                  key={mark}
+                  label={MARK_LABELS[mark]}
+                  isSelected={isSelected}
+                  onPress={() => applyMarks({ ...note, [field]: isSelected ? undefined : mark })}
+                />
+              );
+            })}
+          </ChipGroup>
+        ))}
+      </XStack>
     </Sheet>
   );
 }
