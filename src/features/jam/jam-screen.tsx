@@ -6,7 +6,6 @@ import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
 import { CountInOverlay } from '@/player/count-in-overlay';
-import { RecordChip } from '@/player/groove/record-chip';
 import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
 import { useLibraryItem } from '@/stores/library/library-store';
@@ -24,6 +23,7 @@ import { VoiceSheet } from './kit/voice-sheet';
 import { MetronomeBar } from './metronome/metronome-bar';
 import { MetronomeSheet } from './metronome/metronome-sheet';
 import { useMetronomeSession } from './metronome/use-metronome-session';
+import { RecordChip } from './record-chip';
 import { useJamRecording } from './use-jam-recording';
 import { useJamSession } from './use-jam-session';
 
@@ -36,21 +36,21 @@ export function JamScreen(): ReactElement {
   const [stageSize, handleStageLayout] = useMeasuredSize();
   const editor = useKitEditor(stageSize);
   const metronomeSession = useMetronomeSession();
-  const { isRecording, startRecording, stopRecording, keepLastBars } = useJamRecording(metronomeSession);
+  const recording = useJamRecording(metronomeSession);
+  const { isRecording } = recording;
 
   const backingSource = useJamOptionsStore((options) => options.backingSource);
   const trackId = useJamLayoutStore((layout) => (backingSource === 'audio' ? layout.backingItemId : undefined));
   const videoUrl = useJamLayoutStore((layout) => (backingSource === 'video' ? layout.videoUrl : undefined));
   const track = useLibraryItem(trackId);
-  const subtitle = videoUrl ? 'Playing along to a video' : (track?.title ?? 'Free play');
+  const subtitle = videoUrl ? 'Video' : (track?.title ?? 'Free play');
   useJamSession(videoUrl || track ? backingSource : 'none');
   const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
   const isKitConnected = useIsKitConnected();
   // Without a kit, `PlayerFrame` gives the reason.
   const playingHint = hasOwnKitSounds && isKitConnected ? 'Own kit sounds: pads are silent' : subtitle;
-  const isVideoLarge = videoUrl !== undefined && isVideoEnlarged && !isEditing;
-  // A phone's header has no room for the recording controls beside those of a video.
-  const canRecord = !isEditing && (isTablet || videoUrl === undefined);
+  const hasVideo = videoUrl !== undefined;
+  const isVideoLarge = hasVideo && isVideoEnlarged && !isEditing;
   const hasRoomForPads = !(isVideoLarge && isShort);
 
   const openBackingSheet = (): void => setOpenSheet('backing');
@@ -59,17 +59,29 @@ export function JamScreen(): ReactElement {
     isEditing && editor ? (
       <EditBar editor={editor} onOpenSheet={setOpenSheet} />
     ) : (
-      <MetronomeBar session={metronomeSession} onOpenOptions={() => setOpenSheet('metronome')} />
+      <MetronomeBar
+        session={metronomeSession}
+        onOpenOptions={() => setOpenSheet('metronome')}
+        recordChip={<RecordChip recording={recording} />}
+      />
     );
 
   return (
     <PlayerFrame>
       <PlayerHeader
         title={isEditing ? 'Edit kit' : 'Jam'}
-        subtitle={isEditing ? 'Drag a pad, or tap to edit' : isRecording ? 'Recording' : playingHint}
+        subtitle={isEditing ? 'Drag or tap a pad' : isRecording ? 'Recording' : playingHint}
       >
+        {!isEditing && recording.canKeepBars && (
+          <Chip
+            label="Keep that"
+            icon={isTablet || hasVideo ? 'bookmark' : undefined}
+            isIconOnly={!isTablet && hasVideo}
+            onPress={recording.keepLastBars}
+          />
+        )}
         {isShort && controls}
-        {!isEditing && videoUrl !== undefined && (
+        {!isEditing && hasVideo && (
           <Chip
             label={isVideoEnlarged ? 'Shrink video' : 'Enlarge video'}
             icon={isVideoEnlarged ? 'contract' : 'expand'}
@@ -77,25 +89,18 @@ export function JamScreen(): ReactElement {
             onPress={() => setIsVideoEnlarged(!isVideoEnlarged)}
           />
         )}
-        {canRecord && !isRecording && (
-          <Chip label="Keep that" icon="bookmark" isIconOnly={!isTablet} onPress={keepLastBars} />
+        {!isEditing && !isRecording && (
+          <Chip label="Backing" icon="musical-notes" isIconOnly={!isTablet} onPress={openBackingSheet} />
         )}
-        {(canRecord || isRecording) && (
-          <RecordChip
-            isRecording={isRecording}
-            isIconOnly={!isTablet}
-            onStart={startRecording}
-            onStop={stopRecording}
+        {!isRecording && (
+          <Chip
+            label={isEditing ? 'Done' : 'Edit kit'}
+            icon={isEditing ? 'checkmark-circle' : 'move'}
+            iconColor={isEditing ? colors.primary : undefined}
+            isIconOnly={!isTablet && !isEditing}
+            onPress={() => setIsEditing(!isEditing)}
           />
         )}
-        {!isEditing && <Chip label="Backing" icon="musical-notes" isIconOnly={!isTablet} onPress={openBackingSheet} />}
-        <Chip
-          label={isEditing ? 'Done' : 'Edit kit'}
-          icon={isEditing ? 'checkmark-circle' : 'move'}
-          iconColor={isEditing ? colors.primary : undefined}
-          isIconOnly={!isTablet && !isEditing}
-          onPress={() => setIsEditing(!isEditing)}
-        />
       </PlayerHeader>
       {trackId !== undefined && <TrackPanel item={track} onChangeTrack={openBackingSheet} />}
       {videoUrl !== undefined && (

@@ -9,6 +9,7 @@ import { type Groove, MAX_BAR_COUNT } from '@/lib/groove/groove';
 import { type BarSelection, type PlayedHit, transcribeLastBars } from '@/lib/groove/transcribe-hits';
 import { useHitRecorder } from '@/player/groove/use-hit-recorder';
 import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
 import { openEditor } from '@/stores/grooves/groove-draft-store';
 import { saveGroove } from '@/stores/grooves/groove-files';
 
@@ -16,8 +17,10 @@ import { useJamOptionsStore } from './jam-stores';
 
 const KEPT_BAR_COUNT = 4;
 
-type JamRecording = {
+export type JamRecording = {
   isRecording: boolean;
+  /** True once the metronome has run, except during a recording. */
+  canKeepBars: boolean;
   startRecording: () => void;
   /** Ends the recording and shows it in the editor. */
   stopRecording: () => void;
@@ -33,6 +36,7 @@ function transcribeJam(hits: readonly PlayedHit[], selection: BarSelection): Gro
 /** `session` loops one bar, so its `passIndex` counts bars. However a recording ends, it is saved. */
 export function useJamRecording(session: PracticeSession): JamRecording {
   const { fileStore } = useServices();
+  const hasStarted = useSessionState(session, ({ status }) => status !== 'ready');
   const opensEditorRef = useRef(false);
 
   async function saveJam(groove: Groove, opensEditor: boolean): Promise<void> {
@@ -68,5 +72,11 @@ export function useJamRecording(session: PracticeSession): JamRecording {
     else presentToast('Play a bar or more with the metronome on, then tap Keep that.');
   }
 
-  return { isRecording, startRecording: () => startRecording(0), stopRecording, keepLastBars };
+  return {
+    isRecording,
+    canKeepBars: hasStarted && !isRecording,
+    startRecording: () => startRecording(0),
+    stopRecording,
+    keepLastBars,
+  };
 }

@@ -95,21 +95,27 @@ describe('backing track', () => {
     expect(audioOutput.getRecordingSpans()).toMatchObject([{ positionMs: 3000, durationMs: 1000 }]);
   });
 
-  test('Loop repeats the whole track', async () => {
+  async function toggleRepeat() {
+    await pressButton('Speed: 100 %');
+    await pressControl('switch', 'Repeat the track');
+    await pressButton('Close');
+  }
+
+  test('Repeat loops the whole track', async () => {
     const { audioOutput } = await openTrack();
-    await pressControl('switch', 'Loop');
+    await toggleRepeat();
     await pressButton('Play track');
     await advanceTime(2 * TRACK_DURATION_MS + 1500);
     expect(audioOutput.getRecordingSpans()).toMatchObject([{ loop: { startMs: 0, endMs: TRACK_DURATION_MS } }]);
     expect(screen.getByText('0:01 / 0:04')).toBeOnTheScreen();
   });
 
-  test('turning Loop off plays on to the end of the track', async () => {
+  test('turning Repeat off plays on to the end of the track', async () => {
     const { audioOutput } = await openTrack();
-    await pressControl('switch', 'Loop');
+    await toggleRepeat();
     await pressButton('Play track');
     await advanceTime(TRACK_DURATION_MS + 1000);
-    await pressControl('switch', 'Loop');
+    await toggleRepeat();
     expect(audioOutput.getRecordingSpans()[1]).toMatchObject({ positionMs: 1000, durationMs: 3000, loop: undefined });
   });
 
@@ -176,10 +182,12 @@ describe('backing track', () => {
 describe('metronome', () => {
   test('it clicks at the tapped tempo', async () => {
     const { audioOutput } = await renderApp('/play/jam');
+    await pressButton('Metronome options');
     for (let tapIndex = 0; tapIndex < 3; tapIndex++) {
       await pressButton('Tap tempo');
       await advanceTime(400);
     }
+    await pressButton('Close');
     await pressControl('switch', 'Metronome');
     await advanceTime(2000);
     expect(screen.getByText('150 BPM')).toBeOnTheScreen();

@@ -134,13 +134,14 @@ describe('editing with a screen reader', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(1);
   });
 
-  test('Reset restores the chosen preset', async () => {
+  test('choosing the same preset again discards the edits', async () => {
     await openEditor();
     await pressButton('Presets');
     await pressControl('radio', 'Compact');
     const expectedFrame = getPadFrame('Hi-hat');
     runPadAction('Hi-hat', 'moveLeft');
-    await pressButton('Reset');
+    await pressButton('Presets');
+    await pressControl('radio', 'Compact');
     expect(getPadFrame('Hi-hat')).toEqual(expectedFrame);
   });
 

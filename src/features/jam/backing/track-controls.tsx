@@ -26,7 +26,7 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
   const colors = useColors();
   const { width, isTablet, isShort } = useWindowLayout();
   const isSingleRow = isShort || width >= MIN_SINGLE_ROW_WIDTH;
-  const { isTrackLooping, trackVolume } = useJamOptionsStore();
+  const trackVolume = useJamOptionsStore((options) => options.trackVolume);
   const isLoading = useStore(player.store, (state) => state.isLoading);
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
   const durationMs = useStore(player.store, (state) => state.durationMs);
@@ -79,13 +79,6 @@ export function TrackControls({ player, title }: { player: TrackPlayer; title: s
           onPress={() => setIsSpeedSheetOpen(true)}
         />
         <LoopMarksChip player={player} isDisabled={isLoading} />
-        <Chip
-          label="Loop"
-          icon="repeat"
-          isIconOnly={!isTablet}
-          isSelected={isTrackLooping}
-          onPress={() => updateJamOptions({ isTrackLooping: !isTrackLooping })}
-        />
       </XStack>
       {!isSingleRow && sliders}
       {isSpeedSheetOpen && <TrackSpeedSheet player={player} onClose={() => setIsSpeedSheetOpen(false)} />}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
+import { Row, SwitchRow } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
@@ -10,19 +10,29 @@ import { formatDuration } from '@/lib/format-text';
 import { getMarkedLoop, MIN_LOOP_MS } from '@/lib/jam/loop-marks';
 import { SpeedRow } from '@/player/tools/speed-row';
 
+import { updateJamOptions, useJamOptionsStore } from '../jam-stores';
 import type { TrackPlayer } from './track-player';
 
 const MARK_STEP_MS = 50;
 
-/** The track's speed, and fine adjustment of its A/B loop. */
+/** The track's speed and repeat, and fine adjustment of its A/B loop. */
 export function TrackSpeedSheet({ player, onClose }: { player: TrackPlayer; onClose: () => void }): ReactElement {
   const rate = useStore(player.store, (state) => state.rate);
   const durationMs = useStore(player.store, (state) => state.durationMs);
+  const isTrackLooping = useJamOptionsStore((options) => options.isTrackLooping);
   const loop = getMarkedLoop(useStore(player.store, (state) => state.loopMarks));
   return (
     <Sheet isOpen onClose={onClose} title="Speed and loop">
       <RowGroup footer={loop ? undefined : 'To loop a passage, tap A–B where it starts and again where it ends.'}>
         <SpeedRow subtitle="Same pitch" rate={rate} onChange={(value) => player.updateOptions({ rate: value })} />
+        {!loop && (
+          <SwitchRow
+            title="Repeat the track"
+            icon="repeat"
+            value={isTrackLooping}
+            onChange={(value) => updateJamOptions({ isTrackLooping: value })}
+          />
+        )}
         {loop && (
           <MarkRow
             title="Loop start"

@@ -13,45 +13,42 @@ type EditBarProps = { editor: KitEditor; onOpenSheet: (name: EditSheetName) => v
 
 export function EditBar({ editor, onOpenSheet }: EditBarProps): ReactElement {
   const { pads, selectedIndex } = editor;
-  const isIconOnly = !useWindowLayout().isTablet;
+  const { isTablet } = useWindowLayout();
+  // A phone has room for two labels: those of the selected pad's actions, or else those of the kit's.
+  const isKitActionIconOnly = !isTablet && selectedIndex !== null;
   return (
     <ControlBar>
       <Chip
         label="Add pad"
         icon="add"
-        isIconOnly={isIconOnly}
+        isIconOnly={isKitActionIconOnly}
         isDisabled={pads.length >= MAX_PAD_COUNT}
         onPress={() => onOpenSheet('add')}
       />
       <Chip
-        label="Sound"
-        icon="musical-note"
-        isIconOnly={isIconOnly}
-        isDisabled={selectedIndex === null}
-        onPress={() => onOpenSheet('voice')}
+        label="Presets"
+        icon="grid-outline"
+        isIconOnly={isKitActionIconOnly}
+        onPress={() => onOpenSheet('presets')}
       />
-      <Chip
-        label="Remove"
-        icon="trash-outline"
-        isIconOnly={isIconOnly}
-        isDisabled={selectedIndex === null || pads.length === 1}
-        onPress={() => selectedIndex !== null && editor.removePad(selectedIndex)}
-      />
+      {selectedIndex !== null && (
+        <>
+          <Chip label="Sound" icon={isTablet ? 'musical-note' : undefined} onPress={() => onOpenSheet('voice')} />
+          <Chip
+            label="Remove"
+            icon={isTablet ? 'trash-outline' : undefined}
+            isDisabled={pads.length === 1}
+            onPress={() => editor.removePad(selectedIndex)}
+          />
+        </>
+      )}
       <Chip
         label="Undo"
         icon="arrow-undo"
-        isIconOnly={isIconOnly}
+        isIconOnly={!isTablet}
         isDisabled={!editor.canUndo}
         onPress={editor.undoEdit}
       />
-      <Chip
-        label="Reset"
-        icon="refresh"
-        isIconOnly={isIconOnly}
-        isDisabled={!editor.isEdited}
-        onPress={() => editor.applyPreset(editor.presetId)}
-      />
-      <Chip label="Presets" icon="grid-outline" isIconOnly={isIconOnly} onPress={() => onOpenSheet('presets')} />
     </ControlBar>
   );
 }

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { useColors } from '@/hooks/use-colors';
 
-type RecordChipProps = { isRecording: boolean; isIconOnly: boolean; onStart: () => void; onStop: () => void };
+import type { JamRecording } from './use-jam-recording';
 
-export function RecordChip({ isRecording, isIconOnly, onStart, onStop }: RecordChipProps): ReactElement {
+export function RecordChip({ recording }: { recording: JamRecording }): ReactElement {
+  const { isRecording, startRecording, stopRecording } = recording;
   const colors = useColors();
   return (
     <Chip
@@ -13,8 +14,7 @@ export function RecordChip({ isRecording, isIconOnly, onStart, onStop }: RecordC
       accessibilityLabel={isRecording ? 'Stop recording' : 'Record'}
       icon={isRecording ? 'stop' : 'ellipse'}
       iconColor={colors.miss}
-      isIconOnly={isIconOnly}
-      onPress={isRecording ? onStop : onStart}
+      onPress={isRecording ? stopRecording : startRecording}
     />
   );
 }
