@@ -1,12 +1,13 @@
 import type { Size } from '@/hooks/use-measured-size';
 import { LANE_IDS, LANE_LABELS, type LaneId } from '@/lib/score/lanes';
+import { splitIntoChunks } from '@/lib/split-into-chunks';
 
 import type { Pad } from './pad';
 
 /** Room around the outermost pads for their hit glow. */
 const MARGIN = 8;
 const MAX_PAD_RADIUS = 190;
-/** Spare width or height spreads the pads apart by at most this factor. */
+/** Spare width spreads the pads of several rows apart by at most this factor. */
 const MAX_SPREAD = 1.3;
 
 /** A pad centre and radius in the arbitrary units of one arrangement. */
@@ -35,15 +36,30 @@ const TALL_KIT: Placement[] = [
   { lane: 'kick', x: 438, y: 540, radius: 120 },
 ];
 
-/** Returns `lanes` in centred rows of at most `columnCount`. */
-function arrangeInRows(lanes: readonly LaneId[], columnCount: number): Placement[] {
-  // A second row that is one pad shorter nests between the pads of the first.
-  const rowHeight = lanes.length === 2 * columnCount - 1 ? 0.88 : 1;
-  return lanes.map((lane, index) => {
-    const row = Math.floor(index / columnCount);
-    const rowLength = Math.min(columnCount, lanes.length - row * columnCount);
-    return { lane, x: (index % columnCount) - (rowLength - 1) / 2, y: row * rowHeight, radius: 0.47 };
+/** With more pads than this, `GROOVE_LANES` get the bottom row, so that they stay under the thumbs in every piece. */
+const MAX_SQUARE_GRID_COUNT = 4;
+const GROOVE_LANES: readonly LaneId[] = ['hihat', 'snare', 'kick'];
+const UPPER_LANES: readonly LaneId[] = ['crash', 'tom1', 'tom2', 'tom3', 'ride'];
+/** The distance between two rows whose pads nest, in pad spacings. */
+const NESTED_ROW_DISTANCE = 0.88;
+
+/** Centres each of `rows`, from top to bottom. */
+function arrangeInRows(rows: readonly LaneId[][]): Placement[] {
+  let y = 0;
+  return rows.flatMap((lanes, rowIndex) => {
+    if (rowIndex > 0) y += (lanes.length + rows[rowIndex - 1].length) % 2 === 1 ? NESTED_ROW_DISTANCE : 1;
+    return lanes.map((lane, index) => ({ lane, x: index - (lanes.length - 1) / 2, y, radius: 0.47 }));
   });
+}
+
+/** Returns the ways to divide `lanes` into rows. */
+function listRowDivisions(lanes: readonly LaneId[]): LaneId[][][] {
+  const selectLanes = (order: readonly LaneId[]): LaneId[] => order.filter((lane) => lanes.includes(lane));
+  const singleRow = [selectLanes(LANE_IDS)];
+  const [upperLanes, grooveLanes] = [UPPER_LANES, GROOVE_LANES].map(selectLanes);
+  if (lanes.length <= MAX_SQUARE_GRID_COUNT) return [singleRow, splitIntoChunks([...upperLanes, ...grooveLanes], 2)];
+  const upperRows = splitIntoChunks(upperLanes, Math.ceil(upperLanes.length / 2));
+  return [singleRow, [upperLanes, grooveLanes], [...upperRows, grooveLanes]];
 }
 
 function fitPlacements(placements: readonly Placement[], { width, height }: Size): Pad[] {
@@ -54,8 +70,11 @@ function fitPlacements(placements: readonly Placement[], { width, height }: Size
   const widthScale = (width - 2 * MARGIN) / (right - left);
   const heightScale = (height - 2 * MARGIN) / (bottom - top);
   const scale = Math.max(0, Math.min(widthScale, heightScale, MAX_PAD_RADIUS / placements[0].radius));
+  // A single row spans the whole width, which brings its outer pads under the thumbs of a phone in landscape.
+  const isSingleRow = placements.every(({ y }) => y === placements[0].y);
+  const spacingScale = isSingleRow ? widthScale : Math.min(widthScale, scale * MAX_SPREAD);
   return placements.map(({ lane, x, y, radius }) => {
-    const centerX = width / 2 + (x - (left + right) / 2) * Math.min(widthScale, scale * MAX_SPREAD);
+    const centerX = width / 2 + (x - (left + right) / 2) * spacingScale;
     const centerY = height / 2 + (y - (top + bottom) / 2) * scale;
     const diameter = 2 * radius * scale;
     const frame = { x: centerX - diameter / 2, y: centerY - diameter / 2, width: diameter, height: diameter };
@@ -68,16 +87,8 @@ const KIT_SHAPE_PREFERENCE = 1.2;
 
 /** Arranges the pads of `lanes`, which must not be empty, as large as `size` allows. */
 export function layoutKitPads(lanes: readonly LaneId[], size: Size, isLeftHanded: boolean): Pad[] {
-  const orderedLanes = WIDE_KIT.map(({ lane }) => lane).filter((lane) => lanes.includes(lane));
-  const kitShapes = orderedLanes.length === LANE_IDS.length ? [WIDE_KIT, TALL_KIT] : [];
-  const singleRow = arrangeInRows(
-    LANE_IDS.filter((lane) => lanes.includes(lane)),
-    orderedLanes.length,
-  );
-  const grids = [2, 3].map((rowCount) =>
-    arrangeInRows(orderedLanes, Math.max(2, Math.ceil(orderedLanes.length / rowCount))),
-  );
-  const candidates = [...kitShapes, singleRow, ...grids].map((placements) => {
+  const kitShapes = lanes.length === LANE_IDS.length ? [WIDE_KIT, TALL_KIT] : [];
+  const candidates = [...kitShapes, ...listRowDivisions(lanes).map(arrangeInRows)].map((placements) => {
     const pads = fitPlacements(placements, size);
     const totalWidth = pads.reduce((sum, pad) => sum + pad.frame.width, 0);
     return { pads, rank: totalWidth * (kitShapes.includes(placements) ? KIT_SHAPE_PREFERENCE : 1) };

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { type SharedValue, useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 
 import { AnimatedCanvas } from '@/components/ui/animated-canvas';
@@ -14,6 +15,7 @@ import { PadLabel } from './pad-label';
 
 const CYMBAL_LABEL_COLOR = '#1D1405';
 const SMALL_PAD_WIDTH = 110;
+const TINY_PAD_WIDTH = 80;
 
 type PadViewProps<PadType extends Pad> = {
   /** Memoise the list: each change records the pads' pictures again. */
@@ -46,6 +48,7 @@ export function PadView<PadType extends Pad>({
       <AnimatedCanvas draw={drawPads} scene={scene} frame={frame} />
       {pads.map((pad) => {
         const isCymbal = CYMBAL_LANES.includes(pad.lane);
+        const isTiny = pad.frame.width < TINY_PAD_WIDTH;
         return (
           <PadLabel
             key={pad.id}
@@ -62,7 +65,7 @@ export function PadView<PadType extends Pad>({
               allowFontScaling={pad.frame.width >= SMALL_PAD_WIDTH}
               isMuted={pad.isDimmed}
               color={isCymbal && !pad.isDimmed ? CYMBAL_LABEL_COLOR : undefined}
-              style={isCymbal && { marginTop: pad.frame.height * 0.52 }}
+              style={[isCymbal && { marginTop: pad.frame.height * (isTiny ? 0.42 : 0.52) }, isTiny && styles.tinyLabel]}
             >
               {pad.label}
             </Text>
@@ -73,3 +76,5 @@ export function PadView<PadType extends Pad>({
     </>
   );
 }
+
+const styles = StyleSheet.create({ tinyLabel: { fontSize: 10, letterSpacing: -0.2 } });
