@@ -5,6 +5,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { navigateBack } from '@/components/ui/navigate-back';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+import { LeaveStepChip } from './plan/leave-step-chip';
 
 type PlayerHeaderProps = {
   title: string;
@@ -14,6 +17,7 @@ type PlayerHeaderProps = {
 };
 
 export function PlayerHeader({ title, subtitle, children }: PlayerHeaderProps): ReactElement {
+  const { isShort } = useWindowLayout();
   return (
     <XStack alignItems="center" gap={SPACING.sm}>
       <IconButton icon="chevron-down" label="Close player" onPress={navigateBack} />
@@ -27,6 +31,7 @@ export function PlayerHeader({ title, subtitle, children }: PlayerHeaderProps): 
           </Text>
         ) : null}
       </YStack>
+      {isShort && <LeaveStepChip />}
       {children}
     </XStack>
   );

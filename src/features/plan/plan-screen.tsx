@@ -56,14 +56,15 @@ export function PlanScreen(): ReactElement {
 }
 
 function StartControls({ plan }: { plan: Plan }): ReactElement {
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   const { openStep } = usePlanNavigation();
   const lengthMinutes = useDailyPlanStore((state) => state.lengthMinutes);
   const action = { label: getStartLabel(plan), onPress: () => openStep(plan, findNextStepIndex(plan)) };
-  const cellFlex = isWide ? 1 : undefined;
+  const isRow = isWide || isShort;
+  const cellFlex = isRow ? 1 : undefined;
   return (
     <YStack gap={SPACING.md}>
-      <YStack flexDirection={isWide ? 'row' : 'column'} gap={SPACING.md}>
+      <YStack flexDirection={isRow ? 'row' : 'column'} gap={SPACING.md}>
         {/* Another length is another plan, which would discard the results. */}
         {!hasPlayedStep(plan) && (
           <YStack flex={cellFlex} justifyContent="center">

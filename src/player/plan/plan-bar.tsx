@@ -1,15 +1,14 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatStepReason } from '@/lib/plan/describe-step';
 import type { PlanStep } from '@/lib/plan/plan';
 
+import { LeaveStepChip } from './leave-step-chip';
 import { PlanProgress } from './plan-progress';
-import { usePlanNavigation } from './use-plan-navigation';
 import { type OpenPlanStep, usePlanStep } from './use-plan-step';
 import { useStepTimeout } from './use-step-timeout';
 
@@ -30,11 +29,9 @@ export function PlanBar({ isHidden }: PlanBarProps): ReactElement | null {
 
 function OpenPlanBar({ plan, index, step, isHidden }: OpenPlanStep & PlanBarProps): ReactElement | null {
   const { isShort } = useWindowLayout();
-  const { leaveStep } = usePlanNavigation();
   useStepTimeout(step);
-  // A phone in landscape needs its height for the music, so there a step is skipped on the plan's screen.
+  // A phone in landscape needs its height for the music, so there `PlayerHeader` shows `LeaveStepChip`.
   if (isHidden || isShort) return null;
-  const isDone = step.status === 'done';
   const text = [`Step ${index + 1} of ${plan.steps.length}`, formatGoal(step), formatStepReason(step.assignment)];
   return (
     <XStack alignItems="center" gap={SPACING.md}>
@@ -44,12 +41,7 @@ function OpenPlanBar({ plan, index, step, isHidden }: OpenPlanStep & PlanBarProp
         </Text>
         <PlanProgress plan={plan} currentIndex={index} />
       </YStack>
-      <Chip
-        label={isDone ? 'Next' : 'Skip'}
-        accessibilityLabel={isDone ? 'Go to the next step' : 'Skip this step'}
-        trailingIcon="play-skip-forward"
-        onPress={() => leaveStep(plan, index)}
-      />
+      <LeaveStepChip />
     </XStack>
   );
 }

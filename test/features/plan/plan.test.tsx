@@ -12,6 +12,7 @@ import { getActiveSession, playAllNotes } from '../../support/play-pads';
 import { createRunResult } from '../../support/progress-state';
 import {
   advanceTime,
+  PHONE_WINDOW,
   pressButton,
   renderApp,
   restartApp,
@@ -63,6 +64,14 @@ test('skipping the warm-ups opens the next lesson', async () => {
   await advanceTime(SCREEN_TRANSITION_MS);
   await pressButton('Skip this step');
   expect(screen.getByRole('heading', { name: 'Meet the snare' })).toBeOnTheScreen();
+});
+
+test('a phone in landscape skips a step from the player', async () => {
+  await renderApp('/', { window: { ...PHONE_WINDOW, width: 844, height: 390 } });
+  await passLessons(8);
+  await pressButton('Start plan');
+  await pressButton('Skip this step');
+  expect(screen.getByRole('heading', { name: 'Double Stroke Open Roll' })).toBeOnTheScreen();
 });
 
 test('a clean pass of a passage is shown on its card', async () => {
