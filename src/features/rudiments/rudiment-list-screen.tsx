@@ -40,14 +40,15 @@ function groupRudiments(rudiments: readonly Rudiment[], order: RudimentOrder): R
 }
 
 export function RudimentListScreen(): ReactElement {
-  const { width, gutter, isWide } = useWindowLayout();
+  const { width, gutter, isWide, isShort } = useWindowLayout();
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<RudimentOrder>('suggested');
   const sections = useMemo(() => groupRudiments(searchRudiments(query), order), [query, order]);
+  const hasHeaderControl = isWide || isShort;
   const orderControl = <SegmentedControl label="Order" options={ORDER_OPTIONS} value={order} onChange={setOrder} />;
 
   return (
-    <Page title="Rudiments" hasBackButton isScrollable={false} actions={isWide && orderControl}>
+    <Page title="Rudiments" hasBackButton isScrollable={false} actions={hasHeaderControl && orderControl}>
       <TextField
         label="Search rudiments"
         placeholder="Search by name, number or sticking"
@@ -56,7 +57,7 @@ export function RudimentListScreen(): ReactElement {
         value={query}
         onChangeText={setQuery}
       />
-      {!isWide && orderControl}
+      {!hasHeaderControl && orderControl}
       <SectionGrid
         key={order}
         sections={sections}

@@ -121,7 +121,12 @@ function ReadinessSummary({ passages }: { passages: readonly PassageProgress[] }
         <Text variant="card" style={{ flexShrink: 1 }}>
           {formatPassageCounts(passages)}
         </Text>
-        <Text weight="bold" isNumeric color={readiness > 0 ? colors.perfect : colors.labelMuted}>
+        <Text
+          weight="bold"
+          isNumeric
+          color={readiness > 0 ? colors.perfect : colors.labelMuted}
+          style={{ flexShrink: 0 }}
+        >
           {`${formatPercent(readiness)} ready`}
         </Text>
       </XStack>

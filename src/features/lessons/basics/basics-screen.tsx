@@ -23,12 +23,13 @@ export function BasicsScreen(): ReactElement {
   const isSideBySide = drawing !== undefined && width > height;
   const columnStyle = isSideBySide ? { flex: 1, flexBasis: 0 } : undefined;
   const drawingFlex = isShort ? 1 : 2;
+  const hasHeaderControl = isWide || isShort;
   const topicControl = (
     <SegmentedControl label="Topic" options={PAGE_OPTIONS} value={pageIndex} onChange={setPageIndex} />
   );
   return (
-    <Page title="Basics" hasBackButton actions={isWide && topicControl}>
-      {!isWide && topicControl}
+    <Page title="Basics" hasBackButton actions={hasHeaderControl && topicControl}>
+      {!hasHeaderControl && topicControl}
       <YStack flexDirection={isSideBySide ? 'row' : 'column'} gap={SPACING.md}>
         {drawing && (
           <Card

@@ -30,6 +30,7 @@ export function UnitList({ columnCount, header }: UnitListProps): ReactElement {
     columnCount,
   );
   const targetRow = rows.find((lessons) => lessons.some(({ id }) => id === nextLessonId)) ?? rows[0];
+  const isTargetFirstRow = targetRow === rows[0];
 
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewport, handleViewportLayout] = useMeasuredSize();
@@ -37,9 +38,10 @@ export function UnitList({ columnCount, header }: UnitListProps): ReactElement {
   useEffect(() => {
     if (!viewport || !targetLayout) return;
     const isVisibleFromTop = targetLayout.y + targetLayout.height <= viewport.height;
-    const y = isVisibleFromTop ? 0 : targetLayout.y - UNIT_HEADER_HEIGHT - ROW_GAP;
+    const headerOffset = isTargetFirstRow ? UNIT_HEADER_HEIGHT + ROW_GAP : 0;
+    const y = isVisibleFromTop ? 0 : targetLayout.y - headerOffset;
     scrollViewRef.current?.scrollTo({ y, animated: false });
-  }, [viewport, targetLayout]);
+  }, [viewport, targetLayout, isTargetFirstRow]);
 
   const cardRows = rows.map((lessons) => (
     <View
