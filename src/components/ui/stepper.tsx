@@ -13,13 +13,16 @@ type StepperProps = {
   label: string;
   value: number;
   valueText: string;
+  /** The least width of `valueText`. */
+  valueWidth?: number;
   minimum: number;
   maximum: number;
   step?: number;
   onChange: (value: number) => void;
 };
 
-export function Stepper({ label, value, valueText, minimum, maximum, step = 1, onChange }: StepperProps): ReactElement {
+export function Stepper(props: StepperProps): ReactElement {
+  const { label, value, valueText, valueWidth = 80, minimum, maximum, step = 1, onChange } = props;
   const addToValue = (difference: number): void => onChange(clamp(value + difference, minimum, maximum));
   return (
     <XStack alignItems="center" gap={SPACING.xs}>
@@ -33,7 +36,7 @@ export function Stepper({ label, value, valueText, minimum, maximum, step = 1, o
         variant="card"
         isNumeric
         align="center"
-        style={{ minWidth: 80 }}
+        style={{ minWidth: valueWidth }}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {valueText}

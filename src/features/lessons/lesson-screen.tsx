@@ -8,22 +8,21 @@ import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { buildLesson } from '@/lib/lessons/lessons';
 import { TEMPO_LEVELS } from '@/lib/progress/lesson-rewards';
 import { getLessonAccess, isLessonPassed } from '@/lib/progress/profile';
+import { useRequestedLoop } from '@/player/loop-query';
 import { useProfileStore } from '@/stores/progress/progress-stores';
 
 import { LessonPlayer } from './lesson-player';
 import { LOCKED_LESSON_MESSAGE } from './map/lesson-card';
-
-/** `startBar` and `endBar` are the bar indices of a loop to open the lesson with. */
-type LessonParameters = { id: string; tempoLevel?: string; startBar?: string; endBar?: string };
+import { getLoopPlayback } from './player/exercise-session';
 
 export function LessonScreen(): ReactElement {
-  const { id, tempoLevel, startBar, endBar } = useLocalSearchParams<LessonParameters>();
+  const { id, tempoLevel } = useLocalSearchParams<{ id: string; tempoLevel?: string }>();
   const lesson = useMemo(() => buildLesson(id), [id]);
   const isLocked = useProfileStore((profile) => getLessonAccess(profile, id) === 'locked');
   const isPassed = useProfileStore((profile) => isLessonPassed(profile, id));
   const requestedRate = TEMPO_LEVELS.find((level) => level.tempoLevel === Number(tempoLevel))?.rate ?? 1;
-  const loop = startBar && endBar ? { startBar: Number(startBar), endBar: Number(endBar) } : null;
-  const initialPlayback = { rate: isPassed ? requestedRate : 1, loop };
+  const loop = useRequestedLoop();
+  const initialPlayback = loop ? getLoopPlayback(loop) : { rate: isPassed ? requestedRate : 1 };
   if (!lesson) return <NotFoundScreen />;
   if (!isLocked)
     return <LessonPlayer key={`${id}/${requestedRate}`} lesson={lesson} initialPlayback={initialPlayback} />;

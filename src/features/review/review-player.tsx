@@ -1,4 +1,4 @@
-import { XStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +15,7 @@ import type { BackingTrack } from '@/lib/score/score';
 import { NotationSheet } from '@/player/notation/notation-sheet';
 import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
+import { RUDIMENT_TEMPO_SCALE } from '@/player/tools/use-speed-trainer';
 import { useActivityLookup } from '@/stores/progress/describe-activity';
 import { useSettingsStore } from '@/stores/settings-store';
 
@@ -37,6 +38,10 @@ const TABLET_ZOOM = 1.3;
 /** For a piece of at most `MAX_SHORT_BAR_COUNT` bars, such as a rudiment, in landscape. */
 const SHORT_PIECE_ZOOM = 1.5;
 const MAX_SHORT_BAR_COUNT = 2;
+/** Keeps the timing plot of a short piece next to its notes in a tall window. */
+const SHORT_PIECE_MAX_HEIGHT = 460;
+/** Lets the pass and the part share a row of 336 points. */
+const PASS_TEXT_WIDTH = 64;
 
 type ReviewPlayerProps = {
   review: ReviewDocument;
@@ -80,6 +85,7 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
       label="pass"
       value={passNumber}
       valueText={`Pass ${passNumber}`}
+      valueWidth={PASS_TEXT_WIDTH}
       minimum={1}
       maximum={passes.length}
       onChange={(value) => selectPass(passes[value - 1])}
@@ -88,6 +94,7 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
   const transport = (
     <ReviewTransport
       session={session}
+      tempoScale={summary.activity.kind === 'rudiment' ? RUDIMENT_TEMPO_SCALE : undefined}
       playAgainButton={<PlayAgainButton session={session} review={review} file={file} visibleBars={visibleBars} />}
     />
   );
@@ -99,33 +106,32 @@ export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
         subtitle={`${subject} · ${formatPercent(pass.accuracy)}${isShort ? '' : ' accuracy'}`}
       >
         {isShort && transport}
-        {!isPortraitPhone && partSwitch}
+        {isTablet && partSwitch}
         <StarButton summary={summary} />
       </PlayerHeader>
-      {isPortraitPhone &&
-        (passStepper ? (
-          <XStack flexWrap="wrap" justifyContent="space-between" rowGap={SPACING.sm}>
-            {partSwitch}
-            {passStepper}
-          </XStack>
-        ) : (
-          partSwitch
-        ))}
+      {isPortraitPhone && (
+        <XStack width="100%" flexWrap="wrap" gap={SPACING.xs}>
+          <YStack flexGrow={1}>{partSwitch}</YStack>
+          {passStepper}
+        </XStack>
+      )}
       {notice}
       {useKitSounds && (
         <Notice icon="volume-mute" message="To hear your take, playback needs Stickwork’s drums.">
           <Chip label="Use them here" onPress={() => setAcceptsAppDrums(true)} />
         </Notice>
       )}
-      <Card flex={1} padding={0}>
+      <Card flex={1} maxHeight={isShortPiece ? SHORT_PIECE_MAX_HEIGHT : undefined} padding={0}>
         <XStack
           minHeight={TOUCH_TARGET_SIZE}
           alignItems="center"
-          marginTop={isShort ? 0 : SPACING.xs}
+          gap={SPACING.sm}
+          marginTop={SPACING.xs}
           paddingHorizontal={isTablet ? SPACING.xl : SPACING.md}
         >
           <MarkCaption mark={selectedMark} />
           {!isPortraitPhone && passStepper}
+          {isShort && partSwitch}
         </XStack>
         <NotationSheet
           session={session}

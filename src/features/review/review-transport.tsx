@@ -7,10 +7,11 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { TempoControl } from '@/player/tools/tempo-control';
+import type { TempoScale } from '@/player/tools/use-speed-trainer';
 
-type ReviewTransportProps = { session: PracticeSession; playAgainButton: ReactNode };
+type ReviewTransportProps = { session: PracticeSession; tempoScale?: TempoScale; playAgainButton: ReactNode };
 
-export function ReviewTransport({ session, playAgainButton }: ReviewTransportProps): ReactElement {
+export function ReviewTransport({ session, tempoScale, playAgainButton }: ReviewTransportProps): ReactElement {
   const { isTablet, isShort } = useWindowLayout();
   const playButton = (
     <PlayButton
@@ -19,13 +20,16 @@ export function ReviewTransport({ session, playAgainButton }: ReviewTransportPro
       onPlay={() => void session.startPlayback({ countInBeatCount: 0 })}
     />
   );
+  const tempoControl = <TempoControl session={session} scale={tempoScale} />;
   if (isShort) {
     return (
-      <XStack width={300} alignItems="center" gap={SPACING.sm}>
-        {playButton}
-        <TempoControl session={session} />
+      <>
+        <XStack width={200} alignItems="center" gap={SPACING.sm}>
+          {playButton}
+          {tempoControl}
+        </XStack>
         {playAgainButton}
-      </XStack>
+      </>
     );
   }
   if (isTablet) {
@@ -40,7 +44,7 @@ export function ReviewTransport({ session, playAgainButton }: ReviewTransportPro
         borderRadius={RADIUS.pill}
       >
         {playButton}
-        <TempoControl session={session} />
+        {tempoControl}
         {playAgainButton}
       </FrostedPanel>
     );
@@ -55,7 +59,7 @@ export function ReviewTransport({ session, playAgainButton }: ReviewTransportPro
     >
       <XStack alignItems="center" gap={SPACING.md} paddingRight={SPACING.md}>
         {playButton}
-        <TempoControl session={session} />
+        {tempoControl}
       </XStack>
       {playAgainButton}
     </FrostedPanel>

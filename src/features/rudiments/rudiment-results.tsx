@@ -18,6 +18,13 @@ export function RudimentResults({ session, outcome }: RudimentResultsProps): Rea
   const colors = useColors();
   const result = useSessionState(session, (state) => state.result);
   const { run, isNewBest } = outcome;
+
+  function restartAtRate(rate: number): void {
+    session.resetPlayback();
+    session.setRate(rate);
+    void session.startPlayback();
+  }
+
   return (
     <ResultsSheet
       result={result}
@@ -27,6 +34,7 @@ export function RudimentResults({ session, outcome }: RudimentResultsProps): Rea
       subtitle={describeBestTempo(outcome)}
       stats={[{ label: 'Best streak', value: formatInteger(run.maxCombo) }]}
       timingGrouping="hand"
+      onLoop={({ rate }) => restartAtRate(rate)}
       primaryAction={{
         label: 'Go again',
         gesture: 'retry',

@@ -48,3 +48,7 @@ export function buildRudimentScore(rudiment: Rudiment, isLeftLead: boolean): Sco
   );
   return { ...score, drumParts: [{ name: 'Snare', notes: cycles.flat() }] };
 }
+
+export function convertRateToBpm(rate: number): number {
+  return Math.round(rate * RUDIMENT_SCORE_BPM);
+}

@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { attachSpeedTrainer } from '@/lib/practice/attach-speed-trainer';
 import type { TrainerPlan, TrainerState } from '@/lib/practice/speed-trainer';
+import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
+import { MAX_BPM, MIN_BPM } from '@/storage/definitions/rudiment-options';
 
 import type { PracticeSession } from '../session/practice-session';
 
@@ -9,6 +11,12 @@ import type { PracticeSession } from '../session/practice-session';
 export type TempoScale = { unit: '%' | 'BPM'; writtenTempo: number; minimum: number; maximum: number };
 
 export const PERCENT_TEMPO_SCALE: TempoScale = { unit: '%', writtenTempo: 100, minimum: 25, maximum: 200 };
+export const RUDIMENT_TEMPO_SCALE: TempoScale = {
+  unit: 'BPM',
+  writtenTempo: RUDIMENT_SCORE_BPM,
+  minimum: MIN_BPM,
+  maximum: MAX_BPM,
+};
 export const TEMPO_STEP_PERCENT = 5;
 
 export type SpeedTrainer = {

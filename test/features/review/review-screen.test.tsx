@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { useSettingsStore } from '@/stores/settings-store';
-import { useLatestTakeStore } from '@/stores/takes/takes-store';
+import { deleteTakeFile, writeTakeFile } from '@/stores/takes/take-files';
+import { useLatestTakeStore, useTakesStore } from '@/stores/takes/takes-store';
 
 import { GAME_URL, renderSong } from '../../support/game';
 import { addLibraryFiles } from '../../support/library';
@@ -142,13 +143,76 @@ test('a lesson’s take from Progress opens the lesson on its loop', async () =>
   expect(screen.getByText(/^Practice · loop/)).toBeOnTheScreen();
 });
 
-test('a rudiment’s take leads to a new run', async () => {
-  await renderApp('/play/rudiment/1');
+async function finishRudiment() {
+  const services = await renderApp('/play/rudiment/1?bpm=90');
   await pressControl('radio', 'Snare Pad');
   await pressButton('Play');
   await playAllNotes();
-  for (const name of ['Pause', 'Finish', 'Review this take', 'Play again']) await pressAndWait(name);
-  expect(getActiveSession().getState().status).toBe('countIn');
+  for (const name of ['Pause', 'Finish']) await pressAndWait(name);
+  return services;
+}
+
+function decreaseTempo() {
+  fireEvent(screen.getByLabelText('Tempo'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+}
+
+test('a rudiment’s take leads to a new run at the tempo of the review', async () => {
+  await finishRudiment();
+  await pressAndWait('Review this take');
+  decreaseTempo();
+  await pressAndWait('Practise at 85 BPM');
+  expect(getActiveSession().getState()).toMatchObject({ status: 'countIn', rate: 85 / 120 });
+});
+
+test('a rudiment’s take from Progress opens the rudiment at the tempo of the review', async () => {
+  await restartAtProgress(await finishRudiment());
+  await pressAndWait(/^Review /);
+  decreaseTempo();
+  await pressAndWait('Practise at 85 BPM');
+  expect(getActiveSession().getState()).toMatchObject({ status: 'ready', rate: 85 / 120 });
+});
+
+test('a drill’s take from Progress opens the same line on its loop', async () => {
+  const services = await renderApp('/play/drill?level=5');
+  const listTicks = () => getActiveSession().notes.map(({ tick }) => tick);
+  const playedTicks = listTicks();
+  await pressButton('Play');
+  await playAllNotes();
+  await restartAtProgress(services);
+  await pressAndWait(/^Review /);
+  await pressAndWait(/^Practise bars 1–/);
+  expect(screen.getByText(/^Practice · loop/)).toBeOnTheScreen();
+  expect(listTicks()).toEqual(playedTicks);
+});
+
+describe('with 100 starred takes', () => {
+  async function openReviewAtLimit() {
+    const services = await openReview();
+    const [take] = useTakesStore.getState().takes;
+    const starredTakes = Array.from({ length: 100 }, (_, index) => ({ ...take, id: String(index), isStarred: true }));
+    for (const starredTake of starredTakes) await writeTakeFile(services.fileStore, starredTake, new Uint8Array(1));
+    act(() => useTakesStore.setState({ takes: [take, ...starredTakes] }));
+    await advanceTime(100);
+    return { ...services, starredTakes };
+  }
+
+  test('another star is refused', async () => {
+    await openReviewAtLimit();
+    await pressControl('switch', 'Star this take');
+    expect(screen.getByText('You can star 100 takes. Remove a star from another one first.')).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Star this take' })).not.toBeChecked();
+  });
+
+  test('another star replaces a take whose file was deleted', async () => {
+    const { fileStore, starredTakes } = await openReviewAtLimit();
+    await deleteTakeFile(fileStore, starredTakes[0]);
+    await pressAndWait('Close player');
+    await pressAndWait('Review this take');
+    await pressControl('switch', 'Star this take');
+    await advanceTime(100);
+    expect(screen.getByRole('switch', { name: 'Star this take' })).toBeChecked();
+    expect(useTakesStore.getState().takes).toHaveLength(100);
+  });
 });
 
 test('an unknown take says what to do', async () => {

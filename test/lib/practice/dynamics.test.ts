@@ -45,6 +45,17 @@ test('a hi-hat that opens in one bar of four is counted', () => {
   expect(getRemarks(OPEN_HIHAT, ({ bar }) => (bar === 0 ? {} : { voice: 'hihatClosed' }))).toEqual(['Opened 2 of 8']);
 });
 
+test('side sticks that land on the head of the snare are not counted', () => {
+  const pattern = { rows: { hihat: 'xxxxxxxx', snare: '-s-s' }, barCount: 4 };
+  const playNote = ({ lane, bar }) => (lane === 'snare' && bar === 0 ? { voice: 'snare' } : {});
+  expect(getRemarks(pattern, playNote)).toEqual(['Clicked 6 of 8']);
+});
+
+test('bell notes that land on the bow of the ride are not counted', () => {
+  const pattern = { rows: { ride: 'bxbxbxbx' }, barCount: 4 };
+  expect(getRemarks(pattern, ({ bar }) => (bar === 0 ? {} : { voice: 'ride' }))).toEqual(['Rang 4 of 16']);
+});
+
 test('dynamics leave the accuracy alone', () => {
   expect(simulatePlayer(OPEN_HIHAT, () => ({ voice: 'hihatClosed', velocity: 25 })).accuracy).toBe(1);
 });

@@ -1,91 +1,35 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/row';
-import { RowGroup } from '@/components/ui/row-group';
-import { Stepper } from '@/components/ui/stepper';
-import { buildDrill, type Drill, measureFigureMissRates } from '@/lib/drills/drills';
-import { drillLevelSchema, MAX_DRILL_LEVEL } from '@/lib/progress/drill-progress';
-import { getDueDrillLevel } from '@/lib/progress/profile';
-import { useRunRecorder } from '@/player/session/use-run-recorder';
-import { useProfileStore } from '@/stores/progress/progress-stores';
-import { setResumeActivity } from '@/stores/resume-store';
+import { drillLevelSchema } from '@/lib/progress/drill-progress';
+import { ItemStatusScreen } from '@/player/item-status-screen';
+import { useRequestedLoop } from '@/player/loop-query';
+import { useTake } from '@/stores/takes/use-take';
 
-import { DrillResults } from './drill-results';
-import { ExercisePlayer } from '../player/exercise-player';
-import { prepareScoredRun, startExercise, useExerciseSession } from '../player/exercise-session';
-
-const SEED_COUNT = 2 ** 32;
-
-/** `level` defaults to the one that is due. */
-function generateDrill(level: number | undefined): Drill {
-  const profile = useProfileStore.getState();
-  const seed = Math.floor(Math.random() * SEED_COUNT);
-  return buildDrill(level ?? getDueDrillLevel(profile), seed, profile.drills.figureMissRates);
-}
+import { DrillPlayer } from './drill-player';
+import { getLoopPlayback } from '../player/exercise-session';
 
 export function DrillScreen(): ReactElement {
-  const parameters = useLocalSearchParams<{ level?: string }>();
-  const [drill, setDrill] = useState(() => generateDrill(drillLevelSchema.safeParse(Number(parameters.level)).data));
-  const { level, title, bpm } = drill;
-  const dueLevel = useProfileStore(getDueDrillLevel);
-  const session = useExerciseSession(drill);
-  const finishedDrillRef = useRef<Drill | null>(null);
-  const { outcome } = useRunRecorder(session, ({ performance }) => ({
-    kind: 'drill',
-    level,
-    isFirstReading: finishedDrillRef.current !== drill,
-    figureMissRates: measureFigureMissRates(drill, performance),
-  }));
-  // This subscribes after the recorder, so the run that finishes first is recorded as the first reading.
-  useEffect(
-    () =>
-      session.events.on('finish', ({ counts, stepHitCount }) => {
-        if (counts.perfect + counts.good + stepHitCount > 0) finishedDrillRef.current = drill;
-      }),
-    [session, drill],
+  const parameters = useLocalSearchParams<{ level?: string; takeId?: string }>();
+  const level = drillLevelSchema.safeParse(Number(parameters.level)).data;
+  return parameters.takeId ? (
+    <TakeDrill takeId={parameters.takeId} level={level} />
+  ) : (
+    <DrillPlayer initialLevel={level} />
   );
-  useEffect(() => setResumeActivity({ kind: 'drill', level }), [level]);
+}
 
-  function openLine(lineLevel: number): void {
-    prepareScoredRun(session, 1);
-    setDrill(generateDrill(lineLevel));
-  }
-
+/** Opens the line of a stored take, or a new line when the take cannot be read. */
+function TakeDrill({ takeId, level }: { takeId: string; level?: number }): ReactElement {
+  const take = useTake(takeId);
+  const loop = useRequestedLoop();
+  if (take === 'loading') return <ItemStatusScreen state={{ status: 'loading', item: null, progress: 0 }} />;
+  if (take === 'failed') return <DrillPlayer initialLevel={level} />;
   return (
-    <ExercisePlayer
-      exercise={drill}
-      session={session}
-      subtitle={`Drill level ${level} · ${bpm} BPM`}
-      onPlay={() => startExercise(session)}
-      chip={<Chip label="New line" icon="shuffle" onPress={() => openLine(level)} />}
-      options={
-        <RowGroup footer={`Your level is ${dueLevel}. It follows how you play each line the first time.`}>
-          <Row
-            title="Level"
-            subtitle={title}
-            trailing={
-              <Stepper
-                label="level"
-                value={level}
-                valueText={`${level} of ${MAX_DRILL_LEVEL}`}
-                minimum={1}
-                maximum={MAX_DRILL_LEVEL}
-                onChange={openLine}
-              />
-            }
-          />
-        </RowGroup>
-      }
-    >
-      {outcome && (
-        <DrillResults
-          session={session}
-          outcome={outcome}
-          onNext={() => openLine(outcome.drillLevelChange === 0 ? level : dueLevel)}
-        />
-      )}
-    </ExercisePlayer>
+    <DrillPlayer
+      initialLevel={level}
+      playedScore={take.score}
+      initialPlayback={loop ? getLoopPlayback(loop) : undefined}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import type { EngineState, InitialPlayback } from '@/lib/engine/engine-types';
 import type { Exercise } from '@/lib/lessons/exercise';
+import { clamp } from '@/lib/math';
 import type { PracticeLoop } from '@/lib/practice/weak-bars';
 import type { BarRange } from '@/lib/score/score';
 import type { PracticeSession } from '@/player/session/practice-session';
@@ -39,9 +40,18 @@ export function formatPracticeMode({ isStepMode, loop, rate }: EngineState, bpm:
   return loop || rate < 1 ? `Practice · ${loop ? 'loop · ' : ''}${Math.round(bpm * rate)} BPM` : null;
 }
 
-/** Starts a practice run that repeats `range`. */
+/** Limits `rate` to what the practice options offer: from their slowest tempo to `maxRate`. */
+function limitPracticeRate(rate: number, maxRate = 1): number {
+  return clamp(rate, PRACTICE_TEMPO_SCALE.minimum / 100, maxRate);
+}
+
+export function getLoopPlayback({ range, rate }: PracticeLoop): InitialPlayback {
+  return { loop: range, rate: limitPracticeRate(rate) };
+}
+
+/** Starts a practice run that repeats `range`. Only a run at a medal's tempo continues above the written one. */
 export function startExerciseLoop(session: PracticeSession, { range, rate }: PracticeLoop): void {
   session.setLoop(range);
-  session.setRate(rate);
+  session.setRate(limitPracticeRate(rate, Math.max(1, session.getState().rate)));
   startExercise(session);
 }
