@@ -17,10 +17,14 @@ function getPadCenter(name) {
   return { locationX: left + width / 2, locationY: top + height / 2 };
 }
 
+function touchSurface(surface, locations) {
+  const changedTouches = locations.map((location) => ({ ...location, target: 1, timestamp: performance.now() }));
+  fireEvent(surface, 'touchStart', { nativeEvent: { target: 1, changedTouches } });
+}
+
 /** Touches the centres of the named pads at the same instant. */
 export function tapPads(...names) {
-  const changedTouches = names.map((name) => ({ ...getPadCenter(name), target: 1, timestamp: performance.now() }));
-  fireEvent(screen.getByLabelText('Playing surface'), 'touchStart', { nativeEvent: { target: 1, changedTouches } });
+  touchSurface(screen.getByLabelText('Playing surface'), names.map(getPadCenter));
 }
 
 function advanceToTime(timeMs) {
@@ -53,9 +57,14 @@ export async function playAllNotes(getErrorMs: (note, index) => number | null = 
     .filter(({ errorMs }) => errorMs !== null)
     .map(({ note, errorMs }) => ({ lane: note.lane, timeMs: convertToAudioTimeMs(segment, note.timeMs) + errorMs }))
     .sort((first, second) => first.timeMs - second.timeMs);
+  // A query walks the whole tree, so each view is found once.
+  let surface;
+  const padCenters = {};
   for (const { lane, timeMs } of hits) {
     await advanceToTime(timeMs);
-    tapPads(LANE_LABELS[lane]);
+    surface ??= screen.getByLabelText('Playing surface');
+    padCenters[lane] ??= getPadCenter(LANE_LABELS[lane]);
+    touchSurface(surface, [padCenters[lane]]);
   }
   await advanceToTime(segment.audioEndMs);
   await advanceTime(500);

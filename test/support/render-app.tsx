@@ -27,10 +27,18 @@ export function mockAnimationFrames() {
   global.cancelAnimationFrame = (timeout) => clearTimeout(timeout);
 }
 
-/** Returns the modules of src/app by route. With its `appDir` option, expo-router takes +native-intent for a screen. */
-function loadAppRoutes() {
+/**
+ * Returns the modules of src/app by route, and `extraRoutes`. As on a device, a module loads when its route opens.
+ * With its `appDir` option, expo-router takes +native-intent for a screen.
+ */
+function createAppRoutes(extraRoutes) {
   const context = getMockContext('src/app');
-  return Object.fromEntries(context.keys().map((key) => [key.replace(/^\.\/|\.tsx?$/g, ''), context(key)]));
+  const routes = { ...extraRoutes };
+  for (const key of context.keys()) {
+    const route = key.replace(/^\.\/|\.tsx?$/g, '');
+    if (!(route in routes)) Object.defineProperty(routes, route, { enumerable: true, get: () => context(key) });
+  }
+  return routes;
 }
 
 /**
@@ -44,10 +52,10 @@ export async function renderApp(
   storedEntries = services.keyValueStore.entries;
   Dimensions.set({ window, screen: window });
   useToastStore.setState({ message: null });
-  renderRouter(
-    { ...loadAppRoutes(), ...routes },
-    { initialUrl: url, wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
-  );
+  renderRouter(createAppRoutes(routes), {
+    initialUrl: url,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
   mockAnimationFrames();
   await advanceTime(0);
   return services;
