@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
   'txml',
 ];
 
+const SCRIPT_TRANSFORMER = '<rootDir>/test/support/script-transformer.js';
+
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
   setupFilesAfterEnv: ['<rootDir>/test/support/mock-event-loop.ts'],
@@ -27,10 +29,10 @@ const sharedConfig = {
 
 const nodeConfig = {
   ...sharedConfig,
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/test/support/node-environment.js',
   transform: {
     '\\.[cm]?[jt]sx?$': [
-      'babel-jest',
+      SCRIPT_TRANSFORMER,
       {
         configFile: false,
         presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
@@ -51,7 +53,7 @@ function createScreenConfig(platform) {
     preset: `jest-expo/${platform}`,
     transform: {
       '\\.(flac|ogg|opus|mid|sng)$': '<rootDir>/test/support/asset-path-transformer.js',
-      '\\.[jt]sx?$': ['babel-jest', babelOptions],
+      '\\.[jt]sx?$': [SCRIPT_TRANSFORMER, babelOptions],
     },
     testEnvironment: '<rootDir>/test/support/screen-environment.js',
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },

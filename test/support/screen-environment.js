@@ -1,10 +1,14 @@
-const SkiaEnvironment = require('@shopify/react-native-skia/jestEnv.js').default;
+const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+const NodeEnvironment = require('./node-environment');
 
 const GRADIENT_FACTORIES = ['MakeLinearGradient', 'MakeRadialGradient', 'MakeSweepGradient'];
 
-module.exports = class ScreenEnvironment extends SkiaEnvironment {
+/** Adds the global `CanvasKit`, on which React Native Skia's mock draws. */
+module.exports = class ScreenEnvironment extends NodeEnvironment {
   async setup() {
     await super.setup();
+    this.global.CanvasKit = await initializeCanvasKit();
     // CanvasKit loads outside the test's realm and checks gradient colours with `instanceof Array`.
     const { Shader } = this.global.CanvasKit;
     for (const name of GRADIENT_FACTORIES) {

@@ -1,7 +1,7 @@
-const { TestEnvironment } = require('jest-environment-node');
+const NodeEnvironment = require('./node-environment');
 
 /** Adds a global `setTimeZone`. A test's own `process.env` is a copy, so assigning `TZ` there has no effect. */
-module.exports = class TimeZoneEnvironment extends TestEnvironment {
+module.exports = class TimeZoneEnvironment extends NodeEnvironment {
   originalTimeZone = process.env.TZ;
 
   async setup() {
