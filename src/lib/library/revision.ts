@@ -1,5 +1,5 @@
 /** Raise this in a release that changes what a scan reads from a file, or which files it refuses. */
-const READER_VERSION = 2;
+const READER_VERSION = 3;
 const REVISION_PREFIX = `v${READER_VERSION}:`;
 
 /** Matches no file, so the next scan reads the item again. */

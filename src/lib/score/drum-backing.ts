@@ -1,5 +1,6 @@
 import { GENERAL_MIDI_NOTES, PERCUSSION_PROGRAM } from './general-midi';
 import type { BackingNote, BackingTrack, DrumPart, PercussionNote, Score } from './score';
+import { sortByTime } from './sort-by-time';
 import { getDrumVoice } from './voices';
 
 export const OTHER_PERCUSSION_NAME = 'Other percussion';
@@ -8,9 +9,9 @@ type Stroke = Pick<PercussionNote, 'timeMs' | 'pitch' | 'velocity'>;
 
 /** Returns one backing track of `strokes`, or none when there are no strokes. */
 export function createPercussionTracks(name: string, strokes: readonly Stroke[]): BackingTrack[] {
-  const notes = strokes
-    .map(({ timeMs, pitch, velocity }): BackingNote => ({ timeMs, durationMs: 0, pitch, velocity }))
-    .sort((first, second) => first.timeMs - second.timeMs);
+  const notes = sortByTime(
+    strokes.map(({ timeMs, pitch, velocity }): BackingNote => ({ timeMs, durationMs: 0, pitch, velocity })),
+  );
   return notes.length > 0 ? [{ name, program: PERCUSSION_PROGRAM, notes }] : [];
 }
 

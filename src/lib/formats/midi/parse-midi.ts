@@ -1,5 +1,6 @@
 import { createPercussionTracks, OTHER_PERCUSSION_NAME } from '../../score/drum-backing';
 import type { DrumPart, Score } from '../../score/score';
+import { createUnionPart } from '../../score/union-part';
 import type { Task } from '../../task';
 import { assertWithinLimit } from '../parse-error';
 import { mapTasks, scaleProgress } from '../task-steps';
@@ -107,5 +108,5 @@ function* arrangeDrumParts(candidates: readonly MidiDrumPart[]): Task<DrumPart[]
   const notes = yield* scaleProgress(mergeByTick(noteLists), 0.5, 0.9);
   const percussionLists = parts.map((part) => part.percussionNotes);
   const percussionNotes = yield* scaleProgress(mergeByTick(percussionLists), 0.9, 1);
-  return [{ name: 'All drums', notes, percussionNotes, isUnion: true }, ...parts];
+  return [createUnionPart(notes, percussionNotes), ...parts];
 }

@@ -4,6 +4,7 @@ import { type BeatVisitor, getStrokeCount, visitBeats } from './visit-beats';
 import { findLowerBound } from '../../binary-search';
 import { clamp } from '../../math';
 import type { BackingNote, BackingTrack, TempoMap } from '../../score/score';
+import { sortByTime } from '../../score/sort-by-time';
 import type { Task } from '../../task';
 import { createTickConverter } from '../tick-locator';
 import { type Automation, DEFAULT_VOLUME, type WrittenNote, type WrittenTrack } from './written-score';
@@ -36,7 +37,7 @@ export function* buildBackingTracks(track: WrittenTrack, timeline: Timeline, dru
     .map(([program, notes], index) => ({
       name: index === 0 ? track.name : `${track.name} (sound ${index + 1})`,
       program: clamp(Math.round(program), 0, MAX_MIDI_VALUE),
-      notes: notes.sort((first, second) => first.timeMs - second.timeMs),
+      notes: sortByTime(notes),
     }));
 }
 

@@ -4,6 +4,7 @@ import { type BeatVisitor, getStrokeCount, visitBeats } from './visit-beats';
 import { GENERAL_MIDI_KIT, isPercussionPitch } from '../../score/general-midi';
 import { CYMBAL_LANES } from '../../score/lanes';
 import type { NoteEvent, PercussionNote } from '../../score/score';
+import { sortByTime } from '../../score/sort-by-time';
 import type { Task } from '../../task';
 import { createBarLocator, createTickConverter } from '../tick-locator';
 import { TICKS_PER_QUARTER, type WrittenNote, type WrittenTrack } from './written-score';
@@ -19,8 +20,8 @@ export function* buildDrumNotes(track: WrittenTrack, timeline: Timeline): Task<D
   const output: DrumTrackNotes = { notes: [], percussionNotes: [], omittedNoteCount: 0 };
   yield* visitBeats(track, timeline.playedBars, () => createDrumVisitor(timeline, output));
   yield 1;
-  for (const notes of [output.notes, output.percussionNotes])
-    notes.sort((first, second) => first.timeMs - second.timeMs);
+  sortByTime(output.notes);
+  sortByTime(output.percussionNotes);
   return output;
 }
 

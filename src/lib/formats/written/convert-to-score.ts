@@ -1,5 +1,7 @@
 import { createPercussionTracks, OTHER_PERCUSSION_NAME } from '../../score/drum-backing';
 import type { DrumPart, Score } from '../../score/score';
+import { sortByTime } from '../../score/sort-by-time';
+import { createUnionPart, isSplitKit } from '../../score/union-part';
 import type { Task } from '../../task';
 import { assertWithinLimit, ParseError } from '../parse-error';
 import { mapTasks, scaleProgress } from '../task-steps';
@@ -34,6 +36,9 @@ export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
     throw new ParseError('noDrums', `${drumTracks.length} percussion tracks have no kit note`);
   }
 
+  // Earlier releases stored the chosen part of a Guitar Pro file by its index, which a union would shift.
+  if (writtenScore.conventions !== 'guitarPro' && isSplitKit(drumParts)) drumParts.unshift(mergeParts(drumParts));
+
   const drumVolume = Math.max(...drumTracks.map(({ volumes }) => volumes[0].value));
   const pitchedTracks = tracks.filter((track) => !track.isPercussion);
   const backingTask = mapTasks(pitchedTracks, (track) => buildBackingTracks(track, timeline, drumVolume));
@@ -49,6 +54,13 @@ export function* convertToScore(writtenScore: WrittenScore): Task<Score> {
     backingTracks: [...backingTracks, ...createPercussionTracks(OTHER_PERCUSSION_NAME, percussionNotes)],
     omittedNoteCount: drumTrackNotes.reduce((sum, track) => sum + track.omittedNoteCount, 0),
   };
+}
+
+function mergeParts(parts: readonly DrumPart[]): DrumPart {
+  return createUnionPart(
+    sortByTime(parts.flatMap((part) => part.notes)),
+    sortByTime(parts.flatMap((part) => part.percussionNotes ?? [])),
+  );
 }
 
 function getTrackName({ name, isPercussion }: WrittenTrack, trackIndex: number): string {

@@ -1,4 +1,4 @@
-import { parseDrumMeasures, parseXmlParts, writeDirection, writeDrumNote } from '../../../support/musicxml';
+import { parseDrumMeasures, parseXmlParts, writeDirection, writeDrumNote, writeRest } from '../../../support/musicxml';
 
 const CROSS_HEAD = '<notehead>x</notehead>';
 const GRACE_NOTE = writeDrumNote('C5', 0, '<grace/>');
@@ -173,5 +173,24 @@ describe('marks', () => {
 
   test.each(['<cue/>', '<stem>none</stem><notehead>slash</notehead>'])('a note with %s only takes time', (content) => {
     expect(parseDrumMeasures([writeDrumNote('B4', 12, content), writeDrumNote('C5')])).toMatchObject([{ timeMs: 500 }]);
+  });
+});
+
+describe('several drum parts', () => {
+  const NOTE = writeDrumNote('C5');
+  const SNARE_PART = { name: 'Snare Drum', measures: [[writeRest(), NOTE]] };
+  const KICK_PART = { name: 'Bass Drum', measures: [[NOTE, writeRest(), NOTE]] };
+
+  test('a kit that is split across parts opens as their union', () => {
+    const [part] = parseXmlParts(SNARE_PART, KICK_PART).drumParts;
+
+    expect(part).toMatchObject({ name: 'All drums', isUnion: true });
+    expect(part.notes.map(({ timeMs, lane }) => `${timeMs} ${lane}`)).toEqual(['0 kick', '500 snare', '1000 kick']);
+  });
+
+  test('parts that share a drum have no union', () => {
+    const { drumParts } = parseXmlParts(SNARE_PART, SNARE_PART, KICK_PART);
+
+    expect(drumParts.map(({ name }) => name)).toEqual(['Bass Drum', 'Snare Drum', 'Snare Drum']);
   });
 });
