@@ -10,6 +10,7 @@ import {
   SAMPLE_NOTE_COUNT,
 } from './note-statistics';
 import type { MidiNote } from './read-sequence';
+import { isPercussionPitch } from '../../score/general-midi';
 import { getDrumVoice, type DrumVoice } from '../../score/voices';
 
 /* A file does not declare its map, so each map gets a cost: the less likely the reading, the higher. */
@@ -28,6 +29,8 @@ const NAMED_MAP_COST = -1;
 const PEDAL_CONTROLLER_BONUS = 2;
 const UNPLAYABLE_COST = 40;
 const MINIMUM_TIMEKEEPER_SHARE = 0.3;
+const MAXIMUM_OCCASIONAL_SHARE = 0.25;
+const BONGO_PITCHES = [60, 61];
 
 /** Of each distinct pitch, however often it occurs. */
 const PITCH_COSTS = { usual: 0, percussion: 1.5, rare: 2.5, unmapped: 7 };
@@ -67,7 +70,7 @@ export function detectNoteMap(noteLists: readonly (readonly MidiNote[])[], conte
   if (!shares.some(({ pitch }) => KICK_AND_SNARE_PITCHES.includes(pitch))) return 'generalMidi';
   const contextCost = context.selectsPrograms ? PROGRAM_CONTEXT_COST : 0;
   let bestId: NoteMapId = 'generalMidi';
-  let bestCost = getPitchCost(NOTE_MAPS.generalMidi, shares);
+  let bestCost = getGeneralMidiCost(shares);
   for (const id of NOTE_MAP_IDS.slice(1)) {
     const isNamed = NOTE_MAPS[id].trackNamePattern?.test(context.trackNames);
     let cost = (isNamed ? NAMED_MAP_COST : PRIOR_COSTS[id] + contextCost) + getPitchCost(NOTE_MAPS[id], shares);
@@ -87,6 +90,19 @@ export function detectNoteMap(noteLists: readonly (readonly MidiNote[])[], conte
     if (cost < bestCost) [bestId, bestCost] = [id, cost];
   }
   return bestId;
+}
+
+/** One percussion instrument that plays now and then is no evidence of a plug-in, whose hi-hat has several notes. */
+function getGeneralMidiCost(shares: readonly PitchShare[]): number {
+  const { generalMidi } = NOTE_MAPS;
+  const otherShares = shares.filter(({ pitch }) => !findKitNote(generalMidi, pitch));
+  const isOneInstrument =
+    otherShares.every(({ pitch }) => BONGO_PITCHES.includes(pitch)) ||
+    (otherShares.length === 1 && isPercussionPitch(otherShares[0].pitch));
+  const isOccasional = otherShares.reduce((sum, { share }) => sum + share, 0) <= MAXIMUM_OCCASIONAL_SHARE;
+  const cost = getPitchCost(generalMidi, shares);
+  if (!isOneInstrument || !isOccasional) return cost;
+  return cost - Math.max(0, getPitchCost(generalMidi, otherShares) - PITCH_COSTS.percussion);
 }
 
 function getPitchCost(noteMap: NoteMap, shares: readonly PitchShare[]): number {

@@ -43,9 +43,20 @@ test.each([
   ['a fill on the two high toms', '38 38 50 50 50 50 48 48 48 48 36+49'],
   ['a high tom groove after a crash', '36+49 48 38+48 48 36+48 48 38+48 48'],
   ['a tambourine groove', '36+54 54 38+54 54'],
+  ['a bongo between the strokes of a hi-hat groove', '36+42 42 38+42 60'],
+  ['a bongo between kick and snare', '36 - 38 60 36 - 38 -'],
+  ['both bongos in a fill', '36+42 42 38+42 42 36+42 38 60 61'],
+  ['a conga between kick and snare', '36 36 38 63 36 - 38 -'],
   ['congas over a hi-hat', '36+42 42+62 38+42+63 42+64 36+42 42+62 38+42+63 42+64'],
 ])('%s stays General MIDI', (_description, chords) => {
   expect(parseMidiTracks(createEighths(chords)).midiReading?.noteMapId).toBe('generalMidi');
+});
+
+test.each([
+  ['as the timekeeper', { events: createEighths('36+60 60 38+60 60') }],
+  ['in a track named after the plug-in', { name: 'EZdrummer 3', events: createEighths('36+42 42 38+42 60') }],
+])('note 60 is a Toontrack hi-hat %s', (_description, track) => {
+  expect(parseScore(buildMidiFile([track])).midiReading?.noteMapId).toBe('toontrack');
 });
 
 describe('note 49 as the timekeeper', () => {
