@@ -93,7 +93,7 @@ function pairNotes(actualNotes: NoteEvent[], expectedNotes: ExpectedNote[]) {
   return { extraNotes, missingNotes, delayedNoteCount: unpairedNotes.length - missingNotes.length };
 }
 
-/** The reference's mistimed notes run over into the following bar, so that bar is excluded too. */
+/** The reference's mistimed notes extend into the following bar, so that bar is excluded too. */
 function createTimeFilter({ bars }: Score, { mistimedBarNumbers = [] }: Deviation) {
   return ({ timeMs }: { timeMs: number }): boolean =>
     mistimedBarNumbers.every(

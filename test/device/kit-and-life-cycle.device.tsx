@@ -34,9 +34,13 @@ describe('one module on USB and Bluetooth', () => {
     expect(handleHit).toHaveBeenCalledTimes(1);
   });
 
-  test('changes to Bluetooth when the cable is pulled, and back when it returns', async () => {
+  test('changes to Bluetooth when USB is unplugged', async () => {
     await drumModule.unplugUsb();
     expect(drumModule.listOpenTransports()).toEqual(['bluetooth']);
+  });
+
+  test('changes back to USB when it is plugged in again', async () => {
+    await drumModule.unplugUsb();
     await drumModule.addTransport('usb');
     expect(drumModule.listOpenTransports()).toEqual(['usb']);
   });

@@ -50,7 +50,7 @@ describe('the sound pack download', () => {
     expect((await privateDirectory.listDirectory('')).filter((name) => name.startsWith('sound-pack'))).toEqual([]);
   }
 
-  test('a slow response says so and then installs', async () => {
+  test('a download that is reported as slow still installs', async () => {
     await downloadPack({ contentLength: archive.length, chunks: [firstHalf, ...Array(70).fill(null), secondHalf] });
     await advanceTime(5000);
     expect(screen.getByText(/taking a while/)).toBeOnTheScreen();
@@ -162,11 +162,19 @@ describe('the video page', () => {
     expect(queryWebView()).toBeNull();
   });
 
-  test('times out after 20 s without an answer, and Retry requests it again', async () => {
-    emitWebViewEvent('onLoadingProgress', { progress: 0.1 });
-    await advanceTime(20_000);
-    expect(screen.getByText(/didn’t answer/)).toBeOnTheScreen();
-    await pressButton('Retry');
-    expect(queryWebView().props.newSource.uri).toBe(VIDEO_URL);
+  describe('without a response for 20 s', () => {
+    beforeEach(async () => {
+      emitWebViewEvent('onLoadingProgress', { progress: 0.1 });
+      await advanceTime(20_000);
+    });
+
+    test('reports a timeout', () => {
+      expect(screen.getByText(/didn’t answer/)).toBeOnTheScreen();
+    });
+
+    test('is requested again by Retry', async () => {
+      await pressButton('Retry');
+      expect(queryWebView().props.newSource.uri).toBe(VIDEO_URL);
+    });
   });
 });

@@ -17,7 +17,7 @@ import { addLibraryFiles } from '../support/library';
 import { getActiveSession, waitForPlaySegment } from '../support/play-pads';
 import { advanceTime, PHONE_WINDOW, pressButton } from '../support/render-app';
 
-/** Opens `player` and lets the kit play its first 1,200 ms on time. */
+/** Opens `player` and replays its first 1,200 ms on time through the kit. */
 async function playOpening(player, options = {}) {
   const services = await renderHome(options);
   await startKitReplay(services);
@@ -69,11 +69,20 @@ describe.each(FILE_PLAYERS)('when the file of the open $name player is deleted',
     expect(getActiveSession().getResult()).toMatchObject({ isComplete: true, accuracy: 1 });
   });
 
-  test('a scan silences the player and offers a way back', async () => {
+  async function deleteOpenFile() {
     const services = await playOpening(player);
     await services.fileStore.libraryDirectory.deleteEntry(player.filePath);
     await addLibraryFiles(services, {});
+    return services;
+  }
+
+  test('a scan silences the player', async () => {
+    const services = await deleteOpenFile();
     expect(listPendingSounds(services)).toEqual([]);
+  });
+
+  test('the player has a Back button after a scan', async () => {
+    await deleteOpenFile();
     expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
   });
 });

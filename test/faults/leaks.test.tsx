@@ -9,8 +9,8 @@ import { advanceTime } from '../support/render-app';
 
 /** The counts are exact, so a few cycles reveal a leak. Set `PLAYER_CYCLE_COUNT=100` for a soak test. */
 const CYCLE_COUNT = Number(process.env.PLAYER_CYCLE_COUNT ?? 3);
-/** Outlasts the screen transition and every debounced save. */
-const SETTLE_DURATION_MS = 1000;
+/** Exceeds the screen transition and the delay of every debounced save. */
+const IDLE_DURATION_MS = 1000;
 
 function countResources(services) {
   return {
@@ -28,14 +28,14 @@ test.each(PLAYERS)(
   async (player) => {
     const services = await renderHome();
     await plugKit(services);
-    await advanceTime(10 * SETTLE_DURATION_MS);
+    await advanceTime(10 * IDLE_DURATION_MS);
     const expectedResources = countResources(services);
     for (let cycleIndex = 0; cycleIndex < CYCLE_COUNT; cycleIndex++) {
       await openPlayer(player);
       await hitKit(services, 'snare');
       await closePlayer(player);
       expect(listPendingSounds(services)).toEqual([]);
-      await advanceTime(SETTLE_DURATION_MS);
+      await advanceTime(IDLE_DURATION_MS);
     }
     expect(countResources(services)).toEqual(expectedResources);
   },

@@ -6,7 +6,7 @@ import { advanceTime, pressButton, revealControls } from '../support/render-app'
 
 const DOUBLE_TAP_INTERVAL_MS = 150;
 
-async function navigateTo(url: string) {
+async function openUrl(url: string) {
   act(() => router.navigate(url));
   await advanceTime(0);
 }
@@ -27,7 +27,7 @@ test.each([
   ['/library', 'Backbeat'],
 ])('a double tap in %s opens one screen', async (url, name) => {
   await renderHome();
-  await navigateTo(url);
+  await openUrl(url);
   await doubleTapButton(name);
   act(() => router.back());
   await advanceTime(0);
@@ -36,7 +36,7 @@ test.each([
 
 test.each(TIMED_PLAYERS)('a double tap closes only the $name player', async (player) => {
   await renderHome();
-  await navigateTo('/kit');
+  await openUrl('/kit');
   await openPlayer(player);
   await revealControls();
   for (const name of player.closeButtons.slice(0, -1)) await pressButton(name);
@@ -46,8 +46,8 @@ test.each(TIMED_PLAYERS)('a double tap closes only the $name player', async (pla
 
 test('the second tap of a double tap on Back does not close the screen below', async () => {
   await renderHome();
-  await navigateTo('/lessons');
-  await navigateTo('/kit');
+  await openUrl('/lessons');
+  await openUrl('/kit');
   await pressButton('Back');
   await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await pressButton('Back');

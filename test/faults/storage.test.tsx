@@ -21,7 +21,7 @@ async function playOnKit(player) {
   return services;
 }
 
-/** Restarts from what is stored now, so that nothing that the app writes while it unmounts survives. */
+/** Restarts from what is stored now, which discards what the app writes while it unmounts. */
 function killApp({ keyValueStore, fileStore }, url = '/') {
   const storedCopy = createMemoryKeyValueStore(Object.fromEntries(keyValueStore.entries));
   stopKitReplay();
@@ -43,7 +43,7 @@ describe('the stars of a lesson', () => {
     expect(useProfileStore.getState()).toMatchObject({ xp: 30, lessons: { 'hihat-1': { stars: 3 } } });
   });
 
-  test('survive an app kill after the first write of the save', async () => {
+  test('persist through an app kill after the first write of the save', async () => {
     const services = await playOnKit(LESSON);
     const { writeValue } = services.keyValueStore;
     jest
@@ -66,7 +66,7 @@ describe('a run that backgrounding paused', () => {
     return services;
   }
 
-  test('survives an app kill', async () => {
+  test('persists through an app kill', async () => {
     await killApp(await leaveAppMidRun());
     expect(getSessions()).toMatchObject([{ rudimentId: 1, onTimePct: 100 }]);
   });

@@ -8,7 +8,7 @@ import { createScore } from '../support/engine-simulation';
 import { recordInputEvents, recordKitNotes, startKitSimulation } from '../support/kit-simulation';
 import { createNote, parseMidiTracks } from '../support/midi-fixtures';
 
-/** Sends the bytes at their score times while `notes` play, and returns what the app made of them. */
+/** Sends the bytes at their score times while `notes` play, and returns the decoded notes and the result. */
 async function playBytes(hexByTimeMs, { notes = [], kitSettings = {}, deviceName = 'TD-17', isStepMode } = {}) {
   const kit = await startKitSimulation({ deviceNames: [deviceName] });
   updateKnownKit(deviceName, kitSettings);

@@ -89,7 +89,7 @@ describe('one module on two transports', () => {
 });
 
 describe('Disconnect', () => {
-  test('is remembered after a restart', async () => {
+  test('persists after a restart', async () => {
     const { midiInput, keyValueStore } = await startKitSimulation();
     await disconnectKit(midiInput, findSource('usb'));
     await startKitSimulation({ keyValueStore });

@@ -11,12 +11,12 @@ const schema = z.object({
 });
 const defaults = { xp: 0, stats: { best: 0, count: 0 }, days: {}, runs: [], msByKind: { lesson: 0, song: 0 } };
 const day = { practiceMs: 5, hitCount: 6 };
-const toRuns = (...scores) => scores.map((score) => ({ score }));
+const buildRuns = (...scores) => scores.map((score) => ({ score }));
 const state = {
   xp: 30,
   stats: { best: 9, count: 2 },
   days: { '2027-01-01': day },
-  runs: toRuns(1, 2),
+  runs: buildRuns(1, 2),
   msByKind: { lesson: 7, song: 8 },
 };
 
@@ -34,7 +34,7 @@ test.each([
   ],
   ['removes a record entry with an invalid key', { days: { ...state.days, someday: day } }, {}],
   ['removes invalid array elements', { runs: [{ score: 'x' }, { score: 1 }, null, { score: 2 }] }, {}],
-  ['truncates an array over its maximum', { runs: toRuns(1, 2, 3, 4, 5, 6) }, { runs: toRuns(1, 2, 3, 4) }],
+  ['truncates an array over its maximum', { runs: buildRuns(1, 2, 3, 4, 5, 6) }, { runs: buildRuns(1, 2, 3, 4) }],
   ['removes an unknown enum key', { msByKind: { ...state.msByKind, drill: 1 } }, {}],
   ['adds a missing enum key', { msByKind: { lesson: 7 } }, { msByKind: { lesson: 7, song: 0 } }],
 ])('recoverState %s and keeps the rest', (_, damage, expectedChanges) => {

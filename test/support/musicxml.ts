@@ -59,7 +59,7 @@ export function parseDrumMeasures(...measures: string[][]): NoteEvent[] {
   return parseXmlParts({ measures }).drumParts[0].notes;
 }
 
-/** Writes a short score that uses most of the elements that the reader knows. */
+/** Writes a short score that uses most of the elements that the reader supports. */
 export function writeVariedMusicXml(): string {
   const definition =
     '<score-instrument id="I"><instrument-name>Snare</instrument-name></score-instrument><score-instrument id="J"/>' +

@@ -6,7 +6,7 @@ import { drawSheet } from '@/player/notation/draw-sheet';
 
 import { advanceTime } from './render-app';
 
-const SETTLE_MS = 100;
+const GESTURE_END_DELAY_MS = 100;
 
 /** Returns what the sheet's canvas draws now. */
 export function getSheetDrawing() {
@@ -33,7 +33,7 @@ export function getBarCenter(barNumber) {
 
 async function fireGesture(testId, events) {
   act(() => fireGestureHandler(getByGestureTestId(testId), events));
-  await advanceTime(SETTLE_MS);
+  await advanceTime(GESTURE_END_DELAY_MS);
 }
 
 /** Touches `origin`, starts moving towards `via` and releases at `target`. */

@@ -31,7 +31,7 @@ function advanceToTime(timeMs) {
   return act(() => jest.advanceTimersByTimeAsync(Math.max(0, Math.round(timeMs - performance.now()))));
 }
 
-/** Waits out the demo and the count-in of running playback, and returns the segment that follows them. */
+/** Waits until running playback has scheduled the segment after its demo and count-in, and returns it. */
 export async function waitForPlaySegment() {
   const session = getActiveSession();
   for (;;) {

@@ -10,7 +10,7 @@ jest.mock('react-native-audio-api', () => {
   const library = require('react-native-audio-api/mock');
   // The library's mock omits these methods.
   Object.assign(library.AudioManager, { observeAudioInterruptions: jest.fn(), setAudioSessionOptions: jest.fn() });
-  // Its clock stands still.
+  // Its `currentTime` is constant.
   Object.defineProperty(library.AudioContext.prototype, 'currentTime', { get: () => performance.now() / 1000 });
   return library;
 });

@@ -42,17 +42,25 @@ test('an edit reaches the loop without stopping it', async () => {
   expect(session.notes).toMatchObject([{ lane: 'snare', timeMs: 2000 }]);
 });
 
-test('undo and redo step through the edits', async () => {
-  await renderApp('/play/editor');
-  await pressControl('checkbox', 'Kick, beat 1, step 1');
-  await pressButton('Duplicate bar');
-  await pressButton('Undo');
-  expect(getDraftTicks('kick')).toEqual([0]);
-  await pressButton('Redo');
-  expect(getDraftTicks('kick')).toEqual([0, 96]);
+describe('after Undo of a duplicated bar', () => {
+  beforeEach(async () => {
+    await renderApp('/play/editor');
+    await pressControl('checkbox', 'Kick, beat 1, step 1');
+    await pressButton('Duplicate bar');
+    await pressButton('Undo');
+  });
+
+  test('the previous edit remains', () => {
+    expect(getDraftTicks('kick')).toEqual([0]);
+  });
+
+  test('Redo restores the bar', async () => {
+    await pressButton('Redo');
+    expect(getDraftTicks('kick')).toEqual([0, 96]);
+  });
 });
 
-test('a draft survives a restart, and New groove asks before replacing it', async () => {
+test('New groove asks before it replaces a draft that was stored before a restart', async () => {
   const services = await renderApp('/play/editor');
   await pressControl('checkbox', 'Kick, beat 2, step 2');
   await restartApp(services, '/library');
@@ -77,33 +85,49 @@ test.each(['Title', 'Note for the student'])(
   },
 );
 
-test('a saved groove shows its note in the sheet player and opens for editing again', async () => {
-  await renderApp('/play/editor');
-  await pressControl('checkbox', 'Kick, beat 1, step 1');
-  await pressButton('Save');
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Week 1');
-  fireEvent.changeText(screen.getByLabelText('Note for the student'), 'Heel down.');
-  await pressButton('Save in My Grooves');
-  await advanceTime(200);
-  await pressButton('Practise');
-  await advanceTime(500);
-  expect(screen.getByText('Heel down.')).toBeOnTheScreen();
-  await pressButton('Options');
-  await pressButton('Edit groove');
-  expect(screen.getByText('Saved · 1 bar')).toBeOnTheScreen();
+describe('a saved groove in the sheet player', () => {
+  beforeEach(async () => {
+    await renderApp('/play/editor');
+    await pressControl('checkbox', 'Kick, beat 1, step 1');
+    await pressButton('Save');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Week 1');
+    fireEvent.changeText(screen.getByLabelText('Note for the student'), 'Heel down.');
+    await pressButton('Save in My Grooves');
+    await advanceTime(200);
+    await pressButton('Practise');
+    await advanceTime(500);
+  });
+
+  test('shows its note for the student', () => {
+    expect(screen.getByText('Heel down.')).toBeOnTheScreen();
+  });
+
+  test('opens in the editor again', async () => {
+    await pressButton('Options');
+    await pressButton('Edit groove');
+    expect(screen.getByText('Saved · 1 bar')).toBeOnTheScreen();
+  });
 });
 
-test('a recording subtracts the latency, overdubs on the next pass and is one undo step', async () => {
-  await renderApp('/play/editor');
-  await pressButton('Record');
-  await advanceTime(START_DELAY_MS);
-  for (let beat = 0; beat < 4; beat++) await playStroke('tom1', EDITOR_BEAT_MS);
-  for (let beat = 0; beat < 4; beat++) await playStroke('hihatClosed', EDITOR_BEAT_MS, 150);
-  for (let beat = 0; beat < 2; beat++) await playStroke('kick', 2 * EDITOR_BEAT_MS, 150);
-  await pressButton('Stop recording');
-  expect(['tom1', 'hihat', 'kick'].map(getDraftTicks)).toEqual([[], [0, 24, 48, 72], [0, 48]]);
-  await pressButton('Undo');
-  expect(['hihat', 'kick'].map(getDraftTicks)).toEqual([[], []]);
+describe('a recording of two passes with 150 ms of latency', () => {
+  beforeEach(async () => {
+    await renderApp('/play/editor');
+    await pressButton('Record');
+    await advanceTime(START_DELAY_MS);
+    for (let beat = 0; beat < 4; beat++) await playStroke('tom1', EDITOR_BEAT_MS);
+    for (let beat = 0; beat < 4; beat++) await playStroke('hihatClosed', EDITOR_BEAT_MS, 150);
+    for (let beat = 0; beat < 2; beat++) await playStroke('kick', 2 * EDITOR_BEAT_MS, 150);
+    await pressButton('Stop recording');
+  });
+
+  test('holds each stroke after the count-in on the step where it was played', () => {
+    expect(['tom1', 'hihat', 'kick'].map(getDraftTicks)).toEqual([[], [0, 24, 48, 72], [0, 48]]);
+  });
+
+  test('is one undo step', async () => {
+    await pressButton('Undo');
+    expect(['hihat', 'kick'].map(getDraftTicks)).toEqual([[], []]);
+  });
 });
 
 test('closing the editor during a recording keeps its last stroke in the draft', async () => {

@@ -115,15 +115,27 @@ test('the hits of a second device are not measured', async () => {
   expect(screen.getByLabelText('Clicks: 0/16')).toBeOnTheScreen();
 });
 
-test('unplugging the kit stops the run and keeps both offsets', async () => {
-  const services = await renderCalibration(12);
-  await playClicks(services, LATE_OFFSETS_MS.slice(0, 12));
-  await unplugKit(services);
-  await advanceTime(5000);
-  expect(screen.getByText('Kit disconnected')).toBeOnTheScreen();
-  await plugKit(services);
-  expect(useSettingsStore.getState()).toMatchObject({ latencyMs: 12, touchLatencyMs: 0 });
-  expect(screen.queryByText('Kit disconnected')).toBeNull();
+describe('unplugging the kit during a run', () => {
+  async function unplugDuringRun() {
+    const services = await renderCalibration(12);
+    await playClicks(services, LATE_OFFSETS_MS.slice(0, 12));
+    await unplugKit(services);
+    await advanceTime(5000);
+    return services;
+  }
+
+  test('shows "Kit disconnected" until the kit is plugged in', async () => {
+    const services = await unplugDuringRun();
+    expect(screen.getByText('Kit disconnected')).toBeOnTheScreen();
+    await plugKit(services);
+    expect(screen.queryByText('Kit disconnected')).toBeNull();
+  });
+
+  test('keeps both offsets', async () => {
+    const services = await unplugDuringRun();
+    await plugKit(services);
+    expect(useSettingsStore.getState()).toMatchObject({ latencyMs: 12, touchLatencyMs: 0 });
+  });
 });
 
 test('stopping a run keeps the stored offset', async () => {
@@ -157,13 +169,24 @@ test.each([
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
-test('Try it loops, plots the remaining error and saves nothing', async () => {
-  await startKitReplay(await renderCalibration(30), { offsetMs: 40 });
-  await pressControl('radio', 'Try it');
-  await pressButton('Start');
-  await advanceTime(20_000);
-  expect(screen.getByLabelText('Timing plot of 16 hits')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Median: +10 ms')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
-  expect(getLatencyMs()).toBe(30);
+describe('Try it, after 20 s of hits that are 10 ms later than the offset', () => {
+  beforeEach(async () => {
+    await startKitReplay(await renderCalibration(30), { offsetMs: 40 });
+    await pressControl('radio', 'Try it');
+    await pressButton('Start');
+    await advanceTime(20_000);
+  });
+
+  test('plots the remaining error', () => {
+    expect(screen.getByLabelText('Timing plot of 16 hits')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Median: +10 ms')).toBeOnTheScreen();
+  });
+
+  test('is still running', () => {
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  });
+
+  test('leaves the offset unchanged', () => {
+    expect(getLatencyMs()).toBe(30);
+  });
 });

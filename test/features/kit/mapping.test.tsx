@@ -21,9 +21,13 @@ async function startLearning(laneLabel) {
 }
 
 describe('module picker', () => {
-  test('offers 18 profiles and Custom, with the suggested one selected', async () => {
+  test('offers 18 profiles and Custom', async () => {
     await renderAppWithKit('/kit/module');
     expect(screen.getAllByRole('radio')).toHaveLength(19);
+  });
+
+  test('selects the suggested profile', async () => {
+    await renderAppWithKit('/kit/module');
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Roland TD-17');
   });
 

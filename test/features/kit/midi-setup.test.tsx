@@ -139,15 +139,21 @@ describe('Bluetooth', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  test.each([
+  describe.each([
     ['denied', /needs Bluetooth permission/],
     ['off', /Switch Bluetooth on/],
     ['unsupported', /Not available on this device/],
-  ])('the state %s disables the scan with a reason, and USB still works', async (bluetoothState, reason) => {
-    await plugKit(await renderSetup({ bluetoothState }));
-    expect(screen.getByRole('button', { name: SCAN_BUTTON })).toBeDisabled();
-    expect(screen.getByText(reason)).toBeOnTheScreen();
-    expect(screen.getByText('USB · Connected')).toBeOnTheScreen();
+  ])('in the state %s', (bluetoothState, reason) => {
+    beforeEach(async () => plugKit(await renderSetup({ bluetoothState })));
+
+    test('the scan is disabled with a reason', () => {
+      expect(screen.getByRole('button', { name: SCAN_BUTTON })).toBeDisabled();
+      expect(screen.getByText(reason)).toBeOnTheScreen();
+    });
+
+    test('a USB kit connects', () => {
+      expect(screen.getByText('USB · Connected')).toBeOnTheScreen();
+    });
   });
 
   test('switching Bluetooth on enables the scan', async () => {

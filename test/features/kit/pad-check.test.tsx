@@ -36,9 +36,13 @@ async function passSteps(stepCount) {
   return services;
 }
 
-test('playing every pad and zone completes the check and leads to calibration', async () => {
+test('playing every pad and zone completes the check', async () => {
   await passSteps(STEP_NOTES.length);
   expect(screen.getByText('Pad check done')).toBeOnTheScreen();
+});
+
+test('a completed check leads to calibration', async () => {
+  await passSteps(STEP_NOTES.length);
   await pressButton('Next: calibrate');
   expect(screen.getByText('Latency Calibration')).toBeOnTheScreen();
 });
@@ -68,11 +72,19 @@ test('a hi-hat with one note passes the closed step through controller 4', async
   expect(screen.getByText('Hit the open hi-hat')).toBeOnTheScreen();
 });
 
-test('a missing pad skips its zones and moves its notes to the nearest pad', async () => {
-  await passSteps(STEP_NOTES.indexOf('2D'));
-  await pressButton('I have no tom 2');
-  expect(screen.getByText('Hit tom 3')).toBeOnTheScreen();
-  expect(useActiveKitStore.getState().laneSubstitutions).toEqual({ tom2: 'tom1' });
+describe('a missing pad', () => {
+  beforeEach(async () => {
+    await passSteps(STEP_NOTES.indexOf('2D'));
+    await pressButton('I have no tom 2');
+  });
+
+  test('has its zones skipped', () => {
+    expect(screen.getByText('Hit tom 3')).toBeOnTheScreen();
+  });
+
+  test('has its notes moved to the nearest pad', () => {
+    expect(useActiveKitStore.getState().laneSubstitutions).toEqual({ tom2: 'tom1' });
+  });
 });
 
 test('playing a pad that was marked as missing restores it', async () => {

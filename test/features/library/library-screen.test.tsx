@@ -26,7 +26,7 @@ function getSongTitles() {
   return screen.getAllByText(/^(Night Drive|Sunrise)$/).map((text) => text.props.children);
 }
 
-async function searchFor(query) {
+async function enterSearchQuery(query) {
   fireEvent.changeText(screen.getByLabelText('Search'), query);
   await advanceTime(TYPING_PAUSE_MS);
 }
@@ -77,13 +77,13 @@ describe('browsing', () => {
 
   test('search filters the rows', async () => {
     await renderAppWithFiles('/library?kind=chart', FILES);
-    await searchFor('backbeat');
+    await enterSearchQuery('backbeat');
     expect(getSongTitles()).toEqual(['Sunrise']);
   });
 
   test('a search without matches can be cleared', async () => {
     await renderAppWithFiles('/library', FILES);
-    await searchFor('polka');
+    await enterSearchQuery('polka');
     expect(screen.getByText('Nothing here matches “polka”.')).toBeOnTheScreen();
     await pressButton('Clear search');
     expect(queryRow('Rock Beat')).toBeOnTheScreen();
@@ -105,9 +105,13 @@ describe('browsing', () => {
     expect(secondRow).toHaveTextContent(/Studio/);
   });
 
-  test('a corrupt file has an error badge, and its row gives the reason', async () => {
+  test('a corrupt file has an error badge', async () => {
     await renderAppWithFiles('/library', { 'cut.mid': FILES['Rock Beat.mid'].slice(0, 10) });
     expect(within(queryRow('cut')).getByText('Can’t open')).toBeOnTheScreen();
+  });
+
+  test('pressing the row of a corrupt file shows the reason', async () => {
+    await renderAppWithFiles('/library', { 'cut.mid': FILES['Rock Beat.mid'].slice(0, 10) });
     await pressButton('cut');
     expect(screen.getByText('This file is incomplete. Copy it again.')).toBeOnTheScreen();
   });
@@ -138,7 +142,7 @@ describe('directories', () => {
 
   test('search covers the open directory at any depth', async () => {
     await renderPack();
-    await searchFor('s');
+    await enterSearchQuery('s');
     expect(queryRow('Straight')).toBeOnTheScreen();
     expect(queryRow('Shuffle')).toBeNull();
   });
@@ -182,12 +186,17 @@ describe('favourites', () => {
 });
 
 describe('refreshing', () => {
-  test('Refresh lists new files and drops deleted ones', async () => {
+  test('Refresh lists a new file', async () => {
     const { fileStore } = await renderAppWithFiles('/library', FILES);
     await fileStore.addFiles({ 'Funk.mid': buildGrooveMidi('Funk') });
-    await fileStore.libraryDirectory.deleteEntry('Rock Beat.mid');
     await pressButton('Refresh');
     expect(queryRow('Funk')).toBeOnTheScreen();
+  });
+
+  test('Refresh removes the row of a deleted file', async () => {
+    const { fileStore } = await renderAppWithFiles('/library', FILES);
+    await fileStore.libraryDirectory.deleteEntry('Rock Beat.mid');
+    await pressButton('Refresh');
     expect(queryRow('Rock Beat')).toBeNull();
   });
 
@@ -224,12 +233,15 @@ describe('refreshing', () => {
 
   test('a start after an update reads the rows of the earlier reader again', async () => {
     const services = await renderAppWithFiles('/library', FILES);
-    const toRefusedRow = (item) => ({
+    const buildRejectedItem = (item) => ({
       ...item,
       parseError: 'No drums.',
       revision: item.revision.replace(/^v\d+:/, ''),
     });
-    await writeLibraryIndex(services.fileStore.privateDirectory, useLibraryStore.getState().items.map(toRefusedRow));
+    await writeLibraryIndex(
+      services.fileStore.privateDirectory,
+      useLibraryStore.getState().items.map(buildRejectedItem),
+    );
     await restartApp(services, '/library');
     expect(queryRow('Rock Beat')).toHaveTextContent(/120 BPM/);
     expect(screen.queryByText('Can’t open')).toBeNull();
@@ -248,7 +260,7 @@ describe('refreshing', () => {
     expect(queryRow('Shuffle')).toBeNull();
   });
 
-  test('a failed scan says so and keeps the rows', async () => {
+  test('a failed scan is reported and keeps the rows', async () => {
     const { fileStore } = await renderAppWithFiles('/library', FILES);
     fileStore.libraryDirectory.failPath('');
     await pressButton('Refresh');

@@ -103,7 +103,7 @@ test('only a starred take is listed after the private directory is purged', asyn
   expect(screen.getByText('Review · 75 % accuracy')).toBeOnTheScreen();
 });
 
-test('a take whose score has changed says so', async () => {
+test('a take whose score has changed shows a notice', async () => {
   const services = await openReview();
   await restartAtProgress(services);
   await addLibraryFiles(services, { [SHEET_PATH]: buildBackbeatMidi(3) });

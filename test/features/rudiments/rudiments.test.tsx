@@ -111,7 +111,7 @@ test('the snare pad counts every hit of a pass', async () => {
   expect(screen.getByLabelText('Hits: 16')).toBeOnTheScreen();
 });
 
-test('the tempo of a rudiment survives a restart', async () => {
+test('the tempo of a rudiment persists after a restart', async () => {
   const services = await renderApp('/play/rudiment/5');
   await pressButton('Increase tempo');
   await restartApp(services, '/play/rudiment/5');

@@ -36,7 +36,7 @@ test('the sound check plays no drum with own kit sounds', async () => {
   expect(scheduleDrum).not.toHaveBeenCalled();
 });
 
-test.each(['Paper', 'Teal'])('the choice %s survives a restart', async (name) => {
+test.each(['Paper', 'Teal'])('the choice %s persists after a restart', async (name) => {
   await pressControl('radio', name);
   await restartApp(services, '/settings');
   expect(screen.getByRole('radio', { name })).toBeChecked();

@@ -59,7 +59,7 @@ function interceptWrite(pathSuffix, action) {
   });
 }
 
-/** Suspends the installation for good at that write, as an app kill does. */
+/** Suspends the installation permanently at that write, as an app kill does. */
 function killAppAtWrite(pathSuffix) {
   interceptWrite(pathSuffix, () => new Promise(() => undefined));
 }

@@ -51,7 +51,7 @@ test('Drumless does not carry over into the game', async () => {
   expect(audioOutput.getLoadedRecording().gains).toEqual({ 'song.ogg': 1, 'drums.ogg': 1 });
 });
 
-test('Drumless says so when the recording has no drum stem', async () => {
+test('Drumless shows a notice when the recording has no drum stem', async () => {
   await openChartSheet({ 'song.ogg': STEM_BYTES });
   await pressControl('switch', 'Drumless');
   expect(screen.getByText(/Drumless can’t mute it/)).toBeOnTheScreen();

@@ -25,12 +25,20 @@ test('opening a file says how many notes are left out', async () => {
   expect(screen.getByText(/^2 notes are left out/)).toBeOnTheScreen();
 });
 
-test('choosing a track of a file without drums opens it and clears the error of its row', async () => {
-  await renderSheetPlayer(
-    buildMidiFile([{ name: 'Low', events: createEighths('36 38', { channel: 0, durationTicks: 240 }) }]),
-  );
-  await pressControl('radio', 'Low');
-  await advanceTime(100);
-  expect(getLanes()).toEqual(['kick', 'snare']);
-  expect(useLibraryStore.getState().items[0].parseError).toBeUndefined();
+describe('choosing a track of a file without drums', () => {
+  beforeEach(async () => {
+    await renderSheetPlayer(
+      buildMidiFile([{ name: 'Low', events: createEighths('36 38', { channel: 0, durationTicks: 240 }) }]),
+    );
+    await pressControl('radio', 'Low');
+    await advanceTime(100);
+  });
+
+  test('opens the track as drums', () => {
+    expect(getLanes()).toEqual(['kick', 'snare']);
+  });
+
+  test('clears the parse error of the library item', () => {
+    expect(useLibraryStore.getState().items[0].parseError).toBeUndefined();
+  });
 });

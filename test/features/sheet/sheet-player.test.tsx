@@ -37,7 +37,7 @@ describe('results', () => {
     expect(screen.getByText('New best')).toBeOnTheScreen();
   });
 
-  test('the best accuracy survives a restart and a worse run', async () => {
+  test('the best accuracy persists after a restart and a worse run', async () => {
     const services = await renderSheetPlayer(buildBackbeatMidi(1));
     await pressButton('Play');
     await playAllNotes();
@@ -219,7 +219,7 @@ describe('kit', () => {
   });
 });
 
-test('a link to a file that is not in the library offers a way back', async () => {
+test('a link to a file that is not in the library has a Back button', async () => {
   await renderApp(SHEET_URL);
   await pressButton('Back');
   expect(screen.getByRole('heading', { name: 'Practice' })).toBeOnTheScreen();

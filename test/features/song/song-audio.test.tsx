@@ -23,10 +23,15 @@ describe('field report: imported songs are silent', () => {
     'preview.opus': STEM_BYTES,
   };
 
-  test('the one library row has audible Song and Drums sliders', async () => {
-    const { audioOutput } = await renderSong('/library?kind=chart', stems);
+  test('the one library row opens Song Setup with Song and Drums sliders', async () => {
+    await renderSong('/library?kind=chart', stems);
     await pressButton('Backbeat');
     expect(getSliderValues()).toEqual({ Drums: 100, Song: 100 });
+  });
+
+  test('the game plays the whole recording', async () => {
+    const { audioOutput } = await renderSong('/library?kind=chart', stems);
+    await pressButton('Backbeat');
     await pressButton('Play');
     await advanceTime(2500);
     expect(audioOutput.getSounds('recording')).toMatchObject([{ positionMs: 0, durationMs: 4000 }]);

@@ -28,13 +28,17 @@ function getDifficultyTile(name) {
   return within(screen.getByRole('radio', { name }));
 }
 
-test('it shows the length and only the difficulties that the chart has', async () => {
+test('it shows the duration of the song', async () => {
   await renderSong(SETUP_URL);
   expect(screen.getByText('0:04')).toBeOnTheScreen();
+});
+
+test('it offers only the difficulties that the chart has', async () => {
+  await renderSong(SETUP_URL);
   expect(screen.getAllByRole('radio')).toEqual(['Easy', 'Expert'].map((name) => screen.getByRole('radio', { name })));
 });
 
-test('the mix, difficulty and audio offset survive a restart', async () => {
+test('the mix, difficulty and audio offset persist after a restart', async () => {
   const services = await renderSong(SETUP_URL);
   await adjustSlider('Drums', -4);
   await pressControl('radio', 'Expert');

@@ -45,7 +45,7 @@ async function tapAtRecordingTime({ audioOutput }, recordingMs) {
   await advanceTime(0);
 }
 
-async function attachAndTap(...recordingTimesMs) {
+async function attachSyncedAudio(...recordingTimesMs) {
   const services = await attachSuggestedAudio();
   await pressButton('Play');
   for (const recordingMs of recordingTimesMs) await tapAtRecordingTime(services, recordingMs);
@@ -109,7 +109,7 @@ test('Review plays a take with the recording that it was played to', async () =>
 });
 
 test('the player follows tapped downbeats', async () => {
-  await attachAndTap(1000, 3200, 5300);
+  await attachSyncedAudio(1000, 3200, 5300);
   await closeSyncScreen();
   const { offsetMs, bars } = getActiveSession().score;
   expect(bars.slice(0, 3).map(({ startMs }) => Math.round(startMs + offsetMs))).toEqual([1000, 3200, 5300]);
@@ -124,21 +124,32 @@ test('a tap is placed earlier by the calibrated latency', async () => {
 });
 
 test('Undo reverts a nudge', async () => {
-  await attachAndTap(1000);
+  await attachSyncedAudio(1000);
   await pressButton('Nudge 10 ms later');
   expect(screen.getByText('Synced at 1.01 s')).toBeOnTheScreen();
   await pressButton('Undo');
   expect(screen.getByText('Synced at 1.00 s')).toBeOnTheScreen();
 });
 
-test('a deleted recording falls back to the instruments, and returns with its points under a new name', async () => {
-  const services = await attachAndTap(1000);
-  await closeSyncScreen();
-  await services.fileStore.libraryDirectory.deleteFile('backbeat.mp3');
-  await rescanLibrary(services);
-  expect(screen.getByText(/^The attached recording is no longer in your library/)).toBeOnTheScreen();
-  await services.fileStore.addFiles({ 'Live/Encore.mp3': AUDIO_BYTES });
-  await rescanLibrary(services);
-  await playFirstBars();
-  expect(services.audioOutput.getSounds('recording')).toMatchObject([{ positionMs: 1000 }]);
+describe('a deleted recording', () => {
+  async function deleteSyncedRecording() {
+    const services = await attachSyncedAudio(1000);
+    await closeSyncScreen();
+    await services.fileStore.libraryDirectory.deleteFile('backbeat.mp3');
+    await rescanLibrary(services);
+    return services;
+  }
+
+  test('is reported as missing', async () => {
+    await deleteSyncedRecording();
+    expect(screen.getByText(/^The attached recording is no longer in your library/)).toBeOnTheScreen();
+  });
+
+  test('keeps its sync points when it is added under a new name', async () => {
+    const services = await deleteSyncedRecording();
+    await services.fileStore.addFiles({ 'Live/Encore.mp3': AUDIO_BYTES });
+    await rescanLibrary(services);
+    await playFirstBars();
+    expect(services.audioOutput.getSounds('recording')).toMatchObject([{ positionMs: 1000 }]);
+  });
 });

@@ -70,7 +70,7 @@ describe.each(LEVELS)('level %d', (level) => {
     });
   });
 
-  // Two thumbs are the stricter case: what they reach, two hands and two feet reach.
+  // Two thumbs are the stricter case: a pattern that is playable with them is playable on a kit.
   test('is playable with two limbs', () => {
     assertForDrills(level, ({ notation }) => expect(findUnreachableNote(notation)).toBeUndefined());
   });

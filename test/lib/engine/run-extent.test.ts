@@ -83,7 +83,7 @@ describe('in a loop', () => {
   const createBeats = (count, startMs = 0) =>
     Array.from({ length: count }, (_, index) => ({ timeMs: startMs + index * 500 }));
 
-  function pauseAfter(hits, pauseMs, loopScore = score) {
+  function playAndPauseRun(hits, pauseMs, loopScore = score) {
     const simulation = startRun(loopScore, { initialPlayback });
     simulation.advanceTo(pauseMs, hits);
     simulation.engine.pausePlayback();
@@ -91,35 +91,35 @@ describe('in a loop', () => {
   }
 
   test('the notes after the last hit do not count', () => {
-    const result = pauseAfter(createBeats(36), 19_700).engine.getResult();
+    const result = playAndPauseRun(createBeats(36), 19_700).engine.getResult();
     expect(result).toMatchObject({ counts: { perfect: 36, good: 0, miss: 0 }, combo: 36, accuracy: 1 });
   });
 
   test('the notes after the last hit leave the bar counts', () => {
-    const { barCounts } = pauseAfter(createBeats(2), 5000).engine.getResult();
+    const { barCounts } = playAndPauseRun(createBeats(2), 5000).engine.getResult();
     expect(barCounts.get(0)).toEqual({ perfect: 2, good: 0, miss: 0 });
   });
 
   test('the notes between two hits count', () => {
-    const { engine } = pauseAfter([{ timeMs: 0 }, { timeMs: 2000 }], 5000);
+    const { engine } = playAndPauseRun([{ timeMs: 0 }, { timeMs: 2000 }], 5000);
     expect(engine.getStats().counts).toEqual({ perfect: 2, good: 0, miss: 3 });
   });
 
   test('an unplayed note of the last chord counts', () => {
     const chordScore = createScore([{ timeMs: 0 }, { timeMs: 0, lane: 'kick' }], 1);
-    const { engine } = pauseAfter([{ timeMs: -40 }], 5000, chordScore);
+    const { engine } = playAndPauseRun([{ timeMs: -40 }], 5000, chordScore);
     expect(engine.getStats().counts.miss).toBe(1);
   });
 
   test('the uncounted notes of the paused bar are judged after the resume', () => {
-    const { engine, advanceTo, startWithoutCountIn } = pauseAfter(createBeats(4), 3900);
+    const { engine, advanceTo, startWithoutCountIn } = playAndPauseRun(createBeats(4), 3900);
     startWithoutCountIn();
     advanceTo(5600, createBeats(4, 4000));
     expect(engine.getStats().counts).toEqual({ perfect: 8, good: 0, miss: 0 });
   });
 
   test('a pass counts the notes after the last hit', () => {
-    expect(pauseAfter(createBeats(2), 3000).passes[0].accuracy).toBe(0.5);
+    expect(playAndPauseRun(createBeats(2), 3000).passes[0].accuracy).toBe(0.5);
   });
 });
 

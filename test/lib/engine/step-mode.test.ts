@@ -7,7 +7,7 @@ function startStepMode(rows, settings = {}) {
   simulation.engine.setStepMode(true);
   simulation.engine.startPlayback();
   let nowMs = 0;
-  /** Hits `lanes`, lets the playhead settle and returns its position. */
+  /** Hits `lanes`, waits until the playhead stops and returns its position. */
   function playLanes(...lanes) {
     for (const lane of lanes) simulation.sendHit({ lane });
     simulation.advanceTo((nowMs += 3000));

@@ -75,7 +75,7 @@ describe('rate', () => {
     expect(getTimesMs(output, 'click')).toEqual([0, 500, 1000, 2000, 3000]);
   });
 
-  test('the last of several changes within a beat wins', () => {
+  test('the last of several changes within a beat applies', () => {
     const { engine, output, advanceTo, startWithoutCountIn } = createSimulation(quarters);
     startWithoutCountIn();
     advanceTo(600);

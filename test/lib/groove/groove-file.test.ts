@@ -12,7 +12,7 @@ import { grooveArbitrary } from '../../support/grooves';
 const PROPERTY_OPTIONS = { seed: 21, numRuns: 150 };
 const OFFBEAT_SNARE = setNote(createBlankGroove(), { barIndex: 0, beatIndex: 1, tick: 12, row: 'snare' }, {});
 
-test('any groove survives saving and reading', () => {
+test('any groove round-trips through its file', () => {
   fc.assert(
     fc.property(grooveArbitrary, (groove) => {
       expect(readGrooveFile(writeGrooveFile(groove).bytes).groove).toEqual(groove);

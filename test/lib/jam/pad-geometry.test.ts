@@ -31,7 +31,7 @@ const padsArbitrary = fc.array(
   { minLength: 1, maxLength: 16 },
 );
 
-const placePreset = (id, stage) => placeLayout({ id, pads: [] }, stage);
+const layOutPreset = (id, stage) => placeLayout({ id, pads: [] }, stage);
 const storePads = (pads, stage) => pads.map((pad) => convertToRelativePad(pad, stage));
 
 function findOverlaps(pads) {
@@ -56,12 +56,12 @@ function expectSamePads(pads, expectedPads) {
 
 describe.each(PRESET_IDS)('preset %s', (presetId) => {
   test.each(STAGES)('has no overlap at $width × $height', (stage) => {
-    expect(findOverlaps(placePreset(presetId, stage))).toEqual([]);
+    expect(findOverlaps(layOutPreset(presetId, stage))).toEqual([]);
   });
 
   test('has the same voice at each index on every stage', () => {
     const voiceLists = STAGES.map((stage) =>
-      placePreset(presetId, stage)
+      layOutPreset(presetId, stage)
         .map((pad) => pad.voice)
         .join(),
     );
@@ -103,7 +103,7 @@ describe.each([
   ['portrait', LANDSCAPE, PORTRAIT],
   ['landscape', PORTRAIT, LANDSCAPE],
 ])('an edited layout that is rotated to %s', (_, editedStage, stage) => {
-  const pads = placePreset('standard', editedStage);
+  const pads = layOutPreset('standard', editedStage);
   const rotatedPads = placeEditedPads(storePads(pads, editedStage), stage);
 
   test('has no overlap', () => {
@@ -116,6 +116,6 @@ describe.each([
 });
 
 test.each([LANDSCAPE, PORTRAIT])('a new pad overlaps no other at $width × $height', (stage) => {
-  const pads = placePreset('standard', stage);
+  const pads = layOutPreset('standard', stage);
   expect(findOverlaps([...pads, placeNewPad('rideBell', pads, stage)])).toEqual([]);
 });

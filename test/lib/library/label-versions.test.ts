@@ -7,7 +7,7 @@ test.each([
   ['file names', ['Tabs/drive.gp5', 'Tabs/drive v2.gp'], ['drive.gp5', 'drive v2.gp']],
   ['directories', ['Live/drive.gp', 'Studio/drive.gp'], ['Live', 'Studio']],
   ['paths', ['A/1.gp', 'A/2.gp', 'B/1.gp'], ['A/1.gp', 'A/2.gp', 'B/1.gp']],
-])('versions are told apart by their %s', (_, paths, expected) => {
+])('versions are distinguished by their %s', (_, paths, expected) => {
   expect([...labelVersions(paths.map((path) => createItem(path))).values()]).toEqual(expected);
 });
 

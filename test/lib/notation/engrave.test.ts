@@ -208,9 +208,13 @@ describe('text', () => {
 describe('systems', () => {
   const groove = buildPatternScore({ bpm: 90, barCount: 9, rows: { hihat: 'xxxxxxxx', snare: '-x-x' } });
 
-  test('full systems are justified and a short last one is not', () => {
+  test('full systems are justified', () => {
     const rightEdges = engravePage(groove).map(({ bars }) => bars.at(-1).right);
     expect(rightEdges.slice(0, -1)).toEqual([expect.closeTo(100), expect.closeTo(100)]);
+  });
+
+  test('a short last system is not justified', () => {
+    const rightEdges = engravePage(groove).map(({ bars }) => bars.at(-1).right);
     expect(rightEdges.at(-1)).toBeLessThan(50);
   });
 

@@ -83,11 +83,19 @@ describe('passages', () => {
     expect(dayCounts).toEqual([3, 6, 12, 24, 30, 30]);
   });
 
-  test('a slower run keeps the clean tempo, and the trainer starts below that run', () => {
+  function playPassageSlower() {
     const student = createStudent();
     for (const cleanTempo of [90, 75]) student.playPassage('fast-fill', { cleanTempo });
-    const [passage] = student.filePassages[0].passages;
+    return student.filePassages[0].passages[0];
+  }
+
+  test('a slower run keeps the clean tempo', () => {
+    const passage = playPassageSlower();
     expect(passage.cleanTempo).toBe(90);
+  });
+
+  test('the trainer starts below the tempo of a slower run', () => {
+    const passage = playPassageSlower();
     expect(getPassageTrainerPlan(passage)).toEqual({ startTempo: 65, targetTempo: 100, tempoStep: 5 });
   });
 

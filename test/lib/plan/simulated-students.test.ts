@@ -86,15 +86,27 @@ test('a song that was played with mistakes is coached until all of its passages 
   expect(getReadiness(simulateStudent(LATE_KICK).student.filePassages[0].passages)).toBe(1);
 });
 
-test('the plan after a missed week has a slower warm-up and repeats the last lesson before a new one', () => {
-  const { student } = simulateStudent(MISSED_WEEK, 37);
-  const assignments = listAssignments(student.startPlan(10));
-  const [warmUp] = assignments;
-  const passedCount = countPassedLessons(student.progress.profile);
+describe('the plan after a missed week', () => {
+  let student;
+  let assignments;
 
-  expect(warmUp.bpm).toBe(student.reviews.rudiments[warmUp.rudimentId].tempo - 10);
-  expect(assignments.filter(({ kind }) => kind === 'lesson').slice(0, 2)).toMatchObject([
-    { lessonId: COURSE_OUTLINE[passedCount - 1].id, reason: 'comeback' },
-    { lessonId: COURSE_OUTLINE[passedCount].id, reason: 'new' },
-  ]);
+  beforeAll(() => {
+    ({ student } = simulateStudent(MISSED_WEEK, 37));
+    assignments = listAssignments(student.startPlan(10));
+  });
+
+  test('has a slower warm-up', () => {
+    const [warmUp] = assignments;
+
+    expect(warmUp.bpm).toBe(student.reviews.rudiments[warmUp.rudimentId].tempo - 10);
+  });
+
+  test('repeats the last lesson before a new one', () => {
+    const passedCount = countPassedLessons(student.progress.profile);
+
+    expect(assignments.filter(({ kind }) => kind === 'lesson').slice(0, 2)).toMatchObject([
+      { lessonId: COURSE_OUTLINE[passedCount - 1].id, reason: 'comeback' },
+      { lessonId: COURSE_OUTLINE[passedCount].id, reason: 'new' },
+    ]);
+  });
 });

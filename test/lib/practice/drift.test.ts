@@ -22,14 +22,14 @@ test.each([1, 2, 3, 4, 5])('steady player %d gets no fault', (seed) => {
   expect(analyzePlayer(() => 0, seed)).toMatchObject({ drift: null, finding: { kind: 'noBias' } });
 });
 
-test('rushed fills are named, and not blamed on the toms', () => {
+test('rushed fills are reported as drift, not as a bias of the toms', () => {
   expect(analyzePlayer((note) => (isFill(note) ? -30 : 0))).toMatchObject({
     drift: { kind: 'fills', shiftMs: expect.closeTo(-30, -1) },
     finding: null,
   });
 });
 
-test('dragging as the run goes on is named, and not blamed on latency', () => {
+test('increasing lateness is reported as drift, not as latency', () => {
   expect(analyzePlayer(({ bar }) => Math.max(0, 5 * (bar - 3)))).toMatchObject({
     drift: { kind: 'overTime', shiftMs: expect.closeTo(32, -1) },
     finding: null,

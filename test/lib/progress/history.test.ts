@@ -86,8 +86,11 @@ describe('after five years of three hours a day', () => {
     expect(Buffer.byteLength(JSON.stringify(state))).toBeLessThan(ANDROID_RECORD_LIMIT_BYTES / 10);
   });
 
-  test('the run and session lists are at their limits', () => {
+  test('the list of recent runs is at its limit', () => {
     expect(state.history.recentRuns).toHaveLength(20);
+  });
+
+  test('the list of rudiment sessions is at its limit', () => {
     expect(state.rudiments.sessions).toHaveLength(200);
   });
 

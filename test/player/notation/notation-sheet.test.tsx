@@ -39,7 +39,7 @@ async function renderSheet(barCount = 40) {
   return { onRender, session: getActiveSession() };
 }
 
-function dragUp(distance: number, velocityY = 0) {
+function dragSheetUp(distance: number, velocityY = 0) {
   return dragOnSheet({ x: 500, y: 350 }, { x: 502, y: 338 }, { x: 700, y: 350 - distance }, velocityY);
 }
 
@@ -106,7 +106,7 @@ test.each([
 
 test('a drag that starts vertically scrolls and sets no loop', async () => {
   const { session } = await renderSheet();
-  await dragUp(200);
+  await dragSheetUp(200);
   await advanceTime(5000);
   expect(getScrollPoints()).toBeCloseTo(200);
   expect(session.getState().loop).toBeNull();
@@ -114,32 +114,37 @@ test('a drag that starts vertically scrolls and sets no loop', async () => {
 
 test('a fling keeps scrolling after the release', async () => {
   await renderSheet();
-  await dragUp(100, -1000);
+  await dragSheetUp(100, -1000);
   await advanceTime(2000);
   expect(getScrollPoints()).toBeGreaterThan(200);
 });
 
 test('Play scrolls back to the playhead', async () => {
   await renderSheet();
-  await dragUp(300);
+  await dragSheetUp(300);
   await pressButton('Play');
   await advanceTime(1500);
   expect(getScrollPoints()).toBe(0);
 });
 
-test('a pinch zooms up to the limit and reflows the lines', async () => {
+test('a pinch zooms up to the limit', async () => {
   await renderSheet();
   const { staffSpace } = getSheetDrawing().scene;
-  const barsPerLine = getBarsPerLine();
   await pinchSheet(5);
   expect(getSheetDrawing().scene.staffSpace).toBe(staffSpace * MAX_ZOOM);
+});
+
+test('a pinch reflows the lines', async () => {
+  await renderSheet();
+  const barsPerLine = getBarsPerLine();
+  await pinchSheet(5);
   expect(getBarsPerLine()).toBeLessThan(barsPerLine);
 });
 
 test('a reflow keeps the bar at the top of the view', async () => {
   await renderSheet();
   const barNumber = 1 + 2 * getBarsPerLine();
-  await dragUp(getBarCenter(barNumber).y);
+  await dragSheetUp(getBarCenter(barNumber).y);
   await pinchSheet(1.5);
   await advanceTime(1000);
   expect(getBarCenter(barNumber).y).toBeGreaterThan(0);

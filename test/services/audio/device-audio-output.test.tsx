@@ -92,10 +92,15 @@ test('preparePlayback takes the audio focus again after an interruption', async 
   expect(observeInterruptions.mock.calls).toEqual([[true], [true]]);
 });
 
-test('leaving the app suspends the context and abandons the audio focus', async () => {
-  const { setAppState, suspend, observeInterruptions } = await prepareDevice();
+test('leaving the app suspends the context', async () => {
+  const { setAppState, suspend } = await prepareDevice();
   setAppState('background');
   expect(suspend).toHaveBeenCalledTimes(1);
+});
+
+test('leaving the app abandons the audio focus', async () => {
+  const { setAppState, observeInterruptions } = await prepareDevice();
+  setAppState('background');
   expect(observeInterruptions).toHaveBeenLastCalledWith(false);
 });
 

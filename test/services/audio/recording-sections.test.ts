@@ -21,20 +21,20 @@ async function loadStems(gains) {
 const getExpectedMix = (gains, offsetMs) => (timeMs) =>
   FULL_SCALE * gains.reduce((sum, gain, index) => sum + gain * getStemValue(index, timeMs + offsetMs), 0);
 
-function scheduleFrom({ output }, positionMs) {
+function scheduleRecordingFrom({ output }, positionMs) {
   output.scheduleRecording({ rate: 1, timeMs: 500, positionMs, durationMs: Infinity });
 }
 
 test('the output is the sum of the stems at their gains, across every section', async () => {
   const gains = [1, 0.5, 0.3];
   const audio = await loadStems(gains);
-  scheduleFrom(audio, 500);
+  scheduleRecordingFrom(audio, 500);
   expect((await audio.renderSignal()).getMaxError(520, DURATION_MS, getExpectedMix(gains, 0))).toBeLessThan(1e-4);
 });
 
 test('a change of gains applies while playing and reads no file', async () => {
   const audio = await loadStems([1, 0.5, 0]);
-  scheduleFrom(audio, 500);
+  scheduleRecordingFrom(audio, 500);
   await audio.playTo(1000);
   const gains = [0, 1, 0.7];
   audio.recording.setGains(gains);
@@ -50,13 +50,13 @@ test('loading decodes only the first two sections', async () => {
 
 test('a span from a position that is not decoded yet starts on time', async () => {
   const audio = await loadStems([1]);
-  scheduleFrom(audio, 20_500);
+  scheduleRecordingFrom(audio, 20_500);
   expect((await audio.renderSignal()).getMaxError(520, 9000, getExpectedMix([1], 20_000))).toBeLessThan(1e-4);
 });
 
 test('only the latest sections stay decoded', async () => {
   const audio = await loadStems([1]);
-  scheduleFrom(audio, 500);
+  scheduleRecordingFrom(audio, 500);
   await audio.playTo(DURATION_MS);
   audio.host.context.decodeAudioData.mockClear();
   audio.output.scheduleRecording({ rate: 1, timeMs: DURATION_MS + 100, positionMs: 0, durationMs: 100 });
@@ -68,7 +68,7 @@ test('a section that fails to decode is silent and reported, and playback contin
   const onWarning = jest.fn();
   audio.output.subscribeToWarnings(onWarning);
   audio.host.context.decodeAudioData.mockRejectedValueOnce(new Error('corrupt frame'));
-  scheduleFrom(audio, 500);
+  scheduleRecordingFrom(audio, 500);
   const signal = await audio.renderSignal();
   expect(signal.getPeak(6000, 8980)).toBeLessThan(1e-6);
   expect(signal.getMaxError(9000, DURATION_MS, getExpectedMix([1], 0))).toBeLessThan(1e-4);
@@ -79,7 +79,7 @@ test('resampled sections join without a discontinuity', async () => {
   const audio = createOfflineAudio({ durationMs: 8000 });
   const bytes = buildWavFile(7500, (timeMs) => Math.sin(timeMs * 2), 44_100);
   await audio.output.loadRecording([createStemFile('song.wav', bytes)]);
-  scheduleFrom(audio, 500);
+  scheduleRecordingFrom(audio, 500);
   const signal = await audio.renderSignal();
   expect(signal.getMaxStep(600, 7400)).toBeLessThan(1.05 * signal.getMaxStep(600, 2900));
 });
@@ -87,6 +87,6 @@ test('resampled sections join without a discontinuity', async () => {
 test.each(['clicks-7s.mp3', 'clicks-7s.ogg'])('every section of %s is on time', async (fileName) => {
   const audio = createOfflineAudio({ durationMs: 8000 });
   await audio.output.loadRecording([createStemFile(fileName, readAudioFixture(fileName))]);
-  scheduleFrom(audio, 0);
+  scheduleRecordingFrom(audio, 0);
   expectTimesWithin1Ms((await audio.renderSignal()).findOnsetsMs(0.1), [1000, 2000, 3000, 4000, 5000, 6000]);
 });

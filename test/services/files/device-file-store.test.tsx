@@ -48,7 +48,7 @@ describe('libraryDirectory on iOS', () => {
     expect(decodeText(bytes)).toBe('notes');
   });
 
-  test('getEntryInfo tells files, directories and missing paths apart', async () => {
+  test('getEntryInfo distinguishes files, directories and missing paths', async () => {
     const { libraryDirectory } = createDeviceFileStore();
     await libraryDirectory.createFile('Songs/a.mid', encodeText('notes'));
     expect(await libraryDirectory.getEntryInfo('Songs/a.mid')).toMatchObject({ isDirectory: false, size: 5 });

@@ -54,9 +54,13 @@ test('the request names the app as its Referer', () => {
   expect(getNativeProps().newSource.headers).toEqual([{ name: 'Referer', value: 'https://app.stickwork.drums' }]);
 });
 
-test('the page keeps its own cookies, such as a consent choice, and none of a third party', () => {
+test('the page keeps its own cookies, such as a consent choice', () => {
   renderPage();
   expect(getNativeProps().incognito).toBeFalsy();
+});
+
+test('third-party cookies are disabled', () => {
+  renderPage();
   expect(getNativeProps().thirdPartyCookiesEnabled).toBe(false);
 });
 

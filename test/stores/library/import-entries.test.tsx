@@ -30,9 +30,13 @@ async function importSelection(buttonName, selection, prepareFileStore = () => u
   return fileStore.libraryDirectory;
 }
 
-test('Import files lists the picked file and closes the sheet', async () => {
+test('Import files lists the picked file', async () => {
   await importSelection('Import files', { 'Funk.mid': FUNK });
   expect(screen.getByRole('button', { name: 'Funk' })).toBeOnTheScreen();
+});
+
+test('Import files closes the sheet', async () => {
+  await importSelection('Import files', { 'Funk.mid': FUNK });
   expect(screen.queryByRole('button', { name: 'Import folder' })).toBeNull();
 });
 
@@ -42,7 +46,7 @@ test('an import never overwrites a file with the same name', async () => {
   expect(await directory.readFile('groove (2).mid')).toEqual(FUNK);
 });
 
-test('importing the same file again copies nothing and says so', async () => {
+test('importing the same file again is reported and copies nothing', async () => {
   const directory = await importSelection('Import files', { 'groove.mid': ROCK });
   expect(directory.listFilePaths()).toEqual(['groove.mid']);
   expect(screen.getByText('“groove.mid” is already in the app folder.')).toBeOnTheScreen();
@@ -84,15 +88,23 @@ test('Add starter songs fills an empty library from the bundled assets', async (
   expect(screen.getAllByRole('button', { name: /^(Rock Beat|Funk)$/ })).toHaveLength(2);
 });
 
-test('Add starter songs restores missing files and keeps edited ones', async () => {
-  const edit = buildGrooveMidi('Rock Beat', { bpm: 77 });
-  const { fileStore } = await renderAppWithFiles('/library', { 'Starter songs/Rock Beat.mid': edit });
-  fileStore.setAsset(901, ROCK);
-  fileStore.setAsset(902, FUNK);
-  await pressButton('Add music');
-  await pressButton('Add starter songs');
-  expect(screen.getByRole('button', { name: 'Funk' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Rock Beat' })).toHaveTextContent(/77 BPM/);
+describe('Add starter songs', () => {
+  beforeEach(async () => {
+    const edit = buildGrooveMidi('Rock Beat', { bpm: 77 });
+    const { fileStore } = await renderAppWithFiles('/library', { 'Starter songs/Rock Beat.mid': edit });
+    fileStore.setAsset(901, ROCK);
+    fileStore.setAsset(902, FUNK);
+    await pressButton('Add music');
+    await pressButton('Add starter songs');
+  });
+
+  test('restores a missing file', () => {
+    expect(screen.getByRole('button', { name: 'Funk' })).toBeOnTheScreen();
+  });
+
+  test('keeps an edited file', () => {
+    expect(screen.getByRole('button', { name: 'Rock Beat' })).toHaveTextContent(/77 BPM/);
+  });
 });
 
 test('Add starter songs does not copy a score that has been moved', async () => {

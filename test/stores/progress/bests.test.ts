@@ -33,7 +33,7 @@ test('sheet music, whose results show no score, reports a new best only for a hi
   expect(recordRun(SHEET, createRunResult({ score: 900, accuracy: 0.7 })).isNewBest).toBe(false);
 });
 
-test('a best survives a worse run that was played while its shard was unreadable', async () => {
+test('a best is kept after a worse run that was played while its shard was unreadable', async () => {
   const keyValueStore = createMemoryKeyValueStore();
   await loadPersistentStores(keyValueStore);
   recordSongRun({ score: 900, accuracy: 0.9 });
@@ -85,7 +85,7 @@ test('a chart in the sheet player counts a play but no best', () => {
   expect(getFileProgress(SHEET.storageKey)).toMatchObject([{ bestScore: 0, playCount: 1 }]);
 });
 
-test('a completed step-mode run is remembered', () => {
+test('a completed step-mode run is stored', () => {
   recordRun(SONG, createStepRunResult());
   recordSongRun({ isComplete: false });
   expect(getSongProgress()).toMatchObject([{ isStepModeCompleted: true }]);

@@ -142,7 +142,7 @@ test.each([
   expect(keyValueStore.entries.size).toBe(0);
 });
 
-test('runs of every kind survive a restart', async () => {
+test('runs of every kind persist after a restart', async () => {
   const result = createRunResult({ perfect: 35, good: 3, miss: 1, durationMs: 61_234.567 });
   recordRun(LESSON, result);
   recordRun(RUDIMENT, { ...result, minRate: 4 / 3 }, { cleanTempo: 400 / 3 });

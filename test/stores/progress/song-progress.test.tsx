@@ -28,13 +28,13 @@ describe('a best score in the library', () => {
     expect(getRow()).toHaveTextContent(/48,250/);
   });
 
-  test('survives an edit in place', async () => {
+  test('is kept after an edit in place', async () => {
     const { services } = await renderPlayedSong();
     await addLibraryFiles(services, { 'Drive/notes.chart': EDITED_CHART });
     expect(getRow()).toHaveTextContent(/48,250.*0:08/);
   });
 
-  test('survives a rename, an edit and another rename', async () => {
+  test('is kept after a rename, an edit and another rename', async () => {
     const { services, directory } = await renderPlayedSong();
     await directory.moveEntry('Drive', 'Second');
     await pressButton('Refresh');

@@ -35,7 +35,7 @@ async function startWithOwnProgress(backupText = buildBackupText()) {
   return services;
 }
 
-const restartOn = (entries) => loadPersistentStores(createMemoryKeyValueStore(Object.fromEntries(entries)));
+const loadStoresFromEntries = (entries) => loadPersistentStores(createMemoryKeyValueStore(Object.fromEntries(entries)));
 const readText = async (directory, path) => new TextDecoder().decode(await directory.readFile(path));
 
 describe('writeBackup', () => {
@@ -93,7 +93,7 @@ describe('restoreBackup', () => {
     const services = await startWithOwnProgress();
     await restoreBackup(services, BACKUP_PATH);
     await waitForWrites();
-    await restartOn(services.keyValueStore.entries);
+    await loadStoresFromEntries(services.keyValueStore.entries);
     expect(getStates()).toEqual(FIXTURE_STATES);
   });
 
@@ -146,7 +146,7 @@ describe('restoreBackup', () => {
     const commitIndex = snapshots.findIndex((entries) => entries.some(([key]) => key === 'staged-commit'));
     expect(commitIndex).toBeGreaterThan(0);
     for (const [index, entries] of snapshots.entries()) {
-      await restartOn(entries);
+      await loadStoresFromEntries(entries);
       expect(getStates()).toEqual(index < commitIndex ? previousStates : FIXTURE_STATES);
     }
   });
@@ -172,8 +172,8 @@ describe('restoreBackup', () => {
     expect(getStates()).toEqual(previousStates);
   });
 
-  const withStore = (name, record) => buildBackupText({ stores: { ...fixtures, [name]: record } });
-  const withState = (name, state) => withStore(name, { ...fixtures[name], state });
+  const buildBackupWithRecord = (name, record) => buildBackupText({ stores: { ...fixtures, [name]: record } });
+  const buildBackupWithState = (name, state) => buildBackupWithRecord(name, { ...fixtures[name], state });
   const [{ value }] = fixtures['song-preferences'].state;
   const excessEntries = Array.from({ length: 50_001 }, (_, index) => ({ key: String(index), value }));
 
@@ -181,11 +181,11 @@ describe('restoreBackup', () => {
     ['truncated', 'damaged', buildBackupText().slice(0, -40)],
     ['other JSON', 'damaged', '{"name":"song"}'],
     ['without stores', 'damaged', buildBackupText({ stores: {} })],
-    ['with one invalid field', 'damaged', withState('profile', { ...fixtures.profile.state, xp: -1 })],
+    ['with one invalid field', 'damaged', buildBackupWithState('profile', { ...fixtures.profile.state, xp: -1 })],
     ['of a newer format', 'newer', buildBackupText({ version: 2, stores: null })],
-    ['with a newer store version', 'newer', withStore('profile', { version: 99, state: {} })],
-    ['with an unknown store', 'newer', withStore('future', { version: 1, state: {} })],
-    ['with too many entries', 'tooLarge', withState('song-preferences', excessEntries)],
+    ['with a newer store version', 'newer', buildBackupWithRecord('profile', { version: 99, state: {} })],
+    ['with an unknown store', 'newer', buildBackupWithRecord('future', { version: 1, state: {} })],
+    ['with too many entries', 'tooLarge', buildBackupWithState('song-preferences', excessEntries)],
   ])('rejects a file (%s) as %s and changes nothing', async (_, code, backupText) => {
     const services = await startWithOwnProgress(backupText);
     const previousStates = getStates();

@@ -41,7 +41,7 @@ describe.each(GUITAR_PRO_FORMATS)('%s', (format) => {
   test.each([
     ['the next note on its string', createBeat(4, [2])],
     ['a rest', createBeat(4, [])],
-  ])('lets a note ring until %s', (_, lastBeat) => {
+  ])('sustains a let-ring note until %s', (_, lastBeat) => {
     const beats = [
       createBeat(4, [{ fret: 0, marks: ['letRing'] }]),
       createBeat(4, [{ fret: 0, stringIndex: 1 }]),
@@ -51,10 +51,15 @@ describe.each(GUITAR_PRO_FORMATS)('%s', (format) => {
     expect(parseGuitarBar(format, beats).notes[0].durationMs).toBe(1000);
   });
 
-  test('plays a dead note short and quiet', () => {
-    const [openNote, deadNote] = parseGuitarBar(format, [createBeat(4, [0, { fret: 0, marks: ['dead'] }])]).notes;
+  test('shortens a dead note to 40 ms', () => {
+    const [, deadNote] = parseGuitarBar(format, [createBeat(4, [0, { fret: 0, marks: ['dead'] }])]).notes;
 
     expect(deadNote.durationMs).toBe(40);
+  });
+
+  test('lowers the velocity of a dead note', () => {
+    const [openNote, deadNote] = parseGuitarBar(format, [createBeat(4, [0, { fret: 0, marks: ['dead'] }])]).notes;
+
     expect(deadNote.velocity).toBeLessThan(openNote.velocity);
   });
 

@@ -164,7 +164,7 @@ describe('markers', () => {
     expect([hard, expert].map(formatLanes)).toEqual(['tom1 tom1 hihat', 'tom1 tom1 hihat']);
   });
 
-  test('a tom marker survives the note-off of the adjoining marker before it', async () => {
+  test('a tom marker stays active after the note-off of the adjoining marker before it', async () => {
     const createEdge = (tick: number, velocity: number): MidiFileEvent => ({
       tick,
       type: 'raw',
