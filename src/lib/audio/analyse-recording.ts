@@ -1,5 +1,5 @@
 import { convertMsToFrames, type PcmReader } from './pcm-source';
-import { findOnsets } from '../stretch/find-onsets';
+import { ONSET_MARGIN_MS, OnsetDetector } from '../stretch/onset-detector';
 
 /** The time that one waveform level covers. */
 export const LEVEL_DURATION_MS = 10;
@@ -8,8 +8,6 @@ const LEVELS_PER_CHUNK = 200;
 /** A level is estimated from every eighth frame. */
 const FRAME_STRIDE = 8;
 const MAX_SNAP_DISTANCE_MS = 100;
-/** Covers what `findOnsets` reads beyond its range. */
-const ONSET_MARGIN_MS = 200;
 
 /** Yields the RMS levels of the first channel, one per `LEVEL_DURATION_MS`, in consecutive chunks. */
 export async function* readWaveformChunks(reader: PcmReader): AsyncGenerator<Float32Array> {
@@ -37,7 +35,8 @@ export async function snapToOnset(reader: PcmReader, timeMs: number): Promise<nu
   const getFrame = (offsetMs: number): number => convertMsToFrames(reader, timeMs + offsetMs);
   const loadDistanceMs = MAX_SNAP_DISTANCE_MS + ONSET_MARGIN_MS;
   await reader.loadFrames(getFrame(-loadDistanceMs), getFrame(loadDistanceMs));
-  const onsetTimesMs = findOnsets(reader, getFrame(-MAX_SNAP_DISTANCE_MS), getFrame(MAX_SNAP_DISTANCE_MS))
+  const onsetTimesMs = new OnsetDetector(reader, getFrame(-MAX_SNAP_DISTANCE_MS))
+    .findOnsetsUntil(getFrame(MAX_SNAP_DISTANCE_MS))
     .map((frame) => (frame * 1000) / reader.sampleRate)
     .sort((first, second) => Math.abs(first - timeMs) - Math.abs(second - timeMs));
   return onsetTimesMs.at(0) ?? timeMs;

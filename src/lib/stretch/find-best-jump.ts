@@ -8,9 +8,7 @@ const STEP_MS = 1 / 3;
 const WINDOW_STEP_COUNT = 90;
 const LEADING_STEP_COUNT = 66;
 /** The steps of the window that are compared. They are uneven, so that no frequency is sampled only at its zeros. */
-const POINT_STEPS = new Int32Array([
-  0, 2, 7, 10, 16, 17, 21, 28, 31, 33, 38, 42, 43, 49, 52, 57, 59, 66, 70, 71, 76, 82, 85, 89,
-]);
+const POINT_STEPS = [0, 2, 7, 10, 16, 17, 21, 28, 31, 33, 38, 42, 43, 49, 52, 57, 59, 66, 70, 71, 76, 82, 85, 89];
 /** A perfect match between two steps differs at the nearer one by about this share of the energy. */
 const OFF_GRID_SHARE = 0.05;
 /** Without a JIT, integer arithmetic is the fastest; at this scale the sums stay within 31 bits. */
@@ -25,7 +23,9 @@ export function findBestJump(source: PcmSource, frame: number, minJump: number, 
   const jumpCount = Math.floor((maxJump - minJump) / step) + 1;
   const windowFrame = frame - LEADING_STEP_COUNT * step;
   const points = readPoints(source, windowFrame, step, WINDOW_STEP_COUNT);
-  const pattern = POINT_STEPS.map((pointStep) => points[pointStep]);
+  // The loudest points come first, because they reject a poor jump soonest.
+  const steps = [...POINT_STEPS].sort((first, second) => Math.abs(points[second]) - Math.abs(points[first]));
+  const pattern = steps.map((pointStep) => points[pointStep]);
   // One extra step on each side serves the interpolation.
   const firstJump = minJump - step;
   const candidates = readPoints(source, windowFrame + firstJump, step, jumpCount + WINDOW_STEP_COUNT + 2);
@@ -38,13 +38,13 @@ export function findBestJump(source: PcmSource, frame: number, minJump: number, 
   for (let index = 1; index <= jumpCount; index++) {
     const distance = direction * (firstJump + index * step);
     const limit = bestCost * distance + offGridDifference;
-    const difference = measureDifference(pattern, candidates, index, limit);
+    const difference = measureDifference(pattern, steps, candidates, index, limit);
     const isDescending = difference <= previousDifference;
     previousDifference = difference;
     if (difference >= limit || !isDescending) continue;
-    const after = measureDifference(pattern, candidates, index + 1, Infinity);
+    const after = measureDifference(pattern, steps, candidates, index + 1, Infinity);
     if (after < difference && index < jumpCount) continue;
-    const before = measureDifference(pattern, candidates, index - 1, Infinity);
+    const before = measureDifference(pattern, steps, candidates, index - 1, Infinity);
     // The minimum of the parabola through the three values, within half a step.
     const curvature = before - 2 * difference + after;
     const offset = curvature > 0 ? clamp((before - after) / (2 * curvature), -0.5, 0.5) : 0;
@@ -58,8 +58,13 @@ export function findBestJump(source: PcmSource, frame: number, minJump: number, 
 }
 
 /** Returns the sum of squared differences, or a partial sum as soon as that exceeds `limit`. */
-function measureDifference(pattern: Int32Array, candidates: Int32Array, startIndex: number, limit: number): number {
-  const steps = POINT_STEPS;
+function measureDifference(
+  pattern: number[],
+  steps: number[],
+  candidates: Int32Array,
+  startIndex: number,
+  limit: number,
+): number {
   const pointCount = steps.length;
   let sum = 0;
   for (let point = 0; point < pointCount && sum <= limit; point++) {

@@ -1,5 +1,5 @@
 import { findBestJump } from './find-best-jump';
-import { findOnsets, MIN_ONSET_GAP_MS } from './find-onsets';
+import { MIN_ONSET_GAP_MS, OnsetDetector } from './onset-detector';
 import { convertMsToFrames, type PcmSource } from '../audio/pcm-source';
 import { clamp } from '../math';
 
@@ -43,11 +43,10 @@ export class SplicePlanner {
   private readonly source: PcmSource;
   private readonly startFrame: number;
   private readonly rate: number;
+  private readonly detector: OnsetDetector;
+  /** The detected onsets that have no splice yet. */
   private readonly upcomingOnsets: number[] = [];
-  /** The onsets of the consecutive blocks from `analysedUntilFrame` on that `analyzeNextBlock` has found. */
-  private readonly analysedBlocks: number[][] = [];
   private previousOnset: number;
-  private analysedUntilFrame: number;
 
   constructor(source: PcmSource, startFrame: number, rate: number) {
     this.source = source;
@@ -56,16 +55,14 @@ export class SplicePlanner {
     const sourceFrame = startFrame - this.getFrameCount(PRE_ROLL_MS);
     this.splice = { outputFrame: this.getIdealOutputFrame(sourceFrame), sourceFrame };
     this.previousOnset = sourceFrame;
-    this.analysedUntilFrame = sourceFrame + this.getFrameCount(MIN_ONSET_GAP_MS);
+    this.detector = new OnsetDetector(source, sourceFrame + this.getFrameCount(MIN_ONSET_GAP_MS));
   }
 
   /** Finds the onsets of one more block that planning up to `outputFrame` needs. Returns false when there is none. */
   analyzeNextBlock(outputFrame: number): boolean {
-    const blockFrameCount = this.getFrameCount(ONSET_BLOCK_MS);
-    const blockFrame = this.analysedUntilFrame + this.analysedBlocks.length * blockFrameCount;
     const untilFrame = this.startFrame + outputFrame * this.rate + this.getFrameCount(LOOKAHEAD_MS + MAX_JUMP_MS);
-    if (blockFrame >= untilFrame) return false;
-    this.analysedBlocks.push(findOnsets(this.source, blockFrame, blockFrame + blockFrameCount));
+    if (this.detector.nextFrame >= untilFrame) return false;
+    this.detectNextBlock();
     return true;
   }
 
@@ -135,14 +132,14 @@ export class SplicePlanner {
 
   /** Returns the first onset that has no splice yet, or Infinity when there is none before `untilFrame`. */
   private findNextOnset(untilFrame: number): number {
-    while (this.upcomingOnsets.length === 0 && this.analysedUntilFrame < untilFrame) {
-      const minFrame = this.previousOnset + this.getFrameCount(MIN_ONSET_GAP_MS);
-      const endFrame = this.analysedUntilFrame + this.getFrameCount(ONSET_BLOCK_MS);
-      const onsets = this.analysedBlocks.shift() ?? findOnsets(this.source, this.analysedUntilFrame, endFrame);
-      this.upcomingOnsets.push(...onsets.filter((onset) => onset >= minFrame));
-      this.analysedUntilFrame = endFrame;
-    }
-    return this.upcomingOnsets.at(0) ?? Infinity;
+    while (this.upcomingOnsets.length === 0 && this.detector.nextFrame < untilFrame) this.detectNextBlock();
+    const onset = this.upcomingOnsets.at(0) ?? Infinity;
+    return onset < untilFrame ? onset : Infinity;
+  }
+
+  private detectNextBlock(): void {
+    const { detector } = this;
+    this.upcomingOnsets.push(...detector.findOnsetsUntil(detector.nextFrame + this.getFrameCount(ONSET_BLOCK_MS)));
   }
 
   private getIdealOutputFrame(sourceFrame: number): number {
