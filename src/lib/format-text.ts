@@ -1,4 +1,4 @@
-const integerFormat = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 0 });
+const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 
 /** Formats a 0..1 ratio, rounding down so that the text never crosses a threshold that `ratio` misses. */
 export function formatPercent(ratio: number): string {
@@ -6,8 +6,9 @@ export function formatPercent(ratio: number): string {
   return `${Math.floor(ratio * 100 + 1e-9)} %`;
 }
 
+/** Rounds `value` and groups its digits: "1,200". `Intl.NumberFormat` would load locale data during start-up. */
 export function formatInteger(value: number): string {
-  return integerFormat.format(value);
+  return String(Math.round(value)).replace(THOUSANDS_BOUNDARY, ',');
 }
 
 /** Formats `durationMs` as minutes and seconds: "3:07". */

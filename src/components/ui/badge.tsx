@@ -1,5 +1,5 @@
-import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getTintColor, type HexColor } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -17,18 +17,22 @@ export function Badge({ label, icon, color }: BadgeProps): ReactElement {
   const textColor = color ?? colors.labelMuted;
   const backgroundColor = getTintColor(textColor, colors.themeName);
   return (
-    <XStack
-      alignItems="center"
-      gap={SPACING.xs}
-      paddingHorizontal={10}
-      paddingVertical={SPACING.xs}
-      borderRadius={RADIUS.pill}
-      backgroundColor={backgroundColor}
-    >
+    <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={13} color={textColor} />}
       <Text variant="label" color={textColor} numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {label}
       </Text>
-    </XStack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
+});

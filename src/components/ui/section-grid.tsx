@@ -1,6 +1,6 @@
 import type { FlashListProps } from '@shopify/flash-list';
-import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
@@ -33,15 +33,15 @@ export function SectionGrid<Section, Item>(props: SectionGridProps<Section, Item
   );
 
   function renderRow({ item: { section, items } }: { item: GridRow<Section, Item> }): ReactElement {
-    if (!items) return <YStack paddingVertical={SPACING.md}>{renderHeader(section)}</YStack>;
+    if (!items) return <View style={styles.header}>{renderHeader(section)}</View>;
     return (
-      <XStack gap={SPACING.md} paddingBottom={SPACING.md}>
+      <View style={styles.row}>
         {Array.from({ length: columnCount }, (_, column) => (
-          <XStack key={column} flex={1} flexBasis={0}>
+          <View key={column} style={styles.cell}>
             {column < items.length && renderItem(items[column])}
-          </XStack>
+          </View>
         ))}
-      </XStack>
+      </View>
     );
   }
 
@@ -60,3 +60,9 @@ export function SectionGrid<Section, Item>(props: SectionGridProps<Section, Item
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.md, paddingBottom: SPACING.md },
+  cell: { flex: 1, flexDirection: 'row' },
+});

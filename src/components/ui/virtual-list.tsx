@@ -1,6 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, type Ref, useLayoutEffect, useRef, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
+
+/** In points. A list mounts rows up to twice this distance below its viewport. */
+const INITIAL_DRAW_DISTANCE = 20;
+/** FlashList's default on a device. */
+const SCROLLING_DRAW_DISTANCE = 250;
+
+type VirtualListProps<Item> = Omit<FlashListProps<Item>, 'drawDistance'> & { ref?: Ref<FlashListRef<Item>> };
 
 type CellProps = ViewProps & { ref: Ref<View>; index: number };
 
@@ -22,7 +29,19 @@ function Cell({ onLayout, index: _index, ...props }: CellProps): ReactElement {
 /**
  * A FlashList whose `data` can shrink. Never derive `data` from `useDeferredValue` or a transition: FlashList changes
  * its layouts during render, so a render that React discards leaves them inconsistent with the committed `data`.
+ * Until it is first scrolled, it mounts little more than its visible rows.
  */
-export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
-  return <FlashList CellRendererComponent={Cell} {...props} />;
+export function VirtualList<Item>({ onScroll, ...props }: VirtualListProps<Item>): ReactElement {
+  const [hasScrolled, setHasScrolled] = useState(false);
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      onScroll={(event) => {
+        setHasScrolled(true);
+        onScroll?.(event);
+      }}
+      {...props}
+    />
+  );
 }

@@ -1,13 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 
-import { Card } from '@/components/ui/card';
+import { GridCard } from '@/components/ui/grid-card';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { SectionGrid } from '@/components/ui/section-grid';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACING } from '@/constants/layout';
 import { useServices } from '@/hooks/use-services';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { scheduleNote } from '@/lib/engine/schedule-sounds';
@@ -67,7 +66,7 @@ export function DrumKeyScreen(): ReactElement {
         onPress={() => void playSymbol(audioOutput, symbol)}
         style={{ flex: 1 }}
       >
-        <Card flexGrow={1} alignItems="center" padding={SPACING.md} borderRadius={RADIUS.lg}>
+        <GridCard style={{ alignItems: 'center' }}>
           <SymbolIllustration symbol={symbol} height={96} />
           <Text variant="card" align="center">
             {symbol.name}
@@ -75,7 +74,7 @@ export function DrumKeyScreen(): ReactElement {
           <Text variant="caption" isMuted align="center">
             {symbol.description}
           </Text>
-        </Card>
+        </GridCard>
       </Touchable>
     );
   }

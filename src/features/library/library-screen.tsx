@@ -24,7 +24,6 @@ import { updateLibraryView, useLibraryViewStore } from './library-view-store';
 import { ListEmptyState } from './list-empty-state';
 import { ScanStatusBar } from './scan-status-bar';
 import { SortSheet } from './sort-sheet';
-import { useDebouncedQuery } from './use-debounced-query';
 import { useOpenedFiles } from './use-opened-files';
 
 type OpenSheet = { name: 'add' | 'sort' } | { name: 'error'; item: LibraryItem } | null;
@@ -55,7 +54,6 @@ export function LibraryScreen(): ReactElement {
   const kind = useLibraryViewStore((state) => state.kind);
   const isLoading = useIsLibraryLoading();
   const [query, setQuery] = useState('');
-  const listQuery = useDebouncedQuery(query);
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   useKindParameter();
 
@@ -104,10 +102,10 @@ export function LibraryScreen(): ReactElement {
       <ItemList
         key={kind}
         kind={kind}
-        query={listQuery}
+        query={query}
         onItemPress={handleItemPress}
         emptyState={
-          <ListEmptyState kind={kind} query={listQuery} onClearSearch={() => setQuery('')} onImport={handleImport} />
+          <ListEmptyState kind={kind} query={query} onClearSearch={() => setQuery('')} onImport={handleImport} />
         }
       />
       {openSheet?.name === 'add' && <AddSheet onImport={handleImport} onClose={closeSheet} />}

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-control';
-import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ListedKind } from '@/storage/definitions/library-view';
 
 import { updateLibraryView, useLibraryViewStore } from './library-view-store';
+import { SearchField } from './search-field';
 import { SORT_OPTIONS } from './sort-sheet';
 
 const WIDE_SEGMENTS_WIDTH = 250;
@@ -56,14 +56,7 @@ export function LibraryToolbar({ query, onQueryChange, onSortPress }: LibraryToo
       </XStack>
       <XStack flex={isWide ? 1 : undefined} gap={SPACING.sm}>
         <YStack flex={1}>
-          <TextField
-            icon="search"
-            label="Search"
-            placeholder="Search by title or artist"
-            returnKeyType="search"
-            value={query}
-            onChangeText={onQueryChange}
-          />
+          <SearchField query={query} onQueryChange={onQueryChange} />
         </YStack>
         <Chip
           icon="swap-vertical"

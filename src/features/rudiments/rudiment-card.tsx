@@ -1,11 +1,10 @@
-import { XStack, YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import { Card } from '@/components/ui/card';
+import { GridCard } from '@/components/ui/grid-card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { type GradientName, GRADIENTS } from '@/constants/colors';
@@ -40,31 +39,31 @@ export function RudimentCard({ rudiment }: { rudiment: Rudiment }): ReactElement
       onPress={() => router.navigate(`/play/rudiment/${id}`)}
       style={styles.fill}
     >
-      <Card flexGrow={1} gap={SPACING.sm} padding={SPACING.md} borderRadius={RADIUS.lg}>
-        <XStack alignItems="center" gap={SPACING.md}>
+      <GridCard style={styles.card}>
+        <View style={styles.header}>
           <LinearGradient colors={GRADIENTS[FAMILY_GRADIENTS[family]]} end={{ x: 0.6, y: 0.6 }} style={styles.number}>
             <Text variant="section" weight="heavy" color="#FFFFFF" allowFontScaling={false}>
               {id}
             </Text>
           </LinearGradient>
-          <YStack flex={1}>
+          <View style={styles.fill}>
             <Text variant="card" numberOfLines={2}>
               {name}
             </Text>
-            <XStack minHeight={24} alignItems="center" justifyContent="space-between" gap={SPACING.sm}>
+            <View style={styles.subtitle}>
               <Sticking rudiment={rudiment} />
               {bestBpm !== null && <Badge label={`${bestBpm} BPM`} icon="trophy" color={colors.good} />}
-            </XStack>
-          </YStack>
-        </XStack>
-        <YStack padding={SPACING.sm} borderRadius={RADIUS.sm} backgroundColor={colors.background}>
+            </View>
+          </View>
+        </View>
+        <View style={[styles.staff, { backgroundColor: colors.background }]}>
           <NotationPreview score={score} hasClef={false} hasMeter={false} style={styles.notation} />
-        </YStack>
+        </View>
         <Text variant="caption" isMuted style={styles.description}>
           {getRudimentText(id)}
         </Text>
         <GoalTempos rudimentId={id} bestBpm={bestBpm ?? 0} />
-      </Card>
+      </GridCard>
     </Touchable>
   );
 }
@@ -73,7 +72,7 @@ export function RudimentCard({ rudiment }: { rudiment: Rudiment }): ReactElement
 function GoalTempos({ rudimentId, bestBpm }: { rudimentId: number; bestBpm: number }): ReactElement {
   const colors = useColors();
   return (
-    <XStack flexWrap="wrap" alignItems="center" gap={6}>
+    <View style={styles.goals}>
       <Text variant="label" isMuted>
         Goal BPM
       </Text>
@@ -84,7 +83,7 @@ function GoalTempos({ rudimentId, bestBpm }: { rudimentId: number; bestBpm: numb
           <Badge key={goalBpm} label={String(goalBpm)} />
         ),
       )}
-    </XStack>
+    </View>
   );
 }
 
@@ -92,19 +91,16 @@ function GoalTempos({ rudimentId, bestBpm }: { rudimentId: number; bestBpm: numb
 function Sticking({ rudiment: { sticking, accents, ornaments } }: { rudiment: Rudiment }): ReactElement {
   const colors = useColors();
   return (
-    <Text variant="caption" numberOfLines={1} style={styles.sticking}>
+    <Text variant="caption" weight="semibold" isMuted numberOfLines={1} style={styles.sticking}>
       {sticking.map((hand, index) => {
         const graceText = getOtherHand(hand)
           .toLowerCase()
           .repeat(getGraceCount({ ornament: ornaments[index] }));
+        const strokeText = `${graceText}${hand} `;
+        if (!accents[index]) return strokeText;
         return (
-          <Text
-            key={index}
-            variant="caption"
-            weight={accents[index] ? 'heavy' : 'semibold'}
-            color={accents[index] ? colors.primary : colors.labelMuted}
-          >
-            {`${graceText}${hand} `}
+          <Text key={index} variant="caption" weight="heavy" color={colors.primary}>
+            {strokeText}
           </Text>
         );
       })}
@@ -114,6 +110,17 @@ function Sticking({ rudiment: { sticking, accents, ornaments } }: { rudiment: Ru
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  card: { gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  subtitle: {
+    minHeight: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  staff: { padding: SPACING.sm, borderRadius: RADIUS.sm },
+  goals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   description: { flexGrow: 1 },
   sticking: { flexShrink: 1 },
   notation: { height: 64 },

@@ -11,18 +11,16 @@ type PaintName =
   'ink' | 'muted' | 'staffLine' | 'tie' | 'playhead' | 'playheadOutline' | 'loop' | 'handle' | 'handleLabel';
 
 /** The paint of a lane is that of its unjudged noteheads. */
-export type NotationStyle = { fonts: NotationFonts; paints: Record<PaintName | HitGrade | LaneId, SkPaint> };
+export type NotationPaints = Record<PaintName | HitGrade | LaneId, SkPaint>;
+
+export type NotationStyle = { fonts: NotationFonts; paints: NotationPaints };
 
 export type InkColors = { color?: HexColor; hasLaneColors?: boolean; mutedLanes?: readonly LaneId[] };
 
 const MUTED_LANE_OPACITY = 0.3;
 
 /** Stroke widths are in staff spaces. */
-export function createNotationStyle(
-  fonts: NotationFonts,
-  colors: ThemeColors,
-  inkColors: InkColors = {},
-): NotationStyle {
+export function createNotationPaints(colors: ThemeColors, inkColors: InkColors): NotationPaints {
   const { color = colors.label, hasLaneColors, mutedLanes = [] } = inkColors;
   const ink = createFillPaint(color);
   const lanePaints = LANE_IDS.map((lane) => {
@@ -30,21 +28,18 @@ export function createNotationStyle(
     return [lane, hasLaneColors ? createFillPaint(colors.lanes[lane]) : ink];
   });
   return {
-    fonts,
-    paints: {
-      ...(Object.fromEntries(lanePaints) as Record<LaneId, SkPaint>),
-      ink,
-      muted: createFillPaint(inkColors.color ?? colors.labelMuted),
-      staffLine: createFillPaint(applyOpacity(color, 0.5)),
-      tie: createStrokePaint(color, 0.13),
-      playhead: createFillPaint(applyOpacity(colors.primary, 0.22)),
-      playheadOutline: createStrokePaint(colors.primary, 0.11),
-      loop: createFillPaint(colors.primaryTint),
-      handle: createFillPaint(colors.primary),
-      handleLabel: createFillPaint(colors.onPrimary),
-      perfect: createFillPaint(colors.perfect),
-      good: createFillPaint(colors.good),
-      miss: createFillPaint(colors.miss),
-    },
+    ...(Object.fromEntries(lanePaints) as Record<LaneId, SkPaint>),
+    ink,
+    muted: createFillPaint(inkColors.color ?? colors.labelMuted),
+    staffLine: createFillPaint(applyOpacity(color, 0.5)),
+    tie: createStrokePaint(color, 0.13),
+    playhead: createFillPaint(applyOpacity(colors.primary, 0.22)),
+    playheadOutline: createStrokePaint(colors.primary, 0.11),
+    loop: createFillPaint(colors.primaryTint),
+    handle: createFillPaint(colors.primary),
+    handleLabel: createFillPaint(colors.onPrimary),
+    perfect: createFillPaint(colors.perfect),
+    good: createFillPaint(colors.good),
+    miss: createFillPaint(colors.miss),
   };
 }

@@ -11,7 +11,7 @@ import { drawRestCounts } from '@/player/notation/draw-notation';
 import { drawSheet } from '@/player/notation/draw-sheet';
 import { drawStrip } from '@/player/notation/draw-strip';
 import { MUSIC_FONT_SIZE, TEXT_FONT_SIZE } from '@/player/notation/font-sizes';
-import { createNotationStyle } from '@/player/notation/notation-style';
+import { createNotationPaints } from '@/player/notation/notation-style';
 import { recordSystem } from '@/player/notation/record-system';
 
 import { measurePart } from '../../support/notation';
@@ -29,7 +29,7 @@ const fonts = {
   music: loadFont('@vexflow-fonts/bravura/bravura.otf', MUSIC_FONT_SIZE),
   text: loadFont('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf', TEXT_FONT_SIZE),
 };
-const style = createNotationStyle(fonts, colors, { hasLaneColors: true });
+const style = { fonts, paints: createNotationPaints(colors, { hasLaneColors: true }) };
 
 /** Returns the coordinates of the opaque pixels of `color` that `draw` produces. */
 function findPixels(draw, color: string) {

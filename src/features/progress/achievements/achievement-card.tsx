@@ -1,12 +1,12 @@
-import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AchievementBadge } from '@/components/progress/achievement-badge';
-import { Card } from '@/components/ui/card';
+import { GridCard } from '@/components/ui/grid-card';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { EvaluatedAchievement } from '@/lib/progress/evaluate-achievements';
@@ -21,17 +21,13 @@ export function AchievementCard({ achievement }: AchievementCardProps): ReactEle
   const { title, rule, earnedAt, value, target } = achievement;
   const status = formatAchievementStatus(achievement);
   return (
-    <Card
+    <GridCard
       accessible
       role="group"
       aria-label={`${title}${earnedAt ? '' : ', locked'}. ${rule} ${status}`}
-      flex={1}
-      flexBasis={0}
-      gap={SPACING.md}
-      paddingHorizontal={isTablet ? SPACING.lg : SPACING.md}
-      borderRadius={RADIUS.lg}
+      style={[styles.card, isTablet && styles.tabletCard]}
     >
-      <YStack flexGrow={1} alignItems="center" gap={SPACING.xs}>
+      <View style={styles.description}>
         <AchievementBadge achievement={achievement} size={isTablet ? 96 : 76} />
         <Text variant="card" align="center" style={{ marginTop: SPACING.xs }}>
           {title}
@@ -39,10 +35,10 @@ export function AchievementCard({ achievement }: AchievementCardProps): ReactEle
         <Text variant="caption" isMuted align="center">
           {rule}
         </Text>
-      </YStack>
-      <YStack gap={SPACING.sm}>
+      </View>
+      <View style={styles.progress}>
         {!earnedAt && <ProgressBar label={title} progress={value / target} height={4} />}
-        <XStack alignItems="center" justifyContent="center" gap={SPACING.xs}>
+        <View style={styles.status}>
           <Icon
             name={earnedAt ? 'checkmark-circle' : 'lock-closed'}
             size={13}
@@ -51,8 +47,16 @@ export function AchievementCard({ achievement }: AchievementCardProps): ReactEle
           <Text variant="label" isMuted color={earnedAt ? colors.perfect : undefined} style={{ flexShrink: 1 }}>
             {status}
           </Text>
-        </XStack>
-      </YStack>
-    </Card>
+        </View>
+      </View>
+    </GridCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: SPACING.md, paddingVertical: SPACING.lg },
+  tabletCard: { paddingHorizontal: SPACING.lg },
+  description: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
+  progress: { gap: SPACING.sm },
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+});

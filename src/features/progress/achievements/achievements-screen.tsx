@@ -1,13 +1,14 @@
-import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/badge';
 import { Page } from '@/components/ui/page';
+import { SectionGrid } from '@/components/ui/section-grid';
 import { SectionTitle } from '@/components/ui/section-title';
-import { SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { ACHIEVEMENT_CATEGORIES, type AchievementCategory } from '@/lib/progress/achievement-definitions';
+import type { EvaluatedAchievement } from '@/lib/progress/evaluate-achievements';
 
-import { AchievementGrid } from './achievement-grid';
+import { AchievementCard } from './achievement-card';
 import { useAchievements } from './use-achievements';
 import { formatEarnedCount } from '../format-progress';
 
@@ -21,19 +22,28 @@ const CATEGORY_TITLES: Record<AchievementCategory, string> = {
 
 export function AchievementsScreen(): ReactElement {
   const achievements = useAchievements();
+  const { isWide } = useWindowLayout();
+  const sections = ACHIEVEMENT_CATEGORIES.map((category) => ({
+    title: CATEGORY_TITLES[category],
+    items: achievements.filter((achievement) => achievement.category === category),
+  }));
   return (
-    <Page title="Achievements" subtitle={`${formatEarnedCount(achievements)} earned`} hasBackButton>
-      {ACHIEVEMENT_CATEGORIES.map((category) => {
-        const categoryAchievements = achievements.filter((achievement) => achievement.category === category);
-        return (
-          <YStack key={category} gap={SPACING.md}>
-            <SectionTitle title={CATEGORY_TITLES[category]}>
-              <Badge label={formatEarnedCount(categoryAchievements)} />
-            </SectionTitle>
-            <AchievementGrid achievements={categoryAchievements} />
-          </YStack>
-        );
-      })}
+    <Page
+      title="Achievements"
+      subtitle={`${formatEarnedCount(achievements)} earned`}
+      hasBackButton
+      isScrollable={false}
+    >
+      <SectionGrid
+        sections={sections}
+        columnCount={isWide ? 4 : 2}
+        renderHeader={({ title, items }) => (
+          <SectionTitle title={title}>
+            <Badge label={formatEarnedCount(items)} />
+          </SectionTitle>
+        )}
+        renderItem={(achievement: EvaluatedAchievement) => <AchievementCard achievement={achievement} />}
+      />
     </Page>
   );
 }
