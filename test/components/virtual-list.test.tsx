@@ -1,5 +1,5 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView, Text } from 'react-native';
 
 import { VirtualList } from '@/components/ui/virtual-list';
 
@@ -20,4 +20,28 @@ test('the layout event of a row that arrives after its removal is ignored', asyn
   screen.rerender(createList(['one']));
   await act(() => jest.runAllTimersAsync());
   expect(() => handleLayout(LAYOUT_EVENT)).not.toThrow();
+});
+
+// The viewport of 900 points shows the first 15 rows of 64.
+const LONG_DATA = Array.from({ length: 100 }, (_, index) => `row ${index + 1}`);
+
+async function renderLongList() {
+  jest.useFakeTimers();
+  render(createList(LONG_DATA));
+  await act(() => jest.runAllTimersAsync());
+}
+
+test('a list that has not scrolled mounts only its visible rows', async () => {
+  await renderLongList();
+  expect(screen.getByText('row 15')).toBeOnTheScreen();
+  expect(screen.queryByText('row 17')).toBeNull();
+});
+
+test('a scrolling list mounts rows ahead of its viewport', async () => {
+  await renderLongList();
+  for (const y of [5, 10]) {
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), { nativeEvent: { contentOffset: { x: 0, y } } });
+    await act(() => jest.runAllTimersAsync());
+  }
+  expect(screen.getByText('row 19')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { formatCount, formatDuration, formatPercent } from '@/lib/format-text';
+import { formatCount, formatDuration, formatInteger, formatPercent } from '@/lib/format-text';
 
 test.each([
   [0.9499, '94 %'],
@@ -17,4 +17,13 @@ test.each([
   [1200, '1,200 songs'],
 ])('formatCount(%d) is "%s"', (count, expected) => {
   expect(formatCount(count, 'song')).toBe(expected);
+});
+
+test.each([
+  [999, '999'],
+  [999.5, '1,000'],
+  [-1200, '-1,200'],
+  [123_456_789, '123,456,789'],
+])('formatInteger formats %d as %s', (value, expectedText) => {
+  expect(formatInteger(value)).toBe(expectedText);
 });
