@@ -8,6 +8,7 @@ import type { EngravedSystem, Layer, MeasuredScore, PrintedBar, SystemFrame } fr
 import { NOTEHEAD_WIDTH, STAFF_HEIGHT, STAFF_LINE_THICKNESS } from './metrics';
 import { engraveBarRepeat, engraveMultiBarRest } from './multi-bar-symbols';
 import { getAnchors, getBarBounds, getRepeatedPlayings } from './playback-geometry';
+import { getBarRepeatPlayings } from './repeat-strokes';
 import { engraveTimeSignature } from './time-signature';
 
 const CLEF_X = 0.8;
@@ -30,6 +31,7 @@ export function engraveSystem(measured: MeasuredScore, frame: SystemFrame): Engr
     music: createLayer(),
     gradedGlyphs: [],
     restCounts: [],
+    barRepeats: [],
     anchors,
     bars,
     musicTop,
@@ -68,6 +70,7 @@ function engraveContent(
     engraveNotes(system, bar, placement, getRepeatedPlayings(measured, bar));
   } else if (bar.content === 'barRepeat') {
     engraveBarRepeat(system.music, barCount, placement.musicLeft, placement.right);
+    system.barRepeats.push(getBarRepeatPlayings(measured, bar, placement));
   } else {
     const right = placement.right - BAR_LINE_WIDTHS[bar.closing.barLine] - REST_END_PADDING;
     engraveMultiBarRest(system, { printedIndex, barCount }, placement.columnXs[0], right);

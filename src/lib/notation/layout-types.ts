@@ -198,6 +198,12 @@ export type BarBounds = TimeSpan & {
 /** The number over a multi-bar rest. */
 export type RestCount = { printedIndex: number; centerX: number; barCount: number };
 
+/** A chord that a bar-repeat mark stands for. `x` is the centre of its grade, which is shown below the staff. */
+export type RepeatedStroke = { x: number; noteIndices: number[] };
+
+/** The strokes of one playing of a bar-repeat mark, which replace those of the previous one from `startMs`. */
+export type BarRepeatPlaying = { startMs: number; strokes: RepeatedStroke[] };
+
 export type EngravedSystem = {
   /** What stays visible in sight-reading. */
   staff: Layer;
@@ -205,6 +211,8 @@ export type EngravedSystem = {
   /** Ordered by column. */
   gradedGlyphs: GradedGlyph[];
   restCounts: RestCount[];
+  /** The playings of each bar-repeat mark, in time order. */
+  barRepeats: BarRepeatPlaying[][];
   /** Strictly increasing in time. */
   anchors: Anchor[];
   /** Ascending by `barIndex`. */

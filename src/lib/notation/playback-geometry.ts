@@ -9,15 +9,19 @@ import { getBeatCount, getMeterTicks } from '../score/bars';
 /** The playhead reaches the end of a bar this long before it jumps to another on the same line. */
 const JUMP_DURATION_MS = 0.01;
 
+/** Returns the time of the jump that leads to played bar `barIndex`, which clears the grades of the previous pass. */
+export function getPassStartMs({ playedBars, printedIndices }: MeasuredScore, barIndex: number): number {
+  let passStart = barIndex;
+  while (passStart > 0 && printedIndices[passStart - 1] < printedIndices[passStart]) passStart--;
+  return getEntryTimeMs(playedBars, passStart);
+}
+
 /** Returns the later playings of `bar` that have its printed notes. */
 export function getRepeatedPlayings(measured: MeasuredScore, { playings }: PrintedBar): RepeatedPlaying[] {
-  const { playedBars, printedIndices } = measured;
+  const { playedBars } = measured;
   return playings.slice(1).flatMap((barIndex) => {
     if (!isSameMusic(playedBars[playings[0]], playedBars[barIndex])) return [];
-    // The grades of a pass are cleared at the jump that leads to it.
-    let passStart = barIndex;
-    while (passStart > 0 && printedIndices[passStart - 1] < printedIndices[passStart]) passStart--;
-    return { startMs: getEntryTimeMs(playedBars, passStart), playedBar: playedBars[barIndex] };
+    return { startMs: getPassStartMs(measured, barIndex), playedBar: playedBars[barIndex] };
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Anchor, BarBounds, GradedGlyph } from './layout-types';
+import type { Anchor, BarBounds, BarRepeatPlaying, GradedGlyph, RepeatedStroke } from './layout-types';
 import { findFloorIndex, findLowerBound } from '../binary-search';
 import { getNoteGrade, type HitGrade, type NoteGrades } from '../engine/grades';
 import { clamp } from '../math';
@@ -71,6 +71,24 @@ export function getNoteheadGrade(
     if (grade === 'good' || best === null) best = grade;
   }
   return best;
+}
+
+/** Returns the strokes that a bar-repeat mark stands for at `timeMs`. */
+export function getRepeatedStrokes(playings: readonly BarRepeatPlaying[], timeMs: number): RepeatedStroke[] {
+  'worklet';
+  return playings[findFloorIndex(playings, timeMs, ({ startMs }) => startMs)].strokes;
+}
+
+/** Returns the worst grade among the notes of `stroke`, or null while none is judged. */
+export function getStrokeGrade(grades: NoteGrades, { noteIndices }: RepeatedStroke, passIndex: number): HitGrade | null {
+  'worklet';
+  let worst: HitGrade | null = null;
+  for (let index = 0; index < noteIndices.length; index++) {
+    const grade = getNoteGrade(grades, noteIndices[index], passIndex);
+    if (grade === 'miss') return grade;
+    if (grade === 'good' || worst === null) worst = grade;
+  }
+  return worst;
 }
 
 type StripViewport = {

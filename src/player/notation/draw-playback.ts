@@ -3,7 +3,8 @@ import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 
 import { drawRoundedRect } from '@/components/ui/drawing';
 import type { NoteGrades } from '@/lib/engine/grades';
-import { findGlyphsInRange, getGlyphNoteIndices, getNoteheadGrade } from '@/lib/notation/playhead';
+import { NOTEHEAD_WIDTH } from '@/lib/notation/metrics';
+import { findGlyphsInRange, getGlyphNoteIndices, getNoteheadGrade, getRepeatedStrokes, getStrokeGrade } from '@/lib/notation/playhead';
 
 import { drawGlyph } from './draw-notation';
 import type { NotationStyle } from './notation-style';
@@ -12,7 +13,10 @@ import type { RecordedSystem } from './record-system';
 export const PLAYHEAD_WIDTH = 2.3;
 export const PLAYHEAD_OVERHANG = 0.55;
 const PLAYHEAD_RADIUS = 0.8;
-const MISS_MARK = { offsetX: 0.21, offsetY: 0.6, scale: 0.65 };
+/** From the bottom of the music to the centre of a miss mark or a stroke's dot. */
+const MARK_OFFSET_Y = 0.6;
+const MISS_MARK = { width: 0.76, scale: 0.65 };
+const STROKE_DOT_RADIUS = 0.32;
 const CLIP_HEIGHT = 100;
 const CLIP_INTERSECT = ClipOp.Intersect;
 
@@ -22,6 +26,25 @@ type MusicRange = { left: number; right: number; grades: NoteGrades; timeMs: num
 export function clipToRange(canvas: SkCanvas, left: number, right: number): void {
   'worklet';
   canvas.clipRect({ x: left, y: -CLIP_HEIGHT / 2, width: right - left, height: CLIP_HEIGHT }, CLIP_INTERSECT, false);
+}
+
+function drawMissMark(canvas: SkCanvas, centerX: number, y: number, { fonts, paints }: NotationStyle): void {
+  'worklet';
+  const { width, scale } = MISS_MARK;
+  drawGlyph(canvas, { name: 'noteheadTriangleUpBlack', x: centerX - width / 2, y, scale }, fonts.music, paints.miss);
+}
+
+/** A bar-repeat mark has no noteheads, so each of its judged strokes is a dot or a miss mark below the staff. */
+function drawBarRepeatGrades(canvas: SkCanvas, system: RecordedSystem, range: MusicRange, style: NotationStyle): void {
+  'worklet';
+  const y = system.musicBottom + MARK_OFFSET_Y;
+  for (const playings of system.barRepeats) {
+    for (const stroke of getRepeatedStrokes(playings, range.timeMs)) {
+      const grade = getStrokeGrade(range.grades, stroke, range.passIndex);
+      if (grade === 'miss') drawMissMark(canvas, stroke.x, y, style);
+      else if (grade) canvas.drawCircle(stroke.x, y, STROKE_DOT_RADIUS, style.paints[grade]);
+    }
+  }
 }
 
 /** Draws the notes in `range`, each in the colour of its grade. A miss also gets a triangle below the staff. */
@@ -47,11 +70,10 @@ export function drawGradedMusic(
     glyphs.forEach((glyph, index) => {
       drawGlyph(canvas, glyph, fonts.music, paints[grades[index] ?? glyph.lane ?? 'muted']);
       if (grades[index] !== 'miss' || glyph.name === 'articAccentAbove') return;
-      const { offsetX, offsetY, scale } = MISS_MARK;
-      const y = system.musicBottom + offsetY;
-      drawGlyph(canvas, { name: 'noteheadTriangleUpBlack', x: glyph.x + offsetX, y, scale }, fonts.music, paints.miss);
+      drawMissMark(canvas, glyph.x + NOTEHEAD_WIDTH / 2, system.musicBottom + MARK_OFFSET_Y, style);
     });
   }
+  drawBarRepeatGrades(canvas, system, range, style);
   canvas.restore();
 }
 

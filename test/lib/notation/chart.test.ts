@@ -1,7 +1,8 @@
+import { encodeNoteGrade } from '@/lib/engine/grades';
 import { engraveSystem } from '@/lib/notation/engrave-system';
 import { findBarAtPoint, layoutSheet } from '@/lib/notation/layout-sheet';
 import { NOTEHEAD_WIDTH } from '@/lib/notation/metrics';
-import { findBarAtTime, getGlyphNoteIndices, getPlayheadX } from '@/lib/notation/playhead';
+import { findBarAtTime, getGlyphNoteIndices, getPlayheadX, getRepeatedStrokes, getStrokeGrade } from '@/lib/notation/playhead';
 import { getFollowScrollY } from '@/lib/notation/sheet-scroll';
 import { buildPatternScore } from '@/lib/score/pattern';
 
@@ -128,5 +129,28 @@ describe('bar-repeat marks', () => {
   test('a source without a form gets a mark for each unchanged bar, except at the start of a phrase', () => {
     const score = buildPatternScore({ bpm: 90, rows: { snare: '-x-x|-x-x|-x-x|xxxx|xxxx|xxxx' } });
     expect(getContents(score)).toEqual(['notes', 'barRepeat', 'barRepeat', 'notes', 'notes', 'barRepeat']);
+  });
+
+  test('each chord of a marked bar is one stroke inside that bar', () => {
+    const score = buildPatternScore({ bpm: 90, rows: { hihat: 'xx|xx', kick: 'x-|x-' } });
+    const [{ barRepeats, bars }] = engravePage(score, 100, { ...CHART, hasTwoVoices: true });
+    const strokes = getRepeatedStrokes(barRepeats[0], 0).filter(({ x }) => x > bars[1].left && x < bars[1].right);
+    expect(strokes.map(({ noteIndices }) => [...noteIndices].sort())).toEqual([[3, 4], [5]]);
+  });
+
+  test('a mark inside a repeat shows the grades of the current pass', () => {
+    const score = buildForm([{ isRepeatStart: true }, { passCount: 2 }], [KICK_BAR, { beats: [], simileMark: 'Simple' }]);
+    const [playings] = engravePage(score, 100, CHART)[0].barRepeats;
+    expect([0, 2 * BAR_MS].map((timeMs) => getRepeatedStrokes(playings, timeMs)[0].noteIndices)).toEqual([[1], [3]]);
+  });
+
+  test.each([
+    [[null, null], null],
+    [['perfect', null], 'perfect'],
+    [['good', 'perfect'], 'good'],
+    [['perfect', 'miss'], 'miss'],
+  ])('a stroke with the grades %j is %s', (noteGrades, expectedGrade) => {
+    const grades = Uint32Array.from(noteGrades, (grade) => (grade ? encodeNoteGrade(grade, 0) : 0));
+    expect(getStrokeGrade(grades, { x: 0, noteIndices: [0, 1] }, 0)).toBe(expectedGrade);
   });
 });
