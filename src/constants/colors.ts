@@ -93,6 +93,9 @@ export function applyOpacity(color: HexColor, opacity: number): HexColor {
 /** The lowest opacity of a floating surface at which its text stays readable over any artwork. */
 export const FROSTED_SURFACE_OPACITY = 0.9;
 
+/** The least opacity of the background over album art at which text stays readable on a white or a black cover. */
+export const COVER_SCRIM_OPACITIES: Record<ThemeName, number> = { dark: 0.84, paper: 0.94 };
+
 /** Returns the translucent fill on which text in `color` keeps a contrast ratio of 4.5. */
 export function getTintColor(color: HexColor, themeName: ThemeName): HexColor {
   return applyOpacity(color, themeName === 'dark' ? 0.14 : 0.1);

@@ -1,6 +1,7 @@
 import {
   ACCENT_NAMES,
   applyOpacity,
+  COVER_SCRIM_OPACITIES,
   createThemeColors,
   FROSTED_SURFACE_OPACITY,
   getTintColor,
@@ -80,6 +81,11 @@ describe.each(THEME_NAMES)('%s theme', (themeName) => {
     test.each(['#000000', '#FFFFFF'])('the text of a frosted panel reaches 4.5:1 over %s', (backdrop) => {
       const layers = [backdrop, applyOpacity(colors.surface, FROSTED_SURFACE_OPACITY)];
       expect(findLowContrastColors({ ...neutralColors, primary }, () => layers)).toEqual([]);
+    });
+
+    test.each(['#000000', '#FFFFFF'])('neutral text and grades reach 4.5:1 over a cover of %s', (cover) => {
+      const layers = [cover, applyOpacity(colors.background, COVER_SCRIM_OPACITIES[themeName])];
+      expect(findLowContrastColors({ ...neutralColors, perfect, good, miss }, () => layers)).toEqual([]);
     });
 
     test('the label of a primary button reaches 4.5:1', () => {

@@ -4,11 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getArtworkGradient } from '@/components/ui/artwork';
-import { applyOpacity } from '@/constants/colors';
+import { applyOpacity, COVER_SCRIM_OPACITIES } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';
 
-/** The paper theme's muted and coloured text has little contrast to spare, so less of the cover shows there. */
-const SCRIM_OPACITIES = { dark: { top: 0.66, middle: 0.88 }, paper: { top: 0.88, middle: 0.95 } };
 const BLUR_RADIUS = 60;
 
 type SongBackdropProps = { title: string; coverUri: string | null };
@@ -16,7 +14,7 @@ type SongBackdropProps = { title: string; coverUri: string | null };
 /** Fills its parent with the blurred album art, which fades into the background towards the bottom. */
 export function SongBackdrop({ title, coverUri }: SongBackdropProps): ReactElement {
   const { background, themeName } = useColors();
-  const { top, middle } = SCRIM_OPACITIES[themeName];
+  const scrimColor = applyOpacity(background, COVER_SCRIM_OPACITIES[themeName]);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       {coverUri ? (
@@ -30,7 +28,7 @@ export function SongBackdrop({ title, coverUri }: SongBackdropProps): ReactEleme
         />
       )}
       <LinearGradient
-        colors={[applyOpacity(background, top), applyOpacity(background, middle), background]}
+        colors={[scrimColor, scrimColor, background]}
         locations={[0, 0.45, 1]}
         style={StyleSheet.absoluteFill}
       />
