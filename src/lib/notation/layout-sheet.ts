@@ -2,6 +2,7 @@ import { engraveSystem } from './engrave-system';
 import { getSystemVisits, layoutNotation } from './layout-notation';
 import type { MeasuredScore, SystemFrame, SystemVisit } from './layout-types';
 import { findSystemAtY } from './sheet-scroll';
+import { MAX_ZOOM } from './zoom';
 import { clamp } from '../math';
 
 // In points.
@@ -13,6 +14,8 @@ const MAX_MARGIN = 28;
 // In staff spaces. At zoom 1 the view holds a bar of sixteenths across and two lines down.
 const MIN_VIEW_WIDTH = 46;
 const MIN_VIEW_HEIGHT = 28;
+
+const FIT_ZOOM_STEP = 0.1;
 
 /** Page coordinates are in staff spaces, from the left end of the staves and the top of the first system. */
 export type PagePoint = { x: number; y: number };
@@ -36,6 +39,21 @@ export function layoutSheet(measured: MeasuredScore, width: number, height: numb
   const margin = clamp(width / 36, MIN_MARGIN, MAX_MARGIN);
   const systems = layoutNotation(measured, Math.max(1, (width - 2 * margin) / staffSpace));
   return { measured, systems, visits: getSystemVisits(measured, systems), staffSpace, margin };
+}
+
+/** Like `layoutSheet`, but raises `minZoom` for as long as the whole piece fits `pageHeight` points. */
+export function layoutFittedSheet(
+  measured: MeasuredScore,
+  { width, height, pageHeight }: { width: number; height: number; pageHeight: number },
+  minZoom: number,
+): SheetLayout {
+  for (let zoom = MAX_ZOOM; zoom > minZoom; zoom -= FIT_ZOOM_STEP) {
+    const layout = layoutSheet(measured, width, height, zoom);
+    const { systems, staffSpace } = layout;
+    const isFitting = systems.every(({ bottom, scale }) => scale === 1 && bottom * staffSpace <= pageHeight);
+    if (isFitting) return layout;
+  }
+  return layoutSheet(measured, width, height, minZoom);
 }
 
 /**

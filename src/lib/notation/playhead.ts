@@ -80,7 +80,11 @@ export function getRepeatedStrokes(playings: readonly BarRepeatPlaying[], timeMs
 }
 
 /** Returns the worst grade among the notes of `stroke`, or null while none is judged. */
-export function getStrokeGrade(grades: NoteGrades, { noteIndices }: RepeatedStroke, passIndex: number): HitGrade | null {
+export function getStrokeGrade(
+  grades: NoteGrades,
+  { noteIndices }: RepeatedStroke,
+  passIndex: number,
+): HitGrade | null {
   'worklet';
   let worst: HitGrade | null = null;
   for (let index = 0; index < noteIndices.length; index++) {

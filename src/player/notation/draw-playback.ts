@@ -4,7 +4,13 @@ import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import { drawRoundedRect } from '@/components/ui/drawing';
 import type { NoteGrades } from '@/lib/engine/grades';
 import { NOTEHEAD_WIDTH } from '@/lib/notation/metrics';
-import { findGlyphsInRange, getGlyphNoteIndices, getNoteheadGrade, getRepeatedStrokes, getStrokeGrade } from '@/lib/notation/playhead';
+import {
+  findGlyphsInRange,
+  getGlyphNoteIndices,
+  getNoteheadGrade,
+  getRepeatedStrokes,
+  getStrokeGrade,
+} from '@/lib/notation/playhead';
 
 import { drawGlyph } from './draw-notation';
 import type { NotationStyle } from './notation-style';

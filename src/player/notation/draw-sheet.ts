@@ -34,6 +34,7 @@ export type SheetScene = {
   margin: number;
   loop: BarRange | null;
   loopHandles: PagePoint[];
+  isReadOnly: boolean;
   isSightReading: boolean;
 };
 
@@ -123,6 +124,6 @@ export function drawSheet(canvas: SkCanvas, scene: SheetScene, sheetFrame: Sheet
     if (isSystemVisible(system.frame, scrollY, size.height / scale)) drawSystem(canvas, system, scene, sheetFrame);
   }
   drawPreview(canvas, scene, sheetFrame);
-  drawLoopHandles(canvas, scene);
+  if (!scene.isReadOnly) drawLoopHandles(canvas, scene);
   canvas.restore();
 }

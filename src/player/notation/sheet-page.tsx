@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AnimatedCanvas } from '@/components/ui/animated-canvas';
 import type { Size } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { layoutSheet, type PagePoint, type SheetLayout } from '@/lib/notation/layout-sheet';
+import { layoutFittedSheet, layoutSheet, type PagePoint, type SheetLayout } from '@/lib/notation/layout-sheet';
 import type { MeasuredScore } from '@/lib/notation/layout-types';
 import { getNearbySystems, type ScrollMode } from '@/lib/notation/sheet-scroll';
 
@@ -31,6 +31,10 @@ export type SheetOptions = {
   scrollMode: ScrollMode;
   /** From `MIN_ZOOM` to `MAX_ZOOM`. */
   zoom: number;
+  /** Raises `zoom` until a short piece fills this many points. */
+  pageHeight?: number;
+  /** Takes no touches and omits the loop handles. */
+  isReadOnly?: boolean;
   /** Called when a pinch ends. */
   onZoomChange?: (zoom: number) => void;
   /** Hides each bar until one beat before its downbeat. */
@@ -42,14 +46,17 @@ type SheetPageProps = SheetOptions & { measured: MeasuredScore; size: Size; nota
 
 /** The interactive page of `NotationSheet`, once its size, fonts and measurements are known. */
 export function SheetPage(props: SheetPageProps): ReactElement {
-  const { session, scrollMode, zoom, onZoomChange, isSightReading = false } = props;
+  const { session, scrollMode, zoom, pageHeight, onZoomChange, isReadOnly = false, isSightReading = false } = props;
   const { measured, size, overlay, notationStyle: style } = props;
   const referenceHeight = useWindowLayout().height * REFERENCE_HEIGHT_RATIO;
   const { position, noteGrades } = session;
   const loop = useSessionState(session, (state) => state.loop);
   const layout = useMemo(
-    () => layoutSheet(measured, size.width, referenceHeight, zoom),
-    [measured, size.width, referenceHeight, zoom],
+    () =>
+      pageHeight
+        ? layoutFittedSheet(measured, { width: size.width, height: referenceHeight, pageHeight }, zoom)
+        : layoutSheet(measured, size.width, referenceHeight, zoom),
+    [measured, size.width, referenceHeight, pageHeight, zoom],
   );
   const viewport = useMemo(
     () => ({ systems: layout.systems, visits: layout.visits, height: size.height / layout.staffSpace, loop }),
@@ -89,9 +96,10 @@ export function SheetPage(props: SheetPageProps): ReactElement {
       margin,
       loop: displayedLoop,
       loopHandles,
+      isReadOnly,
       isSightReading,
     };
-  }, [layout, systems, preview, style, size, displayedLoop, loopHandles, isSightReading]);
+  }, [layout, systems, preview, style, size, displayedLoop, loopHandles, isReadOnly, isSightReading]);
   const frame = useDerivedValue(() => ({
     position: position.get(),
     grades: noteGrades.get(),
@@ -101,7 +109,7 @@ export function SheetPage(props: SheetPageProps): ReactElement {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View collapsable={false} style={[StyleSheet.absoluteFill, isReadOnly && { pointerEvents: 'none' }]}>
         <AnimatedCanvas draw={drawSheet} scene={scene} frame={frame} />
       </View>
     </GestureDetector>

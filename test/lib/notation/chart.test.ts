@@ -2,7 +2,13 @@ import { encodeNoteGrade } from '@/lib/engine/grades';
 import { engraveSystem } from '@/lib/notation/engrave-system';
 import { findBarAtPoint, layoutSheet } from '@/lib/notation/layout-sheet';
 import { NOTEHEAD_WIDTH } from '@/lib/notation/metrics';
-import { findBarAtTime, getGlyphNoteIndices, getPlayheadX, getRepeatedStrokes, getStrokeGrade } from '@/lib/notation/playhead';
+import {
+  findBarAtTime,
+  getGlyphNoteIndices,
+  getPlayheadX,
+  getRepeatedStrokes,
+  getStrokeGrade,
+} from '@/lib/notation/playhead';
 import { getFollowScrollY } from '@/lib/notation/sheet-scroll';
 import { buildPatternScore } from '@/lib/score/pattern';
 
@@ -139,7 +145,10 @@ describe('bar-repeat marks', () => {
   });
 
   test('a mark inside a repeat shows the grades of the current pass', () => {
-    const score = buildForm([{ isRepeatStart: true }, { passCount: 2 }], [KICK_BAR, { beats: [], simileMark: 'Simple' }]);
+    const score = buildForm(
+      [{ isRepeatStart: true }, { passCount: 2 }],
+      [KICK_BAR, { beats: [], simileMark: 'Simple' }],
+    );
     const [playings] = engravePage(score, 100, CHART)[0].barRepeats;
     expect([0, 2 * BAR_MS].map((timeMs) => getRepeatedStrokes(playings, timeMs)[0].noteIndices)).toEqual([[1], [3]]);
   });

@@ -1,6 +1,7 @@
 import { encodeNoteGrade } from '@/lib/engine/grades';
 import { layoutPreviewLine, layoutStripLine } from '@/lib/notation/layout-line';
 import { getSystemVisits, layoutNotation } from '@/lib/notation/layout-notation';
+import { layoutFittedSheet } from '@/lib/notation/layout-sheet';
 import { NOTEHEAD_WIDTH } from '@/lib/notation/metrics';
 import { getNoteheadGrade, getPlayheadX, getRevealedWidth, getStripScrollX } from '@/lib/notation/playhead';
 import { findLinePreview, getFollowScrollY } from '@/lib/notation/sheet-scroll';
@@ -26,6 +27,22 @@ describe('playhead', () => {
   test('a notehead takes the best grade of its notes', () => {
     const grades = Uint32Array.from([encodeNoteGrade('good', 0), encodeNoteGrade('miss', 0), 0]);
     expect(getNoteheadGrade(grades, [0, 1, 2], 0)).toBe('good');
+  });
+});
+
+describe('a fitted page of 700 points', () => {
+  function layoutGroove(barCount: number) {
+    return layoutFittedSheet(measurePart(buildGroove(barCount)), { width: 1180, height: 530, pageHeight: 700 }, 1);
+  }
+
+  test('is more than half full with six bars, which all fit', () => {
+    const { systems, staffSpace } = layoutGroove(6);
+    const contentHeight = systems.at(-1).bottom * staffSpace;
+    expect([contentHeight > 350, contentHeight <= 700]).toEqual([true, true]);
+  });
+
+  test('keeps the least zoom for a long piece', () => {
+    expect(layoutGroove(60).staffSpace).toBe(10.5);
   });
 });
 

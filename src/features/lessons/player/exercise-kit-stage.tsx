@@ -14,6 +14,8 @@ import { ExerciseNotation } from './exercise-notation';
 
 /** The drummer reads from behind the kit, so the staff is larger than in the sheet player. */
 const ZOOMS = { tablet: 1.35, phone: 1.15 };
+/** The page's least share of the safe area during playback. */
+const PAGE_HEIGHT_RATIO = 0.85;
 
 type ExerciseKitStageProps = {
   exercise: Exercise;
@@ -26,7 +28,7 @@ type ExerciseKitStageProps = {
 /** The exercise while a kit is connected: a page of music takes the space of the pads. */
 export function ExerciseKitStage({ exercise, session, controls, chip }: ExerciseKitStageProps): ReactElement {
   const colors = useColors();
-  const { isTablet, isShort } = useWindowLayout();
+  const { height, insets, isTablet, isShort } = useWindowLayout();
   const pageZoom = isTablet ? ZOOMS.tablet : ZOOMS.phone;
   const instruction = (
     <YStack
@@ -46,7 +48,8 @@ export function ExerciseKitStage({ exercise, session, controls, chip }: Exercise
         exercise={exercise}
         session={session}
         pageZoom={isShort ? undefined : pageZoom}
-        style={{ flex: 1, marginHorizontal: isShort ? SPACING.md : 0 }}
+        pageHeight={PAGE_HEIGHT_RATIO * (height - insets.top - insets.bottom)}
+        style={{ flex: 1 }}
       />
     </StageCard>
   );

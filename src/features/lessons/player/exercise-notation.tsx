@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Exercise } from '@/lib/lessons/exercise';
@@ -14,20 +14,30 @@ type ExerciseNotationProps = {
   session: PracticeSession;
   /** Shows a page at this zoom instead of a strip. */
   pageZoom?: number;
+  /** Raises `pageZoom` until a short exercise fills this many points. */
+  pageHeight?: number;
   /** Must give the view a size. */
   style: StyleProp<ViewStyle>;
 };
 
-export function ExerciseNotation({ exercise, session, pageZoom, style }: ExerciseNotationProps): ReactElement {
+export function ExerciseNotation(props: ExerciseNotationProps): ReactElement {
+  const { exercise, session, pageZoom, pageHeight, style } = props;
   const { width, height } = useWindowLayout();
   const options = { session, labels: exercise.hasCounts ? 'counts' : undefined, isChart: exercise.isChart } as const;
-  if (pageZoom) return <NotationSheet {...options} scrollMode="scroll" zoom={pageZoom} style={[style, styles.page]} />;
+  if (pageZoom) {
+    // An exercise is scored from its first bar to its last, so the page accepts no seek or loop gesture.
+    return (
+      <NotationSheet
+        {...options}
+        isReadOnly
+        scrollMode="scroll"
+        zoom={pageZoom}
+        pageHeight={pageHeight}
+        style={style}
+      />
+    );
+  }
   return (
     <NotationStrip {...options} minVisibleBarCount={width > height ? LANDSCAPE_VISIBLE_BAR_COUNT : 0} style={style} />
   );
 }
-
-const styles = StyleSheet.create({
-  // An exercise is scored from its first bar to its last, so the page accepts no seek or loop gesture.
-  page: { pointerEvents: 'none' },
-});
