@@ -35,7 +35,7 @@ export function KitDisconnectSheet({ session, onResume }: KitDisconnectSheetProp
       title="Paused"
       isTitleHidden
       ignoresBackdropPress
-      maxWidth={460}
+      maxWidth={480}
     >
       {lossStatus !== null ? (
         <EmptyState isError icon="flash-off" title="Paused" message={KIT_DISCONNECT_MESSAGE}>

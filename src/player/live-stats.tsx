@@ -7,7 +7,7 @@ import { formatInteger, formatPercent } from '@/lib/format-text';
 import type { PracticeSession } from './session/practice-session';
 import { useSessionState } from './session/use-practice-session';
 
-type LiveStat = { label: string; value: string };
+export type LiveStat = { label: string; value: string };
 
 /** Returns the accuracy so far, or that of the last pass of a loop. */
 export function useLiveAccuracy(session: PracticeSession): LiveStat {

@@ -14,8 +14,6 @@ const ITEM_INSET = 3;
 
 export type ToolbarItem = {
   label: string;
-  /** Replaces the visible `label` on a phone. */
-  shortLabel?: string;
   accessibilityLabel?: string;
   icon: IconName;
   iconColor?: string;
@@ -50,7 +48,7 @@ function ToolbarButton(item: ToolbarItem): ReactElement {
     >
       <Icon name={icon} size={19} color={iconColor ?? color} />
       <Text variant="label" color={color} numberOfLines={1} allowFontScaling={isTablet}>
-        {isTablet ? label : (item.shortLabel ?? label)}
+        {label}
       </Text>
     </Touchable>
   );

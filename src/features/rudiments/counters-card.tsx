@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
@@ -7,12 +7,10 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { getNoteCount } from '@/lib/engine/run-result';
-import { formatInteger, formatPercent } from '@/lib/format-text';
-import { describeHandBalance } from '@/lib/practice/timing-text';
 import type { PracticeSession } from '@/player/session/practice-session';
-import { useSessionState } from '@/player/session/use-practice-session';
 import { TimingMeter } from '@/player/timing-meter';
+
+import { useHandBalance, useLiveCounters } from './live-counters';
 
 type CountersCardProps = { session: PracticeSession; isBesideNotation: boolean };
 
@@ -48,35 +46,20 @@ export function CountersCard({ session, isBesideNotation }: CountersCardProps): 
 
 function LiveCounters({ session, isCompact }: { session: PracticeSession; isCompact: boolean }): ReactElement {
   const colors = useColors();
-  const { counts, combo } = useSessionState(session, (state) => state.stats);
-  const dueCount = getNoteCount(counts);
+  const { hits, onTime, streak } = useLiveCounters(session);
   return (
     <XStack justifyContent="space-between">
-      <Stat isCompact={isCompact} label="Hits" value={formatInteger(counts.perfect + counts.good)} />
-      <Stat
-        isCompact={isCompact}
-        align="center"
-        label="On time"
-        color={colors.perfect}
-        value={dueCount === 0 ? '–' : formatPercent(counts.perfect / dueCount)}
-      />
-      <Stat isCompact={isCompact} align="right" label="Streak" value={formatInteger(combo)} />
+      <Stat isCompact={isCompact} {...hits} />
+      <Stat isCompact={isCompact} align="center" color={colors.perfect} {...onTime} />
+      <Stat isCompact={isCompact} align="right" {...streak} />
     </XStack>
   );
 }
 
-/** Compares the hands after each pass. */
 function HandBalance({ session }: { session: PracticeSession }): ReactElement {
-  const hasHits = useSessionState(session, (state) => state.stats.maxCombo > 0);
-  const [description, setDescription] = useState<string | null>(null);
-  useEffect(
-    () =>
-      session.events.on('pass', () => setDescription(describeHandBalance(session.getResult().performance.judgements))),
-    [session],
-  );
   return (
     <Text variant="caption" isMuted numberOfLines={1}>
-      {hasHits ? (description ?? 'Keep going to compare your hands') : 'Counting starts with your first hit'}
+      {useHandBalance(session)}
     </Text>
   );
 }

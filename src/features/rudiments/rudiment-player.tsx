@@ -4,7 +4,6 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SwitchRow } from '@/components/ui/row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
 import { getBestCleanBpm } from '@/lib/progress/rudiment-progress';
@@ -15,10 +14,9 @@ import type { Rudiment } from '@/lib/rudiments/rudiments';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
 import { PlayerFrame } from '@/player/player-frame';
 import { PlayerHeader } from '@/player/player-header';
-import { useSessionState } from '@/player/session/use-practice-session';
-import { ControlGroup, RevealArea } from '@/player/stage/reveal-area';
-import { StageBar } from '@/player/stage/stage-bar';
+import { ControlGroup } from '@/player/stage/reveal-area';
 import { useRecedingControls } from '@/player/stage/use-receding-controls';
+import { SessionKitControl } from '@/player/tools/kit-control';
 import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
@@ -32,8 +30,9 @@ import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 import { RudimentControls } from './rudiment-controls';
 import { updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
 import { RudimentResults } from './rudiment-results';
-import { RudimentStage } from './rudiment-stage';
-import { convertRateToBpm, useRudimentSession } from './use-rudiment-session';
+import { RudimentStage, TALL_PHONE_MIN_HEIGHT } from './rudiment-stage';
+import { RudimentStageBar } from './rudiment-stage-bar';
+import { useRudimentSession } from './use-rudiment-session';
 import { useRunPerTempo } from './use-run-per-tempo';
 
 const TEMPO_SCALE: TempoScale = { unit: 'BPM', writtenTempo: RUDIMENT_SCORE_BPM, minimum: MIN_BPM, maximum: MAX_BPM };
@@ -44,7 +43,7 @@ const VIEWS = [
 
 export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactElement {
   const { id, name, family } = rudiment;
-  const { isTablet, isShort } = useWindowLayout();
+  const { height, isTablet, isShort } = useWindowLayout();
   const { view, areHandsSwapped, isPatternAudible } = useRudimentOptionsStore();
   const isLeftHanded = usePlayerOptionsStore((options) => options.isLeftHanded);
   const { session, recorder } = useRudimentSession(rudiment);
@@ -55,7 +54,7 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
   const bestCleanBpm = useRudimentProgressStore((progress) => getBestCleanBpm(progress, id));
   const recedingControls = useRecedingControls(session, { isEnabled: useIsKitConnected() });
   const gestures = usePlaybackGestures(session, { tempoScale: TEMPO_SCALE });
-  const bpm = useSessionState(session, (state) => convertRateToBpm(state.rate));
+  const isLowWindow = !isTablet && height < TALL_PHONE_MIN_HEIGHT;
   const closeSheet = (): void => setOpenSheet(null);
   const viewSwitch = (
     <SegmentedControl
@@ -67,33 +66,26 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
   );
   const controls = <RudimentControls trainer={trainer} onOpenTrainer={() => setOpenSheet('trainer')} />;
 
-  // A phone in landscape needs its height for the sticks: the controls join the header, the view switch the options.
+  // A low window keeps its height for the pads: the view switch joins the options, and in landscape the controls the header.
   return (
-    <PlayerFrame>
+    <PlayerFrame isImmersive={recedingControls.isReceded}>
       <ControlGroup controls={recedingControls}>
         <PlayerHeader title={name} subtitle={`Rudiment ${id} · ${RUDIMENT_FAMILIES[family]}`}>
           {isShort && controls}
           {isTablet && viewSwitch}
           <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
         </PlayerHeader>
-        {!isTablet && !isShort && viewSwitch}
+        {!isTablet && !isLowWindow && viewSwitch}
       </ControlGroup>
       {recedingControls.isReceded && (
-        <StageBar
-          session={session}
-          controls={recedingControls}
-          gestures={gestures}
-          hasStats={false}
-          tempoText={`${bpm} BPM`}
-        />
+        <RudimentStageBar session={session} controls={recedingControls} gestures={gestures} />
       )}
-      <RevealArea controls={recedingControls} style={{ flex: 1, gap: isShort ? SPACING.sm : SPACING.md }}>
-        <RudimentStage session={session} hasKitControl={openSheet === null} />
-      </RevealArea>
+      <RudimentStage session={session} controls={recedingControls} />
+      {openSheet === null && <SessionKitControl session={session} />}
       {!isShort && <ControlGroup controls={recedingControls}>{controls}</ControlGroup>}
 
       <Sheet isOpen={openSheet === 'options'} onClose={closeSheet} title="Options">
-        {isShort && viewSwitch}
+        {isLowWindow && viewSwitch}
         <PlayerOptionRows names={['isKitControlEnabled']}>
           <SwitchRow
             title="Swap hands"

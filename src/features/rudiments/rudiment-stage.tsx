@@ -2,81 +2,87 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { RADIUS, SPACING } from '@/constants/layout';
-import { useColors } from '@/hooks/use-colors';
+import { SPACING } from '@/constants/layout';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
-import { useWindowLayout } from '@/hooks/use-window-layout';
+import { useWindowLayout, type WindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
 import { CountInOverlay } from '@/player/count-in-overlay';
 import { FinishRunChip } from '@/player/finish-run-chip';
 import { NotationStrip } from '@/player/notation/notation-strip';
+import { useFramePadding } from '@/player/player-frame';
 import type { PracticeSession } from '@/player/session/practice-session';
-import { SessionKitControl } from '@/player/tools/kit-control';
+import { RevealArea } from '@/player/stage/reveal-area';
+import type { RecedingControls } from '@/player/stage/use-receding-controls';
 
 import { CountersCard } from './counters-card';
+import { ProgressLine } from './progress-line';
 import { useRudimentOptionsStore } from './rudiment-options-store';
 import { SnarePadView } from './snare-pad-view';
 import { SticksView } from './sticks-view';
 import { StrokeStrengthCard } from './stroke-strength-card';
 
-type RudimentStageProps = { session: PracticeSession; hasKitControl: boolean };
+/** In a lower window the playing surface needs the height more than the notation. */
+export const TALL_PHONE_MIN_HEIGHT = 760;
 
-/** The notation, the live counters and the playing surface. With a kit, a tablet enlarges the notation. */
-export function RudimentStage({ session, hasKitControl }: RudimentStageProps): ReactElement {
-  const colors = useColors();
-  const { width, height, isTablet, isShort } = useWindowLayout();
+type RudimentStageProps = { session: PracticeSession; controls: RecedingControls };
+
+function getStripHeight({ width, height, isTablet }: WindowLayout, isKitConnected: boolean): number {
+  if (isTablet) return isKitConnected && height > width ? 250 : 200;
+  return height < TALL_PHONE_MIN_HEIGHT ? 100 : 130;
+}
+
+/** The notation, the live counters and the playing surface. They span the safe area while `controls` are receded. */
+export function RudimentStage({ session, controls }: RudimentStageProps): ReactElement {
+  const layout = useWindowLayout();
+  const { width, height, isTablet, isShort } = layout;
+  const { isReceded } = controls;
+  const framePadding = useFramePadding();
   const view = useRudimentOptionsStore((options) => options.view);
   const isKitConnected = useIsKitConnected();
   const [size, handleLayout] = useMeasuredSize();
   const hasSideCounters = isShort || (width > height && !isKitConnected);
-  const tabletStripHeight = isKitConnected && height > width ? 250 : 200;
-  const phoneStripHeight = isShort ? 100 : 130;
+  const gap = isShort ? SPACING.sm : SPACING.md;
+  const recededStyle = { marginHorizontal: -framePadding, padding: SPACING.sm };
   return (
-    <>
-      <View
-        style={{
-          flexDirection: hasSideCounters ? 'row' : 'column',
-          gap: isShort ? SPACING.sm : SPACING.md,
-        }}
-      >
-        <Card
-          flexGrow={1}
-          paddingVertical={isTablet ? SPACING.sm : SPACING.xs}
-          paddingHorizontal={isTablet ? SPACING.lg : SPACING.sm}
-        >
-          <NotationStrip
-            session={session}
-            labels="sticking"
-            style={{ flexGrow: 1, height: isTablet ? tabletStripHeight : phoneStripHeight }}
-          />
-        </Card>
-        <CountersCard session={session} isBesideNotation={hasSideCounters} />
-      </View>
-      {isKitConnected && <StrokeStrengthCard session={session} />}
-      <View onLayout={handleLayout} style={styles.surface}>
-        {size && (view === 'sticks' ? <SticksView session={session} size={size} /> : <SnarePadView size={size} />)}
-        <View style={styles.overlay}>
-          <FinishRunChip session={session} />
-          {hasKitControl && (
-            <SessionKitControl session={session} style={[styles.kitControl, { backgroundColor: colors.background }]} />
-          )}
+    <RevealArea controls={controls} style={styles.fill}>
+      <View role="group" aria-label="Rudiment" style={[styles.fill, { gap }, isReceded && recededStyle]}>
+        <View style={{ flexGrow: isReceded ? 0.4 : 0, flexDirection: hasSideCounters ? 'row' : 'column', gap }}>
+          <Card
+            flexGrow={1}
+            paddingVertical={isTablet ? SPACING.sm : SPACING.xs}
+            paddingHorizontal={isTablet ? SPACING.lg : SPACING.sm}
+            {...(isReceded && { borderWidth: 0, paddingHorizontal: 0 })}
+          >
+            <NotationStrip
+              session={session}
+              labels="sticking"
+              style={{ flexGrow: 1, height: getStripHeight(layout, isKitConnected) }}
+            />
+          </Card>
+          {!isReceded && <CountersCard session={session} isBesideNotation={hasSideCounters} />}
         </View>
-        <CountInOverlay session={session} />
+        {isReceded && <ProgressLine session={session} />}
+        {isKitConnected && (isTablet || isReceded) && <StrokeStrengthCard session={session} />}
+        <View onLayout={handleLayout} style={styles.fill}>
+          {size && (view === 'sticks' ? <SticksView session={session} size={size} /> : <SnarePadView size={size} />)}
+          <View style={styles.overlay}>
+            <FinishRunChip session={session} />
+          </View>
+          {!isReceded && <CountInOverlay session={session} />}
+        </View>
       </View>
-    </>
+    </RevealArea>
   );
 }
 
 const styles = StyleSheet.create({
-  surface: { flex: 1 },
-  kitControl: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.md, borderRadius: RADIUS.md },
+  fill: { flex: 1 },
   overlay: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: SPACING.sm,
     alignItems: 'center',
-    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
 });

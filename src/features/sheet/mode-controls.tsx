@@ -7,15 +7,17 @@ import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
-import type { RecedingControls } from '@/player/stage/use-receding-controls';
 
 import { updateSheetView, useSheetViewStore } from './sheet-view-store';
 
 /** A narrower window cannot hold six labelled chips in one row. */
 const CHIP_ROW_MIN_WIDTH = 960;
 
+/** `isDefault` marks a mode that is selected on a fresh install. */
+type ModeToggle = ToolbarItem & { isDefault?: boolean };
+
 /** Returns the toggles for Drumless, Step mode, Sight-reading and Metronome. */
-export function useModeToggles(session: PracticeSession, controls: RecedingControls): ToolbarItem[] {
+export function useModeToggles(session: PracticeSession, onStepModeStart: () => void): ModeToggle[] {
   const { isDrumless, isSightReading, isMetronomeEnabled } = useSheetViewStore();
   const isStepMode = useSessionState(session, (state) => state.isStepMode);
 
@@ -23,9 +25,9 @@ export function useModeToggles(session: PracticeSession, controls: RecedingContr
     session.pausePlayback();
     session.setStepMode(!isStepMode);
     if (isStepMode) return;
-    // Step mode only waits for a hit, so it needs no Play. The toggle stays in view to show its new state.
+    // Step mode only waits for a hit, so it needs no Play.
     void session.startPlayback();
-    controls.revealControls();
+    onStepModeStart();
   }
 
   return [
@@ -37,14 +39,12 @@ export function useModeToggles(session: PracticeSession, controls: RecedingContr
     },
     {
       label: 'Step mode',
-      shortLabel: 'Step',
       icon: 'footsteps-outline',
       isSelected: isStepMode,
       onPress: toggleStepMode,
     },
     {
       label: 'Sight-reading',
-      shortLabel: 'Sight',
       icon: 'eye-off-outline',
       isSelected: isSightReading,
       onPress: () => updateSheetView({ isSightReading: !isSightReading }),
@@ -53,6 +53,7 @@ export function useModeToggles(session: PracticeSession, controls: RecedingContr
       label: 'Metronome',
       icon: 'timer-outline',
       isSelected: isMetronomeEnabled,
+      isDefault: true,
       onPress: () => updateSheetView({ isMetronomeEnabled: !isMetronomeEnabled }),
     },
   ];

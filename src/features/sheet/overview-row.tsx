@@ -11,9 +11,10 @@ import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { CountInBeat } from '@/player/stage/count-in-beat';
 import { PieceOverview } from '@/player/stage/piece-overview';
+import { SkipChip } from '@/player/stage/skip-chip';
 import { STEP_MODE_MESSAGE } from '@/player/stage/stage-bar';
 
-import { SkipChip, useSkipAction } from './skip-action';
+import { useSkipAction } from './use-skip-action';
 
 const HEIGHT = 54;
 
@@ -43,7 +44,10 @@ export function OverviewRow({ session }: { session: PracticeSession }): ReactEle
       )}
       {!isShort && <CountInBeat session={session} />}
       {hasAccuracy && !isShort && <AccuracyStat session={session} />}
-      <FinishRunChip session={session} fallback={skipAction && <SkipChip action={skipAction} />} />
+      <FinishRunChip
+        session={session}
+        fallback={skipAction && <SkipChip action={skipAction} isCompact={!isTablet} />}
+      />
     </XStack>
   );
 }

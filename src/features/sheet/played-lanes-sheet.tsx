@@ -17,21 +17,19 @@ import { updateSheetFile } from '@/stores/sheet-file-store';
 
 import type { PlayedLanes } from './use-played-lanes';
 
-const PRESET_ROWS: Record<LimbPreset, { title: string; shortLabel: string; icon: IconName }> = {
-  everything: { title: 'Everything', shortLabel: 'All', icon: 'body' },
-  hands: { title: 'Hands only', shortLabel: 'Hands', icon: 'hand-left' },
-  feet: { title: 'Feet only', shortLabel: 'Feet', icon: 'footsteps' },
+const PRESET_ROWS: Record<LimbPreset, { title: string; icon: IconName }> = {
+  everything: { title: 'Everything', icon: 'body' },
+  hands: { title: 'Hands only', icon: 'hand-left' },
+  feet: { title: 'Feet only', icon: 'footsteps' },
 };
 
 /** Returns the label and icon of the control that opens `PlayedLanesSheet`. */
 export function getPlayedLanesItem(lanes: PlayedLanes, colors: ThemeColors): Omit<ToolbarItem, 'onPress'> {
   const { partLanes, automaticLanes, preset } = lanes;
-  if (automaticLanes.length === 0) return { label: 'What you play', shortLabel: 'Drums', icon: 'body-outline' };
+  if (automaticLanes.length === 0) return { label: 'What you play', icon: 'body-outline' };
   const count = `${partLanes.length - automaticLanes.length} of ${partLanes.length}`;
-  const { title, shortLabel, icon } = preset
-    ? PRESET_ROWS[preset]
-    : { title: `${count} drums`, shortLabel: count, icon: PRESET_ROWS.everything.icon };
-  return { label: title, shortLabel, icon, iconColor: colors.primary, accessibilityLabel: `What you play: ${title}` };
+  const { title, icon } = preset ? PRESET_ROWS[preset] : { title: `${count} drums`, icon: PRESET_ROWS.everything.icon };
+  return { label: title, icon, iconColor: colors.primary, accessibilityLabel: `What you play: ${title}` };
 }
 
 type PlayedLanesSheetProps = { storageKey: string; lanes: PlayedLanes; onClose: () => void };

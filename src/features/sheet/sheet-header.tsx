@@ -13,13 +13,21 @@ function describeBar(score: Score, barIndex: number): string {
   return `${numerator}/${denominator} · ${Math.round(getBeatBpm(score, bar))} BPM`;
 }
 
-type SheetHeaderProps = { session: PracticeSession; title: string; part: DrumPart; children: ReactNode };
+type SheetHeaderProps = {
+  session: PracticeSession;
+  title: string;
+  part: DrumPart;
+  /** Replace the subtitle, for a layout that does not show the mode toggles. */
+  modeNames: readonly string[];
+  children: ReactNode;
+};
 
 /** Names the part, and the written meter and tempo of the bar at the playhead. */
-export function SheetHeader({ session, title, part, children }: SheetHeaderProps): ReactElement {
+export function SheetHeader({ session, title, part, modeNames, children }: SheetHeaderProps): ReactElement {
   const barText = useSessionState(session, ({ score, barIndex }) => describeBar(score, barIndex));
+  const details = modeNames.length > 0 ? modeNames : [formatPartName(part), barText];
   return (
-    <PlayerHeader title={title} subtitle={`${formatPartName(part)} · ${barText}`}>
+    <PlayerHeader title={title} subtitle={details.join(' · ')}>
       {children}
     </PlayerHeader>
   );

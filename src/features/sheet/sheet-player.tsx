@@ -1,10 +1,10 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
-import { Toolbar, type ToolbarItem } from '@/components/ui/toolbar';
+import { Toolbar } from '@/components/ui/toolbar';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { RecordingSettings } from '@/lib/engine/engine-settings';
@@ -14,6 +14,7 @@ import { PassageSheet } from '@/player/passages/passage-sheet';
 import { PassagesRow } from '@/player/passages/passages-row';
 import { PlayerFrame } from '@/player/player-frame';
 import { ControlGroup } from '@/player/stage/reveal-area';
+import { SkipChip } from '@/player/stage/skip-chip';
 import { StageBar } from '@/player/stage/stage-bar';
 import { useRecedingControls } from '@/player/stage/use-receding-controls';
 import { SessionKitControl } from '@/player/tools/kit-control';
@@ -34,13 +35,11 @@ import { SheetHeader } from './sheet-header';
 import { SheetResults } from './sheet-results';
 import { SheetStage } from './sheet-stage';
 import { SheetTransport } from './sheet-transport';
-import { SkipChip, useSkipAction } from './skip-action';
 import { usePadVisibility } from './use-pad-visibility';
 import { usePassagePractice } from './use-passage-practice';
 import { useSheetSession } from './use-sheet-session';
-import { ScrollModeSwitch, ViewSwitch } from './view-switches';
-
-const HEADER_TOGGLES_WIDTH = 280;
+import { useSkipAction } from './use-skip-action';
+import { ViewSwitch } from './view-switches';
 
 type SheetPlayerProps = {
   /** Memoise it: a new identity restores the remembered position. */
@@ -55,7 +54,7 @@ type SheetPlayerProps = {
 export function SheetPlayer({ sheet, recordingSettings, notice, renderOptions }: SheetPlayerProps): ReactElement {
   const { item, storageKey } = sheet;
   const colors = useColors();
-  const { isTablet, isShort } = useWindowLayout();
+  const { isTablet } = useWindowLayout();
   const { session, part, lanes, recorder } = useSheetSession(sheet, recordingSettings);
   const { outcome } = recorder;
   const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'loop' | 'lanes' | 'trainer' | 'passages'>(session);
@@ -72,33 +71,33 @@ export function SheetPlayer({ sheet, recordingSettings, notice, renderOptions }:
   const openPassages = (): void => setOpenSheet('passages');
   const closeSheet = (): void => setOpenSheet(null);
 
-  const modeToggles = useModeToggles(session, controls);
+  const modeToggles = useModeToggles(session, () => {
+    closeSheet();
+    // A tablet's toggle stays in view to show its new state.
+    if (isTablet) controls.revealControls();
+  });
   const trainerItem = getSpeedTrainerChipProps(trainer, colors);
-  const tools: ToolbarItem[] = [
-    {
-      ...trainerItem,
-      shortLabel: trainer.state ? `${trainer.state.tempo} ${trainer.scale.unit}` : 'Trainer',
-      onPress: () => setOpenSheet('trainer'),
-    },
-    { ...getPlayedLanesItem(lanes, colors), onPress: () => setOpenSheet('lanes') },
+  const lanesItem = getPlayedLanesItem(lanes, colors);
+  const tools = [
+    { ...trainerItem, onPress: () => setOpenSheet('trainer') },
+    { ...lanesItem, onPress: () => setOpenSheet('lanes') },
+  ];
+  const activeModeNames = [
+    ...modeToggles.filter(({ isSelected, isDefault }) => isSelected && !isDefault).map(({ label }) => label),
+    ...(trainer.state ? [trainerItem.label] : []),
+    ...(lanes.automaticLanes.length > 0 ? [lanesItem.label] : []),
   ];
 
-  // A phone in landscape has no row for the modes: the toggles join the header, and the tools the options.
+  // A phone keeps its height for the music: the modes are in the options, and the header names the active ones.
   return (
     <PlayerFrame isImmersive={controls.isReceded && !padVisibility.isVisible}>
       <ControlGroup controls={controls}>
-        <SheetHeader session={session} title={item.title} part={part}>
-          {isShort && (
-            <View style={{ width: HEADER_TOGGLES_WIDTH }}>
-              <Toolbar items={modeToggles} />
-            </View>
-          )}
+        <SheetHeader session={session} title={item.title} part={part} modeNames={isTablet ? [] : activeModeNames}>
           {isTablet && <Chip label="Passages" icon="layers-outline" onPress={openPassages} />}
-          {isTablet && <ScrollModeSwitch />}
           <ViewSwitch isCompact={!isTablet} />
           <IconButton icon="options-outline" label="Options" onPress={() => setOpenSheet('options')} />
         </SheetHeader>
-        {!isShort && <ModeControls items={[...modeToggles, ...tools]} />}
+        {isTablet && <ModeControls items={[...modeToggles, ...tools]} />}
         {notice}
         {grooveOutline && <AssignmentNotice outline={grooveOutline} />}
       </ControlGroup>
@@ -108,7 +107,7 @@ export function SheetPlayer({ sheet, recordingSettings, notice, renderOptions }:
           controls={controls}
           gestures={gestures}
           tempoText={trainer.state ? trainerItem.label : undefined}
-          action={skipAction && <SkipChip action={skipAction} />}
+          action={skipAction && <SkipChip action={skipAction} isCompact={!isTablet} />}
         />
       )}
       <SheetStage session={session} part={part} controls={controls} hasPads={padVisibility.isVisible}>
@@ -124,9 +123,12 @@ export function SheetPlayer({ sheet, recordingSettings, notice, renderOptions }:
         backingTracks={session.score.backingTracks}
         padVisibility={padVisibility}
       >
-        {isShort && <Toolbar items={tools} />}
+        {!isTablet && <Toolbar items={modeToggles} />}
         {!isTablet && (
           <RowGroup>
+            {tools.map(({ label, accessibilityLabel, icon, onPress }) => (
+              <Row key={label} title={accessibilityLabel ?? label} icon={icon} onPress={onPress} />
+            ))}
             <PassagesRow onPress={openPassages} />
           </RowGroup>
         )}

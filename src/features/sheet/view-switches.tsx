@@ -42,10 +42,8 @@ export function ViewSwitch({ isCompact }: { isCompact?: boolean }): ReactElement
   );
 }
 
-/** Renders nothing in the highway view. */
-export function ScrollModeSwitch(): ReactElement | null {
-  const { view, scrollMode } = useSheetViewStore();
-  if (view === 'highway') return null;
+export function ScrollModeSwitch(): ReactElement {
+  const scrollMode = useSheetViewStore((state) => state.scrollMode);
   return (
     <SegmentedControl
       label="Page turning"

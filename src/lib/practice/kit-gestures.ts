@@ -1,6 +1,6 @@
 import type { LaneId, LaneSubstitutions } from '../score/lanes';
 
-const KIT_GESTURES = ['continue', 'retry', 'slower', 'faster'] as const;
+export const KIT_GESTURES = ['continue', 'retry', 'slower', 'faster'] as const;
 export type KitGesture = (typeof KIT_GESTURES)[number];
 
 /**

@@ -12,6 +12,7 @@ import Animated, {
 
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Feedback } from '@/lib/engine/playback';
 
 import type { PracticeSession } from '../session/practice-session';
@@ -37,6 +38,7 @@ type GradeFlashProps = { session: PracticeSession; style?: StyleProp<ViewStyle> 
 /** Shows the latest grade, then fades. Touches pass through. */
 export function GradeFlash({ session, style }: GradeFlashProps): ReactElement {
   const colors = useColors();
+  const { isTablet } = useWindowLayout();
   const initialScale = useReducedMotion() ? 1 : 1.2;
   const feedback = useSessionState(session, (state) => state.feedback);
   const progress = useSharedValue(1);
@@ -51,17 +53,24 @@ export function GradeFlash({ session, style }: GradeFlashProps): ReactElement {
   }));
 
   return (
-    <Animated.View style={[styles.flash, style, flashStyle]}>
+    <Animated.View style={[styles.flash, { height: isTablet ? 52 : 42 }, style, flashStyle]}>
       {feedback && (
         <>
-          <Text variant="header" color={colors[feedback.grade === 'wrongLane' ? 'miss' : feedback.grade]}>
+          <Text
+            variant={isTablet ? 'header' : 'section'}
+            weight="heavy"
+            allowFontScaling={false}
+            color={colors[feedback.grade === 'wrongLane' ? 'miss' : feedback.grade]}
+          >
             {GRADE_LABELS[feedback.grade]}
           </Text>
-          <Text weight="bold">{getDetail(feedback)}</Text>
+          <Text variant={isTablet ? 'body' : 'caption'} weight="bold" allowFontScaling={false}>
+            {getDetail(feedback)}
+          </Text>
         </>
       )}
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({ flash: { minHeight: 52, alignItems: 'center', pointerEvents: 'none' } });
+const styles = StyleSheet.create({ flash: { alignItems: 'center', pointerEvents: 'none' } });

@@ -29,7 +29,7 @@ import { WeakBarsCard, type WeakBarsOptions } from './weak-bars-card';
 import { usePlanActions } from '../plan/use-plan-actions';
 import { type KitAction, KitControl } from '../tools/kit-control';
 
-const SINGLE_COLUMN_WIDTH = 680;
+const SINGLE_COLUMN_WIDTH = 760;
 const GUARDED_OPACITY = 0.45;
 
 export type ResultAction = KitAction & { icon?: IconName };
@@ -134,12 +134,12 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
     </>
   );
   const footer = (
-    <YStack flex={1} gap={SPACING.xs}>
-      <KitControl actions={secondaryAction ? [secondaryAction, primaryAction] : [primaryAction]} />
+    <YStack flex={1} gap={isShort ? SPACING.sm : SPACING.md}>
       <XStack gap={SPACING.md} opacity={isDrumming ? GUARDED_OPACITY : 1}>
         {secondaryAction && <Button {...secondaryAction} variant="secondary" style={styles.button} />}
         <Button {...primaryAction} style={styles.button} />
       </XStack>
+      <KitControl actions={secondaryAction ? [secondaryAction, primaryAction] : [primaryAction]} isBelowButtons />
     </YStack>
   );
   // The sheet opens under the player's fingers, so pad taps must not reach its buttons.
@@ -154,7 +154,7 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
       title="Results"
       isTitleHidden
       ignoresBackdropPress
-      maxWidth={hasColumns ? width - 2 * gutter : SINGLE_COLUMN_WIDTH}
+      maxWidth={Math.min(width - 2 * gutter, hasColumns ? Infinity : SINGLE_COLUMN_WIDTH)}
       background={<Glow color={colors.primary} opacity={0.2} x={hasColumns ? 0.25 : 0.5} y={0} radius={0.4} />}
       footer={footer}
       overlay={touchGuard}

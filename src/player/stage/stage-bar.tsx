@@ -7,17 +7,16 @@ import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { KitGesture } from '@/lib/practice/kit-gestures';
 
-import { CountInBeat } from './count-in-beat';
 import { StageStat } from './stage-stat';
 import type { RecedingControls } from './use-receding-controls';
+import { useStageNotice } from './use-stage-notice';
 import { useLiveAccuracy, useLiveCombo } from '../live-stats';
 import type { PracticeSession } from '../session/practice-session';
 import { useSessionState } from '../session/use-practice-session';
 import { TimingMeter } from '../timing-meter';
-import { PlaybackGestureHint, useIsDrummerIdle } from '../tools/playback-gesture-hint';
 
 /** With these heights the music keeps 85 % of the window. */
-const HEIGHTS = { tablet: 64, phone: 48 };
+export const STAGE_BAR_HEIGHTS = { tablet: 64, phone: 48 };
 
 export const STEP_MODE_MESSAGE = 'The music waits until you play each note.';
 
@@ -26,8 +25,9 @@ type StageBarProps = {
   controls: RecedingControls;
   /** The result of `usePlaybackGestures`. */
   gestures: readonly KitGesture[];
-  /** False when the player shows its own figures, meter and count-in. */
-  hasStats?: boolean;
+  /** The `StageStat` on each side. They default to the accuracy and the combo. */
+  leftStat?: ReactNode;
+  rightStat?: ReactNode;
   /** Replaces the timing meter, and yields to a gesture hint. */
   tempoText?: string;
   /** Replaces the timing meter and any hint. */
@@ -36,17 +36,14 @@ type StageBarProps = {
 
 /** Replaces a player's controls while they are receded: Pause, and the figures to read from behind the kit. */
 export function StageBar(props: StageBarProps): ReactElement {
-  const { session, controls, gestures, hasStats = true, tempoText, action } = props;
-  const { isTablet, isWide, isShort } = useWindowLayout();
+  const { session, controls, gestures, leftStat, rightStat, tempoText, action } = props;
+  const { isTablet } = useWindowLayout();
   const isStepMode = useSessionState(session, (state) => state.isStepMode);
-  const isCountingIn = useSessionState(session, (state) => hasStats && state.countInBeat > 0);
-  const hasHint = useIsDrummerIdle(session) && gestures.length > 0 && !action && !isCountingIn;
-  const showsStats = hasStats && !isStepMode && (!hasHint || isWide || isShort);
+  const notice = useStageNotice(session, gestures, action);
+  const showsStats = !isStepMode && !notice?.fillsBar;
 
   function renderCenter(): ReactNode {
-    if (isCountingIn) return <CountInBeat session={session} />;
-    if (action) return action;
-    if (hasHint) return <PlaybackGestureHint gestures={gestures} />;
+    if (notice) return notice.content;
     if (tempoText) {
       return (
         <Text variant={isTablet ? 'header' : 'card'} isNumeric numberOfLines={1} allowFontScaling={false}>
@@ -54,7 +51,7 @@ export function StageBar(props: StageBarProps): ReactElement {
         </Text>
       );
     }
-    if (!isStepMode) return hasStats && <TimingMeter session={session} style={styles.meter} />;
+    if (!isStepMode) return <TimingMeter session={session} style={styles.meter} />;
     return (
       <Text variant={isTablet ? 'section' : 'caption'} isMuted align="center" numberOfLines={2}>
         {STEP_MODE_MESSAGE}
@@ -65,10 +62,17 @@ export function StageBar(props: StageBarProps): ReactElement {
   return (
     <View style={[styles.bar, isTablet ? styles.tabletBar : styles.phoneBar]}>
       <IconButton variant="tinted" icon="pause" label="Pause" onPress={() => session.pausePlayback()} />
-      {showsStats && <StageAccuracy session={session} />}
+      {showsStats && (leftStat ?? <StageAccuracy session={session} />)}
       <View style={styles.center}>{renderCenter()}</View>
-      {showsStats && <StageCombo session={session} />}
-      <IconButton variant="plain" icon="ellipsis-horizontal" label="Show controls" onPress={controls.revealControls} />
+      {showsStats && (rightStat ?? <StageCombo session={session} />)}
+      {(isTablet || !notice?.fillsBar) && (
+        <IconButton
+          variant="plain"
+          icon="ellipsis-horizontal"
+          label="Show controls"
+          onPress={controls.revealControls}
+        />
+      )}
     </View>
   );
 }
@@ -83,8 +87,8 @@ function StageCombo({ session }: { session: PracticeSession }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
-  tabletBar: { height: HEIGHTS.tablet, gap: SPACING.lg },
-  phoneBar: { height: HEIGHTS.phone, gap: SPACING.sm },
+  tabletBar: { height: STAGE_BAR_HEIGHTS.tablet, gap: SPACING.lg },
+  phoneBar: { height: STAGE_BAR_HEIGHTS.phone, gap: SPACING.sm },
   center: { flex: 1, alignItems: 'center' },
   meter: { width: '100%', maxWidth: 280 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
@@ -15,7 +15,11 @@ import { useSessionState } from '../session/use-practice-session';
 /** `continue` starts, resumes or moves on; `retry` plays the same thing again. Any other action has no gesture. */
 export type KitAction = { label: string; gesture: KitGesture | null; onPress: () => void };
 
-type KitControlProps = { actions: readonly KitAction[]; style?: StyleProp<ViewStyle> };
+type KitControlProps = {
+  actions: readonly KitAction[];
+  /** `actions` are also a row of equal buttons directly above. Where the pads fit below those, they need no label. */
+  isBelowButtons?: boolean;
+};
 
 /** Shows each action's pad gesture and listens for it. It does neither without a kit or with the option off. */
 export function KitControl(props: KitControlProps): ReactElement | null {
@@ -28,20 +32,18 @@ type SessionKitControlProps = {
   onPlay?: () => void;
   /** Replaces `session.restartPlayback()`. */
   onRestart?: () => void;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** Offers Start while `session` is ready, and Resume and Restart while it is paused, except behind `KitDisconnectSheet`. */
-export function SessionKitControl({ session, onPlay, onRestart, style }: SessionKitControlProps): ReactElement | null {
+export function SessionKitControl({ session, onPlay, onRestart }: SessionKitControlProps): ReactElement | null {
   const status = useSessionState(session, (state) => (state.isKitLost ? null : state.status));
   const startPlayback = onPlay ?? (() => void session.startPlayback());
   const restartPlayback = onRestart ?? (() => void session.restartPlayback());
   if (status === 'ready')
-    return <KitControl style={style} actions={[{ label: 'Start', gesture: 'continue', onPress: startPlayback }]} />;
+    return <KitControl actions={[{ label: 'Start', gesture: 'continue', onPress: startPlayback }]} />;
   if (status !== 'paused') return null;
   return (
     <KitControl
-      style={style}
       actions={[
         { label: 'Restart', gesture: 'retry', onPress: restartPlayback },
         { label: 'Resume', gesture: 'continue', onPress: startPlayback },
@@ -50,11 +52,25 @@ export function SessionKitControl({ session, onPlay, onRestart, style }: Session
   );
 }
 
-function ActiveKitControl({ actions, style }: KitControlProps): ReactElement {
+function ActiveKitControl({ actions, isBelowButtons }: KitControlProps): ReactElement {
   const { isShort, isTablet } = useWindowLayout();
   useKitGestures((gesture) => actions.find((action) => action.gesture === gesture)?.onPress());
+  const hasRow = isTablet || isShort;
+  const hasColumns = isBelowButtons && hasRow;
+  const labelledStyle = hasRow ? styles.row : styles.stack;
+  const hints = actions.map(({ gesture, label }) => {
+    const hint = gesture && <GestureHint key={label} gesture={gesture} label={label} isLabelHidden={hasColumns} />;
+    return hasColumns ? (
+      <View key={label} style={styles.column}>
+        {hint}
+      </View>
+    ) : (
+      hint
+    );
+  });
   return (
-    <View style={[styles.panel, style]}>
+    <View style={styles.panel}>
+      <View style={hasColumns ? styles.columns : labelledStyle}>{hints}</View>
       {!isShort && (
         <Text
           variant={isTablet ? 'body' : 'caption'}
@@ -65,23 +81,14 @@ function ActiveKitControl({ actions, style }: KitControlProps): ReactElement {
           From your kit: rest, play the four pads, rest
         </Text>
       )}
-      <View style={styles.hints}>
-        {actions.map(
-          ({ gesture, label }) =>
-            gesture && <GestureHint key={gesture} gesture={gesture} label={label} isLarge={isTablet} />,
-        )}
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.xs, paddingBottom: SPACING.xs, pointerEvents: 'none' },
-  hints: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.xl,
-    rowGap: SPACING.xs,
-  },
+  panel: { alignSelf: 'stretch', gap: SPACING.xs, pointerEvents: 'none' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.xl, rowGap: SPACING.xs },
+  stack: { alignSelf: 'center', maxWidth: '100%', alignItems: 'flex-end', gap: SPACING.xs },
+  columns: { flexDirection: 'row', gap: SPACING.md },
+  column: { flex: 1, alignItems: 'center' },
 });

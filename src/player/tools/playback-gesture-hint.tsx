@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
-import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useHits } from '@/input/use-hits';
 import type { KitGesture } from '@/lib/practice/kit-gestures';
 
@@ -16,14 +15,20 @@ const GESTURE_LABELS: Record<KitGesture, string> = {
 };
 const HINT_DURATION_MS = 4000;
 const IDLE_TIMEOUT_MS = 2000;
-/** A narrower `StageBar` has no room for a large hint between its figures. */
-const LARGE_HINT_MIN_WIDTH = 1080;
 
-/** Returns true from a note that passes `IDLE_TIMEOUT_MS` after the last hit until a note is hit again. */
+/** Returns true from a note that passes `IDLE_TIMEOUT_MS` after the last hit until a note is hit or the run restarts. */
 export function useIsDrummerIdle(session: PracticeSession): boolean {
   const [isIdle, setIsIdle] = useState(false);
   const idleStartMs = useRef<number | null>(null);
   useHits(() => (idleStartMs.current = null), session.hitSource);
+  useEffect(
+    () =>
+      session.events.on('reset', () => {
+        idleStartMs.current = null;
+        setIsIdle(false);
+      }),
+    [session],
+  );
   useFeedback(session, ({ grade }) => {
     if (grade !== 'miss') return setIsIdle(false);
     idleStartMs.current ??= performance.now();
@@ -34,12 +39,11 @@ export function useIsDrummerIdle(session: PracticeSession): boolean {
 
 /** Shows each of `gestures` in turn. */
 export function PlaybackGestureHint({ gestures }: { gestures: readonly KitGesture[] }): ReactElement {
-  const { width } = useWindowLayout();
   const [changeCount, setChangeCount] = useState(0);
   useEffect(() => {
     const interval = setInterval(() => setChangeCount((count) => count + 1), HINT_DURATION_MS);
     return () => clearInterval(interval);
   }, []);
   const gesture = gestures[changeCount % gestures.length];
-  return <GestureHint gesture={gesture} label={GESTURE_LABELS[gesture]} isLarge={width >= LARGE_HINT_MIN_WIDTH} />;
+  return <GestureHint gesture={gesture} label={GESTURE_LABELS[gesture]} />;
 }

@@ -7,7 +7,13 @@ import { isRunningStatus } from '@/lib/engine/engine-types';
 import { getBarSpan } from '@/lib/engine/playable-span';
 import type { PlaybackPosition } from '@/lib/engine/timeline';
 import { clamp } from '@/lib/math';
-import { GESTURE_HIT_COUNT, getGestureLanes, type KitGesture, KitGestureDetector } from '@/lib/practice/kit-gestures';
+import {
+  GESTURE_HIT_COUNT,
+  getGestureLanes,
+  KIT_GESTURES,
+  type KitGesture,
+  KitGestureDetector,
+} from '@/lib/practice/kit-gestures';
 import { isWrittenSequence } from '@/lib/practice/written-gestures';
 import { usePlayerOptionsStore } from '@/stores/player-options-store';
 
@@ -18,19 +24,18 @@ import { useSessionState } from '../session/use-practice-session';
 
 /** In the unit of the player's `TempoScale`. */
 const TEMPO_STEP = 10;
-const TRANSPORT_GESTURES = ['continue', 'retry'] as const;
-const ALL_GESTURES = [...TRANSPORT_GESTURES, 'slower', 'faster'] as const;
 
 type PlaybackGestureOptions = {
-  /** Without it the tempo has no gestures. */
-  tempoScale?: TempoScale;
+  tempoScale: TempoScale;
   /** Replaces `session.restartPlayback()`. */
   onRestart?: () => void;
 };
 
 function changeTempo(session: PracticeSession, scale: TempoScale, difference: number): void {
   const currentTempo = Math.round(session.getState().rate * scale.writtenTempo);
-  const tempo = clamp(currentTempo + difference, scale.minimum, scale.maximum);
+  // A lesson's medal tempo exceeds `scale.maximum`, and the faster gesture must not lower it.
+  const maximum = difference > 0 ? Math.max(scale.maximum, currentTempo) : scale.maximum;
+  const tempo = clamp(currentTempo + difference, scale.minimum, maximum);
   session.setRate(tempo / scale.writtenTempo);
   presentToast(`Tempo ${tempo} ${scale.unit}`);
 }
@@ -56,7 +61,7 @@ export function usePlaybackGestures(
     if (isWrittenSequence(getGestureLanes(gesture, laneSubstitutions), passage, settings)) return;
     if (gesture === 'continue') session.pausePlayback();
     else if (gesture === 'retry') void (onRestart ? onRestart() : session.restartPlayback());
-    else if (tempoScale) changeTempo(session, tempoScale, gesture === 'faster' ? TEMPO_STEP : -TEMPO_STEP);
+    else changeTempo(session, tempoScale, gesture === 'faster' ? TEMPO_STEP : -TEMPO_STEP);
   });
 
   useEffect(() => {
@@ -80,6 +85,5 @@ export function usePlaybackGestures(
     };
   }, [session, isActive, isRunning, laneSubstitutions]);
 
-  if (!isActive) return [];
-  return tempoScale ? ALL_GESTURES : TRANSPORT_GESTURES;
+  return isActive ? KIT_GESTURES : [];
 }

@@ -11,7 +11,7 @@ import {
   getSheetDrawing,
 } from '../../support/notation-gestures';
 import { getActiveSession, playAllNotes } from '../../support/play-pads';
-import { advanceTime, pressButton, pressControl, restartApp } from '../../support/render-app';
+import { advanceTime, PHONE_WINDOW, pressButton, pressControl, restartApp } from '../../support/render-app';
 import { buildBackbeatMidi, renderSheetPlayer, SHEET_URL } from '../../support/sheet';
 
 const getEngineState = () => getActiveSession().getState();
@@ -67,6 +67,25 @@ test('Restart counts in to the first bar', async () => {
   await tapOverview(550);
   await pressButton('Restart');
   expect(getEngineState()).toMatchObject({ status: 'countIn', barIndex: 0 });
+});
+
+describe('on a phone', () => {
+  beforeEach(async () => {
+    await renderSheetPlayer(undefined, { window: PHONE_WINDOW });
+    await pressButton('Options');
+  });
+
+  test('the header names a mode that was turned on in the options', async () => {
+    await pressControl('switch', 'Sight-reading');
+    await pressButton('Close');
+    expect(screen.getByText('Sight-reading')).toBeOnTheScreen();
+  });
+
+  test('step mode closes the options and starts', async () => {
+    await pressControl('switch', 'Step mode');
+    expect(screen.queryByRole('switch', { name: 'Step mode' })).toBeNull();
+    expect(getEngineState()).toMatchObject({ status: 'playing', isStepMode: true });
+  });
 });
 
 describe('kit gestures during playback', () => {

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { parseSpeedParameter } from '@/features/song/game-speed';
 
 import { GAME_URL, renderSong, SETUP_URL } from '../../support/game';
-import { playAllNotes } from '../../support/play-pads';
+import { playKitGesture, plugKit } from '../../support/kit';
+import { getActiveSession, playAllNotes } from '../../support/play-pads';
 import { advanceTime, pressButton } from '../../support/render-app';
 
 test('a speed from Song Setup slows the recording, and the run sets no best', async () => {
@@ -24,6 +25,16 @@ test('a speed from the pause menu applies on Resume', async () => {
   await pressButton('Resume');
   await advanceTime(2500);
   expect(audioOutput.getSounds('recording')).toMatchObject([{ rate: expect.closeTo(1.05) }]);
+});
+
+test.each([
+  ['slower', 0.9],
+  ['faster', 1.1],
+])('the kit gesture %s sets the rate to %d', async (gesture, expectedRate) => {
+  const services = await renderSong(GAME_URL);
+  await plugKit(services);
+  await playKitGesture(services, gesture);
+  expect(getActiveSession().getState().rate).toBe(expectedRate);
 });
 
 test.each([

@@ -53,7 +53,6 @@ export function ExercisePlayer(props: ExercisePlayerProps): ReactElement {
   const isPaused = useSessionState(session, (state) => state.status === 'paused');
   const isLooping = useSessionState(session, (state) => state.loop !== null);
   const isDemo = useSessionState(session, (state) => state.status === 'demo');
-  const isMedalTempo = useSessionState(session, (state) => state.rate > 1);
   // A phone in landscape has room for the meter or the chip beside the title.
   const hasHeaderStatus = useSessionState(session, (state) => isShort && isRunningStatus(state.status));
   const controls = useRecedingControls(session, { isEnabled: isKitConnected });
@@ -63,10 +62,7 @@ export function ExercisePlayer(props: ExercisePlayerProps): ReactElement {
     onPlay();
   }
 
-  const gestures = usePlaybackGestures(session, {
-    tempoScale: isMedalTempo ? undefined : PRACTICE_TEMPO_SCALE,
-    onRestart: restartExercise,
-  });
+  const gestures = usePlaybackGestures(session, { tempoScale: PRACTICE_TEMPO_SCALE, onRestart: restartExercise });
   const restartButton = isPaused && <IconButton icon="refresh" label="Restart" onPress={restartExercise} />;
   return (
     <PlayerFrame isImmersive={controls.isReceded}>

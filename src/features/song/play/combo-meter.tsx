@@ -12,11 +12,14 @@ import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { COMBO_PER_MULTIPLIER, getMultiplier, MAX_MULTIPLIER } from '@/lib/engine/run-result';
+import { useLiveCombo } from '@/player/live-stats';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 
+import { CornerStat } from './corner-stat';
+
 const TABLET_RING = { size: 108, strokeWidth: 8 };
-const PHONE_RING = { size: 48, strokeWidth: 4 };
+const PHONE_RING = { size: 44, strokeWidth: 4 };
 
 type RingScene = { bounds: Frame; trackPaint: SkPaint; arcPaint: SkPaint; fullPaint: SkPaint };
 
@@ -32,6 +35,7 @@ export function ComboMeter({ session }: { session: PracticeSession }): ReactElem
   const { isTablet } = useWindowLayout();
   const { size, strokeWidth } = isTablet ? TABLET_RING : PHONE_RING;
   const combo = useSessionState(session, (state) => state.stats.combo);
+  const comboStat = useLiveCombo(session);
   const multiplier = getMultiplier(combo);
   const isMaxMultiplier = multiplier === MAX_MULTIPLIER;
   const progress = isMaxMultiplier ? 1 : (combo % COMBO_PER_MULTIPLIER) / COMBO_PER_MULTIPLIER;
@@ -59,12 +63,13 @@ export function ComboMeter({ session }: { session: PracticeSession }): ReactElem
           variant={isTablet ? 'page' : 'card'}
           weight="heavy"
           isNumeric
+          allowFontScaling={false}
           color={isMaxMultiplier ? colors.good : colors.label}
         >
           {`×${multiplier}`}
         </Text>
       </View>
-      <Stat label="Combo" value={String(combo)} align={isTablet ? 'center' : 'left'} isCompact={!isTablet} />
+      {isTablet ? <CornerStat {...comboStat} /> : <Stat {...comboStat} isCompact />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
 import { presentToast } from '@/components/ui/toast-store';
+import { useIsKitConnected } from '@/input/active-kit-store';
 import type { InitialPlayback } from '@/lib/engine/engine-types';
 import { formatPartName } from '@/lib/score/format-part-name';
 import { ItemStatusScreen } from '@/player/item-status-screen';
@@ -14,6 +15,7 @@ import { usePlayableChart } from '@/player/recording/use-playable-chart';
 import { useSongAudio } from '@/player/recording/use-song-audio';
 import { useSongMix } from '@/player/recording/use-song-mix';
 import { usePlaybackGestures } from '@/player/tools/use-playback-gestures';
+import { PERCENT_TEMPO_SCALE } from '@/player/tools/use-speed-trainer';
 import { useCoverUri } from '@/stores/library/use-cover-uri';
 import { useItemSong } from '@/stores/library/use-item-content';
 
@@ -48,13 +50,14 @@ function HighwayGame({
 }): ReactElement {
   const { item, storageKey } = song;
   const isFocused = useIsFocused();
+  const isKitConnected = useIsKitConnected();
   const coverUri = useCoverUri(item);
   const chart = usePlayableChart(song);
   const audio = useSongAudio(song, useSongMix(storageKey).volumes);
   const { recordingSettings } = audio;
   const { session, outcome, hasWideLanes } = useGameSession({ song, chart, recordingSettings, initialPlayback });
   const { isPauseMenuOpen, pauseGame, resumeGame, restartGame } = useGameLifecycle(session, audio.isReady);
-  usePlaybackGestures(session, { onRestart: restartGame });
+  const gestures = usePlaybackGestures(session, { tempoScale: PERCENT_TEMPO_SCALE, onRestart: restartGame });
 
   const audioProblem = describeAudioProblem(audio.state, !initialPlayback.isStepMode);
   useEffect(() => {
@@ -67,16 +70,20 @@ function HighwayGame({
       title={item.title}
       difficultyLabel={formatPartName(chart.part)}
       coverUri={coverUri}
+      gestures={gestures}
       onPause={pauseGame}
     />
   );
 
   return (
-    <PlayerFrame background={<SongBackdrop title={item.title} coverUri={coverUri} />}>
+    <PlayerFrame isImmersive={isKitConnected} background={<SongBackdrop title={item.title} coverUri={coverUri} />}>
       <SongProgressBar session={session} recordingDurationMs={recordingSettings.recordingDurationMs} />
-      <GameStage session={session} header={header} hasWideLanes={hasWideLanes}>
-        {!audio.isReady && !isPauseMenuOpen && <AudioStatus audio={audio} />}
-      </GameStage>
+      <GameStage
+        session={session}
+        header={header}
+        hasWideLanes={hasWideLanes}
+        placeholder={!audio.isReady && !isPauseMenuOpen && <AudioStatus audio={audio} />}
+      />
       {isPauseMenuOpen && isFocused && (
         <PauseMenu
           session={session}

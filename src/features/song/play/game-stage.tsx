@@ -3,40 +3,56 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { CountInOverlay } from '@/player/count-in-overlay';
+import { useIsKitConnected } from '@/input/active-kit-store';
 import { GradeFlash } from '@/player/highway/grade-flash';
 import { Highway } from '@/player/highway/highway';
+import { useLiveAccuracy } from '@/player/live-stats';
+import { useFramePadding } from '@/player/player-frame';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
-import { SkipOutroButton } from '@/player/skip-outro-button';
+import { STAGE_BAR_HEIGHTS } from '@/player/stage/stage-bar';
 import { TimingMeter } from '@/player/timing-meter';
 
 import { ComboMeter } from './combo-meter';
+import { CornerStat } from './corner-stat';
+import { useIsHeaderOverHighway } from './game-header';
+
+/** Each holds the longest grade. */
+const CORNER_WIDTHS = { tablet: 140, phone: 108 };
+/** Narrows the highway under a floating header, which pushes the meters down to where the lanes are wider. */
+const CORNER_CLEARANCE = 40;
 
 type GameStageProps = {
   session: PracticeSession;
   header: ReactNode;
   hasWideLanes: boolean;
-  /** Centred over the highway. */
-  children: ReactNode;
+  /** Shown instead of the highway, which keeps its layout. */
+  placeholder: ReactNode;
 };
 
 /** The highway and its meters, which use the free top corners of the highway wherever there are any. */
-export function GameStage({ session, header, hasWideLanes, children }: GameStageProps): ReactElement {
+export function GameStage({ session, header, hasWideLanes, placeholder }: GameStageProps): ReactElement {
   const { isTablet, isShort } = useWindowLayout();
+  const framePadding = useFramePadding();
+  const isHeaderOverHighway = useIsHeaderOverHighway();
   const hasFreeCorners = isTablet || isShort;
+  const highwayStyle = {
+    flex: 1,
+    marginHorizontal: isHeaderOverHighway ? CORNER_CLEARANCE : -framePadding,
+    opacity: placeholder ? 0 : 1,
+  };
   return (
     <View style={styles.fill}>
-      <View style={isShort && styles.floatingHeader}>{header}</View>
+      <View style={isHeaderOverHighway && styles.floatingHeader}>{header}</View>
       {!hasFreeCorners && <MeterRow session={session} />}
       <View style={styles.fill}>
-        <Highway session={session} hasWideLanes={hasWideLanes} style={styles.fill} />
+        <Highway session={session} hasWideLanes={hasWideLanes} style={highwayStyle} />
         {hasFreeCorners && <CornerMeters session={session} />}
-        <CountInOverlay session={session} />
-        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <View style={styles.overlayContent}>{children}</View>
-          <SkipOutroButton session={session} />
-        </View>
+        {placeholder && (
+          <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+            <View style={styles.overlayContent}>{placeholder}</View>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -44,8 +60,10 @@ export function GameStage({ session, header, hasWideLanes, children }: GameStage
 
 function MeterRow({ session }: { session: PracticeSession }): ReactElement {
   const isScored = useSessionState(session, (state) => !state.isStepMode);
+  // With a kit the highway needs the margin's height to fill 85 % of a small phone.
+  const marginVertical = useIsKitConnected() ? 0 : SPACING.sm;
   return (
-    <View style={styles.meterRow}>
+    <View style={[styles.meterRow, { marginVertical }]}>
       <View style={styles.fill}>{isScored && <ComboMeter session={session} />}</View>
       <GradeFlash session={session} style={styles.rowGrade} />
       <View style={styles.fill}>{isScored && <TimingMeter session={session} />}</View>
@@ -54,13 +72,15 @@ function MeterRow({ session }: { session: PracticeSession }): ReactElement {
 }
 
 function CornerMeters({ session }: { session: PracticeSession }): ReactElement {
-  const { width, height, isShort } = useWindowLayout();
+  const { width, height, isTablet } = useWindowLayout();
   const isScored = useSessionState(session, (state) => !state.isStepMode);
-  const tabletTop = width > height ? '16%' : SPACING.xl;
+  const phoneTop = useIsHeaderOverHighway() ? STAGE_BAR_HEIGHTS.phone + SPACING.sm : SPACING.sm;
+  const tabletTop = width > height ? '8%' : SPACING.lg;
   return (
-    <View style={[styles.corners, isShort ? { top: 60 } : { top: tabletTop, paddingHorizontal: '1%' }]}>
+    <View style={[styles.corners, { top: isTablet ? tabletTop : phoneTop }]}>
       <View>{isScored && <ComboMeter session={session} />}</View>
-      <View style={{ minWidth: 0.14 * width }}>
+      <View style={isTablet ? styles.tabletCorner : styles.phoneCorner}>
+        {isScored && isTablet && <CornerAccuracy session={session} />}
         <GradeFlash session={session} />
         {isScored && <TimingMeter session={session} />}
       </View>
@@ -68,13 +88,19 @@ function CornerMeters({ session }: { session: PracticeSession }): ReactElement {
   );
 }
 
+function CornerAccuracy({ session }: { session: PracticeSession }): ReactElement {
+  return <CornerStat {...useLiveAccuracy(session)} accessibilityLabel="Current accuracy" />;
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   floatingHeader: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   overlayContent: { width: '100%', maxWidth: 400 },
-  meterRow: { flexDirection: 'row', alignItems: 'center', marginVertical: SPACING.sm },
-  rowGrade: { minWidth: 130 },
+  meterRow: { flexDirection: 'row', alignItems: 'center' },
+  rowGrade: { minWidth: CORNER_WIDTHS.phone },
+  tabletCorner: { width: CORNER_WIDTHS.tablet, gap: SPACING.md },
+  phoneCorner: { width: CORNER_WIDTHS.phone },
   corners: {
     position: 'absolute',
     left: 0,

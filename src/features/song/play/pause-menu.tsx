@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { AudioStatus } from '@/player/recording/audio-status';
 import { SongOffsetRow } from '@/player/recording/song-offset-row';
 import type { SongAudio } from '@/player/recording/use-song-audio';
@@ -19,6 +20,9 @@ import { SpeedRow } from '@/player/tools/speed-row';
 
 import { GAME_SPEED_HINT } from '../game-speed';
 
+/** A phone in landscape has the buttons in one row, and the gesture hints in another. */
+const MAX_WIDTHS = { regular: 480, short: 620 };
+
 type PauseMenuProps = {
   session: PracticeSession;
   storageKey: string;
@@ -29,6 +33,7 @@ type PauseMenuProps = {
 
 /** The options are a second page of the same sheet. Double kick is not among them, because it would end the run. */
 export function PauseMenu({ session, storageKey, audio, onResume, onRestart }: PauseMenuProps): ReactElement {
+  const { isShort } = useWindowLayout();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const rate = useSessionState(session, (state) => state.rate);
   const isStepMode = useSessionState(session, (state) => state.isStepMode);
@@ -42,12 +47,20 @@ export function PauseMenu({ session, storageKey, audio, onResume, onRestart }: P
     );
   }
   return (
-    <Sheet isOpen onClose={onResume} onBackPress={navigateBack} title="Paused" ignoresBackdropPress maxWidth={460}>
+    <Sheet
+      isOpen
+      onClose={onResume}
+      onBackPress={navigateBack}
+      title="Paused"
+      ignoresBackdropPress
+      maxWidth={isShort ? MAX_WIDTHS.short : MAX_WIDTHS.regular}
+    >
       <YStack gap={SPACING.md}>
-        <Button label="Resume" icon="play" onPress={onResume} />
+        {!isShort && <Button label="Resume" icon="play" onPress={onResume} />}
         <XStack gap={SPACING.md}>
-          <Button label="Restart" icon="refresh" variant="secondary" onPress={onRestart} style={styles.button} />
           <Button label="Quit" icon="exit-outline" variant="destructive" onPress={navigateBack} style={styles.button} />
+          <Button label="Restart" icon="refresh" variant="secondary" onPress={onRestart} style={styles.button} />
+          {isShort && <Button label="Resume" icon="play" onPress={onResume} style={styles.button} />}
         </XStack>
         <RowGroup>
           <SpeedRow subtitle={GAME_SPEED_HINT} rate={rate} onChange={(value) => session.setRate(value)} />

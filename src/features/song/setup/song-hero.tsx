@@ -16,7 +16,7 @@ import type { SongDocument } from '@/player/recording/song-document';
 const MAX_LARGE_TITLE_LENGTH = 22;
 
 function getArtworkSize({ isTablet, isShort, width, height }: WindowLayout): number {
-  if (!isTablet) return isShort ? 132 : 124;
+  if (!isTablet) return isShort ? Math.min(132, 0.15 * width) : 124;
   return width > height ? Math.min(406, 0.345 * width, 0.5 * height) : 0.34 * width;
 }
 

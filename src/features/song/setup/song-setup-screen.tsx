@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { ItemStatusScreen } from '@/player/item-status-screen';
 import { formatPassageQuery } from '@/player/passages/passage-query';
 import { PassageSheet } from '@/player/passages/passage-sheet';
@@ -44,6 +45,9 @@ export function SongSetupScreen(): ReactElement {
 function SongSetup({ song }: { song: SongDocument }): ReactElement {
   const { item, storageKey, content } = song;
   const coverUri = useCoverUri(item);
+  const { isShort, isWide } = useWindowLayout();
+  // The summary's column on a small phone in landscape is too narrow for icons beside the labels.
+  const hasButtonIcons = isWide || !isShort;
   const chart = usePlayableChart(song);
   const mix = useSongMix(storageKey);
   const audio = useSongAudio(song, mix.volumes);
@@ -76,10 +80,16 @@ function SongSetup({ song }: { song: SongDocument }): ReactElement {
   const summary = (
     <SongHero song={song} coverUri={coverUri}>
       <XStack gap={SPACING.md}>
-        <Button label="Play now" icon="flash" variant="secondary" onPress={openGame} style={styles.heroButton} />
+        <Button
+          label="Play now"
+          icon={hasButtonIcons ? 'flash' : undefined}
+          variant="secondary"
+          onPress={openGame}
+          style={styles.heroButton}
+        />
         <Button
           label="Practise"
-          icon="musical-notes"
+          icon={hasButtonIcons ? 'musical-notes' : undefined}
           variant="secondary"
           onPress={() => openSheetPlayer()}
           style={styles.heroButton}

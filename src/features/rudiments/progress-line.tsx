@@ -1,0 +1,39 @@
+import { XStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { PracticeSession } from '@/player/session/practice-session';
+import { useSessionState } from '@/player/session/use-practice-session';
+
+import { useHandBalance, useLiveCounters } from './live-counters';
+import { convertRateToBpm } from './use-rudiment-session';
+
+/** The tempo, the hits and the hand balance, for which `RudimentStageBar` has no room. */
+export function ProgressLine({ session }: { session: PracticeSession }): ReactElement {
+  const { isTablet, isWide } = useWindowLayout();
+  const bpm = useSessionState(session, (state) => convertRateToBpm(state.rate));
+  const { hits } = useLiveCounters(session);
+  const handBalance = useHandBalance(session);
+  return (
+    <XStack
+      flexDirection={isWide ? 'row' : 'column'}
+      alignItems="center"
+      justifyContent="space-between"
+      columnGap={SPACING.lg}
+      paddingHorizontal={SPACING.sm}
+    >
+      <Text variant={isTablet ? 'header' : 'card'} isNumeric>{`${bpm} BPM · ${hits.label} ${hits.value}`}</Text>
+      <Text
+        variant={isTablet ? 'section' : 'caption'}
+        weight="medium"
+        isMuted
+        numberOfLines={1}
+        style={{ flexShrink: 1 }}
+      >
+        {handBalance}
+      </Text>
+    </XStack>
+  );
+}
