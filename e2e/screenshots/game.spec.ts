@@ -1,5 +1,5 @@
 import { buildGrooveChart } from '../../test/support/library-files';
-import { plugKit, startKitReplay, stopKitReplay, unplugKit } from '../support/kit';
+import { hitKit, plugKit, startKitReplay, stopKitReplay, unplugKit } from '../support/kit';
 import { addLibraryFiles, addStarterSongs, openLibraryItem } from '../support/library';
 import { getButton } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';
@@ -18,6 +18,9 @@ defineScreenshotTour('rhythm game with a starter song', async (page, captureScre
   await getButton(page, 'Play now').click();
   await page.getByLabel(/^Multiplier: [2-4]/).waitFor();
   await captureScreen('game-kit');
+  await stopKitReplay(page);
+  await page.getByLabel(/: play /).waitFor();
+  await captureScreen('game-gesture-hint');
 
   await getButton(page, 'Pause').click();
   await captureScreen('game-paused');
@@ -80,9 +83,48 @@ defineScreenshotTour('rhythm game lanes', async (page, captureScreen) => {
   await getButton(page, 'Pause').click();
   await getButton(page, 'Quit').click();
 
+  await page.getByRole('switch', { name: 'Automatic kick' }).click();
+  await getButton(page, 'Play').click();
+  await getButton(page, 'Pause').waitFor();
+  await captureScreen('game-lanes-automatic-kick');
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Quit').click();
+  await page.getByRole('switch', { name: 'Automatic kick' }).click();
+
   await plugKit(page);
   await page.getByRole('switch', { name: 'Kick as a bar' }).click();
   await getButton(page, 'Play').click();
   await getButton(page, 'Pause').waitFor();
   await captureScreen('game-lanes-kick-bar');
+});
+
+defineScreenshotTour('rhythm game on touch pads', async (page, captureScreen) => {
+  // At this tempo the count-in outlasts a capture.
+  await addLibraryFiles(page, { 'Slow/notes.chart': buildGrooveChart({ bpm: 30, noteCount: 400 }) });
+  await openLibraryItem(page, 'chart', 'Slow');
+  for (let count = 0; count < 12; count++) await getButton(page, 'Decrease speed').click();
+  await getButton(page, 'Play').click();
+  await page.getByLabel(/^Count-in/).waitFor();
+  await captureScreen('game-count-in');
+  await page.getByLabel('Current accuracy: 0 %').waitFor();
+  await captureScreen('game-pads');
+});
+
+defineScreenshotTour('rhythm game with a kit that lacks a pad', async (page, captureScreen) => {
+  await page.goto('/kit/check');
+  await plugKit(page);
+  await page.getByText('Play the kick').waitFor();
+  await hitKit(page, 'kick');
+  await page.getByText('Hit the snare').waitFor();
+  while (await getButton(page, 'Skip').isVisible()) {
+    const missingButton = getButton(page, /^I have no (tom 2|ride)/);
+    await ((await missingButton.isVisible()) ? missingButton : getButton(page, 'Skip')).click();
+  }
+  await addStarterSongs(page);
+  await openLibraryItem(page, 'chart', 'Night Drive');
+  await plugKit(page);
+  await page.getByRole('switch', { name: 'Note-by-note' }).click();
+  await getButton(page, 'Play').click();
+  await getButton(page, 'Pause').waitFor();
+  await captureScreen('game-lanes-missing-pads');
 });

@@ -7,6 +7,8 @@ import { addLibraryFiles, openLibraryItem } from '../support/library';
 import { getButton } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';
 
+const BAR_MS = 2000;
+
 async function toggleOptions(page: Page, names: string[]) {
   await getButton(page, 'Options').click();
   for (const name of names) await page.getByRole('switch', { name }).click();
@@ -15,6 +17,7 @@ async function toggleOptions(page: Page, names: string[]) {
 
 defineScreenshotTour('notation styles', async (page, captureScreen) => {
   const tab = createChartTab();
+  tab.marks.at(-1).tripletFeel = 'Triplet8th';
   await addLibraryFiles(page, { 'chart.gp': buildGuitarPro(tab) });
   await openLibraryItem(page, 'sheet', tab.title);
   await getButton(page, 'Play').waitFor();
@@ -22,12 +25,19 @@ defineScreenshotTour('notation styles', async (page, captureScreen) => {
   await toggleOptions(page, ['Coloured notes']);
   await captureScreen('notation-written-out');
 
+  await getButton(page, 'Play').click();
+  await page.getByLabel(/^Count-in/).waitFor();
+  await page.getByLabel('Timing meter').waitFor();
+  await page.waitForTimeout(BAR_MS);
+  await getButton(page, 'Pause').click();
+  await captureScreen('notation-rest-countdown');
+
   await toggleOptions(page, ['Coloured notes', 'Chart view', 'Two voices']);
   await getButton(page, 'Loop').click();
   await getButton(page, 'Loop Verse').click();
   await getButton(page, 'Play').click();
-  // The count-in and the first pass take 10 s.
-  await page.waitForTimeout(11_000);
+  // The count-in, the first pass, and the second up to the end of its bar-repeat mark.
+  await page.waitForTimeout(7 * BAR_MS);
   await getButton(page, 'Pause').click();
   await captureScreen('notation-chart');
 

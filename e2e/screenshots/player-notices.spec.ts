@@ -1,9 +1,7 @@
-import { buildWavFile } from '../../dev/build-wav-file';
-import { buildGrooveChart } from '../../test/support/library-files';
-import { plugKit, setKitSwitch, startKitReplay, unplugKit } from '../support/kit';
-import { addLibraryFiles, openLibraryItem } from '../support/library';
+import { plugKit, setKitSwitch, unplugKit } from '../support/kit';
 import { getButton } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';
+import { openGame } from '../support/stage';
 
 defineScreenshotTour(
   'silent pads',
@@ -26,13 +24,7 @@ defineScreenshotTour(
 );
 
 defineScreenshotTour('long outro', async (page, captureScreen) => {
-  await addLibraryFiles(page, {
-    'Fade Out/notes.chart': buildGrooveChart({ noteCount: 8 }),
-    'Fade Out/song.wav': buildWavFile(300_000, Math.sin, 8000),
-  });
-  await openLibraryItem(page, 'chart', 'Fade Out');
-  await startKitReplay(page);
-  await getButton(page, 'Play now').click();
+  await openGame(page, { noteCount: 8, hasKit: true });
   await getButton(page, 'Skip to results').waitFor();
   await captureScreen('game-outro');
   await getButton(page, 'Skip to results').click();

@@ -1,7 +1,7 @@
 import { plugKit, startKitReplay, stopKitReplay } from '../support/kit';
 import { getButton } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';
-import { openLongPiece } from '../support/stage';
+import { openLongPiece, openLoopedLesson } from '../support/stage';
 
 defineScreenshotTour('stage of the sheet player', async (page, captureScreen) => {
   await openLongPiece(page);
@@ -17,6 +17,11 @@ defineScreenshotTour('stage of the sheet player', async (page, captureScreen) =>
   await page.getByLabel(/: play /).waitFor();
   await captureScreen('stage-gesture-hint');
   await getButton(page, 'Pause').click();
+  await page.getByRole('radio', { name: 'Highway' }).click();
+  await getButton(page, 'Play').click();
+  await captureScreen('stage-highway');
+  await getButton(page, 'Pause').click();
+  await page.getByRole('radio', { name: 'Notation' }).click();
 
   await getButton(page, 'What you play').click();
   await page.getByRole('radio', { name: 'Hands only' }).click();
@@ -44,11 +49,8 @@ defineScreenshotTour('stage of the sheet player', async (page, captureScreen) =>
 });
 
 defineScreenshotTour('stage of a lesson and a rudiment', async (page, captureScreen) => {
-  await page.goto('/play/lesson/hihat-1');
+  await openLoopedLesson(page);
   await plugKit(page);
-  await getButton(page, 'Practice options').click();
-  await page.getByRole('switch', { name: 'Loop' }).click();
-  await getButton(page, 'Close').click();
   await captureScreen('stage-lesson-stopped');
   await startKitReplay(page);
   await getButton(page, 'Play').click();
@@ -56,8 +58,12 @@ defineScreenshotTour('stage of a lesson and a rudiment', async (page, captureScr
   await captureScreen('stage-lesson-playing');
 
   await page.goto('/play/rudiment/1');
+  await page.getByRole('radio', { name: 'Snare Pad' }).click();
+  await captureScreen('stage-rudiment-pad');
+  await page.getByRole('radio', { name: 'Sticks' }).click();
   await startKitReplay(page);
   await getButton(page, 'Play').click();
+  await page.getByLabel(/^On time: \d/).waitFor();
   await captureScreen('stage-rudiment-playing');
   await getButton(page, 'Pause').click();
   await captureScreen('stage-rudiment-paused');
