@@ -17,14 +17,21 @@ function getPadCenter(name) {
   return { locationX: left + width / 2, locationY: top + height / 2 };
 }
 
-function touchSurface(surface, locations) {
-  const changedTouches = locations.map((location) => ({ ...location, target: 1, timestamp: performance.now() }));
-  fireEvent(surface, 'touchStart', { nativeEvent: { target: 1, changedTouches } });
+/** Returns a `tapPads` for a series of taps on one layout. It finds each view once, as a query walks the whole tree. */
+export function createPadTapper() {
+  let surface;
+  const padCenters = {};
+  return (...names) => {
+    surface ??= screen.getByLabelText('Playing surface');
+    for (const name of names) padCenters[name] ??= getPadCenter(name);
+    const changedTouches = names.map((name) => ({ ...padCenters[name], target: 1, timestamp: performance.now() }));
+    fireEvent(surface, 'touchStart', { nativeEvent: { target: 1, changedTouches } });
+  };
 }
 
 /** Touches the centres of the named pads at the same instant. */
 export function tapPads(...names) {
-  touchSurface(screen.getByLabelText('Playing surface'), names.map(getPadCenter));
+  createPadTapper()(...names);
 }
 
 function advanceToTime(timeMs) {
@@ -57,14 +64,10 @@ export async function playAllNotes(getErrorMs: (note, index) => number | null = 
     .filter(({ errorMs }) => errorMs !== null)
     .map(({ note, errorMs }) => ({ lane: note.lane, timeMs: convertToAudioTimeMs(segment, note.timeMs) + errorMs }))
     .sort((first, second) => first.timeMs - second.timeMs);
-  // A query walks the whole tree, so each view is found once.
-  let surface;
-  const padCenters = {};
+  const tapPad = createPadTapper();
   for (const { lane, timeMs } of hits) {
     await advanceToTime(timeMs);
-    surface ??= screen.getByLabelText('Playing surface');
-    padCenters[lane] ??= getPadCenter(LANE_LABELS[lane]);
-    touchSurface(surface, [padCenters[lane]]);
+    tapPad(LANE_LABELS[lane]);
   }
   await advanceToTime(segment.audioEndMs);
   await advanceTime(500);

@@ -6,6 +6,9 @@ import { format, TextDecoder } from 'node:util';
 // Where Buffer exists, unlike on Hermes, @exodus/bytes expects Node's TextDecoder instead of Expo's UTF-8 one.
 global.TextDecoder = TextDecoder;
 
+// React Native's preset wraps this in `jest.fn`, which would retain the four calls that React makes for each fiber.
+performance.now = Date.now;
+
 // expo-router's testing library installs this mock, which lacks `useFrameCallback`.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 

@@ -5,7 +5,7 @@ import { updatePlayerOptions } from '@/stores/player-options-store';
 import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
 import { startKitReplay } from '../../support/kit';
-import { getActiveSession, playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';
+import { createPadTapper, getActiveSession, playAllNotes, tapPads, waitForPlaySegment } from '../../support/play-pads';
 import {
   advanceTime,
   pressButton,
@@ -30,9 +30,10 @@ function setTempo(bpm) {
 async function playStrokes(strokeCount, bpm, getErrorMs = () => 0) {
   await pressButton('Play');
   const { audioStartMs } = await waitForPlaySegment();
+  const tapPad = createPadTapper();
   for (let index = 0; index < strokeCount; index++) {
     await advanceTime(Math.round(audioStartMs + (index * 15_000) / bpm + getErrorMs(index) - performance.now()));
-    tapPads('Snare');
+    tapPad('Snare');
   }
   await advanceTime(50);
   await pressButton('Pause');
