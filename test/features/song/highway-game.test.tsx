@@ -45,11 +45,16 @@ describe('HUD', () => {
     }
   });
 
-  test('the section name and the progress bar follow the song', async () => {
+  test('the section name follows the song', async () => {
     await renderSong(GAME_URL);
     expect(screen.getByText('Easy · Intro')).toBeOnTheScreen();
     await advanceTime(5000);
     expect(screen.getByText('Easy · Verse')).toBeOnTheScreen();
+  });
+
+  test('the progress bar follows the song', async () => {
+    await renderSong(GAME_URL);
+    await advanceTime(5000);
     expect(screen.getByRole('progressbar', { name: 'Song progress' })).toHaveAccessibilityValue({ now: 75 });
   });
 

@@ -37,7 +37,7 @@ describe('instruments', () => {
     expect(parseInstruments(['Battery Snare', 51], ['Rim Shot', 53])).toEqual(['snare', 'snare']);
   });
 
-  test('a name wins over the number of another drum', () => {
+  test('a name takes precedence over the number of another drum', () => {
     expect(parseInstruments(['Kick Drum', 61], ['Ride (edge)', 94], ['Hi-Hat Foot', 41])).toEqual([
       'kick',
       'ride',
@@ -49,7 +49,7 @@ describe('instruments', () => {
     expect(parseInstruments(['Snare', 39], ['Closed Hi-Hat', 28], ['Ride', 31])).toEqual(['snare']);
   });
 
-  test('the toms of Guitar Pro are told apart by name', () => {
+  test('the toms of Guitar Pro are distinguished by name', () => {
     expect(parseInstruments(['High Tom (hit)'], ['Low Tom (hit)'], ['Very Low Tom (hit)'])).toEqual([
       'tom1',
       'tom2',
