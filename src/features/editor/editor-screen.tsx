@@ -9,7 +9,6 @@ import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
 import type { Cell } from '@/lib/groove/edit-groove';
-import { getGridPages } from '@/lib/groove/grid-pages';
 import { CountInOverlay } from '@/player/count-in-overlay';
 import { KitPads } from '@/player/pads/kit-pads';
 import { PlayerFrame } from '@/player/player-frame';
@@ -22,6 +21,7 @@ import { resetEditor, useEditorStore } from './editor-store';
 import { EditorTransport } from './editor-transport';
 import { getGridLayout } from './grid/grid-layout';
 import { StepGrid } from './grid/step-grid';
+import { useGridPages } from './grid/use-grid-pages';
 import { formatTitle } from './labels';
 import { NotationCard } from './notation-card';
 import { BarSheet } from './sheets/bar-sheet';
@@ -81,7 +81,7 @@ function GrooveEditor(): ReactElement {
   useEffect(() => resetEditor, []);
 
   const barIndex = Math.min(selection.barIndex, groove.bars.length - 1);
-  const pages = getGridPages(groove.bars[barIndex], groove.meter, getGridLayout(gridSize?.width ?? width).capacity);
+  const pages = useGridPages(groove, barIndex, getGridLayout(gridSize?.width ?? width).capacity);
   const pageIndex = pages.findLastIndex(([column]) => column.barTick <= selection.barTick);
   const hasPads = isRecording && !isKitConnected;
   const closeSheet = (): void => setOpenSheet(null);

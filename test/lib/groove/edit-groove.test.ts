@@ -77,7 +77,11 @@ describe('convertScoreToGroove', () => {
 describe('getGridPages', () => {
   test('puts whole beats on each page', () => {
     const { bars, meter } = setGrid(createBlankGroove(), 'triplets', 0);
-    const labels = getGridPages(bars[0], meter, 8).map((page) => page.map(({ countLabel }) => countLabel).join(' '));
+    const labels = getGridPages(
+      bars[0].map(({ grid }) => grid),
+      meter,
+      8,
+    ).map((page) => page.map(({ countLabel }) => countLabel).join(' '));
     expect(labels).toEqual(['1 trip let 2 trip let', '3 trip let 4 trip let']);
   });
 
@@ -87,6 +91,12 @@ describe('getGridPages', () => {
       'thirtySeconds',
       0,
     );
-    expect(getGridPages(bars[0], meter, 8).map((page) => page.length)).toEqual([6, 6]);
+    expect(
+      getGridPages(
+        bars[0].map(({ grid }) => grid),
+        meter,
+        8,
+      ).map((page) => page.length),
+    ).toEqual([6, 6]);
   });
 });

@@ -7,21 +7,20 @@ import { Touchable } from '@/components/ui/touchable';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import type { GridColumn } from '@/lib/groove/grid-pages';
-import type { GrooveBar } from '@/lib/groove/groove';
 
 import { GRID_LABELS } from '../labels';
 
-type BeatHeaderProps = { bar: GrooveBar; columns: readonly GridColumn[]; onPress: (beatIndex: number) => void };
+type BeatHeaderProps = { columns: readonly GridColumn[]; onPress: (beatIndex: number) => void };
 
 /** The count above each column. Each beat is a button that opens its options. */
-export function BeatHeader({ bar, columns, onPress }: BeatHeaderProps): ReactElement {
+export function BeatHeader({ columns, onPress }: BeatHeaderProps): ReactElement {
   const colors = useColors();
   const beatIndices = [...new Set(columns.map(({ beatIndex }) => beatIndex))];
   return (
     <View style={styles.row}>
       {beatIndices.map((beatIndex) => {
         const beatColumns = columns.filter((column) => column.beatIndex === beatIndex);
-        const gridLabel = GRID_LABELS[bar[beatIndex].grid];
+        const gridLabel = GRID_LABELS[beatColumns[0].grid];
         return (
           <Touchable
             key={beatIndex}

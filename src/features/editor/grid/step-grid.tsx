@@ -2,23 +2,20 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { Text } from '@/components/ui/text';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { useColors } from '@/hooks/use-colors';
 import type { Size } from '@/hooks/use-measured-size';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { type Cell, findNote } from '@/lib/groove/edit-groove';
 import type { GridColumn } from '@/lib/groove/grid-pages';
-import { getBarTicks, getMsPerTick, getRowLane, type Groove, GROOVE_ROWS, type GrooveRow } from '@/lib/groove/groove';
+import { getBarTicks, getMsPerTick, type Groove, GROOVE_ROWS, type GrooveRow } from '@/lib/groove/groove';
 import { clamp } from '@/lib/math';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 
-import { ROW_LABELS } from '../labels';
 import { BeatHeader } from './beat-header';
-import { getGridLayout, getRowHeight, PHONE_ROWS, ROW_CAPTION_HEIGHT } from './grid-layout';
+import { getGridLayout, getRowHeight, PHONE_ROWS } from './grid-layout';
 import { GridPlayhead } from './grid-playhead';
-import { StepCell } from './step-cell';
+import { StepRow } from './step-row';
 import { useCellEditing } from './use-cell-editing';
 
 type StepGridProps = {
@@ -41,7 +38,6 @@ export function StepGrid({
   onOpenBeat,
   onOpenCell,
 }: StepGridProps): ReactElement {
-  const colors = useColors();
   const { isTablet } = useWindowLayout();
   const isPlaying = useSessionState(session, ({ status }) => status === 'playing');
   const rows: readonly GrooveRow[] = isTablet ? GROOVE_ROWS : PHONE_ROWS;
@@ -66,37 +62,23 @@ export function StepGrid({
   return (
     <View style={StyleSheet.absoluteFill}>
       <View style={{ marginLeft: labelWidth }}>
-        <BeatHeader bar={groove.bars[barIndex]} columns={columns} onPress={onOpenBeat} />
+        <BeatHeader columns={columns} onPress={onOpenBeat} />
       </View>
       <ScrollView bounces={false} overScrollMode="never">
         <GestureDetector gesture={paintGesture} touchAction="pan-y">
           <View collapsable={false}>
             {rows.map((row) => (
-              <View key={row} style={[styles.row, { height: rowHeight }]}>
-                <Text
-                  variant={hasCaptions ? 'label' : 'body'}
-                  weight="bold"
-                  color={colors.lanes[getRowLane(row)]}
-                  allowFontScaling={false}
-                  style={hasCaptions ? styles.caption : [styles.label, { width: labelWidth }]}
-                >
-                  {ROW_LABELS[row]}
-                </Text>
-                {columns.map(({ beatIndex, tick, tickCount }, columnIndex) => {
-                  const cell = { barIndex, beatIndex, tick, row };
-                  return (
-                    <StepCell
-                      key={columnIndex}
-                      {...cell}
-                      stepNumber={tick / tickCount + 1}
-                      note={findNote(groove, cell)}
-                      topInset={hasCaptions ? ROW_CAPTION_HEIGHT : 0}
-                      onPress={toggleCell}
-                      onLongPress={onOpenCell}
-                    />
-                  );
-                })}
-              </View>
+              <StepRow
+                key={row}
+                row={row}
+                barIndex={barIndex}
+                columns={columns}
+                notes={columns.map(({ beatIndex, tick }) => findNote(groove, { barIndex, beatIndex, tick, row }))}
+                height={rowHeight}
+                labelWidth={labelWidth}
+                onPress={toggleCell}
+                onLongPress={onOpenCell}
+              />
             ))}
             {isPlaying && (
               <GridPlayhead
@@ -112,9 +94,3 @@ export function StepGrid({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', width: '100%' },
-  label: { alignSelf: 'center', userSelect: 'none' },
-  caption: { position: 'absolute', top: 5, left: 6, lineHeight: 12, userSelect: 'none' },
-});
