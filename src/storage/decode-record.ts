@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
+import { getCompiledSchema } from '@/lib/compiled-schema';
+
 import { type RecoveredState, recoverState } from './recover-state';
 import type { ReadOtherState, StoreDefinition } from './store-definition';
+
+/** For a shorter list, compiling its schema takes longer than it saves. */
+const MIN_COMPILED_ENTRY_COUNT = 50;
 
 export const recordSchema = z.object({ version: z.int().min(1), state: z.unknown() });
 
@@ -33,6 +38,7 @@ export function decodeRecord<State>(
     isWhole &&= recovered.isWhole;
     state = migration.migrateState(recovered.state, readOtherState);
   }
-  const recovered = recoverState(schema, state, initialState);
+  const isLongList = Array.isArray(state) && state.length >= MIN_COMPILED_ENTRY_COUNT;
+  const recovered = recoverState(isLongList ? getCompiledSchema(schema) : schema, state, initialState);
   return { state: recovered.state, isWhole: isWhole && recovered.isWhole };
 }

@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
+import { getCompiledSchema } from '@/lib/compiled-schema';
 import { getErrorMessage } from '@/lib/format-text';
 import { createLibraryItem, type LibraryItem, storedItemSchema } from '@/lib/library/library-item';
 import { splitIntoChunks } from '@/lib/split-into-chunks';
@@ -29,9 +30,10 @@ async function parseIndex(bytes: Uint8Array): Promise<LibraryItem[]> {
     return JSON.parse(line);
   }
   const { itemCount } = headerSchema.parse(readRecord());
+  const itemSchema = getCompiledSchema(storedItemSchema);
   const items: LibraryItem[] = [];
   while (items.length < itemCount) {
-    items.push(createLibraryItem(storedItemSchema.parse(readRecord())));
+    items.push(createLibraryItem(itemSchema.parse(readRecord())));
     await yieldWhenDue();
   }
   return items;
