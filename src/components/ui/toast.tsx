@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
   plainPill: { paddingRight: SPACING.lg, pointerEvents: 'none' },
-  pillWithAction: { padding: 2 },
+  pillWithAction: { paddingRight: 2, paddingVertical: 2 },
   button: {
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
