@@ -6,14 +6,12 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import { formatInteger } from '@/lib/format-text';
-import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
 import type { SongProgress } from '@/lib/progress/song-progress';
 
 import { cellStyles, ROW_ARTWORK_SIZE } from './cell-styles';
 import { ErrorBadge } from './error-badge';
 import { ItemArtwork } from './item-artwork';
-import { type ItemCellProps, useItemSummary } from './use-item-summary';
+import { formatBestScore, type ItemCellProps, useItemSummary } from './use-item-summary';
 import { VersionLabel } from './version-label';
 
 export function ItemRow(props: ItemCellProps): ReactElement {
@@ -41,10 +39,14 @@ export function ItemRow(props: ItemCellProps): ReactElement {
           {compactDetails}
         </Text>
         {versionLabel !== undefined && <VersionLabel label={versionLabel} />}
+        {(hasError || isSteppedThrough || best) && (
+          <View style={styles.status}>
+            {hasError && <ErrorBadge item={item} />}
+            {best && <BestScore progress={best} />}
+            {isSteppedThrough && <Icon name="footsteps" size={14} color={colors.perfect} />}
+          </View>
+        )}
       </View>
-      {hasError && <ErrorBadge item={item} />}
-      {isSteppedThrough && <Icon name="footsteps" size={16} color={colors.perfect} />}
-      {best && <BestScore progress={best} />}
     </Touchable>
   );
 }
@@ -52,21 +54,16 @@ export function ItemRow(props: ItemCellProps): ReactElement {
 function BestScore({ progress }: { progress: SongProgress }): ReactElement {
   const colors = useColors();
   return (
-    <View style={styles.best}>
-      <View style={styles.score}>
-        <Icon name="trophy" size={13} color={colors.good} />
-        <Text variant="caption" weight="bold" isNumeric>
-          {formatInteger(progress.bestScore)}
-        </Text>
-      </View>
-      <Text variant="label" isMuted isNumeric>
-        {formatBestScoreAccuracy(progress)}
+    <>
+      <Icon name="trophy" size={13} color={colors.good} />
+      <Text variant="label" isNumeric numberOfLines={1} style={styles.score}>
+        {formatBestScore(progress)}
       </Text>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  best: { alignItems: 'flex-end', gap: 2 },
-  score: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  score: { flexShrink: 1 },
 });

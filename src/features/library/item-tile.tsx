@@ -8,14 +8,12 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import { formatInteger } from '@/lib/format-text';
-import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
 import { useCoverUri } from '@/stores/library/use-cover-uri';
 
 import { cellStyles } from './cell-styles';
 import { ErrorBadge } from './error-badge';
 import { GeneratedCover } from './generated-cover';
-import { type ItemCellProps, STEPPED_THROUGH_LABEL, useItemSummary } from './use-item-summary';
+import { formatBestScore, type ItemCellProps, STEPPED_THROUGH_LABEL, useItemSummary } from './use-item-summary';
 import { VersionLabel } from './version-label';
 
 /** The tablet's form of `ItemRow`: a large cover above the details. */
@@ -48,13 +46,7 @@ export function ItemTile(props: ItemCellProps): ReactElement {
         )}
         <View style={[styles.status, { backgroundColor: colors.surface }]}>
           {hasError && <ErrorBadge item={item} />}
-          {best && (
-            <Badge
-              icon="trophy"
-              label={`${formatInteger(best.bestScore)} · ${formatBestScoreAccuracy(best)}`}
-              color={colors.good}
-            />
-          )}
+          {best && <Badge icon="trophy" label={formatBestScore(best)} color={colors.good} />}
         </View>
         {isSteppedThrough && (
           <View style={[styles.stepMark, { backgroundColor: colors.surface }]}>

@@ -88,16 +88,27 @@ export function LibraryScreen(): ReactElement {
     );
   }
 
+  const isEmpty = items.length === 0;
   const actions = (
     <>
       <Chip icon="refresh" label="Refresh" isDisabled={isLoading} onPress={handleRefresh} />
-      <IconButton icon="add" label="Add music" variant="primary" onPress={() => setOpenSheet({ name: 'add' })} />
+      <IconButton
+        icon="add"
+        label="Add music"
+        variant={isEmpty ? 'surface' : 'primary'}
+        onPress={() => setOpenSheet({ name: 'add' })}
+      />
     </>
   );
   const subtitle = isTablet ? formatKindCounts(items.filter((item) => !item.parseError)).join(' · ') : undefined;
   return (
     <Page title="Library" subtitle={subtitle} actions={actions} isScrollable={false}>
-      <LibraryToolbar query={query} onQueryChange={setQuery} onSortPress={() => setOpenSheet({ name: 'sort' })} />
+      <LibraryToolbar
+        isLibraryEmpty={isEmpty}
+        query={query}
+        onQueryChange={setQuery}
+        onSortPress={() => setOpenSheet({ name: 'sort' })}
+      />
       <ScanStatusBar />
       <ItemList
         key={kind}

@@ -25,24 +25,39 @@ const MODE_CHIPS = [
   { mode: 'directories', icon: 'folder', label: 'Folders' },
 ] as const;
 
-type LibraryToolbarProps = { query: string; onQueryChange: (query: string) => void; onSortPress: () => void };
+type LibraryToolbarProps = {
+  /** An empty library has nothing to filter, search or sort. */
+  isLibraryEmpty: boolean;
+  query: string;
+  onQueryChange: (query: string) => void;
+  onSortPress: () => void;
+};
 
-export function LibraryToolbar({ query, onQueryChange, onSortPress }: LibraryToolbarProps): ReactElement {
+export function LibraryToolbar({
+  isLibraryEmpty,
+  query,
+  onQueryChange,
+  onSortPress,
+}: LibraryToolbarProps): ReactElement {
   const { isWide, width } = useWindowLayout();
   const { kind, mode, sortOrder } = useLibraryViewStore();
   const sortLabel = SORT_OPTIONS[sortOrder].label;
   const isIconOnly = width < LABELLED_CHIPS_MIN_WIDTH;
+  const kindControl = (
+    <YStack flex={isWide ? undefined : 1} width={isWide ? WIDE_SEGMENTS_WIDTH : undefined}>
+      <SegmentedControl
+        label="Kind of music"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={(selectedKind) => updateLibraryView({ kind: selectedKind })}
+      />
+    </YStack>
+  );
+  if (isLibraryEmpty) return <XStack>{kindControl}</XStack>;
   return (
     <YStack flexDirection={isWide ? 'row' : 'column'} gap={SPACING.sm}>
       <XStack gap={SPACING.sm}>
-        <YStack flex={isWide ? undefined : 1} width={isWide ? WIDE_SEGMENTS_WIDTH : undefined}>
-          <SegmentedControl
-            label="Kind of music"
-            options={KIND_OPTIONS}
-            value={kind}
-            onChange={(selectedKind) => updateLibraryView({ kind: selectedKind })}
-          />
-        </YStack>
+        {kindControl}
         {MODE_CHIPS.map((chip) => (
           <Chip
             key={chip.mode}

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SPACING } from '@/constants/layout';
 import type { ListedKind } from '@/storage/definitions/library-view';
-import { importDirectory, type ImportEntries, importFiles, importStarterSongs } from '@/stores/library/import-entries';
+import { type ImportEntries, importFiles, importStarterSongs } from '@/stores/library/import-entries';
 import { useIsLibraryLoading, useLibraryStore } from '@/stores/library/library-store';
 
 import { FormatGuide } from './format-guide';
@@ -51,7 +51,7 @@ export function ListEmptyState({ kind, query, onClearSearch, onImport }: ListEmp
           <Button icon="document-text" label="Import files" variant="secondary" onPress={() => onImport(importFiles)} />
         </EmptyState>
       </StatePanel>
-      <FormatGuide onImportFiles={() => onImport(importFiles)} onImportDirectory={() => onImport(importDirectory)} />
+      <FormatGuide />
     </YStack>
   );
 }

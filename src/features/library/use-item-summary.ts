@@ -1,5 +1,6 @@
 import { formatDuration, formatInteger } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
+import { formatBestScoreAccuracy } from '@/lib/progress/format-best';
 import type { SongProgress } from '@/lib/progress/song-progress';
 import { getFormatLabel } from '@/stores/library/item-text';
 import { useSongProgress } from '@/stores/progress/song-progress-store';
@@ -29,6 +30,11 @@ type ItemSummary = {
 
 function joinFacts(...facts: (string | false | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
+}
+
+/** Returns "78,050 · 83 %". */
+export function formatBestScore(progress: SongProgress): string {
+  return joinFacts(formatInteger(progress.bestScore), formatBestScoreAccuracy(progress));
 }
 
 function findBestProgress(progress: readonly SongProgress[]): SongProgress | undefined {
