@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { applyOpacity } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -19,6 +20,9 @@ type NoticeProps = {
 /** An inline message that stays while its condition holds. */
 export function Notice({ message, tone = 'info', icon, children }: NoticeProps): ReactElement {
   const colors = useColors();
+  const { isWide } = useWindowLayout();
+  // A phone has room for the icon or the action beside the message, but not both.
+  const hasIcon = isWide || !children;
   const color = { info: colors.primary, warning: colors.good, error: colors.miss }[tone];
   return (
     <XStack
@@ -29,7 +33,7 @@ export function Notice({ message, tone = 'info', icon, children }: NoticeProps):
       borderRadius={RADIUS.md}
       backgroundColor={applyOpacity(color, 0.13)}
     >
-      <Icon name={icon ?? (tone === 'info' ? 'information-circle' : 'alert-circle')} color={color} />
+      {hasIcon && <Icon name={icon ?? (tone === 'info' ? 'information-circle' : 'alert-circle')} color={color} />}
       <Text role="alert" variant="caption" style={{ flex: 1 }}>
         {message}
       </Text>

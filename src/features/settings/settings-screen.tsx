@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
+import { formatOffset } from '@/features/kit/format-offset';
 import { KitSoundsRow } from '@/features/kit/sounds/kit-sounds-row';
 import { useActiveKitStore } from '@/input/active-kit-store';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
@@ -59,7 +60,7 @@ function KitGroup(): ReactElement {
         title="Latency Calibration"
         subtitle="Line your hits up with the sound"
         icon="stopwatch"
-        value={`${latencyMs} ms`}
+        value={formatOffset(latencyMs)}
         onPress={() => router.navigate('/play/calibration')}
       />
       <KitSoundsRow />

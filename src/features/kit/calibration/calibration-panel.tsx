@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
+import { IconButton } from '@/components/ui/icon-button';
+import { navigateBack } from '@/components/ui/navigate-back';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -29,6 +31,19 @@ export function CalibrationPanel(options: CalibrationOptions): ReactElement {
   const isClickMuted = useSettingsStore((settings) => settings.masterVolume === 0 || settings.metronomeVolume === 0);
   const plottedOffsets =
     mode === 'try' ? offsets.map((offset) => ({ ...offset, offsetMs: offset.offsetMs - latencyMs })) : offsets;
+
+  function renderButtons(): ReactElement {
+    if (isRunning)
+      return <Button label="Stop" icon="stop" variant="secondary" onPress={() => session.resetPlayback()} />;
+    if (result?.status !== 'measured')
+      return <Button label={result ? 'Again' : 'Start'} icon={result ? 'refresh' : 'play'} onPress={startRun} />;
+    return (
+      <>
+        <IconButton icon="refresh" label="Again" onPress={startRun} />
+        <Button label="Done" onPress={navigateBack} />
+      </>
+    );
+  }
 
   return (
     <YStack flex={1} flexDirection={isShort ? 'row' : 'column'} gap={SPACING.md}>
@@ -60,11 +75,7 @@ export function CalibrationPanel(options: CalibrationOptions): ReactElement {
             maximum={MAX_LATENCY_MS}
             onChange={saveLatency}
           />
-          {isRunning ? (
-            <Button label="Stop" icon="stop" variant="secondary" onPress={() => session.resetPlayback()} />
-          ) : (
-            <Button label={result ? 'Again' : 'Start'} icon={result ? 'refresh' : 'play'} onPress={startRun} />
-          )}
+          {renderButtons()}
         </FrostedPanel>
       </YStack>
     </YStack>

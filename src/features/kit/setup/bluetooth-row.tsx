@@ -78,7 +78,12 @@ export function BluetoothNotice(): ReactElement | null {
   if (bluetoothState === 'denied') {
     return (
       <Notice tone="warning" message="Stickwork needs Bluetooth permission to find wireless kits. USB still works.">
-        <Button label="Allow" accessibilityLabel="Allow Bluetooth in system settings" onPress={openSystemSettings} />
+        <Button
+          label="Allow"
+          accessibilityLabel="Allow Bluetooth in system settings"
+          variant="secondary"
+          onPress={openSystemSettings}
+        />
       </Notice>
     );
   }

@@ -49,6 +49,7 @@ function DeviceRow({ device }: { device: MidiDevice }): ReactElement {
   const isOnOtherTransport = useMidiDevicesStore(({ devices }) =>
     devices.some((other) => other.connected && other.name === name && other.transport !== transport),
   );
+  const hasConnectedKit = useMidiDevicesStore(({ devices }) => devices.some((other) => other.connected));
   const connectionLabel = connected ? 'Connected' : 'Not connected';
   const connectLabel = isOnOtherTransport ? 'Switch' : 'Connect';
   const actionLabel = connected ? 'Disconnect' : connectLabel;
@@ -71,7 +72,7 @@ function DeviceRow({ device }: { device: MidiDevice }): ReactElement {
         <Button
           label={actionLabel}
           accessibilityLabel={`${actionLabel} ${name}`}
-          variant={connected || isOnOtherTransport ? 'secondary' : 'primary'}
+          variant={hasConnectedKit ? 'secondary' : 'primary'}
           isLoading={attempt === 'pending'}
           onPress={toggleConnection}
         />

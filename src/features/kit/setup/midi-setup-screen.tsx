@@ -19,7 +19,7 @@ export function MidiSetupScreen(): ReactElement {
   const kit = useActiveKitSetup();
   useLiveVoices();
 
-  // Home's setup card leads here, so it has done its job once this screen shows a kit.
+  // Home's setup card leads here, so it is redundant once this screen has shown a kit.
   const isKitConnected = kit !== null;
   useEffect(() => {
     if (isKitConnected) updateSettings({ setupDismissed: true });
@@ -27,7 +27,7 @@ export function MidiSetupScreen(): ReactElement {
 
   const isPortrait = height > width;
   const statusCard = <KitStatusCard kit={kit} />;
-  const monitor = <MidiMonitor rowCount={isWide && isPortrait ? 9 : 6} />;
+  const monitor = kit && <MidiMonitor rowCount={isWide && isPortrait ? 9 : 6} />;
   const inputs = (
     <>
       <InputList />

@@ -11,57 +11,66 @@ import { formatOffset } from '../format-offset';
 import { formatCheckedPads, hasAdjustedFilters } from '../kit-status';
 import { KitSoundsRow } from '../sounds/kit-sounds-row';
 
-type SetupSummary = Partial<Record<'module' | 'padCheck' | 'latency' | 'mapping' | 'triggers', string>>;
-
 function describeLatency({ isCalibrated, latencyMs }: KitSetup): string {
   if (isCalibrated) return formatOffset(latencyMs);
   return latencyMs === 0 ? 'Not done' : `${formatOffset(latencyMs)} by hand`;
 }
 
-function summarizeSetup(kit: KitSetup): SetupSummary {
-  return {
-    module: kit.profile.name,
-    padCheck: kit.checkedLanes.length > 0 ? formatCheckedPads(kit) : 'Not done',
-    latency: describeLatency(kit),
-    mapping: formatCount(Object.keys(kit.profile.mapping).length, 'note'),
-    triggers: hasAdjustedFilters(kit) ? 'Adjusted' : 'Default',
-  };
+function CalibrationRow({ value }: { value: string }): ReactElement {
+  return (
+    <Row icon="timer" title="Latency calibration" value={value} onPress={() => router.navigate('/play/calibration')} />
+  );
 }
 
-export function SetupRows({ kit }: { kit: KitSetup | null }): ReactElement {
-  const touchLatencyMs = useSettingsStore((settings) => settings.touchLatencyMs);
-  const summary = kit ? summarizeSetup(kit) : { latency: `Touch ${formatOffset(touchLatencyMs)}` };
+function KitRows({ kit }: { kit: KitSetup }): ReactElement {
   return (
     <>
       <RowGroup title="Set up">
-        <Row icon="albums" title="Drum module" value={summary.module} onPress={() => router.navigate('/kit/module')} />
+        <Row
+          icon="albums"
+          title="Drum module"
+          value={kit.profile.name}
+          onPress={() => router.navigate('/kit/module')}
+        />
         <Row
           icon="checkmark-done"
           title="Pad check"
-          value={summary.padCheck}
+          value={kit.checkedLanes.length > 0 ? formatCheckedPads(kit) : 'Not done'}
           onPress={() => router.navigate('/kit/check')}
         />
-        <Row
-          icon="timer"
-          title="Latency calibration"
-          value={summary.latency}
-          onPress={() => router.navigate('/play/calibration')}
-        />
+        <CalibrationRow value={describeLatency(kit)} />
       </RowGroup>
       <RowGroup title="Fine-tune">
         <Row
           icon="git-compare"
           title="Pad mapping"
-          value={summary.mapping}
+          value={formatCount(Object.keys(kit.profile.mapping).length, 'note')}
           onPress={() => router.navigate('/kit/mapping')}
         />
         <Row
           icon="options"
           title="Trigger filters"
-          value={summary.triggers}
+          value={hasAdjustedFilters(kit) ? 'Adjusted' : 'Default'}
           onPress={() => router.navigate('/kit/triggers')}
         />
       </RowGroup>
+    </>
+  );
+}
+
+function TouchRows(): ReactElement {
+  const touchLatencyMs = useSettingsStore((settings) => settings.touchLatencyMs);
+  return (
+    <RowGroup title="Touch pads" footer="Connect a kit to choose its module, check its pads and map its notes.">
+      <CalibrationRow value={formatOffset(touchLatencyMs)} />
+    </RowGroup>
+  );
+}
+
+export function SetupRows({ kit }: { kit: KitSetup | null }): ReactElement {
+  return (
+    <>
+      {kit ? <KitRows kit={kit} /> : <TouchRows />}
       <RowGroup title="Sound">
         <KitSoundsRow />
         <Row icon="headset" title="Wiring and test sound" onPress={() => router.navigate('/kit/sounds')} />

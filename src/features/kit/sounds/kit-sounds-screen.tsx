@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -51,9 +51,9 @@ export function KitSoundsScreen(): ReactElement {
           title="Test sound"
           subtitle="Four clicks. If you hear nothing, turn up the module’s aux level."
           trailing={
-            <Button
-              label="Play"
-              accessibilityLabel="Play test sound"
+            <IconButton
+              variant="primary"
+              label="Play test sound"
               icon="play"
               onPress={() => void playTestSound(audioOutput)}
             />

@@ -30,7 +30,7 @@ export function LaneFilterTile({ lane, filter, isSelected, onPress }: LaneFilter
       <LaneMarker lane={lane} />
       <YStack flex={1}>
         <Text weight="semibold">{LANE_LABELS[lane]}</Text>
-        <Text variant="caption" isMuted isNumeric maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <Text variant="caption" isMuted maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           Min {filter.minVelocity} · {filter.retriggerMs} ms
         </Text>
       </YStack>
@@ -44,9 +44,8 @@ const styles = StyleSheet.create({
     flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    gap: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },

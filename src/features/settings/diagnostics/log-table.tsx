@@ -27,7 +27,7 @@ type ColumnWidths = { time: number; level: number; source: number };
 
 function useColumnWidths(): ColumnWidths {
   const scale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
-  return { time: 144 * scale, level: 64 * scale, source: 88 * scale };
+  return { time: 136 * scale, level: 56 * scale, source: 80 * scale };
 }
 
 /** On a narrow screen each message goes below the other columns. */
