@@ -31,12 +31,17 @@ export function HomeScreen(): ReactElement {
           <YStack flex={1}>
             <TodayCard />
           </YStack>
-          <WeeklyCard style={{ width: '32.6%' }} />
+          <YStack width="32.6%" gap={SPACING.md}>
+            <WeeklyCard style={{ flexGrow: 1 }} />
+            <SetupCard />
+          </YStack>
         </XStack>
       ) : (
-        <TodayCard />
+        <>
+          <TodayCard />
+          <SetupCard />
+        </>
       )}
-      <SetupCard />
       <YStack gap={SPACING.md}>
         {isTablet && <SectionTitle title="Studio" />}
         <StudioGrid />

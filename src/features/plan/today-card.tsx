@@ -24,7 +24,7 @@ import { HeroCard, HeroHeading } from './hero-card';
 import { StepIcon } from './step-icon';
 import { StepLabel } from './step-label';
 
-const MAX_ICON_COUNT = 6;
+const STEP_ICON_SIZE = 28;
 
 function openPlanScreen(): void {
   router.navigate('/plan');
@@ -103,9 +103,10 @@ function StepIconRow({ plan }: { plan: Plan }): ReactElement {
   return (
     <Touchable aria-label="See today’s plan" onPress={openPlanScreen} style={{ marginBottom: -SPACING.sm }}>
       <XStack alignItems="center" gap={SPACING.sm} minHeight={TOUCH_TARGET_SIZE}>
-        <XStack flex={1} gap={6} overflow="hidden">
-          {plan.steps.slice(0, MAX_ICON_COUNT).map((step, index) => (
-            <StepIcon key={index} step={step} size={28} />
+        {/* An icon that does not fit wraps to a second line, which is hidden. */}
+        <XStack flex={1} flexWrap="wrap" height={STEP_ICON_SIZE} gap={6} overflow="hidden">
+          {plan.steps.map((step, index) => (
+            <StepIcon key={index} step={step} size={STEP_ICON_SIZE} />
           ))}
         </XStack>
         <PlanLinkText plan={plan} />

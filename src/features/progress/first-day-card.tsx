@@ -1,5 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 
@@ -46,7 +46,7 @@ export function FirstDayCard(): ReactElement {
     (canvas: SkCanvas, size: Size) => drawRisingBars(canvas, size, colors),
     [colors],
   );
-  const buttonStyle = { flexGrow: isWide ? 0 : 1 };
+  const buttonStyle = { alignSelf: isWide ? 'flex-start' : 'stretch', marginTop: SPACING.sm } as const;
   return (
     <Card
       flexDirection={isWide ? 'row-reverse' : 'column'}
@@ -63,15 +63,7 @@ export function FirstDayCard(): ReactElement {
           Play anything, and this page starts charting your practice time, how steady your timing is and how fast your
           hands get.
         </Text>
-        <XStack flexWrap="wrap" gap={SPACING.sm} marginTop={SPACING.sm}>
-          <Button label="Start a lesson" icon="play" onPress={() => router.navigate('/lessons')} style={buttonStyle} />
-          <Button
-            label="Try a rudiment"
-            variant="secondary"
-            onPress={() => router.navigate('/rudiments')}
-            style={buttonStyle}
-          />
-        </XStack>
+        <Button label="Start a lesson" icon="play" onPress={() => router.navigate('/lessons')} style={buttonStyle} />
       </YStack>
     </Card>
   );

@@ -41,7 +41,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
             {startState.status === 'failed' ? (
-              <ErrorScreen error={startState.error} retry={() => setAttemptCount(attemptCount + 1)} />
+              <ErrorScreen source="start" error={startState.error} retry={() => setAttemptCount(attemptCount + 1)} />
             ) : (
               <NotationFontsProvider>{children}</NotationFontsProvider>
             )}
