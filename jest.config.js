@@ -52,7 +52,7 @@ function createScreenConfig(platform) {
     ...sharedConfig,
     preset: `jest-expo/${platform}`,
     transform: {
-      '\\.(flac|ogg|opus|mid|sng)$': '<rootDir>/test/support/asset-path-transformer.js',
+      '\\.(flac|ogg|opus|mid|sng|txt)$': '<rootDir>/test/support/asset-path-transformer.js',
       '\\.[jt]sx?$': [SCRIPT_TRANSFORMER, babelOptions],
     },
     testEnvironment: '<rootDir>/test/support/screen-environment.js',

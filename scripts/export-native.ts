@@ -1,9 +1,15 @@
-/** Exports the iOS and Android production bundles and fails when one contains development code. */
+/**
+ * Exports the iOS and Android production bundles. Fails when one contains development code or a package that Credits
+ * omits. With --update-credits it rewrites the package list of Credits from the bundles.
+ */
 import { spawnSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { findUncreditedNames, listPackageDirectories, readPackageCredits } from './lib/package-credits';
+
 const OUTPUT_DIRECTORY = 'dist/native';
+const PACKAGE_CREDITS_PATH = 'src/features/settings/credits/package-credits.json';
 const PLATFORMS = ['ios', 'android'];
 const RESOLUTION_WARNING = 'Falling back to file-based resolution';
 const DEVELOPMENT_SOURCE = /^\/?(dev|test|e2e|bench|scripts)\//;
@@ -33,3 +39,12 @@ for (const platform of PLATFORMS) {
     throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}`);
   console.log(`${platform}: ${sources.length} modules, none from a development directory`);
 }
+
+const packageCredits = readPackageCredits(listPackageDirectories(PLATFORMS.flatMap(readBundleSources)));
+if (process.argv.includes('--update-credits')) {
+  writeFileSync(PACKAGE_CREDITS_PATH, JSON.stringify(packageCredits));
+  spawnSync(`prettier --write ${PACKAGE_CREDITS_PATH}`, { shell: true });
+}
+const uncreditedNames = findUncreditedNames(packageCredits, JSON.parse(readFileSync(PACKAGE_CREDITS_PATH, 'utf8')));
+if (uncreditedNames.length > 0)
+  throw new Error(`${PACKAGE_CREDITS_PATH} omits ${uncreditedNames.join(', ')}; run again with --update-credits`);

@@ -35,6 +35,10 @@ declare module '*.sng' {
   const moduleId: number;
   export default moduleId;
 }
+declare module '*.txt' {
+  const moduleId: number;
+  export default moduleId;
+}
 declare module '*.ttf' {
   const moduleId: number;
   export default moduleId;

@@ -64,7 +64,10 @@ defineScreenshotTour('backup errors', async (page, captureScreen) => {
   await captureScreen('backup-unusable');
 
   const directory = await writeTemporaryFiles({ 'Notes.txt': 'Paradiddles', 'Backup.json': buildBackupText() });
-  await chooseFiles(page, 'Add a backup file', [path.join(directory, 'Backup.json'), path.join(directory, 'Notes.txt')]);
+  await chooseFiles(page, 'Add a backup file', [
+    path.join(directory, 'Backup.json'),
+    path.join(directory, 'Notes.txt'),
+  ]);
   await page.getByText(/^That isn’t a backup/).waitFor();
   await captureScreen('backup-wrong-file');
 

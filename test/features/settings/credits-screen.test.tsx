@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
@@ -9,7 +11,12 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const { version, extra } = appConfig.expo;
 
-beforeEach(() => renderApp('/settings/credits'));
+let fileStore;
+
+beforeEach(async () => {
+  ({ fileStore } = await renderApp('/settings/credits'));
+  jest.spyOn(fileStore, 'readAsset').mockImplementation(async (filePath) => readFileSync(filePath));
+});
 
 test('Credits shows the version in app.json', () => {
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
@@ -51,6 +58,18 @@ test.each([
   await pressButton(name);
   expect(screen.getByText(notice)).toBeOnTheScreen();
   expect(screen.getByText(licenceText)).toBeOnTheScreen();
+});
+
+test('a licence text that cannot be read is reported', async () => {
+  fileStore.readAsset.mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton('Bravura');
+  expect(screen.getByText(/^The licence couldn’t be read/)).toBeOnTheScreen();
+});
+
+test('a package that only a dependency imports is credited', async () => {
+  await pressButton('Open-source libraries');
+  await pressButton('semver');
+  expect(screen.getByText(/Isaac Z. Schlueter/)).toBeOnTheScreen();
 });
 
 test('a library with two licences shows both texts', async () => {

@@ -1,33 +1,24 @@
-import { z } from 'zod';
-
 import creditLists from './credits.json';
-import licenceTexts from './licence-texts.json';
+import packageCredits from './package-credits.json';
 
-export const LICENCE_NAMES: Record<keyof typeof licenceTexts, string> = {
-  MIT: 'MIT',
-  'OFL-1.1': 'SIL OFL 1.1',
-  'CC-BY-SA-3.0': 'CC BY-SA 3.0',
-  'BSD-3-Clause': 'BSD 3-Clause',
-  Zlib: 'zlib',
-  'Apache-2.0': 'Apache 2.0',
+export type Credit = {
+  name: string;
+  description?: string;
+  /** Keys of `LICENCES`. Empty where the licence asks only for the statement in `notices`, or for nothing. */
+  licences: readonly string[];
+  /** Copyright lines, and any statement that the licence requires. */
+  notices: readonly string[];
 };
 
-const creditSchema = z.object({
-  name: z.string(),
-  description: z.string().optional(),
-  /** SPDX identifiers. */
-  licences: z.array(z.enum(['MIT', 'OFL-1.1', 'CC-BY-SA-3.0', 'BSD-3-Clause', 'Zlib', 'Apache-2.0'])),
-  /** Copyright lines, and the statement of changes that a Creative Commons licence requires. */
-  notices: z.array(z.string()),
-});
-
-export type Credit = z.infer<typeof creditSchema>;
-
-/** `packages` are the dependencies in package.json. `nativeLibraries` are compiled into some of them. */
-export const CREDITS = z
-  .record(z.enum(['fonts', 'sounds', 'nativeLibraries', 'packages']), z.array(creditSchema))
-  .parse(creditLists);
-
-export function getLicenceParagraphs(licence: Credit['licences'][number]): readonly string[] {
-  return licenceTexts[licence];
-}
+/**
+ * `packages` is generated from the production bundles by scripts/export-native.ts.
+ * `embeddedLibraries` are compiled into, linked by or copied into those packages.
+ */
+export const CREDITS: Record<'fonts' | 'sounds' | 'embeddedLibraries' | 'packages', readonly Credit[]> = {
+  ...creditLists,
+  packages: packageCredits.map(({ names: [name, ...otherNames], ...terms }) => ({
+    name,
+    description: otherNames.length > 0 ? `With ${otherNames.join(', ')}` : undefined,
+    ...terms,
+  })),
+};

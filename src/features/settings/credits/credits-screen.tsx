@@ -37,11 +37,7 @@ export function CreditsScreen(): ReactElement {
             <CreditGroup title="Sounds" credits={CREDITS.sounds} onSelect={setSelectedCredit} />
             <CreditGroup title="Fonts" credits={CREDITS.fonts} onSelect={setSelectedCredit} />
             <RowGroup title="Software">
-              <Row
-                title="Open-source libraries"
-                value={String(CREDITS.packages.length + CREDITS.nativeLibraries.length)}
-                onPress={() => router.navigate('/settings/libraries')}
-              />
+              <Row title="Open-source libraries" onPress={() => router.navigate('/settings/libraries')} />
             </RowGroup>
           </>
         }

@@ -16,7 +16,11 @@ export function LibrariesScreen(): ReactElement {
       hasBackButton
       maxWidth={FORM_MAX_WIDTH}
     >
-      <CreditGroup title="Graphics and audio" credits={CREDITS.nativeLibraries} onSelect={setSelectedCredit} />
+      <CreditGroup
+        title="Graphics, audio and system"
+        credits={CREDITS.embeddedLibraries}
+        onSelect={setSelectedCredit}
+      />
       <CreditGroup title="Packages" credits={CREDITS.packages} onSelect={setSelectedCredit} />
       {selectedCredit && <LicenceSheet credit={selectedCredit} onClose={() => setSelectedCredit(null)} />}
     </Page>

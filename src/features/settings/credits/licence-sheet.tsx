@@ -7,7 +7,9 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 
-import { type Credit, getLicenceParagraphs, LICENCE_NAMES } from './credit-data';
+import type { Credit } from './credit-data';
+import { LicenceText } from './licence-text';
+import { LICENCES } from './licences';
 
 type LicenceSheetProps = { credit: Credit; onClose: () => void };
 
@@ -23,13 +25,9 @@ export function LicenceSheet({ credit, onClose }: LicenceSheetProps): ReactEleme
       {credit.licences.map((licence) => (
         <YStack key={licence} gap={SPACING.md}>
           <XStack>
-            <Badge label={`${LICENCE_NAMES[licence]} licence`} icon="document-text" color={colors.primary} />
+            <Badge label={`${LICENCES[licence].name} licence`} icon="document-text" color={colors.primary} />
           </XStack>
-          {getLicenceParagraphs(licence).map((paragraph, index) => (
-            <Text key={index} variant="caption" isMuted>
-              {paragraph}
-            </Text>
-          ))}
+          <LicenceText moduleId={LICENCES[licence].moduleId} />
         </YStack>
       ))}
     </Sheet>
