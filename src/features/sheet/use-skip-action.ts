@@ -3,7 +3,7 @@ import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { type SkipAction, useOutroSkip } from '@/player/stage/skip-chip';
 
-/** A shorter wait is not worth another count-in. */
+/** A skip restarts the count-in, so it saves little time over fewer bars. */
 const MIN_REST_BAR_COUNT = 4;
 
 /** Returns the action that skips a long intro or outro, if any. The run still covers every note, so it can set a best. */

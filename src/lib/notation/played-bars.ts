@@ -17,7 +17,7 @@ export function* buildPlayedBars(
   feel: TimingFeel,
   options: NotationOptions,
 ): Task<PlayedBar[]> {
-  // A MIDI drum channel also holds the parts of percussionists, who would bury the drummer's.
+  // A MIDI drum channel also holds other percussion parts, whose notes would make the drum part illegible.
   const isWritten = score.bars[0].written !== undefined;
   const percussionNotes = part.percussionNotes?.filter(({ pitch }) => isWritten || pitch === COWBELL_PITCH);
   const printedPart = { notes: part.notes, percussionNotes };

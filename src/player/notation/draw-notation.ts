@@ -16,6 +16,8 @@ import { engraveBarCount } from '@/lib/notation/multi-bar-symbols';
 import { TEXT_FONT_SIZE } from './font-sizes';
 import type { NotationStyle } from './notation-style';
 
+const MISSING_GLYPH_ID = 0;
+
 export function drawGlyph(canvas: SkCanvas, { name, x, y, scale }: PlacedGlyph, font: SkFont, paint: SkPaint): void {
   'worklet';
   if (scale === 1) {
@@ -46,11 +48,24 @@ function drawTie(canvas: SkCanvas, box: Box, paint: SkPaint): void {
   canvas.drawArc(oval, 30, 120, false, paint);
 }
 
+/** Removes the characters that `font` lacks, which Skia would draw as boxes. A file can name a section in any script. */
+function removeMissingGlyphs(text: string, font: SkFont): string {
+  const glyphIds = font.getGlyphIDs(text);
+  return Array.from(text)
+    .filter((_, index) => glyphIds[index] !== MISSING_GLYPH_ID)
+    .join('');
+}
+
 export function drawLayer(canvas: SkCanvas, layer: Layer, { fonts, paints }: NotationStyle): void {
   for (const rule of layer.rules) canvas.drawRect(rule, rule.kind === 'staffLine' ? paints.staffLine : paints.ink);
   for (const glyph of layer.glyphs) drawGlyph(canvas, glyph, fonts.music, paints.ink);
-  for (const text of layer.texts)
-    drawText(canvas, text, fonts.text, text.kind === 'heading' ? paints.ink : paints.muted);
+  for (const text of layer.texts) {
+    if (text.kind === 'heading') {
+      drawText(canvas, { ...text, text: removeMissingGlyphs(text.text, fonts.text) }, fonts.text, paints.ink);
+    } else {
+      drawText(canvas, text, fonts.text, paints.muted);
+    }
+  }
   for (const tie of layer.ties) drawTie(canvas, tie, paints.tie);
 }
 

@@ -23,7 +23,7 @@ import type { AudioOutput } from '@/services/audio/audio-output';
 
 import { prepareAudio } from './prepare-audio';
 
-/** A smaller change of the clock offset is not worth a message to the UI thread. */
+/** A smaller change of the clock offset is not sent to the UI thread. */
 const OFFSET_TOLERANCE_MS = 1;
 const UPDATE_INTERVAL_MS = 25;
 

@@ -28,7 +28,7 @@ type StageBarProps = {
   /** The `StageStat` on each side. They default to the accuracy and the combo. */
   leftStat?: ReactNode;
   rightStat?: ReactNode;
-  /** Replaces the timing meter, and yields to a gesture hint. */
+  /** Replaces the timing meter while there is no gesture hint. */
   tempoText?: string;
   /** Replaces the timing meter and any hint. */
   action?: ReactNode;

@@ -7,7 +7,7 @@ import { encodeNoteGrade } from '@/lib/engine/grades';
 import { layoutStripLine } from '@/lib/notation/layout-line';
 import { layoutSheet } from '@/lib/notation/layout-sheet';
 import { buildPatternScore } from '@/lib/score/pattern';
-import { drawRestCounts } from '@/player/notation/draw-notation';
+import { drawLayer, drawRestCounts } from '@/player/notation/draw-notation';
 import { drawSheet } from '@/player/notation/draw-sheet';
 import { drawStrip } from '@/player/notation/draw-strip';
 import { MUSIC_FONT_SIZE, TEXT_FONT_SIZE } from '@/player/notation/font-sizes';
@@ -76,6 +76,25 @@ test.each([
 ])('a %s has a mark below the staff: %s', (grade, hasMark) => {
   const { draw, staffBottom } = createStrip({ grade });
   expect(findPixels(draw, colors[grade]).some(({ y }) => y > staffBottom)).toBe(hasMark);
+});
+
+test('a heading omits the characters that the font lacks', () => {
+  function findHeadingPixels(text: string) {
+    const layer = { glyphs: [], rules: [], ties: [], texts: [{ kind: 'heading', text, x: 0, y: 50, size: 40 }] };
+    return findPixels((canvas) => drawLayer(canvas, layer, style), colors.label);
+  }
+  expect(findHeadingPixels('\u{1F941}Verse\u524D')).toEqual(findHeadingPixels('Verse'));
+});
+
+test.each(['perfect', 'good', 'miss'])('a %s note of a bar-repeat mark is shown below the staff', (grade) => {
+  const score = buildPatternScore({ bpm: 120, rows: { snare: '-x--|-x--' } });
+  const measured = measurePart(score, { hasPageMarks: false, labels: 'counts', isChart: true });
+  const { frame, staffSpace } = layoutStripLine(measured, SIZE);
+  const scene = { system: recordSystem(measured, frame, style), style, staffSpace, viewWidth: frame.width, loop: null };
+  const position = { timeMs: 3900, scrollTimeMs: 3900, passIndex: 0 };
+  const grades = Uint32Array.of(0, encodeNoteGrade(grade, 0));
+  const [topPixel] = findPixels((canvas) => drawStrip(canvas, scene, { position, grades }), colors[grade]);
+  expect(topPixel.y).toBeGreaterThan((frame.staffY + 4) * staffSpace);
 });
 
 test('a strip shows the next pass, unjudged, before the loop point', () => {
