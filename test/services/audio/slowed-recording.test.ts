@@ -1,3 +1,4 @@
+import { START_DELAY_MS } from '@/lib/engine/practice-engine';
 import { attachSpeedTrainer } from '@/lib/practice/attach-speed-trainer';
 
 import { buildWavFile } from '../../../dev/build-wav-file';
@@ -81,6 +82,22 @@ test('every drum onset stays with its click through tempo changes', async () => 
     song.engine.setRate(rate);
   }
   await expectOnsetsAtClicks(song, 0);
+});
+
+test('a slowed recording is silent in the count-in after a seek, and then on time', async () => {
+  const song = await loadSong(8000);
+  song.engine.setRate(0.6);
+  song.engine.startPlayback({ countInBeatCount: 0 });
+  await song.playTo(1200);
+  song.engine.seekToBar(2);
+  const { samples } = await song.renderSignal();
+  const onsetTimesMs = findBurstTimesMs({ sampleRate: 48_000, channels: [samples] });
+  const getBeatTimesMs = (startMs, beatIndices) =>
+    beatIndices.map((index) => startMs + START_DELAY_MS + (index * 500) / 0.6);
+  // Beats 0 to 3 after the seek count in.
+  const expectedTimesMs = [...getBeatTimesMs(0, [0, 1]), ...getBeatTimesMs(1200, [4, 5, 6, 7, 8])];
+  expect(onsetTimesMs).toHaveLength(expectedTimesMs.length);
+  expect(Math.max(...getTimingErrorsMs(onsetTimesMs, expectedTimesMs))).toBeLessThan(5);
 });
 
 test('a slowed recording continues in time after a stall longer than the lookahead', async () => {
