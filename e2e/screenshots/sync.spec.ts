@@ -1,6 +1,7 @@
+import { addLibraryFiles, openLibraryItem } from '../support/library';
 import { getButton } from '../support/preview-test';
 import { defineScreenshotTour } from '../support/screenshots';
-import { moveCursor, openScoreWithRecording } from '../support/sync';
+import { buildBackbeatScore, moveCursor, openScoreWithRecording } from '../support/sync';
 
 defineScreenshotTour('attaching a recording', async (page, captureScreen) => {
   await openScoreWithRecording(page);
@@ -24,7 +25,24 @@ defineScreenshotTour('attaching a recording', async (page, captureScreen) => {
   await moveCursor(page, 400);
   await captureScreen('sync-points');
 
-  await getButton(page, 'Close player').last().click();
+  await getButton(page, 'Play').last().click();
+  await page.getByText('Tap on beat 1', { exact: true }).waitFor();
+  await captureScreen('sync-tapping');
+
+  await getButton(page, 'Change recording').click();
+  await captureScreen('sync-change-recording');
+
+  await getButton(page, 'Close').last().click();
+  await getButton(page, 'Done').click();
   await getButton(page, 'Options').click();
   await captureScreen('sync-options');
+});
+
+defineScreenshotTour('attaching a recording without audio files', async (page, captureScreen) => {
+  await addLibraryFiles(page, { 'Backbeat.mid': buildBackbeatScore() });
+  await openLibraryItem(page, 'sheet', 'Backbeat');
+  await getButton(page, 'Options').click();
+  await getButton(page, 'Attach a recording').click();
+  await page.getByText('No audio files yet').waitFor();
+  await captureScreen('sync-picker-empty');
 });

@@ -2,7 +2,6 @@ import { type ReactElement, useMemo } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
 import { findMatchingAudio } from '@/lib/library/find-matching-audio';
 import type { LibraryItem } from '@/lib/library/library-item';
@@ -33,11 +32,7 @@ export function AudioPicker({ scoreItem, selectedItem, onChoose }: AudioPickerPr
   );
   if (audioItems.length === 0) {
     return (
-      <EmptyState
-        icon="musical-notes"
-        title="No audio files yet"
-        message="Import the song as an MP3, WAV, Ogg or Opus file, then line it up with the score."
-      >
+      <EmptyState icon="musical-notes" title="No audio files yet" message="Import the song to get started.">
         {importButton}
       </EmptyState>
     );
@@ -49,9 +44,6 @@ export function AudioPicker({ scoreItem, selectedItem, onChoose }: AudioPickerPr
   ];
   return (
     <>
-      <Text isMuted>
-        Choose the song, then line it up with the score. The notes and the click will follow the band.
-      </Text>
       <TrackList groups={groups} selectedId={selectedItem?.id} onChoose={onChoose} />
       {importButton}
     </>

@@ -14,6 +14,10 @@ const CHARACTER_WIDTH = 7.5;
 /** A label that starts this far left of the view can still reach into it. */
 const MAX_LABEL_WIDTH = 100;
 const OVERVIEW_COLUMN_WIDTH = 3;
+const ILLUSTRATION_COLUMN_WIDTH = 6;
+const ILLUSTRATION_BAR_COUNT = 3;
+/** The level at the start of each beat of a bar. */
+const ILLUSTRATION_BEAT_LEVELS = [1, 0.7, 0.85, 0.7];
 
 export type BarMark = { recordingMs: number; label: string; isSyncPoint: boolean; isSelected: boolean };
 
@@ -40,7 +44,14 @@ export function createWaveformPaints(colors: ThemeColors): WaveformPaints {
   };
 }
 
-function drawBarMark(canvas: SkCanvas, { height, paints, font }: DetailScene, mark: BarMark, x: number): void {
+type MarkScene = Pick<DetailScene, 'width' | 'height' | 'paints' | 'font'>;
+
+function drawBarMark(
+  canvas: SkCanvas,
+  { height, paints, font }: MarkScene,
+  mark: Omit<BarMark, 'recordingMs'>,
+  x: number,
+): void {
   'worklet';
   const { label, isSyncPoint, isSelected } = mark;
   const width = isSelected ? 3 : 1.5;
@@ -97,5 +108,25 @@ export function drawWaveformOverview(canvas: SkCanvas, scene: OverviewScene): vo
   }
   for (const { recordingMs, isSyncPoint } of marks) {
     if (isSyncPoint) canvas.drawCircle((recordingMs * width) / (levels.length * LEVEL_DURATION_MS), 3, 3, paints.point);
+  }
+}
+
+/** Draws a stylised recording of a few bars, each with a sync point. */
+export function drawWaveformIllustration(canvas: SkCanvas, scene: MarkScene): void {
+  const { width, height, paints } = scene;
+  const beatsPerBar = ILLUSTRATION_BEAT_LEVELS.length;
+  const columnsPerBeat = Math.round(width / (ILLUSTRATION_BAR_COUNT * beatsPerBar * ILLUSTRATION_COLUMN_WIDTH));
+  const barWidth = width / ILLUSTRATION_BAR_COUNT;
+  const columnWidth = barWidth / (beatsPerBar * columnsPerBeat);
+  for (let column = 0; column < ILLUSTRATION_BAR_COUNT * beatsPerBar * columnsPerBeat; column++) {
+    const beatLevel = ILLUSTRATION_BEAT_LEVELS[Math.floor(column / columnsPerBeat) % beatsPerBar];
+    const decay = Math.exp((-1.8 * (column % columnsPerBeat)) / columnsPerBeat);
+    const columnHeight = beatLevel * decay * (height - LABEL_HEIGHT - 8);
+    const x = (column + 0.5) * columnWidth;
+    const rect = { x, y: (height + LABEL_HEIGHT - columnHeight) / 2, width: columnWidth / 2, height: columnHeight };
+    drawRoundedRect(canvas, rect, columnWidth / 4, paints.upcoming);
+  }
+  for (let bar = 0; bar < ILLUSTRATION_BAR_COUNT; bar++) {
+    drawBarMark(canvas, scene, { label: `${bar + 1}`, isSyncPoint: true, isSelected: false }, bar * barWidth + 1);
   }
 }

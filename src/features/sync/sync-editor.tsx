@@ -1,9 +1,11 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
+import { navigateBack } from '@/components/ui/navigate-back';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { buildRecordingMap, convertToRecordingMs } from '@/lib/audio/recording-map';
@@ -45,10 +47,10 @@ function describeStep(hasPoints: boolean, isPlaying: boolean, barLabel: string):
         };
   }
   return isPlaying
-    ? { title: 'Tap on beat 1', message: 'Tap here or hit any drum, on the first beat of a bar only.' }
+    ? { title: 'Tap on beat 1', message: 'Tap here or hit any drum, once a bar.' }
     : {
         title: 'Play, and tap along',
-        message: 'Tap on beat 1 wherever the band drifts from the bar lines. Changes are saved as you go.',
+        message: 'Tap on beat 1 wherever the band drifts.',
       };
 }
 
@@ -175,7 +177,9 @@ export function SyncEditor(props: SyncEditorProps): ReactElement {
           onMovePoint={(recordingMs) => actions.setPoint(selectedIndex, recordingMs)}
           onRemovePoint={() => actions.removePoint(selectedIndex)}
         />
-        <TapPad isActive={isPlaying} {...describeStep(hasPoints, isPlaying, barLabel)} onTap={handleTap} />
+        <TapPad isActive={isPlaying} {...describeStep(hasPoints, isPlaying, barLabel)} onTap={handleTap}>
+          {hasPoints && !isPlaying && <Button label="Done" variant="secondary" onPress={navigateBack} />}
+        </TapPad>
       </YStack>
     </>
   );

@@ -1,6 +1,6 @@
 import { YStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { presentUndoToast } from '@/components/ui/toast-store';
 import { FORM_MAX_WIDTH, SPACING } from '@/constants/layout';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getBaseName } from '@/lib/file-path';
 import type { LibraryItem } from '@/lib/library/library-item';
 import { ItemStatusScreen } from '@/player/item-status-screen';
@@ -23,6 +24,7 @@ import {
   useRecordingChoice,
 } from '@/stores/score-recordings-store';
 
+import { AttachGuide } from './attach-guide';
 import { AudioPicker } from './audio-picker';
 import { SyncEditor } from './sync-editor';
 
@@ -71,16 +73,41 @@ function ScoreSync({ file }: { file: ScoreFile }): ReactElement {
   return (
     <PlayerFrame>
       <PlayerHeader title="Attach a recording" subtitle={item.title} />
-      <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
-        <YStack alignSelf="center" width="100%" maxWidth={FORM_MAX_WIDTH} paddingTop={SPACING.sm} gap={SPACING.lg}>
-          {problem !== null && (
-            <Notice tone="warning" message={problem}>
-              {state.status === 'cancelled' && <Chip label="Load audio" onPress={audio.reloadAudio} />}
-            </Notice>
-          )}
-          {sourceItem && state.status === 'loading' ? <AudioStatus audio={audio} /> : picker}
-        </YStack>
-      </ScrollView>
+      <PickerLayout>
+        {' '}
+        {problem !== null && (
+          <Notice tone="warning" message={problem}>
+            {state.status === 'cancelled' && <Chip label="Load audio" onPress={audio.reloadAudio} />}
+          </Notice>
+        )}
+        {sourceItem && state.status === 'loading' ? <AudioStatus audio={audio} /> : picker}
+      </PickerLayout>{' '}
     </PlayerFrame>
+  );
+}
+
+/** Puts the guide beside `children` in landscape, and above them in portrait. */
+function PickerLayout({ children }: { children: ReactNode }): ReactElement {
+  const { width, height } = useWindowLayout();
+  const isLandscape = width > height;
+  const columnFlex = isLandscape ? 1 : undefined;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+      <YStack
+        flexDirection={isLandscape ? 'row' : 'column'}
+        alignSelf="center"
+        width="100%"
+        maxWidth={isLandscape ? undefined : FORM_MAX_WIDTH}
+        paddingTop={SPACING.sm}
+        gap={SPACING.lg}
+      >
+        <YStack flex={columnFlex}>
+          <AttachGuide />
+        </YStack>
+        <YStack flex={columnFlex} gap={SPACING.lg}>
+          {children}
+        </YStack>
+      </YStack>
+    </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { YStack } from '@tamagui/stacks';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
@@ -16,10 +16,17 @@ import { useSettingsStore } from '@/stores/settings-store';
 const FLASH_OPACITY = 0.35;
 const FLASH_DURATION_MS = 250;
 
-type TapPadProps = { isActive: boolean; title: string; message: string; onTap: (input: InputTime) => void };
+type TapPadProps = {
+  isActive: boolean;
+  title: string;
+  message: string;
+  onTap: (input: InputTime) => void;
+  /** A button after the text, for the inactive pad. */
+  children?: ReactNode;
+};
 
 /** Shows the next step. While it is active, it reports each touch on it and each hit on a kit. */
-export function TapPad({ isActive, title, message, onTap }: TapPadProps): ReactElement {
+export function TapPad({ isActive, title, message, onTap, children }: TapPadProps): ReactElement {
   const colors = useColors();
   const { isShort } = useWindowLayout();
   const touchLatencyMs = useSettingsStore((settings) => settings.touchLatencyMs);
@@ -40,7 +47,8 @@ export function TapPad({ isActive, title, message, onTap }: TapPadProps): ReactE
       flex={1}
       alignItems="center"
       justifyContent="center"
-      gap={SPACING.xs}
+      flexDirection={isShort ? 'row' : 'column'}
+      gap={SPACING.md}
       paddingHorizontal={SPACING.lg}
       overflow="hidden"
       borderRadius={RADIUS.xl}
@@ -49,14 +57,20 @@ export function TapPad({ isActive, title, message, onTap }: TapPadProps): ReactE
       backgroundColor={isActive ? colors.primaryTint : colors.surface}
     >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.primary }, flashStyle]} />
-      {!isShort && <Icon name={isActive ? 'hand-left' : 'pulse'} size={32} color={colors.primary} />}
-      <Text variant={isShort ? 'card' : 'section'} align="center">
-        {title}
-      </Text>
-      <Text variant="caption" isMuted align="center">
-        {message}
-      </Text>
-      <TouchSurface onTouch={({ timestampMs }) => handleTap({ timestampMs, latencyMs: touchLatencyMs })} />
+      <YStack alignItems="center" gap={SPACING.xs} flex={isShort ? 1 : undefined}>
+        {!isShort && !children && <Icon name={isActive ? 'hand-left' : 'pulse'} size={32} color={colors.primary} />}
+        <Text variant={isShort ? 'card' : 'section'} align="center">
+          {title}
+        </Text>
+        <Text variant="caption" isMuted align="center">
+          {message}
+        </Text>
+      </YStack>
+      {isActive ? (
+        <TouchSurface onTouch={({ timestampMs }) => handleTap({ timestampMs, latencyMs: touchLatencyMs })} />
+      ) : (
+        children
+      )}
     </YStack>
   );
 }

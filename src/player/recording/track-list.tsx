@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
 import { Artwork } from '@/components/ui/artwork';
+import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { TextField } from '@/components/ui/text-field';
+import { useColors } from '@/hooks/use-colors';
 import { formatCount } from '@/lib/format-text';
 import type { LibraryItem } from '@/lib/library/library-item';
 import { searchItems } from '@/lib/library/query-items';
@@ -54,13 +56,16 @@ export function TrackList({ groups, selectedId, onChoose }: TrackListProps): Rea
 
 function TrackRow({ item, selectedId, onChoose }: TrackChoiceProps & { item: LibraryItem }): ReactElement {
   const { id, title, parseError } = item;
+  const colors = useColors();
+  const isSelected = id === selectedId;
   const coverUri = useCoverUri(item);
   return (
     <Row
       title={title}
       subtitle={describeTrack(item)}
       leading={<Artwork seed={title} uri={coverUri} icon={parseError ? 'alert-circle' : undefined} size={40} />}
-      isSelected={id === selectedId}
+      trailing={!isSelected && !parseError && <Icon name="chevron-forward" size={18} color={colors.labelMuted} />}
+      isSelected={isSelected}
       onPress={parseError ? undefined : () => onChoose(item)}
     />
   );

@@ -115,6 +115,14 @@ test('the player follows tapped downbeats', async () => {
   expect(bars.slice(0, 3).map(({ startMs }) => Math.round(startMs + offsetMs))).toEqual([1000, 3200, 5300]);
 });
 
+test('Done returns to the score with the sync points', async () => {
+  await attachSyncedAudio(1000);
+  await pressButton('Done');
+  await advanceTime(SCREEN_TRANSITION_MS);
+  expect(screen.queryByText('Sync points')).toBeNull();
+  expect(getActiveSession().score.offsetMs).toBeCloseTo(1000, 0);
+});
+
 test('a tap is placed earlier by the calibrated latency', async () => {
   const services = await attachSuggestedAudio();
   act(() => updateSettings({ touchLatencyMs: 150 }));
