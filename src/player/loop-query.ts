@@ -7,7 +7,7 @@ export function formatLoopQuery({ range, rate }: PracticeLoop): string {
   return `startBar=${range.startBar}&endBar=${range.endBar}&rate=${rate}`;
 }
 
-/** Returns the loop that the current route opens its exercise with, or null without one. */
+/** Returns the loop that the current route opens its player with, or null without one. */
 export function useRequestedLoop(): PracticeLoop | null {
   const { startBar, endBar, rate } = useLocalSearchParams<{ startBar?: string; endBar?: string; rate?: string }>();
   if (!startBar || !endBar) return null;

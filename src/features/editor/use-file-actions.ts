@@ -6,6 +6,7 @@ import { useServices } from '@/hooks/use-services';
 import { getBaseName } from '@/lib/file-path';
 import { type Groove, hasNotes } from '@/lib/groove/groove';
 import { getItemId } from '@/lib/library/library-item';
+import { formatLoopQuery } from '@/player/loop-query';
 import type { SavedFile } from '@/storage/definitions/groove-draft';
 import { useDraftLoadStore, useGrooveDraftStore } from '@/stores/grooves/groove-draft-store';
 import { exportGrooveMidi, saveGroove, type WriteResult } from '@/stores/grooves/groove-files';
@@ -21,8 +22,10 @@ export type FileActions = {
   exportMidi: () => void;
 };
 
-function openSheetPlayer({ path }: SavedFile): void {
-  router.replace(`/play/sheet/${getItemId(path)}`);
+/** The groove loops there as it does in the editor, because one pass of a bar ends within seconds. */
+function openSheetPlayer({ path }: SavedFile, { bars }: Groove): void {
+  const loopQuery = formatLoopQuery({ range: { startBar: 0, endBar: bars.length }, rate: 1 });
+  router.replace(`/play/sheet/${getItemId(path)}?${loopQuery}`);
 }
 
 /** Each action reports its outcome in a toast, and does nothing while another one is writing. */
@@ -44,7 +47,7 @@ export function useFileActions(): FileActions {
     else presentToast(result.message);
   }
 
-  function writeDraft(onSaved: (file: SavedFile) => void): void {
+  function writeDraft(onSaved: (file: SavedFile, groove: Groove) => void): void {
     const { groove, file: previousFile } = useGrooveDraftStore.getState();
     const { loadCount } = useDraftLoadStore.getState();
     void runWrite(
@@ -53,7 +56,7 @@ export function useFileActions(): FileActions {
       ({ file, isCopy }) => {
         const isSameDraft = useDraftLoadStore.getState().loadCount === loadCount;
         if (isSameDraft) useGrooveDraftStore.setState({ file, hasUnsavedChanges: getGroove() !== groove });
-        onSaved(file);
+        onSaved(file, groove);
         if (isCopy)
           presentToast(`The file changed outside Stickwork, so yours is saved as “${getBaseName(file.path)}”.`);
       },
@@ -68,7 +71,7 @@ export function useFileActions(): FileActions {
       void runWrite(
         groove,
         () => saveGroove(fileStore, groove, null),
-        ({ file }) => openSheetPlayer(file),
+        ({ file }) => openSheetPlayer(file, groove),
       ),
     exportMidi: () =>
       void runWrite(

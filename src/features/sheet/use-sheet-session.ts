@@ -5,6 +5,7 @@ import { getPartReference } from '@/lib/progress/part-reference';
 import { markAutomaticNotes } from '@/lib/score/automatic-notes';
 import { addOtherDrumsTrack } from '@/lib/score/drum-backing';
 import type { DrumPart } from '@/lib/score/score';
+import { useRequestedLoop } from '@/player/loop-query';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useFeedback } from '@/player/session/use-feedback';
 import { usePracticeSession } from '@/player/session/use-practice-session';
@@ -39,10 +40,18 @@ export function useSheetSession(sheet: SheetDocument, recordingSettings?: Record
   );
   // A run is sight-read only when the mode was on for every note of it.
   const isRunSightRead = useRef(true);
+  const requestedLoop = useRequestedLoop();
   const session = usePracticeSession({
     score: playedScore,
     notes,
-    initialPlayback: getSheetFile(storageKey),
+    initialPlayback: {
+      ...getSheetFile(storageKey),
+      ...(requestedLoop && {
+        loop: requestedLoop.range,
+        rate: requestedLoop.rate,
+        barIndex: requestedLoop.range.startBar,
+      }),
+    },
     settings,
   });
   const recorder = useRunRecorder(session, (result) => ({

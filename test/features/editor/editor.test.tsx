@@ -7,7 +7,14 @@ import { useGrooveDraftStore } from '@/stores/grooves/groove-draft-store';
 
 import { listRowTicks } from '../../support/grooves';
 import { playAllNotes } from '../../support/play-pads';
-import { advanceTime, pressButton, pressControl, renderApp, restartApp } from '../../support/render-app';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  revealControls,
+} from '../../support/render-app';
 
 const START_DELAY_MS = 100;
 const EDITOR_BEAT_MS = 60_000 / 90;
@@ -159,6 +166,17 @@ test('a starter groove can be practised as it is', async () => {
   expect(useActiveSessionStore.getState().session.notes).toHaveLength(13);
 });
 
+test('a groove that is practised loops', async () => {
+  await renderApp('/play/editor');
+  await pressControl('checkbox', 'Kick, beat 1, step 1');
+  await pressButton('Duplicate bar');
+  await pressButton('Groove menu');
+  await pressButton(/^Practise/);
+  await advanceTime(500);
+  expect(screen.getByRole('button', { name: 'Clear loop' })).toBeOnTheScreen();
+  expect(useActiveSessionStore.getState().session.getState().loop).toEqual({ startBar: 0, endBar: 2 });
+});
+
 test('a run of a saved groove has a take', async () => {
   await renderApp('/play/editor');
   await pressButton('Starter grooves');
@@ -166,6 +184,10 @@ test('a run of a saved groove has a take', async () => {
   await advanceTime(500);
   await pressButton('Play');
   await playAllNotes();
+  await pressButton('Pause');
+  await revealControls();
+  await pressButton('Finish');
+  await advanceTime(1500);
   await pressButton('Review this take');
   await advanceTime(500);
   expect(screen.getByText('Review · 100 % accuracy')).toBeOnTheScreen();
