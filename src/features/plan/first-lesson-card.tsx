@@ -11,6 +11,7 @@ import { buildLesson } from '@/lib/lessons/lessons';
 import { COURSE_OUTLINE } from '@/lib/progress/course-outline';
 import { getScoreDurationMs } from '@/lib/score/bars';
 import { NotationPreview } from '@/player/notation/notation-preview';
+import { KitControl } from '@/player/tools/kit-control';
 
 import { HeroCard, HeroHeading } from './hero-card';
 
@@ -38,6 +39,7 @@ export function FirstLessonCard(): ReactElement | null {
           <IconButton variant="primary" size={56} {...action} />
         )}
       </XStack>
+      <KitControl actions={[{ ...action, gesture: 'continue' }]} />
     </HeroCard>
   );
 }

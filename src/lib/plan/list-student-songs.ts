@@ -4,7 +4,7 @@ import { CLEAN_PASS_ACCURACY } from '../practice/speed-trainer';
 import { countDaysBetween, type DayKey, getDayKey } from '../progress/calendar-days';
 import type { RecentRun } from '../progress/recent-runs';
 
-/** A shorter run is a look at a song, not an attempt to learn it. */
+/** A shorter partial run is a look at a song, not an attempt to learn it. */
 const MIN_SONG_RUN_MS = 30_000;
 const MAX_SONG_RUN_AGE_DAYS = 7;
 
@@ -13,10 +13,11 @@ type PassageFile = { key: string; value: readonly PartPassages[] };
 
 /** Returns the song of `run` when the student recently played it with mistakes. */
 function getUncleanSong(run: RecentRun, todayKey: DayKey): StudentSong | null {
-  const { activity, accuracy, durationMs, endedAt } = run;
+  const { activity, accuracy, durationMs, endedAt, isPartial } = run;
   if ((activity.kind !== 'sheet' && activity.kind !== 'song') || activity.storageKey === null) return null;
   const isRecent = countDaysBetween(getDayKey(new Date(endedAt)), todayKey) <= MAX_SONG_RUN_AGE_DAYS;
-  if (!isRecent || durationMs < MIN_SONG_RUN_MS || accuracy === null || accuracy >= CLEAN_PASS_ACCURACY) return null;
+  const isAttempt = !isPartial || durationMs >= MIN_SONG_RUN_MS;
+  if (!isRecent || !isAttempt || accuracy === null || accuracy >= CLEAN_PASS_ACCURACY) return null;
   const partName = activity.kind === 'song' ? activity.difficulty : null;
   return { itemId: activity.itemId, storageKey: activity.storageKey, partName, passages: [] };
 }

@@ -124,6 +124,32 @@ test('a kit gesture on Home starts the plan', async () => {
   expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
 });
 
+test('a kit gesture on Home opens a new student’s first lesson', async () => {
+  const services = await renderAppWithKit('/');
+  await playKitGesture(services, 'continue');
+  expect(screen.getByRole('heading', { name: 'Meet the staff' })).toBeOnTheScreen();
+});
+
+test('a kit gesture in the results moves on to the next step', async () => {
+  const services = await renderAppWithKit('/plan');
+  await passLessons(8);
+  await pressButton(/Meet the snare.*Next in the course/);
+  await startKitReplay(services);
+  await pressButton('Play');
+  await waitForRunEnd();
+  await playKitGesture(services, 'continue');
+  expect(screen.getByText(/^Step 4 of/)).toBeOnTheScreen();
+});
+
+test('a short piece that was played through with mistakes joins the plan', async () => {
+  await renderSheetPlayer(SONG_BYTES);
+  await pressButton('Play');
+  await playAllNotes(() => 50);
+  await passLessons(1);
+  await act(async () => router.replace('/plan'));
+  expect(screen.getByRole('button', { name: /Hardest passage/ })).toBeOnTheScreen();
+});
+
 test('the next day starts a new plan', async () => {
   const services = await renderApp();
   await passLessons(8);
