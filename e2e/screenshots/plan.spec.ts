@@ -23,6 +23,11 @@ defineScreenshotTour(
     await getButton(page, 'See today’s plan').click();
     await captureScreen('plan');
 
+    await getButton(page, 'Start plan').last().click();
+    await getButton(page, 'Skip this step').waitFor();
+    await captureScreen('plan-rudiment');
+    await getButton(page, 'Close player').click();
+
     await getButton(page, /Next in the course/)
       .first()
       .click();

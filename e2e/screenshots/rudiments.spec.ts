@@ -32,6 +32,8 @@ defineScreenshotTour('rudiments', async (page, captureScreen) => {
   await captureScreen('rudiment-sticks');
 
   await getButton(page, 'Pause').click();
+  await captureScreen('rudiment-paused');
+
   await getButton(page, 'Finish').click();
   await captureScreen('rudiment-results');
 });

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/layout';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { FinishRunChip } from '@/player/finish-run-chip';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { TimingMeter } from '@/player/timing-meter';
 
@@ -24,7 +25,7 @@ export function CountersCard({ session, isBesideNotation }: CountersCardProps): 
         </YStack>
         <YStack flex={1}>
           <HandBalance session={session} />
-          <TimingMeter session={session} />
+          <MeterSlot session={session} />
         </YStack>
       </Card>
     );
@@ -39,8 +40,17 @@ export function CountersCard({ session, isBesideNotation }: CountersCardProps): 
     >
       <LiveCounters session={session} isCompact={!isTablet} />
       {!isShort && <HandBalance session={session} />}
-      <TimingMeter session={session} />
+      <MeterSlot session={session} />
     </Card>
+  );
+}
+
+/** The timing meter, which Finish replaces in a pause. Both fill one height, so the pads do not move. */
+function MeterSlot({ session }: { session: PracticeSession }): ReactElement {
+  return (
+    <YStack minHeight={TOUCH_TARGET_SIZE} justifyContent="flex-end">
+      <FinishRunChip session={session} fallback={<TimingMeter session={session} />} />
+    </YStack>
   );
 }
 

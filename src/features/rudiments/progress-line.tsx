@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { convertRateToBpm } from '@/lib/rudiments/build-rudiment-score';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { useSessionState } from '@/player/session/use-practice-session';
 
 import { useHandBalance, useLiveCounters } from './live-counters';
-import { convertRateToBpm } from './use-rudiment-session';
 
 /** The tempo, the hits and the hand balance, for which `RudimentStageBar` has no room. */
 export function ProgressLine({ session }: { session: PracticeSession }): ReactElement {

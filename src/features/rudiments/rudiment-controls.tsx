@@ -8,7 +8,8 @@ import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
+import { convertRateToBpm, RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
+import { usePlanStep } from '@/player/plan/use-plan-step';
 import { PlayButton } from '@/player/play-button';
 import { useSessionState } from '@/player/session/use-practice-session';
 import { SpeedTrainerChip } from '@/player/tools/speed-trainer-chip';
@@ -16,10 +17,9 @@ import type { SpeedTrainer } from '@/player/tools/use-speed-trainer';
 import { MAX_BPM, MIN_BPM } from '@/storage/definitions/rudiment-options';
 
 import { updateRudimentOptions, useRudimentOptionsStore } from './rudiment-options-store';
-import { convertRateToBpm } from './use-rudiment-session';
 
 const LABELLED_CHIPS_MIN_WIDTH = 960;
-const HEADER_CONTROLS_WIDTHS = { regular: 460, compact: 350 };
+const HEADER_CONTROLS_WIDTHS = { regular: 460, compact: 350, planStep: 290 };
 /** In a narrower header the tempo has no step buttons, which leaves room for the title. */
 const REGULAR_HEADER_MIN_WIDTH = 800;
 
@@ -41,7 +41,10 @@ export function RudimentControls({
     maximum: MAX_BPM,
     onChange: (value: number) => session.setRate(value / RUDIMENT_SCORE_BPM),
   };
-  const isCompact = isShort && width < REGULAR_HEADER_MIN_WIDTH;
+  // The plan sets the tempo, so its chip takes the header's room from the step buttons and the speed trainer.
+  const hasPlanChip = usePlanStep() !== null && isShort;
+  const isCompact = hasPlanChip || (isShort && width < REGULAR_HEADER_MIN_WIDTH);
+  const compactWidth = HEADER_CONTROLS_WIDTHS[hasPlanChip ? 'planStep' : 'compact'];
   const isSingleRow = isTablet || isShort;
   const slider = (
     <Slider label="Tempo" {...tempoProps} style={isSingleRow ? { flex: 1 } : { marginHorizontal: SPACING.md }} />
@@ -62,13 +65,13 @@ export function RudimentControls({
         isSelected={isMetronomeEnabled}
         onPress={() => updateRudimentOptions({ isMetronomeEnabled: !isMetronomeEnabled })}
       />
-      <SpeedTrainerChip trainer={trainer} isIconOnly={isIconOnly} onPress={onOpenTrainer} />
+      {!hasPlanChip && <SpeedTrainerChip trainer={trainer} isIconOnly={isIconOnly} onPress={onOpenTrainer} />}
     </>
   );
 
   if (isShort) {
     return (
-      <XStack width={HEADER_CONTROLS_WIDTHS[isCompact ? 'compact' : 'regular']} alignItems="center" gap={SPACING.sm}>
+      <XStack width={isCompact ? compactWidth : HEADER_CONTROLS_WIDTHS.regular} alignItems="center" gap={SPACING.sm}>
         {controls}
       </XStack>
     );

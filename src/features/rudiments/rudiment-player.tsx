@@ -8,7 +8,6 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
 import { getBestCleanBpm } from '@/lib/progress/rudiment-progress';
 import { getFasterTempo } from '@/lib/progress/run-record';
-import { RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
 import { RUDIMENT_FAMILIES } from '@/lib/rudiments/rudiment-patterns';
 import type { Rudiment } from '@/lib/rudiments/rudiments';
 import { KitDisconnectSheet } from '@/player/kit-disconnect-sheet';
@@ -21,9 +20,8 @@ import { MetronomeOptionRows } from '@/player/tools/metronome-option-rows';
 import { PlayerOptionRows } from '@/player/tools/player-option-rows';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
 import { usePlaybackGestures } from '@/player/tools/use-playback-gestures';
-import { type TempoScale, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
+import { RUDIMENT_TEMPO_SCALE, useSpeedTrainer } from '@/player/tools/use-speed-trainer';
 import { useOpenSheet } from '@/player/use-open-sheet';
-import { MAX_BPM, MIN_BPM } from '@/storage/definitions/rudiment-options';
 import { usePlayerOptionsStore } from '@/stores/player-options-store';
 import { useRudimentProgressStore } from '@/stores/progress/progress-stores';
 
@@ -35,7 +33,6 @@ import { RudimentStageBar } from './rudiment-stage-bar';
 import { useRudimentSession } from './use-rudiment-session';
 import { useRunPerTempo } from './use-run-per-tempo';
 
-const TEMPO_SCALE: TempoScale = { unit: 'BPM', writtenTempo: RUDIMENT_SCORE_BPM, minimum: MIN_BPM, maximum: MAX_BPM };
 const VIEWS = [
   { value: 'pad', label: 'Snare Pad' },
   { value: 'sticks', label: 'Sticks' },
@@ -49,11 +46,11 @@ export function RudimentPlayer({ rudiment }: { rudiment: Rudiment }): ReactEleme
   const { session, recorder } = useRudimentSession(rudiment);
   const { outcome } = recorder;
   const [openSheet, setOpenSheet] = useOpenSheet<'options' | 'trainer'>(session);
-  const trainer = useSpeedTrainer(session, TEMPO_SCALE, recorder.addCleanTempo);
+  const trainer = useSpeedTrainer(session, RUDIMENT_TEMPO_SCALE, recorder.addCleanTempo);
   useRunPerTempo(trainer);
   const bestCleanBpm = useRudimentProgressStore((progress) => getBestCleanBpm(progress, id));
   const recedingControls = useRecedingControls(session, { isEnabled: useIsKitConnected() });
-  const gestures = usePlaybackGestures(session, { tempoScale: TEMPO_SCALE });
+  const gestures = usePlaybackGestures(session, { tempoScale: RUDIMENT_TEMPO_SCALE });
   const isLowWindow = !isTablet && height < TALL_PHONE_MIN_HEIGHT;
   const closeSheet = (): void => setOpenSheet(null);
   const viewSwitch = (

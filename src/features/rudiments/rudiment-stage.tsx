@@ -7,7 +7,6 @@ import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { useWindowLayout, type WindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
 import { CountInOverlay } from '@/player/count-in-overlay';
-import { FinishRunChip } from '@/player/finish-run-chip';
 import { NotationStrip } from '@/player/notation/notation-strip';
 import { useFramePadding } from '@/player/player-frame';
 import type { PracticeSession } from '@/player/session/practice-session';
@@ -65,9 +64,6 @@ export function RudimentStage({ session, controls }: RudimentStageProps): ReactE
         {isKitConnected && (isTablet || isReceded) && <StrokeStrengthCard session={session} />}
         <View onLayout={handleLayout} style={styles.fill}>
           {size && (view === 'sticks' ? <SticksView session={session} size={size} /> : <SnarePadView size={size} />)}
-          <View style={styles.overlay}>
-            <FinishRunChip session={session} />
-          </View>
           {!isReceded && <CountInOverlay session={session} />}
         </View>
       </View>
@@ -75,14 +71,4 @@ export function RudimentStage({ session, controls }: RudimentStageProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  overlay: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: SPACING.sm,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

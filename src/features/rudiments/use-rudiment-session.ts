@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import { clamp } from '@/lib/math';
-import { buildRudimentScore, RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
+import { buildRudimentScore, convertRateToBpm, RUDIMENT_SCORE_BPM } from '@/lib/rudiments/build-rudiment-score';
 import type { Rudiment } from '@/lib/rudiments/rudiments';
 import type { PracticeSession } from '@/player/session/practice-session';
 import { usePracticeSession } from '@/player/session/use-practice-session';
@@ -13,10 +13,6 @@ import { usePlayerOptionsStore } from '@/stores/player-options-store';
 import { setResumeActivity } from '@/stores/resume-store';
 
 import { getLastBpm, setLastBpm, useRudimentOptionsStore } from './rudiment-options-store';
-
-export function convertRateToBpm(rate: number): number {
-  return Math.round(rate * RUDIMENT_SCORE_BPM);
-}
 
 function saveTempo({ id }: Rudiment, session: PracticeSession): void {
   const bpm = convertRateToBpm(session.getState().rate);
