@@ -35,7 +35,7 @@ export function listPassageAssignments({ songs, todayKey }: Student, minutes: nu
   );
   const newPassages = activeSongs.flatMap((song) =>
     song.passages.length === 0
-      ? assignPassage(song, null, 'new')
+      ? assignPassage(song, null, 'retry')
       : song.passages.filter(({ review }) => !review).map((passage) => assignPassage(song, passage, 'new')),
   );
   const reviews = sortByUrgency(duePassages, todayKey).map(({ song, passage, review }) =>
