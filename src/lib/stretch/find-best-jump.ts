@@ -67,9 +67,12 @@ function measureDifference(
 ): number {
   const pointCount = steps.length;
   let sum = 0;
+  // Without a JIT, the loop's condition costs as much as a point, so each pass adds two. `pointCount` is even.
   for (let point = 0; point < pointCount && sum <= limit; point++) {
-    const difference = pattern[point] - candidates[startIndex + steps[point]];
-    sum += difference * difference;
+    const first = pattern[point] - candidates[startIndex + steps[point]];
+    point++;
+    const second = pattern[point] - candidates[startIndex + steps[point]];
+    sum += first * first + second * second;
   }
   return sum;
 }
