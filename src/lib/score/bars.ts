@@ -1,6 +1,6 @@
 import { findFloorIndex } from '../binary-search';
 import type { Bar, BarRange, Meter, Score, TempoMap } from './score';
-import { convertTickToMs, getTempoAtTick } from './tempo-map';
+import { convertTickToMs, createTickConverter, getTempoAtTick } from './tempo-map';
 import { assertWithinLimit } from '../formats/parse-error';
 
 export type MeterEvent = Meter & { tick: number };
@@ -13,6 +13,7 @@ export function buildBars(tempoMap: TempoMap, meterEvents: readonly MeterEvent[]
   const events = meterEvents
     .filter(({ numerator, denominator }) => numerator > 0 && denominator > 0)
     .sort((first, second) => first.tick - second.tick);
+  const getTimeMs = createTickConverter(tempoMap);
   const bars: Bar[] = [];
   let meter: Meter = { numerator: 4, denominator: 4 };
   let eventIndex = 0;
@@ -22,7 +23,7 @@ export function buildBars(tempoMap: TempoMap, meterEvents: readonly MeterEvent[]
     while (eventIndex < events.length && events[eventIndex].tick <= startTick) meter = events[eventIndex++];
     const fullEndTick = startTick + Math.max(1, Math.round(getMeterTicks(meter, tempoMap.ticksPerQuarter)));
     const endTick = Math.min(fullEndTick, events[eventIndex]?.tick ?? Infinity);
-    const endMs = convertTickToMs(tempoMap, endTick);
+    const endMs = getTimeMs(endTick);
     bars.push({ numerator: meter.numerator, denominator: meter.denominator, startTick, endTick, startMs, endMs });
     assertWithinLimit('barCount', bars.length);
     startTick = endTick;
@@ -75,6 +76,20 @@ export function getPulseTimesMs(tempoMap: TempoMap, bar: Bar, subdivision = 1): 
 
 export function getBarIndexAtTick(bars: readonly Bar[], tick: number): number {
   return findFloorIndex(bars, tick, (bar) => bar.startTick);
+}
+
+/** Returns the equivalent of `getBarIndexAtTick` that searches only when a tick skips a bar or moves back. */
+export function createBarLocator(bars: readonly Bar[]): (tick: number) => number {
+  let index = 0;
+  let { startTick, endTick } = bars[0];
+  return (tick) => {
+    if (tick < startTick || tick >= endTick) {
+      const isInNextBar = tick >= endTick && tick < bars[index + 1]?.endTick;
+      index = isInNextBar ? index + 1 : getBarIndexAtTick(bars, tick);
+      ({ startTick, endTick } = bars[index]);
+    }
+    return index;
+  };
 }
 
 export function getBarIndexAtMs(bars: readonly Bar[], timeMs: number): number {

@@ -37,3 +37,24 @@ export function convertTickToMs(tempoMap: TempoMap, tick: number): number {
   const tempo = getTempoAtTick(tempoMap, tick);
   return tempo.timeMs + ((tick - tempo.tick) * 60000) / (tempo.bpm * tempoMap.ticksPerQuarter);
 }
+
+/**
+ * Returns the equivalent of `convertTickToMs` for ticks that mostly ascend. It searches only when a tick
+ * leaves the previous tempo segment, which matters when every note of a file is converted without a JIT.
+ */
+export function createTickConverter({ tempoChanges, ticksPerQuarter }: TempoMap): (tick: number) => number {
+  let startTick = 0;
+  let endTick = 0;
+  let startMs = 0;
+  let ticksPerMinute = 0;
+  return (tick) => {
+    if (tick < startTick || tick >= endTick) {
+      const index = findFloorIndex(tempoChanges, tick, (change) => change.tick);
+      startTick = tempoChanges[index].tick;
+      endTick = tempoChanges[index + 1]?.tick ?? Infinity;
+      startMs = tempoChanges[index].timeMs;
+      ticksPerMinute = tempoChanges[index].bpm * ticksPerQuarter;
+    }
+    return startMs + ((tick - startTick) * 60000) / ticksPerMinute;
+  };
+}

@@ -1,8 +1,8 @@
 import type { BackingNote, BackingTrack } from '../../score/score';
+import { createTickConverter } from '../../score/tempo-map';
 import type { Task } from '../../task';
 import type { ScoreGrid } from '../conductor';
 import { ITEMS_PER_STEP } from '../task-steps';
-import { createTickConverter } from '../tick-locator';
 import { type ChannelState, DEFAULT_VOLUME } from './channel-states';
 import type { NoteStream } from './read-sequence';
 
@@ -25,24 +25,28 @@ export function* buildBackingTracks(
   let stateIndex = 0;
   let stateEndTick = states[1]?.tick ?? Infinity;
 
-  for (let index = 0; index < notes.length; index++) {
-    if (index % ITEMS_PER_STEP === 0) yield index / notes.length;
-    const { tick, endTick = tick + grid.ticksPerQuarter, pitch, velocity, trackProgram } = notes[index];
-    while (tick >= stateEndTick) {
-      ({ program, volume } = states[++stateIndex]);
-      stateEndTick = states[stateIndex + 1]?.tick ?? Infinity;
+  for (let startIndex = 0; startIndex < notes.length; startIndex += ITEMS_PER_STEP) {
+    yield startIndex / notes.length;
+    const endIndex = Math.min(notes.length, startIndex + ITEMS_PER_STEP);
+    for (let index = startIndex; index < endIndex; index++) {
+      const { tick, endTick = tick + grid.ticksPerQuarter, pitch, velocity, trackProgram } = notes[index];
+      while (tick >= stateEndTick) {
+        ({ program, volume } = states[++stateIndex]);
+        stateEndTick = states[stateIndex + 1]?.tick ?? Infinity;
+      }
+      if (volume === 0) continue;
+      if (tick !== chordTick) {
+        chordTick = tick;
+        timeMs = getTimeMs(tick);
+      }
+      const scaledVelocity = volume === DEFAULT_VOLUME ? velocity : Math.ceil((velocity * volume) / DEFAULT_VOLUME);
+      (notesByProgram[trackProgram ?? program] ??= []).push({
+        timeMs,
+        durationMs: getTimeMs(endTick) - timeMs,
+        pitch,
+        velocity: scaledVelocity > 127 ? 127 : scaledVelocity,
+      });
     }
-    if (volume === 0) continue;
-    if (tick !== chordTick) {
-      chordTick = tick;
-      timeMs = getTimeMs(tick);
-    }
-    (notesByProgram[trackProgram ?? program] ??= []).push({
-      timeMs,
-      durationMs: getTimeMs(endTick) - timeMs,
-      pitch,
-      velocity: volume === DEFAULT_VOLUME ? velocity : Math.min(127, Math.ceil((velocity * volume) / DEFAULT_VOLUME)),
-    });
   }
   return notesByProgram.flatMap((programNotes, index) => ({
     name: getStreamName(stream),

@@ -1,16 +1,15 @@
 import { findLowerBound } from '../../binary-search';
+import { createBarLocator } from '../../score/bars';
 import { GENERAL_MIDI_KIT } from '../../score/general-midi';
 import type { NoteEvent, Ornament, PercussionNote } from '../../score/score';
+import { createTickConverter } from '../../score/tempo-map';
 import type { Task } from '../../task';
 import type { ScoreGrid } from '../conductor';
 import { ITEMS_PER_STEP } from '../task-steps';
-import { createBarLocator, createTickConverter } from '../tick-locator';
 import type { NoteMap } from './note-maps';
 import { findKitNote, getPitchShares } from './note-statistics';
-import type { NoteStream, PedalPosition } from './read-sequence';
+import type { NoteStream, PedalChange } from './read-sequence';
 
-/** Some modules report 90, not 127, for a fully closed pedal. */
-const CLOSED_PEDAL_POSITION = 75;
 const MINIMUM_CLOSED_SHARE = 0.05;
 
 export type MidiDrumPart = { name: string; notes: NoteEvent[]; percussionNotes: PercussionNote[] };
@@ -23,27 +22,30 @@ export function* buildDrumPart(stream: NoteStream, noteMap: NoteMap, grid: Score
   const pedalPitches = findPedalPitches(stream, noteMap);
   const part: MidiDrumPart = { name: stream.trackName, notes: [], percussionNotes: [] };
   const { notes } = stream;
-  for (let index = 0; index < notes.length; index++) {
-    if (index % ITEMS_PER_STEP === 0) yield index / notes.length;
-    const { tick, pitch, velocity } = notes[index];
-    const key = keys[pitch];
-    if (key === undefined) continue;
-    const timeMs = getTimeMs(tick);
-    const bar = getBarIndex(tick);
-    const kitNote = GENERAL_MIDI_KIT[key];
-    if (!kitNote) {
-      part.percussionNotes.push({ timeMs, tick, pitch: key, velocity, bar });
-      continue;
+  for (let startIndex = 0; startIndex < notes.length; startIndex += ITEMS_PER_STEP) {
+    yield startIndex / notes.length;
+    const endIndex = Math.min(notes.length, startIndex + ITEMS_PER_STEP);
+    for (let index = startIndex; index < endIndex; index++) {
+      const { tick, pitch, velocity } = notes[index];
+      const key = keys[pitch];
+      if (key === undefined) continue;
+      const timeMs = getTimeMs(tick);
+      const bar = getBarIndex(tick);
+      const kitNote = GENERAL_MIDI_KIT[key];
+      if (!kitNote) {
+        part.percussionNotes.push({ timeMs, tick, pitch: key, velocity, bar });
+        continue;
+      }
+      const note: NoteEvent = { timeMs, tick, lane: kitNote.lane, velocity, bar };
+      let { articulation } = kitNote;
+      if (pedalPitches?.has(pitch) && tick >= stream.pedalChanges[0].tick) {
+        articulation = isPedalClosed(stream.pedalChanges, tick) ? undefined : 'open';
+      }
+      if (articulation) note.articulation = articulation;
+      const ornament = ornaments?.[pitch];
+      if (ornament) addOrnament(note, ornament, getTimeMs(tick + grid.ticksPerQuarter / 4));
+      part.notes.push(note);
     }
-    const note: NoteEvent = { timeMs, tick, lane: kitNote.lane, velocity, bar };
-    let { articulation } = kitNote;
-    if (pedalPitches?.has(pitch) && tick >= stream.pedalPositions[0].tick) {
-      articulation = isPedalClosed(stream.pedalPositions, tick) ? undefined : 'open';
-    }
-    if (articulation) note.articulation = articulation;
-    const ornament = ornaments?.[pitch];
-    if (ornament) addOrnament(note, ornament, getTimeMs(tick + grid.ticksPerQuarter / 4));
-    part.notes.push(note);
   }
   return part;
 }
@@ -53,8 +55,8 @@ export function* buildDrumPart(stream: NoteStream, noteMap: NoteMap, grid: Score
  * has already applied its own threshold; when the pedal is closed for hardly any stroke, the controller was only
  * reset, or lags behind a moving pedal.
  */
-function findPedalPitches({ notes, pedalPositions }: NoteStream, noteMap: NoteMap): Set<number> | undefined {
-  if (pedalPositions.length === 0) return undefined;
+function findPedalPitches({ notes, pedalChanges }: NoteStream, noteMap: NoteMap): Set<number> | undefined {
+  if (pedalChanges.length === 0) return undefined;
   const stickPitches = getPitchShares([notes])
     .map(({ pitch }) => pitch)
     .filter((pitch) => {
@@ -63,14 +65,15 @@ function findPedalPitches({ notes, pedalPositions }: NoteStream, noteMap: NoteMa
     });
   const hasOneOpenness = new Set(stickPitches.map((pitch) => findKitNote(noteMap, pitch)?.articulation)).size === 1;
   const strokes = hasOneOpenness
-    ? notes.filter(({ pitch, tick }) => stickPitches.includes(pitch) && tick >= pedalPositions[0].tick)
+    ? notes.filter(({ pitch, tick }) => stickPitches.includes(pitch) && tick >= pedalChanges[0].tick)
     : [];
-  const closedCount = strokes.filter(({ tick }) => isPedalClosed(pedalPositions, tick)).length;
-  return new Set(closedCount > MINIMUM_CLOSED_SHARE * strokes.length ? stickPitches : noteMap.variableHihatPitches);
+  const closedCount = strokes.filter(({ tick }) => isPedalClosed(pedalChanges, tick)).length;
+  const pitches = closedCount > MINIMUM_CLOSED_SHARE * strokes.length ? stickPitches : noteMap.variableHihatPitches;
+  return pitches && new Set(pitches);
 }
 
-function isPedalClosed(positions: readonly PedalPosition[], tick: number): boolean {
-  return positions[findLowerBound(positions, tick + 1, (position) => position.tick) - 1].value >= CLOSED_PEDAL_POSITION;
+function isPedalClosed(changes: readonly PedalChange[], tick: number): boolean {
+  return changes[findLowerBound(changes, tick + 1, (change) => change.tick) - 1].isClosed;
 }
 
 /** A trigger note has no length, so a buzz lasts a sixteenth note. */

@@ -1,11 +1,9 @@
 import type { Task } from '../../task';
 import { ITEMS_PER_STEP } from '../task-steps';
-import { CHANNEL_COUNT, CONTROL_CHANGE, DRUM_CHANNEL, PROGRAM_CHANGE } from './midi-codes';
+import { CHANNEL_COUNT, DRUM_CHANNEL } from './midi-codes';
 
 export const DEFAULT_VOLUME = 100;
 
-const BANK_CONTROLLER = 0;
-const VOLUME_CONTROLLER = 7;
 const GM2_DRUM_BANK = 120;
 const GM2_MELODY_BANK = 121;
 const XG_DRUM_BANK = 127;
@@ -24,20 +22,6 @@ export type ChannelEvent =
 
 /** The settings of a channel from `tick` until its next state. */
 export type ChannelState = { tick: number; isDrum: boolean; bank: number | undefined; program: number; volume: number };
-
-/** Returns the event for a channel message that changes a `ChannelState`. */
-export function parseChannelMessage(
-  tick: number,
-  command: number,
-  channel: number,
-  data1: number,
-  data2: number,
-): ChannelEvent | undefined {
-  if (command === PROGRAM_CHANGE) return { tick, type: 'program', channel, value: data1 };
-  if (command !== CONTROL_CHANGE) return undefined;
-  if (data1 === BANK_CONTROLLER) return { tick, type: 'bank', channel, value: data2 };
-  return data1 === VOLUME_CONTROLLER ? { tick, type: 'volume', channel, value: data2 } : undefined;
-}
 
 /** Returns the event for a SysEx message that changes a `ChannelState`. */
 export function parseSysex(tick: number, payload: Uint8Array): ChannelEvent | undefined {

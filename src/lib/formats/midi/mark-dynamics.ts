@@ -24,11 +24,14 @@ export function* markDynamics(notes: readonly NoteEvent[]): Task<void> {
   for (const lane of MARKED_LANES) {
     lanes[lane] = { histogram: new Array<number>(VELOCITY_COUNT).fill(0), ghostVelocity: 0, accentVelocity: 0 };
   }
-  for (let index = 0; index < notes.length; index++) {
-    if (index % ITEMS_PER_STEP === 0) yield (0.5 * index) / notes.length;
-    const { lane, articulation, velocity } = notes[index];
-    const dynamics = lanes[lane];
-    if (dynamics && !articulation) dynamics.histogram[velocity]++;
+  for (let startIndex = 0; startIndex < notes.length; startIndex += ITEMS_PER_STEP) {
+    yield (0.5 * startIndex) / notes.length;
+    const endIndex = Math.min(notes.length, startIndex + ITEMS_PER_STEP);
+    for (let index = startIndex; index < endIndex; index++) {
+      const note = notes[index];
+      const dynamics = lanes[note.lane];
+      if (dynamics && !note.articulation) dynamics.histogram[note.velocity]++;
+    }
   }
 
   if (lanes.snare) {
@@ -40,15 +43,18 @@ export function* markDynamics(notes: readonly NoteEvent[]): Task<void> {
     dynamics.accentVelocity = Math.max(MINIMUM_ACCENT_VELOCITY, medianVelocity + ACCENT_MARGIN);
   }
 
-  for (let index = 0; index < notes.length; index++) {
-    if (index % ITEMS_PER_STEP === 0) yield 0.5 + (0.5 * index) / notes.length;
-    const note = notes[index];
-    const { velocity } = note;
-    if (velocity > MAXIMUM_GHOST_VELOCITY && velocity < MINIMUM_ACCENT_VELOCITY) continue;
-    const dynamics = lanes[note.lane];
-    if (!dynamics || note.articulation) continue;
-    if (velocity <= dynamics.ghostVelocity) note.dynamic = 'ghost';
-    else if (velocity >= dynamics.accentVelocity) note.dynamic = 'accent';
+  for (let startIndex = 0; startIndex < notes.length; startIndex += ITEMS_PER_STEP) {
+    yield 0.5 + (0.5 * startIndex) / notes.length;
+    const endIndex = Math.min(notes.length, startIndex + ITEMS_PER_STEP);
+    for (let index = startIndex; index < endIndex; index++) {
+      const note = notes[index];
+      const { velocity } = note;
+      if (velocity > MAXIMUM_GHOST_VELOCITY && velocity < MINIMUM_ACCENT_VELOCITY) continue;
+      const dynamics = lanes[note.lane];
+      if (!dynamics || note.articulation) continue;
+      if (velocity <= dynamics.ghostVelocity) note.dynamic = 'ghost';
+      else if (velocity >= dynamics.accentVelocity) note.dynamic = 'accent';
+    }
   }
 }
 

@@ -21,7 +21,9 @@ export const META_TYPES = {
 } as const;
 
 /** The controller that carries the position of the hi-hat pedal. */
+export const BANK_CONTROLLER = 0;
 export const FOOT_CONTROLLER = 4;
+export const VOLUME_CONTROLLER = 7;
 
 export const PITCH_COUNT = 128;
 export const CHANNEL_COUNT = 16;

@@ -2,6 +2,7 @@ import type { Task } from '../../task';
 import { ParseError } from '../parse-error';
 import {
   CHANNEL_PRESSURE,
+  CONTROL_CHANGE,
   META,
   META_TYPES,
   NOTE_OFF,
@@ -20,8 +21,8 @@ const SYSTEM_DATA_BYTES: Partial<Record<number, number>> = { 0xf1: 1, 0xf2: 2, 0
 export type MidiEventHandlers = {
   /** A note-off has `velocity` 0. */
   onNote?: (tick: number, pitch: number, velocity: number, channel: number) => void;
-  /** Receives every channel message other than a note. */
-  onChannelMessage?: (tick: number, command: number, channel: number, data1: number, data2: number) => void;
+  onController?: (tick: number, controller: number, value: number, channel: number) => void;
+  onProgram?: (tick: number, program: number, channel: number) => void;
   onMeta?: (tick: number, type: number, payload: Uint8Array) => void;
   /** `payload` starts with the manufacturer id. */
   onSysex?: (tick: number, payload: Uint8Array) => void;
@@ -64,7 +65,7 @@ export class MidiEventReader {
   private readEventsBefore(endOffset: number): void {
     const { bytes } = this;
     const { length } = bytes;
-    const { onNote = ignoreEvent, onChannelMessage = ignoreEvent } = this.handlers;
+    const { onNote = ignoreEvent, onController = ignoreEvent, onProgram = ignoreEvent } = this.handlers;
     let { offset, tick, command, channel } = this;
     while (offset < endOffset) {
       const deltaTicks = bytes[offset++];
@@ -99,11 +100,17 @@ export class MidiEventReader {
         if (offset > length) break;
         // Some editors write velocities over 127.
         onNote(tick, data1, velocity > 0x7f ? 0x7f : velocity, channel);
-      } else {
-        const data2 = command === PROGRAM_CHANGE || command === CHANNEL_PRESSURE ? 0 : bytes[offset++];
+      } else if (command === CONTROL_CHANGE) {
+        const value = bytes[offset++];
         if (offset > length) break;
+        onController(tick, data1, value > 0x7f ? 0x7f : value, channel);
+      } else if (command === PROGRAM_CHANGE) {
+        if (offset > length) break;
+        onProgram(tick, data1, channel);
+      } else if (command !== CHANNEL_PRESSURE) {
+        // Pitch bend and key pressure have a second data byte.
+        if (++offset > length) break;
         if (command === NO_COMMAND) throw new ParseError('corrupt', `event before offset ${offset} has no status byte`);
-        onChannelMessage(tick, command, channel, data1, data2 > 0x7f ? 0x7f : data2);
       }
     }
     if (offset > length) throw this.createTruncatedError(offset);

@@ -65,7 +65,7 @@ function describeReading(streams: SplitStreams, ticksPerQuarter: number, options
       ticksPerQuarter,
       trackNames: drumStreams.map(({ instrumentName }) => instrumentName).join(' '),
       selectsPrograms: pitchedStreams.some(({ notes }) => notes[0].trackProgram),
-      hasPedalController: drumStreams.some(({ pedalPositions }) => pedalPositions.length > 1),
+      hasPedalController: drumStreams.some(({ pedalMessageCount }) => pedalMessageCount > 1),
     },
   );
   return {

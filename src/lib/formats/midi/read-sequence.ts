@@ -2,18 +2,22 @@ import type { Task } from '../../task';
 import { Conductor } from '../conductor';
 import { assertWithinLimit } from '../parse-error';
 import { mapTasks, scaleProgress } from '../task-steps';
-import {
-  buildChannelStates,
-  parseChannelMessage,
-  parseSysex,
-  type ChannelEvent,
-  type ChannelState,
-} from './channel-states';
+import { buildChannelStates, parseSysex, type ChannelEvent, type ChannelState } from './channel-states';
 import { mergeByTick } from './merge-by-tick';
 import { addTimingEvent, decodeMetaText } from './meta-events';
-import { CHANNEL_COUNT, CONTROL_CHANGE, FOOT_CONTROLLER, META_TYPES, PITCH_COUNT, PROGRAM_CHANGE } from './midi-codes';
+import {
+  BANK_CONTROLLER,
+  CHANNEL_COUNT,
+  FOOT_CONTROLLER,
+  META_TYPES,
+  PITCH_COUNT,
+  VOLUME_CONTROLLER,
+} from './midi-codes';
 import { MidiEventReader, type MidiEventHandlers } from './midi-event-reader';
 import type { MidiFile } from './midi-file';
+
+/** Controller 4 runs from 0 (open) to 127 (closed). Some modules report 90 for a fully closed pedal. */
+const CLOSED_PEDAL_POSITION = 75;
 
 export type MidiNote = {
   tick: number;
@@ -27,8 +31,8 @@ export type MidiNote = {
   holdCount: number;
 };
 
-/** A value of controller 4, from 0 (open) to 127 (closed). */
-export type PedalPosition = { tick: number; value: number };
+/** The first message of controller 4, or one that moves the hi-hat pedal across `CLOSED_PEDAL_POSITION`. */
+export type PedalChange = { tick: number; isClosed: boolean };
 
 /** The notes of one track on one channel. */
 export type NoteStream = {
@@ -39,7 +43,8 @@ export type NoteStream = {
   instrumentName: string;
   channel: number;
   notes: MidiNote[];
-  pedalPositions: PedalPosition[];
+  pedalChanges: PedalChange[];
+  pedalMessageCount: number;
 };
 
 export type MidiSequence = {
@@ -54,9 +59,10 @@ export type MidiSequence = {
 type Track = { name: string; streams: NoteStream[]; channelEvents: ChannelEvent[] };
 
 /** What one track has played on one channel so far. */
-type TrackChannel = Pick<NoteStream, 'notes' | 'pedalPositions'> & {
+type TrackChannel = Pick<NoteStream, 'notes' | 'pedalChanges' | 'pedalMessageCount'> & {
   lastNoteByPitch: (MidiNote | undefined)[];
   program: number | undefined;
+  isPedalClosed: boolean | undefined;
 };
 
 /** The state that carries from one track to the next. */
@@ -97,7 +103,14 @@ function getSequenceName(tracks: readonly Track[], isSequential: boolean): strin
 
 function createTrackChannel(): TrackChannel {
   const lastNoteByPitch = new Array<MidiNote | undefined>(PITCH_COUNT).fill(undefined);
-  return { notes: [], pedalPositions: [], lastNoteByPitch, program: undefined };
+  return {
+    notes: [],
+    pedalChanges: [],
+    pedalMessageCount: 0,
+    lastNoteByPitch,
+    program: undefined,
+    isPedalClosed: undefined,
+  };
 }
 
 function* readTrack(chunk: Uint8Array, trackIndex: number, context: ReadContext): Task<Track> {
@@ -124,14 +137,22 @@ function* readTrack(chunk: Uint8Array, trackIndex: number, context: ReadContext)
         previous.endTick = tick;
       }
     },
-    onChannelMessage(tick, command, channel, data1, data2) {
-      if (command === CONTROL_CHANGE && data1 === FOOT_CONTROLLER) {
-        (channels[channel] ??= createTrackChannel()).pedalPositions.push({ tick, value: data2 });
-        return;
+    onController(tick, controller, value, channel) {
+      if (controller === FOOT_CONTROLLER) {
+        const trackChannel = (channels[channel] ??= createTrackChannel());
+        const isClosed = value >= CLOSED_PEDAL_POSITION;
+        if (isClosed !== trackChannel.isPedalClosed) trackChannel.pedalChanges.push({ tick, isClosed });
+        trackChannel.isPedalClosed = isClosed;
+        trackChannel.pedalMessageCount++;
+      } else if (controller === VOLUME_CONTROLLER) {
+        channelEvents.push({ tick, type: 'volume', channel, value });
+      } else if (controller === BANK_CONTROLLER) {
+        channelEvents.push({ tick, type: 'bank', channel, value });
       }
-      if (command === PROGRAM_CHANGE) (channels[channel] ??= createTrackChannel()).program = data1;
-      const event = parseChannelMessage(tick, command, channel, data1, data2);
-      if (event) channelEvents.push(event);
+    },
+    onProgram(tick, program, channel) {
+      (channels[channel] ??= createTrackChannel()).program = program;
+      channelEvents.push({ tick, type: 'program', channel, value: program });
     },
     onSysex(tick, payload) {
       const event = parseSysex(tick, payload);
@@ -154,7 +175,7 @@ function* readTrack(chunk: Uint8Array, trackIndex: number, context: ReadContext)
   const { noteCount, channelEventCount } = context;
   for (const progress of reader.readAllEvents()) {
     context.noteCount = channels.reduce((sum, { notes }) => sum + notes.length, noteCount);
-    const pedalCount = channels.reduce((sum, { pedalPositions }) => sum + pedalPositions.length, 0);
+    const pedalCount = channels.reduce((sum, { pedalMessageCount }) => sum + pedalMessageCount, 0);
     context.channelEventCount = channelEventCount + channelEvents.length + pedalCount;
     assertWithinLimit('noteCount', Math.max(context.noteCount, context.channelEventCount));
     yield progress;
@@ -163,13 +184,14 @@ function* readTrack(chunk: Uint8Array, trackIndex: number, context: ReadContext)
 
   const hasOneChannel = channels.filter(({ notes }) => notes.length > 0).length === 1;
   const streams = channels
-    .flatMap(({ notes, pedalPositions }, channel): NoteStream => ({
+    .flatMap(({ notes, pedalChanges, pedalMessageCount }, channel): NoteStream => ({
       id: trackIndex * CHANNEL_COUNT + channel,
       trackName: name,
       instrumentName: hasOneChannel ? `${name} ${instrumentName}` : '',
       channel,
       notes,
-      pedalPositions,
+      pedalChanges,
+      pedalMessageCount,
     }))
     .filter(({ notes }) => notes.length > 0);
   return { name, streams, channelEvents };

@@ -1,12 +1,12 @@
 import { findLowerBound } from '../../binary-search';
+import { createBarLocator } from '../../score/bars';
 import type { LaneId } from '../../score/lanes';
 import type { NoteEvent, Score } from '../../score/score';
-import { convertTickToMs } from '../../score/tempo-map';
+import { convertTickToMs, createTickConverter } from '../../score/tempo-map';
 import type { Task } from '../../task';
 import type { ScoreGrid } from '../conductor';
 import { assertWithinLimit, ParseError } from '../parse-error';
 import { ITEMS_PER_STEP, mapTasks } from '../task-steps';
-import { createBarLocator, createTickConverter } from '../tick-locator';
 import { DOUBLE_KICK, isSustain, KICK, type Chart, type DrumTrack, type RollPhrase, type TickSpan } from './chart';
 import { createLaneMapper, getDrumType, type LaneMapper } from './lane-mapping';
 import type { Metadata } from './metadata';

@@ -1,13 +1,13 @@
 import type { Timeline } from './build-timeline';
 import { getVelocity } from './get-velocity';
 import { type BeatVisitor, getStrokeCount, visitBeats } from './visit-beats';
+import { type Automation, DEFAULT_VOLUME, type WrittenNote, type WrittenTrack } from './written-score';
 import { findLowerBound } from '../../binary-search';
 import { clamp } from '../../math';
 import type { BackingNote, BackingTrack, TempoMap } from '../../score/score';
 import { sortByTime } from '../../score/sort-by-time';
+import { createTickConverter } from '../../score/tempo-map';
 import type { Task } from '../../task';
-import { createTickConverter } from '../tick-locator';
-import { type Automation, DEFAULT_VOLUME, type WrittenNote, type WrittenTrack } from './written-score';
 
 const MAX_MIDI_VALUE = 127;
 const GRACE_NOTE_MS = 50;

@@ -1,13 +1,14 @@
 import type { Timeline } from './build-timeline';
 import { getVelocity } from './get-velocity';
 import { type BeatVisitor, getStrokeCount, visitBeats } from './visit-beats';
+import { TICKS_PER_QUARTER, type WrittenNote, type WrittenTrack } from './written-score';
+import { createBarLocator } from '../../score/bars';
 import { GENERAL_MIDI_KIT, isPercussionPitch } from '../../score/general-midi';
 import { CYMBAL_LANES } from '../../score/lanes';
 import type { NoteEvent, PercussionNote } from '../../score/score';
 import { sortByTime } from '../../score/sort-by-time';
+import { createTickConverter } from '../../score/tempo-map';
 import type { Task } from '../../task';
-import { createBarLocator, createTickConverter } from '../tick-locator';
-import { TICKS_PER_QUARTER, type WrittenNote, type WrittenTrack } from './written-score';
 
 const BUZZ_STROKE_TICKS = TICKS_PER_QUARTER / 8;
 
