@@ -41,11 +41,21 @@ export function RudimentStage({ session, controls }: RudimentStageProps): ReactE
   const [size, handleLayout] = useMeasuredSize();
   const hasSideCounters = isShort || (width > height && !isKitConnected);
   const gap = isShort ? SPACING.sm : SPACING.md;
-  const recededStyle = { marginHorizontal: -framePadding, padding: SPACING.sm };
+  const recededStyle = {
+    marginHorizontal: -framePadding,
+    paddingHorizontal: framePadding,
+    paddingVertical: SPACING.sm,
+  };
   return (
     <RevealArea controls={controls} style={styles.fill}>
       <View role="group" aria-label="Rudiment" style={[styles.fill, { gap }, isReceded && recededStyle]}>
-        <View style={{ flexGrow: isReceded ? 0.4 : 0, flexDirection: hasSideCounters ? 'row' : 'column', gap }}>
+        <View
+          style={{
+            flexGrow: isReceded && width > height ? 0.4 : 0,
+            flexDirection: hasSideCounters ? 'row' : 'column',
+            gap,
+          }}
+        >
           <Card
             flexGrow={1}
             paddingVertical={isTablet ? SPACING.sm : SPACING.xs}

@@ -62,11 +62,19 @@ test.each([
   },
 ])('the game sounds only clicks and says "$expectedMessage"', async ({ stems, expectedMessage }) => {
   const { audioOutput } = await renderSong(GAME_URL, stems);
+  await advanceTime(2500);
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   await advanceTime(6500);
   expect(audioOutput.sounds.map(({ type }) => type)).toEqual(
     Array(COUNT_IN_CLICK_COUNT + SONG_BEAT_COUNT).fill('click'),
   );
+});
+
+test('no toast covers the count-in of a song without audio', async () => {
+  await renderSong(GAME_URL, {});
+  await advanceTime(1000);
+  expect(screen.getByLabelText(/^Count-in/)).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('Note-by-note, which has no clicks, promises no metronome', async () => {

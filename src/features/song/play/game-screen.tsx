@@ -61,8 +61,15 @@ function HighwayGame({
 
   const audioProblem = describeAudioProblem(audio.state, !initialPlayback.isStepMode);
   useEffect(() => {
-    if (audioProblem) presentToast(audioProblem);
-  }, [audioProblem]);
+    if (!audioProblem) return undefined;
+    // A toast lies over the header, so it waits for the end of the count-in.
+    const unsubscribe = session.store.subscribe(({ status }) => {
+      if (status !== 'playing') return;
+      unsubscribe();
+      presentToast(audioProblem);
+    });
+    return unsubscribe;
+  }, [session, audioProblem]);
 
   const header = (
     <GameHeader
