@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/shallow';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -22,16 +23,23 @@ type EditorHeaderProps = {
 
 export function EditorHeader({ isRecording, fileActions, onOpenSheet }: EditorHeaderProps): ReactElement {
   const { isShort } = useWindowLayout();
-  const { groove, file, hasUnsavedChanges } = useGrooveDraftStore();
+  const { grooveTitle, barCount, isEmpty, hasFile, hasUnsavedChanges } = useGrooveDraftStore(
+    useShallow((draft) => ({
+      grooveTitle: draft.groove.title,
+      barCount: draft.groove.bars.length,
+      isEmpty: !hasNotes(draft.groove.bars),
+      hasFile: draft.file !== null,
+      hasUnsavedChanges: draft.hasUnsavedChanges,
+    })),
+  );
   const hasOwnKitSounds = useSettingsStore((settings) => settings.useKitSounds);
-  const title = formatTitle(groove.title);
+  const title = formatTitle(grooveTitle);
   if (isRecording) return <PlayerHeader title={title} subtitle="Recording · each pass adds to the last" />;
 
-  const isSaved = file !== null && !hasUnsavedChanges;
-  const isEmpty = !hasNotes(groove.bars);
-  const status = hasOwnKitSounds ? 'Silent with own kit sounds' : formatCount(groove.bars.length, 'bar');
+  const isSaved = hasFile && !hasUnsavedChanges;
+  const status = hasOwnKitSounds ? 'Silent with own kit sounds' : formatCount(barCount, 'bar');
   // An untitled groove asks for a title first, because the title becomes the file name.
-  const handleSave = groove.title.trim() === '' && !file ? () => onOpenSheet('details') : fileActions.saveDraft;
+  const handleSave = grooveTitle.trim() === '' && !hasFile ? () => onOpenSheet('details') : fileActions.saveDraft;
   return (
     <PlayerHeader title={title} subtitle={`${isSaved ? 'Saved' : 'Draft'} · ${status}`}>
       {isShort && <HistoryButtons />}

@@ -85,6 +85,9 @@ function GrooveEditor(): ReactElement {
   const pageIndex = pages.findLastIndex(([column]) => column.barTick <= selection.barTick);
   const hasPads = isRecording && !isKitConnected;
   const closeSheet = (): void => setOpenSheet(null);
+  // With stable handlers, an edit renders neither the beat headers nor the transport's controls.
+  const recordFromSelectedBar = useCallback(() => startRecording(barIndex), [startRecording, barIndex]);
+  const openBeatSheet = useCallback((beatIndex: number) => setOpenSheet({ name: 'bar', beatIndex }), []);
   const openNoteSheet = useCallback((cell: Cell) => setOpenSheet({ name: 'note', cell }), []);
 
   function saveFromDetails(): void {
@@ -123,7 +126,7 @@ function GrooveEditor(): ReactElement {
       session={session}
       groove={groove}
       barIndex={barIndex}
-      onRecord={() => startRecording(barIndex)}
+      onRecord={recordFromSelectedBar}
       onOpenTempo={() => setOpenSheet({ name: 'tempo' })}
     />
   );
@@ -141,7 +144,7 @@ function GrooveEditor(): ReactElement {
           barIndex={barIndex}
           columns={pages[pageIndex]}
           size={gridSize}
-          onOpenBeat={(beatIndex) => setOpenSheet({ name: 'bar', beatIndex })}
+          onOpenBeat={openBeatSheet}
           onOpenCell={openNoteSheet}
         />
       )}
