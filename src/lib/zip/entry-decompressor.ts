@@ -1,4 +1,4 @@
-import { Inflate } from 'pako';
+import { Inflate } from 'pako/browser/inflate';
 
 import { ArchiveError } from '../archive-error';
 import type { ZipEntry } from './zip-records';
