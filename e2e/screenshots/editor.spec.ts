@@ -48,7 +48,7 @@ defineScreenshotTour('groove editor sheets', async (page, captureScreen) => {
   await getButton(page, 'Options').waitFor();
   await captureScreen('sheet-groove');
 
-  await getButton(page, /^Loop/).click();
+  await getButton(page, 'Bars 1–2').click();
   await getButton(page, 'Copy these bars to a new groove').click();
   await getCell(page, 'Snare', 2).click();
   await getButton(page, 'Groove menu').click();

@@ -12,7 +12,7 @@ import type { TempoScale } from '@/player/tools/use-speed-trainer';
 type ReviewTransportProps = { session: PracticeSession; tempoScale?: TempoScale; playAgainButton: ReactNode };
 
 export function ReviewTransport({ session, tempoScale, playAgainButton }: ReviewTransportProps): ReactElement {
-  const { isTablet, isShort } = useWindowLayout();
+  const { isTablet, isShort, isWide } = useWindowLayout();
   const playButton = (
     <PlayButton
       session={session}
@@ -24,7 +24,7 @@ export function ReviewTransport({ session, tempoScale, playAgainButton }: Review
   if (isShort) {
     return (
       <>
-        <XStack width={200} alignItems="center" gap={SPACING.sm}>
+        <XStack width={isWide ? 270 : 200} alignItems="center" gap={SPACING.sm}>
           {playButton}
           {tempoControl}
         </XStack>

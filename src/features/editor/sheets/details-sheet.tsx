@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
 import { TextField } from '@/components/ui/text-field';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { type Groove, GROOVE_BPM_RANGE, MAX_INSTRUCTIONS_LENGTH, MAX_TITLE_LENGTH } from '@/lib/groove/groove';
 
 import { editGroove } from '../editor-store';
@@ -27,6 +28,7 @@ export function DetailsSheet({
   onSave: () => void;
   onClose: () => void;
 }): ReactElement {
+  const { isShort } = useWindowLayout();
   const { title, instructions, goalBpm, bpm } = groove;
   const defaultGoalBpm = Math.min(GROOVE_BPM_RANGE.maximum, bpm + DEFAULT_GOAL_INCREASE_BPM);
   const footer = <Button label="Save in My Grooves" icon="checkmark" onPress={onSave} style={{ flex: 1 }} />;
@@ -47,7 +49,7 @@ export function DetailsSheet({
         label="Note for the student"
         isLabelVisible
         placeholder="What to listen for"
-        multiline
+        multiline={!isShort}
         submitBehavior="blurAndSubmit"
         icon="chatbubble-ellipses"
         value={instructions}
