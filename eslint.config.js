@@ -87,6 +87,11 @@ const hermesRules = {
       selector: `MemberExpression[property.name=${ITERATOR_HELPERS}][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]`,
       message: 'Hermes has no iterator helpers; spread the iterator into an array first.',
     },
+    {
+      selector:
+        'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+      message: 'React Native cannot render a string outside `Text`, although a browser does.',
+    },
   ],
 };
 

@@ -74,14 +74,13 @@ function ScoreSync({ file }: { file: ScoreFile }): ReactElement {
     <PlayerFrame>
       <PlayerHeader title="Attach a recording" subtitle={item.title} />
       <PickerLayout>
-        {' '}
         {problem !== null && (
           <Notice tone="warning" message={problem}>
             {state.status === 'cancelled' && <Chip label="Load audio" onPress={audio.reloadAudio} />}
           </Notice>
         )}
         {sourceItem && state.status === 'loading' ? <AudioStatus audio={audio} /> : picker}
-      </PickerLayout>{' '}
+      </PickerLayout>
     </PlayerFrame>
   );
 }
