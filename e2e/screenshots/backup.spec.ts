@@ -37,8 +37,7 @@ defineScreenshotTour('backup', async (page, captureScreen) => {
   await getButton(page, 'Refresh').click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await getButton(page, /^Settings/).click();
-  await getButton(page, 'Backup').scrollIntoViewIfNeeded();
-  await captureScreen('backup-settings');
+  await captureScreen('backup-settings', page.getByRole('heading', { name: 'Your progress' }));
   await getButton(page, 'Backup').click();
   await page.getByText('Choose the app folder first').waitFor();
   await captureScreen('backup-no-folder');

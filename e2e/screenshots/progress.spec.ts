@@ -5,8 +5,8 @@ import { getButton } from '../support/preview-test';
 import { seedFirstLesson, seedProgress } from '../support/progress';
 import { defineScreenshotTour } from '../support/screenshots';
 
-async function scrollToHeading(page: Page, name: string) {
-  await page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
+function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
 }
 
 defineScreenshotTour('progress on the first day', async (page, captureScreen) => {
@@ -18,8 +18,7 @@ defineScreenshotTour('progress on the first day', async (page, captureScreen) =>
 defineScreenshotTour('progress after one lesson', async (page, captureScreen) => {
   await seedFirstLesson(page);
   await page.goto('/progress');
-  await scrollToHeading(page, 'Trends');
-  await captureScreen('progress-one-lesson');
+  await captureScreen('progress-one-lesson', getHeading(page, 'Trends'));
 });
 
 defineScreenshotTour('progress after a month', async (page, captureScreen) => {
@@ -30,11 +29,11 @@ defineScreenshotTour('progress after a month', async (page, captureScreen) => {
   await captureScreen('progress');
 
   await page.getByRole('radio', { name: 'Month' }).click();
-  await scrollToHeading(page, 'Trends');
-  await captureScreen('progress-month');
+  await captureScreen('progress-month', getHeading(page, 'Trends'));
 
-  await scrollToHeading(page, 'Recent runs');
-  await captureScreen('progress-lists');
+  await captureScreen('progress-lists', getHeading(page, 'Recent runs'));
+  await captureScreen('progress-timing', getHeading(page, 'Timing by drum'));
+  await captureScreen('progress-pieces', getHeading(page, 'Piece by piece'));
 });
 
 defineScreenshotTour('achievements', async (page, captureScreen) => {

@@ -10,37 +10,38 @@ defineScreenshotTour('settings', async (page, captureScreen) => {
   await page.goto('/settings');
   await getButton(page, 'Download sound pack').waitFor();
   await captureScreen('settings');
+  const packHeading = page.getByRole('heading', { name: 'Sound pack' });
 
   await setKitSwitch(page, 'Offline', true);
   await getButton(page, 'Download sound pack').click();
-  await captureScreen('settings-pack-offline');
+  await captureScreen('settings-pack-offline', packHeading);
 
   await setKitSwitch(page, 'Offline', false);
   await selectDownloadFault(page, 'Stall the transfer');
   await getButton(page, 'Retry').click();
   await page.getByText('This is taking a while').waitFor();
-  await captureScreen('settings-pack-stalled');
+  await captureScreen('settings-pack-stalled', packHeading);
 
   await selectDownloadFault(page, 'Drop the connection');
-  await captureScreen('settings-pack-failed');
+  await captureScreen('settings-pack-failed', packHeading);
 
   await selectDownloadFault(page, 'Stall the transfer');
   await getButton(page, 'Retry').click();
   await page.getByText('This is taking a while').waitFor();
   await page.reload();
   await page.getByText('The app closed before the download finished.').waitFor();
-  await captureScreen('settings-pack-interrupted');
+  await captureScreen('settings-pack-interrupted', packHeading);
 
   await selectDownloadFault(page, 'Serve a valid archive');
   await getButton(page, 'Retry').click();
   await getButton(page, 'Delete sound pack').waitFor();
-  await captureScreen('settings-pack-installed');
+  await captureScreen('settings-pack-installed', packHeading);
   await getButton(page, 'Delete sound pack').click();
   await captureScreen('settings-pack-delete');
   await getButton(page, 'Keep it').click();
 
-  await getButton(page, 'Clear log').scrollIntoViewIfNeeded();
-  await captureScreen('settings-scrolled');
+  await captureScreen('settings-playing', page.getByRole('heading', { name: 'Playing' }));
+  await captureScreen('settings-scrolled', page.getByRole('heading', { name: 'Appearance' }));
 });
 
 defineScreenshotTour(
@@ -48,7 +49,7 @@ defineScreenshotTour(
   async (page, captureScreen) => {
     await page.goto('/settings');
     await page.getByText('Your device removed these sounds').waitFor();
-    await captureScreen('settings-pack-purged');
+    await captureScreen('settings-pack-purged', page.getByRole('heading', { name: 'Sound pack' }));
   },
   { soundPackState: 'installed' },
 );

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { createDeviceEmulator, DEVICES, SMALL_PHONES } from './devices';
 import { seedStore, test } from './preview-test';
@@ -24,7 +24,8 @@ const SETTINGS = {
   setupDismissed: false,
 };
 
-type CaptureScreen = (name: string) => Promise<void>;
+/** `anchor` is scrolled to the top at each size, because a resize changes what a scroll offset shows. */
+type CaptureScreen = (name: string, anchor?: Locator) => Promise<void>;
 
 /**
  * Runs `visitScreens` once per theme. Its `captureScreen` writes the current state at the four sizes to
@@ -39,11 +40,12 @@ export function defineScreenshotTour(
     test(`${title} (${theme})`, async ({ page }) => {
       await seedStore(page, 'settings', { ...SETTINGS, ...settingsOverrides, theme });
       const emulateDevice = await createDeviceEmulator(page);
-      await visitScreens(page, async (screenName) => {
+      await visitScreens(page, async (screenName, anchor) => {
         test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
         for (const device of CAPTURED_DEVICES) {
           await emulateDevice(device);
           await waitForIdlePage(page);
+          if (anchor) await scrollToTop(anchor);
           await page.screenshot({
             path: `screenshots/${screenName}.${theme}.${device.name}.png`,
             timeout: CAPTURE_TIMEOUT_MS,
@@ -53,6 +55,11 @@ export function defineScreenshotTour(
       });
     });
   }
+}
+
+async function scrollToTop(anchor: Locator) {
+  await anchor.evaluate((element) => element.scrollIntoView());
+  await waitForIdlePage(anchor.page());
 }
 
 async function waitForIdlePage(page: Page) {

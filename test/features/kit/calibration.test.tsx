@@ -103,6 +103,14 @@ test.each([651, 750, 820])('hits %d ms late are refused', async (offsetMs) => {
   expect(getLatencyMs()).toBe(12);
 });
 
+test('Done returns to MIDI Setup after a measurement', async () => {
+  const services = await renderAppWithKit('/kit');
+  await pressButton('Latency calibration');
+  await runCalibration(services, LATE_OFFSETS_MS);
+  await pressButton('Done');
+  expect(screen.getByRole('button', { name: 'Latency calibration' })).toHaveTextContent(/\+40 ms/);
+});
+
 test('no touch pad is shown while the kit is the input', async () => {
   await renderCalibration();
   expect(screen.queryByLabelText('Playing surface')).toBeNull();

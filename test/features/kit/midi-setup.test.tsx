@@ -26,6 +26,13 @@ describe('inputs', () => {
     expect(screen.queryByText('No MIDI devices')).toBeNull();
   });
 
+  test('the rows that need a kit appear when one is plugged in', async () => {
+    const services = await renderSetup();
+    expect(screen.queryByRole('button', { name: 'Pad mapping' })).toBeNull();
+    await plugKit(services);
+    expect(screen.getByRole('button', { name: 'Pad mapping' })).toBeOnTheScreen();
+  });
+
   test('a disconnected kit stays listed and is silent', async () => {
     const services = await renderAppWithKit('/kit');
     await pressButton('Disconnect TD-17');

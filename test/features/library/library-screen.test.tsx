@@ -42,6 +42,11 @@ function stallNextRead({ libraryDirectory }) {
 }
 
 describe('browsing', () => {
+  test('an empty library has no search field', async () => {
+    await renderApp('/library');
+    expect(screen.queryByLabelText('Search')).toBeNull();
+  });
+
   test('each segment lists only its kind', async () => {
     await renderAppWithFiles('/library', FILES);
     expect(queryRow('Rock Beat')).toBeOnTheScreen();
