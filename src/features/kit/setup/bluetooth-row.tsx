@@ -78,12 +78,7 @@ export function BluetoothNotice(): ReactElement | null {
   if (bluetoothState === 'denied') {
     return (
       <Notice tone="warning" message="Stickwork needs Bluetooth permission to find wireless kits. USB still works.">
-        <Button
-          label="Allow"
-          accessibilityLabel="Allow Bluetooth in system settings"
-          variant="secondary"
-          onPress={openSystemSettings}
-        />
+        <Button label="Allow" accessibilityLabel="Allow Bluetooth in system settings" onPress={openSystemSettings} />
       </Notice>
     );
   }
