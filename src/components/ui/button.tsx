@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import { getTintColor } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
@@ -38,7 +39,13 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, { backgroundColor }, style]}
     >
       {isLoading ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
-      <Text weight="bold" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        weight="bold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -23,7 +23,13 @@ export function PageHeader({ title, subtitle, hasBackButton, actions }: PageHead
     <XStack minHeight={TOUCH_TARGET_SIZE} alignItems="center" gap={SPACING.md}>
       {hasBackButton && <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />}
       <YStack flexGrow={1} flexShrink={hasBackButton ? 1 : 0}>
-        <Text role="heading" variant={hasLargeTitle ? 'page' : 'header'} numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          role="heading"
+          variant={hasLargeTitle ? 'page' : 'header'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          allowFontScaling={!hasLargeTitle}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -1,6 +1,6 @@
 import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { type LayoutRectangle, StyleSheet } from 'react-native';
+import { type LayoutRectangle, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { RADIUS, SPACING, SPRING_CONFIG, TOUCH_TARGET_SIZE } from '@/constants/layout';
@@ -27,6 +27,8 @@ type SegmentedControlProps<Value> = {
 export function SegmentedControl<Value extends string | number>(props: SegmentedControlProps<Value>): ReactElement {
   const { label, options, value, onChange } = props;
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const paddingHorizontal = options.length > 3 || fontScale > 1 ? SPACING.md : 18;
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
   // Without a fixed `height`, Yoga grows the segments while it measures the control, which then fills any row.
@@ -52,7 +54,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
             playSelectionHaptic();
             onChange(option.value);
           }}
-          style={[styles.segment, { paddingHorizontal: options.length > 3 ? SPACING.md : 18 }]}
+          style={[styles.segment, { paddingHorizontal }]}
         >
           <Text
             weight="semibold"

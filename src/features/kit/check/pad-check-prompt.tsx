@@ -11,7 +11,7 @@ export function PadCheckPrompt({ buttons, children }: PadCheckPromptProps): Reac
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-      <XStack alignItems="center" justifyContent="center" gap={SPACING.sm}>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="center" gap={SPACING.sm}>
         {buttons}
       </XStack>
     </>

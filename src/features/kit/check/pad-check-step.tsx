@@ -57,7 +57,6 @@ export function PadCheckStep(props: PadCheckStepProps): ReactElement {
           variant="secondary"
           isDisabled={isOnlyPad}
           onPress={onMarkMissing}
-          style={{ flexShrink: 1 }}
         />
       )}
       <Button label="Skip" variant="secondary" onPress={onSkip} />

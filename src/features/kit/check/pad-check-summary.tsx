@@ -40,7 +40,7 @@ export function PadCheckSummary({ kit, onRestart }: PadCheckSummaryProps): React
 
   const buttons = (
     <>
-      <Button label="Check again" variant="secondary" onPress={onRestart} style={{ flexShrink: 1 }} />
+      <Button label="Check again" variant="secondary" onPress={onRestart} />
       {kit.isCalibrated ? (
         <Button label="Done" onPress={navigateBack} />
       ) : (
