@@ -46,7 +46,13 @@ export function StageBar(props: StageBarProps): ReactElement {
     if (notice) return notice.content;
     if (tempoText) {
       return (
-        <Text variant={isTablet ? 'header' : 'card'} isNumeric numberOfLines={1} allowFontScaling={false}>
+        <Text
+          variant={isTablet ? 'header' : 'card'}
+          isNumeric
+          align="center"
+          numberOfLines={isTablet ? 1 : 2}
+          allowFontScaling={false}
+        >
           {tempoText}
         </Text>
       );
