@@ -124,7 +124,6 @@ function GrooveEditor(): ReactElement {
   ) : (
     <EditorTransport
       session={session}
-      groove={groove}
       barIndex={barIndex}
       onRecord={recordFromSelectedBar}
       onOpenTempo={() => setOpenSheet({ name: 'tempo' })}

@@ -1,34 +1,31 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/shallow';
 
 import { Chip } from '@/components/ui/chip';
 import { FrostedPanel } from '@/components/ui/frosted-panel';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { Groove } from '@/lib/groove/groove';
 import { PlayButton } from '@/player/play-button';
 import type { PracticeSession } from '@/player/session/practice-session';
+import { useGrooveDraftStore } from '@/stores/grooves/groove-draft-store';
 
 import { HistoryButtons } from './history-buttons';
 import { formatMeter } from './labels';
 
 type EditorTransportProps = {
   session: PracticeSession;
-  groove: Groove;
   barIndex: number;
   onRecord: () => void;
   onOpenTempo: () => void;
 };
 
-export function EditorTransport({
-  session,
-  groove,
-  barIndex,
-  onRecord,
-  onOpenTempo,
-}: EditorTransportProps): ReactElement {
+export function EditorTransport({ session, barIndex, onRecord, onOpenTempo }: EditorTransportProps): ReactElement {
   const colors = useColors();
   const { isTablet, isShort } = useWindowLayout();
+  const { bpm, meter, swing } = useGrooveDraftStore(
+    useShallow(({ groove }) => ({ bpm: groove.bpm, meter: groove.meter, swing: groove.swing })),
+  );
 
   function playFromSelectedBar(): void {
     session.seekToBar(barIndex);
@@ -49,9 +46,9 @@ export function EditorTransport({
       <PlayButton session={session} size={52} onPlay={playFromSelectedBar} />
       <Chip label="Record" icon="ellipse" iconColor={colors.miss} isIconOnly={!isTablet} onPress={onRecord} />
       <Chip
-        caption={`${formatMeter(groove.meter)}${groove.swing ? ' swing' : ''}`}
-        label={`${groove.bpm} BPM`}
-        accessibilityLabel={`Tempo and meter: ${groove.bpm} BPM, ${formatMeter(groove.meter)}`}
+        caption={`${formatMeter(meter)}${swing ? ' swing' : ''}`}
+        label={`${bpm} BPM`}
+        accessibilityLabel={`Tempo and meter: ${bpm} BPM, ${formatMeter(meter)}`}
         trailingIcon={isTablet ? 'options-outline' : undefined}
         onPress={onOpenTempo}
       />
