@@ -10,12 +10,15 @@ import { useWindowLayout, type WindowLayout } from '@/hooks/use-window-layout';
 import { getFloatingBarLayout } from './floating-bar-layout';
 import { useResumeOffer } from './use-resume-offer';
 
+/** The Play button and its largest bottom padding. */
+const SONG_SETUP_FOOTER_HEIGHT = 48 + SPACING.xl;
+
 /** Shows the current toast over the focused route, unless a sheet is open and shows it. */
 export function ScreenToast(): ReactElement | null {
   const isVisible = useToastStore((state) => state.message !== null && state.openSheetCount === 0);
   const [firstSegment] = useSegments();
   if (!isVisible) return null;
-  return firstSegment === 'play' ? <PlayerToast /> : <PageToast hasFloatingBars={firstSegment === '(tabs)'} />;
+  return firstSegment === 'play' ? <PlayerToast /> : <PageToast routeSegment={firstSegment} />;
 }
 
 /** On a phone in landscape the highway starts 24 points below the top edge. */
@@ -36,11 +39,12 @@ function PlayerToast(): ReactElement {
   );
 }
 
-/** Lies at the bottom of the page, above the floating bars and the keyboard. */
-function PageToast({ hasFloatingBars }: { hasFloatingBars: boolean }): ReactElement {
+/** Lies at the bottom of the page, above the floating bars, a footer and the keyboard. */
+function PageToast({ routeSegment }: { routeSegment: string }): ReactElement {
   const { insets, gutter, isShort } = useWindowLayout();
   const hasResumeBar = useResumeOffer() !== null;
-  const bars = hasFloatingBars ? getFloatingBarLayout(isShort, hasResumeBar) : { height: 0, width: 0 };
+  const footer = { height: routeSegment === 'song' ? SONG_SETUP_FOOTER_HEIGHT : 0, width: 0 };
+  const bars = routeSegment === '(tabs)' ? getFloatingBarLayout(isShort, hasResumeBar) : footer;
   const margins = {
     marginBottom: insets.bottom + bars.height + SPACING.md,
     marginLeft: gutter + bars.width,
