@@ -6,6 +6,7 @@ import type { NoteJudgement, RecordedHit } from '../engine/performance';
 import { createGradeCounts, getRunAccuracy } from '../engine/run-result';
 import { SIMULTANEOUS_MS } from '../engine/target';
 import { getMedian } from '../math';
+import { sortByTime } from '../score/sort-by-time';
 import { getVoiceArticulation } from '../score/voices';
 
 /** Something to show in the score: a judged note, or a hit that belongs to none. */
@@ -111,9 +112,9 @@ export function listPlayedNotes(
     const { timeMs, leadMs = 0 } = notes[noteIndices[0]];
     notesByHit.set(hit, { ...createStrokeNote(hit), timeMs, leadMs: leadMs - (hit.audioTimeMs - audioTimeMs) * rate });
   }
-  return [
+  return sortByTime([
     ...notesByHit.values(),
     ...listUngradedHits(performance, pass.passIndex).map(createStrokeNote),
     ...notes.filter(({ isAutomatic }) => isAutomatic),
-  ].sort((first, second) => first.timeMs - second.timeMs);
+  ]);
 }
