@@ -73,14 +73,14 @@ export function drawWaveformDetail(canvas: SkCanvas, scene: DetailScene, positio
   const { width, height, levels, fullScale, pointsPerMs, paints } = scene;
   const leftMs = positionMs - width / 2 / pointsPerMs;
   const columnWidth = LEVEL_DURATION_MS * pointsPerMs;
-  const centreY = (height + LABEL_HEIGHT) / 2;
+  const centerY = (height + LABEL_HEIGHT) / 2;
   const maxHeight = height - LABEL_HEIGHT - 8;
   const firstIndex = Math.floor(leftMs / LEVEL_DURATION_MS);
   const endIndex = Math.min(levels.length, firstIndex + Math.ceil(width / columnWidth) + 1);
   for (let index = Math.max(0, firstIndex); index < endIndex; index++) {
     const x = index * columnWidth - leftMs * pointsPerMs;
     const columnHeight = Math.max(1.5, (levels[index] / fullScale) * maxHeight);
-    const rect = { x, y: centreY - columnHeight / 2, width: columnWidth, height: columnHeight };
+    const rect = { x, y: centerY - columnHeight / 2, width: columnWidth, height: columnHeight };
     canvas.drawRect(rect, x < width / 2 ? paints.played : paints.upcoming);
   }
   for (const mark of scene.marks) {

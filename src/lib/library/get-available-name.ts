@@ -13,7 +13,7 @@ export function isVariantOfName(candidate: string, name: string): boolean {
   return [foldedCandidate, foldedCandidate.replace(NUMBER_SUFFIX, '')].includes(foldName(name));
 }
 
-export function numberName(name: string, entryType: 'file' | 'directory', number: number): string {
+export function appendCopyNumber(name: string, entryType: 'file' | 'directory', number: number): string {
   const baseName = entryType === 'file' ? removeExtension(name) : name;
   return `${baseName} (${number})${name.slice(baseName.length)}`;
 }
@@ -23,7 +23,7 @@ export function getAvailableName(name: string, entryType: 'file' | 'directory', 
   const foldedNames = new Set(takenNames.map(foldName));
   let availableName = name;
   for (let number = 2; foldedNames.has(foldName(availableName)); number++) {
-    availableName = numberName(name, entryType, number);
+    availableName = appendCopyNumber(name, entryType, number);
   }
   return availableName;
 }

@@ -1,5 +1,5 @@
 import { isImportableName, isSystemName } from './file-types';
-import { foldName, numberName } from './get-available-name';
+import { foldName, appendCopyNumber } from './get-available-name';
 import { LIBRARY_LIMITS } from './library-item';
 import { ARCHIVE_LIMITS, ArchiveError } from '../archive-error';
 import { getBaseName } from '../file-path';
@@ -30,7 +30,7 @@ function numberRepeatedPaths(files: readonly PlannedFile[]): PlannedFile[] {
     while (useCounts.has(foldName(availablePath))) {
       const number = (useCounts.get(foldName(path)) ?? 1) + 1;
       useCounts.set(foldName(path), number);
-      availablePath = numberName(path, 'file', number);
+      availablePath = appendCopyNumber(path, 'file', number);
     }
     useCounts.set(foldName(availablePath), 1);
     return { path: availablePath, entry };

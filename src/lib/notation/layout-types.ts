@@ -123,7 +123,7 @@ export type ClosingMarks = {
   text: string;
 };
 
-/** One bar on the page, before it is measured. A multi-bar rest or bar-repeat mark can stand for several. */
+/** One bar on the page, before it is measured. A multi-bar rest or bar-repeat mark can represent several. */
 export type PlannedBar = {
   content: 'notes' | 'multiBarRest' | 'barRepeat';
   /** The number of played bars in one playing. */
@@ -198,7 +198,7 @@ export type BarBounds = TimeSpan & {
 /** The number over a multi-bar rest. */
 export type RestCount = { printedIndex: number; centerX: number; barCount: number };
 
-/** A chord that a bar-repeat mark stands for. `x` is the centre of its grade, which is shown below the staff. */
+/** A chord that a bar-repeat mark represents. `x` is the centre of its grade, which is shown below the staff. */
 export type RepeatedStroke = { x: number; noteIndices: number[] };
 
 /** The strokes of one playing of a bar-repeat mark, which replace those of the previous one from `startMs`. */

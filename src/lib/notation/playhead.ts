@@ -50,7 +50,7 @@ export function findGlyphsInRange(glyphs: readonly GradedGlyph[], left: number, 
   );
 }
 
-/** Returns the notes that `glyph` stands for at `timeMs`, which in a chart depend on the pass. */
+/** Returns the notes that `glyph` represents at `timeMs`, which in a chart depend on the pass. */
 export function getGlyphNoteIndices({ noteIndices, repeats }: GradedGlyph, timeMs: number): number[] {
   'worklet';
   if (!repeats || timeMs < repeats[0].startMs) return noteIndices;
@@ -73,7 +73,7 @@ export function getNoteheadGrade(
   return best;
 }
 
-/** Returns the strokes that a bar-repeat mark stands for at `timeMs`. */
+/** Returns the strokes that a bar-repeat mark represents at `timeMs`. */
 export function getRepeatedStrokes(playings: readonly BarRepeatPlaying[], timeMs: number): RepeatedStroke[] {
   'worklet';
   return playings[findFloorIndex(playings, timeMs, ({ startMs }) => startMs)].strokes;

@@ -5,7 +5,7 @@ import { getPassStartMs } from './playback-geometry';
 /** From each bar line to the nearest stroke, in staff spaces. */
 const BAR_PADDING = 1.2;
 
-/** Returns the strokes that the bar-repeat mark `bar` stands for in each of its playings. */
+/** Returns the strokes that the bar-repeat mark `bar` represents in each of its playings. */
 export function getBarRepeatPlayings(
   measured: MeasuredScore,
   { playings, barCount }: PrintedBar,

@@ -70,7 +70,7 @@ export class OnsetDetector {
     );
     this.nextHop = endHop;
     return findPeakIndices(estimatesDb).flatMap((index) => {
-      const bassIndex = findHighestNeighbour(bassRisesDb, index);
+      const bassIndex = findHighestNeighbor(bassRisesDb, index);
       const treble = findTrebleRise(this.source, (firstHop + index) * hopFrameCount);
       const strengthDb = treble.riseDb + BASS_WEIGHT * bassRisesDb[bassIndex];
       if (strengthDb < MIN_STRENGTH_DB) return [];
@@ -99,14 +99,13 @@ export class OnsetDetector {
 function findPeakIndices(estimatesDb: Float32Array): number[] {
   const indices: number[] = [];
   for (let index = PEAK_RADIUS; index < estimatesDb.length - PEAK_RADIUS; index++) {
-    if (estimatesDb[index] >= MIN_ESTIMATE_DB && findHighestNeighbour(estimatesDb, index) === index)
-      indices.push(index);
+    if (estimatesDb[index] >= MIN_ESTIMATE_DB && findHighestNeighbor(estimatesDb, index) === index) indices.push(index);
   }
   return indices;
 }
 
 /** Returns the index of the first highest value within `PEAK_RADIUS` of `index`. */
-function findHighestNeighbour(values: Float32Array, index: number): number {
-  const neighbours = values.subarray(index - PEAK_RADIUS, index + PEAK_RADIUS + 1);
-  return index - PEAK_RADIUS + neighbours.indexOf(Math.max(...neighbours));
+function findHighestNeighbor(values: Float32Array, index: number): number {
+  const neighbors = values.subarray(index - PEAK_RADIUS, index + PEAK_RADIUS + 1);
+  return index - PEAK_RADIUS + neighbors.indexOf(Math.max(...neighbors));
 }

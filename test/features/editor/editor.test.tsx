@@ -78,7 +78,7 @@ test('New groove asks before it replaces a draft that was stored before a restar
 });
 
 test.each(['Title', 'Note for the student'])(
-  'a draft with only the field %s is not replaced unasked',
+  'a draft with only the field %s is not replaced without confirmation',
   async (label) => {
     await renderApp('/play/editor');
     await pressButton('Groove menu');

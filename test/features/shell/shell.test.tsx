@@ -41,7 +41,7 @@ test('a storage read failure at start-up can be retried', async () => {
   expect(screen.getByRole('heading', { name: 'Practice' })).toBeOnTheScreen();
 });
 
-test('an open sheet shows the toast in place of the screen', async () => {
+test('an open sheet shows the toast instead of the screen', async () => {
   await renderApp('/library');
   await pressButton('Add music');
   act(() => presentToast('Link copied'));
