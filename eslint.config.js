@@ -132,6 +132,8 @@ module.exports = defineConfig([
   },
   { files: ['test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['index.tsx', 'src/**'], rules: { ...hermesRules, 'no-console': 'error' } },
+  // React Compiler silently skips a component or hook that has syntax it cannot compile.
+  { files: ['src/**'], rules: { 'react-hooks/todo': 'error', 'react-hooks/invariant': 'error' } },
   restrictImports(['index.tsx', 'src/**']),
   restrictImports(['src/lib/**'], PLATFORM_IMPORTS),
   {

@@ -19,8 +19,8 @@ export function useFlashLevels(decayMs = DEFAULT_DECAY_MS): Flashes {
         if (entries.length === 0) return;
         const decay = (timeSincePreviousFrame ?? 0) / decayMs;
         const next: FlashLevels = {};
-        for (const [key, level = 0] of entries) {
-          if (level > decay) next[key] = level - decay;
+        for (const [key, level] of entries) {
+          if (level && level > decay) next[key] = level - decay;
         }
         levels.set(next);
       },

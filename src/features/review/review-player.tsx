@@ -53,8 +53,9 @@ type ReviewPlayerProps = {
 };
 
 export function ReviewPlayer(props: ReviewPlayerProps): ReactElement {
-  const { review, file, backingTracks = review.take.score.backingTracks, recordingSettings, notice } = props;
+  const { review, file, recordingSettings, notice } = props;
   const { take, summary } = review;
+  const backingTracks = props.backingTracks ?? take.score.backingTracks;
   const barCount = take.score.bars.length;
   const hasSticking = take.score.drumParts[0].notes.some(({ hand }) => hand);
   const { width, height, isTablet, isShort } = useWindowLayout();

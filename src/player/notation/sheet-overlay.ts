@@ -48,8 +48,10 @@ export function useVisibleBars(
       return { startBar: visits[firstIndex].startBar, endBar: visits[lastIndex].endBar };
     },
     (bars, previousBars) => {
-      const isUnchanged = bars?.startBar === previousBars?.startBar && bars?.endBar === previousBars?.endBar;
-      if (onChange && bars && !isUnchanged) scheduleOnRN(onChange, bars);
+      if (!onChange || !bars) return;
+      const isUnchanged =
+        previousBars && bars.startBar === previousBars.startBar && bars.endBar === previousBars.endBar;
+      if (!isUnchanged) scheduleOnRN(onChange, bars);
     },
   );
 }

@@ -27,6 +27,7 @@ export function usePlayableChart({ storageKey, content }: SongDocument): Playabl
     [playsDoubleKick, fullScore],
   );
   const difficulties = DIFFICULTIES.filter((difficulty) => score.drumParts.some(({ name }) => name === difficulty));
-  const partIndex = Math.max(0, difficulties.indexOf(preferences.difficulty));
+  const preferredIndex = difficulties.indexOf(preferences.difficulty);
+  const partIndex = Math.max(0, preferredIndex);
   return { score, difficulties, partIndex, part: score.drumParts[partIndex] };
 }

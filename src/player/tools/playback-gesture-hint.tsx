@@ -31,8 +31,8 @@ export function useIsDrummerIdle(session: PracticeSession): boolean {
   );
   useFeedback(session, ({ grade }) => {
     if (grade !== 'miss') return setIsIdle(false);
-    idleStartMs.current ??= performance.now();
-    if (performance.now() - idleStartMs.current >= IDLE_TIMEOUT_MS) setIsIdle(true);
+    if (idleStartMs.current === null) idleStartMs.current = performance.now();
+    else if (performance.now() - idleStartMs.current >= IDLE_TIMEOUT_MS) setIsIdle(true);
   });
   return isIdle;
 }
