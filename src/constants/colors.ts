@@ -96,14 +96,22 @@ export const FROSTED_SURFACE_OPACITY = 0.9;
 /** The least opacity of the background over album art at which text stays readable on a white or a black cover. */
 export const COVER_SCRIM_OPACITIES: Record<ThemeName, number> = { dark: 0.84, paper: 0.94 };
 
-/** Returns the translucent fill on which text in `color` keeps a contrast ratio of 4.5. */
+const TINT_OPACITIES: Record<ThemeName, number> = { dark: 0.14, paper: 0.1 };
+
+/** Returns the fill behind text in `color`. It is opaque, so the contrast is the same over a glow or album art. */
 export function getTintColor(color: HexColor, themeName: ThemeName): HexColor {
-  return applyOpacity(color, themeName === 'dark' ? 0.14 : 0.1);
+  const opacity = TINT_OPACITIES[themeName];
+  const channels = [1, 3, 5].map((index) => {
+    const readChannel = (source: HexColor): number => parseInt(source.slice(index, index + 2), 16);
+    const value = opacity * readChannel(color) + (1 - opacity) * readChannel(BASE_COLORS[themeName].surface);
+    return Math.round(value).toString(16).padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
 }
 
 export function createThemeColors(themeName: ThemeName, accentName: AccentName): ThemeColors {
   const primary = ACCENT_COLORS[accentName][themeName];
-  const primaryTint = getTintColor(primary, themeName);
+  const primaryTint = applyOpacity(primary, TINT_OPACITIES[themeName]);
   return { ...BASE_COLORS[themeName], themeName, primary, primaryTint };
 }
 

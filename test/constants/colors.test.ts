@@ -65,13 +65,13 @@ describe.each(THEME_NAMES)('%s theme', (themeName) => {
         expect(findLowContrastColors(textColors, () => [base])).toEqual([]);
       });
 
-      test('every text colour reaches 4.5:1 on its own tint', () => {
-        expect(findLowContrastColors(textColors, (color) => [base, getTintColor(color, themeName)])).toEqual([]);
+      test('neutral text and the accent reach 4.5:1 on the tint of a selection', () => {
+        expect(findLowContrastColors({ ...neutralColors, primary }, () => [base, colors.primaryTint])).toEqual([]);
       });
+    });
 
-      test('neutral text reaches 4.5:1 on the tint of a selection', () => {
-        expect(findLowContrastColors(neutralColors, () => [base, colors.primaryTint])).toEqual([]);
-      });
+    test.each(['#000000', '#FFFFFF'])('every text colour reaches 4.5:1 on its own tint over %s', (backdrop) => {
+      expect(findLowContrastColors(textColors, (color) => [backdrop, getTintColor(color, themeName)])).toEqual([]);
     });
 
     test('neutral text reaches 4.5:1 on the raised surface', () => {

@@ -20,7 +20,7 @@ const ORIGIN = { x: 0, y: 0 };
 const LUG_COUNT = 8;
 const BRASS_COLORS = [
   '#C8973F',
-  '#9A6C22',
+  '#A37426',
   '#E9C878',
   '#B9862F',
   '#A87728',

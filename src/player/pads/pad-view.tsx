@@ -4,6 +4,7 @@ import { type SharedValue, useDerivedValue, useReducedMotion } from 'react-nativ
 
 import { AnimatedCanvas } from '@/components/ui/animated-canvas';
 import { Text } from '@/components/ui/text';
+import { applyOpacity } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';
 import { type SurfaceTouch, TouchSurface } from '@/input/touch-surface';
 import { CYMBAL_LANES } from '@/lib/score/lanes';
@@ -13,7 +14,7 @@ import { createPadScene, drawPads } from './draw-pads';
 import { findStruckPad, type Pad, type PadStrike } from './pad';
 import { PadLabel } from './pad-label';
 
-const CYMBAL_LABEL_COLOR = '#1D1405';
+const CYMBAL_LABEL_COLOR = '#000000';
 const SMALL_PAD_WIDTH = 110;
 const TINY_PAD_WIDTH = 80;
 
@@ -34,6 +35,7 @@ export function PadView<PadType extends Pad>({
   onStrike,
 }: PadViewProps<PadType>): ReactElement {
   const colors = useColors();
+  const dimmedLabelColor = applyOpacity(colors.label, 0.75);
   const isMotionReduced = useReducedMotion();
   const scene = useMemo(() => createPadScene(pads, colors, isMotionReduced), [pads, colors, isMotionReduced]);
   const frame = useDerivedValue(() => ({ hits: hitLevels.get(), errors: errorLevels?.get() ?? {} }));
@@ -63,8 +65,7 @@ export function PadView<PadType extends Pad>({
               numberOfLines={1}
               adjustsFontSizeToFit
               allowFontScaling={pad.frame.width >= SMALL_PAD_WIDTH}
-              isMuted={pad.isDimmed}
-              color={isCymbal && !pad.isDimmed ? CYMBAL_LABEL_COLOR : undefined}
+              color={pad.isDimmed ? dimmedLabelColor : isCymbal ? CYMBAL_LABEL_COLOR : undefined}
               style={[isCymbal && { marginTop: pad.frame.height * (isTiny ? 0.42 : 0.52) }, isTiny && styles.tinyLabel]}
             >
               {pad.label}
