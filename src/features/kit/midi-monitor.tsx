@@ -14,6 +14,7 @@ import { MAX_DATA_VALUE } from '@/lib/midi/parse-midi-messages';
 import { LANE_LABELS } from '@/lib/score/lanes';
 
 const ROW_HEIGHT = 30;
+export const MAX_ROW_COUNT = 16;
 
 const RESULT_LABELS: Record<DecodedNote['kind'], string> = {
   hit: 'Hit',
@@ -23,11 +24,16 @@ const RESULT_LABELS: Record<DecodedNote['kind'], string> = {
   unmapped: 'Not assigned',
 };
 
-/** Lists the latest `rowCount` notes, newest first, with the reason why a note was not a hit. */
-export function MidiMonitor({ rowCount }: { rowCount: number }): ReactElement {
-  const colors = useColors();
+/** Returns the latest notes, newest first. A screen holds them, because a rotation can remount its `MidiMonitor`. */
+export function useRecentNotes(): DecodedNote[] {
   const [notes, setNotes] = useState<DecodedNote[]>([]);
-  useKitNotes((note) => setNotes((previous) => [note, ...previous].slice(0, rowCount)));
+  useKitNotes((note) => setNotes((previous) => [note, ...previous].slice(0, MAX_ROW_COUNT)));
+  return notes;
+}
+
+/** Lists the first `rowCount` of `notes`, with the reason why a note was not a hit. */
+export function MidiMonitor({ notes, rowCount }: { notes: readonly DecodedNote[]; rowCount: number }): ReactElement {
+  const colors = useColors();
   return (
     <RowGroup title="Live monitor">
       <View aria-hidden style={[styles.row, styles.header]}>

@@ -79,11 +79,12 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
   const { isDrumming, reportTouch } = useDrummingGuard();
   const hasBarStrip = weakBars !== undefined && result.barCounts.size > 0;
   const dynamicsCard = dynamicsRemarks.length > 0 && <DynamicsCard remarks={dynamicsRemarks} />;
-  const hasDynamicsFault = dynamicsRemarks.some(({ isMastered }) => !isMastered);
   // One column has room for two cards on a tablet in landscape, and for none on a phone.
   const hasColumns = isShort
     ? hasBarStrip || analysis !== null
     : isTablet && width > height && dynamicsRemarks.length > 0;
+  const columnStyle = hasColumns ? styles.column : styles.stack;
+  const isDynamicsFirst = hasColumns || dynamicsRemarks.some(({ isMastered }) => !isMastered);
 
   const reviewPath = useLatestTakeStore(({ latest }) =>
     latest?.result === result ? getReviewPath(latest.summary) : null,
@@ -127,12 +128,6 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
       {props.children}
     </>
   );
-  const cards = (
-    <>
-      {hasBarStrip && <WeakBarsCard result={result} {...weakBars} />}
-      {analysis && <TimingCard analysis={analysis} />}
-    </>
-  );
   const footer = (
     <YStack flex={1} gap={isShort ? SPACING.sm : SPACING.md}>
       <XStack gap={SPACING.md} opacity={isDrumming ? GUARDED_OPACITY : 1}>
@@ -159,26 +154,26 @@ function OpenResultsSheet(props: ResultsSheetProps & { result: RunResult }): Rea
       footer={footer}
       overlay={touchGuard}
     >
-      {hasColumns ? (
-        <XStack gap={SPACING.md} paddingRight={TOUCH_TARGET_SIZE + SPACING.xs}>
-          <YStack flex={1} flexBasis={0} gap={SPACING.sm}>
-            {summary}
-            {dynamicsCard}
-          </YStack>
-          <YStack flex={1} flexBasis={0} gap={SPACING.sm}>
-            {cards}
-          </YStack>
-        </XStack>
-      ) : (
-        <YStack gap={SPACING.md}>
+      <YStack
+        gap={SPACING.md}
+        {...(hasColumns && { flexDirection: 'row', paddingRight: TOUCH_TARGET_SIZE + SPACING.xs })}
+      >
+        <View style={columnStyle}>
           {summary}
-          {hasDynamicsFault && dynamicsCard}
-          {cards}
-          {!hasDynamicsFault && dynamicsCard}
-        </YStack>
-      )}
+          {isDynamicsFirst && dynamicsCard}
+        </View>
+        <View style={columnStyle}>
+          {hasBarStrip && <WeakBarsCard result={result} {...weakBars} />}
+          {analysis && <TimingCard analysis={analysis} />}
+          {!isDynamicsFirst && dynamicsCard}
+        </View>
+      </YStack>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  column: { flex: 1, gap: SPACING.sm },
+  stack: { gap: SPACING.md },
+});

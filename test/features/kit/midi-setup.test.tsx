@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { LANE_IDS } from '@/lib/score/lanes';
 import { findKnownKit, updateKitTiming, updateKnownKit } from '@/stores/kits/known-kits-store';
@@ -7,7 +8,14 @@ import { useSettingsStore } from '@/stores/settings-store';
 import { DISCOVERY_DELAY_MS, SCAN_DURATION_MS } from '../../../dev/kit/fake-midi-input';
 import { createTestServices } from '../../support/create-test-services';
 import { hitKit, plugKit, renderAppWithKit, sendKitBytes } from '../../support/kit';
-import { adjustSlider, advanceTime, pressButton, pressControl, renderApp } from '../../support/render-app';
+import {
+  adjustSlider,
+  advanceTime,
+  PHONE_WINDOW,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/render-app';
 
 const SCAN_BUTTON = 'Scan for Bluetooth kits';
 
@@ -189,6 +197,30 @@ describe('monitor and trigger filters', () => {
   test('the monitor keeps only the latest notes', async () => {
     await sendKitBytes(await renderAppWithKit('/kit'), '99 26 64 '.repeat(50));
     expect(getMonitorRows()).toHaveLength(6);
+  });
+
+  describe('after a phone that has received an unmapped note rotates', () => {
+    beforeEach(async () => {
+      const services = await renderApp('/kit', { window: PHONE_WINDOW });
+      await plugKit(services);
+      await sendKitBytes(services, '99 1B 64');
+    });
+
+    function rotatePhone() {
+      const window = { ...PHONE_WINDOW, width: PHONE_WINDOW.height, height: PHONE_WINDOW.width };
+      act(() => Dimensions.set({ window, screen: window }));
+    }
+
+    test('the monitor keeps its notes', () => {
+      rotatePhone();
+      expect(getMonitorRows()).toEqual(['Note 27, lane None, velocity 100: Not assigned']);
+    });
+
+    test('the assignment sheet stays open', async () => {
+      await pressButton('Assign note 27');
+      rotatePhone();
+      expect(screen.getByText('What should note 27 play?')).toBeOnTheScreen();
+    });
   });
 
   test('a minimum velocity applies to its lane only', async () => {

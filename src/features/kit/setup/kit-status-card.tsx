@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { LANE_IDS } from '@/lib/score/lanes';
 import type { KitSetup } from '@/stores/kits/known-kits-store';
 import { findActiveDevice, selectDevice, useMidiDevicesStore } from '@/stores/kits/midi-devices-store';
@@ -35,6 +36,7 @@ function getNextStep(kit: KitSetup | null): NextStep {
 /** Shows the active kit and the next step of its setup. */
 export function KitStatusCard({ kit }: { kit: KitSetup | null }): ReactElement {
   const colors = useColors();
+  const { isShort } = useWindowLayout();
   const { hint, action } = getNextStep(kit);
   return (
     <Card gap={SPACING.md} padding={20}>
@@ -54,7 +56,10 @@ export function KitStatusCard({ kit }: { kit: KitSetup | null }): ReactElement {
         </YStack>
         {action && <Button label={action.label} onPress={() => router.navigate(action.href)} />}
       </XStack>
-      <KitPicture dimmedLanes={kit?.missingLanes ?? LANE_IDS} style={styles.picture} />
+      <KitPicture
+        dimmedLanes={kit?.missingLanes ?? LANE_IDS}
+        style={[styles.picture, isShort && styles.shortPicture]}
+      />
     </Card>
   );
 }
@@ -70,4 +75,5 @@ function KitSelector(): ReactElement | null {
 const styles = StyleSheet.create({
   eyebrow: { textTransform: 'uppercase', letterSpacing: 0.8 },
   picture: { width: '100%', aspectRatio: 2.1 },
+  shortPicture: { maxWidth: 300, alignSelf: 'center' },
 });

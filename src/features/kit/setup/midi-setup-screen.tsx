@@ -8,7 +8,7 @@ import { updateSettings } from '@/stores/settings-store';
 
 import { Columns } from '../columns';
 import { UnmappedNoteNotice } from '../mapping/unmapped-note-notice';
-import { MidiMonitor } from '../midi-monitor';
+import { MidiMonitor, useRecentNotes } from '../midi-monitor';
 import { InputList } from './input-list';
 import { KitStatusCard } from './kit-status-card';
 import { KnownKitList } from './known-kit-list';
@@ -17,6 +17,7 @@ import { SetupRows } from './setup-rows';
 export function MidiSetupScreen(): ReactElement {
   const { width, height, isWide } = useWindowLayout();
   const kit = useActiveKitSetup();
+  const notes = useRecentNotes();
   useLiveVoices();
 
   // Home's setup card leads here, so it is redundant once this screen has shown a kit.
@@ -27,27 +28,22 @@ export function MidiSetupScreen(): ReactElement {
 
   const isPortrait = height > width;
   const statusCard = <KitStatusCard kit={kit} />;
-  const monitor = kit && <MidiMonitor rowCount={isWide && isPortrait ? 9 : 6} />;
-  const inputs = (
-    <>
-      <InputList />
-      {kit && <UnmappedNoteNotice kit={kit} />}
-    </>
-  );
+  const monitor = kit && <MidiMonitor notes={notes} rowCount={isWide && isPortrait ? 9 : 6} />;
   return (
     <Page hasBackButton title="MIDI Setup">
+      {kit && <UnmappedNoteNotice kit={kit} />}
       {isPortrait && statusCard}
       <Columns
         left={
           <>
-            {isPortrait ? inputs : statusCard}
+            {isPortrait ? <InputList /> : statusCard}
             {isWide && monitor}
             {isWide && <KnownKitList />}
           </>
         }
         right={
           <>
-            {!isPortrait && inputs}
+            {!isPortrait && <InputList />}
             <SetupRows kit={kit} />
             {!isWide && monitor}
             {!isWide && <KnownKitList />}

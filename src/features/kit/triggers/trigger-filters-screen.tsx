@@ -15,7 +15,7 @@ import { Columns } from '../columns';
 import { resetKitFilters } from '../edit-kit';
 import { KitPage } from '../kit-page';
 import { hasAdjustedFilters } from '../kit-status';
-import { MidiMonitor } from '../midi-monitor';
+import { MAX_ROW_COUNT, MidiMonitor, useRecentNotes } from '../midi-monitor';
 import { LaneFilterTile } from './lane-filter-tile';
 
 export function TriggerFiltersScreen(): ReactElement {
@@ -24,10 +24,14 @@ export function TriggerFiltersScreen(): ReactElement {
 
 function TriggerFilters({ kit }: { kit: KitSetup }): ReactElement {
   const { isWide, isShort } = useWindowLayout();
-  const wideRowCount = isShort ? 6 : 16;
+  const notes = useRecentNotes();
+  const wideRowCount = isShort ? 6 : MAX_ROW_COUNT;
   // The monitor comes first, so that a phone shows it together with the sliders.
   return (
-    <Columns left={<MidiMonitor rowCount={isWide ? wideRowCount : 3} />} right={<TriggerFilterEditor kit={kit} />} />
+    <Columns
+      left={<MidiMonitor notes={notes} rowCount={isWide ? wideRowCount : 3} />}
+      right={<TriggerFilterEditor kit={kit} />}
+    />
   );
 }
 
