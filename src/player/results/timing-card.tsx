@@ -13,7 +13,7 @@ function getCaption({ overall, hasSharedBias }: RunTiming, texts: readonly Timin
   if (overall.errorsMs.length < MIN_HIT_COUNT) return 'Hit a few more notes to see a pattern.';
   if (hasSharedBias) return 'If it felt on time, your latency needs calibrating.';
   const lead = texts.at(0)?.advice ?? `On average ${formatBias(overall.biasMs)}.`;
-  return `${lead} Overall spread ±${Math.round(overall.spreadMs)} ms.`;
+  return `${lead} Overall spread ±${Math.round(overall.spreadMs)}\u00A0ms.`;
 }
 
 export function TimingCard({ analysis }: { analysis: RunTiming }): ReactElement {

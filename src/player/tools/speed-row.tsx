@@ -14,6 +14,7 @@ export function SpeedRow({ subtitle, rate, onChange }: SpeedRowProps): ReactElem
       label="speed"
       value={Math.round(rate * 100)}
       valueText={formatPercent(rate)}
+      valueWidth={56}
       minimum={PERCENT_TEMPO_SCALE.minimum}
       maximum={PERCENT_TEMPO_SCALE.maximum}
       step={TEMPO_STEP_PERCENT}

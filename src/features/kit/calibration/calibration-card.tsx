@@ -19,16 +19,18 @@ type CalibrationCardProps = {
   prompt: CalibrationPrompt;
   offsets: readonly ClickOffset[];
   isGraded: boolean;
+  /** Puts the figures beside the prompt instead of below it. */
+  isWide: boolean;
   /** Covers the plot. */
   children: ReactNode;
 };
 
-export function CalibrationCard({ prompt, offsets, isGraded, children }: CalibrationCardProps): ReactElement {
+export function CalibrationCard({ prompt, offsets, isGraded, isWide, children }: CalibrationCardProps): ReactElement {
   const colors = useColors();
   const { isTablet } = useWindowLayout();
   const summary = summarizeOffsets(offsets);
   const toneColor = prompt.tone && { success: colors.perfect, warning: colors.good }[prompt.tone];
-  const statProps = { isCompact: !isTablet, align: isTablet ? 'right' : 'center' } as const;
+  const statProps = { isCompact: !isTablet, align: isWide ? 'right' : 'center' } as const;
   return (
     <Card
       flexGrow={1}
@@ -36,7 +38,7 @@ export function CalibrationCard({ prompt, offsets, isGraded, children }: Calibra
       gap={isTablet ? SPACING.lg : SPACING.sm}
       padding={isTablet ? SPACING.xl : SPACING.lg}
     >
-      <YStack flexDirection={isTablet ? 'row' : 'column'} gap={isTablet ? SPACING.xl : SPACING.sm}>
+      <YStack flexDirection={isWide ? 'row' : 'column'} gap={isWide ? SPACING.xl : SPACING.sm}>
         <YStack flexGrow={1} flexShrink={1} gap={2}>
           <XStack alignItems="center" gap={SPACING.sm}>
             {prompt.tone && (
@@ -60,7 +62,7 @@ export function CalibrationCard({ prompt, offsets, isGraded, children }: Calibra
             {prompt.message}
           </Text>
         </YStack>
-        <XStack justifyContent="space-around" gap={isTablet ? SPACING.xxl : SPACING.sm}>
+        <XStack justifyContent="space-around" gap={isTablet ? SPACING.xxl : SPACING.md}>
           <Stat label="Clicks" value={`${countPlayedClicks(offsets)}/${CLICK_COUNT}`} {...statProps} />
           <Stat
             label="Median"

@@ -29,6 +29,7 @@ export function CalibrationPanel(options: CalibrationOptions): ReactElement {
   // The flag outlasts a reconnection, which remounts this panel with a kit and no paused run.
   const isKitLost = useSessionState(session, (state) => state.isKitLost && (!kit || state.status === 'paused'));
   const isClickMuted = useSettingsStore((settings) => settings.masterVolume === 0 || settings.metronomeVolume === 0);
+  const hasPadColumn = isShort && !kit;
   const plottedOffsets =
     mode === 'try' ? offsets.map((offset) => ({ ...offset, offsetMs: offset.offsetMs - latencyMs })) : offsets;
 
@@ -46,11 +47,12 @@ export function CalibrationPanel(options: CalibrationOptions): ReactElement {
   }
 
   return (
-    <YStack flex={1} flexDirection={isShort ? 'row' : 'column'} gap={SPACING.md}>
+    <YStack flex={1} flexDirection={hasPadColumn ? 'row' : 'column'} gap={SPACING.md}>
       <CalibrationCard
         prompt={getCalibrationPrompt({ mode, isKitInput: kit !== null, result, isKitLost, isClickMuted })}
         offsets={plottedOffsets}
         isGraded={mode === 'try'}
+        isWide={isTablet || (isShort && !hasPadColumn)}
       >
         <CountInOverlay session={session} />
       </CalibrationCard>

@@ -30,7 +30,8 @@ const SOURCE_OPTIONS = [
 
 export function CalibrationScreen(): ReactElement {
   const colors = useColors();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
+  const hasSelectorsInHeader = isWide || isShort;
   const session = usePracticeSession({
     score: CALIBRATION_SCORE,
     notes: CALIBRATION_SCORE.drumParts[0].notes,
@@ -60,9 +61,9 @@ export function CalibrationScreen(): ReactElement {
   return (
     <PlayerFrame background={<Glow color={colors.primary} opacity={0.2} x={0.5} y={1} radius={0.7} />}>
       <PlayerHeader title="Latency Calibration" subtitle={`${inputName} · ${CALIBRATION_BPM} BPM`}>
-        {isWide && selectors}
+        {hasSelectorsInHeader && selectors}
       </PlayerHeader>
-      {!isWide && selectors}
+      {!hasSelectorsInHeader && selectors}
       {/* A run belongs to one mode and one input, so a change of either discards it. */}
       <CalibrationPanel key={`${mode}/${inputName}`} session={session} mode={mode} kit={kit} />
     </PlayerFrame>

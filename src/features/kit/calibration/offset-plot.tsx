@@ -58,8 +58,8 @@ export function OffsetPlot({ offsets, isGraded }: OffsetPlotProps): ReactElement
       style={styles.frame}
     >
       <View style={styles.axis}>
-        {[`${rangeMs} ms\nlate`, 'Click', `${rangeMs} ms\nearly`].map((label) => (
-          <Text key={label} variant="label" weight="medium" isMuted isNumeric align="right" maxFontSizeMultiplier={1.1}>
+        {[`${rangeMs} ms late`, 'Click', `${rangeMs} ms early`].map((label) => (
+          <Text key={label} variant="label" weight="medium" isMuted isNumeric align="right" allowFontScaling={false}>
             {label}
           </Text>
         ))}

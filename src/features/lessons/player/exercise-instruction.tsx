@@ -17,6 +17,8 @@ const NON_BREAKING_HYPHEN = '\u2011';
 const LANE_NAME_PATTERN = new RegExp(`\\b(${Object.values(LANE_LABELS).join('|')})\\b`, 'i');
 
 const DEFAULT_MAX_HEIGHT_RATIO = 0.21;
+/** In a shorter window, four lines of text and a large symbol exceed the default `maxHeight`. */
+const LARGE_SYMBOL_MIN_WINDOW_HEIGHT = 730;
 
 type ExerciseInstructionProps = {
   exercise: Exercise;
@@ -30,6 +32,7 @@ type ExerciseInstructionProps = {
 export function ExerciseInstruction({ exercise, isRow, maxHeight }: ExerciseInstructionProps): ReactElement {
   const { height, isTablet, isShort } = useWindowLayout();
   const phoneVariant = isShort ? 'caption' : 'body';
+  const hasLargeSymbols = isTablet || (height >= LARGE_SYMBOL_MIN_WINDOW_HEIGHT && exercise.newSymbols.length === 1);
   return (
     <ScrollView
       style={{ flexGrow: 0, maxHeight: maxHeight ?? height * DEFAULT_MAX_HEIGHT_RATIO }}
@@ -40,10 +43,7 @@ export function ExerciseInstruction({ exercise, isRow, maxHeight }: ExerciseInst
       <YStack flex={isRow ? 1 : undefined}>
         <InstructionText text={exercise.text} variant={isTablet ? 'section' : phoneVariant} />
       </YStack>
-      <NewSymbols
-        symbols={exercise.newSymbols}
-        height={isShort || (!isTablet && exercise.newSymbols.length > 1) ? 48 : 64}
-      />
+      <NewSymbols symbols={exercise.newSymbols} height={hasLargeSymbols ? 64 : 48} />
     </ScrollView>
   );
 }
