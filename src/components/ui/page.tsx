@@ -1,6 +1,6 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
@@ -8,6 +8,8 @@ import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { PageHeader, type PageHeaderProps } from './page-header';
+import { ScreenToast } from './toast';
+import { useHasScreenToast } from './toast-store';
 
 type PageProps = PageHeaderProps & {
   /** Centres the header and content in a column of at most this width. */
@@ -22,6 +24,7 @@ export function Page({ maxWidth = Infinity, isScrollable = true, children, ...he
   const colors = useColors();
   const { width, gutter, insets, isTablet, isShort } = useWindowLayout();
   const paddingBottom = useBottomInset();
+  const hasToast = useHasScreenToast();
   const paddingHorizontal = Math.max(gutter, (width - maxWidth) / 2);
   const paddingTop = Math.max(insets.top + SPACING.md, isTablet ? SPACING.xxl : SPACING.md);
   return (
@@ -41,6 +44,13 @@ export function Page({ maxWidth = Infinity, isScrollable = true, children, ...he
         <YStack flex={1} gap={isShort ? SPACING.sm : SPACING.md} paddingHorizontal={paddingHorizontal}>
           {children}
         </YStack>
+      )}
+      {hasToast && (
+        <KeyboardAvoidingView behavior="padding">
+          <ScreenToast
+            style={{ marginTop: SPACING.sm, marginBottom: paddingBottom - SPACING.md, marginHorizontal: gutter }}
+          />
+        </KeyboardAvoidingView>
       )}
     </YStack>
   );

@@ -132,13 +132,7 @@ function SheetPanel({
         >
           {children}
         </ScrollView>
-        {!isToastAbovePanel && (
-          <View>
-            <View style={[styles.toast, { bottom: SPACING.sm }]}>
-              <Toast />
-            </View>
-          </View>
-        )}
+        {!isToastAbovePanel && <Toast style={styles.inlineToast} />}
         {footer && (
           <XStack
             gap={SPACING.md}
@@ -167,6 +161,7 @@ const styles = StyleSheet.create({
   panel: { width: '100%', flexShrink: 1, borderWidth: 1, overflow: 'hidden' },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   floatingHeader: { position: 'absolute', right: 0, zIndex: 1 },
-  toast: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, pointerEvents: 'box-none' },
+  inlineToast: { margin: SPACING.sm },
   scroll: { flexGrow: 0 },
 });

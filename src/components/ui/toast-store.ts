@@ -24,6 +24,11 @@ export function registerOpenSheet(): () => void {
   return () => useToastStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
 }
 
+/** Returns whether there is a toast that no open sheet shows. */
+export function useHasScreenToast(): boolean {
+  return useToastStore((state) => state.message !== null && state.openSheetCount === 0);
+}
+
 export function dismissToast(): void {
   clearTimeout(hideTimeout);
   useToastStore.setState({ message: null, action: null });

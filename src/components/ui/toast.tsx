@@ -1,12 +1,15 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { Text } from './text';
-import { dismissToast, type ToastAction, useToastStore } from './toast-store';
+import { dismissToast, type ToastAction, useHasScreenToast, useToastStore } from './toast-store';
 import { Touchable } from './touchable';
 
 /** Reads each toast aloud, because iOS has no live regions. Returns the function that unsubscribes. */
@@ -16,40 +19,37 @@ export function announceToasts(): () => void {
   });
 }
 
-/** All but `regular` fit a player's top bar, so their text does not follow the system size. */
-const SIZES = {
-  regular: { variant: 'body', minHeight: TOUCH_TARGET_SIZE, paddingVertical: 10 },
-  bar: { variant: 'body', minHeight: TOUCH_TARGET_SIZE, paddingVertical: 0 },
-  narrowBar: { variant: 'label', minHeight: TOUCH_TARGET_SIZE, paddingVertical: 0 },
-  strip: { variant: 'caption', minHeight: 22, paddingVertical: 0 },
-} as const;
+type ToastProps = { style?: StyleProp<ViewStyle> };
 
-export type ToastSize = keyof typeof SIZES;
+/** Each screen's frame renders this in its layout flow, where the toast covers nothing. */
+export function ScreenToast(props: ToastProps): ReactElement | null {
+  return useHasScreenToast() ? <FocusedToast {...props} /> : null;
+}
 
-/** Shows the current toast. Its parent positions it. */
-export function Toast({ size = 'regular' }: { size?: ToastSize }): ReactElement | null {
+function FocusedToast(props: ToastProps): ReactElement | null {
+  return useIsFocused() ? <Toast {...props} /> : null;
+}
+
+/** Shows the current toast, centred in its parent. */
+export function Toast({ style }: ToastProps): ReactElement | null {
   const colors = useColors();
+  const { isTablet } = useWindowLayout();
   const { message, action } = useToastStore();
   if (message === null) return null;
-  const { variant, minHeight, paddingVertical } = SIZES[size];
   return (
     <Animated.View
       key={message}
       entering={FadeIn.duration(180)}
-      style={[
-        styles.pill,
-        action ? styles.pillWithAction : styles.plainPill,
-        { minHeight, backgroundColor: colors.label },
-      ]}
+      style={[styles.pill, action ? styles.pillWithAction : styles.plainPill, { backgroundColor: colors.label }, style]}
     >
       <Text
         role="alert"
-        variant={variant}
+        variant={isTablet ? 'body' : 'caption'}
         weight="semibold"
         color={colors.background}
         align={action ? 'left' : 'center'}
-        allowFontScaling={size === 'regular'}
-        style={{ flexShrink: 1, paddingVertical }}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={{ flexShrink: 1, paddingVertical: isTablet ? SPACING.md : 6 }}
       >
         {message}
       </Text>
@@ -76,14 +76,14 @@ function ToastButton({ action }: { action: ToastAction }): ReactElement {
 const styles = StyleSheet.create({
   pill: {
     maxWidth: 660,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
     borderRadius: RADIUS.xl,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
-  plainPill: { paddingRight: SPACING.lg, pointerEvents: 'none' },
+  plainPill: { paddingRight: SPACING.lg },
   pillWithAction: { paddingRight: 2, paddingVertical: 2 },
   button: {
     minHeight: TOUCH_TARGET_SIZE,

@@ -5,8 +5,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { allowBackNavigation } from '@/components/ui/navigate-back';
 import { useColors } from '@/hooks/use-colors';
 
-import { ScreenToast } from './screen-toast';
-
 /** Routes in this directory are players. */
 const PLAYER_ROUTE_PREFIX = 'play/';
 
@@ -33,7 +31,6 @@ export function RootStack(): ReactElement {
           };
         }}
       />
-      <ScreenToast />
     </NavigationThemeProvider>
   );
 }

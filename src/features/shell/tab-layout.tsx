@@ -8,7 +8,6 @@ import { FloatingBarHeightContext } from '@/hooks/use-bottom-inset';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
-import { getFloatingBarLayout } from './floating-bar-layout';
 import { ResumeBar } from './resume-bar';
 import { TabCapsule } from './tab-capsule';
 import { useResumeOffer } from './use-resume-offer';
@@ -18,7 +17,11 @@ export function TabLayout(): ReactElement {
   const { insets, gutter, isShort } = useWindowLayout();
   const blurTarget = useRef<View>(null);
   const resumeOffer = useResumeOffer();
-  const bars = getFloatingBarLayout(isShort, resumeOffer !== null);
+  const resumeBarHeight = resumeOffer ? RESUME_BAR.height + RESUME_BAR.bottomMargin : 0;
+  // A phone in landscape has no height to spare, so its bars form a rail beside the content.
+  const bars = isShort
+    ? { height: 0, width: TAB_RAIL_WIDTH + SPACING.md }
+    : { height: TAB_CAPSULE.bottomMargin + TAB_CAPSULE.height + resumeBarHeight, width: 0 };
   const barStyle = isShort
     ? [styles.rail, { left: gutter, top: insets.top + SPACING.md }]
     : { left: gutter, right: gutter, bottom: insets.bottom + TAB_CAPSULE.bottomMargin };

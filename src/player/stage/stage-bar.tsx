@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { ScreenToast } from '@/components/ui/toast';
+import { useHasScreenToast } from '@/components/ui/toast-store';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { KitGesture } from '@/lib/practice/kit-gestures';
@@ -39,7 +41,11 @@ export function StageBar(props: StageBarProps): ReactElement {
   const { session, controls, gestures, leftStat, rightStat, tempoText, action } = props;
   const { isTablet } = useWindowLayout();
   const isStepMode = useSessionState(session, (state) => state.isStepMode);
-  const notice = useStageNotice(session, gestures, action);
+  const stageNotice = useStageNotice(session, gestures, action);
+  const isCountingIn = useSessionState(session, (state) => state.countInBeat > 0);
+  const hasToast = useHasScreenToast();
+  // A toast in a row of its own would move the music while it plays.
+  const notice = hasToast && !action && !isCountingIn ? { content: <ScreenToast />, fillsBar: true } : stageNotice;
   const showsStats = !isStepMode && !notice?.fillsBar;
 
   function renderCenter(): ReactNode {

@@ -70,11 +70,11 @@ test.each([
   );
 });
 
-test('no toast covers the count-in of a song without audio', async () => {
+test('the count-in of a song without audio stays visible beside the toast', async () => {
   await renderSong(GAME_URL, {});
   await advanceTime(1000);
   expect(screen.getByLabelText(/^Count-in/)).toBeOnTheScreen();
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByRole('alert')).toHaveTextContent(/^This song has no audio/);
 });
 
 test('Note-by-note, which has no clicks, promises no metronome', async () => {

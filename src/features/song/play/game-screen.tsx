@@ -60,16 +60,7 @@ function HighwayGame({
   const gestures = usePlaybackGestures(session, { tempoScale: PERCENT_TEMPO_SCALE, onRestart: restartGame });
 
   const audioProblem = describeAudioProblem(audio.state, !initialPlayback.isStepMode);
-  useEffect(() => {
-    if (!audioProblem) return undefined;
-    // A toast lies over the header, so it waits for the end of the count-in.
-    const unsubscribe = session.store.subscribe(({ status }) => {
-      if (status !== 'playing') return;
-      unsubscribe();
-      presentToast(audioProblem);
-    });
-    return unsubscribe;
-  }, [session, audioProblem]);
+  useEffect(() => void (audioProblem && presentToast(audioProblem)), [audioProblem]);
 
   const header = (
     <GameHeader

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScreenToast } from '@/components/ui/toast';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useIsKitConnected } from '@/input/active-kit-store';
@@ -44,6 +45,7 @@ export function GameStage({ session, header, hasWideLanes, placeholder }: GameSt
   return (
     <View style={styles.fill}>
       <View style={isHeaderOverHighway && styles.floatingHeader}>{header}</View>
+      <ScreenToast style={isHeaderOverHighway && styles.toastBetweenCorners} />
       {!hasFreeCorners && <MeterRow session={session} />}
       <View style={styles.fill}>
         <Highway session={session} hasWideLanes={hasWideLanes} style={highwayStyle} />
@@ -95,6 +97,7 @@ function CornerAccuracy({ session }: { session: PracticeSession }): ReactElement
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   floatingHeader: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  toastBetweenCorners: { maxWidth: '40%' },
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   overlayContent: { width: '100%', maxWidth: 400 },
   meterRow: { flexDirection: 'row', alignItems: 'center' },

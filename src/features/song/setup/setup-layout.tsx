@@ -2,6 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ScreenToast } from '@/components/ui/toast';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
@@ -56,6 +57,7 @@ export function SetupLayout({ background, header, summary, footer, children }: S
             paddingTop={SPACING.sm}
             paddingBottom={Math.max(insets.bottom, isShort ? SPACING.sm : gap)}
           >
+            <ScreenToast />
             {footer}
           </YStack>
         </YStack>
