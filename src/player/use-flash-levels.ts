@@ -10,6 +10,8 @@ type Flashes = { levels: SharedValue<FlashLevels>; startFlash: (key: string, lev
 
 /** Keeps brightness values that fade out on the UI thread. They do not change, or redraw, while none is lit. */
 export function useFlashLevels(decayMs = DEFAULT_DECAY_MS): Flashes {
+  // React Compiler would drop the `useCallback` around the frame callback, and each render would register it again.
+  'use no memo';
   const levels = useSharedValue<FlashLevels>({});
   useFrameCallback(
     useCallback(
