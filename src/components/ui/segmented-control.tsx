@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
   const { label, options, value, onChange } = props;
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const paddingHorizontal = options.length > 3 || fontScale > 1 ? SPACING.md : 18;
+  const paddingHorizontal = options.length > 2 || fontScale > 1 ? SPACING.md : 18;
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
   // Without a fixed `height`, Yoga grows the segments while it measures the control, which then fills any row.

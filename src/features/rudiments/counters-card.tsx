@@ -23,7 +23,7 @@ export function CountersCard({ session, isBesideNotation }: CountersCardProps): 
         <YStack width="40%">
           <LiveCounters session={session} isCompact={false} />
         </YStack>
-        <YStack flex={1}>
+        <YStack flex={1} gap={SPACING.sm}>
           <HandBalance session={session} />
           <MeterSlot session={session} />
         </YStack>

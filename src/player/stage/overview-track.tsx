@@ -63,7 +63,7 @@ export function OverviewTrack({ session, height, hasLabels }: OverviewTrackProps
         return (
           <View key={section.startBar} style={[styles.span, sectionStyle, { left, width: width - SECTION_GAP }]}>
             {isLabelVisible && (
-              <Text variant="label" isMuted numberOfLines={1} allowFontScaling={false} style={styles.label}>
+              <Text variant="label" numberOfLines={1} allowFontScaling={false} style={styles.label}>
                 {section.name}
               </Text>
             )}

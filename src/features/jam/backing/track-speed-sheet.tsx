@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
 import { formatDuration } from '@/lib/format-text';
 import { getMarkedLoop, MIN_LOOP_MS } from '@/lib/jam/loop-marks';
-import { SpeedRow } from '@/player/tools/speed-row';
+import { SPEED_VALUE_WIDTH, SpeedRow } from '@/player/tools/speed-row';
 
 import { updateJamOptions, useJamOptionsStore } from '../jam-stores';
 import type { TrackPlayer } from './track-player';
@@ -73,7 +73,15 @@ function MarkRow({ title, icon, ...stepperProps }: MarkRowProps): ReactElement {
     <Row
       title={title}
       icon={icon}
-      trailing={<Stepper label={title.toLowerCase()} valueText={valueText} step={MARK_STEP_MS} {...stepperProps} />}
+      trailing={
+        <Stepper
+          label={title.toLowerCase()}
+          valueText={valueText}
+          valueWidth={SPEED_VALUE_WIDTH}
+          step={MARK_STEP_MS}
+          {...stepperProps}
+        />
+      }
     />
   );
 }

@@ -115,5 +115,12 @@ export function VideoPanel({ url, isEnlarged, onChangeLink }: VideoPanelProps): 
 
 const styles = StyleSheet.create({
   spinner: { pointerEvents: 'none' },
-  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, padding: SPACING.sm },
+  message: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
 });
