@@ -66,6 +66,18 @@ for (const viewport of [PHONE_PORTRAIT, PHONE_LANDSCAPE]) {
       expect(toast.bottom).toBeLessThanOrEqual((await getEdges(page.getByLabel('Playing surface'))).top);
     });
 
+    test('a toast in Jam moves the snare by less than a quarter of its diameter', async ({ page }) => {
+      const toast = await showJamToast(page);
+      await toast.waitFor();
+      const during = await getButton(page, 'Snare pad').boundingBox();
+      await toast.waitFor({ state: 'hidden' });
+      await expect
+        .poll(async () => (await getButton(page, 'Snare pad').boundingBox()).width)
+        .toBeGreaterThan(during.width);
+      const after = await getButton(page, 'Snare pad').boundingBox();
+      expect(Math.hypot(during.x - after.x, during.y - after.y)).toBeLessThan(after.width / 4);
+    });
+
     test('a toast in Jam covers no title or button', async ({ page }) => {
       expect(await findCoveredElements(await showJamToast(page))).toEqual([]);
     });

@@ -13,11 +13,13 @@ import { LeaveStepChip } from './plan/leave-step-chip';
 type PlayerHeaderProps = {
   title: string;
   subtitle?: string;
+  /** For a player that renders `ScreenToast` elsewhere. */
+  omitsToast?: boolean;
   /** Controls after the title. */
   children?: ReactNode;
 };
 
-export function PlayerHeader({ title, subtitle, children }: PlayerHeaderProps): ReactElement {
+export function PlayerHeader({ title, subtitle, omitsToast, children }: PlayerHeaderProps): ReactElement {
   const { isShort } = useWindowLayout();
   return (
     <>
@@ -36,7 +38,7 @@ export function PlayerHeader({ title, subtitle, children }: PlayerHeaderProps): 
         {isShort && <LeaveStepChip />}
         {children}
       </XStack>
-      <ScreenToast />
+      {!omitsToast && <ScreenToast />}
     </>
   );
 }

@@ -71,6 +71,7 @@ export function JamScreen(): ReactElement {
       <PlayerHeader
         title={isEditing ? 'Edit kit' : 'Jam'}
         subtitle={isEditing ? 'Drag or tap a pad' : isRecording ? 'Recording' : playingHint}
+        omitsToast={hasRoomForPads && !isEditing}
       >
         {!isEditing && recording.canKeepBars && (
           <Chip

@@ -56,6 +56,12 @@ export function placePadFrame(voice: DrumVoice, { x, y, w, h }: PadFrame, stage:
   return constrainPad({ voice, x: STAGE_MARGIN + x * width, y: STAGE_MARGIN + y * height, diameter }, stage);
 }
 
+/** Scales `pad` towards the centre of the top edge of `stage`. */
+export function scalePad(pad: PlacedPad, stage: StageSize, scale: number): PlacedPad {
+  const centerX = stage.width / 2;
+  return { ...pad, x: centerX + scale * (pad.x - centerX), y: scale * pad.y, diameter: scale * pad.diameter };
+}
+
 /** Returns the distance between two rims; negative means an overlap. */
 export function getPadGap(first: PlacedPad, second: PlacedPad): number {
   return Math.hypot(first.x - second.x, first.y - second.y) - (first.diameter + second.diameter) / 2;

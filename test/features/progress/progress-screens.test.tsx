@@ -128,7 +128,7 @@ describe('achievements', () => {
   });
 
   test('announceAchievements names each achievement in a toast', async () => {
-    await renderApp('/host', { routes: { host: PathnameScreen } });
+    await renderApp();
     await act(async () => announceAchievements(recordRun(LESSON, createRunResult()).newAchievements));
     expect(screen.getByText('New achievements: First notes · Top marks')).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
 
+import { ScreenToast } from '@/components/ui/toast';
 import { MAX_ZOOM } from '@/lib/notation/zoom';
 import { buildPatternScore } from '@/lib/score/pattern';
 import { NotationSheet } from '@/player/notation/notation-sheet';
@@ -28,6 +29,7 @@ async function renderSheet(barCount = 40) {
     return (
       <>
         <PlayButton session={session} />
+        <ScreenToast />
         <Profiler id="sheet" onRender={onRender}>
           <NotationSheet session={session} scrollMode="page" zoom={zoom} onZoomChange={setZoom} style={{ flex: 1 }} />
         </Profiler>

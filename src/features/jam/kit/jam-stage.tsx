@@ -3,8 +3,11 @@ import { type LayoutChangeEvent, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Glow } from '@/components/ui/glow';
+import { ScreenToast } from '@/components/ui/toast';
+import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import { constrainPad, type PlacedPad } from '@/lib/jam/pad-geometry';
+import { useMeasuredSize } from '@/hooks/use-measured-size';
+import { constrainPad, type PlacedPad, scalePad } from '@/lib/jam/pad-geometry';
 
 import { JamPads } from './jam-pads';
 import { PadHandles } from './pad-handles';
@@ -18,6 +21,7 @@ export function JamStage({ editor, isEditing, onLayout }: JamStageProps): ReactE
     <Card flex={1} padding={0} borderColor={isEditing ? colors.primary : colors.border}>
       <Glow color={isEditing ? colors.primary : colors.lanes.kick} opacity={0.26} x={0.5} y={0.55} radius={0.6} />
       <View onLayout={onLayout} style={{ flex: 1 }}>
+        {!isEditing && <ScreenToast style={{ margin: SPACING.xs }} />}
         {editor && <StageContent editor={editor} isEditing={isEditing} />}
       </View>
     </Card>
@@ -30,9 +34,15 @@ function StageContent({ editor, isEditing }: { editor: KitEditor; isEditing: boo
   const [drafts, setDrafts] = useState<Partial<Record<number, PlacedPad | null>>>({});
   // A gesture that is in progress when editing ends never reports its end.
   if (!isEditing && Object.keys(drafts).length > 0) setDrafts({});
-  const displayedPads = useMemo(() => pads.map((pad, index) => drafts[index] ?? pad), [pads, drafts]);
+  // Under a toast the kit is scaled, because placing it on a lower stage could select another arrangement.
+  const [freeSize, handleLayout] = useMeasuredSize();
+  const scale = freeSize ? freeSize.height / stage.height : 1;
+  const displayedPads = useMemo(
+    () => pads.map((pad, index) => drafts[index] ?? scalePad(pad, stage, scale)),
+    [pads, drafts, stage, scale],
+  );
   return (
-    <>
+    <View onLayout={handleLayout} style={{ flex: 1 }}>
       <JamPads pads={displayedPads} isPlayable={!isEditing} />
       {isEditing &&
         pads.map((pad, index) => (
@@ -47,6 +57,6 @@ function StageContent({ editor, isEditing }: { editor: KitEditor; isEditing: boo
             onCommit={(editedPad) => editor.movePad(index, editedPad)}
           />
         ))}
-    </>
+    </View>
   );
 }
