@@ -92,6 +92,7 @@ const hermesRules = {
         'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
       message: 'React Native cannot render a string outside `Text`, although a browser does.',
     },
+    { selector: 'ImportSpecifier[imported.name="useFrameCallback"]', message: 'Use `useFrameWorklet`.' },
   ],
 };
 

@@ -1,5 +1,7 @@
 import { useCallback } from 'react';
-import { type FrameInfo, type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import { useFrameWorklet } from '@/hooks/use-frame-worklet';
 
 const DEFAULT_DECAY_MS = 280;
 
@@ -10,25 +12,18 @@ type Flashes = { levels: SharedValue<FlashLevels>; startFlash: (key: string, lev
 
 /** Keeps brightness values that fade out on the UI thread. They do not change, or redraw, while none is lit. */
 export function useFlashLevels(decayMs = DEFAULT_DECAY_MS): Flashes {
-  // React Compiler would drop the `useCallback` around the frame callback, and each render would register it again.
-  'use no memo';
   const levels = useSharedValue<FlashLevels>({});
-  useFrameCallback(
-    useCallback(
-      ({ timeSincePreviousFrame }: FrameInfo) => {
-        'worklet';
-        const entries = Object.entries(levels.get());
-        if (entries.length === 0) return;
-        const decay = (timeSincePreviousFrame ?? 0) / decayMs;
-        const next: FlashLevels = {};
-        for (const [key, level] of entries) {
-          if (level && level > decay) next[key] = level - decay;
-        }
-        levels.set(next);
-      },
-      [levels, decayMs],
-    ),
-  );
+  useFrameWorklet(({ timeSincePreviousFrame }) => {
+    'worklet';
+    const entries = Object.entries(levels.get());
+    if (entries.length === 0) return;
+    const decay = (timeSincePreviousFrame ?? 0) / decayMs;
+    const next: FlashLevels = {};
+    for (const [key, level] of entries) {
+      if (level && level > decay) next[key] = level - decay;
+    }
+    levels.set(next);
+  });
   const startFlash = useCallback(
     (key: string, level = 1) => {
       levels.modify((current) => {

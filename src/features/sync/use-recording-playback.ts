@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { type FrameInfo, type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
+import { useFrameWorklet } from '@/hooks/use-frame-worklet';
 import { useServices } from '@/hooks/use-services';
 import { getSpanPositionMs, type RecordingSpan } from '@/lib/audio/recording-span';
 import type { RecordingBeat } from '@/lib/audio/sync-points';
@@ -97,16 +98,11 @@ export function useRecordingPlayback(
     };
   }, [isPlaying, audioOutput, recording, positionMs, frameOffsetMs]);
 
-  useFrameCallback(
-    useCallback(
-      ({ timestamp }: FrameInfo) => {
-        'worklet';
-        const offsetMs = frameOffsetMs.get();
-        if (offsetMs !== null) positionMs.set(Math.max(positionMs.get(), timestamp + offsetMs));
-      },
-      [frameOffsetMs, positionMs],
-    ),
-  );
+  useFrameWorklet(({ timestamp }) => {
+    'worklet';
+    const offsetMs = frameOffsetMs.get();
+    if (offsetMs !== null) positionMs.set(Math.max(positionMs.get(), timestamp + offsetMs));
+  });
   useSuspension(pausePlayback);
 
   function getInputPositionMs({ timestampMs, latencyMs }: InputTime): number | null {

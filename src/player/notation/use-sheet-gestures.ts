@@ -1,14 +1,9 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import {
-  cancelAnimation,
-  type SharedValue,
-  useFrameCallback,
-  useSharedValue,
-  withDecay,
-} from 'react-native-reanimated';
+import { cancelAnimation, type SharedValue, useSharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useFrameWorklet } from '@/hooks/use-frame-worklet';
 import { clamp } from '@/lib/math';
 import type { PagePoint, SheetLayout } from '@/lib/notation/layout-sheet';
 import { type LoopDrag, startLoopDrag } from '@/lib/notation/loop-drag';
@@ -71,7 +66,7 @@ export function useSheetGestures({
     scheduleOnRN(updateDrag, movedDrag);
   };
 
-  useFrameCallback(({ timeSincePreviousFrame }) => {
+  useFrameWorklet(({ timeSincePreviousFrame }) => {
     'worklet';
     const drag = loopDrag.get();
     if (!drag) return;

@@ -1,12 +1,7 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import {
-  type FrameInfo,
-  type SharedValue,
-  useFrameCallback,
-  useReducedMotion,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { type SharedValue, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
+import { useFrameWorklet } from '@/hooks/use-frame-worklet';
 import { clamp } from '@/lib/math';
 import {
   convertScrollY,
@@ -41,44 +36,28 @@ export function useSheetScroll(session: PracticeSession, viewport: SheetViewport
   const maxScrollY = getMaxScrollY(viewport);
   const reflowedMaxScrollY = useSharedValue(maxScrollY);
 
-  useFrameCallback(
-    useCallback(
-      ({ timeSincePreviousFrame }: FrameInfo) => {
-        'worklet';
-        // Around a reflow, this callback and `scrollY` can belong to different layouts for one frame.
-        if (reflowedMaxScrollY.get() !== maxScrollY) return;
-        const elapsedMs = timeSincePreviousFrame ?? 0;
-        const isRunning = timeline.get().segments.length > 0;
-        if (followDelayMs.get() > 0) {
-          if (isRunning) followDelayMs.set(followDelayMs.get() - elapsedMs);
-          targetY.set(scrollY.get());
-          return;
-        }
-        // While stopped, the page rule keeps a tapped bar where it is.
-        const nextY = getFollowScrollY(viewport, isRunning ? mode : 'page', position.get().timeMs, targetY.get());
-        targetY.set(nextY);
-        const distance = nextY - scrollY.get();
-        if (distance === 0) return;
-        const isSettled = isMotionReduced || Math.abs(distance) < SETTLE_DISTANCE;
-        // A far seek eases over its last viewport only, so the lines between are never engraved.
-        const remaining =
-          clamp(distance, -viewport.height, viewport.height) * Math.exp(-elapsedMs / FOLLOW_TIME_CONSTANT_MS);
-        scrollY.set(isSettled ? nextY : nextY - remaining);
-      },
-      [
-        viewport,
-        mode,
-        isMotionReduced,
-        position,
-        timeline,
-        scrollY,
-        targetY,
-        followDelayMs,
-        maxScrollY,
-        reflowedMaxScrollY,
-      ],
-    ),
-  );
+  useFrameWorklet(({ timeSincePreviousFrame }) => {
+    'worklet';
+    // Around a reflow, this callback and `scrollY` can belong to different layouts for one frame.
+    if (reflowedMaxScrollY.get() !== maxScrollY) return;
+    const elapsedMs = timeSincePreviousFrame ?? 0;
+    const isRunning = timeline.get().segments.length > 0;
+    if (followDelayMs.get() > 0) {
+      if (isRunning) followDelayMs.set(followDelayMs.get() - elapsedMs);
+      targetY.set(scrollY.get());
+      return;
+    }
+    // While stopped, the page rule keeps a tapped bar where it is.
+    const nextY = getFollowScrollY(viewport, isRunning ? mode : 'page', position.get().timeMs, targetY.get());
+    targetY.set(nextY);
+    const distance = nextY - scrollY.get();
+    if (distance === 0) return;
+    const isSettled = isMotionReduced || Math.abs(distance) < SETTLE_DISTANCE;
+    // A far seek eases over its last viewport only, so the lines between are never engraved.
+    const remaining =
+      clamp(distance, -viewport.height, viewport.height) * Math.exp(-elapsedMs / FOLLOW_TIME_CONSTANT_MS);
+    scrollY.set(isSettled ? nextY : nextY - remaining);
+  });
 
   // A reflow keeps the bar at the top of the view in place.
   const { systems, visits } = viewport;

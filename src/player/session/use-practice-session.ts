@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
-import { type FrameInfo, useFrameCallback } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useFrameWorklet } from '@/hooks/use-frame-worklet';
 import { useServices } from '@/hooks/use-services';
 import { useActiveKitStore } from '@/input/active-kit-store';
 import { inputEvents } from '@/input/input-events';
@@ -100,17 +100,12 @@ function activateSession(session: PracticeSession): () => void {
 }
 
 function usePositionUpdates({ timeline, position }: PracticeSession): void {
-  useFrameCallback(
-    useCallback(
-      // Frame timestamps share their time base with `performance.now()` on iOS and Android.
-      ({ timestamp }: FrameInfo) => {
-        'worklet';
-        const previous = position.get();
-        const next = getPlaybackPosition(timeline.get(), timestamp + timeline.get().offsetMs);
-        const hasMoved = next.scrollTimeMs !== previous.scrollTimeMs || next.timeMs !== previous.timeMs;
-        if (hasMoved || next.passIndex !== previous.passIndex) position.set(next);
-      },
-      [timeline, position],
-    ),
-  );
+  // Frame timestamps share their time base with `performance.now()` on iOS and Android.
+  useFrameWorklet(({ timestamp }) => {
+    'worklet';
+    const previous = position.get();
+    const next = getPlaybackPosition(timeline.get(), timestamp + timeline.get().offsetMs);
+    const hasMoved = next.scrollTimeMs !== previous.scrollTimeMs || next.timeMs !== previous.timeMs;
+    if (hasMoved || next.passIndex !== previous.passIndex) position.set(next);
+  });
 }
