@@ -124,3 +124,15 @@ test('Skip is visible under the question of the pad check on a phone in landscap
   await expect(getButton(page, 'Assign note 48')).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Skip')).toBeInViewport({ ratio: 1 });
 });
+
+test('the list of rudiments keeps its position through a rotation', async ({ page }) => {
+  await page.setViewportSize(PHONE_PORTRAIT);
+  await page.goto('/rudiments');
+  await page.getByRole('radio', { name: 'By number' }).click();
+  await page.getByText('Single Stroke Roll').hover();
+  await page.mouse.wheel(0, 4000);
+  await expect(page.getByText('Single Stroke Roll')).toBeHidden();
+  await page.setViewportSize(PHONE_LANDSCAPE);
+  await expect(page.getByText(/Paradiddle|Flam/).first()).toBeAttached();
+  await expect(page.getByText('Single Stroke Roll')).not.toBeInViewport();
+});

@@ -47,7 +47,7 @@ export function SectionGrid<Section, Item>(props: SectionGridProps<Section, Item
 
   return (
     <VirtualList
-      key={columnCount}
+      layoutKey={columnCount}
       data={rows}
       renderItem={renderRow}
       getItemType={({ items }) => (items ? 'items' : 'header')}

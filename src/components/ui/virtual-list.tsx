@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 /** In points. A list mounts rows up to twice this distance below its viewport. */
@@ -7,7 +7,13 @@ const INITIAL_DRAW_DISTANCE = 20;
 /** FlashList's default on a device. */
 const SCROLLING_DRAW_DISTANCE = 250;
 
-type VirtualListProps<Item> = Omit<FlashListProps<Item>, 'drawDistance'> & { ref?: Ref<FlashListRef<Item>> };
+type ListHandle<Item> = FlashListRef<Item> | null;
+
+type VirtualListProps<Item> = Omit<FlashListProps<Item>, 'drawDistance'> & {
+  ref?: Ref<ListHandle<Item>>;
+  /** A change discards the measured layouts, as a new column count requires, and keeps the scroll position. */
+  layoutKey?: number;
+};
 
 type CellProps = ViewProps & { ref: Ref<View>; index: number };
 
@@ -31,14 +37,29 @@ function Cell({ onLayout, index: _index, ...props }: CellProps): ReactElement {
  * its layouts during render, so a render that React discards leaves them inconsistent with the committed `data`.
  * Until it is first scrolled, it mounts little more than its visible rows.
  */
-export function VirtualList<Item>({ onScroll, ...props }: VirtualListProps<Item>): ReactElement {
+export function VirtualList<Item>({ ref, layoutKey, onScroll, ...props }: VirtualListProps<Item>): ReactElement {
   const [hasScrolled, setHasScrolled] = useState(false);
+  const list = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle<ListHandle<Item>, ListHandle<Item>>(ref, () => list.current);
+  const itemCount = props.data?.length ?? 0;
+  // A ratio, because the rows of a grid change with its column count.
+  const scrolledRatio = useRef(0);
+
+  function restoreScrollPosition(): void {
+    const index = Math.round(scrolledRatio.current * itemCount);
+    if (index > 0) void list.current?.scrollToIndex({ index });
+  }
+
   return (
     <FlashList
+      key={layoutKey}
+      ref={list}
+      onLoad={restoreScrollPosition}
       CellRendererComponent={Cell}
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScroll={(event) => {
         setHasScrolled(true);
+        scrolledRatio.current = (list.current?.getFirstVisibleIndex() ?? 0) / itemCount;
         onScroll?.(event);
       }}
       {...props}
