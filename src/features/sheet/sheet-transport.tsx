@@ -20,6 +20,8 @@ import { useSheetFile } from '@/stores/sheet-file-store';
 import { OverviewRow } from './overview-row';
 
 const TRANSPORT_HEIGHT = 72;
+/** A narrower window shows only the numbers of a bar range. */
+const FULL_RANGE_MIN_WIDTH = 375;
 const LOOP_CONTROL_MAX_WIDTH = 240;
 
 type SheetTransportProps = { session: PracticeSession; storageKey: string; onOpenLoop: () => void };
@@ -86,19 +88,21 @@ export function SheetTransport({ session, storageKey, onOpenLoop }: SheetTranspo
 
 function LoopControl({ session, storageKey, onOpenLoop }: SheetTransportProps): ReactElement {
   const colors = useColors();
-  const { isTablet, isShort } = useWindowLayout();
+  const { width, isTablet, isShort } = useWindowLayout();
   const loop = useSessionState(session, (state) => state.loop);
   const savedName = useSheetFile(
     storageKey,
     (file) => file.savedLoops.find((saved) => shallow(saved.loop, loop))?.name,
   );
   const barsText = loop && formatBarRange(session.score.bars, loop);
+  const rangeText = width < FULL_RANGE_MIN_WIDTH ? barsText?.replace('Bars ', '') : barsText;
   // A phone in portrait has no width for both the icon and a two-digit bar range.
   const hasIcon = !loop || isTablet || isShort;
   return (
     <XStack flexShrink={1} maxWidth={LOOP_CONTROL_MAX_WIDTH} alignItems="center">
       <Chip
-        label={savedName ?? barsText ?? 'Loop'}
+        label={savedName ?? rangeText ?? 'Loop'}
+        accessibilityLabel={savedName ?? barsText ?? 'Loop'}
         caption={loop && !savedName ? formatLoopBeats(session.score, loop) : undefined}
         icon={hasIcon ? 'repeat' : undefined}
         iconColor={loop ? colors.primary : undefined}

@@ -16,8 +16,10 @@ import { createWaveformPaints, drawWaveformIllustration } from './draw-waveform'
 export function AttachGuide(): ReactElement {
   const colors = useColors();
   const font = useNotationFonts()?.text;
-  const { isTablet, isShort } = useWindowLayout();
+  const { height, isTablet, isShort } = useWindowLayout();
   const phoneHeight = isShort ? 72 : 96;
+  // A small phone in portrait needs the height for the picker's button.
+  const hasIllustration = isShort || height >= 700;
   const drawIllustration = useCallback(
     (canvas: SkCanvas, size: Size) => {
       if (font) drawWaveformIllustration(canvas, { ...size, font, paints: createWaveformPaints(colors) });
@@ -25,8 +27,13 @@ export function AttachGuide(): ReactElement {
     [font, colors],
   );
   return (
-    <Card padding={0} paddingBottom={SPACING.sm}>
-      <StaticCanvas draw={drawIllustration} style={{ height: isTablet ? 220 : phoneHeight, margin: SPACING.lg }} />
+    <Card padding={0} paddingVertical={SPACING.sm}>
+      {hasIllustration && (
+        <StaticCanvas
+          draw={drawIllustration}
+          style={{ height: isTablet ? 220 : phoneHeight, margin: SPACING.lg, marginTop: SPACING.sm }}
+        />
+      )}
       <Row icon="musical-notes" title="1. Choose the song" subtitle="An MP3, WAV, Ogg or Opus file" />
       <Row icon="flag" title="2. Place bar 1" subtitle="Mark where the band starts" />
       <Row icon="hand-left" title="3. Tap along" subtitle="The notes and the click follow the band" />
