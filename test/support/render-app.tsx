@@ -8,17 +8,15 @@ import { loadPersistentStores, waitForWrites } from '@/storage/persistent-store'
 
 import { createTestServices } from './create-test-services';
 import { createMemoryKeyValueStore } from './memory-key-value-store';
+import { findUnmeasuredViews, reportLayout } from './mock-view-layout';
 
 export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-/** Jest has no layout engine, so every measured view gets this frame. */
-const VIEW_LAYOUT = { x: 0, y: 0, width: 1000, height: 400 };
 const FRAME_INTERVAL_MS = 50;
 /** Back is ignored for this long after the previous Back. */
 export const SCREEN_TRANSITION_MS = 300;
 
-const measuredViews = new WeakSet();
 let storedEntries = new Map();
 
 export function mockAnimationFrames() {
@@ -92,16 +90,9 @@ export async function restartApp(services, url = '/') {
 /** Advances the fake clock, settles promises and reports a layout to each new view that measures itself. */
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  const views = screen.UNSAFE_root.findAll(
-    (node) => node.type === 'View' && node.props.onLayout && !measuredViews.has(node),
-  );
+  const views = findUnmeasuredViews();
   if (views.length === 0) return;
-  act(() => {
-    for (const view of views) {
-      measuredViews.add(view);
-      view.props.onLayout({ nativeEvent: { layout: VIEW_LAYOUT }, persist: () => undefined });
-    }
-  });
+  act(() => views.forEach(reportLayout));
   await advanceTime(0);
 }
 
