@@ -5,7 +5,7 @@ const { dirname, join } = require('node:path');
 const babelJest = require('babel-jest');
 const esbuild = require('esbuild');
 
-const PACKAGE_SCRIPT_PATH = /node_modules.*\.c?js$/;
+const JAVASCRIPT_EXTENSION = /\.c?js$/;
 
 /** Source text that one of Babel's plugins acts on. */
 const BABEL_PLUGIN_INPUTS = [
@@ -29,7 +29,7 @@ function computeHash(values) {
 }
 
 function requiresBabel(source, path) {
-  return !PACKAGE_SCRIPT_PATH.test(path) || BABEL_PLUGIN_INPUTS.some((pattern) => pattern.test(source));
+  return !JAVASCRIPT_EXTENSION.test(path) || BABEL_PLUGIN_INPUTS.some((pattern) => pattern.test(source));
 }
 
 function convertToCommonJs(source, path) {
@@ -54,7 +54,12 @@ function readOrCreateCacheFile(cachePath, createValue) {
  * Jest caches per project, so a second cache lets the screen and device projects compile each script once.
  */
 exports.createTransformer = (babelOptions) => {
-  const babelTransformer = babelJest.createTransformer(babelOptions);
+  const sourceTransformer = babelJest.createTransformer(babelOptions);
+  // As in Metro, `isNodeModule` keeps React Compiler from running on packages.
+  const packageTransformer = babelJest.createTransformer({
+    ...babelOptions,
+    caller: { ...babelOptions.caller, isNodeModule: true },
+  });
   const { platform, ...caller } = babelOptions.caller;
   const configurationHash = computeHash([
     JSON.stringify({ ...babelOptions, caller }),
@@ -67,10 +72,15 @@ exports.createTransformer = (babelOptions) => {
     return computeHash([configurationHash, inlinedPlatform, instrument, path, source]);
   }
 
+  function compileScript(source, path, options) {
+    if (!path.includes('node_modules')) return sourceTransformer.process(source, path, options);
+    if (requiresBabel(source, path)) return packageTransformer.process(source, path, options);
+    return convertToCommonJs(source, path);
+  }
+
   function processScript(source, path, options) {
-    if (!requiresBabel(source, path)) return convertToCommonJs(source, path);
-    const cachePath = join(options.config.cacheDirectory, 'babel-output', getCacheKey(source, path, options));
-    return readOrCreateCacheFile(cachePath, () => babelTransformer.process(source, path, options));
+    const cachePath = join(options.config.cacheDirectory, 'compiled-scripts', getCacheKey(source, path, options));
+    return readOrCreateCacheFile(cachePath, () => compileScript(source, path, options));
   }
 
   return { canInstrument: true, getCacheKey, process: processScript };
