@@ -51,10 +51,7 @@ function createScreenConfig(platform) {
   return {
     ...sharedConfig,
     preset: `jest-expo/${platform}`,
-    transform: {
-      '\\.(flac|ogg|opus|mid|sng|txt)$': '<rootDir>/test/support/asset-path-transformer.js',
-      '\\.[jt]sx?$': [SCRIPT_TRANSFORMER, babelOptions],
-    },
+    transform: { '\\.[jt]sx?$': [SCRIPT_TRANSFORMER, babelOptions] },
     testEnvironment: '<rootDir>/test/support/screen-environment.js',
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     resolver: 'react-native-worklets/jest/resolver.js',

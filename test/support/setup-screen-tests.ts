@@ -1,5 +1,7 @@
+import './disable-owner-stacks';
 import 'react-native-gesture-handler/jestSetup';
 import './mock-app-config';
+import './mock-assets';
 
 import { format, TextDecoder } from 'node:util';
 
