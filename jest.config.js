@@ -75,6 +75,7 @@ function createDeviceProject(platform) {
 }
 
 module.exports = {
+  testSequencer: '<rootDir>/test/support/cold-cache-sequencer.js',
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
