@@ -96,14 +96,16 @@ export const FROSTED_SURFACE_OPACITY = 0.9;
 /** The least opacity of the background over album art at which text stays readable on a white or a black cover. */
 export const COVER_SCRIM_OPACITIES: Record<ThemeName, number> = { dark: 0.84, paper: 0.94 };
 
-const TINT_OPACITIES: Record<ThemeName, number> = { dark: 0.14, paper: 0.1 };
+const TINT_OPACITIES: Record<ThemeName, number> = { dark: 0.14, paper: 0.09 };
 
 /** Returns the fill behind text in `color`. It is opaque, so the contrast is the same over a glow or album art. */
 export function getTintColor(color: HexColor, themeName: ThemeName): HexColor {
   const opacity = TINT_OPACITIES[themeName];
+  // Each theme's tint then stands out from both its background and its surface.
+  const base = BASE_COLORS[themeName][themeName === 'dark' ? 'surface' : 'background'];
   const channels = [1, 3, 5].map((index) => {
     const readChannel = (source: HexColor): number => parseInt(source.slice(index, index + 2), 16);
-    const value = opacity * readChannel(color) + (1 - opacity) * readChannel(BASE_COLORS[themeName].surface);
+    const value = opacity * readChannel(color) + (1 - opacity) * readChannel(base);
     return Math.round(value).toString(16).padStart(2, '0');
   });
   return `#${channels.join('')}`;
@@ -115,16 +117,16 @@ export function createThemeColors(themeName: ThemeName, accentName: AccentName):
   return { ...BASE_COLORS[themeName], themeName, primary, primaryTint };
 }
 
-/** Two-stop gradients for tiles and generated artwork. White text is readable on the second stop. */
+/** Two-stop gradients for tiles and generated artwork. White text is readable from the midpoint onwards. */
 export const GRADIENTS = {
   blue: ['#2F9BFF', '#1446B8'],
-  red: ['#FF6B5E', '#B0203A'],
-  teal: ['#1FB5A5', '#0A636E'],
+  red: ['#FF6B5E', '#9C1830'],
+  teal: ['#1FB5A5', '#074E5A'],
   violet: ['#9D6BFF', '#4F2BC0'],
-  orange: ['#F5992E', '#A8420C'],
+  orange: ['#F08A1E', '#802C04'],
   slate: ['#5C6B7C', '#2B3745'],
-  pink: ['#FF7EB6', '#7A4BFF'],
-  green: ['#4CC46A', '#0F6B45'],
+  pink: ['#FF7EB6', '#4A22C8'],
+  green: ['#3DB45C', '#0A5535'],
 } as const;
 
 export type GradientName = keyof typeof GRADIENTS;

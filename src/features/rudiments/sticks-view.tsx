@@ -54,7 +54,6 @@ export function SticksView({ session, size }: { session: PracticeSession; size: 
         >
           <Text
             variant="display"
-            isMuted
             allowFontScaling={false}
             style={[
               { position: 'absolute', top: SPACING.lg, fontSize, lineHeight: 1.2 * fontSize },

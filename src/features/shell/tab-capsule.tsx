@@ -44,7 +44,7 @@ export function TabCapsule({ isVertical, blurTarget }: TabCapsuleProps): ReactEl
     ],
   }));
   const highlightColors = {
-    backgroundColor: applyOpacity(colors.label, colors.themeName === 'dark' ? 0.09 : 0.04),
+    backgroundColor: applyOpacity(colors.label, colors.themeName === 'dark' ? 0.06 : 0.04),
     borderColor: applyOpacity(colors.label, 0.16),
   };
 
