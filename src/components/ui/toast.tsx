@@ -68,7 +68,9 @@ function ToastButton({ action }: { action: ToastAction }): ReactElement {
 
   return (
     <Touchable onPress={handlePress} style={[styles.button, { backgroundColor: colors.background }]}>
-      <Text weight="bold">{action.label}</Text>
+      <Text weight="bold" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {action.label}
+      </Text>
     </Touchable>
   );
 }

@@ -93,13 +93,13 @@ export function TimingPlot({ groups }: { groups: readonly TimingGroup[] }): Reac
       <YStack flex={1} gap={SPACING.xs}>
         <StaticCanvas draw={draw} label={`Timing: ${groups.map(describeGroup).join('. ')}`} style={{ height }} />
         <XStack aria-hidden>
-          <Text variant="label" weight="medium" isMuted style={styles.axisEnd}>
+          <Text variant="label" weight="medium" isMuted allowFontScaling={false} style={styles.axisEnd}>
             Early
           </Text>
-          <Text variant="label" weight="medium" isMuted>
+          <Text variant="label" weight="medium" isMuted allowFontScaling={false}>
             On time
           </Text>
-          <Text variant="label" weight="medium" isMuted align="right" style={styles.axisEnd}>
+          <Text variant="label" weight="medium" isMuted allowFontScaling={false} align="right" style={styles.axisEnd}>
             Late
           </Text>
         </XStack>

@@ -36,7 +36,8 @@ export function LogScreen(): ReactElement {
   const { isSharing, shareLog } = useLogSharing();
   const [isConfirming, setIsConfirming] = useState(false);
   const hasEntries = entries.length > 0;
-  const subtitle = `${isLoggingEnabled ? 'On' : 'Off'} · ${formatCount(entries.length, 'line')}`;
+  const stateText = isLoggingEnabled ? 'On' : 'Off';
+  const subtitle = status === 'failed' ? stateText : `${stateText} · ${formatCount(entries.length, 'line')}`;
   const actions = (
     <>
       <Chip

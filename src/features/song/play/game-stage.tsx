@@ -45,9 +45,9 @@ export function GameStage({ session, header, hasWideLanes, placeholder }: GameSt
   return (
     <View style={styles.fill}>
       <View style={isHeaderOverHighway && styles.floatingHeader}>{header}</View>
-      <ScreenToast style={isHeaderOverHighway && styles.toastBetweenCorners} />
       {!hasFreeCorners && <MeterRow session={session} />}
       <View style={styles.fill}>
+        <ScreenToast style={hasFreeCorners && styles.toastBetweenCorners} />
         <Highway session={session} hasWideLanes={hasWideLanes} style={highwayStyle} />
         {hasFreeCorners && <CornerMeters session={session} />}
         {placeholder && (
