@@ -164,7 +164,8 @@ export function SyncEditor(props: SyncEditorProps): ReactElement {
         gap={gap}
         flexDirection={isLandscape ? 'row' : 'column'}
         flex={isLandscape ? undefined : 1}
-        minHeight={isLandscape && !isShort ? 220 : undefined}
+        // Under a toast the waveform shrinks, so that the tap pad keeps its text.
+        minHeight={isShort ? undefined : isLandscape ? 220 : 260}
       >
         <BarPanel
           width={isLandscape ? PANEL_WIDTH : undefined}

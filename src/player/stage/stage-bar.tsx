@@ -45,7 +45,8 @@ export function StageBar(props: StageBarProps): ReactElement {
   const isCountingIn = useSessionState(session, (state) => state.countInBeat > 0);
   const hasToast = useHasScreenToast();
   // A toast in a row of its own would move the music while it plays.
-  const notice = hasToast && !action && !isCountingIn ? { content: <ScreenToast />, fillsBar: true } : stageNotice;
+  const showsToast = hasToast && !action && !isCountingIn;
+  const notice = showsToast ? { content: <ScreenToast />, fillsBar: true } : stageNotice;
   const showsStats = !isStepMode && !notice?.fillsBar;
 
   function renderCenter(): ReactNode {
@@ -77,7 +78,7 @@ export function StageBar(props: StageBarProps): ReactElement {
       {showsStats && (leftStat ?? <StageAccuracy session={session} />)}
       <View style={styles.center}>{renderCenter()}</View>
       {showsStats && (rightStat ?? <StageCombo session={session} />)}
-      {(isTablet || !notice?.fillsBar) && (
+      {(isTablet || showsToast || !notice?.fillsBar) && (
         <IconButton
           variant="plain"
           icon="ellipsis-horizontal"

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { presentToast } from '@/components/ui/toast-store';
+
 import { buildPatternMidi } from '../../support/build-pattern-midi';
 import { playKitGesture, plugKit, startKitReplay, stopKitReplay } from '../../support/kit';
 import {
@@ -41,6 +43,12 @@ describe('during playback', () => {
   test('a touch on the music reveals the controls', () => {
     fireEvent(screen.getByLabelText('Sheet music'), 'startShouldSetResponderCapture');
     expect(queryOptionsButton()).toBeOnTheScreen();
+  });
+
+  test('a toast appears in the bar after the count-in', async () => {
+    await advanceTime(3000);
+    act(() => presentToast('Link copied'));
+    expect(screen.getByText('Link copied')).toBeOnTheScreen();
   });
 
   test('revealed controls recede after four seconds', async () => {
