@@ -7,6 +7,10 @@ declare module '*.png' {
   const moduleId: number;
   export default moduleId;
 }
+declare module '*.svg' {
+  const moduleId: number;
+  export default moduleId;
+}
 declare module '*.jpg' {
   const moduleId: number;
   export default moduleId;

@@ -1,32 +1,40 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
-import { type ReactElement, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, type HexColor } from '@/constants/colors';
-import type { Size } from '@/hooks/use-measured-size';
-
-import { createRadialGradientPaint } from './drawing';
-import { StaticCanvas } from './static-canvas';
+import glowImage from '@assets/images/glow.png';
 
 type GlowProps = {
-  color: HexColor;
+  color: string;
   opacity: number;
   /** The centre, as fractions of the parent's width and height. */
   x: number;
   y: number;
-  /** As a fraction of the parent's longer side. */
+  /** As a fraction of the parent's width; in a parent that is taller than wide, vertically of its height. */
   radius: number;
 };
 
-/** A radial gradient that fills its parent, behind the parent's content. */
+/** A radial gradient that fills its parent, behind the parent's content. An image needs no Skia surface. */
 export function Glow({ color, opacity, x, y, radius }: GlowProps): ReactElement {
-  const drawGlow = useCallback(
-    (canvas: SkCanvas, { width, height }: Size) => {
-      const colors = [opacity, opacity * 0.35, 0].map((stopOpacity) => applyOpacity(color, stopOpacity));
-      const center = { x: x * width, y: y * height };
-      canvas.drawPaint(createRadialGradientPaint(center, radius * Math.max(width, height), { colors }));
-    },
-    [color, opacity, x, y, radius],
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
+      <Image
+        source={glowImage}
+        tintColor={color}
+        contentFit="fill"
+        style={{
+          position: 'absolute',
+          left: `${x * 100}%`,
+          top: `${y * 100}%`,
+          width: `${200 * radius}%`,
+          minHeight: `${200 * radius}%`,
+          aspectRatio: 1,
+          opacity,
+          transform: [{ translateX: '-50%' }, { translateY: '-50%' }],
+        }}
+      />
+    </View>
   );
-  return <StaticCanvas draw={drawGlow} style={StyleSheet.absoluteFill} />;
 }
+
+const styles = StyleSheet.create({ container: { overflow: 'hidden', pointerEvents: 'none' } });

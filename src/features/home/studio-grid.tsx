@@ -11,6 +11,12 @@ import { splitIntoChunks } from '@/lib/split-into-chunks';
 import { useLibraryItems } from '@/stores/library/library-store';
 import { useProfileStore, useRudimentProgressStore } from '@/stores/progress/progress-stores';
 import { useSettingsStore } from '@/stores/settings-store';
+import gameArt from '@assets/images/tiles/game.svg';
+import jamArt from '@assets/images/tiles/jam.svg';
+import lessonsArt from '@assets/images/tiles/lessons.svg';
+import rudimentsArt from '@assets/images/tiles/rudiments.svg';
+import settingsArt from '@assets/images/tiles/settings.svg';
+import sheetArt from '@assets/images/tiles/sheet.svg';
 
 import { StudioTile, type Tile } from './studio-tile';
 
@@ -31,31 +37,31 @@ function useTiles(): Tile[] {
       subtitle: passedCount > 0 ? `${passedCount} of ${COURSE_OUTLINE.length} done` : 'Learn to read',
       href: '/lessons',
       gradient: 'blue',
-      art: 'lessons',
+      art: lessonsArt,
     },
     {
       title: 'Rudiments',
       subtitle: bestBpm ? `Best ${bestBpm} BPM` : 'All 40',
       href: '/rudiments',
       gradient: 'red',
-      art: 'rudiments',
+      art: rudimentsArt,
     },
     {
       title: 'Sheet Music',
       subtitle: scoreCount > 0 ? formatCount(scoreCount, 'score') : 'Your own scores',
       href: '/library?kind=sheet',
       gradient: 'teal',
-      art: 'sheet',
+      art: sheetArt,
     },
     {
       title: 'Rhythm Game',
       subtitle: songCount > 0 ? formatCount(songCount, 'song') : 'Your own songs',
       href: '/library?kind=chart',
       gradient: 'violet',
-      art: 'game',
+      art: gameArt,
     },
-    { title: 'Jam', subtitle: 'Free play', href: '/play/jam', gradient: 'orange', art: 'jam' },
-    { title: 'Settings', subtitle: 'Kit, sound, theme', href: '/settings', gradient: 'slate', art: 'settings' },
+    { title: 'Jam', subtitle: 'Free play', href: '/play/jam', gradient: 'orange', art: jamArt },
+    { title: 'Settings', subtitle: 'Kit, sound, theme', href: '/settings', gradient: 'slate', art: settingsArt },
   ];
 }
 

@@ -1,18 +1,17 @@
+import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StaticCanvas } from '@/components/ui/static-canvas';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { type GradientName, GRADIENTS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 
-import { TILE_ART } from './draw-tile-art';
-
-export type Tile = { title: string; subtitle: string; href: Href; gradient: GradientName; art: keyof typeof TILE_ART };
+/** `art` is the module id of an image. */
+export type Tile = { title: string; subtitle: string; href: Href; gradient: GradientName; art: number };
 
 export function StudioTile({ tile, height }: { tile: Tile; height: number }): ReactElement {
   return (
@@ -28,7 +27,7 @@ export function StudioTile({ tile, height }: { tile: Tile; height: number }): Re
         end={{ x: 0.6, y: 0.9 }}
         style={[styles.gradient, { height }]}
       >
-        <StaticCanvas draw={TILE_ART[tile.art]} style={styles.art} />
+        <Image aria-hidden source={tile.art} contentFit="contain" contentPosition="right" style={styles.art} />
         <Text variant="card" color="#FFFFFF" numberOfLines={1} adjustsFontSizeToFit>
           {tile.title}
         </Text>

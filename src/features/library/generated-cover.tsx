@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,12 +7,11 @@ import { getArtworkGradient } from '@/components/ui/artwork';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/layout';
 import type { LibraryItem } from '@/lib/library/library-item';
+import recordImage from '@assets/images/record.png';
 
 import { GrooveStaff, INK_COLOR } from './groove-staff';
 
-const RING_SIZES = ['88%', '76%', '64%', '52%'] as const;
-
-/** Cover art for an item without any, drawn with views so that a long list creates no canvases. */
+/** Cover art for an item without any, made of views and an image so that a long list creates no canvases. */
 export function GeneratedCover({ item: { kind, title, groove = '' } }: { item: LibraryItem }): ReactElement {
   return (
     <LinearGradient
@@ -29,16 +29,14 @@ export function GeneratedCover({ item: { kind, title, groove = '' } }: { item: L
 function VinylRecord({ title }: { title: string }): ReactElement {
   const [initial = ''] = title;
   return (
-    <LinearGradient colors={['#2A3038', '#0A0D12', '#232830']} end={{ x: 1, y: 1 }} style={styles.record}>
-      {RING_SIZES.map((size) => (
-        <View key={size} style={[styles.ring, { width: size, height: size }]} />
-      ))}
+    <View style={styles.record}>
+      <Image source={recordImage} style={StyleSheet.absoluteFill} />
       <View style={[styles.recordLabel, { backgroundColor: getArtworkGradient(title)[1] }]}>
         <Text variant="header" color="#FFFFFF" allowFontScaling={false}>
           {initial.toUpperCase()}
         </Text>
       </View>
-    </LinearGradient>
+    </View>
   );
 }
 
@@ -62,9 +60,7 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.pill,
   },
-  ring: { position: 'absolute', borderRadius: RADIUS.pill, borderWidth: 1, borderColor: '#FFFFFF1F' },
   recordLabel: {
     width: '38%',
     height: '38%',

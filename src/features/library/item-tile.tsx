@@ -44,10 +44,12 @@ export function ItemTile(props: ItemCellProps): ReactElement {
             style={StyleSheet.absoluteFill}
           />
         )}
-        <View style={[styles.status, { backgroundColor: colors.surface }]}>
-          {hasError && <ErrorBadge item={item} />}
-          {best && <Badge icon="trophy" label={formatBestScore(best)} color={colors.good} />}
-        </View>
+        {(hasError || best) && (
+          <View style={[styles.status, { backgroundColor: colors.surface }]}>
+            {hasError && <ErrorBadge item={item} />}
+            {best && <Badge icon="trophy" label={formatBestScore(best)} color={colors.good} />}
+          </View>
+        )}
         {isSteppedThrough && (
           <View style={[styles.stepMark, { backgroundColor: colors.surface }]}>
             <Badge icon="footsteps" label={STEPPED_THROUGH_LABEL} color={colors.perfect} />
