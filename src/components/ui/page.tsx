@@ -20,7 +20,8 @@ type PageProps = PageHeaderProps & {
 };
 
 /** The frame of every screen that is not a player: safe areas, a large title and scrolling content. */
-export function Page({ maxWidth = Infinity, isScrollable = true, children, ...headerProps }: PageProps): ReactElement {
+export function Page(props: PageProps): ReactElement {
+  const { title, subtitle, hasBackButton, actions, maxWidth = Infinity, isScrollable = true, children } = props;
   const colors = useColors();
   const { width, gutter, insets, isTablet, isShort } = useWindowLayout();
   const paddingBottom = useBottomInset();
@@ -30,7 +31,7 @@ export function Page({ maxWidth = Infinity, isScrollable = true, children, ...he
   return (
     <YStack flex={1} paddingTop={paddingTop} backgroundColor={colors.background}>
       <YStack paddingHorizontal={paddingHorizontal} paddingBottom={isShort ? SPACING.sm : SPACING.lg}>
-        <PageHeader {...headerProps} />
+        <PageHeader title={title} subtitle={subtitle} hasBackButton={hasBackButton} actions={actions} />
       </YStack>
       {isScrollable ? (
         <ScrollView

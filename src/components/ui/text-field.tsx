@@ -1,6 +1,5 @@
-import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
@@ -24,30 +23,27 @@ type TextFieldProps = Omit<TextInputProps, 'style'> & {
 /** Shows three lines of a `multiline` field. */
 const MULTILINE_HEIGHT = 84;
 
-export function TextField({ label, isLabelVisible, icon, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, isLabelVisible, icon, errorMessage, onChangeText, ...inputProps } = props;
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.primary : colors.border;
+  const frameStyle = {
+    height: inputProps.multiline ? MULTILINE_HEIGHT : TOUCH_TARGET_SIZE,
+    borderColor: errorMessage ? colors.miss : restingBorderColor,
+    backgroundColor: colors.surface,
+  };
   return (
-    <YStack gap={SPACING.xs}>
+    <View style={styles.container}>
       {isLabelVisible && (
         <Text aria-hidden variant="caption" weight="semibold" isMuted style={styles.caption}>
           {label}
         </Text>
       )}
-      <XStack
-        height={inputProps.multiline ? MULTILINE_HEIGHT : TOUCH_TARGET_SIZE}
-        alignItems="flex-start"
-        gap={SPACING.sm}
-        paddingLeft={SPACING.lg}
-        borderRadius={TOUCH_TARGET_SIZE / 2}
-        borderWidth={1}
-        borderColor={errorMessage ? colors.miss : restingBorderColor}
-        backgroundColor={colors.surface}
-      >
-        <YStack height={TOUCH_TARGET_SIZE - 2} justifyContent="center">
+      <View style={[styles.frame, frameStyle]}>
+        <View style={styles.icon}>
           <Icon name={icon} size={18} color={colors.labelMuted} />
-        </YStack>
+        </View>
         <TextInput
           aria-label={label}
           placeholder={label}
@@ -60,27 +56,33 @@ export function TextField({ label, isLabelVisible, icon, errorMessage, ...inputP
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.label }]}
+          onChangeText={onChangeText}
           {...inputProps}
         />
         {inputProps.value !== '' && (
-          <IconButton
-            icon="close-circle"
-            label="Clear text"
-            variant="plain"
-            onPress={() => inputProps.onChangeText('')}
-          />
+          <IconButton icon="close-circle" label="Clear text" variant="plain" onPress={() => onChangeText('')} />
         )}
-      </XStack>
+      </View>
       {errorMessage ? (
         <Text role="alert" variant="caption" color={colors.miss} style={styles.caption}>
           {errorMessage}
         </Text>
       ) : null}
-    </YStack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: SPACING.xs },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    borderWidth: 1,
+  },
+  icon: { height: TOUCH_TARGET_SIZE - 2, justifyContent: 'center' },
   input: {
     flex: 1,
     minWidth: 0,

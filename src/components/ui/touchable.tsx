@@ -1,13 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 
 import { PRESS_FEEDBACK } from '@/constants/layout';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const TIMING = { duration: PRESS_FEEDBACK.durationMs };
-const DISABLED_OPACITY = 0.45;
-const PRESSED_OPACITY = 0.8;
+// Unlike an animated style, a transition creates no shared value or worklet for each control.
+const TRANSITION: CSSTransitionProperties = {
+  transitionProperty: ['opacity', 'transform'],
+  transitionDuration: PRESS_FEEDBACK.durationMs,
+};
 
 type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> & {
   style?: StyleProp<ViewStyle>;
@@ -16,19 +18,20 @@ type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 
 
 /** The base of every tappable control: a button role and the shared press feedback. */
 export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {
-  const pressProgress = useSharedValue(0);
-  const feedbackStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? DISABLED_OPACITY : 1 - (1 - PRESSED_OPACITY) * pressProgress.get(),
-    transform: [{ scale: 1 - (1 - PRESS_FEEDBACK.scale) * pressProgress.get() }],
-  }));
+  const [isPressed, setIsPressed] = useState(false);
   return (
     <AnimatedPressable
       role="button"
       disabled={disabled}
-      onPressIn={() => pressProgress.set(withTiming(1, TIMING))}
-      onPressOut={() => pressProgress.set(withTiming(0, TIMING))}
-      style={[style, feedbackStyle]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[style, TRANSITION, disabled ? styles.disabled : isPressed && styles.pressed]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.8, transform: [{ scale: PRESS_FEEDBACK.scale }] },
+  disabled: { opacity: 0.45 },
+});
