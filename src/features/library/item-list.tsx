@@ -76,7 +76,7 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
     <View style={styles.container}>
       <VirtualList
         ref={list}
-        key={columnCount}
+        layoutKey={columnCount}
         data={entries}
         numColumns={columnCount}
         keyExtractor={getEntryKey}
