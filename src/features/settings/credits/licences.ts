@@ -8,6 +8,7 @@ import fftpack from '@assets/licences/fftpack.txt';
 import isc from '@assets/licences/isc.txt';
 import mitVariant from '@assets/licences/mit-modern-variant.txt';
 import mit from '@assets/licences/mit.txt';
+import ncsa from '@assets/licences/ncsa.txt';
 import openFont from '@assets/licences/ofl-1.1.txt';
 import unicode from '@assets/licences/unicode-3.0.txt';
 import zlib from '@assets/licences/zlib.txt';
@@ -30,6 +31,7 @@ export const LICENCES: Record<string, Licence> = {
   ISC: { name: 'ISC', moduleId: isc },
   MIT: { name: 'MIT', moduleId: mit },
   'MIT-Modern-Variant': { name: 'Old MIT', moduleId: mitVariant },
+  NCSA: { name: 'NCSA', moduleId: ncsa },
   'OFL-1.1': { name: 'SIL OFL 1.1', moduleId: openFont },
   'Unicode-3.0': { name: 'Unicode 3.0', moduleId: unicode },
   Zlib: { name: 'zlib', moduleId: zlib },
