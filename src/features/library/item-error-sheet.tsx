@@ -11,11 +11,13 @@ import { isZipName } from '@/lib/library/file-types';
 import type { LibraryItem } from '@/lib/library/library-item';
 import { createArchiveImport, type ImportEntries } from '@/stores/library/import-entries';
 import { formatDirectoryPath } from '@/stores/library/item-text';
+import { useLibraryStore } from '@/stores/library/library-store';
 
 type ItemErrorSheetProps = { item: LibraryItem; onImport: (importEntries: ImportEntries) => void; onClose: () => void };
 
 export function ItemErrorSheet({ item, onImport, onClose }: ItemErrorSheetProps): ReactElement {
   const isArchive = isZipName(item.path);
+  const isImporting = useLibraryStore((state) => state.isImporting);
   const handleUnpack = (): void => {
     onClose();
     onImport(createArchiveImport(item.path));
@@ -30,7 +32,7 @@ export function ItemErrorSheet({ item, onImport, onClose }: ItemErrorSheetProps)
       <RowGroup>
         <Row icon="document" title={getBaseName(item.path)} subtitle={formatDirectoryPath(getParentPath(item.path))} />
       </RowGroup>
-      {isArchive && <Button icon="archive" label="Unpack" onPress={handleUnpack} />}
+      {isArchive && <Button icon="archive" label="Unpack" isLoading={isImporting} onPress={handleUnpack} />}
       {item.canChooseDrums && <Button icon="search" label="Find the drums" onPress={handleFindDrums} />}
     </Sheet>
   );

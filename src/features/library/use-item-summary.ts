@@ -5,7 +5,7 @@ import type { SongProgress } from '@/lib/progress/song-progress';
 import { getFormatLabel } from '@/stores/library/item-text';
 import { useSongProgress } from '@/stores/progress/song-progress-store';
 
-import { getErrorLabel } from './error-badge';
+import { useErrorLabel } from './error-badge';
 
 export const STEPPED_THROUGH_LABEL = 'Stepped through';
 
@@ -44,12 +44,13 @@ function findBestProgress(progress: readonly SongProgress[]): SongProgress | und
 
 export function useItemSummary({ item, versionLabel }: ItemCellProps): ItemSummary {
   const progress = useSongProgress(item);
+  const errorLabel = useErrorLabel(item);
   const best = item.parseError ? undefined : findBestProgress(progress);
   const isSteppedThrough = !item.parseError && progress.some((entry) => entry.isStepModeCompleted);
   const duration = item.durationMs !== undefined && formatDuration(item.durationMs);
   const tempo = item.bpm !== undefined && `${item.bpm} BPM`;
   const format = getFormatLabel(item);
-  const status = item.parseError ? getErrorLabel(item) : best && `Best score ${formatInteger(best.bestScore)}`;
+  const status = item.parseError ? errorLabel : best && `Best score ${formatInteger(best.bestScore)}`;
   return {
     best,
     isSteppedThrough,

@@ -153,6 +153,25 @@ describe('archives', () => {
     ]);
     expect(screen.getByText('Added 2 scores.')).toBeOnTheScreen();
   });
+
+  async function startBlockedExtraction() {
+    const { fileStore } = await renderAppWithFiles('/library?kind=chart', { 'Pack.zip': ARCHIVE });
+    jest.spyOn(fileStore.privateDirectory, 'appendFile').mockReturnValueOnce(new Promise(() => undefined));
+    await pressButton('Pack');
+    await pressButton('Unpack');
+  }
+
+  test('the row of an archive does not ask for a tap while it is unpacked', async () => {
+    await startBlockedExtraction();
+    expect(screen.getByText('Archive')).toBeOnTheScreen();
+    expect(screen.queryByText('Tap to unpack')).toBeNull();
+  });
+
+  test('Unpack is disabled while an import runs', async () => {
+    await startBlockedExtraction();
+    await pressButton('Pack');
+    expect(screen.getByRole('button', { name: 'Unpack' })).toBeDisabled();
+  });
 });
 
 describe('Open with', () => {
