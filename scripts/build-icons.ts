@@ -1,4 +1,4 @@
-/** Renders the app icon, the Android adaptive icon and the splash image from one vector mark, then the glow and the record. */
+/** Renders the app icon, the Android adaptive icon and the splash image from one vector mark, then the image of `Glow`. */
 import { writeFileSync } from 'node:fs';
 
 import { renderSvg } from './lib/render-svg';
@@ -29,15 +29,6 @@ const GLOW = `
   </radialGradient>
   <rect width="100%" height="100%" fill="url(#glow)" />`;
 
-const RECORD_SIZE = 440;
-const RECORD_GROOVES = [44, 38, 32, 26].map((radius) => `<circle cx="50%" cy="50%" r="${radius}%" />`).join('');
-const RECORD = `
-  <linearGradient id="sheen" x2="1" y2="1">
-    <stop stop-color="#2A3038" /><stop offset="0.5" stop-color="#0A0D12" /><stop offset="1" stop-color="#232830" />
-  </linearGradient>
-  <circle cx="50%" cy="50%" r="50%" fill="url(#sheen)" />
-  <g fill="none" stroke="#FFFFFF" stroke-opacity="0.12" stroke-width="2">${RECORD_GROOVES}</g>`;
-
 const IMAGES = [
   { fileName: 'icon.png', background: BACKGROUND, scale: 1 },
   // Android masks everything outside the central 61 % of an adaptive icon.
@@ -51,7 +42,6 @@ async function buildIcons(): Promise<void> {
     writeFileSync(`assets/images/${fileName}`, await renderSvg(background + mark, SIZE, 'png'));
   }
   writeFileSync('assets/images/glow.png', await renderSvg(GLOW, GLOW_SIZE, 'png'));
-  writeFileSync('assets/images/record.png', await renderSvg(RECORD, RECORD_SIZE, 'png'));
 }
 
 void buildIcons();

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +6,12 @@ import { getArtworkGradient } from '@/components/ui/artwork';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/layout';
 import type { LibraryItem } from '@/lib/library/library-item';
-import recordImage from '@assets/images/record.png';
 
 import { GrooveStaff, INK_COLOR } from './groove-staff';
 
-/** Cover art for an item without any, made of views and an image so that a long list creates no canvases. */
+const RING_SIZES = ['88%', '76%', '64%', '52%'] as const;
+
+/** Cover art for an item without any, drawn with views so that a long list creates no canvases. */
 export function GeneratedCover({ item: { kind, title, groove = '' } }: { item: LibraryItem }): ReactElement {
   return (
     <LinearGradient
@@ -30,7 +30,9 @@ function VinylRecord({ title }: { title: string }): ReactElement {
   const [initial = ''] = title;
   return (
     <View style={styles.record}>
-      <Image source={recordImage} style={StyleSheet.absoluteFill} />
+      {RING_SIZES.map((size) => (
+        <View key={size} style={[styles.ring, { width: size, height: size }]} />
+      ))}
       <View style={[styles.recordLabel, { backgroundColor: getArtworkGradient(title)[1] }]}>
         <Text variant="header" color="#FFFFFF" allowFontScaling={false}>
           {initial.toUpperCase()}
@@ -60,7 +62,10 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: '#14181F',
   },
+  ring: { position: 'absolute', borderRadius: RADIUS.pill, borderWidth: 1, borderColor: '#FFFFFF1F' },
   recordLabel: {
     width: '38%',
     height: '38%',
