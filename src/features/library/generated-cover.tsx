@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    backgroundColor: '#14181F',
+    backgroundColor: '#0A0D12',
   },
   ring: { position: 'absolute', borderRadius: RADIUS.pill, borderWidth: 1, borderColor: '#FFFFFF1F' },
   recordLabel: {
