@@ -1,7 +1,10 @@
 import type { JamLayout, JamPad, PresetId } from './jam-layout';
-import { type PlacedPad, placePads, type StageSize } from './pad-geometry';
+import { getPadGap, type PlacedPad, placePads, type StageSize } from './pad-geometry';
 import { placeEditedPads } from './place-edited-pads';
 import { DRUM_VOICES, type DrumVoice, VOICE_LANES } from '../score/voices';
+
+/** In points. Rounding can give two pads that touch a negative gap. */
+const GAP_TOLERANCE = 1e-6;
 
 /** Pad centres and radii in arbitrary units. */
 type Arrangement = Partial<Record<DrumVoice, [x: number, y: number, radius: number]>>;
@@ -120,10 +123,17 @@ function sumDiameters(pads: readonly PlacedPad[]): number {
   return pads.reduce((sum, pad) => sum + pad.diameter, 0);
 }
 
+function hasOverlap(pads: readonly PlacedPad[]): boolean {
+  return pads.some((pad, index) => pads.slice(index + 1).some((other) => getPadGap(pad, other) < -GAP_TOLERANCE));
+}
+
 /** Places the user's pads, or else the arrangement of the preset that gives the largest pads on `stage`. */
 export function placeLayout({ id, pads }: Pick<JamLayout, 'id' | 'pads'>, stage: StageSize): PlacedPad[] {
   if (pads.length > 0) return placeEditedPads(pads, stage);
-  return PRESETS[id]
-    .map((arrangement) => placePads(convertArrangement(arrangement), stage))
-    .reduce((best, candidate) => (sumDiameters(candidate) > sumDiameters(best) ? candidate : best));
+  const candidates = PRESETS[id].map((arrangement) => placePads(convertArrangement(arrangement), stage));
+  // On a small stage, a pad that is enlarged to `MIN_PAD_DIAMETER` can overlap its neighbour.
+  const separateCandidates = candidates.filter((candidate) => !hasOverlap(candidate));
+  return (separateCandidates.length > 0 ? separateCandidates : candidates).reduce((best, candidate) =>
+    sumDiameters(candidate) > sumDiameters(best) ? candidate : best,
+  );
 }

@@ -119,3 +119,9 @@ test.each([LANDSCAPE, PORTRAIT])('a new pad overlaps no other at $width × $heig
   const pads = layOutPreset('standard', stage);
   expect(findOverlaps([...pads, placeNewPad('rideBell', pads, stage)])).toEqual([]);
 });
+
+test.each(PRESET_IDS)('no pads of preset %s overlap below an enlarged video on a phone', (id) => {
+  const heights = Array.from({ length: 100 }, (_, index) => 110 + index);
+  const stages = [334, 349, 364].flatMap((width) => heights.map((height) => ({ width, height })));
+  expect(stages.filter((stage) => findOverlaps(layOutPreset(id, stage)).length > 0)).toEqual([]);
+});

@@ -7,28 +7,18 @@ import { ScreenToast } from '@/components/ui/toast';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
-import { useWindowLayout } from '@/hooks/use-window-layout';
 import { constrainPad, type PlacedPad, scalePad } from '@/lib/jam/pad-geometry';
 
 import { JamPads } from './jam-pads';
 import { PadHandles } from './pad-handles';
 import type { KitEditor } from './use-kit-editor';
 
-/** In points. A phone in portrait needs this height for two rows of the smallest pads. */
-const MIN_PORTRAIT_HEIGHT = 132;
-
 type JamStageProps = { editor: KitEditor | null; isEditing: boolean; onLayout: (event: LayoutChangeEvent) => void };
 
 export function JamStage({ editor, isEditing, onLayout }: JamStageProps): ReactElement {
   const colors = useColors();
-  const { isShort } = useWindowLayout();
   return (
-    <Card
-      flex={1}
-      minHeight={isShort ? 0 : MIN_PORTRAIT_HEIGHT}
-      padding={0}
-      borderColor={isEditing ? colors.primary : colors.border}
-    >
+    <Card flex={1} padding={0} borderColor={isEditing ? colors.primary : colors.border}>
       <Glow color={isEditing ? colors.primary : colors.lanes.kick} opacity={0.26} x={0.5} y={0.55} radius={0.6} />
       <View onLayout={onLayout} style={{ flex: 1 }}>
         {!isEditing && <ScreenToast style={{ margin: SPACING.xs }} />}
