@@ -8,10 +8,10 @@ import { useLibraryStore } from '@/stores/library/library-store';
 
 /** Returns the label that `item` has if it has a `parseError`. An archive cannot be unpacked while an import runs. */
 export function useErrorLabel({ path }: LibraryItem): string {
-  return useLibraryStore(({ isImporting }) => {
-    if (!isZipName(path)) return 'Can’t open';
-    return isImporting ? 'Archive' : 'Tap to unpack';
-  });
+  const isArchive = isZipName(path);
+  const isUnpackingBlocked = useLibraryStore((state) => isArchive && state.isImporting);
+  if (!isArchive) return 'Can’t open';
+  return isUnpackingBlocked ? 'Archive' : 'Tap to unpack';
 }
 
 /** Marks an item with a `parseError`. */
