@@ -20,8 +20,8 @@ export const META_TYPES = {
   meter: 0x58,
 } as const;
 
-/** The controller that carries the position of the hi-hat pedal. */
 export const BANK_CONTROLLER = 0;
+/** The controller that carries the position of the hi-hat pedal. */
 export const FOOT_CONTROLLER = 4;
 export const VOLUME_CONTROLLER = 7;
 
