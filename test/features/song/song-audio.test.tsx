@@ -62,7 +62,6 @@ test.each([
   },
 ])('the game sounds only clicks and says "$expectedMessage"', async ({ stems, expectedMessage }) => {
   const { audioOutput } = await renderSong(GAME_URL, stems);
-  await advanceTime(2500);
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   await advanceTime(6500);
   expect(audioOutput.sounds.map(({ type }) => type)).toEqual(
