@@ -1,6 +1,7 @@
-/** Renders the app icon, the Android adaptive icon and the splash image from one vector mark, then the image of `Glow`. */
+/** Renders the app icon, the Android adaptive icon and the splash image from one vector mark, then the images of Home. */
 import { writeFileSync } from 'node:fs';
 
+import { engraveFirstBar } from './lib/engrave-first-bar';
 import { renderSvg } from './lib/render-svg';
 
 const SIZE = 1024;
@@ -29,6 +30,10 @@ const GLOW = `
   </radialGradient>
   <rect width="100%" height="100%" fill="url(#glow)" />`;
 
+/** In points, as on a tablet. */
+const FIRST_BAR_SIZE = { width: 368, height: 150 };
+const PIXEL_RATIO = 3;
+
 const IMAGES = [
   { fileName: 'icon.png', background: BACKGROUND, scale: 1 },
   // Android masks everything outside the central 61 % of an adaptive icon.
@@ -36,12 +41,18 @@ const IMAGES = [
   { fileName: 'splash-icon.png', background: '', scale: 1.15 },
 ];
 
+function renderFirstBar(): Promise<Uint8Array> {
+  const content = `<g transform="scale(${PIXEL_RATIO})">${engraveFirstBar(FIRST_BAR_SIZE)}</g>`;
+  return renderSvg(content, FIRST_BAR_SIZE.width * PIXEL_RATIO, 'png', FIRST_BAR_SIZE.height * PIXEL_RATIO);
+}
+
 async function buildIcons(): Promise<void> {
   for (const { fileName, background, scale } of IMAGES) {
     const mark = `<g transform="translate(${SIZE / 2} ${SIZE / 2}) scale(${scale})">${MARK}</g>`;
     writeFileSync(`assets/images/${fileName}`, await renderSvg(background + mark, SIZE, 'png'));
   }
   writeFileSync('assets/images/glow.png', await renderSvg(GLOW, GLOW_SIZE, 'png'));
+  writeFileSync('assets/images/first-lesson.png', await renderFirstBar());
 }
 
 void buildIcons();

@@ -1,21 +1,18 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
 import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
-import { StaticCanvas } from '@/components/ui/static-canvas';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
-import type { Size } from '@/hooks/use-measured-size';
 import { formatCount } from '@/lib/format-text';
 import { mergeSummaries } from '@/lib/progress/history';
 
-import { drawPracticeBars, getPracticeAxisMaxMs } from './charts/draw-practice-bars';
 import { PeriodLabels } from './charts/period-labels';
+import { PracticeBars } from './charts/practice-bars';
 import { formatPracticeTime } from './format-progress';
 import { useCurrentWeek } from './use-current-week';
 
@@ -27,15 +24,6 @@ export function WeeklyCard({ style }: WeeklyCardProps): ReactElement {
   const { weekDays, streak } = useCurrentWeek();
   const timeText = formatPracticeTime(mergeSummaries(weekDays).practiceMs);
   const streakText = formatCount(streak, 'day');
-  const drawBars = useCallback(
-    (canvas: SkCanvas, size: Size) =>
-      drawPracticeBars(
-        canvas,
-        { x: 0, y: 0, ...size },
-        { periods: weekDays, axisMaxMs: getPracticeAxisMaxMs(weekDays), colors },
-      ),
-    [weekDays, colors],
-  );
   return (
     <Touchable
       aria-label={`This week: ${timeText}. Streak: ${streakText}`}
@@ -51,7 +39,9 @@ export function WeeklyCard({ style }: WeeklyCardProps): ReactElement {
             <Stat value={streakText} label="Streak" color={streak > 0 ? colors.lanes.kick : undefined} />
           </YStack>
         </XStack>
-        <StaticCanvas draw={drawBars} style={styles.bars} />
+        <View style={styles.bars}>
+          <PracticeBars periods={weekDays} />
+        </View>
         <PeriodLabels periods={weekDays} datePattern="EEEEE" />
       </Card>
     </Touchable>

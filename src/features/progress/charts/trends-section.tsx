@@ -17,9 +17,9 @@ import { useHistoryStore } from '@/stores/progress/progress-stores';
 import { useTodayKey } from '@/stores/progress/today-store';
 
 import { ChartCard } from './chart-card';
-import { RANGE_FORMATS } from './chart-data';
-import { drawPracticeBars, getPracticeAxisMaxMs } from './draw-practice-bars';
-import { drawSpreadLine, getSpreadAxisMaxMs } from './draw-spread-line';
+import { getPracticeAxisMaxMs, PracticeBars } from './practice-bars';
+import { RANGE_FORMATS } from './range-formats';
+import { getSpreadAxisMaxMs, SpreadLine } from './spread-line';
 import { ColumnPair } from '../column-pair';
 import { formatPracticeTime } from '../format-progress';
 
@@ -70,8 +70,9 @@ function PracticeTimeChart({ periods, range }: ChartProps): ReactElement {
       periods={periods}
       axisMaxMs={getPracticeAxisMaxMs(periods)}
       formatValue={formatPracticeTime}
-      drawSeries={drawPracticeBars}
-    />
+    >
+      <PracticeBars periods={periods} />
+    </ChartCard>
   );
 }
 
@@ -98,7 +99,8 @@ function TimingSpreadChart({ periods, range }: ChartProps): ReactElement {
       periods={periods}
       axisMaxMs={getSpreadAxisMaxMs(periods)}
       formatValue={formatSpread}
-      drawSeries={drawSpreadLine}
-    />
+    >
+      {measuredPeriods.length > 0 && <SpreadLine periods={periods} />}
+    </ChartCard>
   );
 }

@@ -1,8 +1,4 @@
-import type { ThemeColors } from '@/constants/colors';
-import type { Period, TrendRange } from '@/lib/progress/trends';
-
-/** The vertical axis runs from 0 to `axisMaxMs`. Each period gets an equal share of the width. */
-export type ChartData = { periods: readonly Period[]; axisMaxMs: number; colors: ThemeColors };
+import type { TrendRange } from '@/lib/progress/trends';
 
 type RangeFormat = {
   title: string;
