@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app-root';
-import { StaticSurfaceContext } from '@/components/ui/static-canvas';
+import { StaticSurfaceContext } from '@/components/ui/static-surface';
 
 import { ControlPanel } from './control-panel';
 import { createDevServices } from './create-dev-services';

@@ -1,13 +1,11 @@
-import { Canvas, type CanvasProps, Picture, type SkCanvas } from '@shopify/react-native-skia';
-import { type ComponentType, createContext, type ReactElement, useContext, useMemo } from 'react';
+import { Canvas, Picture, type SkCanvas } from '@shopify/react-native-skia';
+import { type ReactElement, useContext, useMemo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type Size, useMeasuredSize } from '@/hooks/use-measured-size';
 
 import { recordPicture } from './drawing';
-
-/** The component that presents a static picture. An entry point can provide another one. */
-export const StaticSurfaceContext = createContext<{ Surface: ComponentType<CanvasProps> }>({ Surface: Canvas });
+import { StaticSurfaceContext } from './static-surface';
 
 type StaticCanvasProps = {
   /** Runs on the JavaScript thread whenever its identity or the measured size changes. */
@@ -25,7 +23,7 @@ function getFixedSize(style: StyleProp<ViewStyle>): Size | null {
 
 /** An illustration, chart or preview that does not animate. */
 export function StaticCanvas({ draw, style, label }: StaticCanvasProps): ReactElement {
-  const { Surface } = useContext(StaticSurfaceContext);
+  const { Surface = Canvas } = useContext(StaticSurfaceContext);
   const [measuredSize, handleLayout] = useMeasuredSize();
   const fixedSize = getFixedSize(style);
   const { width, height } = fixedSize ?? measuredSize ?? { width: 0, height: 0 };

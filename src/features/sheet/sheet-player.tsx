@@ -17,7 +17,7 @@ import { ControlGroup } from '@/player/stage/reveal-area';
 import { SkipChip } from '@/player/stage/skip-chip';
 import { StageBar } from '@/player/stage/stage-bar';
 import { useRecedingControls } from '@/player/stage/use-receding-controls';
-import { SessionKitControl } from '@/player/tools/kit-control';
+import { SessionKitControl } from '@/player/tools/session-kit-control';
 import { getSpeedTrainerChipProps } from '@/player/tools/speed-trainer-chip';
 import { SpeedTrainerSheet } from '@/player/tools/speed-trainer-sheet';
 import { usePlaybackGestures } from '@/player/tools/use-playback-gestures';

@@ -1,23 +1,36 @@
-import interBold from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf';
-import { type SkFont, useFont } from '@shopify/react-native-skia';
-import bravura from '@vexflow-fonts/bravura/bravura.otf';
-import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, use, useEffect, useMemo, useState } from 'react';
 
-import { MUSIC_FONT_SIZE, TEXT_FONT_SIZE } from './font-sizes';
+import { NotationFontLoader, type NotationFonts } from './notation-font-loader';
 
-export type NotationFonts = { music: SkFont; text: SkFont };
+/** Home needs neither Skia nor these fonts, so they load once it is on screen, usually before the first tap. */
+const PRELOAD_DELAY_MS = 500;
 
-const NotationFontsContext = createContext<NotationFonts | null>(null);
+type NotationFontsState = { fonts: NotationFonts | null; requestFonts?: () => void };
+
+const NotationFontsContext = createContext<NotationFontsState>({ fonts: null });
 
 /** Loads the notation fonts once for the app, because `useFont` reads and parses the file for each caller. */
 export function NotationFontsProvider({ children }: PropsWithChildren): ReactElement {
-  const music = useFont(bravura, MUSIC_FONT_SIZE);
-  const text = useFont(interBold, TEXT_FONT_SIZE);
-  const fonts = useMemo(() => music && text && { music, text }, [music, text]);
-  return <NotationFontsContext value={fonts}>{children}</NotationFontsContext>;
+  const [isRequested, setIsRequested] = useState(false);
+  const [fonts, setFonts] = useState<NotationFonts | null>(null);
+  const state = useMemo(() => ({ fonts, requestFonts: () => setIsRequested(true) }), [fonts]);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsRequested(true), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return (
+    <NotationFontsContext value={state}>
+      {children}
+      {isRequested && <NotationFontLoader onLoad={setFonts} />}
+    </NotationFontsContext>
+  );
 }
 
 /** Returns null until both fonts have loaded. */
 export function useNotationFonts(): NotationFonts | null {
-  return use(NotationFontsContext);
+  const { fonts, requestFonts } = use(NotationFontsContext);
+  useEffect(() => {
+    if (!fonts) requestFonts?.();
+  }, [fonts, requestFonts]);
+  return fonts;
 }

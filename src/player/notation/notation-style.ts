@@ -5,7 +5,7 @@ import { applyOpacity, type HexColor, type ThemeColors } from '@/constants/color
 import type { HitGrade } from '@/lib/engine/grades';
 import { LANE_IDS, type LaneId } from '@/lib/score/lanes';
 
-import type { NotationFonts } from './notation-fonts';
+import type { NotationFonts } from './notation-font-loader';
 
 type PaintName =
   'ink' | 'muted' | 'staffLine' | 'tie' | 'playhead' | 'playheadOutline' | 'loop' | 'handle' | 'handleLabel';

@@ -9,8 +9,6 @@ import type { KitGesture } from '@/lib/practice/kit-gestures';
 
 import { GestureHint } from './gesture-hint';
 import { useIsKitControlActive, useKitGestures } from './use-kit-gestures';
-import type { PracticeSession } from '../session/practice-session';
-import { useSessionState } from '../session/use-practice-session';
 
 /** `continue` starts, resumes or moves on; `retry` plays the same thing again. Any other action has no gesture. */
 export type KitAction = { label: string; gesture: KitGesture | null; onPress: () => void };
@@ -24,32 +22,6 @@ type KitControlProps = {
 /** Shows each action's pad gesture and listens for it. It does neither without a kit or with the option off. */
 export function KitControl(props: KitControlProps): ReactElement | null {
   return useIsKitControlActive() ? <ActiveKitControl {...props} /> : null;
-}
-
-type SessionKitControlProps = {
-  session: PracticeSession;
-  /** Replaces `session.startPlayback()`. */
-  onPlay?: () => void;
-  /** Replaces `session.restartPlayback()`. */
-  onRestart?: () => void;
-};
-
-/** Offers Start while `session` is ready, and Resume and Restart while it is paused, except behind `KitDisconnectSheet`. */
-export function SessionKitControl({ session, onPlay, onRestart }: SessionKitControlProps): ReactElement | null {
-  const status = useSessionState(session, (state) => (state.isKitLost ? null : state.status));
-  const startPlayback = onPlay ?? (() => void session.startPlayback());
-  const restartPlayback = onRestart ?? (() => void session.restartPlayback());
-  if (status === 'ready')
-    return <KitControl actions={[{ label: 'Start', gesture: 'continue', onPress: startPlayback }]} />;
-  if (status !== 'paused') return null;
-  return (
-    <KitControl
-      actions={[
-        { label: 'Restart', gesture: 'retry', onPress: restartPlayback },
-        { label: 'Resume', gesture: 'continue', onPress: startPlayback },
-      ]}
-    />
-  );
 }
 
 function ActiveKitControl({ actions, isBelowButtons }: KitControlProps): ReactElement {

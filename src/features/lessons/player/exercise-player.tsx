@@ -19,7 +19,7 @@ import { useSessionState } from '@/player/session/use-practice-session';
 import { ControlGroup } from '@/player/stage/reveal-area';
 import { StageBar } from '@/player/stage/stage-bar';
 import { useRecedingControls } from '@/player/stage/use-receding-controls';
-import { SessionKitControl } from '@/player/tools/kit-control';
+import { SessionKitControl } from '@/player/tools/session-kit-control';
 import { usePlaybackGestures } from '@/player/tools/use-playback-gestures';
 import { useOpenSheet } from '@/player/use-open-sheet';
 
