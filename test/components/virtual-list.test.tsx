@@ -23,7 +23,7 @@ test('the layout event of a row that arrives after its removal is ignored', asyn
 });
 
 // The viewport of 900 points shows the first 15 rows of 64.
-const LONG_DATA = Array.from({ length: 100 }, (_, index) => `row ${index + 1}`);
+const LONG_DATA = Array.from({ length: 500 }, (_, index) => `row ${index + 1}`);
 
 async function renderLongList() {
   jest.useFakeTimers();
@@ -37,11 +37,21 @@ test('a list that has not scrolled mounts only its visible rows', async () => {
   expect(screen.queryByText('row 17')).toBeNull();
 });
 
-test('a scrolling list mounts rows ahead of its viewport', async () => {
-  await renderLongList();
-  for (const y of [5, 10]) {
+async function scrollThrough(offsets) {
+  for (const y of offsets) {
     fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), { nativeEvent: { contentOffset: { x: 0, y } } });
     await act(() => jest.runAllTimersAsync());
   }
+}
+
+test('a long list scrolls to its last row', async () => {
+  await renderLongList();
+  await scrollThrough([5, 500 * 64 - 900]);
+  expect(screen.getByText('row 500')).toBeOnTheScreen();
+});
+
+test('a scrolling list mounts rows ahead of its viewport', async () => {
+  await renderLongList();
+  await scrollThrough([5, 10]);
   expect(screen.getByText('row 19')).toBeOnTheScreen();
 });

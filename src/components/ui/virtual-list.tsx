@@ -1,11 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 /** In points. A list mounts rows up to twice this distance below its viewport. */
 const INITIAL_DRAW_DISTANCE = 20;
 /** FlashList's default on a device. */
 const SCROLLING_DRAW_DISTANCE = 250;
+/** FlashList lays out every item that it is given. This many overflow any screen. */
+const INITIAL_ITEM_COUNT = 100;
 
 type ListHandle<Item> = FlashListRef<Item> | null;
 
@@ -35,13 +37,15 @@ function Cell({ onLayout, index: _index, ...props }: CellProps): ReactElement {
 /**
  * A FlashList whose `data` can shrink. Never derive `data` from `useDeferredValue` or a transition: FlashList changes
  * its layouts during render, so a render that React discards leaves them inconsistent with the committed `data`.
- * Until it is first scrolled, it mounts little more than its visible rows.
+ * Until it is first scrolled, it lays out only its first items and mounts little more than the visible ones.
  */
-export function VirtualList<Item>({ ref, layoutKey, onScroll, ...props }: VirtualListProps<Item>): ReactElement {
+export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
+  const { ref, layoutKey, data, onScroll, ...listProps } = props;
   const [hasScrolled, setHasScrolled] = useState(false);
   const list = useRef<FlashListRef<Item>>(null);
   useImperativeHandle<ListHandle<Item>, ListHandle<Item>>(ref, () => list.current);
-  const itemCount = props.data?.length ?? 0;
+  const initialItems = useMemo(() => data?.slice(0, INITIAL_ITEM_COUNT), [data]);
+  const itemCount = data?.length ?? 0;
   // A ratio, because the rows of a grid change with its column count.
   const scrolledRatio = useRef(0);
 
@@ -54,6 +58,7 @@ export function VirtualList<Item>({ ref, layoutKey, onScroll, ...props }: Virtua
     <FlashList
       key={layoutKey}
       ref={list}
+      data={hasScrolled ? data : initialItems}
       onLoad={restoreScrollPosition}
       CellRendererComponent={Cell}
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
@@ -62,7 +67,7 @@ export function VirtualList<Item>({ ref, layoutKey, onScroll, ...props }: Virtua
         scrolledRatio.current = (list.current?.getFirstVisibleIndex() ?? 0) / itemCount;
         onScroll?.(event);
       }}
-      {...props}
+      {...listProps}
     />
   );
 }

@@ -9,7 +9,9 @@ import type { LibraryItem } from '@/lib/library/library-item';
 
 import { GrooveStaff, INK_COLOR } from './groove-staff';
 
-const RING_SIZES = ['88%', '76%', '64%', '52%'] as const;
+const RING_COLOR = '#FFFFFF1F';
+/** An outline adds a ring without another view. */
+const OUTER_RING = { outlineWidth: 1, outlineStyle: 'solid', outlineColor: RING_COLOR, outlineOffset: 13 } as const;
 
 /** Cover art for an item without any, drawn with views so that a long list creates no canvases. */
 export function GeneratedCover({ item: { kind, title, groove = '' } }: { item: LibraryItem }): ReactElement {
@@ -30,9 +32,7 @@ function VinylRecord({ title }: { title: string }): ReactElement {
   const [initial = ''] = title;
   return (
     <View style={styles.record}>
-      {RING_SIZES.map((size) => (
-        <View key={size} style={[styles.ring, { width: size, height: size }]} />
-      ))}
+      <View style={styles.ring} />
       <View style={[styles.recordLabel, { backgroundColor: getArtworkGradient(title)[1] }]}>
         <Text variant="header" color="#FFFFFF" allowFontScaling={false}>
           {initial.toUpperCase()}
@@ -65,8 +65,17 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: '#0A0D12',
   },
-  ring: { position: 'absolute', borderRadius: RADIUS.pill, borderWidth: 1, borderColor: '#FFFFFF1F' },
+  ring: {
+    ...OUTER_RING,
+    position: 'absolute',
+    width: '70%',
+    height: '70%',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: RING_COLOR,
+  },
   recordLabel: {
+    ...OUTER_RING,
     width: '38%',
     height: '38%',
     alignItems: 'center',

@@ -23,11 +23,11 @@ import { type ListEntry, useListedItems } from './use-listed-items';
 const ROW_MIN_WIDTH = 350;
 const TILE_MIN_WIDTH = 188;
 /** Half the gap between two cards. */
-const CELL_PADDING = 5;
+const CELL_MARGIN = 5;
 
 const ItemCell = memo(function ItemCell({ isTile, ...props }: ItemCellProps & { isTile: boolean }): ReactElement {
   return (
-    <View style={styles.item}>
+    <View style={styles.cell}>
       {isTile ? <ItemTile {...props} /> : <ItemRow {...props} />}
       {!props.item.parseError && <FavouriteButton item={props.item} isOnCover={isTile} />}
     </View>
@@ -61,15 +61,14 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
   const list = useRef<FlashListRef<ListEntry>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query, sortOrder, mode, directoryPath]);
 
-  const renderEntry = ({ item: entry }: { item: ListEntry }): ReactElement => (
-    <View style={styles.cell}>
-      {'id' in entry ? (
-        <ItemCell item={entry} versionLabel={versionLabels.get(entry.id)} isTile={isTablet} onPress={onItemPress} />
-      ) : (
+  const renderEntry = ({ item: entry }: { item: ListEntry }): ReactElement =>
+    'id' in entry ? (
+      <ItemCell item={entry} versionLabel={versionLabels.get(entry.id)} isTile={isTablet} onPress={onItemPress} />
+    ) : (
+      <View style={styles.cell}>
         <DirectoryCell directory={entry} kind={kind} isTile={isTablet} onPress={setRequestedPath} />
-      )}
-    </View>
-  );
+      </View>
+    );
   const columnCount = Math.max(1, Math.floor((width - 2 * gutter) / (isTablet ? TILE_MIN_WIDTH : ROW_MIN_WIDTH)));
   const hasRecentItems = recentItems.length > 0 && !isShort;
   return (
@@ -106,7 +105,6 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, marginHorizontal: -CELL_PADDING },
-  cell: { flexGrow: 1, padding: CELL_PADDING },
-  item: { flexGrow: 1 },
+  container: { flex: 1, marginHorizontal: -CELL_MARGIN },
+  cell: { flexGrow: 1, margin: CELL_MARGIN },
 });

@@ -2,7 +2,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { TextField } from '@/components/ui/text-field';
 
-const DEBOUNCE_DELAY_MS = 150;
+/** Short enough to feel immediate. It joins the keystrokes that queue up while the list renders. */
+const DEBOUNCE_DELAY_MS = 60;
 
 type SearchFieldProps = {
   /** Changing it to the empty string clears the field. */
