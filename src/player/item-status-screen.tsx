@@ -1,5 +1,5 @@
 import { YStack } from '@tamagui/stacks';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { Artwork } from '@/components/ui/artwork';
 import { Button } from '@/components/ui/button';
@@ -10,6 +10,9 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { ItemContentState } from '@/stores/library/use-item-content';
+
+/** Most items open within this time, in which the details would only flash. */
+const DETAILS_DELAY_MS = 200;
 
 type ItemStatusScreenProps = { state: Exclude<ItemContentState<unknown>, { status: 'ready' }> };
 
@@ -25,19 +28,30 @@ export function ItemStatusScreen({ state }: ItemStatusScreenProps): ReactElement
       </CenteredScreen>
     );
   }
-  const title = state.item?.title ?? 'Opening…';
   return (
     <CenteredScreen>
-      <YStack alignSelf="center" alignItems="center" width={280} gap={SPACING.lg}>
-        <Artwork seed={title} size={96} radius={RADIUS.xl} />
-        <Text variant="section" align="center" numberOfLines={2}>
-          {title}
-        </Text>
-        <YStack alignSelf="stretch">
-          <ProgressBar label="Opening" progress={state.progress} />
-        </YStack>
-        <Button label="Cancel" variant="secondary" onPress={navigateBack} />
-      </YStack>
+      <LoadingDetails title={state.item?.title ?? 'Opening…'} progress={state.progress} />
     </CenteredScreen>
+  );
+}
+
+function LoadingDetails({ title, progress }: { title: string; progress: number }): ReactElement | null {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsVisible(true), DETAILS_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  if (!isVisible) return null;
+  return (
+    <YStack alignSelf="center" alignItems="center" width={280} gap={SPACING.lg}>
+      <Artwork seed={title} size={96} radius={RADIUS.xl} />
+      <Text variant="section" align="center" numberOfLines={2}>
+        {title}
+      </Text>
+      <YStack alignSelf="stretch">
+        <ProgressBar label="Opening" progress={progress} />
+      </YStack>
+      <Button label="Cancel" variant="secondary" onPress={navigateBack} />
+    </YStack>
   );
 }
