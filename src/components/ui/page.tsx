@@ -25,7 +25,6 @@ export function Page(props: PageProps): ReactElement {
   const colors = useColors();
   const { width, gutter, insets, isTablet, isShort } = useWindowLayout();
   const paddingBottom = useBottomInset();
-  const hasToast = useHasScreenToast();
   const paddingHorizontal = Math.max(gutter, (width - maxWidth) / 2);
   const paddingTop = Math.max(insets.top + SPACING.md, isTablet ? SPACING.xxl : SPACING.md);
   return (
@@ -46,13 +45,18 @@ export function Page(props: PageProps): ReactElement {
           {children}
         </YStack>
       )}
-      {hasToast && (
-        <KeyboardAvoidingView behavior="padding">
-          <ScreenToast
-            style={{ marginTop: SPACING.sm, marginBottom: paddingBottom - SPACING.md, marginHorizontal: gutter }}
-          />
-        </KeyboardAvoidingView>
-      )}
+      <PageToast />
     </YStack>
+  );
+}
+
+function PageToast(): ReactElement | null {
+  const { gutter } = useWindowLayout();
+  const marginBottom = useBottomInset() - SPACING.md;
+  if (!useHasScreenToast()) return null;
+  return (
+    <KeyboardAvoidingView behavior="padding">
+      <ScreenToast style={{ marginTop: SPACING.sm, marginBottom, marginHorizontal: gutter }} />
+    </KeyboardAvoidingView>
   );
 }

@@ -17,6 +17,7 @@ type ToastState = {
 export const useToastStore = create<ToastState>(() => ({ message: null, action: null, openSheetCount: 0 }));
 
 let hideTimeout: ReturnType<typeof setTimeout> | undefined;
+let isTimeoutSuspended = false;
 
 /** Counts a sheet as open until the returned function is called. */
 export function registerOpenSheet(): () => void {
@@ -34,12 +35,28 @@ export function dismissToast(): void {
   useToastStore.setState({ message: null, action: null });
 }
 
-/** Shows `message` for long enough to read it, replacing the current toast. */
-export function presentToast(message: string, action: ToastAction | null = null): void {
+function restartHideTimeout(): void {
   clearTimeout(hideTimeout);
-  useToastStore.setState({ message, action });
+  const { message, action } = useToastStore.getState();
+  if (message === null || isTimeoutSuspended) return;
   const durationMs = BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS + (action ? ACTION_DURATION_MS : 0);
   hideTimeout = setTimeout(dismissToast, durationMs);
+}
+
+/** Shows `message` for long enough to read it, replacing the current toast. */
+export function presentToast(message: string, action: ToastAction | null = null): void {
+  useToastStore.setState({ message, action });
+  restartHideTimeout();
+}
+
+/** Keeps a toast that cannot be shown from expiring, until the returned function is called. */
+export function suspendToastTimeout(): () => void {
+  isTimeoutSuspended = true;
+  restartHideTimeout();
+  return () => {
+    isTimeoutSuspended = false;
+    restartHideTimeout();
+  };
 }
 
 /** Reports a destructive change and offers to revert it. */

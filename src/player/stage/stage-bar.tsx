@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { ScreenToast } from '@/components/ui/toast';
-import { useHasScreenToast } from '@/components/ui/toast-store';
+import { suspendToastTimeout, useHasScreenToast } from '@/components/ui/toast-store';
 import { SPACING } from '@/constants/layout';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { KitGesture } from '@/lib/practice/kit-gestures';
@@ -46,6 +46,8 @@ export function StageBar(props: StageBarProps): ReactElement {
   const hasToast = useHasScreenToast();
   // A toast in a row of its own would move the music while it plays.
   const showsToast = hasToast && !action && !isCountingIn;
+  const isToastWaiting = hasToast && !showsToast;
+  useEffect(() => (isToastWaiting ? suspendToastTimeout() : undefined), [isToastWaiting]);
   const notice = showsToast ? { content: <ScreenToast />, fillsBar: true } : stageNotice;
   const showsStats = !isStepMode && !notice?.fillsBar;
 

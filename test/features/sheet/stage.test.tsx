@@ -51,6 +51,21 @@ describe('during playback', () => {
     expect(screen.getByText('Link copied')).toBeOnTheScreen();
   });
 
+  test('a toast from the count-in stays for its whole duration afterwards', async () => {
+    // The count-in lasts 2 s and this toast 2.5 s.
+    act(() => presentToast('Link copied'));
+    await advanceTime(2500);
+    await advanceTime(1000);
+    expect(screen.getByText('Link copied')).toBeOnTheScreen();
+  });
+
+  test('a toast from the count-in expires', async () => {
+    act(() => presentToast('Link copied'));
+    await advanceTime(2500);
+    await advanceTime(3000);
+    expect(screen.queryByText('Link copied')).toBeNull();
+  });
+
   test('revealed controls recede after four seconds', async () => {
     await pressButton('Show controls');
     await advanceTime(4000);
