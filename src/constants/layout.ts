@@ -13,4 +13,5 @@ export const TAB_RAIL_WIDTH = 80;
 export const RESUME_BAR = { maxWidth: 560, height: 58, bottomMargin: 8 } as const;
 
 export const PRESS_FEEDBACK = { durationMs: 80, scale: 0.97 } as const;
-export const SPRING_CONFIG = { damping: 26, stiffness: 300, mass: 0.9 } as const;
+/** `energyThreshold` ends a spring within 0.15 % of its distance. The default adds 200 ms of invisible movement. */
+export const SPRING_CONFIG = { damping: 26, stiffness: 300, mass: 0.9, energyThreshold: 2e-6 } as const;
