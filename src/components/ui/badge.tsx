@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { getTintColor, type HexColor } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
@@ -19,7 +18,7 @@ export function Badge({ label, icon, color }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={13} color={textColor} />}
-      <Text variant="label" color={textColor} numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <Text variant="label" color={textColor} numberOfLines={1}>
         {label}
       </Text>
     </View>

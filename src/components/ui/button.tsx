@@ -3,8 +3,8 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import { getTintColor } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -25,6 +25,7 @@ type ButtonProps = {
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, icon, variant = 'primary', accessibilityLabel, isDisabled, isLoading, style } = props;
   const colors = useColors();
+  const paddingHorizontal = useHasLargeText() ? SPACING.md : 20;
   const { backgroundColor, color } = {
     primary: { backgroundColor: colors.primary, color: colors.onPrimary },
     secondary: { backgroundColor: colors.surfaceRaised, color: colors.label },
@@ -36,16 +37,10 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor }, style]}
+      style={[styles.button, { backgroundColor, paddingHorizontal }, style]}
     >
       {isLoading ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
-      <Text
-        weight="bold"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        style={styles.label}
-      >
+      <Text weight="bold" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -59,7 +54,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: 20,
     borderRadius: RADIUS.pill,
   },
   label: { flexShrink: 1 },

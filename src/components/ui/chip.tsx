@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -28,6 +28,7 @@ type ChipProps = {
 export function Chip(props: ChipProps): ReactElement {
   const { label, caption, onPress, icon, iconColor, trailingIcon, isSelected, isDisabled, isIconOnly } = props;
   const colors = useColors();
+  const paddingHorizontal = useHasLargeText() ? SPACING.sm : SPACING.lg;
   const color = isSelected ? colors.primary : colors.label;
   return (
     <Touchable
@@ -38,7 +39,7 @@ export function Chip(props: ChipProps): ReactElement {
       onPress={() => onPress()}
       style={[
         styles.chip,
-        !isIconOnly && styles.labelledChip,
+        !isIconOnly && { flexShrink: 1, paddingHorizontal },
         { backgroundColor: colors.surface, borderColor: isSelected ? colors.primary : colors.border },
       ]}
     >
@@ -51,13 +52,7 @@ export function Chip(props: ChipProps): ReactElement {
               {caption}
             </Text>
           )}
-          <Text
-            variant={caption ? 'caption' : 'body'}
-            weight="semibold"
-            color={color}
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
+          <Text variant={caption ? 'caption' : 'body'} weight="semibold" color={color} numberOfLines={1}>
             {label}
           </Text>
         </View>
@@ -79,6 +74,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  labelledChip: { flexShrink: 1, paddingHorizontal: SPACING.lg },
   label: { flexShrink: 1 },
 });

@@ -33,7 +33,7 @@ export function PageHeader({ title, subtitle, hasBackButton, actions }: PageHead
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" isMuted numberOfLines={1}>
+          <Text variant="caption" isMuted numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

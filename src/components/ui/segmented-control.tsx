@@ -1,11 +1,11 @@
 import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, useWindowDimensions } from 'react-native';
+import { type LayoutRectangle, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { RADIUS, SPACING, SPRING_CONFIG, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { playSelectionHaptic } from './haptics';
 import { Text } from './text';
@@ -27,8 +27,8 @@ type SegmentedControlProps<Value> = {
 export function SegmentedControl<Value extends string | number>(props: SegmentedControlProps<Value>): ReactElement {
   const { label, options, value, onChange } = props;
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
-  const paddingHorizontal = options.length > 2 || fontScale > 1 ? SPACING.md : 18;
+  const regularPadding = options.length > 2 ? SPACING.md : 18;
+  const paddingHorizontal = useHasLargeText() ? SPACING.sm : regularPadding;
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
   // Without a fixed `height`, Yoga grows the segments while it measures the control, which then fills any row.
@@ -56,12 +56,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
           }}
           style={[styles.segment, { paddingHorizontal }]}
         >
-          <Text
-            weight="semibold"
-            numberOfLines={1}
-            color={option.value === value ? colors.primary : colors.labelMuted}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
+          <Text weight="semibold" numberOfLines={1} color={option.value === value ? colors.primary : colors.labelMuted}>
             {option.label}
           </Text>
         </Touchable>

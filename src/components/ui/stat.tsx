@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
-
 import { Text } from './text';
 
 type StatProps = {
@@ -27,7 +25,7 @@ export function Stat({ value, label, color, align = 'left', isCompact }: StatPro
       >
         {value}
       </Text>
-      <Text variant="caption" isMuted align={align} numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <Text variant="caption" isMuted align={align} numberOfLines={1}>
         {label}
       </Text>
     </View>

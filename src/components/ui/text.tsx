@@ -44,6 +44,7 @@ export function Text({
     color: color ?? (isMuted ? colors.labelMuted : colors.label),
     textAlign: align,
   };
-  const maxFontScale = fontSize >= TEXT_VARIANTS.section.fontSize ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE;
+  const isCompact = fontSize >= TEXT_VARIANTS.section.fontSize || props.numberOfLines === 1;
+  const maxFontScale = isCompact ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE;
   return <NativeText maxFontSizeMultiplier={maxFontScale} style={[textStyle, style]} {...props} />;
 }

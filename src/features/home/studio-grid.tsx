@@ -61,7 +61,7 @@ function useTiles(): Tile[] {
       art: gameArt,
     },
     { title: 'Jam', subtitle: 'Free play', href: '/play/jam', gradient: 'orange', art: jamArt },
-    { title: 'Settings', subtitle: 'Kit, sound, theme', href: '/settings', gradient: 'slate', art: settingsArt },
+    { title: 'Settings', subtitle: 'Kit and sound', href: '/settings', gradient: 'slate', art: settingsArt },
   ];
 }
 

@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { type GradientName, GRADIENTS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 
 /** `art` is the module id of an image. */
 export type Tile = { title: string; subtitle: string; href: Href; gradient: GradientName; art: number };
@@ -31,7 +30,7 @@ export function StudioTile({ tile, height }: { tile: Tile; height: number }): Re
         <Text variant="card" color="#FFFFFF" numberOfLines={1} adjustsFontSizeToFit>
           {tile.title}
         </Text>
-        <Text variant="caption" color="#FFFFFF" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <Text variant="caption" color="#FFFFFF" numberOfLines={1}>
           {tile.subtitle}
         </Text>
       </LinearGradient>

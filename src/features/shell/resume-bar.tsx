@@ -9,7 +9,6 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, RESUME_BAR, SPACING } from '@/constants/layout';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import type { ResumeOffer } from './use-resume-offer';
@@ -51,13 +50,7 @@ export function ResumeBar({ offer, isVertical, blurTarget }: ResumeBarProps): Re
             <Text weight="semibold" numberOfLines={1}>
               {offer.title}
             </Text>
-            <Text
-              variant="label"
-              weight="medium"
-              isMuted
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
+            <Text variant="label" weight="medium" isMuted numberOfLines={1}>
               {offer.subtitle}
             </Text>
           </YStack>

@@ -29,7 +29,7 @@ export function MetronomeOptionRows(): ReactElement {
   return (
     <RowGroup title="Metronome">
       <YStack>
-        <Row title="Subdivision" icon="pulse" value={`${formatCount(metronomeSubdivision, 'click')} a beat`} />
+        <Row title="Subdivision" icon="pulse" subtitle={`${formatCount(metronomeSubdivision, 'click')} a beat`} />
         <YStack paddingHorizontal={SPACING.lg} paddingBottom={SPACING.md}>
           <SegmentedControl
             label="Subdivision"

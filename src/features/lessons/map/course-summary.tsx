@@ -8,7 +8,6 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { MAX_DRILL_LEVEL } from '@/lib/progress/drill-progress';
@@ -43,7 +42,7 @@ export function CourseSummary(): ReactElement {
         <CourseLink
           icon="body"
           title="Basics"
-          subtitle={isWide ? 'Grip, posture, counting' : 'Grip and more'}
+          subtitle={isWide ? 'Grip, posture, counting' : 'Grip, posture'}
           href="/basics"
         />
       </View>
@@ -67,7 +66,7 @@ function CourseLink({ icon, title, subtitle, href }: CourseLinkProps): ReactElem
         <Text weight="bold" numberOfLines={1} maxFontSizeMultiplier={1}>
           {title}
         </Text>
-        <Text variant="caption" isMuted numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <Text variant="caption" isMuted numberOfLines={1}>
           {subtitle}
         </Text>
       </View>

@@ -9,7 +9,6 @@ import { presentToast } from '@/components/ui/toast-store';
 import { Touchable } from '@/components/ui/touchable';
 import { GRADIENTS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { buildLessonCover } from '@/lib/lessons/lessons';
 import type { OutlineLesson } from '@/lib/progress/course-outline';
@@ -68,7 +67,7 @@ export function LessonCard({ lesson, isNext }: { lesson: OutlineLesson; isNext: 
         <View style={[styles.artwork, { backgroundColor: colors.surfaceRaised }]}>{preview}</View>
       )}
       <View style={styles.details}>
-        <Text variant="label" isMuted numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <Text variant="label" isMuted numberOfLines={1} maxFontSizeMultiplier={1.1}>
           {`Lesson ${order} · ${bpm} BPM`}
         </Text>
         <Text weight="bold" isMuted={!isUnlocked} numberOfLines={2} style={styles.title}>
