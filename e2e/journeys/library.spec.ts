@@ -64,3 +64,16 @@ test('an import that starts while the search is being cleared raises no error', 
   });
   await expect(page.getByText(/^Added 6 scores/)).toBeVisible();
 });
+
+test('the search field keeps the focus when its results scroll the list to the top', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  const files = Array.from({ length: 20 }, (_, index) => [`Groove ${index + 1}.mid`, buildGrooveMidi()]);
+  await addLibraryFiles(page, Object.fromEntries(files));
+  await page.goto('/library?kind=sheet');
+  await getButton(page, 'Groove 1').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(getButton(page, 'Groove 20')).toBeInViewport();
+  const searchField = page.getByLabel('Search', { exact: true });
+  await searchField.pressSequentially('groove', { delay: 300 });
+  await expect(searchField).toHaveValue('groove');
+});

@@ -53,7 +53,6 @@ export function SectionGrid<Section, Item>(props: SectionGridProps<Section, Item
       getItemType={({ items }) => (items ? 'items' : 'header')}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingBottom }}
       {...listProps}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Keyboard, View, type ViewProps } from 'react-native';
 
 /** In points. A list mounts rows up to twice this distance below its viewport. */
 const INITIAL_DRAW_DISTANCE = 20;
@@ -62,6 +62,8 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
       onLoad={restoreScrollPosition}
       CellRendererComponent={Cell}
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      // Only a drag dismisses the keyboard: a search scrolls the list while the user types.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       onScroll={(event) => {
         setHasScrolled(true);
         scrolledRatio.current = (list.current?.getFirstVisibleIndex() ?? 0) / itemCount;

@@ -96,7 +96,6 @@ export function ItemList({ kind, query, emptyState, onItemPress }: ItemListProps
         // Otherwise the rows that a scan inserts above the first visible one would scroll the list away from its top.
         maintainVisibleContentPosition={{ disabled: true }}
         automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
       />
